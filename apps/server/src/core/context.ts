@@ -1,0 +1,53 @@
+import type { Role } from '@safety/contract';
+import type { Instant, Plan } from '@safety/domain';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Database } from './database/connect';
+import type { Feature } from './feature';
+import type { FileStore } from './files/file-store';
+import type { Mailer } from './mailer';
+import type { Settings } from './settings';
+import type { Tokens } from './tokens';
+
+export type Clock = () => Instant;
+
+/** What every handler, job and hook works with. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  db: Database;
+  pool: Pool;
+  files: FileStore;
+  mailer: Mailer;
+  tokens: Tokens;
+  features: readonly Feature[];
+}
+
+export interface Caller extends Plan {
+  id: string;
+  orgId: string;
+  role: Role;
+  sessionId: string;
+  timeZone: string;
+}
+
+/** Work done in one organization at one moment. `actorId` is null for the operator and for jobs. */
+export interface OrgContext extends Services {
+  orgId: string;
+  actorId: string | null;
+  now: Instant;
+}
+
+export interface CallerContext extends OrgContext {
+  caller: Caller;
+}
+
+/** Runs `work` with a context whose `db` is one transaction, joining the caller's if it has one. */
+export function inTransaction<C extends Services, T>(
+  context: C,
+  work: (context: C) => Promise<T>,
+): Promise<T> {
+  if (context.db.isTransaction) return work(context);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}

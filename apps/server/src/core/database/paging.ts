@@ -1,0 +1,52 @@
+import { PAGE_SIZE, type Page } from '@safety/contract';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import { invalid } from '../http/refusals';
+
+export function encodeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+/** Undefined for text that is not such a cursor. */
+export function decodeCursor<T>(schema: z.ZodType<T>, cursor: string): T | undefined {
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    return undefined;
+  }
+}
+
+const positionSchema = z.tuple([z.string(), z.string()]);
+
+interface Order {
+  /** What to sort by. It must not be null. */
+  by: Expression<unknown>;
+  /** The column that breaks ties. An index on `(…, by, id)` makes every page as quick as the first. */
+  id: string;
+  direction?: 'asc' | 'desc';
+}
+
+/** One page of `query`, after the row that `cursor` names. */
+export async function readPage<DB, Table extends keyof DB, Row extends { id: string | number }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { by, id, direction = 'asc' }: Order,
+  cursor: string | undefined,
+): Promise<Page<Row>> {
+  if (cursor) {
+    const position = decodeCursor(positionSchema, cursor);
+    if (!position) throw invalid({ cursor: 'Give the nextCursor of an earlier page.' });
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    query = query.where(sql<boolean>`(${by}, ${sql.ref(id)}) ${beyond} (${sql.join(position)})`);
+  }
+  const rows = await query
+    // The database's own spelling of the key, so that no precision is lost on the way back.
+    .select(sql<string>`(${by})::text`.as('sortKey'))
+    .orderBy(by, direction)
+    .orderBy(sql.ref(id), direction)
+    .limit(PAGE_SIZE + 1)
+    .$castTo<Row & { sortKey: string }>()
+    .execute();
+  const items = rows.slice(0, PAGE_SIZE) as (Row & { sortKey: string })[];
+  const last = rows.length > PAGE_SIZE && items.at(-1);
+  return { items, nextCursor: last ? encodeCursor([last.sortKey, String(last.id)]) : null };
+}

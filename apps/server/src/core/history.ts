@@ -1,0 +1,63 @@
+import { capAt, type Instant } from '@safety/domain';
+import type { OrgContext } from './context';
+import { jsonb } from './database/sql';
+import { sha256 } from './tokens';
+
+interface Subject {
+  kind: string;
+  recordId: string;
+  /** The person whose record it is. */
+  subjectId?: string;
+}
+
+interface HistoryEntry extends Subject {
+  /** A past participle: created, changed, deleted, … */
+  action: string;
+  /** The values that the change gave the record. Never a secret. */
+  data?: object;
+  fingerprint?: string;
+}
+
+/** Call it in the transaction that makes the change. */
+export async function recordHistory(
+  { db, orgId, actorId, now }: OrgContext,
+  { data, ...entry }: HistoryEntry,
+): Promise<void> {
+  await db
+    .insertInto('history')
+    .values({ ...entry, orgId, actorId, at: now, data: data && jsonb(data) })
+    .execute();
+}
+
+interface DeviceWrite extends Subject {
+  write: { updatedAt: string; deleted?: boolean };
+  /** The stored row, read after `takeTurn`. */
+  current: { updatedAt: Instant } | undefined;
+}
+
+/**
+ * Judges a device's write by last-writer-wins and puts it in the history, also when it loses.
+ * Answers the `updatedAt` to store, or null if the stored row stands.
+ */
+export async function judgeWrite(
+  context: OrgContext,
+  { write, current, ...subject }: DeviceWrite,
+): Promise<Instant | null> {
+  // A time from a fast clock is capped anew on each arrival, so a repeat could otherwise win twice.
+  const fingerprint = sha256(JSON.stringify([context.actorId, write]));
+  const repeat = await context.db
+    .selectFrom('history')
+    .select('id')
+    .where('orgId', '=', context.orgId)
+    .where('recordId', '=', subject.recordId)
+    .where('fingerprint', '=', fingerprint)
+    .executeTakeFirst();
+  if (repeat) return null;
+
+  const updatedAt = capAt(write.updatedAt, context.now);
+  const wins = !current || updatedAt >= current.updatedAt;
+  const change = write.deleted ? 'deleted' : current ? 'changed' : 'created';
+  const action = wins ? change : 'overtaken';
+  await recordHistory(context, { ...subject, action, data: write, fingerprint });
+  return wins ? updatedAt : null;
+}

@@ -1,0 +1,56 @@
+import { accessRefusal, ApiError, type Endpoint } from '@safety/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Caller, Services } from '../context';
+import { forbidden } from './refusals';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+/** Says whose token this is, or null if it opens no session. */
+export type Authenticate = (services: Services, token: string) => Promise<Caller | null>;
+
+/** For each network address. A whole crew signs in from one at the start of a shift. */
+const STRANGER_LIMIT_PER_MIN = 1200;
+
+type Admit = (endpoint: Endpoint, request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+
+/** Decides, before any of the body is read, whether a request may go on. */
+export function createAdmission(
+  app: FastifyInstance,
+  services: Services,
+  authenticate: Authenticate,
+): Admit {
+  app.decorateRequest('caller', null);
+  const countUser = app.createRateLimit({
+    max: services.settings.RATE_LIMIT_PER_MIN,
+    keyGenerator: (request) => request.caller?.id ?? '',
+  });
+  const countStranger = app.createRateLimit({ max: STRANGER_LIMIT_PER_MIN });
+
+  return async (endpoint, request, reply) => {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const caller =
+      endpoint.access !== 'public' && token ? await authenticate(services, token) : null;
+    request.caller = caller;
+
+    const limit = await (caller ? countUser : countStranger)(request);
+    if (!limit.isAllowed && limit.isExceeded) {
+      void reply.header('retry-after', limit.ttlInSeconds);
+      throw new ApiError(
+        429,
+        'rate_limited',
+        `The limit is ${limit.max} requests a minute. Try again shortly.`,
+      );
+    }
+
+    if (endpoint.access === 'public') return;
+    if (!caller) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+    const refusal = accessRefusal(endpoint, caller);
+    if (refusal === 'role') throw forbidden('Your role does not allow this.');
+    if (refusal === 'plan')
+      throw new ApiError(403, 'plan_required', 'This needs an active Pro plan.');
+  };
+}

@@ -1,0 +1,60 @@
+import { Logger as JobLogger, run } from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import type { z } from 'zod';
+import type { Services } from './context';
+import { createPool } from './database/connect';
+
+export interface JobHandler {
+  name: string;
+  run(services: Services, payload: unknown): Promise<void>;
+}
+
+interface Job<Payload> extends JobHandler {
+  /** Queues the job in the caller's transaction, so it exists exactly if the change does. */
+  enqueue(services: Services, payload: Payload): Promise<void>;
+}
+
+/** Work done after the answer. It is retried with backoff for days, so it must be safe to repeat. */
+export function job<Payload>(
+  name: string,
+  schema: z.ZodType<Payload>,
+  work: (services: Services, payload: Payload) => Promise<void>,
+): Job<Payload> {
+  return {
+    name,
+    run: (services, payload) => work(services, schema.parse(payload)),
+    async enqueue({ db }, payload) {
+      await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(
+        db,
+      );
+    },
+  };
+}
+
+export function jobLogger(log: Logger): JobLogger {
+  const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+  return new JobLogger(() => (level, message) => log[levels[level]](message));
+}
+
+/** Works through the queue until the returned function is called. */
+export async function startJobs(services: Services): Promise<() => Promise<void>> {
+  const { settings, log, features } = services;
+  const pgPool = createPool(settings.DATABASE_URL, log, { max: 4 });
+  const runner = await run({
+    pgPool,
+    concurrency: 4,
+    noHandleSignals: true,
+    logger: jobLogger(log),
+    parsedCronItems: [],
+    taskList: Object.fromEntries(
+      features
+        .flatMap((feature) => feature.jobs ?? [])
+        .map((handler) => [handler.name, (payload: unknown) => handler.run(services, payload)]),
+    ),
+  });
+  return async () => {
+    await runner.stop();
+    await pgPool.end();
+  };
+}

@@ -1,0 +1,38 @@
+import type { Logger } from 'pino';
+import type { Clock, Services } from './context';
+import { connect } from './database/connect';
+import { migrate } from './database/migrate';
+import type { Feature } from './feature';
+import { openFileStore } from './files/file-store';
+import { createMailer } from './mailer';
+import type { Settings } from './settings';
+import { createTokens } from './tokens';
+
+export interface ServiceOptions {
+  settings: Settings;
+  log: Logger;
+  clock?: Clock;
+}
+
+/** Connects to the database and the file store, and migrates. `closeServices` undoes it. */
+export async function openServices(
+  { settings, log, clock = () => new Date().toISOString() }: ServiceOptions,
+  features: readonly Feature[],
+): Promise<Services> {
+  const files = await openFileStore(settings.FILES_DIR);
+  await migrate(settings.DATABASE_URL, log);
+  return {
+    ...connect(settings.DATABASE_URL, log),
+    settings,
+    clock,
+    log,
+    files,
+    features,
+    mailer: createMailer(settings),
+    tokens: createTokens(settings.SECRET_KEY, clock),
+  };
+}
+
+export async function closeServices({ pool }: Services): Promise<void> {
+  await pool.end();
+}

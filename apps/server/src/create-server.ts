@@ -1,0 +1,46 @@
+import type { FastifyPluginAsync } from 'fastify';
+import type { Services } from './core/context';
+import type { Feature } from './core/feature';
+import { listen } from './core/http/listen';
+import { startJobs } from './core/jobs';
+import { closeServices, openServices, type ServiceOptions } from './core/services';
+import { auth, authenticate } from './features/auth';
+import { certificates } from './features/certificates';
+import { organization } from './features/organization';
+import { people } from './features/people';
+
+// prettier-ignore
+export const features: readonly Feature[] = [
+  organization,
+  people,
+  auth,
+  certificates,
+];
+
+export interface ServerOptions extends ServiceOptions {
+  /** Answers every address outside `/api`. */
+  webApp?: FastifyPluginAsync;
+}
+
+export interface Server {
+  services: Services;
+  /** Stops taking work, finishes what is under way, and lets go of the database. */
+  close(): Promise<void>;
+}
+
+/** Migrates, listens and starts the jobs. */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const services = await openServices(options, features);
+  const stops = [() => closeServices(services)];
+  async function close(): Promise<void> {
+    for (const stop of stops.splice(0).reverse()) await stop();
+  }
+  try {
+    stops.push(await listen(services, authenticate, options.webApp));
+    stops.push(await startJobs(services));
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { services, close };
+}

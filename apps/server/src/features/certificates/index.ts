@@ -1,0 +1,9 @@
+import type { Feature } from '../../core/feature';
+import { certificateFiles, certificateSource } from './queries';
+import { routes } from './routes';
+
+export const certificates: Feature = {
+  routes,
+  feeds: [certificateSource],
+  fileRules: [certificateFiles],
+};

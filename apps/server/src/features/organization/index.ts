@@ -1,0 +1,15 @@
+import { organizationFeed } from '@safety/contract';
+import { feedSource } from '../../core/changes/feed-source';
+import type { Feature } from '../../core/feature';
+import { routes } from './routes';
+
+export { createOrganization } from './queries';
+
+export const organization: Feature = {
+  routes,
+  feeds: [
+    feedSource(organizationFeed, ({ db, orgId }) =>
+      db.selectFrom('organizations').selectAll().where('id', '=', orgId),
+    ),
+  ],
+};

@@ -1,0 +1,32 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Caller, OrgContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
+
+/** `column` names a person whose records the caller's devices hold: the caller, or one of their teams. */
+export function inWorkingSet(caller: Caller, column: string): RawBuilder<boolean> {
+  if (caller.role === 'worker') return sql`${sql.ref(column)} = ${caller.id}`;
+  return sql`${sql.ref(column)} in (
+    select ${caller.id}::uuid
+    union all
+    select m.user_id from teams t join team_members m on (m.org_id, m.team_id) = (t.org_id, t.id)
+    where t.org_id = ${caller.orgId} and t.supervisor_id = ${caller.id}
+  )`;
+}
+
+/** `column` names a person whose records the caller may read. The query must also filter by organization. */
+export function isReadable(caller: Caller, column: string): RawBuilder<boolean> {
+  return caller.role === 'admin' ? sql`true` : inWorkingSet(caller, column);
+}
+
+/** Makes these people's devices pull afresh, because what they should hold has changed. */
+export async function redrawWorkingSets(
+  { db, orgId }: OrgContext,
+  userIds: readonly string[],
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set((eb) => ({ syncEpoch: eb('syncEpoch', '+', 1) }))
+    .where('orgId', '=', orgId)
+    .where(isAnyOf('id', userIds))
+    .execute();
+}

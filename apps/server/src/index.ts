@@ -1,0 +1,11 @@
+// What the dev entry, the tests and the benchmarks build a server from.
+export { foundOrganization } from './commands/create-org';
+export type { Services } from './core/context';
+export { createPool } from './core/database/connect';
+export { migrate } from './core/database/migrate';
+export { builtWebApp } from './core/http/web-app';
+export { createLog } from './core/log';
+export { parseSettings, readEnvironment, type Environment } from './core/settings';
+export { runProgram, StartupError, stopOnSignal } from './core/program';
+export { createServer } from './create-server';
+export { sendInvitation, startSession } from './features/auth';

@@ -1,0 +1,15 @@
+import { fileURLToPath } from 'node:url';
+import { builtWebApp } from './core/http/web-app';
+import { createLog } from './core/log';
+import { parseSettings, readEnvironment } from './core/settings';
+import { runProgram, stopOnSignal } from './core/program';
+import { createServer } from './create-server';
+
+await runProgram(async () => {
+  const server = await createServer({
+    settings: parseSettings(readEnvironment()),
+    log: createLog('info'),
+    webApp: builtWebApp(fileURLToPath(new URL('../../client/dist', import.meta.url))),
+  });
+  stopOnSignal(() => server.close());
+});

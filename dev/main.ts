@@ -1,0 +1,40 @@
+// The dev entry: the real server, with a mail server that prints and the app served by Metro.
+import proxy from '@fastify/http-proxy';
+import { createLog, createServer, parseSettings, runProgram, stopOnSignal } from '@safety/server';
+import { createDatabaseIfMissing } from './databases';
+import { startMailServer } from './mail-server';
+import { prepareSample } from './sample';
+import { devEnvironment } from './settings';
+
+const [metroUrl = '', occasion] = process.argv.slice(2);
+
+const RETIRE_WORKER = `
+  skipWaiting();
+  addEventListener('activate', async () => {
+    await registration.unregister();
+    for (const tab of await clients.matchAll()) tab.navigate(tab.url);
+  });`;
+
+await runProgram(async () => {
+  const mail = await startMailServer(({ to, subject, text }) => {
+    console.log(`\n── Mail to ${to}: ${subject}\n${text.trim().replaceAll('\n\n', '\n')}`);
+  });
+  const settings = parseSettings({ ...devEnvironment(), SMTP_URL: mail.url });
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+
+  const server = await createServer({
+    settings,
+    log: createLog('warn'),
+    webApp: async (web) => {
+      // A production build tried at this address leaves a service worker that would hide the dev app.
+      web.get('/service-worker.js', (_, reply) =>
+        reply.type('text/javascript').send(RETIRE_WORKER),
+      );
+      await web.register(proxy, { upstream: metroUrl, websocket: true });
+    },
+  });
+  stopOnSignal(() => server.close());
+  console.log(`The app is at ${settings.PUBLIC_URL}`);
+  if (occasion === 'start') await prepareSample(server.services);
+  process.send?.('ready');
+});

@@ -1,0 +1,26 @@
+import { logout } from '@safety/contract';
+import { sendInvitation, type Services } from '@safety/server';
+import { addCertificates } from './certificates';
+import { addPeople, INVITED } from './people';
+
+/** Makes the sample organization in an empty database; later, repeats the invitations still open. */
+export async function prepareSample(services: Services): Promise<void> {
+  const { db } = services;
+  if (await db.selectFrom('organizations').select('id').executeTakeFirst()) {
+    const addresses = Object.values(INVITED).map(({ email }) => email);
+    const invited = await db
+      .selectFrom('users')
+      .select('id')
+      .where('email', 'in', addresses)
+      .orderBy('email')
+      .execute();
+    for (const { id } of invited) await sendInvitation(services, { userId: id });
+    return;
+  }
+
+  const sample = await addPeople(services);
+  await addCertificates(sample);
+
+  const { admin, supervisor, worker, crew } = sample;
+  for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});
+}

@@ -1,0 +1,52 @@
+// `npm run build`: the server into apps/server/dist, and the web app into apps/client/dist.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
+import serverPackage from '../apps/server/package.json';
+import { CLIENT, runExpo } from './expo';
+import { copyVendorFiles } from './vendor-files';
+
+const WEB = join(CLIENT, 'dist');
+
+await build({
+  entryPoints: ['apps/server/src/main.ts'],
+  outdir: 'apps/server/dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@safety/')),
+});
+
+await copyVendorFiles();
+await runExpo(['export', '--platform', 'web']);
+
+// A new release takes over once every tab of the old one is closed, so that no open tab loses its code.
+const { warnings } = await generateSW({
+  globDirectory: WEB,
+  globPatterns: ['**/*.{html,js,mjs,css,wasm,ttf,pfb,png,ico,webmanifest}'],
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  swDest: join(WEB, 'service-worker.js'),
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//],
+  inlineWorkboxRuntime: true,
+  clientsClaim: true,
+  sourcemap: false,
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+const compressible = (await readdir(WEB, { recursive: true })).filter((name) =>
+  /\.(m?js|css|wasm|ttf)$/.test(name),
+);
+await Promise.all(
+  compressible.map(async (name) => {
+    const path = join(WEB, name);
+    await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path), { level: 9 }));
+  }),
+);
+console.log('Built the server and the web app.');

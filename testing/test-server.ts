@@ -1,0 +1,107 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { acceptInvitation, createClient, createUser, putTeam } from '@safety/contract';
+import { createLog, createServer, foundOrganization, parseSettings } from '@safety/server';
+import getPort from 'get-port';
+import { actAs } from '../dev/act-as';
+import { createScratchDatabase } from '../dev/databases';
+import { openMailbox } from './mailbox';
+
+/** Follows real time until it is set or moved; `set` stops it. */
+function createClock() {
+  let offset = 0;
+  let stoppedAt: number | undefined;
+  return {
+    now: () => new Date((stoppedAt ?? Date.now()) + offset).toISOString(),
+    advance: (ms: number) => void (offset += ms),
+    set: (instant: string) => void ([stoppedAt, offset] = [Date.parse(instant), 0]),
+    reset: () => void ([stoppedAt, offset] = [undefined, 0]),
+  };
+}
+
+const uniqueAddress = (role: string) => `${role}-${randomBytes(4).toString('hex')}@example.com`;
+
+/** The real server on a free port, with a database, a file store and a mailbox of its own. */
+export async function startTestServer({ environment = {}, ...options } = {}) {
+  const database = await createScratchDatabase(process.env.TEMPLATE_DATABASE_URL);
+  const mailbox = await openMailbox();
+  const clock = createClock();
+  const logLines: string[] = [];
+  const env = {
+    DATABASE_URL: database.url,
+    PORT: String(await getPort()),
+    COURSE_PORT: String(await getPort()),
+    SECRET_KEY: randomBytes(32).toString('hex'),
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'safety@example.com',
+    FILES_DIR: await mkdtemp(join(tmpdir(), 'safety-files-')),
+    ...environment,
+  };
+  const settings = parseSettings(env);
+  const log = createLog('info', {
+    write(line) {
+      logLines.push(line);
+      if (line.includes('"request failed"')) console.error(line);
+    },
+  });
+  const { services, close } = await createServer({ settings, log, clock: clock.now, ...options });
+  const url = settings.PUBLIC_URL;
+  const stranger = createClient({ serverUrl: url });
+
+  /** An admin, and a supervisor whose team has a worker. The colleague is a worker on no team. */
+  async function createOrg({
+    name = 'Ridgeline',
+    timeZone = 'America/Vancouver',
+    plan = 'pro',
+  } = {}) {
+    const first = { name: 'Ada Admin', email: uniqueAddress('admin') };
+    const admin = await actAs(
+      services,
+      await foundOrganization(services, { name, timeZone, plan }, first),
+    );
+    const addPerson = async (role, name, email = uniqueAddress(role)) =>
+      actAs(services, await admin.call(createUser, { body: { name, role, email } }));
+    const [supervisor, worker, colleague] = await Promise.all([
+      addPerson('supervisor', 'Sam Supervisor'),
+      addPerson('worker', 'Wren Worker'),
+      addPerson('worker', 'Cole Colleague'),
+    ]);
+    const team = await admin.call(putTeam, {
+      params: { id: randomUUID() },
+      body: { name: 'North crew', supervisorId: supervisor.id, memberIds: [worker.id] },
+    });
+    return { id: admin.orgId, timeZone, admin, supervisor, worker, colleague, team, addPerson };
+  }
+
+  /** Accepts the person's invitation, and answers the password that it chose. */
+  async function choosePassword({ email }) {
+    const password = randomBytes(12).toString('base64url');
+    const { token } = await mailbox.next(email, /invitation/);
+    await stranger(acceptInvitation, { body: { token, password } });
+    return password;
+  }
+
+  return {
+    url,
+    env,
+    services,
+    clock,
+    mailbox,
+    logLines,
+    stranger,
+    createOrg,
+    choosePassword,
+    /** A typed client for any token. */
+    callWith: (token: string) => createClient({ serverUrl: url, token: () => token }),
+    sql: async (text: string, ...values) => (await services.pool.query(text, values)).rows,
+    async close() {
+      await close();
+      await Promise.all([mailbox.close(), database.drop(), rm(env.FILES_DIR, { recursive: true })]);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestOrg = Awaited<ReturnType<TestServer['createOrg']>>;

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages,apps/server,dev}/**/*.test.ts'],
+    globalSetup: 'testing/template-database.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000, interval: 20 } },
+    // Far from UTC and from the test organizations' zone, so that a date read as a time shifts.
+    env: { TZ: 'Pacific/Auckland' },
+  },
+});
