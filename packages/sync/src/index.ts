@@ -1,0 +1,17 @@
+export { deviceFiles, FileTooLarge, type FileShelf, type Transfer } from './files/device-files';
+export { command, type Command, type Lane } from './outbox/command';
+export { entriesOf, outbox, type Entry, type Failure } from './outbox/entries';
+export { pullState } from './pull';
+export {
+  cachedCollection,
+  feedCollection,
+  ownCollection,
+  put,
+  putIfNewer,
+  remove,
+  type Change,
+  type Collection,
+} from './store/collection';
+export { DeviceStore, NotSaved, setAside } from './store/device-store';
+export { alone, type Disk, type DiskChange, type Peers } from './store/disk';
+export { Sync, type OfflineFeature, type SyncOptions, type SyncStatus } from './sync';

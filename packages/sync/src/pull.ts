@@ -1,0 +1,64 @@
+import { getChanges, type Call } from '@safety/contract';
+import { z } from 'zod';
+import { cachedCollection, FEED, put, putIfNewer, remove } from './store/collection';
+import type { DeviceStore } from './store/device-store';
+import type { RowKey } from './store/disk';
+
+/** One row, from the end of the first whole pull onwards. */
+export const pullState = cachedCollection(
+  'pull',
+  z.object({
+    id: z.literal('pull'),
+    cursor: z.string(),
+    pulledAt: z.string(),
+    /** The server's clock minus the device's. */
+    clockOffsetMs: z.number(),
+  }),
+);
+
+const nameOf = ({ table, id }: RowKey): string => `${table} ${id}`;
+
+/** Returns a function that brings the device's copy of every feed up to date. */
+export function createPull(store: DeviceStore, call: Call): () => Promise<void> {
+  // Kept between calls, so that a long pull goes on where a lost signal stopped it. Only a finished
+  // pull's cursor is stored, since it is only then that the rows left unconfirmed are dropped.
+  let nextPage: string | undefined;
+  let unconfirmed = new Map<string, RowKey>();
+
+  return async () => {
+    for (;;) {
+      const [state] = await store.read(pullState);
+      const page = await call(getChanges, { query: { cursor: nextPage ?? state?.cursor } });
+      const clockOffsetMs = Date.parse(page.serverTime) - Date.now();
+      if (page.afresh) {
+        const held = await store.scan(FEED);
+        unconfirmed = new Map(held.map(({ table, id }) => [nameOf({ table, id }), { table, id }]));
+      }
+
+      const changes = page.changes.map(({ feed, id, row }) => {
+        const table = { table: FEED + feed };
+        return row ? putIfNewer(table, { ...row, id }) : remove(table, id);
+      });
+      for (const change of changes) unconfirmed.delete(nameOf(change));
+      if (page.more) {
+        await store.write(changes);
+        nextPage = page.cursor;
+        continue;
+      }
+
+      await store.write([
+        ...changes,
+        ...[...unconfirmed.values()].map((key) => remove(key, key.id)),
+        put(pullState, {
+          id: 'pull',
+          cursor: page.cursor,
+          pulledAt: page.serverTime,
+          clockOffsetMs,
+        }),
+      ]);
+      nextPage = undefined;
+      unconfirmed.clear();
+      return;
+    }
+  };
+}
