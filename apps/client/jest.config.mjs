@@ -1,0 +1,19 @@
+// The phone's code, with the native modules replaced by the fakes in test/. No native code runs.
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/fake-phone.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(react-native|expo|standard-navigation|tinybase|uuid))',
+    'babel',
+  ],
+});
+
+export default { projects: [project('ios'), project('android')], testTimeout: 120_000 };

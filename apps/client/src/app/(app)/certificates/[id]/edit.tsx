@@ -1,0 +1,1 @@
+export { EditCertificate as default } from '../../../../features/certificates/certificate-editor';

@@ -1,0 +1,1 @@
+export { CertificateFile as default } from '../../../../features/certificates/certificate-file';

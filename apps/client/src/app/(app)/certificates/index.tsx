@@ -1,0 +1,1 @@
+export { CertificateList as default } from '../../../features/certificates/certificate-list';

@@ -1,0 +1,1 @@
+export { NewCertificate as default } from '../../../features/certificates/certificate-editor';

@@ -1,0 +1,91 @@
+import { accountFeed, organizationFeed, type Organization, type User } from '@safety/contract';
+import { dateIn, MINUTE, type CalendarDate } from '@safety/domain';
+import { feedCollection, pullState } from '@safety/sync';
+import {
+  createContext,
+  use,
+  useMemo,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { onWake } from '../platform/wake';
+import { Button, EntryScreen, Loading, Notice } from '../ui';
+import { useRow, useRows } from './rows';
+import { useStrings } from './strings';
+import { useSync, useSyncStatus } from './sync-context';
+
+const accounts = feedCollection(accountFeed);
+const organizations = feedCollection(organizationFeed);
+
+interface Account {
+  me: User;
+  organization: Organization;
+  today: CalendarDate;
+}
+
+const AccountContext = createContext<Account | null>(null);
+
+function everyMinute(onTick: () => void): () => void {
+  const timer = setInterval(onTick, MINUTE);
+  const stopWaking = onWake(onTick);
+  return () => {
+    clearInterval(timer);
+    stopWaking();
+  };
+}
+
+function FirstPull({ children }: PropsWithChildren): ReactNode {
+  const t = useStrings();
+  const sync = useSync();
+  const failed = useSyncStatus(({ pullFailed }) => pullFailed);
+  return (
+    <EntryScreen title={t('firstPull')}>
+      {failed ? (
+        <Notice tone="warning" message={t('firstPullFailed')}>
+          <Button label={t('tryAgain')} onPress={() => sync.syncNow()} />
+          {children}
+        </Notice>
+      ) : (
+        <Loading />
+      )}
+    </EntryScreen>
+  );
+}
+
+/**
+ * Holds the app back until the device has had one whole pull, so that no list is wrongly empty.
+ * `wayOut` is offered if that pull fails.
+ */
+export function AccountGate({
+  wayOut,
+  children,
+}: PropsWithChildren<{ wayOut: ReactNode }>): ReactNode {
+  const sync = useSync();
+  const pulled = useRow(pullState, 'pull');
+  const me = useRows(accounts)?.[0];
+  const organization = useRows(organizations)?.[0];
+  const today = useSyncExternalStore(
+    everyMinute,
+    () => organization && dateIn(organization.timeZone, sync.now()),
+  );
+  const account = useMemo(
+    () => (me && organization && today ? { me, organization, today } : null),
+    [me, organization, today],
+  );
+
+  if (pulled && account) return <AccountContext value={account}>{children}</AccountContext>;
+  const reading = !sync.store.isLoaded(accounts) || !sync.store.isLoaded(organizations);
+  return reading ? null : <FirstPull>{wayOut}</FirstPull>;
+}
+
+function useAccount(): Account {
+  const account = use(AccountContext);
+  if (!account) throw new Error('This screen belongs inside AccountGate.');
+  return account;
+}
+
+export const useMe = (): User => useAccount().me;
+export const useOrganization = (): Organization => useAccount().organization;
+/** The date in the organization's time zone. */
+export const useToday = (): CalendarDate => useAccount().today;

@@ -1,0 +1,102 @@
+import { ApiError, check } from '@safety/contract';
+import { useState, type ReactNode } from 'react';
+import {
+  useForm as useHookForm,
+  useWatch,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { Notice, useErrorText, useProblemText, type InputProps } from '../ui';
+
+interface FormOptions<Values, Output> {
+  /** The contract's schema, so that the form and the server judge alike. */
+  schema: z.ZodType<Output>;
+  /** In the order of the fields on screen. */
+  initial: Values;
+  save: (values: Output) => Promise<unknown>;
+  /** Words for an error, where the usual ones would not do. */
+  explain?: (error: unknown) => string | undefined;
+}
+
+interface Form<Values> {
+  values: Values;
+  /** The props that tie an input of the kit to one value. */
+  field: <Name extends keyof Values & string>(
+    name: Name,
+  ) => Omit<InputProps<Values[Name]>, 'label'>;
+  submit: () => Promise<void>;
+  submitting: boolean;
+  /** Leaving now would lose something. */
+  unsaved: boolean;
+  /** Why saving failed, if no field is to blame. */
+  notice: ReactNode;
+}
+
+export function useForm<Values extends FieldValues, Output>({
+  schema,
+  initial,
+  save,
+  explain,
+}: FormOptions<Values, Output>): Form<Values> {
+  const problemText = useProblemText();
+  const errorText = useErrorText();
+  const { control, formState, handleSubmit, setError, setValue } = useHookForm<
+    Values,
+    unknown,
+    Output
+  >({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver(values) {
+      const { value, problems } = check(schema, values);
+      if (!problems) return { values: value, errors: {} };
+      const errors = Object.entries(problems).map(([path, problem]) => [
+        path.split('.')[0],
+        { type: 'schema', message: problemText(problem) },
+      ]);
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+    },
+  });
+  const values = useWatch({ control }) as Values;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const [attention, setAttention] = useState({ name: '', count: 0 });
+
+  function pointAtFirst(faults: object): boolean {
+    const name = Object.keys(initial).find((candidate) => candidate in faults);
+    if (name) setAttention(({ count }) => ({ name, count: count + 1 }));
+    return name !== undefined;
+  }
+
+  const submit = handleSubmit(async (output) => {
+    try {
+      await save(output);
+    } catch (error) {
+      const fields = (error instanceof ApiError && error.fields) || {};
+      if (!pointAtFirst(fields))
+        return setError('root', { message: explain?.(error) ?? errorText(error) });
+      for (const [name, message] of Object.entries(fields))
+        setError(name as Path<Values>, { message: problemText({ message }) });
+    }
+  }, pointAtFirst);
+
+  return {
+    values,
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) =>
+        setValue(name as string as Path<Values>, value as PathValue<Values, Path<Values>>, {
+          shouldDirty: true,
+          shouldValidate: name in errors,
+        }),
+      error: errors[name]?.message as string | undefined,
+      attention: attention.name === name ? attention.count : 0,
+    }),
+    submit: () => (isSubmitting ? Promise.resolve() : submit()),
+    submitting: isSubmitting,
+    unsaved: isDirty && !isSubmitting && !isSubmitSuccessful,
+    notice: errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null,
+  };
+}

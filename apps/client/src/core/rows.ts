@@ -1,0 +1,50 @@
+import type { Input, JsonEndpoint } from '@safety/contract';
+import {
+  entriesOf,
+  outbox,
+  type Collection,
+  type Command,
+  type DeviceStore,
+  type Entry,
+} from '@safety/sync';
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useSync } from './sync-context';
+
+function useStored<T>(collection: Collection, select: (store: DeviceStore) => T): T {
+  const { store } = useSync();
+  const [failure, setFailure] = useState<Error>();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      store.load(collection).then(onChange, setFailure);
+      return store.subscribe(collection, onChange);
+    },
+    [store, collection],
+  );
+  const value = useSyncExternalStore(subscribe, () => select(store));
+  // A table that cannot be read must not pass for an empty one.
+  if (failure) throw failure;
+  return value;
+}
+
+/** A table of the device's store, kept current. Undefined while it is read from the disk. */
+export function useRows<Row extends { id: string }>(
+  collection: Collection<Row>,
+): readonly Row[] | undefined {
+  return useStored(collection, (store) => store.rows(collection));
+}
+
+/** One row, kept current. Undefined while it is read from the disk; null if there is none. */
+export function useRow<Row extends { id: string }>(
+  collection: Collection<Row>,
+  id: string,
+): Row | null | undefined {
+  return useStored(collection, (store) =>
+    store.isLoaded(collection) ? (store.get(collection, id) ?? null) : undefined,
+  );
+}
+
+/** A command's entries that the server has yet to confirm, oldest first. */
+export function useEntries<E extends JsonEndpoint>(command: Command<E>): Entry<Input<E>>[] {
+  const entries = useRows(outbox);
+  return useMemo(() => entriesOf(command, entries ?? []), [command, entries]);
+}

@@ -1,0 +1,2 @@
+export { Sessions } from './sessions';
+export { SessionsProvider, SignedIn } from './sessions-context';

@@ -1,0 +1,191 @@
+import {
+  ApiError,
+  createClient,
+  logout,
+  renewSession,
+  type Call,
+  type SignedIn,
+} from '@safety/contract';
+import { advanceAge, freshAge, HOUR, SECOND, SESSION_LIFETIME_MS } from '@safety/domain';
+import { outbox, Sync, type OfflineFeature } from '@safety/sync';
+import { openDisk } from '../../platform/disk';
+import { openPeers } from '../../platform/peers';
+import { serverUrl } from '../../platform/server-url';
+import { openShelf } from '../../platform/shelf';
+import { storedSession, unsentCounts, type StoredSession } from './stored-session';
+
+type SignOutReason = 'asked' | 'refused' | 'tooLongOffline';
+
+export type SessionState =
+  | { status: 'opening' }
+  /** The device's storage could not be read, which is not a sign-out. */
+  | { status: 'unreadable' }
+  | { status: 'signedOut'; unsent: number; reason?: SignOutReason }
+  | { status: 'signedIn'; userId: string; sync: Sync; credential: { token: string } };
+
+const RENEW_AFTER_MS = HOUR;
+const RENEW_TIMEOUT_MS = 10 * SECOND;
+
+const callWith = (token: string): Call => createClient({ serverUrl, token: () => token });
+
+/** Who is signed in on this device, with their open store. Every tab follows the one stored session. */
+export class Sessions {
+  state: SessionState = { status: 'opening' };
+  /** For the endpoints that need no sign-in. */
+  readonly call = createClient({ serverUrl });
+
+  private readonly listeners = new Set<() => void>();
+  private readonly tabs = openPeers('session');
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly features: readonly OfflineFeature[]) {
+    this.tabs.listen(() => void this.syncNow());
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Opens the stored session if need be, and sends and pulls what there is. Never rejects. */
+  async syncNow(): Promise<void> {
+    await this.refresh((sync) => sync.syncNow());
+  }
+
+  /** As `syncNow`, but leaves entries that are backing off to their timers. */
+  async poll(): Promise<void> {
+    await this.refresh((sync) => sync.poll());
+  }
+
+  async begin({ token, user }: SignedIn): Promise<void> {
+    await this.signOut();
+    await this.inTurn(async () => {
+      const session = { token, userId: user.id, age: freshAge(Date.now()) };
+      await storedSession.write(session);
+      await this.follow(session);
+    });
+    this.tabs.announce([]);
+    void this.syncNow();
+  }
+
+  signOut(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.status !== 'signedIn') return;
+      // Offline, the server's session runs out by itself; the device no longer has its token.
+      callWith(this.state.credential.token)(logout, {}).catch(() => undefined);
+      await this.end('asked');
+    });
+  }
+
+  private async refresh(work: (sync: Sync) => Promise<void>): Promise<void> {
+    try {
+      const session = await this.inTurn(() => this.restore());
+      if (!session || this.state.status !== 'signedIn') return;
+      const working = work(this.state.sync);
+      const renewed = session.age.ageMs > RENEW_AFTER_MS && (await this.renew(session));
+      if (renewed) await this.ifStill(session.token, () => storedSession.write(renewed));
+      await working;
+    } catch {
+      if (this.state.status === 'opening') this.publish({ status: 'unreadable' });
+    }
+  }
+
+  private async restore(): Promise<StoredSession | null> {
+    const stored = await storedSession.read();
+    let session = stored && { ...stored, age: advanceAge(stored.age, Date.now()) };
+    if (session && session.age.ageMs >= SESSION_LIFETIME_MS) {
+      // The device's clock may be wrong, so the server has the last word if it can be reached.
+      session = await this.renew(session);
+      if (!session) return this.end('tooLongOffline').then(() => null);
+    }
+    // A full disk must not lock anyone out of their work.
+    if (session) await storedSession.write(session).catch(() => undefined);
+    await this.follow(session);
+    return session;
+  }
+
+  private async renew(session: StoredSession): Promise<StoredSession | null> {
+    try {
+      const { token } = await callWith(session.token)(
+        renewSession,
+        {},
+        { timeoutMs: RENEW_TIMEOUT_MS },
+      );
+      return { ...session, token, age: freshAge(Date.now()) };
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 401) this.refused(session.token);
+      return null;
+    }
+  }
+
+  private refused(token: string): void {
+    this.ifStill(token, () => this.end('refused')).catch(() => undefined);
+  }
+
+  /** An answer may arrive after this sign-in has given way to another. */
+  private ifStill(token: string, work: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      if ((await storedSession.read())?.token === token) await work();
+    });
+  }
+
+  private async end(reason: SignOutReason): Promise<void> {
+    const stored = await storedSession.read();
+    // The store is opened if it is not yet, so that it can be cleared and its unsent work counted.
+    if (stored && this.state.status !== 'signedIn') await this.leave(await this.open(stored));
+    await storedSession.remove();
+    this.tabs.announce([]);
+    await this.follow(null, reason);
+  }
+
+  /** Brings this tab into line with the stored session. */
+  private async follow(session: StoredSession | null, reason?: SignOutReason): Promise<void> {
+    const { state } = this;
+    if (state.status === 'signedIn') {
+      if (state.userId === session?.userId) return void (state.credential.token = session.token);
+      this.publish({ status: 'opening' });
+      await this.leave(state);
+    }
+    if (session) return this.publish(await this.open(session));
+    if (state.status === 'signedOut' && !reason) return;
+    reason ??= state.status === 'signedIn' ? 'asked' : undefined;
+    this.publish({ status: 'signedOut', reason, unsent: await unsentCounts.total() });
+  }
+
+  private async open({
+    userId,
+    token,
+  }: StoredSession): Promise<SessionState & { status: 'signedIn' }> {
+    // Each store has its own, so that one account's work can never leave under another's token.
+    const credential = { token };
+    const sync = await Sync.open({
+      userId,
+      features: this.features,
+      disk: await openDisk(userId),
+      shelf: openShelf(userId),
+      peers: openPeers(`account-${userId}`),
+      connection: { serverUrl, token: () => credential.token },
+      onTokenRefused: () => this.refused(credential.token),
+    });
+    return { status: 'signedIn', userId, sync, credential };
+  }
+
+  private async leave({ userId, sync }: { userId: string; sync: Sync }): Promise<void> {
+    // Neither a full nor a failing disk may keep someone signed in.
+    await Promise.allSettled([
+      unsentCounts.set(userId, sync.store.rows(outbox)?.length ?? 0),
+      sync.close('own work'),
+    ]);
+  }
+
+  private publish(state: SessionState): void {
+    this.state = state;
+    for (const listener of this.listeners) listener();
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.lastTurn.then(() => this.tabs.exclusively('change', work));
+    this.lastTurn = result.catch(() => undefined);
+    return result;
+  }
+}

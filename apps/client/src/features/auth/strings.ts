@@ -1,0 +1,40 @@
+import { defineStrings } from '../../ui';
+
+export const useStrings = defineStrings('auth', {
+  en: {
+    signIn: 'Sign in',
+    signInMessage: 'Use the account that your company gave you.',
+    email: 'E-mail',
+    password: 'Password',
+    unavailable: 'Sign-in unavailable, try again',
+    refused: 'You were signed out. Sign in to carry on.',
+    tooLongOffline: 'This device has been offline for 30 days. Connect and sign in to carry on.',
+    unsent_one:
+      '{{count}} item on this device is still unsent. It is sent when the person who made it signs in.',
+    unsent_other:
+      '{{count}} items on this device are still unsent. They are sent when the person who made them signs in.',
+    invitation: 'Choose a password',
+    invitationMessage: 'With it you can sign in on any phone, tablet or computer.',
+    newPassword: 'New password',
+    newPasswordHint: 'At least {{min}} characters. A few unrelated words work well.',
+    accept: 'Save and sign in',
+    replacesSession:
+      'Someone is signed in here. Going on signs them out; their unsent work stays on this device.',
+    noToken: 'This link is incomplete. Open the whole link from your invitation.',
+    toSignIn: 'Go to Sign in',
+    signOut: 'Sign out',
+    signOutQuestion: 'Sign out?',
+    signOutMessage: 'Your drafts stay on this device. Signing in again needs a connection.',
+    signOutUnsent_one:
+      '{{count}} item is still unsent. It stays on this device, with your drafts, and is sent when you sign in here again.',
+    signOutUnsent_other:
+      '{{count}} items are still unsent. They stay on this device, with your drafts, and are sent when you sign in here again.',
+    profile: 'Profile',
+    name: 'Name',
+    organization: 'Organization',
+    role: 'Role',
+    worker: 'Worker',
+    supervisor: 'Supervisor',
+    admin: 'Admin',
+  },
+});

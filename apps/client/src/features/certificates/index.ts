@@ -1,0 +1,2 @@
+export { CertificatesNeedingAttention } from './certificates-needing-attention';
+export { certificatesOffline } from './offline';

@@ -1,0 +1,3 @@
+import { alone, type Peers } from '@safety/sync';
+
+export const openPeers: (topic: string) => Peers = () => alone;

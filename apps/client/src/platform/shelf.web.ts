@@ -1,0 +1,60 @@
+import { NoConnection } from '@safety/contract';
+import type { FileShelf, Transfer } from '@safety/sync';
+import { openKeyValues } from './key-values.web';
+
+const blobsOf = (userId: string): ReturnType<typeof openKeyValues<Blob>> =>
+  openKeyValues(`files-${userId}`);
+
+/** Unlike fetch, XMLHttpRequest reports an upload's progress. */
+function exchange(
+  method: string,
+  { url, headers, signal, onProgress }: Transfer,
+  body?: Blob,
+): Promise<{ status: number; blob: Blob }> {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(method, url);
+    request.responseType = 'blob';
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+    (body ? request.upload : request).onprogress = ({ loaded }) => onProgress(loaded);
+    request.onload = () => resolve({ status: request.status, blob: request.response as Blob });
+    request.onerror = request.onabort = () => reject(new NoConnection());
+    signal.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
+}
+
+export function openShelf(userId: string): FileShelf {
+  const blobs = blobsOf(userId);
+  return {
+    async add(key, source, type) {
+      const part =
+        typeof source === 'string' ? await (await fetch(source)).blob() : new Uint8Array(source);
+      const blob = new Blob([part], { type });
+      await blobs.write([[key, blob]]);
+      return blob.size;
+    },
+    has: async (key) => (await blobs.get(key)) !== undefined,
+    remove: (key) => blobs.write([[key, null]]),
+    async upload(key, transfer) {
+      const { status, blob } = await exchange('PUT', transfer, await blobs.get(key));
+      return { status, body: await blob.text() };
+    },
+    async download({ key, size }, transfer) {
+      const { status, blob } = await exchange('GET', transfer);
+      if (status !== 200 || blob.size !== size) throw new NoConnection();
+      await blobs.write([[key, blob]]);
+    },
+  };
+}
+
+export async function lendFile(
+  userId: string,
+  key: string,
+): Promise<{ uri: string; release(): void }> {
+  const blobs = blobsOf(userId);
+  const blob = await blobs.get(key).finally(() => blobs.close());
+  if (!blob) throw new Error('The file is not on this device.');
+  const uri = URL.createObjectURL(blob);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}

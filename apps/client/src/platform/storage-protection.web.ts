@@ -1,0 +1,3 @@
+export function protectStorage(): Promise<boolean> {
+  return navigator.storage.persist();
+}

@@ -1,0 +1,121 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Field, useInputStyles, type InputProps } from './field';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { useStrings } from './strings';
+import { Text } from './text';
+import { makeStyles, space } from './theme';
+import { Touchable } from './touchable';
+
+const useStyles = makeStyles(({ colors }) => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  chosen: {
+    backgroundColor: colors.primaryTint,
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+}));
+
+const GLYPHS = { radio: [Circle, CircleDot], checkbox: [Square, SquareCheck] } as const;
+
+interface OptionProps {
+  role: keyof typeof GLYPHS;
+  checked: boolean;
+  invalid: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function Option({ checked, invalid, children, ...props }: OptionProps): ReactNode {
+  const styles = useStyles();
+  const input = useInputStyles();
+  return (
+    <Touchable
+      {...props}
+      aria-checked={checked}
+      style={[input.box, styles.option, invalid && input.invalid, checked && styles.chosen]}
+      activeStyle={checked ? styles.chosen : undefined}
+    >
+      <Icon
+        glyph={GLYPHS[props.role][checked ? 1 : 0]}
+        color={checked ? 'primary' : 'muted'}
+        size={24}
+      />
+      {children}
+    </Touchable>
+  );
+}
+
+export function Checkbox({ value, onChange, ...field }: InputProps<boolean>): ReactNode {
+  const t = useStrings();
+  return (
+    <Field {...field} unlabelled>
+      {(control) => (
+        <Option
+          {...control}
+          role="checkbox"
+          checked={value}
+          invalid={control['aria-invalid']}
+          onPress={() => onChange(!value)}
+        >
+          <Column grow>
+            <Text variant="strong">{field.label}</Text>
+          </Column>
+          {field.mark && (
+            <Column>
+              <Text variant="small" color="muted">
+                {t(field.mark)}
+              </Text>
+            </Column>
+          )}
+        </Option>
+      )}
+    </Field>
+  );
+}
+
+interface ChoiceProps<Value> extends Omit<InputProps<Value>, 'value'> {
+  value: Value | null;
+  options: readonly { value: Value; label: string }[];
+}
+
+/** One of a few options, all in view. */
+export function Choice<Value extends string>({
+  value,
+  onChange,
+  options,
+  ...field
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field {...field}>
+      {(control) => (
+        <View {...control} role="radiogroup" style={styles.options}>
+          {options.map((option) => (
+            <Option
+              key={option.value}
+              role="radio"
+              checked={option.value === value}
+              invalid={control['aria-invalid']}
+              onPress={() => onChange(option.value)}
+            >
+              <Text>{option.label}</Text>
+            </Option>
+          ))}
+        </View>
+      )}
+    </Field>
+  );
+}

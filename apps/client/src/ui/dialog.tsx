@@ -1,0 +1,94 @@
+import { use, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from './button';
+import { Row } from './layout';
+import { PaneContext } from './list-detail';
+import { OverlayContext, type Overlays } from './overlay-context';
+import { useStrings } from './strings';
+import { Text } from './text';
+import { makeStyles, RADIUS, space } from './theme';
+
+const useStyles = makeStyles(({ colors, gutter }) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: '100%',
+    gap: space.md,
+    padding: gutter,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS,
+    outlineWidth: 0,
+  },
+  // Room for the focus ring of the controls inside.
+  scroller: { flexGrow: 0, marginHorizontal: -space.xs },
+  body: { gap: space.lg, padding: space.xs },
+}));
+
+export function useOverlays(): Overlays {
+  return use(OverlayContext);
+}
+
+/** Shown with `useOverlays().ask`. */
+export function Dialog({
+  title,
+  actions,
+  children,
+}: {
+  title: string;
+  actions: ReactNode;
+  children?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      <ScrollView
+        style={styles.scroller}
+        contentContainerStyle={styles.body}
+        keyboardShouldPersistTaps="handled"
+      >
+        <PaneContext value="list">{children}</PaneContext>
+      </ScrollView>
+      <Row wrap>{actions}</Row>
+    </View>
+  );
+}
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+/** Returns a function that asks a yes-or-no question. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const t = useStrings();
+  const { ask } = useOverlays();
+  return async ({ title, message, confirmLabel, cancelLabel = t('cancel'), destructive }) => {
+    const answer = await ask<boolean>((close) => (
+      <Dialog
+        title={title}
+        actions={
+          <>
+            <Button grow label={cancelLabel} onPress={() => close(false)} />
+            <Button
+              grow
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              onPress={() => close(true)}
+            />
+          </>
+        }
+      >
+        {message ? <Text>{message}</Text> : null}
+      </Dialog>
+    ));
+    return answer ?? false;
+  };
+}

@@ -1,0 +1,123 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { createContext, use, useEffect, useId, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { useStrings } from './strings';
+import { Text } from './text';
+import { fonts, makeStyles, RADIUS, space } from './theme';
+
+/** Scrolls the screen to a view. */
+export const RevealContext = createContext<(view: View) => void>(() => undefined);
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Marks whichever is the exception on this form. */
+  mark?: 'required' | 'optional';
+  /** Each new number above 0 scrolls the screen to this field. */
+  attention?: number;
+}
+
+export interface InputProps<Value> extends FieldProps {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** What ties a control to its label, hint and error for a screen reader. */
+interface ControlProps {
+  'aria-label': string;
+  'aria-invalid': boolean;
+  'aria-describedby': string | undefined;
+}
+
+export const useInputStyles = makeStyles(({ colors, target, fontSize }) => ({
+  box: {
+    minHeight: target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: RADIUS,
+  },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: space.md,
+    borderRadius: RADIUS,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize,
+  },
+}));
+
+interface Props extends FieldProps {
+  /** For a control that shows its label itself. */
+  unlabelled?: boolean;
+  children: (control: ControlProps) => ReactNode;
+}
+
+/** A control with its label above and its hint and error below. */
+export function Field({
+  label,
+  hint,
+  error,
+  mark,
+  attention,
+  unlabelled,
+  children,
+}: Props): ReactNode {
+  const t = useStrings();
+  const notesId = useId();
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useEffect(() => {
+    if (attention && view.current) reveal(view.current);
+  }, [attention, reveal]);
+  const hasNotes = Boolean(error) || Boolean(hint);
+
+  return (
+    <View ref={view} collapsable={false} style={{ gap: 6 }}>
+      {!unlabelled && (
+        <Row justify="space-between" align="baseline">
+          <Text variant="strong">{label}</Text>
+          {mark && (
+            <Column>
+              <Text variant="small" color="muted">
+                {t(mark)}
+              </Text>
+            </Column>
+          )}
+        </Row>
+      )}
+      {children({
+        'aria-label': label,
+        'aria-invalid': Boolean(error),
+        'aria-describedby': hasNotes ? notesId : undefined,
+      })}
+      {hasNotes && (
+        <View id={notesId} style={{ gap: space.xs }}>
+          {error ? (
+            <View role="alert" aria-live="polite">
+              <Row gap="sm" align="flex-start">
+                <Icon glyph={CircleAlert} color="danger" size={18} />
+                <Text variant="label" color="danger">
+                  {error}
+                </Text>
+              </Row>
+            </View>
+          ) : null}
+          {hint ? (
+            <Text variant="small" color="muted">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,174 @@
+import { router, usePathname } from 'expo-router';
+import Menu from 'lucide-react-native/icons/menu';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { TagMark } from './brand';
+import { Icon, type Glyph } from './icon';
+import { List } from './list';
+import { Screen } from './screen';
+import { useStrings } from './strings';
+import { Text } from './text';
+import { makeStyles, space, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+export interface Destination {
+  href: string;
+  label: string;
+  /** Where `label` is too long for a tab. */
+  tabLabel?: string;
+  icon: Glyph;
+}
+
+const TABS = 4;
+const MORE = '/more';
+
+const useStyles = makeStyles(({ colors, layout }) => ({
+  tabs: { flexDirection: 'row', backgroundColor: colors.ink },
+  side: { width: layout === 'desk' ? 236 : 96, backgroundColor: colors.ink },
+  brand: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: layout === 'desk' ? 'flex-start' : 'center',
+    gap: space.md,
+    paddingHorizontal: 20,
+    paddingVertical: space.sm,
+    marginBottom: space.sm,
+  },
+  item: {
+    alignItems: 'center',
+    borderColor: 'transparent',
+    ...{
+      phone: {
+        flex: 1,
+        minHeight: 60,
+        justifyContent: 'center',
+        gap: 2,
+        borderTopWidth: 4,
+      } as const,
+      tablet: {
+        minHeight: 68,
+        justifyContent: 'center',
+        gap: space.xs,
+        borderLeftWidth: 4,
+        paddingRight: 4,
+      } as const,
+      desk: {
+        minHeight: 44,
+        flexDirection: 'row',
+        gap: space.md,
+        paddingHorizontal: space.lg,
+        borderLeftWidth: 4,
+      } as const,
+    }[layout],
+  },
+  raised: { backgroundColor: colors.inkRaised },
+  current: { backgroundColor: colors.inkRaised, borderColor: colors.signal },
+}));
+
+function goTo(href: string): void {
+  // A browser's Back retraces every step. On a phone, a destination starts again from its top.
+  if (Platform.OS === 'web') return router.navigate(href);
+  router.dismissTo('/');
+  if (href !== '/') router.push(href);
+}
+
+function Item({ destination, current }: { destination: Destination; current: boolean }): ReactNode {
+  const styles = useStyles();
+  const { href, label, tabLabel = label, icon } = destination;
+  const color = current ? 'onInk' : 'onInkMuted';
+  return (
+    <Touchable
+      href={href}
+      onPress={() => goTo(href)}
+      {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
+      style={[styles.item, current && styles.current]}
+      activeStyle={styles.raised}
+    >
+      <Icon glyph={icon} color={color} />
+      {useTheme().layout === 'desk' ? (
+        <Text variant={current ? 'strong' : 'body'} color={color}>
+          {label}
+        </Text>
+      ) : (
+        <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {tabLabel}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const leadsTo =
+  (pathname: string) =>
+  ({ href }: Destination): boolean =>
+    pathname === href || pathname.startsWith(`${href}/`);
+
+/** A phone's bottom tabs. */
+export function Tabs({ destinations }: { destinations: readonly Destination[] }): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const more = { href: MORE, label: t('more'), icon: Menu };
+  const tabs =
+    destinations.length > TABS + 1 ? [...destinations.slice(0, TABS), more] : destinations;
+  const current = tabs.find(leadsTo(usePathname())) ?? more;
+  return (
+    <View role="navigation" aria-label={t('navigation')} style={styles.tabs}>
+      {tabs.map((tab) => (
+        <Item key={tab.href} destination={tab} current={tab === current} />
+      ))}
+    </View>
+  );
+}
+
+/** A tablet's rail, or a desk's sidebar. */
+export function SideBar({
+  destinations,
+  title,
+}: {
+  destinations: readonly Destination[];
+  title: string;
+}): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const current = destinations.find(leadsTo(usePathname()));
+  return (
+    <View role="navigation" aria-label={t('navigation')} style={styles.side}>
+      <View style={styles.brand}>
+        <TagMark size={34} />
+        {useTheme().layout === 'desk' && (
+          <Text variant="strong" color="onInk" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      <ScrollView>
+        {destinations.map((destination) => (
+          <Item
+            key={destination.href}
+            destination={destination}
+            current={destination === current}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The destinations that a phone's tabs have no room for. */
+export function MoreScreen({ destinations }: { destinations: readonly Destination[] }): ReactNode {
+  const t = useStrings();
+  const data = destinations
+    .slice(TABS)
+    .map((destination) => ({ ...destination, id: destination.href }));
+  return (
+    <Screen title={t('more')} kind="form">
+      <List
+        label={t('more')}
+        source={{ data }}
+        row={({ label, icon, href }) => ({ title: label, icon, href })}
+        empty={null}
+      />
+    </Screen>
+  );
+}

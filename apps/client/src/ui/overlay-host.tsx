@@ -1,0 +1,94 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { takeDismissKey } from './dismiss-key';
+import { Notice } from './notice';
+import { OverlayContext, type Overlays } from './overlay-context';
+import { makeStyles, RADIUS, space, type Tone } from './theme';
+
+const TOAST_MS = 6000;
+
+const useStyles = makeStyles(({ colors, layout }) => ({
+  fill: { flex: 1 },
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: layout === 'phone' ? 'flex-end' : 'center',
+    padding: space.md,
+    backgroundColor: colors.scrim,
+  },
+  toasts: {
+    position: 'absolute',
+    top: 76,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    borderRadius: RADIUS,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
+  },
+}));
+
+const covered = { inert: true, 'aria-hidden': true };
+
+/**
+ * Draws dialogs and toasts over its children only. They are not native modals, so whatever lies
+ * outside the host, such as an alarm, is never covered.
+ */
+export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const [dialogs, setDialogs] = useState<{ id: number; element: ReactNode }[]>([]);
+  const [toast, setToast] = useState<{ message: string; tone: Tone }>();
+
+  useEffect(() => {
+    const timer = toast && setTimeout(() => setToast(undefined), TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const overlays = useMemo(
+    (): Overlays => ({
+      toast: (message, tone = 'valid') => setToast({ message, tone }),
+      ask: (draw) =>
+        new Promise((resolve) => {
+          const close: Parameters<typeof draw>[0] = (result) => {
+            letGo();
+            setDialogs((open) => open.filter((dialog) => dialog.element !== element));
+            resolve(result);
+          };
+          const letGo = takeDismissKey(close);
+          const element = draw(close);
+          setDialogs((open) => [
+            ...open,
+            { id: (open.at(-1)?.id ?? performance.now()) + 1, element },
+          ]);
+        }),
+    }),
+    [],
+  );
+
+  return (
+    <OverlayContext value={overlays}>
+      <View style={styles.fill}>
+        <View style={styles.fill} {...(dialogs.length > 0 && covered)}>
+          {children}
+        </View>
+        {dialogs.map(({ id, element }, index) => (
+          <View key={id} style={styles.scrim} {...(index < dialogs.length - 1 && covered)}>
+            {element}
+          </View>
+        ))}
+        {toast && (
+          <View style={styles.toasts}>
+            <View style={styles.toast}>
+              <Notice {...toast} />
+            </View>
+          </View>
+        )}
+      </View>
+    </OverlayContext>
+  );
+}

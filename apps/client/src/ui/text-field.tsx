@@ -1,0 +1,71 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { IconButton } from './button';
+import { Field, useInputStyles, type InputProps } from './field';
+import { useStrings } from './strings';
+import { space } from './theme';
+
+const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+
+/** The keyboard and autofill for each kind of text. */
+const KINDS = {
+  text: {},
+  paragraph: { multiline: true, textAlignVertical: 'top' },
+  email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
+  password: { ...verbatim, autoComplete: 'current-password' },
+  newPassword: { ...verbatim, autoComplete: 'new-password' },
+} satisfies Record<string, TextInputProps>;
+
+interface Props extends InputProps<string> {
+  kind?: keyof typeof KINDS;
+  /** What the keyboard's Enter key does. */
+  onSubmit?: () => unknown;
+}
+
+export function TextField({
+  value,
+  onChange,
+  kind = 'text',
+  onSubmit,
+  ...field
+}: Props): ReactNode {
+  const t = useStrings();
+  const styles = useInputStyles();
+  const [shown, setShown] = useState(false);
+  const secret = kind === 'password' || kind === 'newPassword';
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (field.attention) input.current?.focus();
+  }, [field.attention]);
+
+  return (
+    <Field {...field}>
+      {(control) => (
+        <View style={[styles.box, control['aria-invalid'] && styles.invalid]}>
+          <TextInput
+            {...control}
+            {...KINDS[kind]}
+            ref={input}
+            value={value}
+            onChangeText={onChange}
+            onSubmitEditing={onSubmit && (() => void onSubmit())}
+            secureTextEntry={secret && !shown}
+            style={[
+              styles.input,
+              kind === 'paragraph' && { minHeight: 96, paddingVertical: space.md },
+            ]}
+          />
+          {secret && (
+            <IconButton
+              label={t(shown ? 'hidePassword' : 'showPassword')}
+              icon={shown ? EyeOff : Eye}
+              onPress={() => setShown(!shown)}
+            />
+          )}
+        </View>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useTheme } from './theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** Makes it a link. In a browser it can then be opened in a new tab. */
+  href?: string;
+  /** With `href`, replaces the usual way of going there. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** While pressed or hovered. The default is a tint. */
+  activeStyle?: StyleProp<ViewStyle>;
+}
+
+/** What every control of the kit is pressed through. */
+export function Touchable({ href, onPress, style, activeStyle, ...props }: Props): ReactNode {
+  const { colors } = useTheme();
+  const role = props.role ?? (href ? 'link' : 'button');
+
+  function press(event: GestureResponderEvent): void {
+    const { metaKey, ctrlKey, shiftKey } = event as unknown as Partial<MouseEvent>;
+    if (href && [metaKey, ctrlKey, shiftKey].includes(true)) return;
+    event.preventDefault();
+    if (onPress) onPress();
+    else if (href) router.push(href);
+  }
+
+  // react-native-web answers the space bar on buttons only.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || !['checkbox', 'radio'].includes(role) || props.disabled) return;
+    event.preventDefault();
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      {...props}
+      {...(Platform.OS === 'web' && { href, onKeyDown })}
+      role={role}
+      onPress={press}
+      style={({ pressed, hovered }) => [
+        style,
+        (pressed || hovered) && (activeStyle ?? { backgroundColor: colors.mutedTint }),
+      ]}
+    />
+  );
+}

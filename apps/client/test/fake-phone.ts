@@ -1,0 +1,91 @@
+// Stands in for the native side: the keychain, SQLite and the file system, each in memory.
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://safety.example.com/';
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
+  };
+});
+
+// Real SQLite, compiled to WebAssembly, so that the statements themselves are tested.
+jest.mock('expo-sqlite', () => {
+  const engine = jest.requireActual('sql.js/dist/sql-wasm-inline.js')();
+  const databases = new Map();
+  return {
+    async openDatabaseAsync(name) {
+      const db = databases.get(name) ?? new (await engine).Database();
+      databases.set(name, db);
+      return {
+        execAsync: async (sql) => db.exec(sql),
+        runAsync: async (sql, ...values) => db.run(sql, values),
+        async getAllAsync(sql, ...values) {
+          const rows = [];
+          db.each(sql, values, (row) => rows.push(row));
+          return rows;
+        },
+        async withTransactionAsync(task) {
+          db.run('begin');
+          try {
+            await task();
+            db.run('commit');
+          } catch (error) {
+            db.run('rollback');
+            throw error;
+          }
+        },
+        closeAsync: async () => undefined,
+      };
+    },
+  };
+});
+
+jest.mock('expo-file-system', () => {
+  const contents = new Map();
+  class Directory {
+    create = jest.fn();
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+  }
+  class File extends Directory {
+    static downloadFileAsync = jest.fn();
+    get exists() {
+      return contents.has(this.uri);
+    }
+    get size() {
+      return contents.get(this.uri).length;
+    }
+    write = (bytes) => void contents.set(this.uri, bytes);
+    delete = () => void contents.delete(this.uri);
+    copy = async (target) => target.write(contents.get(this.uri));
+    move = (target) => this.copy(target).then(this.delete);
+  }
+  File.prototype.upload = jest.fn();
+  return {
+    contents,
+    Directory,
+    File,
+    Paths: { document: 'file:///documents', cache: 'file:///cache' },
+  };
+});
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
