@@ -1,11 +1,10 @@
 import { Sessions } from './features/auth';
-import { certificatesOffline } from './features/certificates';
+import { certificatesOffline } from './features/certificates/offline';
+import { documentsOffline } from './features/documents/offline';
+import { submissionsOffline } from './features/submissions/offline';
 import { runInBackground } from './platform/background-task';
 
 /** Shared by the screens and the background task, so that one store and one outbox serve both. */
-// prettier-ignore
-export const sessions = new Sessions([
-  certificatesOffline,
-]);
+export const sessions = new Sessions([documentsOffline, submissionsOffline, certificatesOffline]);
 
 runInBackground(() => sessions.syncNow());

@@ -1,25 +1,17 @@
+import { readdirSync } from 'node:fs';
+
 export const ID = '11111111-1111-4111-8111-111111111111';
-const now = new Date().toISOString();
+const NOW = new Date().toISOString();
 
-export const me = { id: ID, orgId: ID, name: 'Ada Admin', email: 'ada@example.com', role: 'admin' };
+/** Each file in feeds/ gives one row for each of a feature's feeds, so that every route has something to show. */
+const rows = Object.assign(
+  {},
+  ...readdirSync('test/feeds').map((file) =>
+    jest.requireActual(`./feeds/${file}`).rows({ ID, NOW }),
+  ),
+);
 
-/** One row of each feed, all with the one id, so that every route has something to show. */
-const rows = {
-  organization: { name: 'Ridgeline', timeZone: 'America/Vancouver' },
-  account: me,
-  certificates: {
-    userId: ID,
-    name: 'First aid',
-    issuer: 'Harbour School',
-    issuedOn: '2024-03-01',
-    expiresOn: '2027-03-01',
-    fileKey: ID,
-    verifiedAt: null,
-    updatedAt: now,
-    deleted: false,
-    rowVersion: 1,
-  },
-};
+export const me = rows.account;
 
 /** Answers the pull, and is out of reach for everything else. */
 export function answerPulls() {
@@ -27,7 +19,7 @@ export function answerPulls() {
   global.fetch = jest.fn(async (url) => {
     if (!url.startsWith('https://safety.example.com/api/changes'))
       throw new TypeError('Network request failed');
-    const page = { afresh: false, changes, cursor: 'c', more: false, serverTime: now };
+    const page = { afresh: false, changes, cursor: 'c', more: false, serverTime: NOW };
     return { status: 200, text: async () => JSON.stringify(page) };
   });
 }

@@ -6,15 +6,24 @@ import { startJobs } from './core/jobs';
 import { closeServices, openServices, type ServiceOptions } from './core/services';
 import { auth, authenticate } from './features/auth';
 import { certificates } from './features/certificates';
+import { documents } from './features/documents';
+import { folders } from './features/folders';
 import { organization } from './features/organization';
 import { people } from './features/people';
+import { privacy } from './features/privacy';
+import { submissions } from './features/submissions';
+import { templates } from './features/templates';
 
-// prettier-ignore
 export const features: readonly Feature[] = [
   organization,
   people,
   auth,
+  folders,
   certificates,
+  templates,
+  documents,
+  submissions,
+  privacy,
 ];
 
 export interface ServerOptions extends ServiceOptions {

@@ -11,3 +11,8 @@ export * from './auth';
 export * from './certificates';
 export * from './organization';
 export * from './people';
+export * from './documents';
+export * from './folders';
+export * from './privacy';
+export * from './submissions';
+export * from './templates';

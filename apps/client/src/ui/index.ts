@@ -26,3 +26,4 @@ export { Text } from './text';
 export { TextField } from './text-field';
 export { ThemeProvider } from './theme-provider';
 export { useUnsavedGuard } from './unsaved-guard';
+export { Select } from './select';

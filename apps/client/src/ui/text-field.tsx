@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
 import { Field, useInputStyles, type InputProps } from './field';
 import { useStrings } from './strings';
@@ -13,6 +13,18 @@ const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false
 const KINDS = {
   text: {},
   paragraph: { multiline: true, textAlignVertical: 'top' },
+  // iOS's decimal pad has no minus sign, and a browser cannot ask it for one.
+  number: {
+    ...verbatim,
+    keyboardType: Platform.select({
+      ios: 'numbers-and-punctuation',
+      android: 'numeric',
+      default: 'decimal-pad',
+    }),
+  },
+  phone: { ...verbatim, inputMode: 'tel', autoComplete: 'tel' },
+  code: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
+  verbatim: { ...verbatim, autoComplete: 'off' },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },

@@ -1,6 +1,7 @@
 import type { User } from '@safety/contract';
 import type { FeedSource } from './changes/feed-source';
 import type { OrgContext } from './context';
+import type { DB } from './database/tables';
 import type { FileRule } from './files/attachments';
 import type { Route } from './http/route';
 import type { JobHandler } from './jobs';
@@ -11,6 +12,15 @@ export interface PersonChange {
   after: User;
 }
 
+export interface Erasure {
+  userId: string;
+  /** Whether training and signed safety records stay under the person's name. */
+  records: 'named' | 'anonymous';
+}
+
+/** `kept` is for a table that holds nothing of a person beyond their id and the record itself. */
+type ErasureRule = 'kept' | ((context: OrgContext, erasure: Erasure) => Promise<unknown>);
+
 /** What a feature gives the server. `create-server.ts` lists the features. */
 export interface Feature {
   routes?: readonly Route[];
@@ -19,4 +29,6 @@ export interface Feature {
   fileRules?: readonly FileRule[];
   /** Runs in the transaction that adds or changes the person. */
   onPersonChanged?: (context: OrgContext, change: PersonChange) => Promise<void>;
+  /** What an approved deletion request does to each of the feature's tables that refers to people. */
+  erase?: Partial<Record<keyof DB, ErasureRule>>;
 }
