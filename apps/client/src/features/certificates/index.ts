@@ -1,2 +1,1 @@
 export { CertificatesNeedingAttention } from './certificates-needing-attention';
-export { certificatesOffline } from './offline';
