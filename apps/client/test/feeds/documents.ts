@@ -1,0 +1,10 @@
+export const rows = ({ ID, NOW }) => ({
+  documents: {
+    folderId: ID,
+    title: 'Lockout',
+    kind: 'sop',
+    fileKey: ID,
+    fileSize: 1000,
+    publishedAt: NOW,
+  },
+});

@@ -1,0 +1,3 @@
+export const rows = ({ ID }) => ({
+  folders: { orgId: ID, parentId: null, name: 'Procedures' },
+});
