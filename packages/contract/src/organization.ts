@@ -1,8 +1,8 @@
 import { canonicalTimeZone } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from './core/endpoint';
-import { feed } from './core/feed';
-import { id, label } from './core/schemas';
+import { feed, rowVersion } from './core/feed';
+import { id, idParams, label } from './core/schemas';
 
 const timeZone = z
   .string()
@@ -21,10 +21,39 @@ export const newOrganizationSchema = z.object({
 });
 export type NewOrganization = z.infer<typeof newOrganizationSchema>;
 
-const organizationSchema = z.object({ id, name: z.string(), timeZone: z.string() });
+const organizationSchema = z.object({ id, name: z.string(), timeZone: z.string(), rowVersion });
 export type Organization = z.infer<typeof organizationSchema>;
 
 export const organizationFeed = feed('organization', organizationSchema);
+
+export const putOrganization = endpoint({
+  method: 'PUT',
+  path: '/org',
+  summary: "Set the organization's name and time zone",
+  access: admins,
+  body: z.object({ name: label, timeZone }),
+  response: organizationSchema,
+});
+
+const siteSchema = z.object({
+  id,
+  name: z.string(),
+  /** No longer offered as a choice. */
+  closed: z.boolean(),
+});
+export type Site = z.infer<typeof siteSchema>;
+
+export const sitesFeed = feed('sites', siteSchema);
+
+export const putSite = endpoint({
+  method: 'PUT',
+  path: '/sites/:id',
+  summary: 'Create, rename, close or reopen a site',
+  access: admins,
+  params: idParams,
+  body: z.object({ name: label, closed: z.boolean().default(false) }),
+  response: siteSchema,
+});
 
 export const getPlan = endpoint({
   method: 'GET',

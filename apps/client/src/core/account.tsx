@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { onWake } from '../platform/wake';
 import { Button, EntryScreen, Loading, Notice } from '../ui';
+import { useKeptPlan } from './known-plan';
 import { useRow, useRows } from './rows';
 import { useStrings } from './strings';
 import { useSync, useSyncStatus } from './sync-context';
@@ -65,6 +66,7 @@ export function AccountGate({
   const pulled = useRow(pullState, 'pull');
   const me = useRows(accounts)?.[0];
   const organization = useRows(organizations)?.[0];
+  useKeptPlan(organization?.rowVersion);
   const today = useSyncExternalStore(
     everyMinute,
     () => organization && dateIn(organization.timeZone, sync.now()),

@@ -1,4 +1,5 @@
 import { capAt, type Instant } from '@safety/domain';
+import { sql } from 'kysely';
 import type { OrgContext } from './context';
 import { jsonb } from './database/sql';
 import { sha256 } from './tokens';
@@ -26,6 +27,21 @@ export async function recordHistory(
   await db
     .insertInto('history')
     .values({ ...entry, orgId, actorId, at: now, data: data && jsonb(data) })
+    .execute();
+}
+
+/** For an erasure rule: takes these fields out of the history of a person's records. */
+export async function scrubHistory(
+  { db, orgId }: OrgContext,
+  whose: { subjectId: string; kind?: string },
+  fields: readonly string[],
+): Promise<void> {
+  await db
+    .updateTable('history')
+    // A fingerprint is a hash of the values, so it would confirm a guess at them.
+    .set({ data: sql`data - ${fields}::text[]`, fingerprint: null })
+    .where((eb) => eb.and({ ...whose, orgId }))
+    .where(sql<boolean>`data ?| ${fields}::text[]`)
     .execute();
 }
 

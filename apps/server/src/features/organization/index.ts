@@ -2,6 +2,7 @@ import { organizationFeed } from '@safety/contract';
 import { feedSource } from '../../core/changes/feed-source';
 import type { Feature } from '../../core/feature';
 import { routes } from './routes';
+import { siteSource } from './sites';
 
 export { createOrganization } from './queries';
 
@@ -11,5 +12,6 @@ export const organization: Feature = {
     feedSource(organizationFeed, ({ db, orgId }) =>
       db.selectFrom('organizations').selectAll().where('id', '=', orgId),
     ),
+    siteSource,
   ],
 };

@@ -1,4 +1,5 @@
-import { getPlan, putPlan } from '@safety/contract';
+import { randomUUID } from 'node:crypto';
+import { getPlan, putOrganization, putPlan, putSite } from '@safety/contract';
 import type { AccessCase } from '@safety/testing/access-case';
 
 export const cases: AccessCase[] = [
@@ -7,6 +8,24 @@ export const cases: AccessCase[] = [
     endpoint: putPlan,
     by: 'admin',
     arrange: async () => ({ body: { plan: 'pro', planActive: false } }),
+    colleague: 'allowed',
+    outsider: 'unaware',
+  },
+  {
+    endpoint: putOrganization,
+    by: 'admin',
+    arrange: async ({ id }) => ({ body: { name: 'Renamed', timeZone: 'UTC' }, secret: id }),
+    colleague: 'allowed',
+    outsider: 'unaware',
+  },
+  {
+    endpoint: putSite,
+    by: 'admin',
+    async arrange({ admin }) {
+      const params = { id: randomUUID() };
+      await admin.call(putSite, { params, body: { name: 'Quarry' } });
+      return { params, body: { name: 'Renamed' }, secret: 'Quarry' };
+    },
     colleague: 'allowed',
     outsider: 'unaware',
   },

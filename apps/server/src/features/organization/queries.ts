@@ -1,4 +1,4 @@
-import type { NewOrganization } from '@safety/contract';
+import type { NewOrganization, Organization } from '@safety/contract';
 import type { Plan } from '@safety/domain';
 import type { OrgContext } from '../../core/context';
 import { recordHistory } from '../../core/history';
@@ -16,8 +16,17 @@ export async function createOrganization(
   await recordHistory(context, { kind: 'organization', recordId: orgId, action: 'created', data });
 }
 
-export async function changeOrganization(context: OrgContext, data: Plan): Promise<void> {
+export async function changeOrganization(
+  context: OrgContext,
+  data: Plan | Pick<Organization, 'name' | 'timeZone'>,
+): Promise<Organization & Plan> {
   const { db, orgId } = context;
-  await db.updateTable('organizations').set(data).where('id', '=', orgId).execute();
+  const changed = await db
+    .updateTable('organizations')
+    .set(data)
+    .where('id', '=', orgId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await recordHistory(context, { kind: 'organization', recordId: orgId, action: 'changed', data });
+  return changed;
 }

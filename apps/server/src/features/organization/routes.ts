@@ -1,13 +1,21 @@
-import { getPlan, putPlan } from '@safety/contract';
+import { getPlan, putOrganization, putPlan, putSite } from '@safety/contract';
 import { inTransaction } from '../../core/context';
 import { route } from '../../core/http/route';
 import { changeOrganization } from './queries';
+import { saveSite } from './sites';
 
 export const routes = [
   route(getPlan, ({ caller }) => Promise.resolve(caller)),
 
-  route(putPlan, async (context, { body }) => {
-    await inTransaction(context, (tx) => changeOrganization(tx, body));
-    return body;
-  }),
+  route(putPlan, (context, { body }) =>
+    inTransaction(context, (tx) => changeOrganization(tx, body)),
+  ),
+
+  route(putOrganization, (context, { body }) =>
+    inTransaction(context, (tx) => changeOrganization(tx, body)),
+  ),
+
+  route(putSite, (context, { params, body }) =>
+    inTransaction(context, (tx) => saveSite(tx, { ...body, id: params.id })),
+  ),
 ];

@@ -1,17 +1,18 @@
-import { accountFeed } from '@safety/contract';
-import { feedSource } from '../../core/changes/feed-source';
 import type { Feature } from '../../core/feature';
+import { erase } from './erase';
+import { feeds } from './feeds';
+import { photoFiles } from './photos';
 import { routes } from './routes';
-import { selectUsers } from './users';
+import { vacateTeams } from './teams';
 
+export { addPerson, changePerson } from './changes';
 export { inWorkingSet, isReadable } from './scope';
-export { addPerson, readUser } from './users';
+export { readUser } from './users';
 
 export const people: Feature = {
   routes,
-  feeds: [
-    feedSource(accountFeed, (context) =>
-      selectUsers(context).select('xid').where('id', '=', context.caller.id),
-    ),
-  ],
+  feeds,
+  fileRules: [photoFiles],
+  onPersonChanged: vacateTeams,
+  erase,
 };

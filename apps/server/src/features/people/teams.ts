@@ -1,35 +1,49 @@
 import type { Team } from '@safety/contract';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { isAnyOf, takeTurn } from '../../core/database/sql';
+import type { DB } from '../../core/database/tables';
+import type { PersonChange } from '../../core/feature';
 import { recordHistory } from '../../core/history';
 import { invalid } from '../../core/http/refusals';
 import { redrawWorkingSets } from './scope';
+import { selectDirectory, selectSupervisors } from './users';
 
-function findTeam({ db, orgId }: OrgContext, id: string): Promise<Team | undefined> {
+export function selectTeams({ db, orgId }: OrgContext): SelectQueryBuilder<DB, 'teams', Team> {
   const memberIds = sql<string[]>`array(
     select user_id from team_members where (org_id, team_id) = (teams.org_id, teams.id)
   )`;
   return db
     .selectFrom('teams')
-    .selectAll()
-    .select(memberIds.as('memberIds'))
-    .where((eb) => eb.and({ orgId, id }))
+    .select(['id', 'orgId', 'name', 'supervisorId', memberIds.as('memberIds')])
+    .where('orgId', '=', orgId);
+}
+
+export function teamIdsOf(
+  { db, orgId }: OrgContext,
+  userId: string,
+): SelectQueryBuilder<DB, 'teamMembers', { teamId: string }> {
+  return db
+    .selectFrom('teamMembers')
+    .select('teamId')
+    .where((eb) => eb.and({ orgId, userId }));
+}
+
+function findTeam(context: OrgContext, id: string): Promise<Team | undefined> {
+  return selectTeams(context)
+    .where((eb) => eb.and({ id, deleted: false }))
     .executeTakeFirst();
 }
 
-async function checkPeople({ db, orgId }: OrgContext, team: Team): Promise<void> {
-  const people = await db
-    .selectFrom('users')
-    .select(['id', 'role'])
-    .where('orgId', '=', orgId)
-    .where(isAnyOf('id', [team.supervisorId, ...team.memberIds]))
-    .execute();
-  const roles = new Map(people.map(({ id, role }) => [id, role]));
-  if ((roles.get(team.supervisorId) ?? 'worker') === 'worker') {
-    throw invalid({ supervisorId: 'Choose a supervisor or an admin of this organization.' });
+async function checkPeople(context: OrgContext, { supervisorId, memberIds }: Team): Promise<void> {
+  if (!(await selectSupervisors(context).where('id', '=', supervisorId).executeTakeFirst())) {
+    throw invalid({ supervisorId: 'Choose an active supervisor or admin of this organization.' });
   }
-  if (!team.memberIds.every((id) => roles.has(id))) {
+  const members = await selectDirectory(context)
+    .where(isAnyOf('id', memberIds))
+    .where('anonymous', '=', false)
+    .execute();
+  if (members.length < memberIds.length) {
     throw invalid({ memberIds: 'Choose people of this organization.' });
   }
 }
@@ -39,17 +53,17 @@ function affectedPeople(before: Team | undefined, after: Team): string[] {
   const [was, is] = [new Set(before?.memberIds), new Set(after.memberIds)];
   const moved = [...was, ...is].filter((id) => was.has(id) !== is.has(id));
   if (moved.length === 0 && before?.supervisorId === after.supervisorId) return [];
-  return [...moved, after.supervisorId, (before ?? after).supervisorId];
+  return [...moved, after.supervisorId, (before ?? after).supervisorId].filter((id) => id !== null);
 }
 
-export async function saveTeam(context: OrgContext, given: Team): Promise<Team> {
+async function writeTeam(
+  context: OrgContext,
+  before: Team | undefined,
+  team: Team,
+  deleted = false,
+): Promise<void> {
   const { db, orgId } = context;
-  const team = { ...given, memberIds: [...new Set(given.memberIds)] };
-  const { memberIds, ...row } = team;
-  await takeTurn(context, 'people');
-  await checkPeople(context, team);
-  const before = await findTeam(context, team.id);
-
+  const { memberIds, ...row } = { ...team, deleted };
   await db
     .insertInto('teams')
     .values(row)
@@ -66,11 +80,42 @@ export async function saveTeam(context: OrgContext, given: Team): Promise<Team> 
       .execute();
   }
   await redrawWorkingSets(context, affectedPeople(before, team));
-  await recordHistory(context, {
-    kind: 'team',
-    recordId: team.id,
-    action: before ? 'changed' : 'created',
-    data: team,
-  });
+  const action = deleted ? 'deleted' : before ? 'changed' : 'created';
+  await recordHistory(context, { kind: 'team', recordId: team.id, action, data: team });
+}
+
+export async function saveTeam(context: OrgContext, given: Team): Promise<Team> {
+  const team = { ...given, memberIds: [...new Set(given.memberIds)] };
+  await takeTurn(context, 'people');
+  await checkPeople(context, team);
+  await writeTeam(context, await findTeam(context, team.id), team);
   return team;
+}
+
+export async function removeTeam(context: OrgContext, id: string): Promise<void> {
+  await takeTurn(context, 'people');
+  const team = await findTeam(context, id);
+  if (team) await writeTeam(context, team, { ...team, supervisorId: null, memberIds: [] }, true);
+}
+
+/**
+ * Takes their teams from someone who can no longer supervise. Shutting a person out must not wait
+ * for a successor, and no team may seem to be looked after when it is not.
+ */
+export async function vacateTeams(
+  context: OrgContext,
+  { before, after }: PersonChange,
+): Promise<void> {
+  if (!before || (after.active && after.role !== 'worker')) return;
+  for (const team of await selectTeams(context).where('supervisorId', '=', after.id).execute()) {
+    await writeTeam(context, team, { ...team, supervisorId: null });
+  }
+}
+
+export async function leaveTeams(context: OrgContext, userId: string): Promise<void> {
+  const teams = await selectTeams(context).where('id', 'in', teamIdsOf(context, userId)).execute();
+  for (const team of teams) {
+    const memberIds = team.memberIds.filter((id) => id !== userId);
+    await writeTeam(context, team, { ...team, memberIds });
+  }
 }

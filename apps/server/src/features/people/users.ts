@@ -1,48 +1,54 @@
-import { randomUUID } from 'node:crypto';
-import { ApiError, type NewUser, type User } from '@safety/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import type { DirectoryEntry, listUsers, Page, User } from '@safety/contract';
+import { foldText } from '@safety/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { z } from 'zod';
 import type { OrgContext } from '../../core/context';
-import { violates } from '../../core/database/sql';
+import { readPage } from '../../core/database/paging';
 import type { DB } from '../../core/database/tables';
-import { recordHistory } from '../../core/history';
 import { notFound } from '../../core/http/refusals';
 
 type InOrg = Pick<OrgContext, 'db' | 'orgId'>;
+type Selection<Row> = SelectQueryBuilder<DB, 'users', Row>;
 
-export function selectUsers({ db, orgId }: InOrg): SelectQueryBuilder<DB, 'users', User> {
+export function selectDirectory({ db, orgId }: InOrg): Selection<DirectoryEntry> {
   return db
     .selectFrom('users')
-    .select(['id', 'orgId', 'name', 'email', 'role'])
+    .select(['id', 'name', 'jobTitle', 'photoKey', 'active'])
     .where('orgId', '=', orgId);
+}
+
+/** Those who can be given a team. */
+export function selectSupervisors(context: InOrg): Selection<DirectoryEntry> {
+  return selectDirectory(context).where('active', '=', true).where('role', '!=', 'worker');
+}
+
+export function selectUsers(context: InOrg): Selection<User> {
+  return selectDirectory(context)
+    .select(['orgId', 'email', 'role', 'anonymous', 'phone', 'employeeNumber', 'siteId'])
+    .select([
+      sql<string | null>`'/api/files/' || photo_key`.as('photoUrl'),
+      sql<boolean>`exists (
+        select from mfa_factors f where (f.org_id, f.user_id) = (users.org_id, users.id)
+      )`.as('mfaEnabled'),
+    ]);
 }
 
 export function readUser(context: InOrg, id: string): Promise<User> {
   return selectUsers(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
-function explainTakenAddress(error: unknown): never {
-  if (!violates(error, 'users_email_key')) throw error;
-  const message = 'Someone already has this e-mail address.';
-  throw new ApiError(409, 'email_taken', message, { email: message });
+export function searchTextOf({ name, email, jobTitle, employeeNumber }: Partial<User>): string {
+  return foldText([name, email, jobTitle, employeeNumber].join('\n'));
 }
 
-export async function addPerson(context: OrgContext, details: NewUser): Promise<User> {
-  const id = randomUUID();
-  await context.db
-    .insertInto('users')
-    .values({ ...details, id, orgId: context.orgId })
-    .execute()
-    .catch(explainTakenAddress);
-  await recordHistory(context, {
-    kind: 'user',
-    recordId: id,
-    subjectId: id,
-    action: 'created',
-    data: details,
-  });
-  const after = await readUser(context, id);
-  for (const { onPersonChanged } of context.features) {
-    await onPersonChanged?.(context, { before: null, after });
+export function findUsers(
+  context: InOrg,
+  { search = '', status, role, siteId, cursor }: z.output<typeof listUsers.query>,
+): Promise<Page<User>> {
+  const active = status && status === 'active';
+  let query = selectUsers(context).where((eb) => eb.and({ active, role, siteId }));
+  for (const word of foldText(search).match(/\S+/g) ?? []) {
+    query = query.where(sql<boolean>`strpos(search_text, ${word}) > 0`);
   }
-  return after;
+  return readPage(query, { by: sql`left(search_text, 60)`, id: 'id' }, cursor);
 }

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { removeBytesJob } from '../../core/files/erase-files';
 
-export const privacy: Feature = {};
+export const privacy: Feature = { jobs: [removeBytesJob] };

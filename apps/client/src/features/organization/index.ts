@@ -1,0 +1,2 @@
+export { usePlan, useSites } from './data';
+export { Paid } from './paid';

@@ -1,0 +1,43 @@
+import { hasPaidFeatures } from '@safety/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useMe, useSync, useSyncStatus } from '../../core';
+import { isWebBuild } from '../../platform/build';
+import { Badge, Button, Card, Column, Loading, Notice, Row, Text } from '../../ui';
+import { usePlan } from './data';
+import { useStrings } from './strings';
+
+/** Draws its children on an active Pro plan, and otherwise the locked card, headed `feature`. */
+export function Paid({ feature, children }: PropsWithChildren<{ feature: string }>): ReactNode {
+  const t = useStrings();
+  const sync = useSync();
+  const plan = usePlan();
+  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const isAdmin = useMe().role === 'admin';
+
+  if (plan === null && offline) {
+    return (
+      <Notice tone="warning" message={t('planUnknown')}>
+        <Button label={t('tryAgain')} onPress={() => sync.syncNow()} />
+      </Notice>
+    );
+  }
+  if (!plan) return <Loading />;
+  if (hasPaidFeatures(plan)) return children;
+  return (
+    <Card tone="warning">
+      <Column gap="sm">
+        <Badge label={t('locked')} icon={Lock} tone="warning" />
+        <Text variant="heading">{feature}</Text>
+        <Text color="muted">
+          {t(plan.plan === 'pro' ? 'lockedLapsed' : 'lockedFree')} {!isAdmin && t('askAdmin')}
+        </Text>
+      </Column>
+      {isAdmin && isWebBuild && (
+        <Row>
+          <Button label={t('changePlan')} href="/organization" />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import { defineStrings } from '../../ui';
+
+export const useStrings = defineStrings('organization', {
+  en: {
+    locked: 'Locked',
+    lockedFree: 'Your organization is on the Free plan, which does not include this.',
+    lockedLapsed: 'Your organization’s Pro plan is not active.',
+    askAdmin: 'Ask your admin about it.',
+    changePlan: 'Change the plan',
+    planUnknown: 'Connect once, so that this device can learn your organization’s plan.',
+    tryAgain: 'Try again',
+  },
+});

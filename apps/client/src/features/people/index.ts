@@ -1,0 +1,1 @@
+export { useDirectory } from './data';

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, type NewUser, type User, type UserChanges } from '@safety/contract';
+import type { OrgContext } from '../../core/context';
+import { takeTurn, violates } from '../../core/database/sql';
+import { recordHistory } from '../../core/history';
+import { conflict, invalid } from '../../core/http/refusals';
+import { keepAnAdmin } from './last-admin';
+import { readUser, searchTextOf } from './users';
+
+function explainViolation(error: unknown): never {
+  if (violates(error, 'users_email_key')) {
+    const email = 'Someone already has this e-mail address.';
+    throw new ApiError(409, 'email_taken', email, { email });
+  }
+  if (violates(error, 'users_employee_number_key')) {
+    const employeeNumber = 'Someone already has this employee number.';
+    throw new ApiError(409, 'employee_number_taken', employeeNumber, { employeeNumber });
+  }
+  if (violates(error, 'users_site_fkey')) {
+    throw invalid({ siteId: 'Choose a site of this organization.' });
+  }
+  throw error;
+}
+
+/** Puts a change that has been written in the history, and tells every feature of it. */
+async function announce(
+  context: OrgContext,
+  id: string,
+  before: User | null,
+  data: UserChanges,
+): Promise<User> {
+  const after = await readUser(context, id);
+  const turn = after.active ? 'reactivated' : 'deactivated';
+  const action = !before ? 'created' : before.active === after.active ? 'changed' : turn;
+  await recordHistory(context, { kind: 'user', recordId: id, subjectId: id, action, data });
+  for (const { onPersonChanged } of context.features) {
+    await onPersonChanged?.(context, { before, after });
+  }
+  return after;
+}
+
+/** Call it in a transaction. */
+export async function addPerson(context: OrgContext, details: NewUser): Promise<User> {
+  const id = randomUUID();
+  await context.db
+    .insertInto('users')
+    .values({ ...details, id, orgId: context.orgId, searchText: searchTextOf(details) })
+    .execute()
+    .catch(explainViolation);
+  return announce(context, id, null, details);
+}
+
+/** Call it in a transaction. Changes to one organization's people and teams take turns. */
+export async function changePerson(
+  context: OrgContext,
+  id: string,
+  wanted: UserChanges & { anonymous?: true },
+): Promise<User> {
+  await takeTurn(context, 'people');
+  const before = await readUser(context, id);
+  const changes: typeof wanted = Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => value !== before[field as keyof User]),
+  );
+  if (Object.keys(changes).length === 0) return before;
+  if (before.anonymous) throw conflict('This person was made anonymous and cannot be changed.');
+  // Their request was let in just before they were deactivated, and must not undo an erasure.
+  if (!before.active && context.actorId === id) throw conflict('This account is deactivated.');
+
+  const after = { ...before, ...changes };
+  await keepAnAdmin(context, before, after);
+  await context.db
+    .updateTable('users')
+    .set({ ...changes, searchText: searchTextOf(after) })
+    .where('id', '=', id)
+    .execute()
+    .catch(explainViolation);
+  return announce(context, id, before, changes);
+}
