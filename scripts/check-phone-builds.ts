@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from './expo';
 
-const ANDROID = ['INTERNET', 'VIBRATE'];
+const ANDROID = ['ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE'];
 const IOS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',

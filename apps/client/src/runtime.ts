@@ -1,10 +1,18 @@
 import { Sessions } from './features/auth';
 import { certificatesOffline } from './features/certificates/offline';
 import { documentsOffline } from './features/documents/offline';
+import { loneWorkerOffline } from './features/lone-worker/offline';
 import { submissionsOffline } from './features/submissions/offline';
+import { trainingOffline } from './features/training/offline';
 import { runInBackground } from './platform/background-task';
 
 /** Shared by the screens and the background task, so that one store and one outbox serve both. */
-export const sessions = new Sessions([documentsOffline, submissionsOffline, certificatesOffline]);
+export const sessions = new Sessions([
+  documentsOffline,
+  submissionsOffline,
+  certificatesOffline,
+  trainingOffline,
+  loneWorkerOffline,
+]);
 
 runInBackground(() => sessions.syncNow());

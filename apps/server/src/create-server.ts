@@ -4,24 +4,30 @@ import type { Feature } from './core/feature';
 import { listen } from './core/http/listen';
 import { startJobs } from './core/jobs';
 import { closeServices, openServices, type ServiceOptions } from './core/services';
+import { alerts } from './features/alerts';
 import { auth, authenticate } from './features/auth';
 import { certificates } from './features/certificates';
 import { documents } from './features/documents';
 import { folders } from './features/folders';
+import { loneWorker } from './features/lone-worker';
 import { organization } from './features/organization';
 import { people } from './features/people';
 import { privacy } from './features/privacy';
 import { submissions } from './features/submissions';
 import { templates } from './features/templates';
+import { training } from './features/training';
 
 export const features: readonly Feature[] = [
   organization,
   people,
   auth,
+  alerts,
   folders,
   certificates,
   templates,
   documents,
+  training,
+  loneWorker,
   submissions,
   privacy,
 ];
@@ -47,6 +53,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   try {
     stops.push(await listen(services, authenticate, options.webApp));
     stops.push(await startJobs(services));
+    for (const { start } of features) if (start) stops.push(await start(services));
   } catch (error) {
     await close();
     throw error;

@@ -7,12 +7,15 @@ export * from './core/health';
 export * from './core/problems';
 export * from './core/schemas';
 
+export * from './alerts';
 export * from './auth';
 export * from './certificates';
-export * from './organization';
-export * from './people';
 export * from './documents';
 export * from './folders';
+export * from './lone-worker';
+export * from './organization';
+export * from './people';
 export * from './privacy';
 export * from './submissions';
 export * from './templates';
+export * from './training';

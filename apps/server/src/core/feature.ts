@@ -1,6 +1,6 @@
 import type { User } from '@safety/contract';
 import type { FeedSource } from './changes/feed-source';
-import type { OrgContext } from './context';
+import type { OrgContext, Services } from './context';
 import type { DB } from './database/tables';
 import type { FileRule } from './files/attachments';
 import type { Route } from './http/route';
@@ -27,6 +27,8 @@ export interface Feature {
   jobs?: readonly JobHandler[];
   feeds?: readonly FeedSource[];
   fileRules?: readonly FileRule[];
+  /** Starts what the feature runs beside the API, and answers a function that stops it. */
+  start?: (services: Services) => Promise<() => Promise<void>>;
   /** Runs in the transaction that adds or changes the person. */
   onPersonChanged?: (context: OrgContext, change: PersonChange) => Promise<void>;
   /** What an approved deletion request does to each of the feature's tables that refers to people. */
