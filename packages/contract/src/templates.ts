@@ -1,1 +1,57 @@
-export {};
+import { FIELD_TYPES, MAX_FIELDS, type FieldDef } from '@safety/domain';
+import { z } from 'zod';
+import { admins, endpoint, everyone } from './core/endpoint';
+import { feed } from './core/feed';
+import { id, idParams, label, text } from './core/schemas';
+
+const MAX_OPTIONS = 1000;
+
+/** A field's shape. `compileForm` checks its meaning: keys, options and formulas. */
+const fieldSchema = z.object({
+  key: z.string(),
+  label: text(500).trim().min(1),
+  type: z.enum(FIELD_TYPES),
+  required: z.boolean().default(false),
+  options: z.array(label).max(MAX_OPTIONS).nullish(),
+  formula: z.string().nullish(),
+  remember: z.boolean().nullish(),
+}) satisfies z.ZodType<FieldDef>;
+
+export const templateVersion = z.int32().min(1);
+
+const templateWriteSchema = z.object({
+  folderId: id,
+  title: label,
+  language: z
+    .string()
+    .max(35)
+    .regex(/^[a-z]{2,3}(-[a-z\d]{1,8})*$/i, 'Give a language code, such as en or fr-CA.'),
+  fields: z.array(fieldSchema).min(1).max(MAX_FIELDS),
+});
+export type TemplateWrite = z.output<typeof templateWriteSchema>;
+
+export const templateSchema = templateWriteSchema.extend({ id, version: templateVersion });
+export type FormTemplate = z.output<typeof templateSchema>;
+
+/** The current version of each template. */
+export const templatesFeed = feed('templates', templateSchema);
+
+export const putTemplate = endpoint({
+  method: 'PUT',
+  path: '/templates/:id',
+  summary: 'Create, move or change a form template. A change publishes its next version',
+  access: admins,
+  params: idParams,
+  body: templateWriteSchema,
+  response: templateSchema,
+});
+
+export const getTemplate = endpoint({
+  method: 'GET',
+  path: '/templates/:id',
+  summary: 'A form template: its current version, or the one named',
+  access: everyone,
+  params: idParams,
+  query: z.object({ version: z.coerce.number<number>().pipe(templateVersion).optional() }),
+  response: templateSchema,
+});

@@ -1,0 +1,76 @@
+import { isDeepStrictEqual } from 'node:util';
+import { templatesFeed, type FormTemplate, type TemplateWrite } from '@safety/contract';
+import type { FieldDef } from '@safety/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { feedSource } from '../../core/changes/feed-source';
+import type { OrgContext } from '../../core/context';
+import { jsonb, takeTurn } from '../../core/database/sql';
+import type { DB } from '../../core/database/tables';
+import { recordHistory } from '../../core/history';
+import { checkFolderId } from '../folders';
+
+/** Each template at `version`, or else at its current one. */
+function selectTemplates(
+  { db, orgId }: OrgContext,
+  version?: number,
+): SelectQueryBuilder<DB, 'templates' | 'templateVersions', FormTemplate> {
+  return db
+    .selectFrom('templates')
+    .innerJoin('templateVersions', (join) =>
+      join.onRef('templateVersions.orgId', '=', 'templates.orgId').onRef('templateId', '=', 'id'),
+    )
+    .select(['id', 'folderId', sql<FieldDef[]>`fields`.as('fields')])
+    .select(['templateVersions.title', 'templateVersions.language', 'templateVersions.version'])
+    .where('templates.orgId', '=', orgId)
+    .where((eb) => eb('templateVersions.version', '=', version ?? eb.ref('templates.version')));
+}
+
+export const templateSource = feedSource(templatesFeed, (context) =>
+  selectTemplates(context).select('xid'),
+);
+
+export function readTemplate(
+  context: OrgContext,
+  id: string,
+  version?: number,
+): Promise<FormTemplate | undefined> {
+  return selectTemplates(context, version).where('id', '=', id).executeTakeFirst();
+}
+
+/** What a version consists of. A property that is null is the same as one that is left out. */
+function contentOf({ title, language, fields }: TemplateWrite): unknown {
+  const withoutNulls = (_: string, value: unknown): unknown => value ?? undefined;
+  return JSON.parse(JSON.stringify({ title, language, fields }, withoutNulls));
+}
+
+export async function saveTemplate(
+  context: OrgContext,
+  id: string,
+  write: TemplateWrite,
+): Promise<FormTemplate> {
+  const { db, orgId, now } = context;
+  const { folderId, title, language, fields } = write;
+  await checkFolderId(context, folderId);
+  await takeTurn(context, id);
+  const current = await readTemplate(context, id);
+  const unchanged = current && isDeepStrictEqual(contentOf(current), contentOf(write));
+  if (unchanged && current.folderId === folderId) return current;
+
+  const version = unchanged ? current.version : (current?.version ?? 0) + 1;
+  const heading = { title, language, version };
+  const row = { ...heading, folderId };
+  await db
+    .insertInto('templates')
+    .values({ ...row, orgId, id })
+    .onConflict((existing) => existing.columns(['orgId', 'id']).doUpdateSet(row))
+    .execute();
+  if (!unchanged) {
+    await db
+      .insertInto('templateVersions')
+      .values({ ...heading, orgId, templateId: id, fields: jsonb(fields), publishedAt: now })
+      .execute();
+  }
+  const action = unchanged ? 'moved' : 'published';
+  await recordHistory(context, { kind: 'template', recordId: id, action, data: row });
+  return { ...write, id, version };
+}

@@ -1,0 +1,103 @@
+import Big from 'big.js';
+import jsep from 'jsep';
+import {
+  addSkippingBlanks,
+  BAD_PLACES,
+  bounded,
+  isPlaces,
+  negate,
+  operations,
+  round,
+  type Outcome,
+} from './arithmetic';
+import type { Problem } from './field';
+
+const MAX_LENGTH = 2000;
+const MAX_DEPTH = 50;
+const GRAMMAR = 'Use numbers, field keys, + − × ÷, brackets, sum(…) and round(x, n).';
+
+type Evaluate = (valueOf: (key: string) => Outcome) => Outcome;
+
+export interface Formula {
+  /** The keys of the fields that it uses. */
+  keys: readonly string[];
+  evaluate: Evaluate;
+}
+
+class NotAFormula extends Error {}
+
+function depthOf(text: string): number {
+  let depth = 0;
+  let deepest = 0;
+  for (const character of text) {
+    if (character === '(') deepest = Math.max(deepest, ++depth);
+    if (character === ')') depth--;
+  }
+  return deepest;
+}
+
+function compileCall(call: jsep.CallExpression, keys: Set<string>): Evaluate {
+  const terms = call.arguments.map((argument) => compileNode(argument, keys));
+  const [x, n, ...more] = terms;
+  if (call.callee.name === 'sum' && x) {
+    return (valueOf) =>
+      terms.reduce<Outcome>((total, term) => addSkippingBlanks(total, term(valueOf)), null);
+  }
+  if (call.callee.name === 'round' && x && n && more.length === 0) {
+    const places = call.arguments[1]?.value;
+    if (typeof places === 'number' && !isPlaces(places)) throw new NotAFormula(BAD_PLACES);
+    return (valueOf) => round(x(valueOf), n(valueOf));
+  }
+  throw new NotAFormula(GRAMMAR);
+}
+
+/** jsep reads far more than our grammar, so whatever is not named here is refused. */
+function compileNode(expression: jsep.Expression, keys: Set<string>): Evaluate {
+  const node = expression as jsep.CoreExpression;
+  if (node.type === 'Literal' && typeof node.value === 'number' && !/e/i.test(node.raw)) {
+    const constant = bounded(new Big(node.raw));
+    return () => constant;
+  }
+  if (node.type === 'Identifier') {
+    const { name } = node;
+    keys.add(name);
+    return (valueOf) => valueOf(name);
+  }
+  if (node.type === 'UnaryExpression' && ['+', '-'].includes(node.operator)) {
+    const argument = compileNode(node.argument, keys);
+    return node.operator === '+' ? argument : (valueOf) => negate(argument(valueOf));
+  }
+  if (node.type === 'BinaryExpression') {
+    const operate = operations[node.operator];
+    const left = compileNode(node.left, keys);
+    const right = compileNode(node.right, keys);
+    if (operate) return (valueOf) => operate(left(valueOf), right(valueOf));
+  }
+  if (node.type === 'CallExpression') return compileCall(node, keys);
+  throw new NotAFormula(GRAMMAR);
+}
+
+export function compileFormula(text: string): Formula | Problem {
+  if (text.trim() === '') return { message: 'Give a formula.' };
+  if (text.length > MAX_LENGTH) {
+    return { message: 'Use at most {{max}} characters.', values: { max: MAX_LENGTH } };
+  }
+  if (depthOf(text) > MAX_DEPTH) {
+    return { message: 'Nest brackets at most {{max}} deep.', values: { max: MAX_DEPTH } };
+  }
+  const plain = text.replace(/−/g, '-').replace(/×/g, '*').replace(/÷/g, '/').replace(/\s/g, ' ');
+  // jsep would take a space for a comma, and so read sum(1 000) as 1 + 0.
+  if (/[^\w .,()*/+-]|[\w.)] +[\w.]/.test(plain)) return { message: GRAMMAR };
+  try {
+    const keys = new Set<string>();
+    const evaluate = compileNode(jsep(plain), keys);
+    return { keys: [...keys], evaluate };
+  } catch (error) {
+    if (error instanceof NotAFormula) return { message: error.message };
+    const position = Math.min(((error as { index?: number }).index ?? 0) + 1, text.length);
+    return {
+      message: 'The formula cannot be read at character {{position}}.',
+      values: { position },
+    };
+  }
+}
