@@ -1,9 +1,17 @@
 // The dev entry: the real server, with a mail server that prints and the app served by Metro.
 import proxy from '@fastify/http-proxy';
-import { createLog, createServer, parseSettings, runProgram, stopOnSignal } from '@safety/server';
+import {
+  createLog,
+  createPool,
+  createServer,
+  parseSettings,
+  runProgram,
+  stopOnSignal,
+} from '@safety/server';
 import { createDatabaseIfMissing } from './databases';
 import { startMailServer } from './mail-server';
 import { prepareSample } from './sample';
+import { localPushSender, localSmsSender } from './senders';
 import { devEnvironment } from './settings';
 
 const [metroUrl = '', occasion] = process.argv.slice(2);
@@ -22,9 +30,14 @@ await runProgram(async () => {
   const settings = parseSettings({ ...devEnvironment(), SMTP_URL: mail.url });
   await createDatabaseIfMissing(settings.DATABASE_URL);
 
+  const log = createLog('warn');
   const server = await createServer({
     settings,
-    log: createLog('warn'),
+    log,
+    senders: {
+      push: localPushSender(createPool(settings.DATABASE_URL, log, { max: 1 }), console.log),
+      sms: localSmsSender(console.log),
+    },
     webApp: async (web) => {
       // A production build tried at this address leaves a service worker that would hide the dev app.
       web.get('/service-worker.js', (_, reply) =>

@@ -96,6 +96,8 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
     /** A typed client for any token. */
     callWith: (token: string) => createClient({ serverUrl: url, token: () => token }),
     sql: async (text: string, ...values) => (await services.pool.query(text, values)).rows,
+    /** Stops the server, and leaves its database, files and mailbox for another. */
+    stop: close,
     async close() {
       await close();
       await Promise.all([mailbox.close(), database.drop(), rm(env.FILES_DIR, { recursive: true })]);

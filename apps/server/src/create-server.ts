@@ -16,6 +16,7 @@ import { privacy } from './features/privacy';
 import { submissions } from './features/submissions';
 import { templates } from './features/templates';
 import { training } from './features/training';
+import type { Senders } from './ports/senders';
 
 export const features: readonly Feature[] = [
   organization,
@@ -35,6 +36,8 @@ export const features: readonly Feature[] = [
 export interface ServerOptions extends ServiceOptions {
   /** Answers every address outside `/api`. */
   webApp?: FastifyPluginAsync;
+  /** Without them, alerts go to the inbox and by e-mail. */
+  senders?: Senders;
 }
 
 export interface Server {
@@ -53,7 +56,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   try {
     stops.push(await listen(services, authenticate, options.webApp));
     stops.push(await startJobs(services));
-    for (const { start } of features) if (start) stops.push(await start(services));
+    for (const { start } of features) {
+      if (start) stops.push(await start(services, options.senders ?? {}));
+    }
   } catch (error) {
     await close();
     throw error;

@@ -8,4 +8,6 @@ export { createLog } from './core/log';
 export { parseSettings, readEnvironment, type Environment } from './core/settings';
 export { runProgram, StartupError, stopOnSignal } from './core/program';
 export { createServer } from './create-server';
+export { sweep } from './features/lone-worker';
+export type { PushSender, SmsSender } from './ports/senders';
 export { sendInvitation, startSession } from './features/auth';

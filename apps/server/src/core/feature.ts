@@ -1,4 +1,5 @@
 import type { User } from '@safety/contract';
+import type { Senders } from '../ports/senders';
 import type { FeedSource } from './changes/feed-source';
 import type { OrgContext, Services } from './context';
 import type { DB } from './database/tables';
@@ -21,14 +22,26 @@ export interface Erasure {
 /** `kept` is for a table that holds nothing of a person beyond their id and the record itself. */
 type ErasureRule = 'kept' | ((context: OrgContext, erasure: Erasure) => Promise<unknown>);
 
+/** A kind of alert, declared by the feature that raises it. Its hooks run in the response's transaction. */
+export interface AlertKind {
+  name: string;
+  /** An urgent alert sounds, goes by SMS too, escalates, and is repeated until it is closed. */
+  urgent: boolean;
+  /** The paragraphs about the record that go in a mail. */
+  describe(context: OrgContext, recordId: string): Promise<string[]>;
+  onAcknowledged?(context: OrgContext, recordId: string): Promise<void>;
+  onClosed?(context: OrgContext, recordId: string, choice: { resume: boolean }): Promise<void>;
+}
+
 /** What a feature gives the server. `create-server.ts` lists the features. */
 export interface Feature {
   routes?: readonly Route[];
   jobs?: readonly JobHandler[];
   feeds?: readonly FeedSource[];
   fileRules?: readonly FileRule[];
+  alertKinds?: readonly AlertKind[];
   /** Starts what the feature runs beside the API, and answers a function that stops it. */
-  start?: (services: Services) => Promise<() => Promise<void>>;
+  start?: (services: Services, senders: Senders) => Promise<() => Promise<void>>;
   /** Runs in the transaction that adds or changes the person. */
   onPersonChanged?: (context: OrgContext, change: PersonChange) => Promise<void>;
   /** What an approved deletion request does to each of the feature's tables that refers to people. */

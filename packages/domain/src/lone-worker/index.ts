@@ -1,1 +1,3 @@
-export {};
+export * from './deadline';
+export * from './position';
+export * from './watch';

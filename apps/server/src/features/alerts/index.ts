@@ -1,3 +1,31 @@
 import type { Feature } from '../../core/feature';
+import { startTimers } from '../../core/timers';
+import { channelsOf } from './channels';
+import { deliveryTimer } from './deliver';
+import { reminderTimer } from './remind';
+import { routes } from './routes';
 
-export const alerts: Feature = {};
+export { alertedAbout } from './queries';
+export { passOn, raiseAgain, raiseAlerts, takeTurnAbout } from './raise';
+export { isReachable, respondersOf } from './responders';
+
+export const alerts: Feature = {
+  routes,
+  start: (services, senders) =>
+    Promise.resolve(
+      startTimers(services, 2, [reminderTimer, ...channelsOf(senders).map(deliveryTimer)]),
+    ),
+  erase: {
+    alerts: ({ db, orgId }, { userId }) =>
+      db
+        .updateTable('alerts')
+        .set({ closingNote: '' })
+        .where((eb) => eb.and({ orgId, subjectId: userId }))
+        .execute(),
+    pushTokens: ({ db }, { userId }) =>
+      db.deleteFrom('pushTokens').where('userId', '=', userId).execute(),
+    alertRecipients: 'kept',
+    alertEvents: 'kept',
+    alertDeliveries: 'kept',
+  },
+};

@@ -1,0 +1,59 @@
+import type { Delivery } from '@safety/contract';
+import type { Services } from '../../core/context';
+import type { Senders } from '../../ports/senders';
+import type { Message } from './message';
+
+export interface Channel {
+  name: Delivery['channel'];
+  /** Which of a recipient's addresses it needs. */
+  address: 'email' | 'token' | 'phone';
+  /** How many messages one server has under way at a time. */
+  atOnce: number;
+  /** Absent if no sender was handed in. */
+  send?: (
+    services: Services,
+    to: { name: string; address: string },
+    message: Message,
+    signal: AbortSignal,
+  ) => Promise<'sent' | 'no_address'>;
+}
+
+export function channelsOf({ push, sms }: Senders): Channel[] {
+  return [
+    {
+      name: 'email',
+      address: 'email',
+      atOnce: 10,
+      async send({ mailer }, to, { headline, standing, details, link }) {
+        const text = [headline, standing, ...details, `Open the alert:\n${link}`].join('\n\n');
+        await mailer.send({ to, subject: headline, text });
+        return 'sent';
+      },
+    },
+    {
+      name: 'push',
+      address: 'token',
+      atOnce: 100,
+      send:
+        push &&
+        (async ({ db }, { address: token }, { alert, headline, standing }, signal) => {
+          const { urgent, id: alertId } = alert;
+          const message = { token, title: headline, body: standing, urgent, data: { alertId } };
+          if ((await push.send(message, signal)) === 'sent') return 'sent';
+          await db.deleteFrom('pushTokens').where('token', '=', token).execute();
+          return 'no_address';
+        }),
+    },
+    {
+      name: 'sms',
+      address: 'phone',
+      atOnce: 10,
+      send:
+        sms &&
+        (async (_, { address }, { headline, standing, link }, signal) => {
+          await sms.send({ to: address, text: `${headline}. ${standing} ${link}` }, signal);
+          return 'sent';
+        }),
+    },
+  ];
+}

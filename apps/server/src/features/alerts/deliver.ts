@@ -1,0 +1,133 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Delivery } from '@safety/contract';
+import { later, MINUTE, SECOND } from '@safety/domain';
+import { sql, type Updateable } from 'kysely';
+import type { Services } from '../../core/context';
+import type { AlertDeliveries } from '../../core/database/tables';
+import type { Timer } from '../../core/timers';
+import type { Channel } from './channels';
+import { composeMessage } from './message';
+
+/** What a killed server had claimed is free again after this. A try is given up a little sooner. */
+const LEASE_MS = 30 * SECOND;
+const TIMEOUT_MS = 25 * SECOND;
+/** How long a shutdown waits for the tries under way. */
+const GRACE_MS = 2 * SECOND;
+const LONGEST_WAIT_MS = MINUTE;
+/** About three days of trying. The timeline then shows the delivery as failed. */
+const MAX_ATTEMPTS = 4320;
+
+interface Claim extends Record<Channel['address'], string | null> {
+  id: number;
+  orgId: string;
+  eventId: number;
+  attempts: number;
+  name: string;
+}
+
+async function claim({ db, clock }: Services, channel: Channel, limit: number): Promise<Claim[]> {
+  const now = clock();
+  const { rows } = await sql<Claim>`
+    with due as materialized (
+      select id from alert_deliveries
+      where result = 'pending' and channel = ${channel.name} and try_at <= ${now}
+      order by urgent desc, try_at limit ${limit} for update skip locked
+    ), claimed as (
+      update alert_deliveries d set attempts = attempts + 1, try_at = ${later(now, LEASE_MS)}
+      from due where d.id = due.id returning d.*
+    )
+    select d.id, d.org_id, d.event_id, d.attempts, u.name, u.email, u.phone, p.token
+    from claimed d
+    left join users u on u.id = d.user_id and u.active
+    left join sessions s on s.id = d.session_id and s.user_id = u.id and s.expires_at > ${now}
+    left join push_tokens p on p.session_id = s.id
+    order by d.id`.execute(db);
+  return rows;
+}
+
+async function send(
+  services: Services,
+  channel: Channel,
+  claimed: Claim,
+  signal: AbortSignal,
+): Promise<Delivery['result']> {
+  const { orgId, eventId, name, [channel.address]: address } = claimed;
+  if (!channel.send) return 'not_set_up';
+  if (!address) return 'no_address';
+  const context = { ...services, orgId, actorId: null, now: services.clock() };
+  return channel.send(services, { name, address }, await composeMessage(context, eventId), signal);
+}
+
+/** A provider's own words may hold an address or a key, so only its code is shown to users. */
+function codeOf(error: unknown): string {
+  const { responseCode, code } = Object(error) as Record<string, string | number | undefined>;
+  return String(responseCode ?? code ?? 'error').slice(0, 40);
+}
+
+/** One try, and its result. A sender that ignores `abort` is left behind. */
+async function attempt(
+  services: Services,
+  channel: Channel,
+  claimed: Claim,
+  abort: AbortController,
+): Promise<void> {
+  const { db, clock, log } = services;
+  const { id, attempts } = claimed;
+  const patience = setTimeout(() => abort.abort(), TIMEOUT_MS);
+  const givenUp = new Promise<never>((_, reject) => {
+    addAbortListener(abort.signal, () =>
+      reject(Object.assign(new Error('The sender did not answer.'), { code: 'ETIMEDOUT' })),
+    );
+  });
+  let outcome: Updateable<AlertDeliveries>;
+  try {
+    const result = await Promise.race([send(services, channel, claimed, abort.signal), givenUp]);
+    outcome = { result, error: null };
+  } catch (error) {
+    outcome = {
+      result: attempts < MAX_ATTEMPTS ? 'pending' : 'failed',
+      error: codeOf(error),
+      tryAt: later(clock(), Math.min(2 ** attempts * SECOND, LONGEST_WAIT_MS)),
+    };
+    log.warn({ channel: channel.name, deliveryId: id, code: outcome.error }, 'alert not delivered');
+  } finally {
+    clearTimeout(patience);
+  }
+  // If the lease ran out and another server has claimed it since, the result is theirs to write.
+  await db
+    .updateTable('alertDeliveries')
+    .set(outcome)
+    .where((eb) => eb.and({ id, attempts }))
+    .execute();
+}
+
+/** Sends one channel's deliveries. One that hangs holds up neither the others nor another channel. */
+export function deliveryTimer(channel: Channel): Timer {
+  const underWay = new Map<AbortController, Promise<void>>();
+  function begin(services: Services, claimed: Claim): void {
+    const abort = new AbortController();
+    const work = attempt(services, channel, claimed, abort)
+      .catch((err: unknown) => services.log.error({ err }, 'result of a delivery not stored'))
+      .finally(() => underWay.delete(abort));
+    underWay.set(abort, work);
+  }
+
+  return {
+    name: `delivery of alerts by ${channel.name}`,
+    async run(services, stopping) {
+      while (!stopping.aborted && underWay.size < channel.atOnce) {
+        const room = channel.atOnce - underWay.size;
+        const claims = await claim(services, channel, room);
+        for (const claimed of claims) begin(services, claimed);
+        if (claims.length < room) return;
+        await Promise.race([...underWay.values(), sleep(SECOND)]);
+      }
+    },
+    async finish() {
+      await Promise.race([Promise.all(underWay.values()), sleep(GRACE_MS, null, { ref: false })]);
+      for (const abort of underWay.keys()) abort.abort();
+      await Promise.all(underWay.values());
+    },
+  };
+}
