@@ -1,8 +1,10 @@
 import { listCertificates, login } from '@safety/contract';
 import { DAY } from '@safety/domain';
 import { saveCertificate } from '@safety/testing/certificates';
+import { queueCertificate } from './support/queued-work';
 import { checkScreen } from './support/screens';
 import {
+  answer,
   button,
   field,
   goOffline,
@@ -19,15 +21,6 @@ import { expect, test } from './support/test';
 
 const holders = async ({ admin }) =>
   (await admin.call(listCertificates, { query: {} })).items.map(({ userId }) => userId);
-
-async function addCertificate(page) {
-  await link(page, 'Add certificate').click();
-  await field(page, 'Name').fill('Unsent ticket');
-  await field(page, 'Issuer').fill('School');
-  await field(page, 'Issue date').fill('2024-05-01');
-  await button(page, 'Save').click();
-  await expect(text(page, '1 unsynced item')).toBeVisible();
-}
 
 test('an invitation link leads to Home, once', async ({ server, org, newDevice }) => {
   const page = await newDevice();
@@ -91,7 +84,7 @@ test("on a shared tablet, the next person neither sees nor sends the last one's 
 }) => {
   const page = await openAs(org.worker, { device: 'tablet' });
   await goOffline(page);
-  await addCertificate(page);
+  await queueCertificate(page);
   await signOut(page);
   await expect(text(page, '1 item on this device is still unsent')).toBeVisible();
 
@@ -110,7 +103,7 @@ test("on a shared tablet, the next person neither sees nor sends the last one's 
 test('a refused token signs out every tab and keeps the queue', async ({ server, org, openAs }) => {
   const page = await openAs(org.worker);
   await goOffline(page);
-  await addCertificate(page);
+  await queueCertificate(page);
   const other = await page.context().newPage();
   await other.goto('/certificates');
   await expect(item(other, 'Unsent ticket')).toContainText('Queued');
@@ -146,4 +139,37 @@ test('a session works offline for 30 days from its last renewal, whatever is don
   await goTo(page, 'Home');
   await reopenAt(2 * DAY);
   await expect(text(page, 'This device has been offline for 30 days')).toBeVisible();
+});
+
+test('a person signs out another device, and changes their password', async ({
+  org: { worker },
+  openAs,
+}) => {
+  const phone = await openAs(worker, {
+    userAgent:
+      'Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Mobile Safari/537.36',
+  });
+  const desk = await openAs(worker, { device: 'desk' });
+  await desk.goto('/profile/security');
+  await expect(item(desk, 'This device')).toBeVisible();
+  await checkScreen(desk, 'security');
+  await button(desk, 'Sign out Chrome · Android').click();
+  await answer(desk, 'Sign out');
+  await expect(text(desk, 'Chrome · Android is signed out')).toBeVisible();
+  await phone.reload();
+  await expect(text(phone, 'You were signed out')).toBeVisible();
+
+  await link(desk, 'Change password').click();
+  await field(desk, 'Current password').fill('not the password');
+  await field(desk, 'New password').fill('gravel pit at dawn');
+  await button(desk, 'Change password').click();
+  await expect(field(desk, 'Current password')).toHaveAccessibleDescription(/Wrong password/);
+  await checkScreen(desk, 'change-password');
+  await field(desk, 'Current password').fill(worker.password);
+  await button(desk, 'Change password').click();
+  await expect(
+    desk.getByRole('list', { name: 'Signed-in devices' }).getByRole('listitem'),
+  ).toHaveCount(1);
+  await signIn(phone, { ...worker, password: 'gravel pit at dawn' });
+  await expect(heading(phone, 'Home')).toBeVisible();
 });

@@ -16,7 +16,8 @@ export async function openMailbox() {
       if (index >= 0) {
         const [mail] = unread.splice(index, 1);
         const [link, token] = /\S+#token=(\S+)/.exec(mail.text) ?? [];
-        return { ...mail, link, token };
+        const [code] = /^\d{6}$/m.exec(mail.text) ?? [];
+        return { ...mail, link, token, code };
       }
       await sleep(20);
     }

@@ -33,7 +33,6 @@ create table mfa_challenges (
   secret text,
   -- The code that was last mailed.
   code_hash text,
-  code_expires_at timestamptz(3),
   expires_at timestamptz(3) not null,
   foreign key (org_id, user_id) references users (org_id, id)
 );

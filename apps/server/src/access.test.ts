@@ -40,7 +40,15 @@ test('only these endpoints are open to strangers', () => {
       .filter(({ access }) => access === 'public')
       .map(nameOf)
       .sort(),
-  ).toEqual(['GET /health', 'POST /auth/invitations/accept', 'POST /auth/login']);
+  ).toEqual([
+    'GET /health',
+    'POST /auth/invitations/accept',
+    'POST /auth/login',
+    'POST /auth/mfa/resend',
+    'POST /auth/mfa/verify',
+    'POST /auth/password/forgot',
+    'POST /auth/password/reset',
+  ]);
 });
 
 describe('turns away a stranger, a wrong role, a colleague, another organization and the free plan', () => {
@@ -90,6 +98,11 @@ describe('turns away a stranger, a wrong role, a colleague, another organization
       if (endpoint.access.paid) {
         expect((await send(org[found.by])).text).toContain('plan_required');
         await org.admin.call(contract.putPlan, { body: { plan: 'pro', planActive: true } });
+      }
+      if (!contract.worksWithoutMfa(endpoint)) {
+        await server.sql('insert into mfa_policies values ($1)', org.id);
+        expect((await send(org[found.by])).text).toContain('mfa_required');
+        await server.sql('delete from mfa_policies where org_id = $1', org.id);
       }
       await expectOf(org[found.by], 'allowed');
     });

@@ -1,1 +1,1 @@
-export { InvitationScreen as default } from '../features/auth/invitation-screen';
+export { InvitationScreen as default } from '../features/auth/link-screens';

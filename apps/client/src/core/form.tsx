@@ -29,6 +29,8 @@ interface Form<Values> {
     name: Name,
   ) => Omit<InputProps<Values[Name]>, 'label'>;
   submit: () => Promise<void>;
+  /** Goes back to the initial values, with no errors. */
+  reset: () => void;
   submitting: boolean;
   /** Leaving now would lose something. */
   unsaved: boolean;
@@ -44,7 +46,7 @@ export function useForm<Values extends FieldValues, Output>({
 }: FormOptions<Values, Output>): Form<Values> {
   const problemText = useProblemText();
   const errorText = useErrorText();
-  const { control, formState, handleSubmit, setError, setValue } = useHookForm<
+  const { control, formState, handleSubmit, reset, setError, setValue } = useHookForm<
     Values,
     unknown,
     Output
@@ -95,6 +97,7 @@ export function useForm<Values extends FieldValues, Output>({
       attention: attention.name === name ? attention.count : 0,
     }),
     submit: () => (isSubmitting ? Promise.resolve() : submit()),
+    reset: () => reset(),
     submitting: isSubmitting,
     unsaved: isDirty && !isSubmitting && !isSubmitSuccessful,
     notice: errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null,

@@ -30,6 +30,8 @@ export interface Caller extends Plan {
   role: Role;
   sessionId: string;
   timeZone: string;
+  /** The organization requires MFA, and this person has not set it up. */
+  owesMfa: boolean;
 }
 
 /** Work done in one organization at one moment. `actorId` is null for the operator and for jobs. */

@@ -7,7 +7,7 @@ export function sha256(text: string): string {
 }
 
 /** A 256-bit key for one purpose, derived from SECRET_KEY. */
-function deriveKey(secretKey: string, purpose: string): Buffer {
+export function deriveKey(secretKey: string, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
 }
 

@@ -8,6 +8,8 @@ export interface SignedInAccess {
   roles: readonly Role[];
   /** Open only while the organization has an active pro plan. */
   paid?: boolean;
+  /** Overrides what `worksWithoutMfa` would say. Alerts and every outbox command must be open. */
+  withoutMfa?: boolean;
 }
 
 export const everyone: SignedInAccess = { roles: ROLES };
@@ -42,6 +44,16 @@ type Part = 'params' | 'query' | 'body';
 export type Input<E extends Endpoint> = { [P in keyof E as P & Part]: z.input<E[P]> };
 /** What a caller gets back. */
 export type Answer<E extends Endpoint> = z.output<E['response']>;
+
+/**
+ * Whether a person who has yet to set up a required second factor may make the call. They get no
+ * records and do no office work, but what any worker can hand in is always taken: a refusal would
+ * fail a queued form, or stop a call for help.
+ */
+export function worksWithoutMfa({ method, access }: Endpoint): boolean {
+  if (access === 'public') return true;
+  return access.withoutMfa ?? (method !== 'GET' && access.roles.includes('worker'));
+}
 
 /** Why this person may not make the call, or null if they may. Server and screens both ask here. */
 export function accessRefusal(

@@ -12,6 +12,7 @@ import {
 import { AccountGate, CrashScreen, SyncProvider } from '../../core';
 import { onWake } from '../../platform/wake';
 import { Button } from '../../ui';
+import { MfaGate } from './mfa-gate';
 import type { Sessions, SessionState } from './sessions';
 import { useStrings } from './strings';
 
@@ -57,13 +58,17 @@ export function SignedIn({ children }: PropsWithChildren): ReactNode {
       const params = state.reason || openedAt === '/' ? {} : { next: openedAt };
       return <Redirect href={{ pathname: '/sign-in', params }} />;
     }
-    case 'signedIn':
+    case 'signedIn': {
+      const wayOut = (
+        <Button variant="quiet" label={t('signOut')} onPress={() => sessions.signOut()} />
+      );
       return (
-        <SyncProvider key={state.userId} sync={state.sync}>
-          <AccountGate wayOut={<Button label={t('signOut')} onPress={() => sessions.signOut()} />}>
-            {children}
-          </AccountGate>
+        <SyncProvider key={state.id} sync={state.sync}>
+          <MfaGate wayOut={wayOut}>
+            <AccountGate wayOut={wayOut}>{children}</AccountGate>
+          </MfaGate>
         </SyncProvider>
       );
+    }
   }
 }

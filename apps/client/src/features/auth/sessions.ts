@@ -1,13 +1,18 @@
 import {
   ApiError,
   createClient,
+  login,
   logout,
   renewSession,
+  verifyMfa,
   type Call,
+  type MfaStep,
   type SignedIn,
 } from '@safety/contract';
 import { advanceAge, freshAge, HOUR, SECOND, SESSION_LIFETIME_MS } from '@safety/domain';
 import { outbox, Sync, type OfflineFeature } from '@safety/sync';
+import { v4 as uuid } from 'uuid';
+import { deviceName } from '../../platform/device-name';
 import { openDisk } from '../../platform/disk';
 import { openPeers } from '../../platform/peers';
 import { serverUrl } from '../../platform/server-url';
@@ -16,12 +21,20 @@ import { storedSession, unsentCounts, type StoredSession } from './stored-sessio
 
 type SignOutReason = 'asked' | 'refused' | 'tooLongOffline';
 
+interface OpenSession {
+  status: 'signedIn';
+  id: string;
+  userId: string;
+  sync: Sync;
+  credential: { token: string };
+}
+
 export type SessionState =
   | { status: 'opening' }
   /** The device's storage could not be read, which is not a sign-out. */
   | { status: 'unreadable' }
   | { status: 'signedOut'; unsent: number; reason?: SignOutReason }
-  | { status: 'signedIn'; userId: string; sync: Sync; credential: { token: string } };
+  | OpenSession;
 
 const RENEW_AFTER_MS = HOUR;
 const RENEW_TIMEOUT_MS = 10 * SECOND;
@@ -57,24 +70,34 @@ export class Sessions {
     await this.refresh((sync) => sync.poll());
   }
 
+  /** Answers the code step, if one has to follow. */
+  async signIn(email: string, password: string): Promise<MfaStep | undefined> {
+    const answer = await this.call(login, { body: { email, password, device: deviceName() } });
+    if ('mfaToken' in answer) return answer;
+    await this.begin(answer);
+    return undefined;
+  }
+
+  async giveCode(mfaToken: string, code: string): Promise<void> {
+    const body = { mfaToken, code, device: deviceName() };
+    await this.begin(await this.call(verifyMfa, { body }));
+  }
+
   async begin({ token, user }: SignedIn): Promise<void> {
-    await this.signOut();
+    // One turn, so that no other sign-in comes between and is overwritten without being ended.
     await this.inTurn(async () => {
-      const session = { token, userId: user.id, age: freshAge(Date.now()) };
+      // A stored session that cannot be read must not stand in the way of the next.
+      await this.end('asked').catch(() => undefined);
+      const session = { id: uuid(), token, userId: user.id, age: freshAge(Date.now()) };
       await storedSession.write(session);
+      this.tabs.announce([]);
       await this.follow(session);
     });
-    this.tabs.announce([]);
     void this.syncNow();
   }
 
   signOut(): Promise<void> {
-    return this.inTurn(async () => {
-      if (this.state.status !== 'signedIn') return;
-      // Offline, the server's session runs out by itself; the device no longer has its token.
-      callWith(this.state.credential.token)(logout, {}).catch(() => undefined);
-      await this.end('asked');
-    });
+    return this.inTurn(() => this.end('asked'));
   }
 
   private async refresh(work: (sync: Sync) => Promise<void>): Promise<void> {
@@ -83,7 +106,7 @@ export class Sessions {
       if (!session || this.state.status !== 'signedIn') return;
       const working = work(this.state.sync);
       const renewed = session.age.ageMs > RENEW_AFTER_MS && (await this.renew(session));
-      if (renewed) await this.ifStill(session.token, () => storedSession.write(renewed));
+      if (renewed) await this.ifStill(session.id, () => this.keep(renewed));
       await working;
     } catch {
       if (this.state.status === 'opening') this.publish({ status: 'unreadable' });
@@ -98,10 +121,14 @@ export class Sessions {
       session = await this.renew(session);
       if (!session) return this.end('tooLongOffline').then(() => null);
     }
-    // A full disk must not lock anyone out of their work.
-    if (session) await storedSession.write(session).catch(() => undefined);
-    await this.follow(session);
+    await (session ? this.keep(session) : this.follow(null));
     return session;
+  }
+
+  private async keep(session: StoredSession): Promise<void> {
+    // A full disk must not lock anyone out of their work.
+    await storedSession.write(session).catch(() => undefined);
+    await this.follow(session);
   }
 
   private async renew(session: StoredSession): Promise<StoredSession | null> {
@@ -113,26 +140,32 @@ export class Sessions {
       );
       return { ...session, token, age: freshAge(Date.now()) };
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401) this.refused(session.token);
+      if (error instanceof ApiError && error.status === 401) this.refused(session.id);
       return null;
     }
   }
 
-  private refused(token: string): void {
-    this.ifStill(token, () => this.end('refused')).catch(() => undefined);
+  private refused(id: string): void {
+    this.ifStill(id, () => this.end('refused')).catch(() => undefined);
   }
 
   /** An answer may arrive after this sign-in has given way to another. */
-  private ifStill(token: string, work: () => Promise<void>): Promise<void> {
+  private ifStill(id: string, work: () => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
-      if ((await storedSession.read())?.token === token) await work();
+      if ((await storedSession.read())?.id === id) await work();
     });
   }
 
+  /** Ends the stored session, which this tab may not have opened yet. */
   private async end(reason: SignOutReason): Promise<void> {
     const stored = await storedSession.read();
-    // The store is opened if it is not yet, so that it can be cleared and its unsent work counted.
-    if (stored && this.state.status !== 'signedIn') await this.leave(await this.open(stored));
+    if (!stored) return this.follow(null);
+    // Offline, the server's session runs out by itself; the device no longer has its token.
+    if (reason === 'asked') callWith(stored.token)(logout, {}).catch(() => undefined);
+    if (this.state.status !== 'signedIn' || this.state.userId !== stored.userId) {
+      // Its store is opened only to be cleared, and to have its unsent work counted.
+      await Promise.allSettled([this.open(stored).then((opened) => this.leave(opened))]);
+    }
     await storedSession.remove();
     this.tabs.announce([]);
     await this.follow(null, reason);
@@ -142,20 +175,19 @@ export class Sessions {
   private async follow(session: StoredSession | null, reason?: SignOutReason): Promise<void> {
     const { state } = this;
     if (state.status === 'signedIn') {
-      if (state.userId === session?.userId) return void (state.credential.token = session.token);
+      if (session && state.id === session.id) return void (state.credential.token = session.token);
       this.publish({ status: 'opening' });
-      await this.leave(state);
+      // If the same person has signed in again in another tab, that tab is using the store.
+      await (state.userId === session?.userId ? state.sync.close('everything') : this.leave(state));
     }
     if (session) return this.publish(await this.open(session));
     if (state.status === 'signedOut' && !reason) return;
     reason ??= state.status === 'signedIn' ? 'asked' : undefined;
-    this.publish({ status: 'signedOut', reason, unsent: await unsentCounts.total() });
+    const unsent = await unsentCounts.total().catch(() => 0);
+    this.publish({ status: 'signedOut', reason, unsent });
   }
 
-  private async open({
-    userId,
-    token,
-  }: StoredSession): Promise<SessionState & { status: 'signedIn' }> {
+  private async open({ id, userId, token }: StoredSession): Promise<OpenSession> {
     // Each store has its own, so that one account's work can never leave under another's token.
     const credential = { token };
     const sync = await Sync.open({
@@ -165,12 +197,12 @@ export class Sessions {
       shelf: openShelf(userId),
       peers: openPeers(`account-${userId}`),
       connection: { serverUrl, token: () => credential.token },
-      onTokenRefused: () => this.refused(credential.token),
+      onTokenRefused: () => this.refused(id),
     });
-    return { status: 'signedIn', userId, sync, credential };
+    return { status: 'signedIn', id, userId, sync, credential };
   }
 
-  private async leave({ userId, sync }: { userId: string; sync: Sync }): Promise<void> {
+  private async leave({ userId, sync }: OpenSession): Promise<void> {
     // Neither a full nor a failing disk may keep someone signed in.
     await Promise.allSettled([
       unsentCounts.set(userId, sync.store.rows(outbox)?.length ?? 0),

@@ -1,31 +1,38 @@
-import { ApiError, login, NoConnection } from '@safety/contract';
+import { login, type MfaStep } from '@safety/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from '../../core';
 import { Button, Column, EntryScreen, Notice, TextField } from '../../ui';
+import { CodeStep } from './code-step';
 import { useSessions } from './sessions-context';
 import { useStrings } from './strings';
+import { useUnavailableText } from './unavailable';
 
-const isUnavailable = (error: unknown): boolean =>
-  error instanceof NoConnection || (error instanceof ApiError && error.isTemporary);
-
-export function SignInScreen(): ReactNode {
+function PasswordStep({
+  lapsedEmail,
+  onCodeNeeded,
+}: {
+  /** The address of a sign-in whose code step ran out. */
+  lapsedEmail: string | undefined;
+  onCodeNeeded: (step: MfaStep & { email: string }) => void;
+}): ReactNode {
   const t = useStrings();
   const [sessions, state] = useSessions();
-  const { next = '/' } = useLocalSearchParams<{ next?: string }>();
   const form = useForm({
     schema: login.body,
-    initial: { email: '', password: '' },
-    save: async (body) => sessions.begin(await sessions.call(login, { body })),
-    explain: (error) => (isUnavailable(error) ? t('unavailable') : undefined),
+    initial: { email: lapsedEmail ?? '', password: '' },
+    async save({ email, password }) {
+      const step = await sessions.signIn(email, password);
+      if (step) onCodeNeeded({ ...step, email });
+    },
+    explain: useUnavailableText(),
   });
 
-  // Only a path within the app is followed, never an address elsewhere.
-  if (state.status === 'signedIn') return <Redirect href={/^\/\w/.test(next) ? next : '/'} />;
   const { unsent = 0, reason = 'asked' } = state.status === 'signedOut' ? state : {};
+  const warning = lapsedEmail ? 'stepEnded' : reason;
   return (
     <EntryScreen title={t('signIn')} message={t('signInMessage')}>
-      {reason !== 'asked' && <Notice tone="warning" message={t(reason)} />}
+      {warning !== 'asked' && <Notice tone="warning" message={t(warning)} />}
       {unsent > 0 && <Notice tone="primary" message={t('unsent', { count: unsent })} />}
       <Column gap="lg">
         <TextField
@@ -42,7 +49,32 @@ export function SignInScreen(): ReactNode {
         />
       </Column>
       {form.notice}
-      <Button variant="primary" label={t('signIn')} busy={form.submitting} onPress={form.submit} />
+      <Column gap="sm">
+        <Button
+          variant="primary"
+          label={t('signIn')}
+          busy={form.submitting}
+          onPress={form.submit}
+        />
+        <Button variant="quiet" label={t('forgot')} href="/forgot-password" />
+      </Column>
     </EntryScreen>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const [, state] = useSessions();
+  const { next = '/' } = useLocalSearchParams<{ next?: string }>();
+  const [step, setStep] = useState<MfaStep & { email: string; lapsed?: boolean }>();
+
+  // Only a path within the app is followed, never an address elsewhere.
+  if (state.status === 'signedIn') return <Redirect href={/^\/\w/.test(next) ? next : '/'} />;
+  if (!step || step.lapsed)
+    return <PasswordStep lapsedEmail={step?.email} onCodeNeeded={setStep} />;
+  return (
+    <CodeStep
+      step={step}
+      onEnd={(how) => setStep(how === 'lapsed' ? { ...step, lapsed: true } : undefined)}
+    />
   );
 }

@@ -2,6 +2,8 @@ import type { OfflineAge } from '@safety/domain';
 import { vault } from '../../platform/vault';
 
 export interface StoredSession {
+  /** Tells one sign-in from the same person's next. Unlike the token, a renewal leaves it as it is. */
+  id: string;
   token: string;
   userId: string;
   age: OfflineAge;

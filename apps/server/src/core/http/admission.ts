@@ -1,4 +1,4 @@
-import { accessRefusal, ApiError, type Endpoint } from '@safety/contract';
+import { accessRefusal, ApiError, worksWithoutMfa, type Endpoint } from '@safety/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Services } from '../context';
 import { forbidden } from './refusals';
@@ -52,5 +52,12 @@ export function createAdmission(
     if (refusal === 'role') throw forbidden('Your role does not allow this.');
     if (refusal === 'plan')
       throw new ApiError(403, 'plan_required', 'This needs an active Pro plan.');
+    if (caller.owesMfa && !worksWithoutMfa(endpoint)) {
+      throw new ApiError(
+        403,
+        'mfa_required',
+        'Your organization requires multi-factor sign-in. Set it up under Profile, Security.',
+      );
+    }
   };
 }

@@ -1,16 +1,23 @@
-import type { Feature } from '../../core/feature';
-import { invitationJob } from './invitations';
+import type { OrgContext } from '../../core/context';
+import type { Erasure, Feature } from '../../core/feature';
+import { followPerson } from './account-access';
+import { PERSONAL_TABLES, removeRows } from './accounts';
+import { noticeJob } from './events';
+import { invitationJob, resetJob } from './links';
 import { routes } from './routes';
 
-export { sendInvitation } from './invitations';
+export { sendInvitation } from './links';
 export { authenticate, startSession } from './sessions';
 
 export const auth: Feature = {
   routes,
-  jobs: [invitationJob],
-  async onPersonChanged(context, { before, after }) {
-    if (after.email && after.email !== before?.email) {
-      await invitationJob.enqueue(context, { userId: after.id });
-    }
-  },
+  jobs: [invitationJob, resetJob, noticeJob],
+  onPersonChanged: followPerson,
+  erase: Object.fromEntries(
+    PERSONAL_TABLES.map((table) => [
+      table,
+      (tx: OrgContext, { userId }: Erasure) =>
+        removeRows(tx, { id: userId, orgId: tx.orgId }, table),
+    ]),
+  ),
 };

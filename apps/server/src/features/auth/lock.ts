@@ -1,40 +1,32 @@
 import { ApiError } from '@safety/contract';
-import { later, MINUTE } from '@safety/domain';
-import { sql } from 'kysely';
-import type { PublicContext } from '../../core/http/route';
-import { sha256 } from '../../core/tokens';
+import { MINUTE } from '@safety/domain';
+import type { Caller, Services } from '../../core/context';
+import { take, type Throttle } from './throttles';
 
-const MAX_ATTEMPTS = 10;
-const LOCK_MS = 15 * MINUTE;
-
-/**
- * Counts an attempt, or refuses it if the address is locked. It is counted before it is judged, so
- * that guesses sent all at once get no more tries than guesses sent in turn.
- */
-export async function countAttempt({ db, now }: PublicContext, email: string): Promise<void> {
-  const forgetAt = later(now, LOCK_MS);
-  const earlier = sql<number>`
-    case when sign_in_attempts.forget_at > ${now} then sign_in_attempts.attempts else 0 end`;
-  const counted = await db
-    .insertInto('signInAttempts')
-    .values({ emailHash: sha256(email), attempts: 1, forgetAt })
-    .onConflict((row) =>
-      row
-        .column('emailHash')
-        .doUpdateSet({ attempts: sql`${earlier} + 1`, forgetAt })
-        .where(earlier, '<', MAX_ATTEMPTS),
-    )
-    .returning('attempts')
-    .executeTakeFirst();
-  if (!counted) {
-    throw new ApiError(
-      423,
-      'locked',
-      'This account is locked after too many failed attempts. Try again in 15 minutes.',
-    );
-  }
+export interface Lock extends Throttle {
+  message: string;
 }
 
-export async function forgetAttempts({ db }: PublicContext, email: string): Promise<void> {
-  await db.deleteFrom('signInAttempts').where('emailHash', '=', sha256(email)).execute();
+const TEN_TRIES = { limit: 10, restMs: 15 * MINUTE };
+
+/** By address, not by account, so that an unknown address locks like a known one. */
+export const signInLock = (email: string): Lock => ({
+  ...TEN_TRIES,
+  key: `sign-in ${email}`,
+  message: 'This account is locked after too many failed attempts. Try again in 15 minutes.',
+});
+
+/** A signed-in device has a count of its own, which no stranger's guesses can use up. */
+export const deviceLock = ({ sessionId }: Caller): Lock => ({
+  ...TEN_TRIES,
+  key: `device ${sessionId}`,
+  message: 'Too many failed attempts on this device. Try again in 15 minutes.',
+});
+
+/**
+ * Counts a wrong attempt, and refuses any attempt once the lock has closed. Right and wrong ones
+ * queue for the same row, so guesses sent all at once get no more answers than guesses sent in turn.
+ */
+export async function settleAttempt(services: Services, lock: Lock, right: boolean): Promise<void> {
+  if (!(await take(services, lock, right ? 0 : 1))) throw new ApiError(423, 'locked', lock.message);
 }

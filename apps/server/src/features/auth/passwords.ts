@@ -17,15 +17,15 @@ function isCommon(password: string): boolean {
   return COMMON.has(lower) || COMMON.has(repeated) || repeated.length < 4;
 }
 
-export async function hashNewPassword(password: string): Promise<string> {
-  if (isCommon(password)) {
-    throw invalid({ password: 'This password is too common. Choose another.' });
+export async function hashNewPassword(password: string, field = 'password'): Promise<string> {
+  if (isCommon(normalize(password))) {
+    throw invalid({ [field]: 'This password is too common. Choose another.' });
   }
   return hash(normalize(password));
 }
 
 export async function passwordMatches(
-  passwordHash: string | undefined,
+  passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
   return verify(passwordHash ?? (await decoy), normalize(password));

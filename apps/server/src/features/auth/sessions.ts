@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { SignedIn } from '@safety/contract';
+import { ApiError, type Page, type SignedIn, type SignIn } from '@safety/contract';
 import { later, SESSION_LIFETIME_MS, type Instant } from '@safety/domain';
+import { sql } from 'kysely';
 import type { Caller, CallerContext, Services } from '../../core/context';
+import { readPage } from '../../core/database/paging';
 import { prepared } from '../../core/database/sql';
 import type { Authenticate } from '../../core/http/admission';
 import { readUser } from '../people';
@@ -9,7 +11,10 @@ import { readUser } from '../people';
 const findCaller = prepared<[sessionId: string, userId: string, now: Instant], Caller>(
   'find-caller',
   `select u.id, u.org_id as "orgId", u.role, s.id as "sessionId",
-          o.plan, o.plan_active as "planActive", o.time_zone as "timeZone"
+          o.plan, o.plan_active as "planActive", o.time_zone as "timeZone",
+          exists (select from mfa_policies p where p.org_id = u.org_id) and not exists (
+            select from mfa_factors f where f.org_id = u.org_id and f.user_id = u.id
+          ) as "owesMfa"
    from sessions s
    join users u on u.id = s.user_id
    join organizations o on o.id = u.org_id
@@ -45,15 +50,23 @@ async function signedIn(
 export async function startSession(
   services: Services,
   user: { id: string; orgId: string },
+  device?: string,
 ): Promise<SignedIn> {
   const createdAt = services.clock();
   const session = {
     id: randomUUID(),
     orgId: user.orgId,
     userId: user.id,
+    device,
     createdAt,
     expiresAt: later(createdAt, SESSION_LIFETIME_MS),
   };
+  await services.db
+    .deleteFrom('sessions')
+    .where('orgId', '=', user.orgId)
+    .where('userId', '=', user.id)
+    .where('expiresAt', '<=', createdAt)
+    .execute();
   await services.db.insertInto('sessions').values(session).execute();
   return signedIn(services, session);
 }
@@ -65,6 +78,36 @@ export async function extendSession(context: CallerContext): Promise<SignedIn> {
   return signedIn(context, { id: caller.sessionId, orgId, userId: caller.id, expiresAt });
 }
 
-export async function endSession({ db, caller }: CallerContext): Promise<void> {
-  await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+/** Makes sure that the caller's sign-in has not ended since the request was admitted. */
+export async function holdSession({ db, caller }: CallerContext): Promise<void> {
+  await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', caller.sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError(401, 'signed_out', 'Sign in to continue.'));
+}
+
+/** Ends one of the caller's own sign-ins, if it has not ended yet. */
+export async function endSession({ db, caller }: CallerContext, id: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', id).where('userId', '=', caller.id).execute();
+}
+
+export async function listSessions(
+  { db, orgId, caller, now }: CallerContext,
+  cursor: string | undefined,
+): Promise<Page<SignIn>> {
+  const query = db
+    .selectFrom('sessions')
+    .select(['id', 'device', 'createdAt', 'expiresAt'])
+    .where('orgId', '=', orgId)
+    .where('userId', '=', caller.id)
+    .where('expiresAt', '>', now);
+  const page = await readPage(query, { by: sql`created_at`, id: 'id', direction: 'desc' }, cursor);
+  const items = page.items.map((session) => ({
+    ...session,
+    renewedAt: later(session.expiresAt, -SESSION_LIFETIME_MS),
+    current: session.id === caller.sessionId,
+  }));
+  return { ...page, items };
 }

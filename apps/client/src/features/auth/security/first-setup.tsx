@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Column, EntryScreen, Row } from '../../../ui';
+import { MfaSetup } from './mfa-setup';
+
+/** The setup for someone who has just signed in, and is given no records until it is done. */
+export function FirstSetup({
+  wayOut,
+  onDone,
+}: {
+  wayOut: ReactNode;
+  onDone: () => void;
+}): ReactNode {
+  return (
+    <MfaSetup
+      onDone={onDone}
+      frame={({ title, body, notice, actions, last }) => (
+        <EntryScreen title={title}>
+          {body}
+          {notice}
+          <Column>
+            <Row wrap>{actions}</Row>
+            {!last && wayOut}
+          </Column>
+        </EntryScreen>
+      )}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { ApiError } from '@safety/contract';
+import { HOUR, MINUTE } from '@safety/domain';
+import type { Services } from '../../core/context';
+import type { Account } from './accounts';
+import { take, type Throttle } from './throttles';
+
+// Counted apart, so that a stranger who asks for reset links cannot hold up anyone's sign-in codes.
+const LIMITS = {
+  code: { limit: 5, restMs: 15 * MINUTE },
+  reset: { limit: 3, restMs: HOUR },
+  invitation: { limit: 5, restMs: HOUR },
+};
+
+export function mailThrottle(kind: keyof typeof LIMITS, email: string): Throttle {
+  return { ...LIMITS[kind], key: `${kind} mail ${email}` };
+}
+
+export function mailTo(
+  { mailer }: Services,
+  { name, email }: Account,
+  subject: string,
+  paragraphs: string[],
+): Promise<void> {
+  const text = [`Hello ${name},`, ...paragraphs].join('\n\n');
+  return mailer.send({ to: { name, address: email }, subject, text });
+}
+
+/** Counts a mail that someone has asked for, or tells them how long to wait. */
+export async function allowMail(services: Services, throttle: Throttle): Promise<void> {
+  if (await take(services, throttle)) return;
+  const wait = `Try again in ${throttle.restMs / MINUTE} minutes.`;
+  throw new ApiError(429, 'mail_throttled', `Too many mails were asked for. ${wait}`);
+}
+
+/** For a mail that someone is waiting for, and that is therefore sent before the answer. */
+export function reportUnsent({ log }: Services): (err: unknown) => never {
+  return (err) => {
+    log.error({ err }, 'mail not sent');
+    throw new ApiError(503, 'mail_not_sent', 'The mail could not be sent. Try again shortly.');
+  };
+}
