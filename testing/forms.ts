@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { putFolder, putTemplate } from '@safety/contract';
+import { createSubmission, putFolder, putTemplate } from '@safety/contract';
 
 /** A field whose label is its key, unless `more` gives another. */
 export const field = (key: string, type: string, more = {}) => ({
@@ -23,3 +23,21 @@ export async function publishTemplate(admin, { id = randomUUID(), folderId, ...c
     body: { folderId, title: 'Ladder inspection', language: 'en', fields, ...changes },
   });
 }
+
+/** The body of a new submission of this template version. */
+export function submissionOf(template, values = {}, changes = {}) {
+  const now = new Date().toISOString();
+  return {
+    id: randomUUID(),
+    templateId: template.id,
+    templateVersion: template.version,
+    values,
+    attachments: [],
+    createdAt: now,
+    submittedAt: now,
+    ...changes,
+  };
+}
+
+export const submit = (person, ...parts) =>
+  person.call(createSubmission, { body: submissionOf(...parts) });

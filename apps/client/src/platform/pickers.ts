@@ -35,24 +35,45 @@ async function asJpeg(source: string): Promise<PickedFile> {
   }
 }
 
-async function photoOf({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
-  return assets?.[0] ? asJpeg(assets[0].uri) : null;
+/** Called when the person has chosen and is back in the app, while the file is still being prepared. */
+type OnChosen = () => void;
+
+async function photoOf(
+  { assets }: ImagePicker.ImagePickerResult,
+  onChosen?: OnChosen,
+): Promise<PickedFile | null> {
+  if (!assets?.[0]) return null;
+  onChosen?.();
+  return asJpeg(assets[0].uri);
 }
 
 // Each of these answers null if the person backs out.
 
-export async function takePhoto(): Promise<PickedFile | null> {
+export async function takePhoto(onChosen?: OnChosen): Promise<PickedFile | null> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new CameraRefused();
-  return photoOf(await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }));
+  return photoOf(
+    await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }),
+    onChosen,
+  );
 }
 
-export async function choosePhoto(): Promise<PickedFile | null> {
-  return photoOf(await ImagePicker.launchImageLibraryAsync());
+export async function choosePhoto(onChosen?: OnChosen): Promise<PickedFile | null> {
+  return photoOf(await ImagePicker.launchImageLibraryAsync(), onChosen);
 }
 
-export async function chooseFile(types: readonly string[]): Promise<PickedFile | null> {
+/** The photo that was being taken or chosen when Android ended the app to free memory. */
+export async function recoverPhoto(onChosen?: OnChosen): Promise<PickedFile | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? photoOf(result, onChosen) : null;
+}
+
+export async function chooseFile(
+  types: readonly string[],
+  onChosen?: OnChosen,
+): Promise<PickedFile | null> {
   const file = (await getDocumentAsync({ type: [...types], base64: false })).assets?.[0];
   if (!file) return null;
+  onChosen?.();
   const type = file.mimeType ?? '';
   return type.startsWith('image/') ? asJpeg(file.uri) : { uri: file.uri, type };
 }

@@ -2,18 +2,20 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { IconButton } from './button';
 import { Field, useInputStyles, type InputProps } from './field';
 import { Icon } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { useStrings } from './strings';
 import { Text } from './text';
 import { makeStyles, space } from './theme';
 import { Touchable } from './touchable';
 
 const useStyles = makeStyles(({ colors }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  options: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
     maxWidth: '100%',
@@ -89,6 +91,8 @@ export function Checkbox({ value, onChange, ...field }: InputProps<boolean>): Re
 interface ChoiceProps<Value> extends Omit<InputProps<Value>, 'value'> {
   value: Value | null;
   options: readonly { value: Value; label: string }[];
+  /** With it, a choice can be taken back. */
+  onClear?: () => void;
 }
 
 /** One of a few options, all in view. */
@@ -96,25 +100,37 @@ export function Choice<Value extends string>({
   value,
   onChange,
   options,
+  onClear,
   ...field
 }: ChoiceProps<Value>): ReactNode {
+  const t = useStrings();
   const styles = useStyles();
   return (
     <Field {...field}>
       {(control) => (
-        <View {...control} role="radiogroup" style={styles.options}>
-          {options.map((option) => (
-            <Option
-              key={option.value}
-              role="radio"
-              checked={option.value === value}
-              invalid={control['aria-invalid']}
-              onPress={() => onChange(option.value)}
-            >
-              <Text>{option.label}</Text>
-            </Option>
-          ))}
-        </View>
+        <Row gap="xs" align="flex-start">
+          <View {...control} role="radiogroup" style={styles.options}>
+            {options.map((option) => (
+              <Option
+                key={option.value}
+                role="radio"
+                checked={option.value === value}
+                invalid={control['aria-invalid']}
+                onPress={() => onChange(option.value)}
+              >
+                <Text>{option.label}</Text>
+              </Option>
+            ))}
+          </View>
+          {onClear && (
+            <IconButton
+              label={t('clear', { label: field.label })}
+              icon={X}
+              disabled={value === null}
+              onPress={onClear}
+            />
+          )}
+        </Row>
       )}
     </Field>
   );

@@ -1,5 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { createContext, use, useEffect, useId, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -118,6 +126,20 @@ export function Field({
           ) : null}
         </View>
       )}
+    </View>
+  );
+}
+
+/** Holds a field's several buttons, so that a screen reader says which field each belongs to. */
+export function ControlGroup({ children, ...control }: PropsWithChildren<ControlProps>): ReactNode {
+  return (
+    <View
+      role="group"
+      aria-label={control['aria-label']}
+      aria-describedby={control['aria-describedby']}
+      style={{ gap: space.sm }}
+    >
+      {children}
     </View>
   );
 }

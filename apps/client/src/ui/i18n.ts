@@ -1,4 +1,5 @@
 import type { Problem } from '@safety/contract';
+import type { DecimalMark } from '@safety/domain';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useCallback } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 /** The device's language and region, which decide how dates and numbers are written. */
 export const locale = getLocales()[0].languageTag;
+export const decimalMark: DecimalMark = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 
 const i18n = createInstance();
 void i18n.init({

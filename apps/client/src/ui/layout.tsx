@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { space } from './theme';
+import { space, useTheme } from './theme';
 
 interface Props {
   children: ReactNode;
@@ -28,6 +28,21 @@ export function Row({ children, wrap, ...props }: Props & { wrap?: boolean }): R
       ]}
     >
       {children}
+    </View>
+  );
+}
+
+/** Side by side at a desk, and one under the other elsewhere. */
+export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
+  const atDesk = useTheme().layout === 'desk';
+  return (
+    <View style={{ flexDirection: atDesk ? 'row' : 'column', gap: space.xl }}>
+      <Column gap="xl" grow={atDesk}>
+        {first}
+      </Column>
+      <Column gap="xl" grow={atDesk}>
+        {second}
+      </Column>
     </View>
   );
 }

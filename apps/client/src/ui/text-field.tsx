@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { IconButton } from './button';
 import { Field, useInputStyles, type InputProps } from './field';
 import { useStrings } from './strings';
@@ -13,6 +13,7 @@ const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false
 const KINDS = {
   text: {},
   paragraph: { multiline: true, textAlignVertical: 'top' },
+  growing: { multiline: true, ...(Platform.OS === 'web' && { rows: 1 }) },
   // iOS's decimal pad has no minus sign, and a browser cannot ask it for one.
   number: {
     ...verbatim,
@@ -29,6 +30,18 @@ const KINDS = {
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;
+
+/** One line that grows with its text, as a phone's multiline input does by itself. */
+const growing: TextStyle = {
+  alignSelf: 'center',
+  paddingTop: space.md,
+  paddingBottom: space.md,
+  ...(Platform.OS === 'web' && {
+    alignSelf: 'stretch',
+    alignContent: 'center',
+    fieldSizing: 'content',
+  }),
+};
 
 interface Props extends InputProps<string> {
   kind?: keyof typeof KINDS;
@@ -66,6 +79,7 @@ export function TextField({
             secureTextEntry={secret && !shown}
             style={[
               styles.input,
+              kind === 'growing' && growing,
               kind === 'paragraph' && { minHeight: 96, paddingVertical: space.md },
             ]}
           />

@@ -5,6 +5,10 @@ import type { DecimalMark } from './numbers';
 import { Sheet } from './sheet';
 
 export const MAX_ATTACHMENTS = 10;
+export const TOO_MANY_ATTACHMENTS: Problem = {
+  message: 'A form takes at most {{max}} photos and files.',
+  values: { max: MAX_ATTACHMENTS },
+};
 
 export interface FormContent {
   values: FormValues;
@@ -60,10 +64,7 @@ export function checkAnswers(
     problems[`values.${unknown}`] = { message: 'This version of the form has no such field.' };
   }
   if (countAttachments(form, { values, attachments }) > MAX_ATTACHMENTS) {
-    problems.attachments = {
-      message: 'A form takes at most {{max}} photos and files.',
-      values: { max: MAX_ATTACHMENTS },
-    };
+    problems.attachments = TOO_MANY_ATTACHMENTS;
   }
   return Object.keys(problems).length > 0 ? { problems } : { values };
 }

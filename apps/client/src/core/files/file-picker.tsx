@@ -1,33 +1,50 @@
-import { MAX_ATTACHMENT_BYTES } from '@safety/contract';
+import { MAX_ATTACHMENT_BYTES, type Problem } from '@safety/contract';
 import { FileTooLarge } from '@safety/sync';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
   CameraRefused,
   chooseFile,
   choosePhoto,
   hasCamera,
   hasPhotoLibrary,
+  recoverPhoto,
   takePhoto,
   UnreadablePhoto,
   type PickedFile,
 } from '../../platform/pickers';
-import { Button, Column, formatSize, Notice, Row, useErrorText } from '../../ui';
+import { Button, Column, formatSize, Notice, Row, useErrorText, useProblemText } from '../../ui';
 import { useStrings } from '../strings';
 import { useSync } from '../sync-context';
 
+type Picker = (onChosen: () => void) => Promise<PickedFile | null>;
+
+/** What a form that saves itself does around its picker. */
+export interface PickerHost {
+  /** Why no file can be added now. */
+  refusal: () => Problem | undefined;
+  /** Runs `camera`, during which the system may end the app. */
+  leaveFor: (camera: () => Promise<void>) => Promise<void>;
+  /** Whether that happened the last time, so that a photo may be waiting. */
+  wasInterrupted: () => boolean;
+  /** A file has been chosen, and is in the form when `adding` resolves. */
+  onAdding: (adding: Promise<void>) => void;
+}
+
 interface Props {
   types: readonly string[];
+  host?: PickerHost;
   /** Called once the file is safe on the device. */
   onAdded: (key: string) => void;
 }
 
 /** The buttons that attach a file. */
-export function FilePicker({ types, onAdded }: Props): ReactNode {
+export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   const t = useStrings();
   const errorText = useErrorText();
+  const problemText = useProblemText();
   const { files } = useSync();
   const [problem, setProblem] = useState<string>();
 
@@ -37,32 +54,54 @@ export function FilePicker({ types, onAdded }: Props): ReactNode {
     return error instanceof UnreadablePhoto ? t('unreadablePhoto') : errorText(error);
   }
 
-  async function add(pick: () => Promise<PickedFile | null>): Promise<void> {
-    setProblem(undefined);
-    try {
-      const picked = await pick();
+  const report = (error: unknown): void => setProblem(explain(error));
+
+  function keep(pick: Picker): Promise<void> {
+    const adding: Promise<void> = pick(() => host?.onAdding(adding)).then(async (picked) => {
       if (!picked) return;
       if (!types.includes(picked.type)) return setProblem(t('wrongType'));
       onAdded((await files.add(picked.uri, picked.type, MAX_ATTACHMENT_BYTES)).key);
-    } catch (error) {
-      setProblem(explain(error));
-    }
+    });
+    return adding;
   }
+
+  const keepPhoto = (pick: Picker): Promise<void> => host?.leaveFor(() => keep(pick)) ?? keep(pick);
+
+  async function add(work: () => Promise<void>): Promise<void> {
+    const refusal = host?.refusal();
+    setProblem(refusal && problemText(refusal));
+    if (!refusal) await work().catch(report);
+  }
+
+  const recover = useEffectEvent(() => {
+    if (host?.wasInterrupted()) keepPhoto(recoverPhoto).catch(report);
+  });
+  useEffect(() => recover(), []);
 
   return (
     <Column gap="sm">
       <Row gap="sm" wrap>
         {hasCamera && (
-          <Button grow label={t('takePhoto')} icon={Camera} onPress={() => add(takePhoto)} />
+          <Button
+            grow
+            label={t('takePhoto')}
+            icon={Camera}
+            onPress={() => add(() => keepPhoto(takePhoto))}
+          />
         )}
         {hasPhotoLibrary && (
-          <Button grow label={t('choosePhoto')} icon={ImageIcon} onPress={() => add(choosePhoto)} />
+          <Button
+            grow
+            label={t('choosePhoto')}
+            icon={ImageIcon}
+            onPress={() => add(() => keepPhoto(choosePhoto))}
+          />
         )}
         <Button
           grow
           label={t('chooseFile')}
           icon={Paperclip}
-          onPress={() => add(() => chooseFile(types))}
+          onPress={() => add(() => keep((onChosen) => chooseFile(types, onChosen)))}
         />
       </Row>
       {problem !== undefined && <Notice tone="danger" message={problem} />}

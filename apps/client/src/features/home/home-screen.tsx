@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
 import { formatDate, Screen, Section } from '../../ui';
+import { TwoColumns } from '../../ui/layout';
 import { CertificatesNeedingAttention } from '../certificates';
+import {
+  DraftsToContinue,
+  FailedSubmissions,
+  FormsToFillIn,
+  StartFormButton,
+} from '../submissions';
 import { useStrings } from './strings';
 
 export function HomeScreen(): ReactNode {
@@ -9,11 +16,28 @@ export function HomeScreen(): ReactNode {
   const { name } = useMe();
   const today = useToday();
   return (
-    <Screen kind="form" title={t('title')} subtitle={`${name} · ${formatDate(today)}`}>
-      <CertificatesNeedingAttention />
-      <Section title={t('sync')}>
-        <SyncSummary />
-      </Section>
+    <Screen
+      title={t('title')}
+      subtitle={`${name} · ${formatDate(today)}`}
+      actions={<StartFormButton />}
+    >
+      <TwoColumns
+        first={
+          <>
+            <FailedSubmissions />
+            <DraftsToContinue />
+            <CertificatesNeedingAttention />
+          </>
+        }
+        second={
+          <>
+            <FormsToFillIn />
+            <Section title={t('sync')}>
+              <SyncSummary />
+            </Section>
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { SubmissionList as default } from '../../../features/submissions/submission-list';

@@ -1,0 +1,49 @@
+import { id as idSchema } from '@safety/contract';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSync } from '../../../core';
+import { openPeers } from '../../../platform/peers';
+import { decimalMark } from '../../../ui/i18n';
+import { useTemplates } from '../../templates';
+import { DraftForm } from './draft-form';
+import { DraftKeeper } from './draft-keeper';
+import { blankDraft, drafts, keptVersions, versionId } from './stored-drafts';
+
+const tabs = openPeers('drafts');
+
+export interface FormToOpen {
+  id: string;
+  /** Given for a new form. Without it, `id` names a stored draft. */
+  start?: { templateId?: string; assetId?: string };
+}
+
+/** Undefined while it opens; null if there is no such template or draft. */
+export function useDraftForm({ id, start }: FormToOpen): DraftForm | null | undefined {
+  const sync = useSync();
+  const templates = useTemplates();
+  const [form, setForm] = useState<DraftForm | null>();
+  const [failure, setFailure] = useState<Error>();
+
+  // Not reactive: an open form stays on its version when the next one is published.
+  const open = useEffectEvent(async (): Promise<DraftKeeper | undefined> => {
+    if (start) {
+      const template = templates?.find((candidate) => candidate.id === start.templateId);
+      const given = { id, assetId: idSchema.safeParse(start.assetId).data ?? null, decimalMark };
+      return (
+        template && new DraftKeeper(sync, tabs, template, await blankDraft(sync, template, given))
+      );
+    }
+    await Promise.all([sync.store.load(drafts), sync.store.load(keptVersions)]);
+    const draft = sync.store.get(drafts, id);
+    const kept = draft && sync.store.get(keptVersions, versionId(draft));
+    return kept && new DraftKeeper(sync, tabs, kept.template, draft);
+  });
+
+  const ready = templates !== undefined;
+  useEffect(() => {
+    if (ready) open().then((keeper) => setForm(keeper ? new DraftForm(keeper) : null), setFailure);
+  }, [ready]);
+  useEffect(() => form?.keeper.watch(), [form]);
+
+  if (failure) throw failure;
+  return form;
+}

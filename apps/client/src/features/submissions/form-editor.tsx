@@ -1,0 +1,98 @@
+import { NotSaved } from '@safety/sync';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  Button,
+  formatMoment,
+  Notice,
+  Row,
+  Screen,
+  useConfirm,
+  useLeave,
+  useOverlays,
+  useUnsavedGuard,
+} from '../../ui';
+import { FormFields, type FormFiles } from '../templates';
+import { draftHref, fileHref, SUBMISSIONS } from './addresses';
+import { AttachmentsField } from './attachments-field';
+import type { DraftForm } from './drafts/draft-form';
+import { useStrings } from './strings';
+
+/** The notice above the buttons already says that the disk refused. */
+function unlessNotSaved(error: unknown): false {
+  if (error instanceof NotSaved) return false;
+  throw error;
+}
+
+export function FormEditor({ form }: { form: DraftForm }): ReactNode {
+  const t = useStrings();
+  const confirm = useConfirm();
+  const { toast } = useOverlays();
+  const leave = useLeave(SUBMISSIONS);
+  const { keeper, subscribe } = form;
+  const standing = useSyncExternalStore(subscribe, () => keeper.standing);
+  const failed = useSyncExternalStore(subscribe, () => keeper.failed);
+  const time = useSyncExternalStore(subscribe, () => formatMoment(keeper.draft.updatedAt));
+  const atRisk = useSyncExternalStore(subscribe, () => keeper.failed && keeper.hasUnsavedEdits);
+  useUnsavedGuard(atRisk || standing === 'gone');
+  const files = useMemo(
+    (): FormFiles => ({ hrefOf: fileHref, hostFor: (key) => form.pickerHost(`values.${key}`) }),
+    [form],
+  );
+
+  async function save(): Promise<void> {
+    if (await keeper.save().catch(unlessNotSaved)) toast(t('draftSaved'));
+  }
+
+  async function submit(): Promise<void> {
+    if (await form.submit().catch(unlessNotSaved)) router.replace(SUBMISSIONS);
+  }
+
+  async function discard(): Promise<void> {
+    const question = {
+      title: t('deleteQuestion'),
+      message: t('deleteMessage'),
+      confirmLabel: t('delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) await keeper.discard().then(leave);
+  }
+
+  const saveAsNew = async (): Promise<void> => router.replace(draftHref(await keeper.saveAsNew()));
+
+  const notice =
+    standing === 'gone' ? (
+      <Notice tone="warning" title={t('draftGone')} message={t('editsLeft')} />
+    ) : (
+      failed && <Notice tone="danger" title={t('notSaved')} message={t('notSavedMessage')} />
+    );
+  const actions =
+    standing === 'gone' ? (
+      <Button grow variant="primary" label={t('saveAsNew')} onPress={saveAsNew} />
+    ) : (
+      <>
+        <Button grow label={t('saveDraft')} onPress={save} />
+        <Button grow variant="primary" label={t('submit')} onPress={submit} />
+      </>
+    );
+
+  return (
+    <Screen
+      kind="form"
+      title={keeper.template.title}
+      subtitle={notice ? undefined : t(standing === 'new' ? 'savesItself' : 'savedAt', { time })}
+      parent={SUBMISSIONS}
+      notice={notice}
+      actions={actions}
+    >
+      <FormFields state={form} files={files} />
+      <AttachmentsField form={form} />
+      {standing === 'stored' && (
+        <Row>
+          <Button variant="caution" label={t('deleteDraft')} icon={Trash} onPress={discard} />
+        </Row>
+      )}
+    </Screen>
+  );
+}

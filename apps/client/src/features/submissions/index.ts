@@ -1,0 +1,2 @@
+export { DraftsToContinue, FailedSubmissions } from './sections';
+export { FormsToFillIn, StartFormButton } from './start-form';

@@ -1,0 +1,42 @@
+import type { FieldDef } from '@safety/domain';
+import type { Entry } from '@safety/sync';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSync } from '../../core';
+import { Button, Notice, useProblemText } from '../../ui';
+import { decimalMark } from '../../ui/i18n';
+import { draftHref } from './addresses';
+import { reopenAsDraft } from './drafts/stored-drafts';
+import type { QueuedForm } from './offline';
+import { useStrings } from './strings';
+
+interface Props {
+  entry: Entry<QueuedForm>;
+  fields: readonly FieldDef[] | undefined;
+}
+
+/** Why a form failed, and what can be done about it. */
+export function Refusal({ entry, fields }: Props): ReactNode {
+  const t = useStrings();
+  const sync = useSync();
+  const problemText = useProblemText();
+  if (!entry.failure) return null;
+
+  const details = Object.entries(entry.failure.fields ?? {}).map(([path, message]) => {
+    const field = fields?.find(({ key }) => path === `values.${key}`);
+    return [field?.label, problemText({ message })].filter(Boolean).join(': ');
+  });
+  const reopen = async (): Promise<void> =>
+    router.replace(draftHref(await reopenAsDraft(sync, entry, decimalMark)));
+
+  return (
+    <Notice
+      tone="danger"
+      title={t('refused')}
+      message={[problemText(entry.failure), ...details, t('answersKept')].join('\n')}
+    >
+      <Button grow label={t('retry')} onPress={() => sync.retry(entry.id)} />
+      <Button grow label={t('reopen')} onPress={reopen} />
+    </Notice>
+  );
+}

@@ -1,0 +1,62 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactNode } from 'react';
+import { SyncBadge } from '../../core';
+import { Badge, formatMoment, List, Section, useFailureText, type RowContent } from '../../ui';
+import { draftHref, submissionHref } from './addresses';
+import { useDrafts, useUnsentForms, type SentSummary } from './data';
+import { useStrings } from './strings';
+
+export function toneOf({ entry }: SentSummary): RowContent['tone'] {
+  if (!entry) return 'valid';
+  return entry.failure ? 'danger' : 'primary';
+}
+
+export function useSentRow(): (form: SentSummary) => RowContent {
+  const failureText = useFailureText();
+  return (form) => ({
+    title: form.title,
+    subtitle: form.entry?.failure ? failureText(form.entry.failure) : undefined,
+    stamp: formatMoment(form.submittedAt),
+    tone: toneOf(form),
+    badges: <SyncBadge entry={form.entry} />,
+    href: submissionHref(form.id),
+  });
+}
+
+interface Props<Item> {
+  title: string;
+  data: readonly Item[] | undefined;
+  row: (item: Item) => RowContent;
+}
+
+function SectionIfAny<Item extends { id: string }>({ title, data, row }: Props<Item>): ReactNode {
+  if (!data?.length) return null;
+  return (
+    <Section title={title}>
+      <List label={title} source={{ data }} row={row} empty={null} />
+    </Section>
+  );
+}
+
+export function DraftsToContinue(): ReactNode {
+  const t = useStrings();
+  return (
+    <SectionIfAny
+      title={t('drafts')}
+      data={useDrafts()}
+      row={({ id, title, updatedAt }) => ({
+        title,
+        stamp: t('savedAt', { time: formatMoment(updatedAt) }),
+        tone: 'warning',
+        badges: <Badge label={t('draft')} icon={PencilLine} tone="warning" />,
+        href: draftHref(id),
+      })}
+    />
+  );
+}
+
+export function FailedSubmissions(): ReactNode {
+  const t = useStrings();
+  const failed = useUnsentForms().filter(({ entry }) => entry?.failure);
+  return <SectionIfAny title={t('failedForms')} data={failed} row={useSentRow()} />;
+}

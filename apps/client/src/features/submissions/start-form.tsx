@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Button, Empty, List, Section, useOverlays } from '../../ui';
+import { Picker } from '../../ui/select';
+import { newFormHref } from './addresses';
+import { useTemplatesByUse } from './data';
+import { useStrings } from './strings';
+
+const FORMS_ON_HOME = 4;
+
+/** Offers every form, whichever folder it is in. */
+export function StartFormButton(): ReactNode {
+  const t = useStrings();
+  const { ask } = useOverlays();
+  const templates = useTemplatesByUse() ?? [];
+
+  async function choose(): Promise<void> {
+    const options = templates.map(({ id, title }) => ({ value: id, label: title }));
+    const id = await ask<string>((close) => (
+      <Picker label={t('start')} options={options} close={close} />
+    ));
+    if (id) router.push(newFormHref(id));
+  }
+
+  return (
+    <Button
+      grow
+      variant="primary"
+      label={t('start')}
+      icon={Plus}
+      disabled={templates.length === 0}
+      onPress={() => void choose()}
+    />
+  );
+}
+
+/** For Home: the few forms that this person is likeliest to want. */
+export function FormsToFillIn(): ReactNode {
+  const t = useStrings();
+  const data = useTemplatesByUse()?.slice(0, FORMS_ON_HOME);
+  return (
+    <Section title={t('forms')}>
+      <List
+        label={t('forms')}
+        source={{ data }}
+        row={({ id, title }) => ({ title, icon: ClipboardPen, href: newFormHref(id) })}
+        empty={<Empty icon={ClipboardPen} title={t('noForms')} message={t('noFormsMessage')} />}
+      />
+    </Section>
+  );
+}

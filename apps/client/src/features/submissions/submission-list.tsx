@@ -1,0 +1,67 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { SyncBadge, SyncSummary } from '../../core';
+import {
+  Column,
+  Empty,
+  formatMoment,
+  List,
+  ListDetail,
+  Screen,
+  Section,
+  Text,
+  useFailureText,
+  useSelection,
+} from '../../ui';
+import { SUBMISSIONS } from './addresses';
+import { useSentForms, type SentSummary } from './data';
+import { DraftsToContinue, useSentRow } from './sections';
+import { StartFormButton } from './start-form';
+import { useStrings } from './strings';
+import { SubmissionDetail } from './submission-detail';
+
+function StateCell({ entry }: Pick<SentSummary, 'entry'>): ReactNode {
+  const failureText = useFailureText();
+  return (
+    <Column gap="xs" grow>
+      <SyncBadge entry={entry} />
+      {entry?.failure && <Text variant="small">{failureText(entry.failure)}</Text>}
+    </Column>
+  );
+}
+
+export function SubmissionList(): ReactNode {
+  const t = useStrings();
+  const source = useSentForms();
+  const rowOf = useSentRow();
+  const { selectedId, linkTo } = useSelection(SUBMISSIONS);
+
+  const list = (
+    <Screen title={t('title')} actions={<StartFormButton />}>
+      <SyncSummary />
+      <DraftsToContinue />
+      <Section title={t('submitted')}>
+        <List
+          label={t('submitted')}
+          source={source}
+          row={(form) => ({ ...rowOf(form), ...linkTo(form.id) })}
+          columns={[
+            { title: t('form'), weight: 1.5 },
+            {
+              title: t('date'),
+              cell: ({ submittedAt }) => <Text variant="stamp">{formatMoment(submittedAt)}</Text>,
+            },
+            { title: t('state'), cell: ({ entry }) => <StateCell entry={entry} /> },
+          ]}
+          empty={<Empty icon={ClipboardList} title={t('emptyTitle')} message={t('emptyMessage')} />}
+        />
+      </Section>
+    </Screen>
+  );
+  return (
+    <ListDetail
+      list={list}
+      detail={selectedId && <SubmissionDetail key={selectedId} id={selectedId} />}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { IMAGE_TYPES, type Submission, type SubmissionWrite } from '@safety/contract';
+import { capAt, checkAnswers, imagesIn, rememberedAnswers, type FormValues } from '@safety/domain';
+import { inTransaction, type CallerContext } from '../../core/context';
+import { attachFiles } from '../../core/files/attachments';
+import { conflict, invalid } from '../../core/http/refusals';
+import { sha256 } from '../../core/tokens';
+import { publishedForm } from '../templates';
+import { insertSubmission } from './insert';
+import { readableSubmissions, submissionFiles } from './queries';
+
+async function storeOnce(
+  context: CallerContext,
+  submission: Submission,
+  defaults: FormValues,
+): Promise<Submission> {
+  const { id, userId, templateId, templateVersion, assetId, values, attachments } = submission;
+  // Without the times, which are capped anew on each arrival.
+  const content = [userId, templateId, templateVersion, assetId, values, attachments];
+  const fingerprint = sha256(JSON.stringify(content));
+  if (await insertSubmission(context, submission, fingerprint, defaults)) return submission;
+  return readableSubmissions(context)
+    .where((eb) => eb.and({ id, fingerprint }))
+    .executeTakeFirstOrThrow(() => conflict('A different submission already has this id.'));
+}
+
+async function attachAll(
+  context: CallerContext,
+  { id, attachments }: Submission,
+  images: ReadonlyMap<string, string>,
+): Promise<void> {
+  const keys = [...attachments, ...images.values()];
+  const files = await attachFiles(context, submissionFiles, id, keys);
+  for (const [field, fileKey] of images) {
+    if (!files.some(({ key, type }) => key === fileKey && IMAGE_TYPES.includes(type))) {
+      throw invalid({ [`values.${field}`]: 'Give a JPEG, PNG or WebP image.' });
+    }
+  }
+}
+
+/** Checks and calculates the answers with their own template version, and stores them once. */
+export async function acceptSubmission(
+  context: CallerContext,
+  write: SubmissionWrite,
+): Promise<Submission> {
+  const { caller, now } = context;
+  const published = await publishedForm(context, write.templateId, write.templateVersion);
+  if (!published) throw invalid({ templateVersion: 'There is no such form, or no such version.' });
+  const { form, title } = published;
+  const { values, problems } = checkAnswers(form, write);
+  if (problems) throw invalid(problems);
+
+  const submittedAt = capAt(write.submittedAt ?? now, now);
+  const submission: Submission = {
+    id: write.id,
+    templateId: write.templateId,
+    templateVersion: write.templateVersion,
+    title,
+    userId: caller.id,
+    assetId: write.assetId,
+    state: 'synced',
+    values,
+    attachments: [...new Set(write.attachments)],
+    createdAt: capAt(write.createdAt, submittedAt),
+    submittedAt,
+    receivedAt: now,
+  };
+  const defaults = rememberedAnswers(form, values);
+  const images = imagesIn(form, values);
+  if (images.size + write.attachments.length === 0) return storeOnce(context, submission, defaults);
+  return inTransaction(context, async (tx) => {
+    const stored = await storeOnce(tx, submission, defaults);
+    await attachAll(tx, submission, images);
+    return stored;
+  });
+}

@@ -1,0 +1,29 @@
+import { createSubmission, getSubmission, listSubmissions } from '@safety/contract';
+import type { AccessCase } from '@safety/testing/access-case';
+import { publishTemplate, submissionOf } from '@safety/testing/forms';
+
+async function arrange({ admin, worker }) {
+  const template = await publishTemplate(admin, { title: 'Injury report' });
+  const body = submissionOf(template, { notes: 'Cut hand' });
+  await worker.call(createSubmission, { body });
+  return { params: { id: body.id }, query: { userId: worker.id }, body, secret: template.title };
+}
+const read = async (org) => ({ ...(await arrange(org)), body: undefined });
+
+export const cases: AccessCase[] = [
+  { endpoint: createSubmission, by: 'worker', arrange, colleague: 'refused', outsider: 'refused' },
+  {
+    endpoint: getSubmission,
+    by: 'supervisor',
+    arrange: read,
+    colleague: 'refused',
+    outsider: 'refused',
+  },
+  {
+    endpoint: listSubmissions,
+    by: 'worker',
+    arrange: read,
+    colleague: 'unaware',
+    outsider: 'unaware',
+  },
+];
