@@ -50,7 +50,12 @@ export const useInputStyles = makeStyles(({ colors, target, fontSize }) => ({
     borderColor: colors.inputBorder,
     borderRadius: RADIUS,
   },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  // The tint still shows when a browser's focus ring covers the border.
+  invalid: {
+    backgroundColor: colors.dangerTint,
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Field, type InputProps } from '../../ui';
+import { ControlGroup } from '../../ui/field';
 import { FileCard } from './file-card';
 import { FilePicker, type PickerHost } from './file-picker';
 
@@ -14,13 +15,15 @@ interface Props extends InputProps<string | null> {
 export function FileField({ value, onChange, types, hrefOf, host, ...field }: Props): ReactNode {
   return (
     <Field {...field}>
-      {() =>
-        value ? (
-          <FileCard fileKey={value} href={hrefOf?.(value)} onRemove={() => onChange(null)} />
-        ) : (
-          <FilePicker types={types} host={host} onAdded={onChange} />
-        )
-      }
+      {(control) => (
+        <ControlGroup {...control}>
+          {value ? (
+            <FileCard fileKey={value} href={hrefOf?.(value)} onRemove={() => onChange(null)} />
+          ) : (
+            <FilePicker types={types} host={host} onAdded={onChange} />
+          )}
+        </ControlGroup>
+      )}
     </Field>
   );
 }

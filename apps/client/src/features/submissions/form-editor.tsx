@@ -46,7 +46,9 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   }
 
   async function submit(): Promise<void> {
-    if (await form.submit().catch(unlessNotSaved)) router.replace(SUBMISSIONS);
+    if (!(await form.submit().catch(unlessNotSaved))) return;
+    toast(t('syncsItself'));
+    router.replace(SUBMISSIONS);
   }
 
   async function discard(): Promise<void> {

@@ -28,6 +28,7 @@ export const useStrings = defineStrings('submissions', {
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved on this device.',
     submit: 'Submit',
+    syncsItself: 'Saved. It syncs by itself whenever there is a connection.',
     deleteDraft: 'Delete draft',
     deleteQuestion: 'Delete this draft?',
     deleteMessage: 'Its answers and files are only on this device, and will be lost.',

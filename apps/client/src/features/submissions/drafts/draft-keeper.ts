@@ -2,7 +2,7 @@ import type { FormTemplate } from '@safety/contract';
 import { NotSaved, put, remove, type Change, type Peers, type Sync } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
 import { submitForm, type QueuedForm } from '../offline';
-import { drafts, keepVersion, keptVersions, versionId, type Draft } from './stored-drafts';
+import { drafts, keptVersions, versionId, type Draft } from './stored-drafts';
 
 /** A change to a draft. Making it twice must be the same as making it once. */
 type Edit = (draft: Draft) => Draft;
@@ -140,8 +140,8 @@ export class DraftKeeper {
   }
 
   private version(): Change[] {
-    const kept = this.sync.store.get(keptVersions, versionId(this.draft));
-    return kept ? [] : [keepVersion(this.draft, this.template)];
+    const version = { id: versionId(this.draft), template: this.template };
+    return this.sync.store.get(keptVersions, version.id) ? [] : [put(keptVersions, version)];
   }
 
   private follow(): void {

@@ -17,7 +17,6 @@ import {
   outbox,
   ownCollection,
   put,
-  type Change,
   type DeviceStore,
   type Entry,
   type Sync,
@@ -61,8 +60,15 @@ export type VersionOf = Pick<Draft, 'templateId' | 'templateVersion'>;
 
 export const versionId = (of: VersionOf): string => `${of.templateId} ${of.templateVersion}`;
 
-export function keepVersion(of: VersionOf, template: FormTemplate): Change {
-  return put(keptVersions, { id: versionId(of), template });
+/** A stored draft, with the template version that it was started on. */
+export async function readDraft(
+  store: DeviceStore,
+  draftId: string,
+): Promise<{ draft: Draft; template: FormTemplate } | undefined> {
+  await Promise.all([store.load(drafts), store.load(keptVersions)]);
+  const draft = store.get(drafts, draftId);
+  const kept = draft && store.get(keptVersions, versionId(draft));
+  return kept && { draft, template: kept.template };
 }
 
 /** The server's defaults, unless this device knows of a later submission. */

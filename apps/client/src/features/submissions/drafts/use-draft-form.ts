@@ -6,7 +6,7 @@ import { decimalMark } from '../../../ui/i18n';
 import { useTemplates } from '../../templates';
 import { DraftForm } from './draft-form';
 import { DraftKeeper } from './draft-keeper';
-import { blankDraft, drafts, keptVersions, versionId } from './stored-drafts';
+import { blankDraft, readDraft } from './stored-drafts';
 
 const tabs = openPeers('drafts');
 
@@ -32,10 +32,8 @@ export function useDraftForm({ id, start }: FormToOpen): DraftForm | null | unde
         template && new DraftKeeper(sync, tabs, template, await blankDraft(sync, template, given))
       );
     }
-    await Promise.all([sync.store.load(drafts), sync.store.load(keptVersions)]);
-    const draft = sync.store.get(drafts, id);
-    const kept = draft && sync.store.get(keptVersions, versionId(draft));
-    return kept && new DraftKeeper(sync, tabs, kept.template, draft);
+    const stored = await readDraft(sync.store, id);
+    return stored && new DraftKeeper(sync, tabs, stored.template, stored.draft);
   });
 
   const ready = templates !== undefined;
