@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as api from '@safety/contract';
 import { command, outbox } from '@safety/sync';
-import { join, outcome, withAuthenticator, withMailCodes } from '@safety/testing/accounts';
+import { atOnce, join, outcome, withAuthenticator, withMailCodes } from '@safety/testing/accounts';
 import { test } from '@safety/testing/server-test';
 import { networks, openDevice } from '@safety/testing/test-device';
 import { expect } from 'vitest';
@@ -69,4 +69,19 @@ test('work that was queued offline before MFA became required still arrives', as
   expect([sync.status.pullFailed, device.tokenRefused]).toEqual([true, false]);
   const { items } = await org.admin.call(api.listCertificates, { query: {} });
   expect(items).toMatchObject([{ name: 'First aid', fileKey: key }]);
+});
+
+test('neither the requirement nor the lock stops a check-in or a call for help', async ({
+  server,
+  org,
+}) => {
+  const { call, signIn } = await join(server, org.worker);
+  const session = await call(api.startLoneSession, { body: { id: randomUUID(), intervalMin: 15 } });
+  await withAuthenticator(server, org.admin);
+  await setPolicy(org, true);
+  expect(await atOnce(11, () => signIn('wrong'))).toContain('locked');
+
+  const tap = () => ({ body: { id: randomUUID(), sessionId: session.id, at: server.clock.now() } });
+  expect((await call(api.checkIn, tap())).lastCheckIn).toBe(server.clock.now());
+  expect((await call(api.callForHelp, tap())).state).toBe('alert');
 });
