@@ -43,3 +43,7 @@ export async function startMailServer(
     close: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
 }
+
+export function printMail({ to, subject, text }: ReceivedMail): void {
+  console.log(`\n── Mail to ${to}: ${subject}\n${text.trim().replaceAll('\n\n', '\n')}`);
+}
