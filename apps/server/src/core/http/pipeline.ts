@@ -1,8 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { check, VIEWABLE_TYPES } from '@safety/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Services } from '../context';
 import { createAdmission, type Authenticate } from './admission';
 import { answerError } from './errors';
@@ -15,6 +14,15 @@ export interface ApiOptions {
   routes: readonly Route[];
   authenticate: Authenticate;
 }
+
+/** An answer is data for one caller: never to be kept, run, framed or read by another site. */
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 function uploadOf(request: FastifyRequest): Upload {
   return { stream: request.raw, declaredSize: Number(request.headers['content-length']) };
@@ -34,26 +42,26 @@ export async function apiPipeline(
   api: FastifyInstance,
   { services, routes, authenticate }: ApiOptions,
 ): Promise<void> {
-  await api.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
+  api.addHook('onRequest', (_, reply, done) => {
+    void reply.headers(SECURITY_HEADERS);
+    done();
   });
   await api.register(rateLimit, { global: false, timeWindow: 60_000 });
   await serveOpenApi(api);
   const admit = createAdmission(api, services, authenticate);
 
   api.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
-    const { value, problems } = check(schema, input);
-    return problems ? { error: invalid(problems) } : { value };
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (input: unknown) => {
+      const { value, problems } = check(compiled, input);
+      return problems ? { error: invalid(problems) } : { value };
+    };
   });
-  api.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer)),
-  );
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (answer) => JSON.stringify(compiled.parse(answer));
+  });
   api.addHook('onResponse', (request, reply, done) => {
     // The route's pattern, not the address, which may hold a secret or a search for a name.
     services.log.info({
@@ -86,7 +94,6 @@ export async function apiPipeline(
         };
         const body = endpoint.body === 'bytes' ? uploadOf(request) : request.body;
         const answer = await route.handle(context, { params, query, body });
-        void reply.header('cache-control', 'no-store');
         return endpoint.response === 'bytes' ? sendDownload(reply, answer as Download) : answer;
       },
     });
