@@ -5,7 +5,7 @@ export const useStrings = defineStrings('templates', {
     fromLastTime: 'From last time',
     sign: 'Sign',
     signed: '{{label}}: signed',
-    signatureElsewhere: 'Signed. The image is not on this device.',
+    signatureElsewhere: 'Signed. The image is not available.',
     clearSignature: 'Clear signature',
     clearQuestion: 'Clear this signature?',
     clear: 'Clear',

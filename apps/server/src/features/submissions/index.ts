@@ -1,10 +1,11 @@
 import type { Feature } from '../../core/feature';
-import { defaultsSource, forgetDefaults, submissionFiles, submissionSource } from './queries';
+import { erase } from './erase';
+import { defaultsSource, submissionFiles, submissionSource } from './queries';
 import { routes } from './routes';
 
 export const submissions: Feature = {
   routes,
   feeds: [submissionSource, defaultsSource],
   fileRules: [submissionFiles],
-  erase: { submissions: 'kept', formDefaults: forgetDefaults },
+  erase,
 };

@@ -9,9 +9,8 @@ import {
 import type { FormValues } from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
-import type { CallerContext, OrgContext } from '../../core/context';
+import type { CallerContext } from '../../core/context';
 import type { DB } from '../../core/database/tables';
-import type { Erasure } from '../../core/feature';
 import type { FileRule } from '../../core/files/attachments';
 import { isReadable } from '../people';
 
@@ -60,10 +59,3 @@ export const submissionFiles: FileRule = {
   mayRead: async (context, id) =>
     (await readableSummaries(context).where('id', '=', id).executeTakeFirst()) !== undefined,
 };
-
-export function forgetDefaults({ db, orgId }: OrgContext, { userId }: Erasure): Promise<unknown> {
-  return db
-    .deleteFrom('formDefaults')
-    .where((eb) => eb.and({ orgId, userId }))
-    .execute();
-}
