@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createUser, putTeam, type Input } from '@safety/contract';
+import { createUser, putSite, putTeam, updateUser, type Input } from '@safety/contract';
 import { dateIn, type CalendarDate } from '@safety/domain';
 import { foundOrganization, type Services } from '@safety/server';
 import { actAs, type Actor } from '../act-as';
@@ -10,7 +10,17 @@ export const INVITED = {
   supervisor: { name: 'Sam Okafor', email: 'supervisor@example.com' },
   worker: { name: 'Wren Tremblay', email: 'worker@example.com' },
 };
-const CREW = ['Priya Nair', 'José Álvarez', 'Dana Kowalski', 'Lee Chen'];
+const CREW = [
+  { name: 'Priya Nair', jobTitle: 'Electrician', site: 'bridge' },
+  { name: 'José Álvarez', jobTitle: 'Equipment operator', site: 'yard' },
+  { name: 'Dana Kowalski', jobTitle: 'Scaffolder', site: 'bridge' },
+  { name: 'Lee Chen', jobTitle: 'Labourer', site: 'yard' },
+] as const;
+
+/** Numbers from 555-0100 to 555-0199 are set aside for fiction. */
+function numbered(number: number): { employeeNumber: string; phone: string } {
+  return { employeeNumber: `0${100 + number}`, phone: `+1 604 555 0${100 + number}` };
+}
 
 export interface Sample {
   admin: Actor;
@@ -19,6 +29,7 @@ export interface Sample {
   /** Team members with no e-mail address. */
   crew: Actor[];
   teamId: string;
+  siteIds: { yard: string; bridge: string };
   today: CalendarDate;
 }
 
@@ -32,9 +43,33 @@ export async function addPeople(services: Services): Promise<Sample> {
   const add = async (body: Input<typeof createUser>['body']): Promise<Actor> =>
     actAs(services, await admin.call(createUser, { body }));
 
-  const supervisor = await add({ ...INVITED.supervisor, role: 'supervisor' });
-  const worker = await add({ ...INVITED.worker, role: 'worker' });
-  const crew = await Promise.all(CREW.map((name) => add({ name, role: 'worker' })));
+  const addSite = async (name: string): Promise<string> =>
+    (await admin.call(putSite, { params: { id: randomUUID() }, body: { name } })).id;
+  const siteIds = {
+    yard: await addSite('North yard'),
+    bridge: await addSite('Cedar Creek bridge'),
+  };
+  const atYard = (number: number, jobTitle: string): object => ({
+    ...numbered(number),
+    jobTitle,
+    siteId: siteIds.yard,
+  });
+
+  const details = await admin.call(updateUser, {
+    params: { id: admin.id },
+    body: atYard(1, 'Safety manager'),
+  });
+  const supervisor = await add({
+    ...INVITED.supervisor,
+    ...atYard(2, 'Crew lead'),
+    role: 'supervisor',
+  });
+  const worker = await add({ ...INVITED.worker, ...atYard(3, 'Labourer'), role: 'worker' });
+  const crew = await Promise.all(
+    CREW.map(({ site, ...person }, index) =>
+      add({ ...person, ...numbered(4 + index), siteId: siteIds[site], role: 'worker' }),
+    ),
+  );
   const team = await admin.call(putTeam, {
     params: { id: randomUUID() },
     body: {
@@ -44,11 +79,12 @@ export async function addPeople(services: Services): Promise<Sample> {
     },
   });
   return {
-    admin,
+    admin: { ...admin, ...details },
     supervisor,
     worker,
     crew,
     teamId: team.id,
+    siteIds,
     today: dateIn(timeZone, services.clock()),
   };
 }

@@ -1,8 +1,12 @@
 import Award from 'lucide-react-native/icons/award';
+import Building2 from 'lucide-react-native/icons/building-2';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Folder from 'lucide-react-native/icons/folder';
 import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Users from 'lucide-react-native/icons/users';
+import { useMe } from './core';
 import { defineStrings, type Destination } from './ui';
 
 const useStrings = defineStrings('navigation', {
@@ -12,6 +16,9 @@ const useStrings = defineStrings('navigation', {
     submissions: 'Submissions',
     certificates: 'My Certifications',
     certificatesTab: 'Certificates',
+    team: 'Team',
+    people: 'People',
+    organization: 'Organization',
     profile: 'Profile',
   },
 });
@@ -19,6 +26,7 @@ const useStrings = defineStrings('navigation', {
 /** Where this person can go. On a phone the first four are tabs, and the rest are under More. */
 export function useDestinations(): Destination[] {
   const t = useStrings();
+  const { role } = useMe();
   const destinations: (Destination | false)[] = [
     { href: '/', label: t('home'), icon: House },
     { href: '/folders', label: t('folders'), icon: Folder },
@@ -29,6 +37,9 @@ export function useDestinations(): Destination[] {
       tabLabel: t('certificatesTab'),
       icon: Award,
     },
+    role !== 'worker' && { href: '/team', label: t('team'), icon: Users },
+    role === 'admin' && { href: '/people', label: t('people'), icon: IdCard },
+    role === 'admin' && { href: '/organization', label: t('organization'), icon: Building2 },
     { href: '/profile', label: t('profile'), icon: CircleUser },
   ];
   return destinations.filter((destination) => destination !== false);

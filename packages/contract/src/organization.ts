@@ -2,7 +2,7 @@ import { canonicalTimeZone } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from './core/endpoint';
 import { feed, rowVersion } from './core/feed';
-import { id, idParams, label } from './core/schemas';
+import { id, idParams, label, pageOf } from './core/schemas';
 
 const timeZone = z
   .string()
@@ -33,6 +33,14 @@ export const putOrganization = endpoint({
   access: admins,
   body: z.object({ name: label, timeZone }),
   response: organizationSchema,
+});
+
+export const listTimeZones = endpoint({
+  method: 'GET',
+  path: '/time-zones',
+  summary: "The time zones to choose from, on one page. A phone's runtime cannot list them",
+  access: admins,
+  response: pageOf(z.string()),
 });
 
 const siteSchema = z.object({

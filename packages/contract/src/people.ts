@@ -64,6 +64,7 @@ export const personDetailsSchema = z.object({
   jobTitle: orBlank(label).optional(),
   employeeNumber: orBlank(text(50)).optional(),
   siteId: id.nullable().optional(),
+  photoKey: id.nullable().optional(),
 });
 export type NewUser = z.output<typeof personDetailsSchema>;
 
@@ -76,9 +77,7 @@ export const createUser = endpoint({
   response: userSchema,
 });
 
-const userChangesSchema = personDetailsSchema
-  .extend({ active: z.boolean(), photoKey: id.nullable() })
-  .partial();
+const userChangesSchema = personDetailsSchema.extend({ active: z.boolean() }).partial();
 export type UserChanges = z.output<typeof userChangesSchema>;
 
 export const updateUser = endpoint({

@@ -59,23 +59,29 @@ export function Section({
   );
 }
 
-/** Labelled values, two to a line where they fit. */
+/** Labelled values, two to a line where they fit. One without a value is left out. */
 export function Facts({
   facts,
 }: {
-  facts: readonly { label: string; value: string }[];
+  facts: readonly { label: string; value: string | null | undefined }[];
 }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.facts}>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible style={[styles.fact, value.length > 18 && { minWidth: 220 }]}>
-          <Text variant="eyebrow" color="muted">
-            {label}
-          </Text>
-          <Text selectable>{value}</Text>
-        </View>
-      ))}
+      {facts.map(({ label, value }) =>
+        value ? (
+          <View
+            key={label}
+            accessible
+            style={[styles.fact, value.length > 18 && { minWidth: 220 }]}
+          >
+            <Text variant="eyebrow" color="muted">
+              {label}
+            </Text>
+            <Text selectable>{value}</Text>
+          </View>
+        ) : null,
+      )}
     </View>
   );
 }

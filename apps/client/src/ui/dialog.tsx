@@ -34,10 +34,13 @@ export function useOverlays(): Overlays {
 export function Dialog({
   title,
   actions,
+  notice,
   children,
 }: {
   title: string;
   actions: ReactNode;
+  /** A message that must be seen from the actions, such as why saving failed. */
+  notice?: ReactNode;
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
@@ -53,6 +56,7 @@ export function Dialog({
       >
         <PaneContext value="list">{children}</PaneContext>
       </ScrollView>
+      {notice}
       <Row wrap>{actions}</Row>
     </View>
   );

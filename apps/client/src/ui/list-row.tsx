@@ -1,4 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Stripe } from './card';
@@ -14,12 +16,16 @@ export interface RowContent {
   /** A date or figure. */
   stamp?: string;
   icon?: Glyph;
+  /** In the icon's place, such as a person's photo. */
+  picture?: ReactNode;
   badges?: ReactNode;
   /** The colour of the stripe. */
   tone?: Tone;
   href?: string;
   onPress?: () => void;
   selected?: boolean;
+  /** Makes the row a checkbox, which `onPress` turns. */
+  checked?: boolean;
   /** A control of its own, at the row's end. */
   accessory?: ReactNode;
 }
@@ -45,8 +51,18 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
   const styles = useStyles();
   const { title, subtitle, stamp, icon, badges, tone, href, onPress, selected, accessory } =
     content;
+  const { picture, checked } = content;
+  const isCheckbox = checked !== undefined;
   const body = (
     <>
+      {isCheckbox && (
+        <Icon
+          glyph={checked ? SquareCheck : Square}
+          color={checked ? 'primary' : 'muted'}
+          size={24}
+        />
+      )}
+      {picture}
       {icon && <Icon glyph={icon} color="primary" size={24} />}
       <Column gap="xs" grow>
         <Text variant="strong">{title}</Text>
@@ -71,12 +87,17 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
   return (
     <View
       role="listitem"
-      style={[styles.item, !first && styles.divided, selected && styles.selected]}
+      style={[styles.item, !first && styles.divided, (selected ?? checked) && styles.selected]}
     >
       {href || onPress ? (
-        <Touchable href={href} onPress={onPress} style={styles.row}>
+        <Touchable
+          href={href}
+          onPress={onPress}
+          style={styles.row}
+          {...(isCheckbox && { role: 'checkbox', 'aria-checked': checked })}
+        >
           {body}
-          {!accessory && <Icon glyph={ChevronRight} />}
+          {!accessory && !isCheckbox && <Icon glyph={ChevronRight} />}
         </Touchable>
       ) : (
         <View style={styles.row}>{body}</View>

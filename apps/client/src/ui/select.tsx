@@ -1,20 +1,16 @@
-import { foldText, matcherFor } from '@safety/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from './button';
 import { Dialog, useOverlays } from './dialog';
 import { Field, useInputStyles, type InputProps } from './field';
 import { Icon } from './icon';
-import { List } from './list';
-import { SearchField } from './search-field';
+import { OptionList, type Option } from './option-list';
 import { useStrings } from './strings';
 import { Text } from './text';
 import { makeStyles, RADIUS, space } from './theme';
 import { Touchable } from './touchable';
-
-const SEARCH_FROM = 8;
 
 const useStyles = makeStyles(() => ({
   opener: {
@@ -30,7 +26,7 @@ const useStyles = makeStyles(() => ({
 
 interface PickerProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string; detail?: string }[];
+  options: readonly Option<Value>[];
   value?: Value | null;
   close: (chosen?: Value) => void;
 }
@@ -43,36 +39,23 @@ export function Picker<Value extends string>({
   close,
 }: PickerProps<Value>): ReactNode {
   const t = useStrings();
-  const [search, setSearch] = useState('');
-  const all = useMemo(
-    () =>
-      options.map((option) => ({
-        ...option,
-        id: option.value,
-        folded: foldText(`${option.label} ${option.detail ?? ''}`),
-      })),
-    [options],
-  );
-  const matches = matcherFor(search);
   return (
     <Dialog title={label} actions={<Button grow label={t('cancel')} onPress={() => close()} />}>
-      {all.length >= SEARCH_FROM && (
-        <SearchField label={t('search')} value={search} onChange={setSearch} />
-      )}
-      <List
-        key={search}
+      <OptionList
         label={label}
-        source={{ data: all.filter(({ folded }) => matches(folded)) }}
-        row={({ id, label: title, detail }) => ({
-          title,
-          subtitle: detail,
-          selected: id === value,
-          onPress: () => close(id),
-        })}
-        empty={<Text color="muted">{t('noMatches')}</Text>}
+        options={options}
+        row={(option) => ({ selected: option.value === value, onPress: () => close(option.value) })}
       />
     </Dialog>
   );
+}
+
+interface Props<Value> extends InputProps<Value | null> {
+  options: readonly Option<Value>[];
+  /** Whether a choice can be taken back, leaving none. */
+  clearable?: boolean;
+  /** For a filter, whose value says what it is. */
+  unlabelled?: boolean;
 }
 
 /** One of many options, chosen in a dialog. */
@@ -80,8 +63,9 @@ export function Select<Value extends string>({
   value,
   onChange,
   options,
+  clearable = true,
   ...field
-}: InputProps<Value | null> & Pick<PickerProps<Value>, 'options'>): ReactNode {
+}: Props<Value>): ReactNode {
   const t = useStrings();
   const styles = { ...useInputStyles(), ...useStyles() };
   const { ask } = useOverlays();
@@ -108,7 +92,7 @@ export function Select<Value extends string>({
             <Text color={value === null ? 'muted' : 'text'}>{shown}</Text>
             <Icon glyph={ChevronDown} />
           </Touchable>
-          {value !== null && (
+          {clearable && value !== null && (
             <IconButton label={t('clear', { label })} icon={X} onPress={() => onChange(null)} />
           )}
         </View>

@@ -53,7 +53,7 @@ export function Table<Item extends { id: string }>({
   const styles = useStyles();
 
   function drawRow(item: Item): ReactNode {
-    const { title, icon, tone, href, onPress } = row(item);
+    const { title, icon, picture, tone, href, onPress } = row(item);
     const open = onPress ?? (href ? () => router.push(href) : undefined);
     const heading = <Text variant="strong">{title}</Text>;
     const cells = columns.map(({ title: key, cell, weight = 1 }) => {
@@ -65,6 +65,7 @@ export function Table<Item extends { id: string }>({
           style={[styles.cell, cell && styles.wrap, { flex: weight }]}
         >
           {typeof value === 'string' ? <Text>{value}</Text> : value}
+          {!cell && picture}
           {!cell && icon && <Icon glyph={icon} color="primary" size={20} />}
           {!cell &&
             (open ? (

@@ -1,26 +1,18 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { FileCard, useSync } from '../../core';
-import {
-  Button,
-  Card,
-  Facts,
-  formatDate,
-  Notice,
-  Row,
-  Screen,
-  Text,
-  useConfirm,
-  useFailureText,
-  useLeave,
-} from '../../ui';
-import { CertificateBadges, STATUS_LOOKS } from './certificate-status';
-import { useCertificateWrites, type MyCertificate } from './data';
+import { useSync } from '../../core';
+import { Button, Notice, Screen, useConfirm, useFailureText, useLeave } from '../../ui';
+import { CertificateCard } from './certificate-card';
+import { useCertificateWrites, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 import { WithCertificate } from './with-certificate';
 
-function Refusal({ certificate: { entry, deleted } }: { certificate: MyCertificate }): ReactNode {
+function Refusal({
+  certificate: { entry, deleted },
+}: {
+  certificate: ShownCertificate;
+}): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const confirm = useConfirm();
@@ -48,12 +40,12 @@ function Refusal({ certificate: { entry, deleted } }: { certificate: MyCertifica
   );
 }
 
-function Detail({ certificate }: { certificate: MyCertificate }): ReactNode {
+function Detail({ certificate }: { certificate: ShownCertificate }): ReactNode {
   const t = useStrings();
   const confirm = useConfirm();
   const leave = useLeave('/certificates');
   const writes = useCertificateWrites();
-  const { id, name, issuer, issuedOn, expiresOn, fileKey, verifiedAt, status } = certificate;
+  const { id, name } = certificate;
 
   async function remove(): Promise<void> {
     const question = {
@@ -85,24 +77,7 @@ function Detail({ certificate }: { certificate: MyCertificate }): ReactNode {
       }
     >
       <Refusal certificate={certificate} />
-      <Card tone={STATUS_LOOKS[status].tone}>
-        <Row gap="sm" wrap>
-          <CertificateBadges certificate={certificate} />
-        </Row>
-        <Facts
-          facts={[
-            { label: t('issuedOn'), value: formatDate(issuedOn) },
-            { label: t('expiresOn'), value: expiresOn ? formatDate(expiresOn) : t('noExpiry') },
-            { label: t('issuer'), value: issuer },
-          ]}
-        />
-        {!verifiedAt && (
-          <Text variant="small" color="muted">
-            {t('selfReportedHint')}
-          </Text>
-        )}
-      </Card>
-      {fileKey !== null && <FileCard fileKey={fileKey} href={`/certificates/${id}/file`} />}
+      <CertificateCard certificate={certificate} />
     </Screen>
   );
 }

@@ -3,11 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FileField, useForm } from '../../core';
 import { Button, DateField, Screen, TextField, useLeave, useUnsavedGuard } from '../../ui';
-import { useCertificateWrites, type MyCertificate } from './data';
+import { useCertificateWrites, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 import { WithCertificate } from './with-certificate';
 
-function Editor({ existing }: { existing?: MyCertificate }): ReactNode {
+function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
   const t = useStrings();
   const leave = useLeave('/certificates');
   const writes = useCertificateWrites();

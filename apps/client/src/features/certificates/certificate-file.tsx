@@ -1,23 +1,23 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FileViewer } from '../../core';
+import { FileViewer, useMe } from '../../core';
 import { Screen } from '../../ui';
-import { WithCertificate } from './with-certificate';
+import { WithReadableCertificate } from './with-certificate';
 
 export function CertificateFile(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const parent = `/certificates?id=${id}`;
+  const me = useMe();
   return (
-    <WithCertificate id={id}>
-      {({ name, fileKey }) =>
-        fileKey ? (
+    <WithReadableCertificate id={id}>
+      {({ name, fileKey }, holderId) => {
+        const parent = holderId === me.id ? `/certificates?id=${id}` : `/certificates/${id}`;
+        if (!fileKey) return <Redirect href={parent} />;
+        return (
           <Screen kind="fill" title={name} parent={parent}>
             <FileViewer fileKey={fileKey} label={name} />
           </Screen>
-        ) : (
-          <Redirect href={parent} />
-        )
-      }
-    </WithCertificate>
+        );
+      }}
+    </WithReadableCertificate>
   );
 }

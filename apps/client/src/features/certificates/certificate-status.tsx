@@ -7,7 +7,7 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
 import { SyncBadge, useToday } from '../../core';
 import { Badge, formatDate, type RowContent } from '../../ui';
-import type { MyCertificate } from './data';
+import type { ShownCertificate } from './data';
 import { useStrings } from './strings';
 
 export const STATUS_LOOKS = {
@@ -17,7 +17,7 @@ export const STATUS_LOOKS = {
 } as const;
 
 /** Its status by date, whether anyone has checked it, and whether the server has it. */
-export function CertificateBadges({ certificate }: { certificate: MyCertificate }): ReactNode {
+export function CertificateBadges({ certificate }: { certificate: ShownCertificate }): ReactNode {
   const t = useStrings();
   const { status, verifiedAt, entry } = certificate;
   return (
@@ -33,7 +33,7 @@ export function CertificateBadges({ certificate }: { certificate: MyCertificate 
   );
 }
 
-export function useExpiryText(): (certificate: MyCertificate) => string {
+export function useExpiryText(): (certificate: ShownCertificate) => string {
   const t = useStrings();
   const today = useToday();
   return ({ expiresOn, status }) => {
@@ -46,7 +46,7 @@ export function useExpiryText(): (certificate: MyCertificate) => string {
   };
 }
 
-export function useCertificateRow(): (certificate: MyCertificate) => RowContent {
+export function useCertificateRow(): (certificate: ShownCertificate) => RowContent {
   const expiryText = useExpiryText();
   return (certificate) => ({
     title: certificate.name,

@@ -1,5 +1,10 @@
 import type { Certificate, CertificateDetails } from '@safety/contract';
-import { certificateStatus, editTime, type CertificateStatus } from '@safety/domain';
+import {
+  certificateStatus,
+  editTime,
+  type CalendarDate,
+  type CertificateStatus,
+} from '@safety/domain';
 import type { Entry } from '@safety/sync';
 import { useMemo } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -8,17 +13,38 @@ import { compareNames } from '../../ui';
 import { certificates, saveCertificate } from './offline';
 
 /** The server's row, with the changes that it has yet to confirm laid over it. */
-export interface MyCertificate extends Omit<Certificate, 'userId' | 'rowVersion'> {
+export interface ShownCertificate extends Omit<Certificate, 'userId' | 'rowVersion'> {
   status: CertificateStatus;
   /** The oldest of those changes: the one being sent, or the one that failed. */
   entry?: Entry;
 }
 
-function soonestFirst(a: MyCertificate, b: MyCertificate): number {
+function soonestFirst(a: ShownCertificate, b: ShownCertificate): number {
   return compareNames(a.expiresOn ?? '9999', b.expiresOn ?? '9999') || compareNames(a.name, b.name);
 }
 
-export function useMyCertificates(): MyCertificate[] | undefined {
+export function withStatus(
+  row: Omit<ShownCertificate, 'status'>,
+  today: CalendarDate,
+): ShownCertificate {
+  return { ...row, status: certificateStatus(row.expiresOn, today) };
+}
+
+/** What the device holds of a team member's. */
+export function useStoredCertificates(userId: string): ShownCertificate[] | undefined {
+  const today = useToday();
+  const stored = useRows(certificates);
+  return useMemo(
+    () =>
+      stored
+        ?.filter((row) => row.userId === userId)
+        .map((row) => withStatus(row, today))
+        .sort(soonestFirst),
+    [stored, userId, today],
+  );
+}
+
+export function useMyCertificates(): ShownCertificate[] | undefined {
   const { id: myId } = useMe();
   const today = useToday();
   const stored = useRows(certificates);
@@ -26,7 +52,7 @@ export function useMyCertificates(): MyCertificate[] | undefined {
 
   return useMemo(() => {
     if (!stored) return undefined;
-    const mine = new Map<string, Omit<MyCertificate, 'status'>>();
+    const mine = new Map<string, Omit<ShownCertificate, 'status'>>();
     for (const row of stored) if (row.userId === myId) mine.set(row.id, row);
     for (const entry of entries) {
       const { id } = entry.input.params;
@@ -35,20 +61,20 @@ export function useMyCertificates(): MyCertificate[] | undefined {
     }
     return [...mine.values()]
       .filter(({ deleted, entry }) => !deleted || entry?.failure)
-      .map((row) => ({ ...row, status: certificateStatus(row.expiresOn, today) }))
+      .map((row) => withStatus(row, today))
       .sort(soonestFirst);
   }, [stored, entries, myId, today]);
 }
 
 /** Undefined while loading; null if there is none. */
-export function useMyCertificate(id: string): MyCertificate | null | undefined {
+export function useMyCertificate(id: string): ShownCertificate | null | undefined {
   const all = useMyCertificates();
   return all && (all.find((certificate) => certificate.id === id) ?? null);
 }
 
 interface CertificateWrites {
-  save: (details: CertificateDetails, existing?: MyCertificate) => Promise<void>;
-  remove: (certificate: MyCertificate) => Promise<void>;
+  save: (details: CertificateDetails, existing?: ShownCertificate) => Promise<void>;
+  remove: (certificate: ShownCertificate) => Promise<void>;
 }
 
 export function useCertificateWrites(): CertificateWrites {
@@ -56,7 +82,7 @@ export function useCertificateWrites(): CertificateWrites {
 
   function write(
     details: CertificateDetails,
-    existing: MyCertificate | undefined,
+    existing: ShownCertificate | undefined,
     deleted: boolean,
   ): Promise<void> {
     const { name, issuer, issuedOn, expiresOn, fileKey } = details;

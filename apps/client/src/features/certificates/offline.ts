@@ -15,11 +15,18 @@ export const saveCertificate = command({
   ],
 });
 
+/** Past this many, a team's files are fetched when they are opened, so a large team cannot fill a phone. */
+const KEPT_TEAM_FILES = 300;
+
 export const certificatesOffline: OfflineFeature = {
   commands: [saveCertificate],
   // A worker may be asked for the card itself at a gate with no signal.
-  keptFiles: async (store, userId) =>
-    (await store.read(certificates)).flatMap((row) =>
-      row.userId === userId && row.fileKey ? [row.fileKey] : [],
-    ),
+  async keptFiles(store, myId) {
+    const mine: string[] = [];
+    const teams: string[] = [];
+    for (const { userId, fileKey } of await store.read(certificates)) {
+      if (fileKey) (userId === myId ? mine : teams).push(fileKey);
+    }
+    return [...mine, ...teams.sort().slice(0, KEPT_TEAM_FILES)];
+  },
 };

@@ -4,6 +4,13 @@ export const useStrings = defineStrings('certificates', {
   en: {
     title: 'My Certifications',
     certificate: 'Certificate',
+    certificates: 'Certificates',
+    noCertificates: 'No certificates',
+    noneOfTheirs: 'Those that this person adds show here.',
+    validCount: '{{count}} valid',
+    expiringCount: '{{count}} expiring',
+    expiredCount: '{{count}} expired',
+    selfReportedCount: '{{count}} self-reported',
     add: 'Add certificate',
     edit: 'Edit',
     editTitle: 'Edit certificate',

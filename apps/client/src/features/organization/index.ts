@@ -1,2 +1,3 @@
 export { usePlan, useSites } from './data';
 export { Paid } from './paid';
+export { Subscription } from './subscription';

@@ -2,9 +2,9 @@ import { hasPaidFeatures } from '@safety/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useMe, useSync, useSyncStatus } from '../../core';
-import { isWebBuild } from '../../platform/build';
-import { Badge, Button, Card, Column, Loading, Notice, Row, Text } from '../../ui';
+import { Badge, Button, Card, Column, Loading, Notice, Text } from '../../ui';
 import { usePlan } from './data';
+import { PlanButton } from './plan-button';
 import { useStrings } from './strings';
 
 /** Draws its children on an active Pro plan, and otherwise the locked card, headed `feature`. */
@@ -33,11 +33,7 @@ export function Paid({ feature, children }: PropsWithChildren<{ feature: string 
           {t(plan.plan === 'pro' ? 'lockedLapsed' : 'lockedFree')} {!isAdmin && t('askAdmin')}
         </Text>
       </Column>
-      {isAdmin && isWebBuild && (
-        <Row>
-          <Button label={t('changePlan')} href="/organization" />
-        </Row>
-      )}
+      <PlanButton />
     </Card>
   );
 }

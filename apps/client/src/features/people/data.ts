@@ -1,8 +1,42 @@
-import { directoryFeed, type DirectoryEntry } from '@safety/contract';
+import {
+  directoryFeed,
+  membersFeed,
+  teamsFeed,
+  type DirectoryEntry,
+  type Member,
+  type Team,
+} from '@safety/contract';
 import { feedCollection } from '@safety/sync';
 import { useNamedRows, type NamedRows } from '../../core/named-rows';
 
 const directory = feedCollection(directoryFeed);
+const members = feedCollection(membersFeed);
+const teams = feedCollection(teamsFeed);
 
 /** Everyone in the organization, offline too. Offer only those who are `active` as a choice. */
 export const useDirectory = (): NamedRows<DirectoryEntry> | undefined => useNamedRows(directory);
+
+/** The signed-in person, and the people on the teams that they supervise. */
+export const useMembers = (): NamedRows<Member> | undefined => useNamedRows(members);
+
+/** The teams that the signed-in person supervises or is on. An admin has them all. */
+export const useTeams = (): NamedRows<Team> | undefined => useNamedRows(teams);
+
+export function useTeamsLedBy(userId: string | undefined): Team[] | undefined {
+  return useTeams()?.all.filter(({ supervisorId }) => supervisorId === userId);
+}
+
+export function namesOf(named: readonly { name: string }[] = []): string {
+  return named.map(({ name }) => name).join(', ');
+}
+
+/** Only what was edited is sent, so that a form left open cannot undo someone else's change. */
+export function editedFields<Values extends object>(
+  opened: Values,
+  saved: Values,
+): Partial<Values> {
+  const edits = Object.entries(saved).filter(
+    ([name, value]) => value !== opened[name as keyof Values],
+  );
+  return Object.fromEntries(edits) as Partial<Values>;
+}

@@ -1,4 +1,5 @@
 import type { Feature } from '../../core/feature';
+import { erase } from './erase';
 import { certificateFiles, certificateSource } from './queries';
 import { routes } from './routes';
 
@@ -6,4 +7,5 @@ export const certificates: Feature = {
   routes,
   feeds: [certificateSource],
   fileRules: [certificateFiles],
+  erase,
 };

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getPlan, putOrganization, putPlan, putSite } from '@safety/contract';
+import { getPlan, listTimeZones, putOrganization, putPlan, putSite } from '@safety/contract';
 import type { AccessCase } from '@safety/testing/access-case';
 
 export const cases: AccessCase[] = [
+  { endpoint: listTimeZones, by: 'admin', colleague: 'allowed', outsider: 'unaware' },
   { endpoint: getPlan, by: 'worker', colleague: 'allowed', outsider: 'unaware' },
   {
     endpoint: putPlan,

@@ -40,8 +40,11 @@ async function announce(
 }
 
 /** Call it in a transaction. */
-export async function addPerson(context: OrgContext, details: NewUser): Promise<User> {
-  const id = randomUUID();
+export async function addPerson(
+  context: OrgContext,
+  details: NewUser,
+  id: string = randomUUID(),
+): Promise<User> {
   await context.db
     .insertInto('users')
     .values({ ...details, id, orgId: context.orgId, searchText: searchTextOf(details) })
@@ -63,8 +66,6 @@ export async function changePerson(
   );
   if (Object.keys(changes).length === 0) return before;
   if (before.anonymous) throw conflict('This person was made anonymous and cannot be changed.');
-  // Their request was let in just before they were deactivated, and must not undo an erasure.
-  if (!before.active && context.actorId === id) throw conflict('This account is deactivated.');
 
   const after = { ...before, ...changes };
   await keepAnAdmin(context, before, after);

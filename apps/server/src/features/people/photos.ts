@@ -1,5 +1,6 @@
-import { IMAGE_TYPES, MAX_ATTACHMENT_BYTES } from '@safety/contract';
-import type { FileRule } from '../../core/files/attachments';
+import { IMAGE_TYPES, MAX_ATTACHMENT_BYTES, type UserChanges } from '@safety/contract';
+import type { CallerContext } from '../../core/context';
+import { attachFiles, type FileRule } from '../../core/files/attachments';
 
 export const photoFiles: FileRule = {
   kind: 'user',
@@ -8,3 +9,11 @@ export const photoFiles: FileRule = {
   // A photo is part of the directory, which the whole organization reads.
   mayRead: () => Promise.resolve(true),
 };
+
+export async function attachPhoto(
+  context: CallerContext,
+  userId: string,
+  { photoKey }: UserChanges,
+): Promise<void> {
+  if (photoKey) await attachFiles(context, photoFiles, userId, [photoKey]);
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createUser,
   deleteTeam,
@@ -11,22 +12,33 @@ import {
   type UserChanges,
 } from '@safety/contract';
 import { inTransaction, type CallerContext } from '../../core/context';
-import { attachFiles } from '../../core/files/attachments';
+import { takeTurn } from '../../core/database/sql';
+import { forbidden } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
 import { addPerson, changePerson } from './changes';
-import { photoFiles } from './photos';
+import { attachPhoto } from './photos';
 import { removeTeam, saveTeam } from './teams';
 import { findUsers, readUser, selectSupervisors } from './users';
 
 function update(context: CallerContext, id: string, changes: UserChanges): Promise<User> {
   return inTransaction(context, async (tx) => {
-    await attachFiles(tx, photoFiles, id, changes.photoKey ? [changes.photoKey] : []);
+    await takeTurn(tx, 'people');
+    // A request that was let in just before its sender was shut out or erased must not undo that.
+    const { active, role } = await readUser(tx, tx.caller.id);
+    if (!active || role !== tx.caller.role) throw forbidden('Your access has just been changed.');
+    await attachPhoto(tx, id, changes);
     return changePerson(tx, id, changes);
   });
 }
 
 export const routes = [
-  route(createUser, (context, { body }) => inTransaction(context, (tx) => addPerson(tx, body))),
+  route(createUser, (context, { body }) =>
+    inTransaction(context, async (tx) => {
+      const id = randomUUID();
+      await attachPhoto(tx, id, body);
+      return addPerson(tx, body, id);
+    }),
+  ),
 
   route(updateUser, (context, { params, body }) => update(context, params.id, body)),
 

@@ -1,1 +1,13 @@
-export { ProfileScreen as default } from '../../../features/auth/profile-screen';
+import type { ReactNode } from 'react';
+import { useMe } from '../../../core';
+import { SignOutButton } from '../../../features/auth/sign-out-button';
+import { ProfileScreen } from '../../../features/people/profile-screen';
+import { PersonalData } from '../../../features/privacy/personal-data';
+
+export default function Profile(): ReactNode {
+  return (
+    <ProfileScreen signOut={<SignOutButton />}>
+      <PersonalData person={useMe()} />
+    </ProfileScreen>
+  );
+}

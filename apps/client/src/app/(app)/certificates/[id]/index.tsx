@@ -1,0 +1,1 @@
+export { CertificateRecord as default } from '../../../../features/certificates/certificate-record';

@@ -1,0 +1,18 @@
+import { admins } from '@safety/contract';
+import { onlyFor } from '../../../../core/only-for';
+import { AccountAccess } from '../../../../features/auth/account-access';
+import { PersonCertificates } from '../../../../features/certificates/certificates-of';
+import { PersonScreen } from '../../../../features/people/person-screen';
+import { PersonalData } from '../../../../features/privacy/personal-data';
+
+export default onlyFor(admins, () => (
+  <PersonScreen
+    account={(person) => !person.anonymous && <AccountAccess user={person} />}
+    records={(person) => (
+      <>
+        <PersonCertificates userId={person.id} />
+        <PersonalData person={person} />
+      </>
+    )}
+  />
+));

@@ -1,0 +1,10 @@
+import { admins } from '@safety/contract';
+import { onlyFor } from '../../../core/only-for';
+import { PeopleList } from '../../../features/people/people-list';
+import { WaitingRequestsNotice } from '../../../features/privacy/request-state';
+
+export default onlyFor(admins, () => (
+  <PeopleList>
+    <WaitingRequestsNotice />
+  </PeopleList>
+));

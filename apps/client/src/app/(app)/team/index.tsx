@@ -1,0 +1,8 @@
+import { supervisors } from '@safety/contract';
+import { onlyFor } from '../../../core/only-for';
+import { CertificateCounts } from '../../../features/certificates/certificates-of';
+import { TeamScreen } from '../../../features/people/team-screen';
+
+export default onlyFor(supervisors, () => (
+  <TeamScreen badges={(member) => <CertificateCounts userId={member.id} />} />
+));

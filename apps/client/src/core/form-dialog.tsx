@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Button, defineStrings, Dialog } from '../ui';
+
+const useStrings = defineStrings('form-dialog', { en: { cancel: 'Cancel', save: 'Save' } });
+
+interface Props {
+  title: string;
+  /** From `useForm`. Its `save` closes the dialog. */
+  form: { submit: () => Promise<void>; notice: ReactNode };
+  submitLabel?: string;
+  destructive?: boolean;
+  close: () => void;
+  children: ReactNode;
+}
+
+/** A form of a field or two, shown with `useOverlays().ask`. */
+export function FormDialog({
+  title,
+  form,
+  submitLabel,
+  destructive,
+  close,
+  children,
+}: Props): ReactNode {
+  const t = useStrings();
+  return (
+    <Dialog
+      title={title}
+      notice={form.notice}
+      actions={
+        <>
+          <Button grow label={t('cancel')} onPress={() => close()} />
+          <Button
+            grow
+            variant={destructive ? 'danger' : 'primary'}
+            label={submitLabel ?? t('save')}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Member } from '@safety/contract';
+import { useLocalSearchParams } from 'expo-router';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { Button, Empty, Loading, Screen } from '../../ui';
+import { SideBySide } from '../../ui/side-by-side';
+import { useMembers } from './data';
+import { useFreshness } from './freshness';
+import { PersonCard } from './person-card';
+import { useStrings } from './strings';
+
+/** A supervisor's page about one member, from the device. `children` draws their records. */
+export function MemberScreen({ children }: { children: (member: Member) => ReactNode }): ReactNode {
+  const t = useStrings();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const freshness = useFreshness();
+  const members = useMembers();
+  const member = members?.get(id);
+  const number = member?.phone?.replace(/[^\d+]/g, '');
+
+  return (
+    <Screen title={member?.name ?? t('member')} subtitle={freshness} parent="/team">
+      {!members && <Loading />}
+      {members && !member && (
+        <Empty icon={Users} title={t('notMember')} message={t('notMemberMessage')} />
+      )}
+      {member && (
+        <SideBySide
+          first={
+            <PersonCard person={member}>
+              {number !== undefined && (
+                <>
+                  <Button grow label={t('call')} icon={Phone} href={`tel:${number}`} />
+                  <Button grow label={t('text')} icon={MessageSquare} href={`sms:${number}`} />
+                </>
+              )}
+            </PersonCard>
+          }
+          second={children(member)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,144 @@
+import {
+  createUser,
+  getUser,
+  IMAGE_TYPES,
+  personDetailsSchema,
+  ROLES,
+  updateUser,
+  type NewUser,
+  type User,
+} from '@safety/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { FileField, useApiQuery, useApiWrite, useForm, useSync } from '../../core';
+import {
+  Button,
+  Choice,
+  Loaded,
+  Notice,
+  Screen,
+  Select,
+  TextField,
+  useLeave,
+  useUnsavedGuard,
+} from '../../ui';
+import { useSites } from '../organization';
+import { editedFields, namesOf, useTeamsLedBy } from './data';
+import { useStrings } from './strings';
+
+function useSave(existing: User | undefined, parent: string): (details: NewUser) => Promise<void> {
+  const { files } = useSync();
+  const write = useApiWrite();
+  const leave = useLeave(parent);
+  const [opened] = useState(existing);
+  return async (details) => {
+    if (details.photoKey) await files.send(details.photoKey);
+    if (opened) {
+      await write(updateUser, { params: { id: opened.id }, body: editedFields(opened, details) });
+      return leave();
+    }
+    const { id } = await write(createUser, { body: details });
+    router.replace(`/people/${id}`);
+  };
+}
+
+function Editor({ existing }: { existing?: User }): ReactNode {
+  const t = useStrings();
+  const parent = existing ? `/people/${existing.id}` : '/people';
+  const teams = namesOf(useTeamsLedBy(existing?.id));
+  const sites = (useSites()?.all ?? [])
+    .filter(({ id, closed }) => !closed || id === existing?.siteId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const form = useForm({
+    schema: personDetailsSchema,
+    initial: {
+      name: existing?.name ?? '',
+      email: existing?.email ?? '',
+      role: existing?.role ?? 'worker',
+      jobTitle: existing?.jobTitle ?? '',
+      employeeNumber: existing?.employeeNumber ?? '',
+      siteId: existing?.siteId ?? null,
+      phone: existing?.phone ?? '',
+      photoKey: existing?.photoKey ?? null,
+    },
+    save: useSave(existing, parent),
+  });
+  useUnsavedGuard(form.unsaved);
+  const { role } = form.values;
+  const hasAddress = form.values.email.trim() !== '';
+
+  return (
+    <Screen
+      kind="form"
+      title={t(existing ? 'editPerson' : 'addPerson')}
+      parent={parent}
+      notice={form.notice}
+      actions={
+        <Button
+          grow
+          variant="primary"
+          label={t(!existing && hasAddress ? 'addAndInvite' : 'save')}
+          onPress={form.submit}
+        />
+      }
+    >
+      <TextField label={t('name')} {...form.field('name')} />
+      <TextField
+        kind="email"
+        label={t('email')}
+        mark="optional"
+        hint={existing?.email ? undefined : t('emailHint')}
+        {...form.field('email')}
+      />
+      {existing?.email && !hasAddress ? (
+        <Notice tone="warning" message={t('emailRemoved')} />
+      ) : null}
+      <Choice
+        label={t('role')}
+        hint={t(`${role}Hint`)}
+        options={ROLES.map((value) => ({ value, label: t(value) }))}
+        {...form.field('role')}
+      />
+      {role === 'worker' && teams !== '' && (
+        <Notice tone="warning" message={t('leavesTeams', { teams })} />
+      )}
+      <TextField label={t('jobTitle')} mark="optional" {...form.field('jobTitle')} />
+      <TextField
+        kind="verbatim"
+        label={t('employeeNumber')}
+        mark="optional"
+        {...form.field('employeeNumber')}
+      />
+      <Select
+        label={t('site')}
+        mark="optional"
+        hint={sites.length === 0 ? t('noSitesHint') : undefined}
+        options={sites}
+        {...form.field('siteId')}
+      />
+      <TextField kind="phone" label={t('phone')} mark="optional" {...form.field('phone')} />
+      <FileField
+        label={t('photo')}
+        mark="optional"
+        types={IMAGE_TYPES}
+        {...form.field('photoKey')}
+      />
+    </Screen>
+  );
+}
+
+export function NewPerson(): ReactNode {
+  return <Editor />;
+}
+
+export function EditPerson(): ReactNode {
+  const t = useStrings();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const source = useApiQuery(getUser, { params: { id } });
+  if (source.data) return <Editor existing={source.data} />;
+  return (
+    <Screen kind="form" title={t('editPerson')} parent="/people">
+      <Loaded source={source}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Member, Team } from '@safety/contract';
+import { foldText, matcherFor } from '@safety/domain';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useMe } from '../../core';
+import { Empty, List, Loading, Screen, SearchField, Section, Text } from '../../ui';
+import { useMembers, useTeamsLedBy } from './data';
+import { useFreshness } from './freshness';
+import { PersonAvatar } from './person-avatar';
+import { useStrings } from './strings';
+
+const SEARCH_FROM = 8;
+
+interface Props {
+  /** What later features have to say about a member, at a glance. */
+  badges: (member: Member) => ReactNode;
+}
+
+function Members({ team, search, badges }: Props & { team: Team; search: string }): ReactNode {
+  const t = useStrings();
+  const ids = new Set(team.memberIds);
+  const matches = matcherFor(search);
+  const data = useMembers()?.all.filter(
+    ({ id, active, name, jobTitle }) =>
+      active && ids.has(id) && matches(foldText(`${name} ${jobTitle ?? ''}`)),
+  );
+  return (
+    <Section title={team.name}>
+      <List
+        key={search}
+        label={team.name}
+        source={{ data }}
+        row={(member) => ({
+          title: member.name,
+          subtitle: member.jobTitle ?? undefined,
+          picture: <PersonAvatar person={member} />,
+          badges: badges(member),
+          href: `/team/${member.id}`,
+        })}
+        columns={[
+          { title: t('name'), weight: 1.3 },
+          { title: t('jobTitle'), cell: ({ jobTitle }) => jobTitle },
+          { title: t('phone'), cell: ({ phone }) => <Text variant="stamp">{phone}</Text> },
+          { title: t('status'), weight: 2, cell: badges },
+        ]}
+        empty={<Text color="muted">{t(search ? 'noMatches' : 'noMembers')}</Text>}
+      />
+    </Section>
+  );
+}
+
+/** The teams that the signed-in person supervises, from the device. */
+export function TeamScreen({ badges }: Props): ReactNode {
+  const t = useStrings();
+  const teams = useTeamsLedBy(useMe().id);
+  const freshness = useFreshness();
+  const [search, setSearch] = useState('');
+  const size = teams?.flatMap(({ memberIds }) => memberIds).length ?? 0;
+  return (
+    <Screen title={t('team')} subtitle={freshness}>
+      {!teams && <Loading />}
+      {teams?.length === 0 && (
+        <Empty icon={Users} title={t('noOwnTeam')} message={t('noOwnTeamMessage')} />
+      )}
+      {(size >= SEARCH_FROM || search !== '') && (
+        <SearchField label={t('searchTeam')} value={search} onChange={setSearch} />
+      )}
+      {teams?.map((team) => (
+        <Members key={team.id} team={team} search={search} badges={badges} />
+      ))}
+    </Screen>
+  );
+}
