@@ -1,6 +1,7 @@
 import { logout } from '@safety/contract';
 import { sendInvitation, type Services } from '@safety/server';
 import { addCertificates } from './certificates';
+import { addFolders } from './folders';
 import { addPeople, INVITED } from './people';
 
 /** Makes the sample organization in an empty database; later, repeats the invitations still open. */
@@ -19,7 +20,7 @@ export async function prepareSample(services: Services): Promise<void> {
   }
 
   const sample = await addPeople(services);
-  await addCertificates(sample);
+  await Promise.all([addFolders(sample), addCertificates(sample)]);
 
   const { admin, supervisor, worker, crew } = sample;
   for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});

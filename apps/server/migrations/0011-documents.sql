@@ -7,6 +7,7 @@ create table documents (
   title text not null,
   kind document_kind not null,
   file_key uuid not null,
+  earlier_file_keys uuid[] not null,
   file_size integer not null,
   published_at timestamptz(3) not null,
   xid xid8 not null default pg_current_xact_id(),
@@ -15,6 +16,6 @@ create table documents (
   foreign key (org_id, folder_id) references folders,
   foreign key (org_id, file_key) references files
 );
-create index on documents (org_id, folder_id);
+create index on documents (org_id, folder_id, item_order('document', title) collate "C", id);
 create index on documents (org_id, xid, id);
 create trigger stamp before update on documents for each row execute function stamp_row();

@@ -11,6 +11,8 @@ const documentSchema = z.object({
   title: z.string(),
   fileKey: id,
   kind,
+  /** Newest first. A device shows one of these, with a warning, until it has the current file. */
+  earlierFileKeys: z.array(id),
   /** In bytes, so that a person knows what a download will cost. */
   fileSize: z.int(),
   /** When the document was given this file. */

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
-import Pdf from 'react-native-pdf';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Pdf, { type PdfRef } from 'react-native-pdf';
+import { PageCounter } from './page-counter';
 import { useTheme } from './theme';
 
 export interface PdfViewProps {
@@ -11,15 +13,23 @@ export interface PdfViewProps {
 
 export function PdfView({ uri, zoom, onError }: PdfViewProps): ReactNode {
   const { colors } = useTheme();
+  const pdf = useRef<PdfRef>(null);
+  const [place, setPlace] = useState({ page: 1, pages: 0 });
   return (
-    <Pdf
-      source={{ uri }}
-      trustAllCerts={false}
-      fitPolicy={0}
-      scale={zoom}
-      maxScale={4}
-      onError={onError}
-      style={{ flex: 1, backgroundColor: colors.page }}
-    />
+    <View style={{ flex: 1 }}>
+      <Pdf
+        ref={pdf}
+        source={{ uri }}
+        trustAllCerts={false}
+        fitPolicy={0}
+        scale={zoom}
+        maxScale={4}
+        onLoadComplete={(pages) => setPlace(({ page }) => ({ page, pages }))}
+        onPageChanged={(page, pages) => setPlace({ page, pages })}
+        onError={onError}
+        style={{ flex: 1, backgroundColor: colors.page }}
+      />
+      <PageCounter {...place} onGo={(page) => pdf.current?.setPage(page)} />
+    </View>
   );
 }

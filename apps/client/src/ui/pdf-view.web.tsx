@@ -1,5 +1,15 @@
 import type * as PdfJs from 'pdfjs-dist';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { PageCounter } from './page-counter';
 import type { PdfViewProps } from './pdf-view';
 import { Loading } from './states';
 import { useStrings } from './strings';
@@ -7,19 +17,29 @@ import { space } from './theme';
 
 const VENDOR = '/vendor/pdfjs';
 const PAGE_WIDTH = 900;
+/** Lets the last line scroll clear of the page counter. */
+const COUNTER_ROOM = 68;
 /** Phones refuse a larger canvas. */
 const MAX_CANVAS_WIDTH = 3000;
 
-async function openPdf(url: string): Promise<PdfJs.PDFDocumentProxy> {
+interface OpenPdf {
+  pdf: PdfJs.PDFDocumentProxy;
+  /** The first page's width over its height, which stands in for a page that is not drawn yet. */
+  shape: number;
+}
+
+async function openPdf(url: string): Promise<OpenPdf> {
   // Served as it is published and fetched on first use, because it is as large as the rest of the app.
   const pdfjs = (await import(/* @metro-ignore */ `${VENDOR}/pdf.min.mjs`)) as typeof PdfJs;
   pdfjs.GlobalWorkerOptions.workerSrc = `${VENDOR}/pdf.worker.min.mjs`;
-  return pdfjs.getDocument({
+  const pdf = await pdfjs.getDocument({
     url,
     isEvalSupported: false,
     wasmUrl: `${VENDOR}/wasm/`,
     standardFontDataUrl: `${VENDOR}/standard_fonts/`,
   }).promise;
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  return { pdf, shape: width / height };
 }
 
 async function drawPage(page: PdfJs.PDFPageProxy, width: number): Promise<HTMLCanvasElement> {
@@ -34,19 +54,20 @@ async function drawPage(page: PdfJs.PDFPageProxy, width: number): Promise<HTMLCa
   // A canvas's content is what screen readers read in its place.
   const { items } = await page.getTextContent();
   canvas.textContent = items.map((item) => ('str' in item ? item.str : '')).join(' ');
+  // pdf.js would otherwise keep the decoded pictures of every page that was ever in view.
+  page.cleanup();
   return canvas;
 }
 
-interface PageProps extends Omit<PdfViewProps, 'uri'> {
-  pdf: PdfJs.PDFDocumentProxy;
+interface PageProps extends OpenPdf, Pick<PdfViewProps, 'onError'> {
   page: number;
+  width: number;
 }
 
 /** Holds a picture only while it is near the view, so a long manual costs no more than a short one. */
-function Page({ pdf, page, zoom, onError }: PageProps): ReactNode {
+const Page = memo(function Page({ pdf, shape, page, width, onError }: PageProps): ReactNode {
   const t = useStrings();
   const sheet = useRef<HTMLDivElement>(null);
-  const fail = useEffectEvent(onError);
 
   useEffect(() => {
     const element = sheet.current;
@@ -58,14 +79,14 @@ function Page({ pdf, page, zoom, onError }: PageProps): ReactNode {
         if (!near) return element.replaceChildren();
         pdf
           .getPage(page)
-          .then((source) => drawPage(source, element.clientWidth))
+          .then((source) => drawPage(source, width))
           .then(
             (canvas) => {
               if (!near) return;
               element.style.aspectRatio = `${canvas.width} / ${canvas.height}`;
               element.replaceChildren(canvas);
             },
-            () => near && fail(),
+            () => near && onError(),
           );
       },
       { root: element.parentElement, rootMargin: '100%' },
@@ -75,7 +96,7 @@ function Page({ pdf, page, zoom, onError }: PageProps): ReactNode {
       near = false;
       observer.disconnect();
     };
-  }, [pdf, page, zoom]);
+  }, [pdf, page, width, onError]);
 
   return (
     <div
@@ -83,35 +104,83 @@ function Page({ pdf, page, zoom, onError }: PageProps): ReactNode {
       role="group"
       aria-label={t('page', { page, pages: pdf.numPages })}
       style={{
-        width: `calc(min(100%, ${PAGE_WIDTH}px) * ${zoom})`,
-        aspectRatio: '3 / 4',
+        width,
+        aspectRatio: shape,
         margin: `0 auto ${space.md}px`,
         background: 'white',
         boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
       }}
     />
   );
+});
+
+function pageInView({ children, scrollTop, scrollHeight, clientHeight }: HTMLElement): number {
+  if (scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1) return children.length;
+  const reachesView = ({ offsetTop, offsetHeight }: HTMLElement): boolean =>
+    offsetTop + offsetHeight >= scrollTop + Math.min(offsetHeight, clientHeight) / 2;
+  return 1 + (Array.from(children) as HTMLElement[]).findIndex(reachesView);
+}
+
+function Pages({ zoom, ...props }: OpenPdf & Omit<PdfViewProps, 'uri'>): ReactNode {
+  const pages = props.pdf.numPages;
+  const scroller = useRef<HTMLDivElement>(null);
+  const [room, setRoom] = useState(0);
+  const [page, setPage] = useState(1);
+  const width = Math.min(room - 2 * space.md, PAGE_WIDTH) * zoom;
+
+  // Zooming, or turning the device, keeps the reader's place.
+  const fractionRead = useRef(0);
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ top: fractionRead.current * scroller.current.scrollHeight });
+  }, [width]);
+
+  function measure(): void {
+    // A screen that waits for Back is hidden, and has no width.
+    if (scroller.current?.clientWidth) setRoom(scroller.current.clientWidth);
+  }
+
+  return (
+    <View style={{ flex: 1 }} onLayout={measure}>
+      <div
+        ref={scroller}
+        tabIndex={0}
+        onScroll={({ currentTarget }) => {
+          fractionRead.current = currentTarget.scrollTop / currentTarget.scrollHeight;
+          setPage(pageInView(currentTarget));
+        }}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          overflow: 'auto scroll',
+          padding: `${space.md}px ${space.md}px ${COUNTER_ROOM}px`,
+        }}
+      >
+        {room > 0 &&
+          Array.from({ length: pages }, (_, index) => (
+            <Page key={index} page={index + 1} width={width} {...props} />
+          ))}
+      </div>
+      <PageCounter
+        page={page}
+        pages={pages}
+        onGo={(chosen) => scroller.current?.children[chosen - 1]?.scrollIntoView()}
+      />
+    </View>
+  );
 }
 
 export function PdfView({ uri, ...props }: PdfViewProps): ReactNode {
-  const [pdf, setPdf] = useState<PdfJs.PDFDocumentProxy>();
+  const [opened, setOpened] = useState<OpenPdf>();
   const fail = useEffectEvent(props.onError);
   useEffect(() => {
     const opening = openPdf(uri);
-    opening.then(setPdf, () => fail());
+    opening.then(setOpened, () => fail());
     return () =>
       void opening.then(
-        (opened) => opened.destroy(),
+        ({ pdf }) => pdf.destroy(),
         () => undefined,
       );
   }, [uri]);
 
-  if (!pdf) return <Loading />;
-  return (
-    <div tabIndex={0} style={{ flex: 1, overflow: 'auto', padding: space.md }}>
-      {Array.from({ length: pdf.numPages }, (_, index) => (
-        <Page key={index} pdf={pdf} page={index + 1} {...props} />
-      ))}
-    </div>
-  );
+  return opened ? <Pages {...opened} {...props} /> : <Loading />;
 }

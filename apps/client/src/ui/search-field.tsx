@@ -16,9 +16,12 @@ export function SearchField({
   const t = useStrings();
   const styles = useInputStyles();
   const { colors, target } = useTheme();
+  // The icon and the button lie over the input, so that its focus ring goes around all three.
   return (
-    <View style={[styles.box, { paddingLeft: space.md, minHeight: target + 2 }]}>
-      <Icon glyph={Search} />
+    <View style={[styles.box, { minHeight: target + 2 }]}>
+      <View style={{ position: 'absolute', left: space.md, pointerEvents: 'none' }}>
+        <Icon glyph={Search} />
+      </View>
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -29,10 +32,12 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, { paddingLeft: space.md + space.xxl, paddingRight: target }]}
       />
       {value !== '' && (
-        <IconButton label={t('clearSearch')} icon={X} onPress={() => onChange('')} />
+        <View style={{ position: 'absolute', right: 0 }}>
+          <IconButton label={t('clearSearch')} icon={X} onPress={() => onChange('')} />
+        </View>
       )}
     </View>
   );

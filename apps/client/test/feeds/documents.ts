@@ -4,6 +4,7 @@ export const rows = ({ ID, NOW }) => ({
     title: 'Lockout',
     kind: 'sop',
     fileKey: ID,
+    earlierFileKeys: [],
     fileSize: 1000,
     publishedAt: NOW,
   },

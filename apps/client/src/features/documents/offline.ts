@@ -1,3 +1,51 @@
-import type { OfflineFeature } from '@safety/sync';
+import { documentsFeed, type Document } from '@safety/contract';
+import {
+  deviceFiles,
+  feedCollection,
+  ownCollection,
+  type DeviceStore,
+  type OfflineFeature,
+} from '@safety/sync';
+import { z } from 'zod';
+import { folders, pathFinder } from '../folders';
 
-export const documentsOffline: OfflineFeature = {};
+export const documents = feedCollection(documentsFeed);
+
+const choiceSchema = z.object({ id: z.string(), keep: z.boolean() });
+/** What the person has asked this device to keep or not to keep, by document or folder. */
+export const keepChoices = ownCollection('keepChoices', choiceSchema);
+
+/** A document, or a folder with itself as its `folderId`. */
+type Keepable = Pick<Document, 'id' | 'folderId'>;
+
+/** The nearest choice decides: the document's own, else its folder's, and so on upwards. */
+export function keepRule(
+  choices: readonly z.infer<typeof choiceSchema>[],
+  pathTo: ReturnType<typeof pathFinder>,
+): (subject: Keepable) => boolean {
+  const chosen = new Map(choices.map(({ id, keep }) => [id, keep]));
+  return (subject) =>
+    [...pathTo(subject.folderId), subject].reduce((kept, { id }) => chosen.get(id) ?? kept, false);
+}
+
+export function fileKeysOf({ fileKey, earlierFileKeys }: Document): string[] {
+  return [fileKey, ...earlierFileKeys];
+}
+
+/** The key of the document's newest file that the device has stored. */
+export function newestCopy(store: DeviceStore, document: Document): string | undefined {
+  return fileKeysOf(document).find((key) => store.get(deviceFiles, key));
+}
+
+/** A replaced file stays until its successor has arrived, so the person is never left with neither. */
+export async function keptFiles(store: DeviceStore): Promise<string[]> {
+  const choices = await store.read(keepChoices);
+  if (!choices.some(({ keep }) => keep)) return [];
+  const isKept = keepRule(choices, pathFinder(await store.read(folders)));
+  const keys = (await store.read(documents))
+    .filter(isKept)
+    .flatMap((document) => [document.fileKey, newestCopy(store, document) ?? document.fileKey]);
+  return [...new Set(keys)];
+}
+
+export const documentsOffline: OfflineFeature = { keptFiles };

@@ -62,7 +62,10 @@ export async function saveDocument(
     data: write,
   });
   const publishedAt = before?.fileKey === write.fileKey ? before.publishedAt : now;
-  const values = { ...write, fileSize: file.size, publishedAt };
+  const earlierFileKeys = (before ? [before.fileKey, ...before.earlierFileKeys] : []).filter(
+    (key) => key !== write.fileKey,
+  );
+  const values = { ...write, earlierFileKeys, fileSize: file.size, publishedAt };
   return db
     .insertInto('documents')
     .values({ ...values, orgId, id })

@@ -1,16 +1,21 @@
-import { putFolder } from '@safety/contract';
+import { findFolderItems, listFolderItems, putFolder } from '@safety/contract';
 import type { AccessCase } from '@safety/testing/access-case';
 import { saveFolder } from '@safety/testing/folders';
 
+async function arrange({ admin }) {
+  const { id, name } = await saveFolder(admin, { name: 'Blasting plans' });
+  await saveFolder(admin, { name, parentId: id });
+  return { params: { id }, query: { search: 'blasting' }, secret: name };
+}
+const openToAll = { arrange, colleague: 'allowed', outsider: 'unaware' } as const;
+
 export const cases: AccessCase[] = [
   {
+    ...openToAll,
     endpoint: putFolder,
     by: 'admin',
-    async arrange({ admin }) {
-      const { id, name } = await saveFolder(admin, { name: 'Blasting plans' });
-      return { params: { id }, body: { name: 'Renamed' }, secret: name };
-    },
-    colleague: 'allowed',
-    outsider: 'unaware',
+    arrange: async (org) => ({ ...(await arrange(org)), body: { name: 'Renamed' } }),
   },
+  { ...openToAll, endpoint: listFolderItems, by: 'worker', outsider: 'refused' },
+  { ...openToAll, endpoint: findFolderItems, by: 'worker' },
 ];

@@ -1,10 +1,21 @@
-import { putFolder } from '@safety/contract';
+import { findFolderItems, listFolderItems, putFolder } from '@safety/contract';
 import { inTransaction } from '../../core/context';
+import { notFound } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
-import { saveFolder } from './tree';
+import { hasEveryWord, isIn, readItems } from './items';
+import { findFolder, saveFolder } from './tree';
 
 export const routes = [
   route(putFolder, (context, { params, body }) =>
     inTransaction(context, (tx) => saveFolder(tx, { ...body, id: params.id, orgId: tx.orgId })),
+  ),
+
+  route(listFolderItems, async (context, { params, query }) => {
+    if (!(await findFolder(context, params.id))) throw notFound();
+    return readItems(context, isIn(params.id), query.cursor);
+  }),
+
+  route(findFolderItems, (context, { query: { search, cursor } }) =>
+    readItems(context, search ? hasEveryWord(search) : isIn(null), cursor),
   ),
 ];

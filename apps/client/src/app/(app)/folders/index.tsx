@@ -1,0 +1,1 @@
+export { FolderContents as default } from '../../../folder-contents';

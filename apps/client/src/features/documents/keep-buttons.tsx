@@ -1,0 +1,81 @@
+import { NoConnection, type Document } from '@safety/contract';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { useSync } from '../../core';
+import { Button, formatSize, IconButton, useConfirm, useErrorText, useOverlays } from '../../ui';
+import type { Keeper } from './data';
+import { coveredBy, sizeOf, stopKeeping } from './keeping';
+import { useStrings } from './strings';
+
+interface KeepActions {
+  /** Does not wait for the download, so that the same button can call it off. */
+  keep: () => void;
+  askToRemove: (title: string, message: string) => Promise<void>;
+}
+
+function useKeepActions(id: string, keeper: Keeper): KeepActions {
+  const t = useStrings();
+  const sync = useSync();
+  const confirm = useConfirm();
+  const errorText = useErrorText();
+  const { toast } = useOverlays();
+  return {
+    keep() {
+      keeper.keep(id).catch((error: unknown) => {
+        if (error instanceof NoConnection) toast(t('later'), 'warning');
+        else toast(errorText(error), 'danger');
+      });
+    },
+    async askToRemove(title, message) {
+      const question = { title, message, confirmLabel: t('remove'), destructive: true };
+      if (await confirm(question)) await stopKeeping(sync, id);
+    },
+  };
+}
+
+export function KeepDocumentButton({
+  document,
+  keeper,
+}: {
+  document: Document;
+  keeper: Keeper;
+}): ReactNode {
+  const t = useStrings();
+  const { id, title } = document;
+  const { keep, askToRemove } = useKeepActions(id, keeper);
+  return keeper.isKept(document) ? (
+    <IconButton
+      label={t('removeDocument', { title })}
+      icon={CircleMinus}
+      onPress={() => askToRemove(t('removeQuestion'), t('removeMessage', { title }))}
+    />
+  ) : (
+    <IconButton label={t('keepDocument', { title })} icon={Download} onPress={keep} />
+  );
+}
+
+export function KeepFolderButton({ id, keeper }: { id: string; keeper: Keeper }): ReactNode {
+  const t = useStrings();
+  const { store } = useSync();
+  const confirm = useConfirm();
+  const { keep, askToRemove } = useKeepActions(id, keeper);
+
+  async function askToKeep(): Promise<void> {
+    const { documents } = await coveredBy(store, id);
+    const size = formatSize(sizeOf(documents));
+    const message = t('keepFolderMessage', { count: documents.length, size });
+    if (await confirm({ title: t('keepFolderQuestion'), message, confirmLabel: t('keep') })) keep();
+  }
+
+  return keeper.isKept({ id, folderId: id }) ? (
+    <Button
+      variant="quiet"
+      label={t('removeFolder')}
+      icon={CircleMinus}
+      onPress={() => askToRemove(t('removeFolderQuestion'), t('removeFolderMessage'))}
+    />
+  ) : (
+    <Button variant="quiet" label={t('keepFolder')} icon={Download} onPress={askToKeep} />
+  );
+}

@@ -1,0 +1,2 @@
+export { folders, pathFinder } from './data';
+export type { ItemLook } from './entry-list';

@@ -1,0 +1,45 @@
+import type { FolderItem, Page } from '@safety/contract';
+import { sql, type Expression } from 'kysely';
+import type { OrgContext } from '../../core/context';
+import { readPage } from '../../core/database/paging';
+
+// Each row has the columns of all three types. The answer's schema keeps those of its own.
+const items = sql<{ orgId: string }>`(
+  select 'folder' as type, org_id, id, item_order('folder', name) collate "C" as place,
+    name, parent_id, null as title, null::uuid as folder_id,
+    null as kind, null::uuid as file_key, null as language, null::integer as version
+  from folders
+  union all
+  select 'document', org_id, id, item_order('document', title) collate "C",
+    title, folder_id, title, folder_id, kind::text, file_key, null, null
+  from documents
+  union all
+  select 'template', org_id, id, item_order('template', title) collate "C",
+    title, folder_id, title, folder_id, null, null, language, version
+  from templates
+)`;
+
+export function isIn(folderId: string | null): Expression<boolean> {
+  return folderId ? sql`parent_id = ${folderId}` : sql`parent_id is null`;
+}
+
+export function hasEveryWord(search: string): Expression<boolean> {
+  const tests = search
+    .split(/\s+/)
+    .map((word) => sql`strpos(fold_name(name), fold_name(${word})) > 0`);
+  return sql`${sql.join(tests, sql` and `)}`;
+}
+
+export function readItems(
+  { db, orgId }: OrgContext,
+  filter: Expression<boolean>,
+  cursor: string | undefined,
+): Promise<Page<FolderItem>> {
+  const query = db
+    .selectFrom(items.as('items'))
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where(filter)
+    .$castTo<FolderItem>();
+  return readPage(query, { by: sql`place`, id: 'id' }, cursor);
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { putDocument, putFolder, putTemplate, type Document } from '@safety/contract';
+import type { Content } from 'pdfmake/interfaces';
+import sharp from 'sharp';
+import { makePdf } from '../make-pdf';
+import {
+  FORKLIFT_CHECK,
+  HAZARD_REPORT,
+  LADDER_INSPECTION,
+  SITE_INSPECTION,
+  type Form,
+} from './forms';
+import type { Sample } from './people';
+import {
+  byline,
+  EMERGENCY_CARD,
+  LADDERS,
+  LOCKOUT,
+  SITE_PLAN_SVG,
+  TOOLBOX_TOPICS,
+} from './procedures';
+
+/** Twelve topics, five times over: sixty items, which take "Load more" twice. */
+const TALKS = Array.from({ length: 5 }, () => Object.entries(TOOLBOX_TOPICS)).flat();
+
+export async function addFolders({ admin }: Sample): Promise<void> {
+  const fresh = (): { id: string } => ({ id: randomUUID() });
+  const addFolder = async (name: string, parentId?: string): Promise<string> =>
+    (await admin.call(putFolder, { params: fresh(), body: { name, parentId } })).id;
+  const addForm = (folderId: string, form: Form): Promise<unknown> =>
+    admin.call(putTemplate, { params: fresh(), body: { ...form, folderId, language: 'en' } });
+
+  async function addDocument(
+    folderId: string,
+    kind: Document['kind'],
+    title: string,
+    content: Content[] | Buffer,
+  ): Promise<void> {
+    const fileKey = await admin.upload(
+      Array.isArray(content) ? await makePdf(title, content) : content,
+    );
+    await admin.call(putDocument, { params: fresh(), body: { folderId, kind, title, fileKey } });
+  }
+
+  const inspections = await addFolder('Inspections');
+  const equipment = await addFolder('Equipment', inspections);
+  const procedures = await addFolder('Procedures');
+  const emergencies = await addFolder('Emergencies', procedures);
+  const talks = await addFolder('Toolbox talks');
+  const sitePlan = await sharp(Buffer.from(SITE_PLAN_SVG)).png().toBuffer();
+
+  await Promise.all([
+    addForm(inspections, SITE_INSPECTION),
+    addForm(inspections, HAZARD_REPORT),
+    addForm(equipment, FORKLIFT_CHECK),
+    addForm(equipment, LADDER_INSPECTION),
+    addDocument(procedures, 'sop', 'Lockout and tagout', LOCKOUT),
+    addDocument(procedures, 'sop', 'Working from ladders', LADDERS),
+    addDocument(emergencies, 'pdf', 'What to do in an emergency', EMERGENCY_CARD),
+    addDocument(emergencies, 'image', 'North yard site plan', sitePlan),
+    ...TALKS.map(([topic, advice], index) =>
+      addDocument(talks, 'pdf', `Talk ${index + 1}: ${topic}`, [
+        byline('Toolbox talk'),
+        advice,
+        'Ask the crew: where could this catch us out today, and what will we do about it?',
+      ]),
+    ),
+  ]);
+}
