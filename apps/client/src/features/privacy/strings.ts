@@ -54,7 +54,7 @@ export const useStrings = defineStrings('privacy', {
     anonymousDone: 'Made anonymous',
     namedHint: 'You can still show an inspector what this person was trained in and signed.',
     anonymousHint:
-      'Their name, job title, site, employee number and certificate files are erased too. The records no longer prove who was trained. What they typed or signed in a form stays.',
+      'Their name, job title, site, employee number, certificate files and signatures are erased too. The records no longer prove who was trained. What they typed in a form stays.',
     erase: 'Erase',
   },
 });

@@ -59,8 +59,8 @@ const OUTCOMES = {
   ],
   anonymous: [
     ERASED,
-    'Also erased: your name, job title, site and employee number, and the files of your certificates.',
-    'Kept, and shown as those of a former employee: your training and safety records. What was typed, signed or photographed in a form or certificate may still show who you are.',
+    'Also erased: your name, job title, site and employee number, the files of your certificates and the signatures on your forms.',
+    'Kept, and shown as those of a former employee: your training and safety records. What was typed or photographed in a form or certificate may still show who you are.',
   ],
 };
 
