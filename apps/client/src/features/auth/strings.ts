@@ -51,12 +51,5 @@ export const useStrings = defineStrings('auth', {
       '{{count}} item is still unsent. It stays on this device, with your drafts, and is sent when you sign in here again.',
     signOutUnsent_other:
       '{{count}} items are still unsent. They stay on this device, with your drafts, and are sent when you sign in here again.',
-    profile: 'Profile',
-    name: 'Name',
-    organization: 'Organization',
-    role: 'Role',
-    worker: 'Worker',
-    supervisor: 'Supervisor',
-    admin: 'Admin',
   },
 });
