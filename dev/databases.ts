@@ -17,6 +17,7 @@ const nameOf = (url: string): string => decodeURIComponent(new URL(url).pathname
 const quotedName = (url: string): string => pg.escapeIdentifier(nameOf(url));
 
 const log = createLog('error');
+const EMPTY = "template template0 encoding 'UTF8'";
 
 async function administer(statement: string, values: string[] = []): Promise<unknown[]> {
   const pool = createPool(databaseUrl('postgres'), log, { max: 1 });
@@ -34,7 +35,7 @@ async function administer(statement: string, values: string[] = []): Promise<unk
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   const found = await administer('select from pg_database where datname = $1', [nameOf(url)]);
-  if (found.length === 0) await administer(`create database ${quotedName(url)}`);
+  if (found.length === 0) await administer(`create database ${quotedName(url)} ${EMPTY}`);
 }
 
 export interface ScratchDatabase {
@@ -45,12 +46,14 @@ export interface ScratchDatabase {
 /** A new database with a random name: empty, or a copy of the one at `templateUrl`. */
 export async function createScratchDatabase(templateUrl?: string): Promise<ScratchDatabase> {
   const url = databaseUrl(`safety_scratch_${randomBytes(6).toString('hex')}`);
-  const template = templateUrl ? `template ${quotedName(templateUrl)}` : '';
+  const template = templateUrl ? `template ${quotedName(templateUrl)}` : EMPTY;
   await administer(`create database ${quotedName(url)} ${template}`);
   return {
     url,
     async drop() {
-      await administer(`drop database ${quotedName(url)} with (force)`);
+      // A plain drop waits for connections that are closing. Cutting those off raises errors in their owners.
+      const drop = `drop database ${quotedName(url)}`;
+      await administer(drop).catch(() => administer(`${drop} with (force)`));
     },
   };
 }

@@ -34,8 +34,13 @@ export function createTokens(secretKey: string, clock: () => Instant): Tokens {
       const key = deriveKey(secretKey, `token:${kind}`);
       found = {
         sign: createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
-        // Expiry is checked below, by the clock that was handed in.
-        verify: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+        // Only the signature's check is cached. Expiry is checked below, by the clock handed in.
+        verify: createVerifier({
+          key,
+          algorithms: ['HS256'],
+          ignoreExpiration: true,
+          cache: 10_000,
+        }),
       };
       kinds.set(kind, found);
     }

@@ -41,6 +41,7 @@ interface View {
 export class DeviceStore {
   private readonly memory = createStore();
   private readonly views = new Map<string, View>();
+  private readonly inspected = new Set<string>();
   private readonly stopListening: () => void;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private batch?: { changes: Change[]; written: Promise<void> };
@@ -71,7 +72,10 @@ export class DeviceStore {
   async load(collection: Collection): Promise<void> {
     const { table } = collection;
     if (!this.views.has(table)) await this.inTurn(() => this.loadTable(table));
-    if (table.startsWith(OWN)) await this.setAsideUnreadable(collection);
+    if (table.startsWith(OWN) && !this.inspected.has(table)) {
+      this.inspected.add(table);
+      await this.setAsideUnreadable(collection);
+    }
   }
 
   async read<Row extends Identified>(collection: Collection<Row>): Promise<readonly Row[]> {
@@ -124,10 +128,10 @@ export class DeviceStore {
     return this.batch.written;
   }
 
-  /** Catches up with what another tab has written and not yet announced. */
-  refresh({ table }: Collection): Promise<void> {
+  /** Catches up with what another tab has written and not yet announced: every row, or those of `ids`. */
+  refresh({ table }: Collection, ids?: readonly string[]): Promise<void> {
     return this.inTurn(async () => {
-      this.replace(table, this.memory.getRowIds(table), await this.disk.read(table));
+      this.replace(table, ids ?? this.memory.getRowIds(table), await this.disk.read(table, ids));
     });
   }
 

@@ -26,15 +26,17 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 
 async function checkDatabase(pool: Pool): Promise<void> {
   const { rows } = await pool
-    .query<{ version: number }>(`select current_setting('server_version_num')::int as version`)
+    .query<{ fit: boolean }>(
+      `select current_setting('server_version_num')::int >= 150000 and current_setting('server_encoding') = 'UTF8' as fit`,
+    )
     .catch((error: NodeJS.ErrnoException) => {
       throw new StartupError(
         `Cannot use the database (${error.message || error.code}): start PostgreSQL, or correct DATABASE_URL.`,
       );
     });
-  if (rows.some(({ version }) => version < 150_000)) {
+  if (rows.some(({ fit }) => !fit)) {
     throw new StartupError(
-      'This PostgreSQL is too old: point DATABASE_URL at version 15 or later.',
+      'This database will not do: point DATABASE_URL at a UTF8 database on PostgreSQL 15 or later.',
     );
   }
 }

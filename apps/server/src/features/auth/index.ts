@@ -7,7 +7,8 @@ import { invitationJob, resetJob } from './links';
 import { routes } from './routes';
 
 export { sendInvitation } from './links';
-export { authenticate, startSession } from './sessions';
+export { authenticate } from './authenticate';
+export { startSession } from './sessions';
 
 export const auth: Feature = {
   routes,

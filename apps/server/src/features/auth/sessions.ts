@@ -2,32 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type Page, type SignedIn, type SignIn } from '@safety/contract';
 import { later, SESSION_LIFETIME_MS, type Instant } from '@safety/domain';
 import { sql } from 'kysely';
-import type { Caller, CallerContext, Services } from '../../core/context';
+import type { CallerContext, Services } from '../../core/context';
 import { readPage } from '../../core/database/paging';
-import { prepared } from '../../core/database/sql';
-import type { Authenticate } from '../../core/http/admission';
 import { readUser } from '../people';
-
-const findCaller = prepared<[sessionId: string, userId: string, now: Instant], Caller>(
-  'find-caller',
-  `select u.id, u.org_id as "orgId", u.role, s.id as "sessionId",
-          o.plan, o.plan_active as "planActive", o.time_zone as "timeZone",
-          exists (select from mfa_policies p where p.org_id = u.org_id) and not exists (
-            select from mfa_factors f where f.org_id = u.org_id and f.user_id = u.id
-          ) as "owesMfa"
-   from sessions s
-   join users u on u.id = s.user_id
-   join organizations o on o.id = u.org_id
-   where s.id = $1 and s.user_id = $2 and s.expires_at > $3 and u.active`,
-);
-
-/** Reads the session on every request, so that a sign-out or a change of role holds at once. */
-export const authenticate: Authenticate = async ({ tokens, pool, clock }, token) => {
-  const { sid, sub } = tokens.verify('session', token) ?? {};
-  if (!sid || !sub) return null;
-  const [caller] = await findCaller(pool, sid, sub, clock());
-  return caller ?? null;
-};
 
 interface Session {
   id: string;

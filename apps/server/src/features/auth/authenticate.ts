@@ -1,0 +1,47 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+import type { Instant } from '@safety/domain';
+import type { Pool } from 'pg';
+import type { Caller, Services } from '../../core/context';
+import { prepared } from '../../core/database/sql';
+import type { Authenticate } from '../../core/http/admission';
+
+// As a subquery, the list's length stays unknown to the planner, which then keeps one plan for all.
+const findCallers = prepared<[sessionIds: string[], now: Instant], Caller>(
+  'find-callers',
+  `select u.id, u.org_id as "orgId", u.role, s.id as "sessionId",
+          o.plan, o.plan_active as "planActive", o.time_zone as "timeZone",
+          exists (select from mfa_policies p where p.org_id = u.org_id) and not exists (
+            select from mfa_factors f where f.org_id = u.org_id and f.user_id = u.id
+          ) as "owesMfa"
+   from unnest((select $1::uuid[])) asked (id)
+   join sessions s using (id)
+   join users u on u.id = s.user_id
+   join organizations o on o.id = u.org_id
+   where s.expires_at > $2 and u.active`,
+);
+
+const gathering = new WeakMap<Pool, { ids: string[]; callers: Promise<Caller[]> }>();
+
+/** Requests that arrive together share one query. It starts after the last of them, so none is stale. */
+function readTogether({ pool, clock }: Services, sessionId: string): Promise<Caller[]> {
+  let batch = gathering.get(pool);
+  if (!batch) {
+    const ids: string[] = [];
+    const callers = endOfTurn().then(() => {
+      gathering.delete(pool);
+      return findCallers(pool, ids, clock());
+    });
+    batch = { ids, callers };
+    gathering.set(pool, batch);
+  }
+  batch.ids.push(sessionId);
+  return batch.callers;
+}
+
+/** Reads the session on every request, so that a sign-out or a change of role holds at once. */
+export const authenticate: Authenticate = async (services, token) => {
+  const { sid, sub } = services.tokens.verify('session', token) ?? {};
+  if (!sid) return null;
+  const callers = await readTogether(services, sid);
+  return callers.find(({ sessionId, id }) => sessionId === sid && id === sub) ?? null;
+};
