@@ -21,6 +21,5 @@ create table folders (
   primary key (org_id, id),
   foreign key (org_id, parent_id) references folders
 );
-create index on folders (org_id, parent_id, item_order('folder', name) collate "C", id);
 create index on folders (org_id, xid, id);
 create trigger stamp before update on folders for each row execute function stamp_row();

@@ -16,6 +16,5 @@ create table documents (
   foreign key (org_id, folder_id) references folders,
   foreign key (org_id, file_key) references files
 );
-create index on documents (org_id, folder_id, item_order('document', title) collate "C", id);
 create index on documents (org_id, xid, id);
 create trigger stamp before update on documents for each row execute function stamp_row();

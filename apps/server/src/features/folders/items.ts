@@ -5,16 +5,16 @@ import { readPage } from '../../core/database/paging';
 
 // Each row has the columns of all three types. The answer's schema keeps those of its own.
 const items = sql<{ orgId: string }>`(
-  select 'folder' as type, org_id, id, item_order('folder', name) collate "C" as place,
+  select 'folder' as type, org_id, id, place, search_text,
     name, parent_id, null as title, null::uuid as folder_id,
     null as kind, null::uuid as file_key, null as language, null::integer as version
   from folders
   union all
-  select 'document', org_id, id, item_order('document', title) collate "C",
+  select 'document', org_id, id, place, search_text,
     title, folder_id, title, folder_id, kind::text, file_key, null, null
   from documents
   union all
-  select 'template', org_id, id, item_order('template', title) collate "C",
+  select 'template', org_id, id, place, search_text,
     title, folder_id, title, folder_id, null, null, language, version
   from templates
 )`;
@@ -26,7 +26,7 @@ export function isIn(folderId: string | null): Expression<boolean> {
 export function hasEveryWord(search: string): Expression<boolean> {
   const tests = search
     .split(/\s+/)
-    .map((word) => sql`strpos(fold_name(name), fold_name(${word})) > 0`);
+    .map((word) => sql`strpos(search_text, fold_name(${word})) > 0`);
   return sql`${sql.join(tests, sql` and `)}`;
 }
 
