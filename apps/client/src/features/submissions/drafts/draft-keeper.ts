@@ -101,7 +101,7 @@ export class DraftKeeper {
     try {
       return await this.tabs.exclusively(this.draft.id, async () => {
         await Promise.all([store.load(drafts), store.load(keptVersions)]);
-        await store.refresh(drafts);
+        await store.refresh(drafts, [this.draft.id]);
         this.follow();
         return this.standing === 'gone' || this.standing === 'closed' ? undefined : work();
       });
