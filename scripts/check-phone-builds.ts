@@ -6,10 +6,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from './expo';
 
-const ANDROID = ['ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE'];
+const ANDROID = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'SCHEDULE_EXACT_ALARM',
+  'VIBRATE',
+];
 const IOS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

@@ -89,3 +89,37 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('expo-notifications', () => {
+  const scheduled = new Map();
+  const listener = () => jest.fn(() => ({ remove: jest.fn() }));
+  return {
+    scheduled,
+    AndroidImportance: { MAX: 7 },
+    AndroidAudioUsage: { ALARM: 4 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    scheduleNotificationAsync: async (request) => void scheduled.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
+    getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[first]' })),
+    unregisterForNotificationsAsync: jest.fn(async () => undefined),
+    addPushTokenListener: listener(),
+    addNotificationResponseReceivedListener: listener(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+  };
+});
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
+}));
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  return { player, createAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
+});

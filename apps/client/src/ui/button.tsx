@@ -26,6 +26,7 @@ const useStyles = makeStyles(({ colors, target }) => ({
   quiet: {},
   filledActive: { opacity: 0.88 },
   grow: { flexGrow: 1 },
+  large: { minHeight: 96, flexBasis: 140, flexDirection: 'column', gap: space.xs },
   disabled: { opacity: 0.5 },
   square: {
     width: target,
@@ -80,6 +81,8 @@ interface Props extends Action {
   busy?: boolean;
   /** Shares the width of its row. */
   grow?: boolean;
+  /** For what must be hit first time, in gloves or in a hurry. */
+  large?: boolean;
 }
 
 export function Button({
@@ -90,6 +93,7 @@ export function Button({
   icon,
   disabled,
   grow,
+  large,
   ...props
 }: Props): ReactNode {
   const styles = useStyles();
@@ -103,15 +107,21 @@ export function Button({
       onPress={press}
       disabled={disabled}
       aria-busy={busy}
-      style={[styles.base, styles[variant], grow && styles.grow, disabled && styles.disabled]}
+      style={[
+        styles.base,
+        styles[variant],
+        grow && styles.grow,
+        large && styles.large,
+        disabled && styles.disabled,
+      ]}
       activeStyle={color === 'onFill' ? styles.filledActive : undefined}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon glyph={icon} color={color} size={20} />
+        icon && <Icon glyph={icon} color={color} size={large ? 28 : 20} />
       )}
-      <Text variant="strong" color={color} centered>
+      <Text variant={large ? 'title' : 'strong'} color={color} centered>
         {label}
       </Text>
     </Touchable>

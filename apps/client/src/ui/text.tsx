@@ -20,13 +20,14 @@ const useStyles = makeStyles(({ fontSize }) => {
     tab: { ...face(fonts.strong, 11.5), letterSpacing: -0.1 },
     /** Dates and figures, as stamped on a tag. */
     stamp: face(fonts.mono, fontSize - 2),
+    countdown: { ...face(fonts.mono, 56), lineHeight: 64, letterSpacing: -2 },
     eyebrow: { ...face(fonts.mono, fontSize - 3), letterSpacing: 0.8, textTransform: 'uppercase' },
   };
 });
 
 interface Props extends Pick<
   TextProps,
-  'children' | 'id' | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier'
+  'children' | 'id' | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier' | 'aria-live'
 > {
   variant?: keyof ReturnType<typeof useStyles>;
   color?: keyof Colors;

@@ -1,3 +1,4 @@
 export * from './deadline';
 export * from './position';
+export * from './standing';
 export * from './watch';

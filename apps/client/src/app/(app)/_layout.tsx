@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { OfflineBanner, UpdateBanner, useOrganization } from '../../core';
+import { AlertBanner } from '../../features/alerts';
 import { SignedIn } from '../../features/auth';
+import { LoneWorkerBar, MonitorProvider } from '../../features/lone-worker';
 import { useDestinations } from '../../navigation';
 import { ScreenStack, Shell } from '../../ui';
 
@@ -13,6 +15,8 @@ function App(): ReactNode {
       destinations={useDestinations()}
       banners={
         <>
+          <LoneWorkerBar />
+          <AlertBanner reminderHref="/lone-worker" />
           <OfflineBanner />
           <UpdateBanner />
         </>
@@ -26,7 +30,9 @@ function App(): ReactNode {
 export default function AppLayout(): ReactNode {
   return (
     <SignedIn>
-      <App />
+      <MonitorProvider>
+        <App />
+      </MonitorProvider>
     </SignedIn>
   );
 }

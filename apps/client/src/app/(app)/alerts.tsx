@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { AlertInbox } from '../../features/alerts/alert-inbox';
+import { useLoneWorkerParts } from '../../features/lone-worker/responder/alert-parts';
+
+export default function Alerts(): ReactNode {
+  return <AlertInbox kinds={{ lone_worker: useLoneWorkerParts() }} />;
+}

@@ -1,0 +1,1 @@
+export { LoneWorkerScreen as default } from '../../../features/lone-worker/worker/lone-worker-screen';

@@ -1,0 +1,1 @@
+export { SessionBoard as default } from '../../../features/lone-worker/responder/session-board';

@@ -1,0 +1,69 @@
+import { SECOND } from '@safety/domain';
+import { useGlobalSearchParams } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useSyncStatus } from '../../core';
+import { every } from '../../core/live';
+import { playAlarm } from '../../platform/alarm-sound';
+import { notifyIfHidden } from '../../platform/notifications';
+import { Banner, Button } from '../../ui';
+import { AlarmBar } from '../../ui/alarm-bar';
+import { formatTime } from '../../ui/format-time';
+import { useBannerStrings } from './banner-strings';
+import { useAlarms, useHeadline, useNotificationTaps, usePushRegistration } from './data';
+
+/** Repeats the alarm while `on`. If the device keeps it silent, answers a function to try from a tap. */
+function useSiren(on: boolean): (() => void) | undefined {
+  const [heard, setHeard] = useState(true);
+  useEffect(() => {
+    if (!on) return undefined;
+    const play = (): void => void playAlarm().then(setHeard);
+    play();
+    return every(4 * SECOND, play);
+  }, [on]);
+  return on && !heard ? () => void playAlarm().then(setHeard) : undefined;
+}
+
+/** Belongs above every screen. It sounds until someone acknowledges, and stays until someone closes. */
+export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNode {
+  const t = useBannerStrings();
+  const headlineOf = useHeadline();
+  const { alarms, failing } = useAlarms();
+  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const { id: idOnScreen } = useGlobalSearchParams<{ id?: string }>();
+  usePushRegistration();
+  useNotificationTaps(reminderHref);
+
+  const unanswered = alarms.find(({ state }) => state === 'open');
+  const allowSound = useSiren(unanswered !== undefined);
+  const title = unanswered && headlineOf(unanswered);
+  useEffect(() => {
+    if (title) notifyIfHidden({ title, body: t('unanswered') });
+  }, [title, unanswered?.round, t]);
+
+  const [first, ...others] = alarms.filter(({ id }) => id !== idOnScreen);
+  const deaf = failing && !offline && <Banner tone="warning" message={t('deaf')} />;
+  if (!first) return deaf;
+  const { id, state, raisedAt, acknowledgedByName: name } = first;
+  const href = `/alerts?id=${id}`;
+  const standing = name ? t('takenBy', { name }) : t('since', { time: formatTime(raisedAt) });
+  return (
+    <>
+      <AlarmBar
+        label={t('alarm')}
+        tone={state === 'open' ? 'danger' : 'warning'}
+        loud={state === 'open'}
+        icon={Siren}
+        title={headlineOf(first)}
+        detail={
+          others.length > 0 ? `${standing} · ${t('more', { count: others.length })}` : standing
+        }
+        href={href}
+      >
+        {allowSound && <Button grow label={t('allowSound')} onPress={allowSound} />}
+        <Button grow label={t('open')} href={href} />
+      </AlarmBar>
+      {deaf}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Contact } from '@safety/contract';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { openOutside } from '../../platform/outside-links';
+import { Button } from '../../ui';
+import { useWatchStrings } from './watch-strings';
+
+type LinkProps = ComponentProps<typeof Button> & { href: string; fallback: string };
+
+/** On a device that cannot follow the link, such as a tablet with no dialler, it shows `fallback`. */
+export function OutsideLink({ fallback, label, ...button }: LinkProps): ReactNode {
+  const [failed, setFailed] = useState(false);
+  const open = (): void => void openOutside(button.href).catch(() => setFailed(true));
+  return <Button {...button} label={failed ? fallback : label} onPress={open} />;
+}
+
+interface Props {
+  contact: Omit<Contact, 'id'>;
+  /** With it there is also a button that opens a text message with these words. */
+  text?: string;
+}
+
+export function ContactButtons({ contact: { name, phone }, text }: Props): ReactNode {
+  const t = useWatchStrings();
+  if (!phone) return null;
+  const number = phone.replace(/[^\d+]/g, '');
+  return (
+    <>
+      <OutsideLink
+        grow
+        icon={Phone}
+        label={t('call', { name })}
+        href={`tel:${number}`}
+        fallback={phone}
+      />
+      {text !== undefined && (
+        <OutsideLink
+          grow
+          icon={MessageSquare}
+          label={t('text')}
+          href={`sms:${number}?body=${encodeURIComponent(text)}`}
+          fallback={phone}
+        />
+      )}
+    </>
+  );
+}

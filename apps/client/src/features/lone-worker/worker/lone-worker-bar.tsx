@@ -1,0 +1,39 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui';
+import { AlarmBar } from '../../../ui/alarm-bar';
+import { ContactButtons } from '../contact-buttons';
+import { useWatchStrings } from '../watch-strings';
+import { useMonitor } from './monitor';
+import { useStanding } from './standing';
+import { TapButtons, useHelpText } from './tap-buttons';
+
+/** Keeps the countdown and both buttons above every screen but the one that has them itself. */
+export function LoneWorkerBar(): ReactNode {
+  const t = useWatchStrings();
+  const view = useStanding();
+  const { contacts, dismiss } = useMonitor();
+  const helpText = useHelpText();
+  const pathname = usePathname();
+  if (!view || pathname === '/lone-worker') return null;
+
+  const { standing, tone, icon, title, countdown, urgesCall } = view;
+  const contact = urgesCall && contacts?.find(({ phone }) => phone);
+  return (
+    <AlarmBar
+      label={t('title')}
+      href="/lone-worker"
+      tone={tone}
+      icon={icon}
+      title={title}
+      detail={standing === 'helpUnsent' ? t('stillTrying') : countdown}
+    >
+      {standing === 'refused' || standing === 'stopped' ? (
+        <Button grow label={t('dismiss')} onPress={dismiss} />
+      ) : (
+        <TapButtons />
+      )}
+      {contact && <ContactButtons contact={contact} text={helpText} />}
+    </AlarmBar>
+  );
+}

@@ -1,0 +1,61 @@
+import { hasPaidFeatures } from '@safety/domain';
+import { useState, type ReactNode } from 'react';
+import { useMe } from '../../../core';
+import { Button, Notice, Screen, useFailureText } from '../../../ui';
+import { Paid, usePlan } from '../../organization';
+import { BoardLink } from '../board-link';
+import { useStrings } from '../strings';
+import { useWatchStrings } from '../watch-strings';
+import { useMonitor } from './monitor';
+import { RunningSession } from './running-session';
+import { useStanding } from './standing';
+import { StartForm, type StartValues } from './start-form';
+
+function BadNews(): ReactNode {
+  const t = useWatchStrings();
+  const failureText = useFailureText();
+  const { refusal, endedElsewhere, unsent, dismiss } = useMonitor();
+  if (!refusal && !(endedElsewhere && unsent.length === 0)) return null;
+  return (
+    <Notice
+      tone={refusal ? 'danger' : 'warning'}
+      message={refusal ? failureText(refusal) : t('stoppedMessage')}
+    >
+      <Button label={t('dismiss')} onPress={dismiss} />
+    </Notice>
+  );
+}
+
+export function LoneWorkerScreen(): ReactNode {
+  const t = useStrings();
+  const plan = usePlan();
+  const view = useStanding();
+  const { session } = useMonitor();
+  const isWorker = useMe().role === 'worker';
+  const [typed, setTyped] = useState<StartValues>({ intervalMin: '60', note: '', endsAt: null });
+  if (session === undefined) return null;
+
+  // The plan is asked only for a new session. One that is running outlasts it.
+  if (view && view.standing !== 'refused' && view.standing !== 'stopped') {
+    return (
+      <RunningSession view={view} footer={<BoardLink />}>
+        <BadNews />
+      </RunningSession>
+    );
+  }
+  if (plan && hasPaidFeatures(plan)) {
+    return (
+      <StartForm initial={typed} onStart={setTyped} footer={isWorker && <BoardLink />}>
+        <BadNews />
+        {!isWorker && <BoardLink />}
+      </StartForm>
+    );
+  }
+  return (
+    <Screen kind="form" title={t('title')} subtitle={t('notMonitored')}>
+      <BadNews />
+      <Paid feature={t('title')} />
+      <BoardLink />
+    </Screen>
+  );
+}

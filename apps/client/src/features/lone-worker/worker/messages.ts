@@ -1,0 +1,62 @@
+import type { Input, LoneSession } from '@safety/contract';
+import { outbox, remove, type Change, type Command, type Failure } from '@safety/sync';
+import { useRows, useSync } from '../../../core';
+import { commands, type MessageKind } from '../offline';
+import { useFromMemory, type Message } from './from-memory';
+
+type BodyOf<Kind extends MessageKind> = Input<(typeof commands)[Kind]['endpoint']>['body'];
+
+/** Something the worker did that the server has not confirmed. */
+export interface Unconfirmed {
+  kind: MessageKind;
+  sessionId: string;
+  failure: Failure | null;
+}
+
+interface Messages {
+  unconfirmed: Unconfirmed[];
+  /** The server's answer to a message that could not be queued. */
+  unstored?: LoneSession;
+  send: <Kind extends MessageKind>(kind: Kind, body: BodyOf<Kind>, along: Change) => Promise<void>;
+  /** Gives up what the server has refused, and the taps that wait for a start which it refused. */
+  dropRefused: () => Promise<void>;
+}
+
+const KINDS = Object.keys(commands) as MessageKind[];
+
+function unconfirmedOf({ kind, body, failure }: Message): Unconfirmed {
+  return { kind, failure, sessionId: body.sessionId ?? body.id };
+}
+
+export function useMessages(): Messages {
+  const sync = useSync();
+  const fromMemory = useFromMemory();
+  const queued = (useRows(outbox) ?? []).flatMap(({ id, command, input, failure }) => {
+    const kind = KINDS.find((candidate) => commands[candidate].name === command);
+    return kind ? [{ id, ...unconfirmedOf({ ...(input as Message), kind, failure }) }] : [];
+  });
+  const neverStarted = (sessionId: string): boolean =>
+    queued.some(
+      (entry) => entry.kind === 'start' && entry.failure && entry.sessionId === sessionId,
+    );
+  const refused = queued
+    .filter(
+      ({ kind, failure, sessionId }) => kind !== 'help' && (failure ?? neverStarted(sessionId)),
+    )
+    .map(({ id }) => remove(outbox, id));
+
+  return {
+    unconfirmed: [...queued, ...fromMemory.waiting.map(unconfirmedOf)],
+    unstored: fromMemory.answer,
+    async send(kind, body, along) {
+      fromMemory.dropRefused();
+      await sync
+        .enqueue(commands[kind] as Command, { body }, { along: [...refused, along] })
+        .catch(() => fromMemory.send({ kind, body, failure: null }));
+    },
+    async dropRefused() {
+      fromMemory.dropRefused();
+      await sync.store.write(refused).catch(() => undefined);
+    },
+  };
+}

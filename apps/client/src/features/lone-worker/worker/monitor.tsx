@@ -1,0 +1,98 @@
+import type { Contact, LoneSession, LoneStart } from '@safety/contract';
+import type { Failure } from '@safety/sync';
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useSync } from '../../../core';
+import type { MessageKind } from '../offline';
+import { useResponders, useRunningSession } from './confirmed';
+import { useMessages } from './messages';
+import { useKeptPartingNote, type PartingNote } from './parting-note';
+import { tappedHere, usePosition } from './position';
+import { useReminders } from './reminders';
+
+export interface Monitor {
+  /** As the server last confirmed it. Undefined while it is read from the disk. */
+  session: LoneSession | null | undefined;
+  /** What the worker has done that the server has not confirmed. */
+  unsent: readonly MessageKind[];
+  refusal: Failure | null;
+  /** The session has ended, but not by a tap on this device. */
+  endedElsewhere: boolean;
+  /** Those who have the open alert, or else those who would get one. */
+  contacts: readonly Contact[] | undefined;
+  position: ReturnType<typeof usePosition>;
+  start: (details: Omit<LoneStart, 'id'>) => Promise<void>;
+  tap: (kind: Exclude<MessageKind, 'start'>, extra?: { keepWorking: true }) => Promise<void>;
+  /** The worker has seen the refusal or the ending. */
+  dismiss: () => Promise<void>;
+}
+
+const MonitorContext = createContext<Monitor | null>(null);
+
+function partingNoteOf({ session, unsent, refusal, contacts }: Monitor): PartingNote | null {
+  const note = {
+    dueAt: session?.dueAt ?? null,
+    contact: contacts?.find(({ phone }) => phone) ?? null,
+  };
+  if (unsent.includes('help')) return { ...note, state: 'helpUnsent' };
+  if (session) return { ...note, state: session.state === 'alert' ? 'alert' : 'running' };
+  return unsent.includes('start') && !refusal ? { ...note, state: 'starting' } : null;
+}
+
+/** The signed-in person's own session, with its reminders and position. Mount it once, around the app. */
+export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
+  const sync = useSync();
+  const { unconfirmed, unstored, send, dropRefused } = useMessages();
+  const session = useRunningSession(unstored);
+  const calledOff = (id: string): boolean =>
+    unconfirmed.some(({ kind, sessionId }) => kind === 'end' && sessionId === id);
+  const sessionId =
+    session?.id ??
+    unconfirmed.find(
+      ({ kind, sessionId, failure }) => kind === 'start' && (failure ?? !calledOff(sessionId)),
+    )?.sessionId;
+  const current = unconfirmed.filter(
+    (message) => message.kind === 'help' || message.sessionId === sessionId,
+  );
+  const unsent = current.map(({ kind }) => kind);
+
+  const responders = useResponders(sessionId !== undefined);
+  const isLeaving = unsent.includes('end') || Boolean(session?.finishedAt);
+  const position = usePosition(isLeaving ? null : session);
+  useReminders(session);
+
+  const [countsOnIt, setCountsOnIt] = useState(false);
+  if (session && countsOnIt === isLeaving) setCountsOnIt(!isLeaving);
+
+  const monitor: Monitor = {
+    session,
+    unsent,
+    refusal: unconfirmed.find(({ failure }) => failure)?.failure ?? null,
+    endedElsewhere: countsOnIt && session === null,
+    contacts: session?.alertId ? session.alerted : responders,
+    position,
+    start(details) {
+      const id = uuid();
+      return send('start', { ...details, id }, tappedHere(id, sync.now()));
+    },
+    async tap(kind, extra) {
+      // The call that is waiting is hurried on. A second would only sound the alarm twice.
+      if (kind === 'help' && unsent.includes('help')) return void sync.syncNow();
+      const tap = { id: uuid(), sessionId: sessionId ?? uuid(), at: sync.now() };
+      const body = { ...tap, ...extra, location: position.latest() };
+      await send(kind, body, tappedHere(tap.sessionId, tap.at));
+    },
+    dismiss() {
+      setCountsOnIt(false);
+      return dropRefused();
+    },
+  };
+  useKeptPartingNote(session === undefined ? undefined : partingNoteOf(monitor));
+  return <MonitorContext value={monitor}>{children}</MonitorContext>;
+}
+
+export function useMonitor(): Monitor {
+  const monitor = use(MonitorContext);
+  if (!monitor) throw new Error('This screen belongs inside MonitorProvider.');
+  return monitor;
+}

@@ -1,0 +1,31 @@
+import type { Contact } from '@safety/contract';
+import type { ReactNode } from 'react';
+import { Card, Column, Row, Section, Text } from '../../../ui';
+import { ContactButtons } from '../contact-buttons';
+import { useStrings } from '../strings';
+import { useHelpText } from './tap-buttons';
+
+export function Responders({ contacts = [] }: { contacts?: readonly Contact[] }): ReactNode {
+  const t = useStrings();
+  const helpText = useHelpText();
+  if (contacts.length === 0) return null;
+  return (
+    <Section title={t('responders')}>
+      {contacts.map((contact) => (
+        <Card key={contact.id}>
+          <Column gap="none">
+            <Text variant="strong">{contact.name}</Text>
+            <Text variant="stamp" color="muted" selectable>
+              {contact.phone ?? t('noPhone')}
+            </Text>
+          </Column>
+          {contact.phone !== null && (
+            <Row gap="sm" wrap>
+              <ContactButtons contact={contact} text={helpText} />
+            </Row>
+          )}
+        </Card>
+      ))}
+    </Section>
+  );
+}

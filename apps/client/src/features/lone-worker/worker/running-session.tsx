@@ -1,0 +1,126 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { isWebBuild } from '../../../platform/build';
+import { openSettings } from '../../../platform/notifications';
+import { Button, Card, Column, Icon, Notice, Row, Screen, Section, Text } from '../../../ui';
+import { formatSpan, formatTime } from '../../../ui/format-time';
+import { NotificationsNotice } from '../../alerts';
+import { SessionFacts } from '../session-facts';
+import { useStrings } from '../strings';
+import { useMonitor } from './monitor';
+import { Responders } from './responders';
+import type { StandingView } from './standing';
+import { TapButtons } from './tap-buttons';
+
+function StandingCard({ view }: { view: StandingView }): ReactNode {
+  const t = useStrings();
+  const { tone, icon, title, message, now, dueAt } = view;
+  return (
+    <Card tone={tone}>
+      <Row>
+        <Icon glyph={icon} color={tone} size={28} />
+        <Text variant="title" color={tone} level={2} aria-live="assertive">
+          {title}
+        </Text>
+      </Row>
+      {dueAt !== undefined && view.standing !== 'helpUnsent' && (
+        <Column gap="none">
+          <Text
+            variant="countdown"
+            color={now < dueAt ? 'text' : 'danger'}
+            maxFontSizeMultiplier={1.2}
+          >
+            {formatSpan(now, dueAt)}
+          </Text>
+          <Text color="muted">
+            {t(now < dueAt ? 'until' : 'since', { due: formatTime(dueAt) })}
+          </Text>
+        </Column>
+      )}
+      <Text>{message}</Text>
+    </Card>
+  );
+}
+
+/** It asks in place, because a dialog would cover "I need help". */
+function Ending(): ReactNode {
+  const t = useStrings();
+  const { session, unsent, tap } = useMonitor();
+  const [asking, setAsking] = useState(false);
+  if (unsent.includes('end')) return null;
+  if (session?.finishedAt) return <Notice tone="primary" message={t('endPassedOn')} />;
+  if (!asking) {
+    const isLastCheckIn = session && session.state !== 'alert' && session.dueAt === session.endsAt;
+    return (
+      <Row wrap>
+        {isLastCheckIn && (
+          <Button
+            grow
+            label={t('keepWorking')}
+            onPress={() => tap('checkIn', { keepWorking: true })}
+          />
+        )}
+        <Button grow icon={CircleStop} label={t('end')} onPress={() => setAsking(true)} />
+      </Row>
+    );
+  }
+  const message = t(session?.state === 'alert' ? 'endDuringAlert' : 'endMessage');
+  return (
+    <Notice tone="warning" title={t('endQuestion')} message={message}>
+      <Button grow label={t('keepSession')} onPress={() => setAsking(false)} />
+      <Button
+        grow
+        variant="primary"
+        label={t('end')}
+        onPress={() => tap('end').then(() => setAsking(false))}
+      />
+    </Notice>
+  );
+}
+
+function LocationNotice(): ReactNode {
+  const t = useStrings();
+  const { state } = useMonitor().position;
+  const isProblem = state === 'refused' || state === 'unavailable';
+  return (
+    <Notice tone={isProblem ? 'warning' : 'muted'} icon={MapPin} message={t(`location_${state}`)}>
+      {state === 'refused' && openSettings && (
+        <Button label={t('openSettings')} onPress={openSettings} />
+      )}
+    </Notice>
+  );
+}
+
+export function RunningSession({
+  view,
+  footer,
+  children,
+}: PropsWithChildren<{ view: StandingView; footer: ReactNode }>): ReactNode {
+  const t = useStrings();
+  const { session, contacts } = useMonitor();
+  const callFirst = view.urgesCall || session?.state === 'alert';
+  const responders = <Responders contacts={contacts} />;
+  return (
+    <Screen kind="form" title={t('title')} actions={<TapButtons large />}>
+      {children}
+      <StandingCard view={view} />
+      {callFirst && responders}
+      <Ending />
+      <Section title={t('device')}>
+        <NotificationsNotice message={t('withoutNotifications')} />
+        {session && <LocationNotice />}
+        {isWebBuild && <Notice tone="muted" message={t('browserOnly')} />}
+      </Section>
+      {!callFirst && responders}
+      {session && (
+        <Section title={t('session')}>
+          <Card>
+            <SessionFacts session={session} />
+          </Card>
+        </Section>
+      )}
+      {footer}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { alertTime } from '@safety/domain';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Button, formatMoment, Notice } from '../../../ui';
+import { formatTime } from '../../../ui/format-time';
+import { ContactButtons } from '../contact-buttons';
+import { useWatchStrings } from '../watch-strings';
+import { dropPartingNote, readPartingNote, type PartingNote } from './parting-note';
+
+const WORDS = {
+  helpUnsent: ['helpUnsent', 'signedOutHelp'],
+  starting: ['starting', 'signedOutStarting'],
+  alert: ['signedOutRunning', 'signedOutAlert'],
+  running: ['signedOutRunning', 'signedOutDue'],
+} as const;
+
+/** For Sign in: the deadline that is still running, and someone to call. */
+export function SignedOutNotice(): ReactNode {
+  const t = useWatchStrings();
+  const [note, setNote] = useState<PartingNote | null>(null);
+  useEffect(() => void readPartingNote().then(setNote, () => undefined), []);
+  if (!note) return null;
+
+  const { state, dueAt, contact } = note;
+  const [title, message] = WORDS[state];
+  const times = dueAt
+    ? { due: formatMoment(dueAt), alert: formatTime(alertTime(dueAt)) }
+    : undefined;
+  return (
+    <Notice tone="danger" title={t(title)} message={t(message, times)}>
+      {contact && (
+        <ContactButtons contact={contact} text={state === 'helpUnsent' ? t('helpText') : ''} />
+      )}
+      <Button
+        variant="quiet"
+        label={t('dismiss')}
+        onPress={() => dropPartingNote().then(() => setNote(null))}
+      />
+    </Notice>
+  );
+}

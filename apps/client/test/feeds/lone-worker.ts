@@ -1,0 +1,22 @@
+export const rows = ({ ID, NOW }) => ({
+  loneSessions: {
+    userId: ID,
+    userName: 'Ada Admin',
+    userPhone: null,
+    intervalMin: 60,
+    endsAt: null,
+    note: 'Pump house',
+    state: 'active',
+    startedAt: NOW,
+    lastCheckIn: NOW,
+    dueAt: new Date(Date.parse(NOW) + 3_600_000).toISOString(),
+    lastLocation: null,
+    alarmAt: null,
+    finishedAt: null,
+    endedAt: null,
+    alertId: null,
+    alerted: [],
+    acknowledgedByName: null,
+    rowVersion: 1,
+  },
+});

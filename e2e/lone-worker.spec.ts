@@ -1,0 +1,229 @@
+import { putPlan, updateProfile } from '@safety/contract';
+import { later, MINUTE, SECOND } from '@safety/domain';
+import { inboxOf, loneSession, sweepAt } from '@safety/testing/lone-worker';
+import { checkScreen } from './support/screens';
+import {
+  answer,
+  button,
+  field,
+  goOffline,
+  goOnline,
+  goTo,
+  heading,
+  item,
+  link,
+  setDiskFull,
+  text,
+} from './support/steps';
+import { expect, test } from './support/test';
+
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+const bar = (page) => page.getByRole('region', { name: 'Lone Worker' });
+const banner = (page) => page.getByRole('region', { name: 'Alarm' });
+
+/** As on returning to the tab, so that the test need not sit out every poll. */
+const wake = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** Answers a function that says how many sounds and which notifications the page has made. */
+async function listenTo(page) {
+  await page.evaluate(() => {
+    window.heard = { sounds: 0, notes: [] };
+    const { start } = OscillatorNode.prototype;
+    OscillatorNode.prototype.start = function (...args) {
+      window.heard.sounds++;
+      start.apply(this, args);
+    };
+    window.Notification = Object.assign(
+      function (title) {
+        window.heard.notes.push(title);
+      },
+      { permission: 'granted', requestPermission: async () => 'granted' },
+    );
+  });
+  return () => page.evaluate(() => window.heard);
+}
+
+const clockText = (instant) =>
+  new Date(instant).toLocaleTimeString('en-GB', {
+    timeZone: 'America/Los_Angeles',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+test.beforeEach(async ({ org }) => {
+  await org.supervisor.call(updateProfile, { body: { phone: '+1 604 555 0100' } });
+  await org.worker.call(updateProfile, { body: { phone: '(604) 555-0199' } });
+});
+
+test('acceptance 8: 20 minutes after a missed check-in the supervisor is alerted', async ({
+  server,
+  org,
+  openAs,
+}) => {
+  const [worker, supervisor] = await Promise.all([
+    openAs(org.worker, {
+      permissions: ['geolocation'],
+      geolocation: { latitude: 49.2827, longitude: -123.1207, accuracy: 12 },
+    }),
+    openAs(org.supervisor, { device: 'desk' }),
+  ]);
+  const heard = await listenTo(supervisor);
+  const start = server.clock.now();
+  const alertAt = later(start, 35 * MINUTE);
+  server.clock.set(start);
+
+  await worker.goto('/lone-worker');
+  await radio(worker, 'Other').click();
+  await field(worker, 'Minutes between check-ins').fill('10');
+  await button(worker, 'Start session').click();
+  await expect(text(worker, 'Enter a whole number of minutes from 15 to 240.')).toBeVisible();
+  await radio(worker, '15 min').click();
+  await field(worker, 'Task and place').fill('Valve pit 7, north fence');
+  await checkScreen(worker, 'lone-start');
+  await button(worker, 'Start session').click();
+  await expect(heading(worker, 'Monitored')).toBeVisible();
+  await expect(
+    text(worker, `Sam Supervisor will be alerted at ${clockText(alertAt)}`),
+  ).toBeVisible();
+  await checkScreen(worker, 'lone-running');
+
+  await goTo(supervisor, 'Profile');
+  await sweepAt(server, later(alertAt, -SECOND));
+  expect(await inboxOf(org.supervisor)).toEqual([]);
+  await worker.goto('/');
+  await expect(bar(worker)).toContainText('Check-in overdue');
+  await expect(banner(supervisor)).toBeHidden();
+  await checkScreen(worker, 'lone-bar');
+
+  // From here the server's own timer and the app's own poll do the work.
+  server.clock.advance(SECOND);
+  await expect(banner(supervisor)).toContainText('Wren Worker: Missed check-in');
+  await expect.poll(async () => (await heard()).sounds).toBeGreaterThan(0);
+  await server.mailbox.next(org.supervisor.email, /Wren Worker: Missed check-in/);
+  await checkScreen(supervisor, 'alert-banner');
+
+  await link(banner(supervisor), 'Open').click();
+  await wake(supervisor);
+  await expect(text(supervisor, 'Valve pit 7, north fence')).toBeVisible();
+  await expect(link(supervisor, 'Call Wren Worker')).toHaveAttribute('href', 'tel:6045550199');
+  await expect(text(supervisor, /^\d+ min old, within 12 m$/)).toBeVisible();
+  await expect(link(supervisor, 'Open map')).toHaveAttribute('href', /49\.28270%2C-123\.12070/);
+  await expect(item(supervisor, 'E-mail sent')).toContainText('SMS not set up');
+  await checkScreen(supervisor, 'alert-page');
+
+  await button(supervisor, 'Acknowledge').click();
+  await expect(button(supervisor, 'Acknowledge')).toBeHidden();
+  await wake(worker);
+  await expect(bar(worker)).toContainText('Sam Supervisor has acknowledged');
+
+  await button(supervisor, 'Close alert').click();
+  await radio(supervisor, 'Keep monitoring').click();
+  await radio(supervisor, 'Reached them, and they are safe').click();
+  await checkScreen(supervisor, 'alert-close');
+  await answer(supervisor, 'Close alert');
+  await expect(item(supervisor, 'closed the alert and restarted the interval')).toBeVisible();
+  await wake(worker);
+  await expect(bar(worker)).toContainText('Monitored');
+  expect(await inboxOf(org.supervisor)).toMatchObject([{ raisedAt: alertAt, outcome: 'safe' }]);
+});
+
+test('the worker is told only what the server has confirmed, with no signal or no space', async ({
+  org,
+  openAs,
+}) => {
+  const page = await openAs(org.worker);
+  await page.goto('/lone-worker');
+  await expect(text(page, /Sam Supervisor will be alerted/)).toBeVisible();
+  await goOffline(page);
+  await button(page, 'Start session').click();
+  await expect(heading(page, 'Not monitored yet')).toBeVisible();
+  await goOnline(page);
+  await expect(heading(page, 'Monitored')).toBeVisible();
+  await expect(text(page, 'Location is not allowed. The session runs without it.')).toBeVisible();
+
+  await goOffline(page);
+  await button(page, 'Check in').click();
+  await expect(heading(page, 'Check-in not delivered')).toBeVisible();
+  await goTo(page, 'Profile');
+  await button(page, 'Sign out').click();
+  await button(bar(page), 'I need help').click();
+  await expect(bar(page)).toContainText('Help NOT sent');
+  await page.reload();
+  await expect(bar(page)).toContainText('Help NOT sent');
+  await expect(link(bar(page), 'Call Sam Supervisor')).toHaveAttribute('href', 'tel:+16045550100');
+  await expect(link(bar(page), 'Text')).toHaveAttribute('href', /^sms:\+16045550100.*need%20help/);
+  await checkScreen(page, 'lone-help-unsent');
+  await goOnline(page);
+  await expect(bar(page)).toContainText('Alert raised');
+  expect(await inboxOf(org.supervisor)).toMatchObject([{ title: 'Needs help', round: 1 }]);
+
+  await goOffline(page);
+  await setDiskFull(page, true);
+  await button(bar(page), 'I need help').click();
+  await expect(bar(page)).toContainText('Help NOT sent');
+  await goOnline(page);
+  await expect(bar(page)).toContainText('Alert raised');
+  expect(await inboxOf(org.supervisor)).toMatchObject([{ round: 2 }]);
+});
+
+test('a session from another device reminds, outlasts the plan, and ends', async ({
+  server,
+  org,
+  openAs,
+}) => {
+  const session = loneSession(server, org.worker);
+  await session.start({ endsAt: later(server.clock.now(), 10 * MINUTE) });
+  await org.admin.call(putPlan, { body: { plan: 'free', planActive: true } });
+  const page = await openAs(org.worker);
+  await page.clock.install();
+  await page.goto('/lone-worker');
+  await expect(heading(page, 'Monitored')).toBeVisible();
+  const heard = await listenTo(page);
+
+  server.clock.advance(10 * MINUTE);
+  await page.clock.fastForward(10 * MINUTE);
+  await expect.poll(heard).toEqual({ sounds: 1, notes: ['End time reached'] });
+  await expect(heading(page, 'End time reached')).toBeVisible();
+  await button(page, 'Keep working past the end time').click();
+  await expect(heading(page, 'Monitored')).toBeVisible();
+
+  await button(page, 'End session').click();
+  await expect(text(page, 'End this session?')).toBeVisible();
+  await button(page, 'End session').click();
+  await expect(text(page, 'You are not being monitored')).toBeVisible();
+  await expect(text(page, /on the Free plan/)).toBeVisible();
+  await expect(button(page, 'Start session')).toBeHidden();
+  await page.clock.fastForward(60 * MINUTE);
+  expect((await heard()).notes).toHaveLength(1);
+
+  await link(page, 'My past sessions').click();
+  await link(page, 'Wren Worker').click();
+  await expect(item(page, 'Checked in')).toBeVisible();
+});
+
+test('an admin watches the board and sends a test alert', async ({ server, org, openAs }) => {
+  await loneSession(server, org.colleague).start({ intervalMin: 60, note: 'Meter readings' });
+  const session = loneSession(server, org.worker);
+  await session.start({ intervalMin: 120, note: 'Valve pit 7' });
+  const page = await openAs(org.admin);
+  await page.goto('/lone-worker');
+  await link(page, 'Who is working alone').click();
+  const rows = page.getByRole('list', { name: 'Who is working alone' }).getByRole('listitem');
+  await expect(rows).toHaveText([/Cole Colleague.*On time/, /Wren Worker.*On time/]);
+  await session.help();
+  await wake(page);
+  await expect(rows).toHaveText([/Wren Worker.*Alert/, /Cole Colleague/]);
+  await checkScreen(page, 'lone-board');
+
+  await page.goto('/alerts');
+  await button(page, 'Send a test alert').click();
+  await answer(page, 'Send');
+  await expect(heading(page, 'Test alert')).toBeVisible();
+  await server.mailbox.next(org.supervisor.email, /^Test alert$/);
+  await wake(page);
+  await expect(item(page, 'Sam Supervisor')).toContainText('E-mail sent');
+  await checkScreen(page, 'alert-test');
+  await button(page, 'Close alert').click();
+  await answer(page, 'Close alert');
+  await expect(text(page, 'Dealt with')).toBeVisible();
+});
