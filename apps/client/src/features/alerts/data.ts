@@ -47,7 +47,7 @@ export function usePushRegistration(): boolean {
       const token = await readPushToken();
       return token === null ? null : call(putPushToken, { body: { token } });
     },
-    staleTime: ({ state }) => (state.data === undefined ? 0 : 'static'),
+    staleTime: 'static',
     refetchInterval: ({ state }) => state.status === 'error' && MINUTE,
   }).isError;
 }
