@@ -8,7 +8,7 @@ import { answerPulls, ID, me } from './fake-server';
 const patiently = { timeout: 20_000 };
 
 /** Opens the app for someone whose session is due in an hour. `answers` are by path. */
-async function open(answers = {}) {
+async function open(answers = {}, overrides = {}) {
   jest.useRealTimers();
   answerPulls();
   const others = global.fetch;
@@ -18,8 +18,8 @@ async function open(answers = {}) {
   });
   await sessions.begin({ token: 'token', user: me });
   await sessions.syncNow();
-  renderRouter('src/app', { initialUrl: '/' });
-  await screen.findByText('Monitored', {}, patiently);
+  renderRouter({ appDir: 'src/app', overrides }, { initialUrl: '/' });
+  await screen.findByText('I need help', {}, patiently);
 }
 
 const sentTo = (path) =>
@@ -88,4 +88,15 @@ test('help does not wait for a fix, and carries the age of the last one', async 
   const [{ at, location }] = sentTo('/lone/help');
   expect(location).toMatchObject({ lat: 49, lng: -123, accuracy: 8 });
   expect(Math.round((Date.parse(at) - Date.parse(location.at)) / 3_600_000)).toBe(2);
+});
+
+test('a screen that crashes leaves the buttons in reach', async () => {
+  const errors = jest.spyOn(console, 'error').mockImplementation();
+  const Broken = () => {
+    throw new Error('Broken');
+  };
+  await open({}, { '(app)/index': Broken });
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  expect(screen.getByText('I need help')).toBeVisible();
+  errors.mockRestore();
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { OfflineBanner, UpdateBanner, useOrganization } from '../../core';
+import { CrashedScreen } from '../../core/crashed-screen';
 import { AlertBanner } from '../../features/alerts';
 import { SignedIn } from '../../features/auth';
 import { LoneWorkerBar, MonitorProvider } from '../../features/lone-worker';
@@ -7,6 +8,9 @@ import { useDestinations } from '../../navigation';
 import { ScreenStack, Shell } from '../../ui';
 
 export { CrashScreen as ErrorBoundary } from '../../core';
+
+// A screen that crashes must not take "I need help" or an alarm down with it.
+export const unstable_settings = { screenErrorBoundary: CrashedScreen };
 
 function App(): ReactNode {
   return (

@@ -27,6 +27,7 @@ function DeliveryBadge({ channel, result, error }: Delivery): ReactNode {
 }
 
 function Deliveries({ deliveries }: { deliveries: readonly Delivery[] }): ReactNode {
+  const t = useStrings();
   const people = new Map(deliveries.map(({ userId, name }) => [userId, name]));
   return (
     <Column gap="sm" grow>

@@ -7,6 +7,7 @@ import { useApiQuery, useMe } from '../../../core';
 import { useLive, useNow } from '../../../core/live';
 import { Badge, Button, Card, Column, formatMoment, Loaded, Row, Section, Text } from '../../../ui';
 import { ContactButtons, OutsideLink } from '../contact-buttons';
+import { NameAndPhone } from '../name-and-phone';
 import { SessionFacts } from '../session-facts';
 import { useStrings } from '../strings';
 import { useSessionStatus } from './session-status';
@@ -64,12 +65,7 @@ export function SessionSummary({
       )}
       <Card>
         <Row justify="space-between" wrap>
-          <Column gap="none">
-            <Text variant="heading">{session.userName}</Text>
-            <Text variant="stamp" color="muted" selectable>
-              {session.userPhone ?? t('noPhone')}
-            </Text>
-          </Column>
+          <NameAndPhone name={session.userName} phone={session.userPhone} />
           <Badge {...statusOf(session)} />
         </Row>
         <ContactButtons contact={{ name: session.userName, phone: session.userPhone }} />

@@ -1,7 +1,8 @@
 import type { Contact } from '@safety/contract';
 import type { ReactNode } from 'react';
-import { Card, Column, Row, Section, Text } from '../../../ui';
+import { Card, Row, Section } from '../../../ui';
 import { ContactButtons } from '../contact-buttons';
+import { NameAndPhone } from '../name-and-phone';
 import { useStrings } from '../strings';
 import { useHelpText } from './tap-buttons';
 
@@ -13,12 +14,7 @@ export function Responders({ contacts = [] }: { contacts?: readonly Contact[] })
     <Section title={t('responders')}>
       {contacts.map((contact) => (
         <Card key={contact.id}>
-          <Column gap="none">
-            <Text variant="strong">{contact.name}</Text>
-            <Text variant="stamp" color="muted" selectable>
-              {contact.phone ?? t('noPhone')}
-            </Text>
-          </Column>
+          <NameAndPhone {...contact} />
           {contact.phone !== null && (
             <Row gap="sm" wrap>
               <ContactButtons contact={contact} text={helpText} />
