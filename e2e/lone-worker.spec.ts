@@ -1,6 +1,6 @@
 import { putPlan, updateProfile } from '@safety/contract';
 import { later, MINUTE, SECOND } from '@safety/domain';
-import { inboxOf, loneSession, sweepAt } from '@safety/testing/lone-worker';
+import { close, inboxOf, loneSession, sweepAt } from '@safety/testing/lone-worker';
 import { checkScreen } from './support/screens';
 import {
   answer,
@@ -13,6 +13,7 @@ import {
   item,
   link,
   setDiskFull,
+  signIn,
   text,
 } from './support/steps';
 import { expect, test } from './support/test';
@@ -92,6 +93,9 @@ test('acceptance 8: 20 minutes after a missed check-in the supervisor is alerted
   expect(await inboxOf(org.supervisor)).toEqual([]);
   await worker.goto('/');
   await expect(bar(worker)).toContainText('Check-in overdue');
+  await expect(
+    item(worker, `Check-in due at ${clockText(later(start, 15 * MINUTE))}`),
+  ).toBeVisible();
   await expect(banner(supervisor)).toBeHidden();
   await checkScreen(worker, 'lone-bar');
 
@@ -127,12 +131,13 @@ test('acceptance 8: 20 minutes after a missed check-in the supervisor is alerted
   expect(await inboxOf(org.supervisor)).toMatchObject([{ raisedAt: alertAt, outcome: 'safe' }]);
 });
 
-test('the worker is told only what the server has confirmed, with no signal or no space', async ({
+test('the worker is told only what the server has confirmed, with no signal, space or sign-in', async ({
+  server,
   org,
   openAs,
 }) => {
   const page = await openAs(org.worker);
-  await page.goto('/lone-worker');
+  await link(page, 'Working alone?').click();
   await expect(text(page, /Sam Supervisor will be alerted/)).toBeVisible();
   await goOffline(page);
   await button(page, 'Start session').click();
@@ -146,6 +151,7 @@ test('the worker is told only what the server has confirmed, with no signal or n
   await expect(heading(page, 'Check-in not delivered')).toBeVisible();
   await goTo(page, 'Profile');
   await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('monitoring goes on after you sign out');
   await button(bar(page), 'I need help').click();
   await expect(bar(page)).toContainText('Help NOT sent');
   await page.reload();
@@ -164,6 +170,29 @@ test('the worker is told only what the server has confirmed, with no signal or n
   await goOnline(page);
   await expect(bar(page)).toContainText('Alert raised');
   expect(await inboxOf(org.supervisor)).toMatchObject([{ round: 2 }]);
+  await setDiskFull(page, false);
+
+  await close(org.supervisor, (await inboxOf(org.supervisor))[0].id, { resume: true });
+  await wake(page);
+  await expect(bar(page)).toContainText('Monitored');
+  const endSignIns = () => server.sql('delete from sessions where user_id = $1', org.worker.id);
+  await endSignIns();
+  await wake(page);
+  await expect(
+    text(page, /^Sign in and check in by .*\d:\d\d, or an alert is raised at/),
+  ).toBeVisible();
+  await expect(link(page, 'Call Sam Supervisor')).toBeVisible();
+  await checkScreen(page, 'lone-signed-out');
+
+  await signIn(page, org.worker);
+  await expect(bar(page)).toContainText('Monitored');
+  await goOffline(page);
+  await button(bar(page), 'I need help').click();
+  await endSignIns();
+  await goOnline(page);
+  await expect(text(page, 'It goes out when you sign in again. Call someone now.')).toBeVisible();
+  await signIn(page, org.worker);
+  await expect(bar(page)).toContainText('Alert raised');
 });
 
 test('a session from another device reminds, outlasts the plan, and ends', async ({
@@ -206,7 +235,7 @@ test('an admin watches the board and sends a test alert', async ({ server, org, 
   const session = loneSession(server, org.worker);
   await session.start({ intervalMin: 120, note: 'Valve pit 7' });
   const page = await openAs(org.admin);
-  await page.goto('/lone-worker');
+  await goTo(page, 'Lone Worker');
   await link(page, 'Who is working alone').click();
   const rows = page.getByRole('list', { name: 'Who is working alone' }).getByRole('listitem');
   await expect(rows).toHaveText([/Cole Colleague.*On time/, /Wren Worker.*On time/]);
@@ -215,7 +244,7 @@ test('an admin watches the board and sends a test alert', async ({ server, org, 
   await expect(rows).toHaveText([/Wren Worker.*Alert/, /Cole Colleague/]);
   await checkScreen(page, 'lone-board');
 
-  await page.goto('/alerts');
+  await goTo(page, 'Alerts');
   await button(page, 'Send a test alert').click();
   await answer(page, 'Send');
   await expect(heading(page, 'Test alert')).toBeVisible();

@@ -1,10 +1,12 @@
 import Award from 'lucide-react-native/icons/award';
+import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Folder from 'lucide-react-native/icons/folder';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useMe } from './core';
 import { defineStrings, type Destination } from './ui';
@@ -16,6 +18,8 @@ const useStrings = defineStrings('navigation', {
     submissions: 'Submissions',
     certificates: 'My Certifications',
     certificatesTab: 'Certificates',
+    loneWorker: 'Lone Worker',
+    alerts: 'Alerts',
     team: 'Team',
     people: 'People',
     organization: 'Organization',
@@ -37,6 +41,8 @@ export function useDestinations(): Destination[] {
       tabLabel: t('certificatesTab'),
       icon: Award,
     },
+    { href: '/lone-worker', label: t('loneWorker'), icon: ShieldCheck },
+    role !== 'worker' && { href: '/alerts', label: t('alerts'), icon: Bell },
     role !== 'worker' && { href: '/team', label: t('team'), icon: Users },
     role === 'admin' && { href: '/people', label: t('people'), icon: IdCard },
     role === 'admin' && { href: '/organization', label: t('organization'), icon: Building2 },

@@ -41,6 +41,13 @@ test('reminders are scheduled from the due time, and outlast a sign-out', async 
   expect(Notifications.scheduled.size).toBe(6);
 });
 
+test('a sign-out that cannot reach the server drops the push token', async () => {
+  await open();
+  Notifications.unregisterForNotificationsAsync.mockClear();
+  await act(() => sessions.signOut());
+  await waitFor(() => expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled());
+});
+
 test('the push token is registered at sign-in and when it changes, and a tap opens the alert', async () => {
   await open({ '/push-token': { ok: true } });
   const tokens = () => sentTo('/push-token').map(({ token }) => token);

@@ -1,1 +1,7 @@
-export { SignInScreen as default } from '../features/auth/sign-in-screen';
+import type { ReactNode } from 'react';
+import { SignInScreen } from '../features/auth/sign-in-screen';
+import { SignedOutNotice } from '../features/lone-worker/worker/signed-out-notice';
+
+export default function SignIn(): ReactNode {
+  return <SignInScreen notice={<SignedOutNotice />} />;
+}

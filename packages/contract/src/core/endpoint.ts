@@ -10,6 +10,8 @@ export interface SignedInAccess {
   paid?: boolean;
   /** Overrides what `worksWithoutMfa` would say. Alerts and every outbox command must be open. */
   withoutMfa?: boolean;
+  /** Neither counted toward a signed-in caller's rate limit nor stopped by it. */
+  unlimited?: boolean;
 }
 
 export const everyone: SignedInAccess = { roles: ROLES };

@@ -15,6 +15,7 @@ import { v4 as uuid } from 'uuid';
 import { deviceName } from '../../platform/device-name';
 import { openDisk } from '../../platform/disk';
 import { openPeers } from '../../platform/peers';
+import { dropPushToken } from '../../platform/push';
 import { serverUrl } from '../../platform/server-url';
 import { openShelf } from '../../platform/shelf';
 import { storedSession, unsentCounts, type StoredSession } from './stored-session';
@@ -160,8 +161,13 @@ export class Sessions {
   private async end(reason: SignOutReason): Promise<void> {
     const stored = await storedSession.read();
     if (!stored) return this.follow(null);
-    // Offline, the server's session runs out by itself; the device no longer has its token.
-    if (reason === 'asked') callWith(stored.token)(logout, {}).catch(() => undefined);
+    // Offline, the server's session runs out by itself; the device no longer has its token. Until
+    // then the server would go on pushing this person's alerts to it, so the push token is dropped.
+    if (reason === 'asked') {
+      callWith(stored.token)(logout, {})
+        .catch(() => this.inTurn(async () => (await storedSession.read()) ?? dropPushToken()))
+        .catch(() => undefined);
+    }
     if (this.state.status !== 'signedIn' || this.state.userId !== stored.userId) {
       // Its store is opened only to be cleared, and to have its unsent work counted.
       await Promise.allSettled([this.open(stored).then((opened) => this.leave(opened))]);

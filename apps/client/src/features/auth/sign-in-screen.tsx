@@ -9,9 +9,11 @@ import { useStrings } from './strings';
 import { useUnavailableText } from './unavailable';
 
 function PasswordStep({
+  notice,
   lapsedEmail,
   onCodeNeeded,
 }: {
+  notice: ReactNode;
   /** The address of a sign-in whose code step ran out. */
   lapsedEmail: string | undefined;
   onCodeNeeded: (step: MfaStep & { email: string }) => void;
@@ -32,6 +34,7 @@ function PasswordStep({
   const warning = lapsedEmail ? 'stepEnded' : reason;
   return (
     <EntryScreen title={t('signIn')} message={t('signInMessage')}>
+      {state.status === 'signedOut' && notice}
       {warning !== 'asked' && <Notice tone="warning" message={t(warning)} />}
       {unsent > 0 && <Notice tone="primary" message={t('unsent', { count: unsent })} />}
       <Column gap="lg">
@@ -62,7 +65,8 @@ function PasswordStep({
   );
 }
 
-export function SignInScreen(): ReactNode {
+/** `notice` is what another feature must still say to someone who is signed out. */
+export function SignInScreen({ notice }: { notice: ReactNode }): ReactNode {
   const [, state] = useSessions();
   const { next = '/' } = useLocalSearchParams<{ next?: string }>();
   const [step, setStep] = useState<MfaStep & { email: string; lapsed?: boolean }>();
@@ -70,7 +74,7 @@ export function SignInScreen(): ReactNode {
   // Only a path within the app is followed, never an address elsewhere.
   if (state.status === 'signedIn') return <Redirect href={/^\/\w/.test(next) ? next : '/'} />;
   if (!step || step.lapsed)
-    return <PasswordStep lapsedEmail={step?.email} onCodeNeeded={setStep} />;
+    return <PasswordStep notice={notice} lapsedEmail={step?.email} onCodeNeeded={setStep} />;
   return (
     <CodeStep
       step={step}

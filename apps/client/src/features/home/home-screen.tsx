@@ -3,6 +3,7 @@ import { SyncSummary, useMe, useToday } from '../../core';
 import { formatDate, Screen, Section } from '../../ui';
 import { TwoColumns } from '../../ui/layout';
 import { CertificatesNeedingAttention } from '../certificates';
+import { CheckInDue, WorkAloneLink } from '../lone-worker';
 import {
   DraftsToContinue,
   FailedSubmissions,
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
       <TwoColumns
         first={
           <>
+            <CheckInDue />
             <FailedSubmissions />
             <DraftsToContinue />
             <CertificatesNeedingAttention />
@@ -32,6 +34,7 @@ export function HomeScreen(): ReactNode {
         second={
           <>
             <FormsToFillIn />
+            <WorkAloneLink />
             <Section title={t('sync')}>
               <SyncSummary />
             </Section>

@@ -1,3 +1,3 @@
-export { CheckInDue } from './worker/check-in-due';
+export { CheckInDue, WorkAloneLink } from './worker/check-in-due';
 export { LoneWorkerBar } from './worker/lone-worker-bar';
 export { MonitorProvider } from './worker/monitor';

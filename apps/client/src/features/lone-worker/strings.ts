@@ -41,7 +41,8 @@ export const useStrings = defineStrings('lone-worker', {
     location_waiting: 'Looking for your position. Check-ins and help do not wait for it.',
     location_refused: 'Location is not allowed. The session runs without it.',
     location_unavailable: 'This device cannot find its position. The session runs without it.',
-    location_on: 'Shared with your responders while the app is open, until the session ends.',
+    location_on:
+      'Your position is shared with your responders while the app is open, until the session ends.',
     openSettings: 'Open settings',
 
     board: 'Who is working alone',

@@ -4,6 +4,7 @@ import { defineStrings } from '../../ui';
 export const useWatchStrings = defineStrings('lone-watch', {
   en: {
     title: 'Lone Worker',
+    workAlone: 'Working alone? Start a session',
     checkIn: 'Check in',
     help: 'I need help',
     call: 'Call {{name}}',

@@ -36,8 +36,9 @@ export function createAdmission(
       endpoint.access !== 'public' && token ? await authenticate(services, token) : null;
     request.caller = caller;
 
-    const limit = await (caller ? countUser : countStranger)(request);
-    if (!limit.isAllowed && limit.isExceeded) {
+    const unlimited = caller && endpoint.access !== 'public' && endpoint.access.unlimited;
+    const limit = unlimited ? undefined : await (caller ? countUser : countStranger)(request);
+    if (limit && !limit.isAllowed && limit.isExceeded) {
       void reply.header('retry-after', limit.ttlInSeconds);
       throw new ApiError(
         429,

@@ -24,9 +24,7 @@ export function isIn(folderId: string | null): Expression<boolean> {
 }
 
 export function hasEveryWord(search: string): Expression<boolean> {
-  const tests = search
-    .split(/\s+/)
-    .map((word) => sql`strpos(search_text, fold_name(${word})) > 0`);
+  const tests = search.split(/\s+/).map((word) => sql`strpos(search_text, fold_name(${word})) > 0`);
   return sql`${sql.join(tests, sql` and `)}`;
 }
 

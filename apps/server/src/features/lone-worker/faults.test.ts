@@ -1,9 +1,15 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer as listen } from 'node:net';
-import { getHealth, listAlertEvents } from '@safety/contract';
+import { getHealth, getPlan, listAlertEvents, login } from '@safety/contract';
 import { later, MINUTE, SECOND } from '@safety/domain';
-import { deliveriesDone, inboxOf, loneSession } from '@safety/testing/lone-worker';
+import {
+  acknowledge,
+  close,
+  deliveriesDone,
+  inboxOf,
+  loneSession,
+} from '@safety/testing/lone-worker';
 import { startTestServer } from '@safety/testing/test-server';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
@@ -139,4 +145,28 @@ test('a sweep that fails halfway changes nothing, shows in /health, and recovers
   await server.sql('alter table alert_recipients drop constraint broken');
   await expect.poll(health).toEqual({ ok: true });
   expect(await inboxOf(org.supervisor)).toHaveLength(1);
+});
+
+test('a rate limit, a sign-in lock and an MFA requirement stop neither worker nor responder', async () => {
+  const { server, org } = await watching({ environment: { RATE_LIMIT_PER_MIN: '10' } });
+  const [{ id }] = await server.sql('select id from lone_sessions');
+  const session = loneSession(server, org.worker, id);
+  await server.sql('insert into mfa_policies values ($1)', org.id);
+  const codeOf = (call) => call.catch(({ code }) => code);
+  for (const { email, call } of [org.worker, org.supervisor]) {
+    const codes = [];
+    for (let count = 0; count < 22; count++) {
+      codes.push(await codeOf(server.stranger(login, { body: { email, password: 'mistyped' } })));
+      codes.push(await codeOf(call(getPlan, {})));
+    }
+    expect(codes).toEqual(expect.arrayContaining(['locked', 'mfa_required', 'rate_limited']));
+  }
+
+  await session.checkIn();
+  const { alertId } = await session.help();
+  expect(await inboxOf(org.supervisor)).toMatchObject([{ id: alertId }]);
+  await acknowledge(org.supervisor, alertId);
+  expect((await session.read()).acknowledgedByName).toBe('Sam Supervisor');
+  await close(org.supervisor, alertId, { resume: true });
+  expect((await session.end()).state).toBe('ended');
 });
