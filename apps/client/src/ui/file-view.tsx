@@ -85,7 +85,9 @@ export function FileView({
   const view = { uri, zoom, onError };
   return (
     <View style={styles.fill}>
-      {isImage ? <ImageView {...view} label={label} /> : <PdfView {...view} />}
+      <View style={styles.fill}>
+        {isImage ? <ImageView {...view} label={label} /> : <PdfView {...view} />}
+      </View>
       <View style={styles.tools}>
         <IconButton
           label={t('zoomOut')}

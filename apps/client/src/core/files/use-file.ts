@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { lendFile } from '../../platform/shelf';
 import type { Source } from '../../ui';
 import { useMe } from '../account';
-import { useSync } from '../sync-context';
+import { useSync, useSyncStatus } from '../sync-context';
 
 interface OpenFile extends Source<FileInfo & { uri: string }> {
   /** From 0 to 1 while the file is being downloaded. */
@@ -17,6 +17,14 @@ export function useFile(key: string): OpenFile {
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState<Partial<OpenFile> & { request?: string }>({});
   const request = `${key} ${attempt}`;
+
+  // What failed is tried again when the connection returns.
+  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const [wasOffline, setWasOffline] = useState(offline);
+  if (offline !== wasOffline) {
+    setWasOffline(offline);
+    if (!offline && state.error) setAttempt(attempt + 1);
+  }
 
   useEffect(() => {
     let wanted = true;

@@ -29,9 +29,11 @@ function Viewer({ document }: { document: Document }): ReactNode {
 
   // Opening a document keeps it. A screen that only waits for Back must not undo a removal.
   const focused = useIsFocused();
+  // The copy may go while it is open: by another tab, or by a removal that was still under way.
+  const lacksCopy = copy === undefined;
   useEffect(() => {
     if (focused) void download();
-  }, [focused, download, fileKey]);
+  }, [focused, download, fileKey, lacksCopy]);
 
   function drawWithoutCopy(): ReactNode {
     if (progress) return <Downloading {...progress} />;
