@@ -1,3 +1,4 @@
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { takeDismissKey } from './dismiss-key';
@@ -49,17 +50,25 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A browser's Back button changes the screen under a dialog, which must not act on the next one.
+  const [dismissals] = useState(() => new Set<() => void>());
+  const path = usePathname();
+  const { id: selected } = useGlobalSearchParams<{ id?: string }>();
+  useEffect(() => () => dismissals.forEach((dismiss) => dismiss()), [dismissals, path, selected]);
+
   const overlays = useMemo(
     (): Overlays => ({
       toast: (message, tone = 'valid') => setToast({ message, tone }),
       ask: (draw) =>
         new Promise((resolve) => {
           const close: Parameters<typeof draw>[0] = (result) => {
+            dismissals.delete(close);
             letGo();
             setDialogs((open) => open.filter((dialog) => dialog.element !== element));
             resolve(result);
           };
           const letGo = takeDismissKey(close);
+          dismissals.add(close);
           const element = draw(close);
           setDialogs((open) => [
             ...open,
@@ -67,7 +76,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
           ]);
         }),
     }),
-    [],
+    [dismissals],
   );
 
   return (
