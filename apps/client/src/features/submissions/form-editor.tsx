@@ -1,7 +1,7 @@
 import { NotSaved } from '@safety/sync';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import {
   Button,
   formatMoment,
@@ -13,6 +13,7 @@ import {
   useOverlays,
   useUnsavedGuard,
 } from '../../ui';
+import { guardTabClose } from '../../ui/browser-exits';
 import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';
 import { AttachmentsField } from './attachments-field';
@@ -23,6 +24,13 @@ import { useStrings } from './strings';
 function unlessNotSaved(error: unknown): false {
   if (error instanceof NotSaved) return false;
   throw error;
+}
+
+/** Asks before a reload cuts off a write. It is apart from the editor, since each key redraws it. */
+function WriteGuard({ form }: { form: DraftForm }): ReactNode {
+  const writing = useSyncExternalStore(form.subscribe, () => form.keeper.hasUnsavedEdits);
+  useEffect(() => (writing ? guardTabClose() : undefined), [writing]);
+  return null;
 }
 
 export function FormEditor({ form }: { form: DraftForm }): ReactNode {
@@ -88,6 +96,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
       notice={notice}
       actions={actions}
     >
+      <WriteGuard form={form} />
       <FormFields state={form} files={files} />
       <AttachmentsField form={form} />
       {standing === 'stored' && (
