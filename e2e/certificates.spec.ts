@@ -157,7 +157,7 @@ test('bad input is pointed out on its field, and nothing typed is lost', async (
   await attach(button(page, 'Choose file'), {
     name: 'big.pdf',
     mimeType: 'application/pdf',
-    buffer: Buffer.alloc(21 * 1024 * 1024),
+    buffer: Buffer.alloc(21 * 1024 * 1024, '%PDF'),
   });
   await expect(text(page, 'This file is over the limit of 20 MB.')).toBeVisible();
   await button(page, 'Back').click();
@@ -177,12 +177,19 @@ test('a certificate that the server refuses says why, and can be mended', async 
 }) => {
   const page = await openAs(org.worker);
   await startAdding(page, 'Rigging');
-  await attach(button(page, 'Choose file'), {
-    name: 'card.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('not a PDF'),
-  });
+  const choose = (buffer) =>
+    attach(button(page, 'Choose file'), { name: 'card.pdf', mimeType: 'application/pdf', buffer });
+  await choose(Buffer.from('not a PDF'));
+  await expect(text(page, 'This PDF is empty or damaged.')).toBeInViewport();
+  await choose(await makePdf('Rigging'));
   await expect(text(page, 'PDF document')).toBeVisible();
+  // The upload is garbled on its way, which only the server can notice.
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function () {
+      send.call(this, 'not a PDF');
+    };
+  });
   await button(page, 'Save').click();
   await expect(item(page, 'Rigging')).toContainText('Failed');
   await link(page, 'Rigging').click();

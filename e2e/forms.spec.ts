@@ -206,7 +206,7 @@ test('acceptance 6: a file is removed only when that is confirmed', async ({ org
   const page = await openAs(org.worker);
   await link(page, TITLE).click();
   const choose = button(group(page, 'Attachments'), 'Choose file');
-  await attach(choose, pdf(Buffer.alloc(20 * MB + 1)));
+  await attach(choose, pdf(Buffer.alloc(20 * MB + 1, '%PDF')));
   await expect(text(page, 'over the limit of 20 MB')).toBeVisible();
   const permit = pdf(await makePdf('Permit'));
   const remove = button(page, 'Remove PDF document');

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { firstBytes } from './first-bytes';
 
 export interface PickedFile {
   uri: string;
@@ -10,26 +11,31 @@ export interface PickedFile {
 
 export class CameraRefused extends Error {}
 export class UnreadablePhoto extends Error {}
+export class UnreadablePdf extends Error {}
 
-const LONGEST_SIDE = 2048;
+/** An area rather than a side, so that a long screenshot stays legible. */
+const MAX_PIXELS = 2048 * 1536;
+const PDF_MARK = '%PDF';
 
 /** A desktop browser answers a request for the camera with its file dialog. */
 export const hasCamera = Platform.OS !== 'web' || matchMedia('(pointer: coarse)').matches;
 /** A browser's file dialog offers the photo library by itself. */
 export const hasPhotoLibrary = Platform.OS !== 'web';
 
-/** Scales a photo down to a JPEG, which also drops HEIC and the place where it was taken. */
-async function asJpeg(source: string): Promise<PickedFile> {
+/** Scales a picture down and saves it anew, which also drops HEIC and the place where it was taken. */
+async function redraw(source: string, type: string | undefined): Promise<PickedFile> {
+  // As a JPEG, dark print on a transparent ground would be all black.
+  const format = /png|webp|gif|svg/.test(type ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
   try {
     const original = await ImageManipulator.manipulate(source).renderAsync();
-    const scale = LONGEST_SIDE / Math.max(original.width, original.height);
+    const scale = Math.sqrt(MAX_PIXELS / (original.width * original.height));
     const width = Math.round(original.width * scale);
     const image =
       scale < 1
         ? await ImageManipulator.manipulate(source).resize({ width }).renderAsync()
         : original;
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-    return { uri, type: 'image/jpeg' };
+    const { uri } = await image.saveAsync({ format, compress: 0.8 });
+    return { uri, type: format === SaveFormat.JPEG ? 'image/jpeg' : 'image/png' };
   } catch (cause) {
     throw new UnreadablePhoto(undefined, { cause });
   }
@@ -44,7 +50,7 @@ async function photoOf(
 ): Promise<PickedFile | null> {
   if (!assets?.[0]) return null;
   onChosen?.();
-  return asJpeg(assets[0].uri);
+  return redraw(assets[0].uri, assets[0].mimeType);
 }
 
 // Each of these answers null if the person backs out.
@@ -75,5 +81,11 @@ export async function chooseFile(
   if (!file) return null;
   onChosen?.();
   const type = file.mimeType ?? '';
-  return type.startsWith('image/') ? asJpeg(file.uri) : { uri: file.uri, type };
+  if (type.startsWith('image/')) return redraw(file.uri, type);
+  // The system goes by the name. The server goes by the bytes, but may not see them for days.
+  if (type === 'application/pdf') {
+    const start = await firstBytes(file.uri, PDF_MARK.length);
+    if (String.fromCharCode(...start) !== PDF_MARK) throw new UnreadablePdf();
+  }
+  return { uri: file.uri, type };
 }

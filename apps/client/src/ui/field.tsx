@@ -18,6 +18,23 @@ import { fonts, makeStyles, RADIUS, space } from './theme';
 /** Scrolls the screen to a view. */
 export const RevealContext = createContext<(view: View) => void>(() => undefined);
 
+/** The screen scrolls to its children each time that `on` changes to something. */
+export function Revealed({
+  on,
+  children,
+}: PropsWithChildren<{ on: string | number | undefined }>): ReactNode {
+  const view = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useEffect(() => {
+    if (on && view.current) reveal(view.current);
+  }, [on, reveal]);
+  return (
+    <View ref={view} collapsable={false} style={{ gap: 6 }}>
+      {children}
+    </View>
+  );
+}
+
 export interface FieldProps {
   label: string;
   hint?: string;
@@ -86,15 +103,10 @@ export function Field({
 }: Props): ReactNode {
   const t = useStrings();
   const notesId = useId();
-  const view = useRef<View>(null);
-  const reveal = use(RevealContext);
-  useEffect(() => {
-    if (attention && view.current) reveal(view.current);
-  }, [attention, reveal]);
   const hasNotes = Boolean(error) || Boolean(hint);
 
   return (
-    <View ref={view} collapsable={false} style={{ gap: 6 }}>
+    <Revealed on={attention}>
       {!unlabelled && (
         <Row justify="space-between" align="baseline">
           <Text variant="strong">{label}</Text>
@@ -131,7 +143,7 @@ export function Field({
           ) : null}
         </View>
       )}
-    </View>
+    </Revealed>
   );
 }
 

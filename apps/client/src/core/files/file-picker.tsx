@@ -12,23 +12,39 @@ import {
   hasPhotoLibrary,
   recoverPhoto,
   takePhoto,
+  UnreadablePdf,
   UnreadablePhoto,
   type PickedFile,
 } from '../../platform/pickers';
-import { Button, Column, formatSize, Notice, Row, useErrorText, useProblemText } from '../../ui';
+import {
+  Button,
+  defineStrings,
+  formatSize,
+  Notice,
+  Row,
+  useErrorText,
+  useProblemText,
+} from '../../ui';
+import { Revealed } from '../../ui/field';
 import { useStrings } from '../strings';
 import { useSync } from '../sync-context';
 
+const useOwnStrings = defineStrings('filePicker', {
+  en: {
+    unreadablePdf: 'This PDF is empty or damaged. Download it again, or take a photo instead.',
+  },
+});
+
 type Picker = (onChosen: () => void) => Promise<PickedFile | null>;
 
-/** What a form that saves itself does around its picker. */
+/** What a form does around its picker. */
 export interface PickerHost {
   /** Why no file can be added now. */
-  refusal: () => Problem | undefined;
+  refusal?: () => Problem | undefined;
   /** Runs `camera`, during which the system may end the app. */
-  leaveFor: (camera: () => Promise<void>) => Promise<void>;
+  leaveFor?: (camera: () => Promise<void>) => Promise<void>;
   /** Whether that happened the last time, so that a photo may be waiting. */
-  wasInterrupted: () => boolean;
+  wasInterrupted?: () => boolean;
   /** A file has been chosen, and is in the form when `adding` resolves. */
   onAdding: (adding: Promise<void>) => void;
 }
@@ -40,9 +56,12 @@ interface Props {
   onAdded: (key: string) => void;
 }
 
+class WrongType extends Error {}
+
 /** The buttons that attach a file. */
 export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   const t = useStrings();
+  const own = useOwnStrings();
   const errorText = useErrorText();
   const problemText = useProblemText();
   const { files } = useSync();
@@ -51,6 +70,8 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   function explain(error: unknown): string {
     if (error instanceof FileTooLarge) return t('tooLarge', { limit: formatSize(error.maxBytes) });
     if (error instanceof CameraRefused) return t('cameraRefused');
+    if (error instanceof WrongType) return t('wrongType');
+    if (error instanceof UnreadablePdf) return own('unreadablePdf');
     return error instanceof UnreadablePhoto ? t('unreadablePhoto') : errorText(error);
   }
 
@@ -59,27 +80,28 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   function keep(pick: Picker): Promise<void> {
     const adding: Promise<void> = pick(() => host?.onAdding(adding)).then(async (picked) => {
       if (!picked) return;
-      if (!types.includes(picked.type)) return setProblem(t('wrongType'));
+      if (!types.includes(picked.type)) throw new WrongType();
       onAdded((await files.add(picked.uri, picked.type, MAX_ATTACHMENT_BYTES)).key);
     });
     return adding;
   }
 
-  const keepPhoto = (pick: Picker): Promise<void> => host?.leaveFor(() => keep(pick)) ?? keep(pick);
+  const keepPhoto = (pick: Picker): Promise<void> =>
+    host?.leaveFor?.(() => keep(pick)) ?? keep(pick);
 
   async function add(work: () => Promise<void>): Promise<void> {
-    const refusal = host?.refusal();
+    const refusal = host?.refusal?.();
     setProblem(refusal && problemText(refusal));
     if (!refusal) await work().catch(report);
   }
 
   const recover = useEffectEvent(() => {
-    if (host?.wasInterrupted()) keepPhoto(recoverPhoto).catch(report);
+    if (host?.wasInterrupted?.()) keepPhoto(recoverPhoto).catch(report);
   });
   useEffect(() => recover(), []);
 
   return (
-    <Column gap="sm">
+    <Revealed on={problem}>
       <Row gap="sm" wrap>
         {hasCamera && (
           <Button
@@ -105,6 +127,6 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
         />
       </Row>
       {problem !== undefined && <Notice tone="danger" message={problem} />}
-    </Column>
+    </Revealed>
   );
 }

@@ -1,7 +1,8 @@
 import { certificateDetailsSchema, VIEWABLE_TYPES } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FileField, useForm } from '../../core';
+import { IncomingFiles } from '../../core/files/incoming-files';
 import { Button, DateField, Screen, TextField, useLeave, useUnsavedGuard } from '../../ui';
 import { useCertificateWrites, type ShownCertificate } from './data';
 import { useStrings } from './strings';
@@ -23,6 +24,11 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
     save: (details) => writes.save(details, existing).then(leave),
   });
   useUnsavedGuard(form.unsaved);
+  const [incoming] = useState(() => new IncomingFiles());
+
+  async function save(): Promise<void> {
+    if (await incoming.allArrive()) await form.submit();
+  }
 
   return (
     <Screen
@@ -30,7 +36,7 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
       title={t(existing ? 'editTitle' : 'add')}
       parent="/certificates"
       notice={form.notice}
-      actions={<Button grow variant="primary" label={t('save')} onPress={form.submit} />}
+      actions={<Button grow variant="primary" label={t('save')} onPress={save} />}
     >
       <TextField label={t('name')} {...form.field('name')} />
       <TextField label={t('issuer')} {...form.field('issuer')} />
@@ -45,6 +51,7 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
         label={t('file')}
         mark="optional"
         types={VIEWABLE_TYPES}
+        host={incoming}
         {...form.field('fileKey')}
       />
     </Screen>

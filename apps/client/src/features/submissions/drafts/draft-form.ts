@@ -11,6 +11,7 @@ import {
   type FormValue,
 } from '@safety/domain';
 import type { PickerHost } from '../../../core/files/file-picker';
+import { IncomingFiles } from '../../../core/files/incoming-files';
 import type { FieldState, FormState } from '../../templates';
 import type { QueuedForm } from '../offline';
 import type { DraftKeeper } from './draft-keeper';
@@ -23,7 +24,7 @@ export class DraftForm implements FormState {
 
   private readonly sheet: Sheet;
   private readonly states = new Map<string, FieldState>();
-  private readonly filesOnTheirWay: Promise<void>[] = [];
+  private readonly incoming = new IncomingFiles();
   /** How often Submit has been refused, and the path of the first problem the last time. */
   private refusals = { count: 0, path: '' };
   /** The path of what the camera was open for when the app was last ended. */
@@ -80,7 +81,7 @@ export class DraftForm implements FormState {
     return {
       refusal: () => (this.attachmentCount < MAX_ATTACHMENTS ? undefined : TOO_MANY_ATTACHMENTS),
       wasInterrupted: () => this.interrupted === path,
-      onAdding: (adding) => void this.filesOnTheirWay.push(adding),
+      onAdding: this.incoming.onAdding,
       leaveFor: async (camera) => {
         this.interrupted = null;
         keeper.edit((draft) => ({ ...draft, awaitingPhoto: path }));
@@ -96,8 +97,7 @@ export class DraftForm implements FormState {
 
   /** True once the form is in the outbox. If an answer is wrong, attention goes to the first. */
   async submit(): Promise<boolean> {
-    await Promise.allSettled(this.filesOnTheirWay);
-    return this.keeper.submit(() => this.prepare());
+    return (await this.incoming.allArrive()) && this.keeper.submit(() => this.prepare());
   }
 
   private prepare(): QueuedForm | undefined {
