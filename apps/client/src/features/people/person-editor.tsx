@@ -8,9 +8,9 @@ import {
   type NewUser,
   type User,
 } from '@safety/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { FileField, useApiQuery, useApiWrite, useForm, useSync } from '../../core';
+import { FileField, useApiQuery, useApiWrite, useForm, useMe, useSync } from '../../core';
 import {
   Button,
   Choice,
@@ -65,7 +65,8 @@ function Editor({ existing }: { existing?: User }): ReactNode {
   });
   useUnsavedGuard(form.unsaved);
   const { role } = form.values;
-  const hasAddress = form.values.email.trim() !== '';
+  const address = form.values.email.trim().toLowerCase();
+  const isMe = useMe().id === existing?.id;
 
   return (
     <Screen
@@ -77,7 +78,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
         <Button
           grow
           variant="primary"
-          label={t(!existing && hasAddress ? 'addAndInvite' : 'save')}
+          label={t(!existing && address ? 'addAndInvite' : 'save')}
           onPress={form.submit}
         />
       }
@@ -90,8 +91,8 @@ function Editor({ existing }: { existing?: User }): ReactNode {
         hint={existing?.email ? undefined : t('emailHint')}
         {...form.field('email')}
       />
-      {existing?.email && !hasAddress ? (
-        <Notice tone="warning" message={t('emailRemoved')} />
+      {existing?.email && address !== existing.email ? (
+        <Notice tone="warning" message={t(address ? 'emailChanged' : 'emailRemoved')} />
       ) : null}
       <Choice
         label={t('role')}
@@ -99,6 +100,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
         options={ROLES.map((value) => ({ value, label: t(value) }))}
         {...form.field('role')}
       />
+      {isMe && role !== 'admin' && <Notice tone="warning" message={t('demotesSelf')} />}
       {role === 'worker' && teams !== '' && (
         <Notice tone="warning" message={t('leavesTeams', { teams })} />
       )}
@@ -135,6 +137,7 @@ export function EditPerson(): ReactNode {
   const t = useStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   const source = useApiQuery(getUser, { params: { id } });
+  if (source.data?.anonymous) return <Redirect href={`/people/${id}`} />;
   if (source.data) return <Editor existing={source.data} />;
   return (
     <Screen kind="form" title={t('editPerson')} parent="/people">

@@ -34,7 +34,10 @@ export const useStrings = defineStrings('people', {
     editPerson: 'Edit person',
     emailHint:
       'Their invitation goes here. Without an address they have records, but cannot sign in.',
-    emailRemoved: 'Without an address they are signed out, and cannot sign in.',
+    emailChanged:
+      'If they have a password, it stays and no mail is sent, so tell them to sign in with this address. Otherwise they are invited again.',
+    emailRemoved: 'Without an address they are signed out, lose their password and cannot sign in.',
+    demotesSelf: 'You stop being an admin at once, and only another admin can make you one again.',
     workerHint: 'Keeps their own certificates and fills in forms.',
     supervisorHint: 'Also sees the records of the teams that they supervise.',
     adminHint: 'Sees every record and runs the organization.',

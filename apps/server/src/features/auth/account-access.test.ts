@@ -70,6 +70,19 @@ test('a person without an address cannot sign in, and is invited when they get o
   ).toBe('ok');
 });
 
+test.for([true, false])(
+  'the password goes with the address, so the next one is invited (active: %s)',
+  async (active, { server, org }) => {
+    const worker = await join(server, org.worker);
+    await change(org, worker, { active });
+    await change(org, worker, { email: null });
+    await change(org, worker, { email: worker.email, active: true });
+    expect(await outcome(worker.signIn())).toBe('wrong_credentials');
+    const invitation = await server.mailbox.next(worker.email, /invitation/);
+    expect(await follow(server, api.acceptInvitation, invitation)).toBe('ok');
+  },
+);
+
 test('a change of role holds from the next request', async ({ org }) => {
   const deputy = await org.addPerson('admin', 'Dee Deputy');
   await deputy.call(api.getMfaPolicy, {});
