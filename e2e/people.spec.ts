@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { updateUser } from '@safety/contract';
+import { putTeam, requestDeletion, updateUser, withdrawDeletion } from '@safety/contract';
 import { saveCertificate } from '@safety/testing/certificates';
 import { makeImage } from '@safety/testing/files';
 import { checkScreen } from './support/screens';
@@ -197,6 +197,21 @@ test("a worker's profile reaches their supervisor offline, until they are deacti
   await expect(item(desk, 'North crew')).toContainText('Needs a supervisor');
   await checkScreen(desk, 'teams');
   await open(desk, 'North crew');
+
+  await test.step("saving a team keeps another admin's changes", async () => {
+    await field(desk, 'Name').fill('South crew');
+    await select(desk, 'Supervisor', 'Sam Supervisor');
+    await button(desk, `Remove ${worker.name}`).click();
+    const memberIds = [worker.id, org.supervisor.id, org.admin.id];
+    await org.admin.call(putTeam, {
+      params: { id: desk.url().split('/').at(-1) },
+      body: { name: 'North crew', supervisorId: org.admin.id, memberIds },
+    });
+    await button(desk, 'Save').click();
+    await expect(item(desk, 'South crew')).toContainText(/Sam Supervisor.*2 members/);
+  });
+
+  await open(desk, 'South crew');
   await button(desk, 'Delete').click();
   await answer(desk, 'Delete');
   await expect(text(desk, 'No teams yet')).toBeVisible();
@@ -205,6 +220,21 @@ test("a worker's profile reaches their supervisor offline, until they are deacti
   await desk.goto(/http\S+/.exec(notice.text)[0]);
   await expect(text(desk, 'I leave in March.')).toBeVisible();
   await checkScreen(desk, 'deletion-request');
+
+  await test.step('a request that was withdrawn meanwhile is no longer shown as waiting', async () => {
+    const id = new URL(desk.url()).searchParams.get('id');
+    await button(desk, 'Approve').click();
+    await worker.call(withdrawDeletion, { params: { id } });
+    await pick(desk, 'Make anonymous');
+    await answer(desk, 'Erase');
+    await expect(text(desk, 'already been decided or withdrawn')).toBeVisible();
+    await worker.call(requestDeletion, { body: {} });
+    await answer(desk, 'Cancel');
+    await expect(button(desk, 'Approve')).toBeHidden();
+    await expect(item(desk, 'Waiting').getByRole('link')).not.toHaveAttribute('href', RegExp(id));
+    await open(desk, 'Waiting');
+  });
+
   await button(desk, 'Approve').click();
   await pick(desk, 'Make anonymous');
   await checkScreen(desk, 'erase');

@@ -81,7 +81,8 @@ export function OrganizationScreen({ links, children }: Props): ReactNode {
           <Facts
             facts={[
               { label: t('name'), value: name },
-              { label: t('timeZone'), value: zoneName(timeZone) },
+              // The spaces let a narrow screen break the line between words.
+              { label: t('timeZone'), value: zoneName(timeZone).replaceAll('/', ' / ') },
             ]}
           />
           <Row>

@@ -11,7 +11,7 @@ import { useNamedRows, type NamedRows } from '../../core/named-rows';
 
 const directory = feedCollection(directoryFeed);
 const members = feedCollection(membersFeed);
-const teams = feedCollection(teamsFeed);
+export const teams = feedCollection(teamsFeed);
 
 /** Everyone in the organization, offline too. Offer only those who are `active` as a choice. */
 export const useDirectory = (): NamedRows<DirectoryEntry> | undefined => useNamedRows(directory);

@@ -8,8 +8,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState, type ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
+import { useMemo, type ReactNode } from 'react';
 import { useApiQuery, useApiWrite, useForm } from '../../core';
 import {
   Button,
@@ -26,6 +25,7 @@ import {
 import { MultiSelect } from '../../ui/multi-select';
 import type { Option } from '../../ui/option-list';
 import { useDirectory, useTeams } from './data';
+import { useSaveTeam } from './save-team';
 import { useStrings } from './strings';
 
 const TEAMS = '/organization/teams';
@@ -70,11 +70,10 @@ function DeleteButton({ team: { id, name } }: { team: Team }): ReactNode {
 
 function Editor({ team }: { team?: Team }): ReactNode {
   const t = useStrings();
-  const write = useApiWrite();
+  const saveTeam = useSaveTeam(team);
   const leave = useLeave(TEAMS);
   const supervisors = useApiQuery(listSupervisors, {});
   const people = useMemberOptions(team);
-  const [id] = useState(() => team?.id ?? uuid());
   const form = useForm({
     schema: putTeam.body,
     initial: {
@@ -82,7 +81,7 @@ function Editor({ team }: { team?: Team }): ReactNode {
       supervisorId: team?.supervisorId ?? null,
       memberIds: team?.memberIds ?? [],
     },
-    save: (body) => write(putTeam, { params: { id }, body }).then(leave),
+    save: (details) => saveTeam(details).then(leave),
   });
   useUnsavedGuard(form.unsaved);
 
