@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
+  approveDeletion,
   listLoneSessions,
   listResponders,
   putPlan,
   reportPosition,
+  requestDeletion,
   updateUser,
 } from '@safety/contract';
 import { acknowledge, close, inboxOf, loneSession, sweepAt } from '@safety/testing/lone-worker';
@@ -252,4 +254,16 @@ test('the board has the worst first, and past sessions apart', async ({ server, 
   expect(await ids(org.admin, { status: 'past' })).toEqual([past.id]);
   expect(await ids(org.admin, { status: 'past', userId: org.worker.id })).toEqual([]);
   expect(await ids(org.supervisor, {})).toEqual([calling.id, session.id]);
+});
+
+test('an erasure removes the notes and the position', async ({ org, session }) => {
+  await session.start({ note: 'Near my house' });
+  const { alertId } = await session.help({ location: { lat: 49, lng: -123 } });
+  await close(org.supervisor, alertId, { note: 'Sprained ankle' });
+  const { id } = await org.worker.call(requestDeletion, { body: {} });
+  await org.admin.call(approveDeletion, { params: { id }, body: { records: 'named' } });
+
+  const { items } = await org.admin.call(listLoneSessions, { query: { status: 'past' } });
+  expect(items).toMatchObject([{ note: '', lastLocation: null }]);
+  expect(await inboxOf(org.supervisor)).toMatchObject([{ closingNote: '' }]);
 });
