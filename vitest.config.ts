@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,apps/course-host,dev}/**/*.test.ts'],
+    include: ['{packages/*/src,apps/*/src,dev}/**/*.test.ts'],
     globalSetup: 'testing/template-database.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { Notice, useErrorText, useProblemText, type InputProps } from '../ui';
+import { IncomingFiles } from './files/incoming-files';
 
 interface FormOptions<Values, Output> {
   /** The contract's schema, so that the form and the server judge alike. */
@@ -27,7 +28,7 @@ interface Form<Values> {
   /** The props that tie an input of the kit to one value. */
   field: <Name extends keyof Values & string>(
     name: Name,
-  ) => Omit<InputProps<Values[Name]>, 'label'>;
+  ) => Omit<InputProps<Values[Name]>, 'label'> & { host: IncomingFiles };
   submit: () => Promise<void>;
   /** Goes back to the initial values, with no errors. */
   reset: () => void;
@@ -64,6 +65,7 @@ export function useForm<Values extends FieldValues, Output>({
   });
   const values = useWatch({ control }) as Values;
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const [incoming] = useState(() => new IncomingFiles());
   const [attention, setAttention] = useState({ name: '', count: 0 });
 
   function pointAtFirst(faults: object): boolean {
@@ -94,9 +96,12 @@ export function useForm<Values extends FieldValues, Output>({
           shouldValidate: name in errors,
         }),
       error: errors[name]?.message as string | undefined,
+      host: incoming,
       attention: attention.name === name ? attention.count : 0,
     }),
-    submit: () => (isSubmitting ? Promise.resolve() : submit()),
+    async submit() {
+      if (!isSubmitting && (await incoming.allArrive())) await submit();
+    },
     reset: () => reset(),
     submitting: isSubmitting,
     unsaved: isDirty && !isSubmitting && !isSubmitSuccessful,

@@ -38,7 +38,9 @@ export const useStrings = defineStrings('core', {
     removeFile: 'Remove {{name}}',
     removeQuestion: 'Remove this file?',
     remove: 'Remove',
-    wrongType: 'This kind of file cannot be attached here.',
+    photoOnly: 'Only a photo can be attached here.',
+    photoOrPdfOnly: 'Only a photo or a PDF can be attached here.',
+    unreadablePdf: 'This PDF is empty or damaged. Download it again, or take a photo instead.',
     tooLarge: 'This file is over the limit of {{limit}}.',
     unreadablePhoto: 'This photo cannot be read. Try a JPEG or PNG.',
     cameraRefused:

@@ -6,7 +6,8 @@ import { Notice } from './notice';
 import { OverlayContext, type Overlays } from './overlay-context';
 import { makeStyles, RADIUS, space, type Tone } from './theme';
 
-const TOAST_MS = 6000;
+/** Good news is glanced at. Anything else has to be read. */
+const toastMs = (tone: Tone): number => (tone === 'valid' ? 3500 : 7000);
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   fill: { flex: 1 },
@@ -46,7 +47,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<{ message: string; tone: Tone }>();
 
   useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(undefined), TOAST_MS);
+    const timer = toast && setTimeout(() => setToast(undefined), toastMs(toast.tone));
     return () => clearTimeout(timer);
   }, [toast]);
 

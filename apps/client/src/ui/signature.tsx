@@ -52,9 +52,6 @@ const penOnly: object | false = Platform.OS === 'web' && {
   cursor: 'crosshair',
 };
 
-const pointOf = ({ nativeEvent }: GestureResponderEvent): string =>
-  `${nativeEvent.locationX.toFixed(1)} ${nativeEvent.locationY.toFixed(1)}`;
-
 async function pngOf(drawing: Svg): Promise<Uint8Array> {
   const base64 = await new Promise<string>((resolve) => drawing.toDataURL(resolve));
   return Uint8Array.from(atob(base64.replace(/\s/g, '')), (byte) => byte.charCodeAt(0));
@@ -76,7 +73,18 @@ export function SignatureDialog({ title, onSigned, onCancel }: Props): ReactNode
   const [width, setWidth] = useState(0);
   const [path, setPath] = useState('');
   const drawing = useRef<Svg>(null);
-  const draw = (step: string): void => setPath((drawn) => drawn + step);
+  // If the phone is turned midway, the strokes shrink to fit instead of being cut off.
+  const [extent, setExtent] = useState({ x: 0, y: 0 });
+  const scale = Math.min(1, width / extent.x || 1, height / extent.y);
+
+  function draw(step: 'M' | 'L', { nativeEvent }: GestureResponderEvent): void {
+    const x = Math.min(nativeEvent.locationX, width) / scale;
+    const y = Math.min(nativeEvent.locationY, height) / scale;
+    setExtent((last) => ({ x: Math.max(last.x, x), y: Math.max(last.y, y) }));
+    setPath(
+      (drawn) => `${drawn}${step}${x.toFixed(1)} ${y.toFixed(1)}${step === 'M' ? 'h0.1' : ''}`,
+    );
+  }
 
   const pad = (
     <View style={styles.paper}>
@@ -88,14 +96,15 @@ export function SignatureDialog({ title, onSigned, onCancel }: Props): ReactNode
         onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={(event) => draw(`M${pointOf(event)}h0.1`)}
-        onResponderMove={(event) => draw(`L${pointOf(event)}`)}
+        onResponderGrant={(event) => draw('M', event)}
+        onResponderMove={(event) => draw('L', event)}
       >
         <View style={styles.untouchable}>
           <Svg ref={drawing} width={width} height={height}>
             <Rect width={width} height={height} fill={colors.onInk} />
             <Path
               d={path}
+              transform={`scale(${scale})`}
               fill="none"
               stroke={colors.ink}
               strokeWidth={2.5}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useId, type KeyboardEvent, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './stray-tap';
 import { useTheme } from './theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -23,12 +24,14 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 /** What every control of the kit is pressed through. */
 export function Touchable({ href, onPress, style, activeStyle, ...props }: Props): ReactNode {
   const { colors } = useTheme();
+  const id = useId();
   const role = props.role ?? (href ? 'link' : 'button');
 
   function press(event: GestureResponderEvent): void {
     const { metaKey, ctrlKey, shiftKey } = event as unknown as Partial<MouseEvent>;
     if (href && [metaKey, ctrlKey, shiftKey].includes(true)) return;
     event.preventDefault();
+    if (isStrayTap(id, event.nativeEvent)) return;
     if (onPress) onPress();
     else if (href) router.push(href);
   }

@@ -16,24 +16,10 @@ import {
   UnreadablePhoto,
   type PickedFile,
 } from '../../platform/pickers';
-import {
-  Button,
-  defineStrings,
-  formatSize,
-  Notice,
-  Row,
-  useErrorText,
-  useProblemText,
-} from '../../ui';
+import { Button, formatSize, Notice, Row, useErrorText, useProblemText } from '../../ui';
 import { Revealed } from '../../ui/field';
 import { useStrings } from '../strings';
 import { useSync } from '../sync-context';
-
-const useOwnStrings = defineStrings('filePicker', {
-  en: {
-    unreadablePdf: 'This PDF is empty or damaged. Download it again, or take a photo instead.',
-  },
-});
 
 type Picker = (onChosen: () => void) => Promise<PickedFile | null>;
 
@@ -61,7 +47,6 @@ class WrongType extends Error {}
 /** The buttons that attach a file. */
 export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   const t = useStrings();
-  const own = useOwnStrings();
   const errorText = useErrorText();
   const problemText = useProblemText();
   const { files } = useSync();
@@ -70,8 +55,9 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   function explain(error: unknown): string {
     if (error instanceof FileTooLarge) return t('tooLarge', { limit: formatSize(error.maxBytes) });
     if (error instanceof CameraRefused) return t('cameraRefused');
-    if (error instanceof WrongType) return t('wrongType');
-    if (error instanceof UnreadablePdf) return own('unreadablePdf');
+    if (error instanceof WrongType)
+      return t(types.includes('application/pdf') ? 'photoOrPdfOnly' : 'photoOnly');
+    if (error instanceof UnreadablePdf) return t('unreadablePdf');
     return error instanceof UnreadablePhoto ? t('unreadablePhoto') : errorText(error);
   }
 

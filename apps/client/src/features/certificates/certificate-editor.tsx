@@ -1,8 +1,7 @@
 import { certificateDetailsSchema, VIEWABLE_TYPES } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FileField, useForm } from '../../core';
-import { IncomingFiles } from '../../core/files/incoming-files';
 import { Button, DateField, Screen, TextField, useLeave, useUnsavedGuard } from '../../ui';
 import { useCertificateWrites, type ShownCertificate } from './data';
 import { useStrings } from './strings';
@@ -24,11 +23,6 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
     save: (details) => writes.save(details, existing).then(leave),
   });
   useUnsavedGuard(form.unsaved);
-  const [incoming] = useState(() => new IncomingFiles());
-
-  async function save(): Promise<void> {
-    if (await incoming.allArrive()) await form.submit();
-  }
 
   return (
     <Screen
@@ -36,7 +30,7 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
       title={t(existing ? 'editTitle' : 'add')}
       parent="/certificates"
       notice={form.notice}
-      actions={<Button grow variant="primary" label={t('save')} onPress={save} />}
+      actions={<Button grow variant="primary" label={t('save')} onPress={form.submit} />}
     >
       <TextField label={t('name')} {...form.field('name')} />
       <TextField label={t('issuer')} {...form.field('issuer')} />
@@ -51,7 +45,6 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
         label={t('file')}
         mark="optional"
         types={VIEWABLE_TYPES}
-        host={incoming}
         {...form.field('fileKey')}
       />
     </Screen>

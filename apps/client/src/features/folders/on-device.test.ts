@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildTree } from '../../../../client/src/features/folders/folder-tree';
+import { buildTree } from './folder-tree';
 
 const folder = (name, parentId = null) => ({ id: name, name, parentId });
 const filed = (type, title, folderId) => ({ type, row: { id: title, title, folderId } });

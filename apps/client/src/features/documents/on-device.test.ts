@@ -4,12 +4,8 @@ import { saveDocument, saveFolder } from '@safety/testing/folders';
 import { test } from '@safety/testing/server-test';
 import { networks, openDevice } from '@safety/testing/test-device';
 import { expect } from 'vitest';
-import { keepOffline, stopKeeping } from '../../../../client/src/features/documents/keeping';
-import {
-  documentsOffline,
-  keptFiles,
-  newestCopy,
-} from '../../../../client/src/features/documents/offline';
+import { keepOffline, stopKeeping } from './keeping';
+import { documentsOffline, keptFiles, newestCopy } from './offline';
 
 async function arrange(server, { admin, worker }) {
   const top = await saveFolder(admin);
