@@ -1,5 +1,12 @@
 // For office work, which needs a connection. What must work offline reads the store and writes the outbox.
-import type { Answer, Call, Input, JsonEndpoint, Page } from '@safety/contract';
+import {
+  ApiError,
+  type Answer,
+  type Call,
+  type Input,
+  type JsonEndpoint,
+  type Page,
+} from '@safety/contract';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -48,8 +55,14 @@ export function useApiWrite(): Call {
   const queries = useQueryClient();
   return useCallback<Call>(
     async (endpoint, input, options) => {
-      const answer = await sync.call(endpoint, input, options);
-      await Promise.all([queries.invalidateQueries(), sync.pull()]);
+      const refresh = (): Promise<unknown> =>
+        Promise.all([queries.invalidateQueries(), sync.pull()]);
+      const answer = await sync.call(endpoint, input, options).catch((error: unknown) => {
+        // A refusal often means that someone else has changed the record meanwhile.
+        if (error instanceof ApiError) void refresh();
+        throw error;
+      });
+      await refresh();
       return answer;
     },
     [sync, queries],

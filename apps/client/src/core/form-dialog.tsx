@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { Button, defineStrings, Dialog } from '../ui';
+import { useDialogCancel } from '../ui/unsaved-guard';
 
 const useStrings = defineStrings('form-dialog', { en: { cancel: 'Cancel', save: 'Save' } });
 
 interface Props {
   title: string;
   /** From `useForm`. Its `save` closes the dialog. */
-  form: { submit: () => Promise<void>; notice: ReactNode };
+  form: { submit: () => Promise<void>; notice: ReactNode; unsaved: boolean };
   submitLabel?: string;
   destructive?: boolean;
   close: () => void;
@@ -23,13 +24,14 @@ export function FormDialog({
   children,
 }: Props): ReactNode {
   const t = useStrings();
+  const cancel = useDialogCancel(form.unsaved, close);
   return (
     <Dialog
       title={title}
       notice={form.notice}
       actions={
         <>
-          <Button grow label={t('cancel')} onPress={() => close()} />
+          <Button grow label={t('cancel')} onPress={cancel} />
           <Button
             grow
             variant={destructive ? 'danger' : 'primary'}

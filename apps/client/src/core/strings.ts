@@ -2,7 +2,7 @@ import { defineStrings } from '../ui';
 
 export const useStrings = defineStrings('core', {
   en: {
-    offline: 'Offline. What you save is sent when the connection returns.',
+    offline: 'Offline. Queued work will be sent later.',
     queued: 'Queued',
     syncing: 'Syncing',
     synced: 'Synced',

@@ -13,3 +13,6 @@ function missingHost(): never {
 }
 
 export const OverlayContext = createContext<Overlays>({ ask: missingHost, toast: missingHost });
+
+/** What must agree before Escape or Android's Back button dismisses the dialog around it. */
+export const DismissGuardsContext = createContext(new Set<() => Promise<boolean>>());

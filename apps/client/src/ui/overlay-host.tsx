@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } 
 import { StyleSheet, View } from 'react-native';
 import { takeDismissKey } from './dismiss-key';
 import { Notice } from './notice';
-import { OverlayContext, type Overlays } from './overlay-context';
+import { DismissGuardsContext, OverlayContext, type Overlays } from './overlay-context';
 import { makeStyles, RADIUS, space, type Tone } from './theme';
 
 /** Good news is glanced at. Anything else has to be read. */
@@ -68,9 +68,13 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
             setDialogs((open) => open.filter((dialog) => dialog.element !== element));
             resolve(result);
           };
-          const letGo = takeDismissKey(close);
+          const guards = new Set<() => Promise<boolean>>();
+          const letGo = takeDismissKey(() => {
+            const answers = Promise.all([...guards].map((mayClose) => mayClose()));
+            void answers.then((all) => all.every(Boolean) && close());
+          });
           dismissals.add(close);
-          const element = draw(close);
+          const element = <DismissGuardsContext value={guards}>{draw(close)}</DismissGuardsContext>;
           setDialogs((open) => [
             ...open,
             { id: (open.at(-1)?.id ?? performance.now()) + 1, element },

@@ -1,17 +1,15 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { guardBrowserBack, guardTabClose } from './browser-exits';
 import { useConfirm } from './dialog';
+import { DismissGuardsContext } from './overlay-context';
 import { useStrings } from './strings';
 
-/** While `unsaved`, asks before the screen is left or the browser's tab is closed. */
-export function useUnsavedGuard(unsaved: boolean): void {
+function useDiscardQuestion(): () => Promise<boolean> {
   const t = useStrings();
   const confirm = useConfirm();
-  const navigation = useNavigation();
-  const focused = useIsFocused();
-  const mayLeave = (): Promise<boolean> =>
+  return () =>
     confirm({
       title: t('discardTitle'),
       message: t('discardMessage'),
@@ -19,6 +17,24 @@ export function useUnsavedGuard(unsaved: boolean): void {
       cancelLabel: t('keepEditing'),
       destructive: true,
     });
+}
+
+/** While `unsaved`, asks before a dialog is dismissed. Returns what its Cancel button does. */
+export function useDialogCancel(unsaved: boolean, close: () => void): () => void {
+  const mayDiscard = useDiscardQuestion();
+  const guards = use(DismissGuardsContext);
+  useEffect(() => {
+    if (unsaved) guards.add(mayDiscard);
+    return () => void guards.delete(mayDiscard);
+  });
+  return () => (unsaved ? void mayDiscard().then((discard) => discard && close()) : close());
+}
+
+/** While `unsaved`, asks before the screen is left or the browser's tab is closed. */
+export function useUnsavedGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const mayLeave = useDiscardQuestion();
 
   usePreventRemove(unsaved, ({ data }) => {
     void mayLeave().then((leave) => leave && navigation.dispatch(data.action));

@@ -14,7 +14,8 @@ export const useStrings = defineStrings('auth-admin', {
     noAddress: 'Cannot sign in',
     noAddressMessage: 'Add an e-mail address, and they are sent an invitation.',
     deactivated: 'Cannot sign in',
-    deactivatedMessage: 'Their sign-ins were ended when they were deactivated.',
+    deactivatedMessage:
+      'Their sign-ins were ended. To let them back in, reactivate them with an e-mail address.',
     resend: 'Resend invitation',
     resent: 'A new invitation was mailed to {{name}}.',
     authenticator: 'MFA by authenticator app',

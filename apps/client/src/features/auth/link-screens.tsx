@@ -1,4 +1,4 @@
-import { acceptInvitation, resetPassword, type MfaStep } from '@safety/contract';
+import { acceptInvitation, ApiError, resetPassword, type MfaStep } from '@safety/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from '../../core';
@@ -19,6 +19,7 @@ function LinkScreen({ purpose }: { purpose: keyof typeof ENDPOINTS }): ReactNode
   const t = useStrings();
   const [sessions, state] = useSessions();
   const [step, setStep] = useState<MfaStep>();
+  const [spentToken, setSpentToken] = useState<string>();
   // The token comes after the #, which a browser sends to no server and no log.
   const token =
     new URLSearchParams(useLocalSearchParams<{ '#'?: string }>()['#']).get('token') ?? '';
@@ -26,7 +27,12 @@ function LinkScreen({ purpose }: { purpose: keyof typeof ENDPOINTS }): ReactNode
     schema,
     initial: { password: '' },
     async save({ password }) {
-      const { email } = await sessions.call(ENDPOINTS[purpose], { body: { token, password } });
+      const { email } = await sessions
+        .call(ENDPOINTS[purpose], { body: { token, password } })
+        .catch((error: unknown) => {
+          if (error instanceof ApiError && error.code === 'link_spent') setSpentToken(token);
+          throw error;
+        });
       const codeNeeded = await sessions
         .signOut()
         .then(() => sessions.signIn(email, password))
@@ -39,7 +45,7 @@ function LinkScreen({ purpose }: { purpose: keyof typeof ENDPOINTS }): ReactNode
   if (step) return <CodeStep step={step} onEnd={leave} />;
   return (
     <EntryScreen title={t(purpose)} message={t(`${purpose}Message`)}>
-      {token ? (
+      {token && token !== spentToken ? (
         <>
           {state.status === 'signedIn' && !form.submitting && (
             <Notice tone="warning" message={t('replacesSession')} />
@@ -54,7 +60,10 @@ function LinkScreen({ purpose }: { purpose: keyof typeof ENDPOINTS }): ReactNode
           />
         </>
       ) : (
-        <Notice tone="danger" message={t('noToken')} />
+        <>
+          {form.notice ?? <Notice tone="danger" message={t('noToken')} />}
+          <Button label={t('newLink')} href="/forgot-password" />
+        </>
       )}
       <Button variant="quiet" label={t('toSignIn')} href="/sign-in" />
     </EntryScreen>

@@ -27,6 +27,7 @@ export const useStrings = defineStrings('auth', {
     useRecovery: 'Use a recovery code',
     useCode: 'Use a 6-digit code',
     stepEnded: 'That sign-in has expired. Enter your password again.',
+    newLink: 'Mail me a new link',
     forgot: 'Forgot your password?',
     forgotMessage: 'Enter your e-mail address to get a link for choosing a new one.',
     sendLink: 'Send link',

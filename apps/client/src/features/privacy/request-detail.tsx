@@ -1,5 +1,4 @@
 import { getDeletionRequest, type DeletionRequest } from '@safety/contract';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../core';
 import {
@@ -50,13 +49,10 @@ export function RequestDetail({ id }: { id: string }): ReactNode {
   const t = useStrings();
   const { ask } = useOverlays();
   const source = useApiQuery(getDeletionRequest, { params: { id } });
-  const queries = useQueryClient();
   const { data } = source;
 
   async function decide(Decision: typeof ApproveDialog, request: DeletionRequest): Promise<void> {
     await ask((close) => <Decision request={request} close={close} />);
-    // The admin may have given up because it was withdrawn, or decided by another, meanwhile.
-    await queries.invalidateQueries();
   }
 
   const actions = data?.state === 'open' && (
