@@ -226,10 +226,13 @@ test("a worker's profile reaches their supervisor offline, until they are deacti
     await button(desk, 'Approve').click();
     await worker.call(withdrawDeletion, { params: { id } });
     await pick(desk, 'Make anonymous');
+    await worker.call(requestDeletion, { body: {} });
     await answer(desk, 'Erase');
     await expect(text(desk, 'already been decided or withdrawn')).toBeVisible();
-    await worker.call(requestDeletion, { body: {} });
+    await desk.keyboard.press('Escape');
+    await answer(desk, 'Keep editing');
     await answer(desk, 'Cancel');
+    await answer(desk, 'Discard');
     await expect(button(desk, 'Approve')).toBeHidden();
     await expect(item(desk, 'Waiting').getByRole('link')).not.toHaveAttribute('href', RegExp(id));
     await open(desk, 'Waiting');
