@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { watch } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
+import { buildCourseHost } from '../scripts/course-host';
 import { spawnExpo } from '../scripts/expo';
 import { copyVendorFiles } from '../scripts/vendor-files';
 
@@ -15,7 +16,10 @@ const WATCHED = [
   'dev',
 ];
 
-await copyVendorFiles();
+await Promise.all([copyVendorFiles(), buildCourseHost()]);
+// esbuild prints what is wrong, and the next save tries again.
+watch('apps/course-host/src', () => void buildCourseHost().catch(() => undefined));
+
 const metroPort = String(await getPort());
 const metroUrl = `http://localhost:${metroPort}`;
 const metro = spawnExpo(['start', '--localhost', '--port', metroPort], {

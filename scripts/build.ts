@@ -1,4 +1,4 @@
-// `npm run build`: the server into apps/server/dist, and the web app into apps/client/dist.
+// `npm run build`: the server, the course host and the web app, each into its own dist folder.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -6,6 +6,7 @@ import { gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import serverPackage from '../apps/server/package.json';
+import { buildCourseHost } from './course-host';
 import { CLIENT, runExpo } from './expo';
 import { copyVendorFiles } from './vendor-files';
 
@@ -22,6 +23,7 @@ await build({
   external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@safety/')),
 });
 
+await buildCourseHost();
 await copyVendorFiles();
 await runExpo(['export', '--platform', 'web']);
 

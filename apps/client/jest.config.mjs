@@ -3,7 +3,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
-  setupFilesAfterEnv: ['<rootDir>/test/fake-phone.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/fake-phone.ts', '<rootDir>/test/fake-player.ts'],
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',

@@ -1,6 +1,7 @@
 import { logout } from '@safety/contract';
 import { sendInvitation, type Services } from '@safety/server';
 import { addCertificates } from './certificates';
+import { addCourses } from './courses';
 import { addFolders } from './folders';
 import { addPeople, INVITED } from './people';
 
@@ -20,7 +21,7 @@ export async function prepareSample(services: Services): Promise<void> {
   }
 
   const sample = await addPeople(services);
-  await Promise.all([addFolders(sample), addCertificates(sample)]);
+  await Promise.all([addFolders(sample), addCertificates(sample), addCourses(sample)]);
 
   const { admin, supervisor, worker, crew } = sample;
   for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});

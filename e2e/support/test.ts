@@ -15,6 +15,8 @@ interface DeviceOptions {
 interface Fixtures {
   server: TestServer;
   org: TestOrg;
+  /** Lets pass the console errors of the course origin, and of no other. */
+  courseMayLogErrors: boolean;
   /** A new device, with storage of its own, on no page yet. A phone unless it is told otherwise. */
   newDevice(options?: DeviceOptions): Promise<Page>;
   /** A new device on which this person has signed in and is on Home. */
@@ -39,7 +41,9 @@ export const test = base.extend<Fixtures, { workerServer: TestServer }>({
 
   org: async ({ server }, use) => use(await server.createOrg()),
 
-  newDevice: async ({ browser, server }, use, testInfo) => {
+  courseMayLogErrors: [false, { option: true }],
+
+  newDevice: async ({ browser, server, courseMayLogErrors }, use, testInfo) => {
     const contexts = [];
     const problems: string[] = [];
     await use(async ({ device = 'phone', ...options } = {}) => {
@@ -59,7 +63,8 @@ export const test = base.extend<Fixtures, { workerServer: TestServer }>({
         const apiCall =
           message.text().startsWith('Failed to load resource') &&
           message.location().url.includes('/api/');
-        if (message.type() === 'error' && !apiCall)
+        const excused = courseMayLogErrors && !message.location().url.startsWith(`${server.url}/`);
+        if (message.type() === 'error' && !apiCall && !excused)
           problems.push(`${message.text()} (${message.location().url})`);
       });
       context.on('request', (request) => {

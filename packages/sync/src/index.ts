@@ -1,3 +1,4 @@
+export { coalesce } from './coalesce';
 export { deviceFiles, FileTooLarge, type FileShelf, type Transfer } from './files/device-files';
 export { command, type Command, type Lane } from './outbox/command';
 export { entriesOf, outbox, type Entry, type Failure } from './outbox/entries';
@@ -6,6 +7,7 @@ export {
   cachedCollection,
   feedCollection,
   ownCollection,
+  parseJson,
   put,
   putIfNewer,
   remove,

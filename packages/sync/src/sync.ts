@@ -24,6 +24,8 @@ export interface OfflineFeature {
   commands?: readonly Command[];
   /** The keys of the server's files that the device should hold, so that they open offline. */
   keptFiles?(store: DeviceStore, userId: string): Promise<string[]>;
+  /** Clears what the feature keeps for the account outside its store and shelf. */
+  onSignOut?(userId: string): Promise<void>;
 }
 
 export interface SyncOptions {
@@ -220,7 +222,11 @@ export class Sync {
     this.closed = true;
     for (const sender of this.senders.values()) sender.stop();
     try {
-      if (keep === 'own work') await this.files.tidy([], 0);
+      if (keep === 'own work') {
+        const { features, userId } = this.options;
+        await Promise.allSettled(features.map(async (feature) => feature.onSignOut?.(userId)));
+        await this.files.tidy([], 0);
+      }
     } finally {
       await this.store.close(keep);
     }

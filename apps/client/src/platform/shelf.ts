@@ -1,13 +1,42 @@
-import { NoConnection } from '@safety/contract';
-import type { FileShelf } from '@safety/sync';
+import { NoConnection, type RawAnswer } from '@safety/contract';
+import type { FileShelf, Transfer } from '@safety/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
 
 // Worked out on each use, because iOS moves the app's folders when the app is updated.
 const folderOf = (userId: string): Directory => new Directory(Paths.document, 'files', userId);
 
-function noConnection(cause: unknown): never {
+export function noConnection(cause: unknown): never {
   throw new NoConnection(cause);
+}
+
+export function uploadFrom(
+  uri: string,
+  { url, headers, signal, onProgress }: Transfer,
+): Promise<RawAnswer> {
+  return new File(uri)
+    .upload(url, {
+      httpMethod: 'PUT',
+      headers,
+      signal,
+      // iOS's background session waits for a connection instead of reporting that there is none.
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent }) => onProgress(bytesSent),
+    })
+    .catch(noConnection);
+}
+
+export async function downloadTo(
+  file: File,
+  size: number,
+  { url, headers, signal, onProgress }: Transfer,
+): Promise<void> {
+  await File.downloadFileAsync(url, file, {
+    headers,
+    signal,
+    onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+  }).catch(noConnection);
+  if (file.size !== size) throw new NoConnection();
 }
 
 export function openShelf(userId: string): FileShelf {
@@ -24,26 +53,11 @@ export function openShelf(userId: string): FileShelf {
     },
     has: (key) => Promise.resolve(fileOf(key).exists),
     remove: (key) => Promise.resolve(discard(fileOf(key))),
-    upload: (key, { url, headers, signal, onProgress }) =>
-      fileOf(key)
-        .upload(url, {
-          httpMethod: 'PUT',
-          headers,
-          signal,
-          // iOS's background session waits for a connection instead of reporting that there is none.
-          sessionType: 'foreground',
-          onProgress: ({ bytesSent }) => onProgress(bytesSent),
-        })
-        .catch(noConnection),
-    async download({ key, size }, { url, headers, signal, onProgress }) {
+    upload: (key, transfer) => uploadFrom(fileOf(key).uri, transfer),
+    async download({ key, size }, transfer) {
       const partial = new File(Paths.cache, uuid());
       try {
-        await File.downloadFileAsync(url, partial, {
-          headers,
-          signal,
-          onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-        }).catch(noConnection);
-        if (partial.size !== size) throw new NoConnection();
+        await downloadTo(partial, size, transfer);
         await partial.move(fileOf(key), { overwrite: true });
       } catch (error) {
         discard(partial);

@@ -1,4 +1,4 @@
-import { NoConnection } from '@safety/contract';
+import { NoConnection, type RawAnswer } from '@safety/contract';
 import type { FileShelf, Transfer } from '@safety/sync';
 import { openKeyValues } from './key-values.web';
 
@@ -6,11 +6,12 @@ const blobsOf = (userId: string): ReturnType<typeof openKeyValues<Blob>> =>
   openKeyValues(`files-${userId}`);
 
 /** Unlike fetch, XMLHttpRequest reports an upload's progress. */
-function exchange(
+async function exchange(
   method: string,
   { url, headers, signal, onProgress }: Transfer,
   body?: Blob,
 ): Promise<{ status: number; blob: Blob }> {
+  if (signal.aborted) throw new NoConnection();
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open(method, url);
@@ -24,27 +25,38 @@ function exchange(
   });
 }
 
+const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+async function uploadBlob(body: Blob | undefined, transfer: Transfer): Promise<RawAnswer> {
+  const { status, blob } = await exchange('PUT', transfer, body);
+  return { status, body: await blob.text() };
+}
+
+export async function uploadFrom(uri: string, transfer: Transfer): Promise<RawAnswer> {
+  return uploadBlob(await blobAt(uri), transfer);
+}
+
+/** The browser writes a large answer to its disk as it arrives, so it is never held in memory. */
+export async function downloadBlob(size: number, transfer: Transfer): Promise<Blob> {
+  const { status, blob } = await exchange('GET', transfer);
+  if (status !== 200 || blob.size !== size) throw new NoConnection();
+  return blob;
+}
+
 export function openShelf(userId: string): FileShelf {
   const blobs = blobsOf(userId);
   return {
     async add(key, source, type) {
-      const part =
-        typeof source === 'string' ? await (await fetch(source)).blob() : new Uint8Array(source);
+      const part = typeof source === 'string' ? await blobAt(source) : new Uint8Array(source);
       const blob = new Blob([part], { type });
       await blobs.write([[key, blob]]);
       return blob.size;
     },
     has: async (key) => (await blobs.get(key)) !== undefined,
     remove: (key) => blobs.write([[key, null]]),
-    async upload(key, transfer) {
-      const { status, blob } = await exchange('PUT', transfer, await blobs.get(key));
-      return { status, body: await blob.text() };
-    },
-    async download({ key, size }, transfer) {
-      const { status, blob } = await exchange('GET', transfer);
-      if (status !== 200 || blob.size !== size) throw new NoConnection();
-      await blobs.write([[key, blob]]);
-    },
+    upload: async (key, transfer) => uploadBlob(await blobs.get(key), transfer),
+    download: async ({ key, size }, transfer) =>
+      blobs.write([[key, await downloadBlob(size, transfer)]]),
   };
 }
 

@@ -147,13 +147,14 @@ export class DeviceFiles {
     ]);
   }
 
-  private async transfer<T>(
+  /** Moves a file's bytes to or from the server, giving up when they stall or `abort` is called. */
+  async transfer<T>(
     endpoint: Endpoint,
     key: string,
     move: (transfer: Transfer) => Promise<T>,
     report?: (bytes: number) => void,
+    abort = new AbortController(),
   ): Promise<T> {
-    const abort = new AbortController();
     const watch = (): ReturnType<typeof setTimeout> => setTimeout(() => abort.abort(), STALL_MS);
     let stall = watch();
     try {

@@ -14,7 +14,7 @@ interface FileName {
 }
 
 /** The digest is part of the name, so two uploads to one key can never overwrite each other. */
-interface StoredFile extends FileName {
+export interface StoredFile extends FileName {
   sha256: string;
 }
 
@@ -25,7 +25,10 @@ export interface FileStore {
     upload: Upload,
     maxBytes: number,
   ): Promise<StoredFile & { type: string; size: number }>;
-  read(file: StoredFile): Promise<Readable>;
+  /** A range includes its end. */
+  read(file: StoredFile, range?: { start: number; end: number }): Promise<Readable>;
+  /** For a reader that must jump about in the file. */
+  pathOf(file: StoredFile): string;
   remove(file: StoredFile): Promise<void>;
 }
 
@@ -96,7 +99,8 @@ export async function openFileStore(root: string): Promise<FileStore> {
         throw error;
       }
     },
-    read: async (file) => (await open(pathOf(file))).createReadStream(),
+    read: async (file, range) => (await open(pathOf(file))).createReadStream(range),
+    pathOf,
     remove: (file) => rm(pathOf(file), { force: true }),
   };
 }

@@ -2,7 +2,7 @@ import {
   getFile,
   getFileInfo,
   MAX_ATTACHMENT_BYTES,
-  MAX_UPLOAD_BYTES,
+  MAX_PACKAGE_BYTES,
   putFile,
 } from '@safety/contract';
 import { conflict } from '../http/refusals';
@@ -11,7 +11,7 @@ import { readableFile } from './attachments';
 
 export const fileRoutes = [
   route(putFile, async ({ db, files, orgId, caller, now }, { params: { key }, body }) => {
-    const maxBytes = caller.role === 'admin' ? MAX_UPLOAD_BYTES : MAX_ATTACHMENT_BYTES;
+    const maxBytes = caller.role === 'admin' ? MAX_PACKAGE_BYTES : MAX_ATTACHMENT_BYTES;
     // The row comes after the bytes, so a file that has a row is whole.
     const file = await files.write({ orgId, key }, body, maxBytes);
     const first = await db

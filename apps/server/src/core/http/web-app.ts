@@ -23,6 +23,7 @@ export function builtWebApp(folder: string): FastifyPluginAsync {
           styleSrc: ["'self'", "'unsafe-inline'"],
           imgSrc: ["'self'", 'blob:', 'data:'],
           connectSrc: ["'self'", 'blob:', 'data:'],
+          frameSrc: [web.settings.COURSE_URL],
           objectSrc: ["'none'"],
           baseUri: ["'none'"],
           formAction: ["'self'"],

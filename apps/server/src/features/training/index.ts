@@ -1,3 +1,15 @@
 import type { Feature } from '../../core/feature';
+import { eraseProgress, progressSource } from './attempts';
+import { serveCourses } from './course-origin';
+import { courseSource } from './courses';
+import { enrollmentSource } from './enrollments';
+import { contentFiles, packageSource, zipFiles } from './packages';
+import { routes } from './routes';
 
-export const training: Feature = {};
+export const training: Feature = {
+  routes,
+  feeds: [packageSource, courseSource, progressSource, enrollmentSource],
+  fileRules: [zipFiles, contentFiles],
+  start: serveCourses,
+  erase: { enrollments: 'kept', courseProgress: eraseProgress },
+};

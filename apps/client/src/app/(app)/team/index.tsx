@@ -2,7 +2,15 @@ import { supervisors } from '@safety/contract';
 import { onlyFor } from '../../../core/only-for';
 import { CertificateCounts } from '../../../features/certificates/certificates-of';
 import { TeamScreen } from '../../../features/people/team-screen';
+import { MemberPassCount } from '../../../features/training/topics';
 
 export default onlyFor(supervisors, () => (
-  <TeamScreen badges={(member) => <CertificateCounts userId={member.id} />} />
+  <TeamScreen
+    badges={(member) => (
+      <>
+        <CertificateCounts userId={member.id} />
+        <MemberPassCount userId={member.id} />
+      </>
+    )}
+  />
 ));

@@ -4,12 +4,14 @@ import { AccountAccess } from '../../../../features/auth/account-access';
 import { PersonCertificates } from '../../../../features/certificates/certificates-of';
 import { PersonScreen } from '../../../../features/people/person-screen';
 import { PersonalData } from '../../../../features/privacy/personal-data';
+import { PersonTopics } from '../../../../features/training/topics';
 
 export default onlyFor(admins, () => (
   <PersonScreen
     account={(person) => !person.anonymous && <AccountAccess user={person} />}
     records={(person) => (
       <>
+        <PersonTopics userId={person.id} />
         <PersonCertificates userId={person.id} />
         <PersonalData person={person} />
       </>

@@ -2,7 +2,15 @@ import { supervisors } from '@safety/contract';
 import { onlyFor } from '../../../../core/only-for';
 import { MemberCertificates } from '../../../../features/certificates/certificates-of';
 import { MemberScreen } from '../../../../features/people/member-screen';
+import { MemberTopics } from '../../../../features/training/topics';
 
 export default onlyFor(supervisors, () => (
-  <MemberScreen>{(member) => <MemberCertificates userId={member.id} />}</MemberScreen>
+  <MemberScreen>
+    {(member) => (
+      <>
+        <MemberTopics userId={member.id} />
+        <MemberCertificates userId={member.id} />
+      </>
+    )}
+  </MemberScreen>
 ));

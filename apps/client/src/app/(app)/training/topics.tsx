@@ -1,0 +1,1 @@
+export { MyTopicsScreen as default } from '../../../features/training/topics';

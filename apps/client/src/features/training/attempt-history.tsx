@@ -1,0 +1,36 @@
+import { dateIn } from '@safety/domain';
+import type { ReactNode } from 'react';
+import { useOrganization } from '../../core';
+import { Badge, formatDate, List, Text } from '../../ui';
+import type { Training } from './data';
+import { useStrings } from './strings';
+import { OUTCOME_LOOKS } from './training-status';
+
+export function AttemptHistory({ attempts }: Pick<Training, 'attempts'>): ReactNode {
+  const t = useStrings();
+  const { timeZone } = useOrganization();
+  const words = {
+    notStarted: t('notFinished'),
+    open: t('open'),
+    failed: t('failed'),
+    passed: t('validPass'),
+  };
+  return (
+    <List
+      label={t('history')}
+      source={{ data: [...attempts].reverse() }}
+      row={({ id, number, outcome, score, startedAt, completedAt }) => {
+        const look = outcome === 'open' && id !== attempts.at(-1)?.id ? 'notStarted' : outcome;
+        const date = formatDate(dateIn(timeZone, completedAt ?? startedAt));
+        const result = score === null ? date : `${t('percent', { score })} · ${date}`;
+        return {
+          title: t('attemptNumber', { number }),
+          stamp: completedAt ? result : t('startedOnDate', { date }),
+          tone: OUTCOME_LOOKS[look].tone,
+          accessory: <Badge label={words[look]} {...OUTCOME_LOOKS[look]} />,
+        };
+      }}
+      empty={<Text color="muted">{t('noAttempts')}</Text>}
+    />
+  );
+}

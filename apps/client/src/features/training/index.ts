@@ -1,0 +1,1 @@
+export { TrainingDue } from './training-list';

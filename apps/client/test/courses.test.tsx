@@ -1,0 +1,105 @@
+import StaticServer from '@dr.pogodin/react-native-static-server';
+import { NoConnection } from '@safety/contract';
+import { outbox } from '@safety/sync';
+import { contents, File } from 'expo-file-system';
+import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { serveCourse } from '../src/platform/course-server';
+import { dropCourses, keepCourse } from '../src/platform/course-shelf';
+import { sessions } from '../src/runtime';
+import { answerPulls, ID, me } from './fake-server';
+
+const ORIGIN = 'https://courses.example.com';
+const playerUrl = `${ORIGIN}/player.html`;
+const PLAYER = '<html data-app-origin>';
+const index = {
+  packageId: 'p',
+  contentBytes: 9,
+  playerUrl,
+  files: [
+    { path: 'index.html', start: 0, size: 4 },
+    { path: 'media/clip.mp4', start: 4, size: 5 },
+  ],
+};
+
+function download(player) {
+  File.downloadFileAsync.mockImplementation(async (url, target) =>
+    target.write(url === playerUrl ? player : 'pagevideo'),
+  );
+  return keepCourse('a', index, { url: 'content', signal: {}, onProgress: jest.fn() });
+}
+
+test("a download becomes a folder of the account's own, served alone under a random path", async () => {
+  await expect(download('<html>Wi-Fi</html>')).rejects.toThrow(NoConnection);
+  await download(PLAYER);
+  expect(Object.fromEntries(contents)).toEqual({
+    'file:///documents/courses/a/p/player.html': PLAYER,
+    'file:///documents/courses/a/p/files/index.html': 'page',
+    'file:///documents/courses/a/p/files/media/clip.mp4': 'video',
+  });
+  expect(await serveCourse('b', index)).toBeNull();
+
+  const { source, release } = await serveCourse('a', index);
+  const [, name] = /^http:\/\/127\.0\.0\.1:8080\/([\w-]{36})\/files\/$/.exec(source.filesUrl);
+  expect(StaticServer).toHaveBeenCalledWith(
+    expect.objectContaining({
+      hostname: '127.0.0.1',
+      fileDir: '/cache/empty',
+      extraConfig: expect.stringContaining(`("/${name}/" => "/documents/courses/a/p/")`),
+    }),
+  );
+  release();
+  expect(StaticServer.mock.results[0].value.stop).toHaveBeenCalled();
+  await dropCourses('a');
+  expect(contents.size).toBe(0);
+});
+
+test('the web view has no file access, heeds only the host page, and many saves make one entry', async () => {
+  answerPulls();
+  const pull = global.fetch;
+  const ticket = {
+    status: 200,
+    text: async () => JSON.stringify({ playerUrl, filesUrl: `${ORIGIN}/t/` }),
+  };
+  global.fetch = async (url, init) => (url.endsWith('/ticket') ? ticket : pull(url, init));
+  await sessions.begin({ token: 'token', user: me });
+  await sessions.syncNow();
+  renderRouter('src/app', { initialUrl: `/training/${ID}/play` });
+  await waitFor(() => expect(WebView).toHaveBeenCalled());
+
+  const [view] = WebView.mock.lastCall;
+  expect(view).toMatchObject({
+    allowFileAccess: false,
+    allowFileAccessFromFileURLs: false,
+    allowUniversalAccessFromFileURLs: false,
+  });
+  const opened = jest.spyOn(Linking, 'openURL');
+  for (const url of ['file:///documents', 'safety://profile'])
+    expect(view.onShouldStartLoadWithRequest({ url })).toBe(false);
+  expect(opened).not.toHaveBeenCalled();
+
+  const postMessage = jest.fn();
+  view.ref.current = { postMessage };
+  const say = (message, url = ORIGIN) =>
+    act(async () => view.onMessage({ nativeEvent: { url, data: JSON.stringify(message) } }));
+  await say({ type: 'ready' }, `${ORIGIN}.example.org/`);
+  expect(postMessage).not.toHaveBeenCalled();
+  await say({ type: 'ready' });
+  const { launchId, data } = JSON.parse(postMessage.mock.lastCall[0]).launch;
+  expect(data).toEqual({ 'cmi.core.lesson_location': '2' });
+
+  const save = (raw) => ({
+    type: 'save',
+    launchId,
+    finished: false,
+    data: { 'cmi.core.lesson_status': 'completed', 'cmi.core.score.raw': raw },
+  });
+  for (const raw of ['10', '50', '90']) await say(save(raw));
+  await say({ ...save('100'), launchId: ID });
+  await screen.findByText('Attempt 1 · Completed · 90%');
+  expect(sessions.state.sync.store.rows(outbox)).toHaveLength(1);
+  screen.unmount();
+  await sessions.signOut();
+  expect(sessions.state.unsent).toBe(1);
+});

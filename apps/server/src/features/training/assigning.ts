@@ -1,0 +1,103 @@
+import type { CourseAssignment } from '@safety/contract';
+import type { CalendarDate } from '@safety/domain';
+import { sql } from 'kysely';
+import type { CallerContext, OrgContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
+import { recordHistory } from '../../core/history';
+import { conflict, invalid, notFound } from '../../core/http/refusals';
+import { isReadable } from '../people';
+import { holdCourse } from './courses';
+import { selectEnrollments } from './enrollments';
+
+/**
+ * Gives these people the course, in the caller's transaction. Whoever has it already keeps their
+ * attempts, and their due date unless one is given, so it is safe to repeat.
+ */
+async function enroll(
+  { db, orgId, actorId, now }: OrgContext,
+  courseId: string,
+  userIds: readonly string[],
+  dueOn: CalendarDate | null,
+): Promise<void> {
+  // One statement with its history, since a course may go to ten thousand people at once.
+  await sql`
+    with assigned as (
+      insert into enrollments as held (org_id, course_id, user_id, due_on, updated_at)
+      select ${orgId}, ${courseId}, unnest(${userIds}::uuid[]), ${dueOn}::date, ${now}::timestamptz
+      on conflict (org_id, course_id, user_id) do update
+        set withdrawn = false, due_on = excluded.due_on, updated_at = excluded.updated_at
+        where held.withdrawn or coalesce(excluded.due_on, held.due_on) is distinct from held.due_on
+      returning *
+    )
+    insert into history (org_id, kind, record_id, action, actor_id, subject_id, at, data)
+    select org_id, 'enrollment', id, 'assigned', ${actorId}::uuid, user_id, updated_at,
+      jsonb_build_object('courseId', course_id, 'dueOn', due_on)
+    from assigned
+  `.execute(db);
+}
+
+async function peopleMeant(
+  { db, orgId, caller }: CallerContext,
+  { userIds, teamIds }: CourseAssignment,
+): Promise<string[]> {
+  const teams = await db
+    .selectFrom('teams')
+    .select('id')
+    .where((eb) => eb.and({ orgId, deleted: false }))
+    .where(isAnyOf('id', teamIds))
+    .$if(caller.role !== 'admin', (all) => all.where('supervisorId', '=', caller.id))
+    .execute();
+  if (teams.length < new Set(teamIds).size)
+    throw invalid({ teamIds: 'Choose teams that you look after.' });
+  const members = db
+    .selectFrom('teamMembers')
+    .select('userId')
+    .where('orgId', '=', orgId)
+    .where(isAnyOf('teamId', teamIds));
+  const people = await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ orgId, active: true }))
+    .where(isReadable(caller, 'id'))
+    .where((eb) => eb.or([isAnyOf('id', userIds), eb('id', 'in', members)]))
+    .execute();
+  const found = new Set(people.map(({ id }) => id));
+  if (!userIds.every((id) => found.has(id)))
+    throw invalid({ userIds: 'Choose active people whom you look after.' });
+  return [...found];
+}
+
+/** Answers how many people were meant. */
+export async function assign(
+  context: CallerContext,
+  courseId: string,
+  assignment: CourseAssignment,
+): Promise<number> {
+  const course = await holdCourse(context, courseId);
+  if (!course) throw notFound();
+  if (course.retired) throw conflict('This course is retired, so it cannot be assigned.');
+  const userIds = await peopleMeant(context, assignment);
+  await enroll(context, courseId, userIds, assignment.dueOn);
+  return userIds.length;
+}
+
+export async function withdraw(context: CallerContext, id: string): Promise<void> {
+  const { db, orgId, caller, now } = context;
+  const { userId, withdrawn } = await selectEnrollments(context)
+    .where('id', '=', id)
+    .where(isReadable(caller, 'userId'))
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  if (withdrawn) return;
+  await db
+    .updateTable('enrollments')
+    .set({ withdrawn: true, updatedAt: now })
+    .where((eb) => eb.and({ orgId, id }))
+    .execute();
+  await recordHistory(context, {
+    kind: 'enrollment',
+    recordId: id,
+    subjectId: userId,
+    action: 'withdrawn',
+  });
+}

@@ -1,0 +1,160 @@
+import { assignedCourse, enrollmentOf, manifestOf, quizFiles } from '@safety/testing/courses';
+import { download, inCourse, openCourse } from './support/courses';
+import { checkScreen } from './support/screens';
+import {
+  answer,
+  button,
+  goOffline,
+  goTo,
+  heading,
+  item,
+  link,
+  signIn,
+  signOut,
+  text,
+} from './support/steps';
+import { expect, test } from './support/test';
+
+const THREE_PARTS = {
+  'imsmanifest.xml': manifestOf({
+    standard: '2004',
+    items: [
+      { href: 'next.html', attributes: 'parameters="?word=Onward"' },
+      { href: 'asset.html', kind: 'asset' },
+      { href: 'unload.html' },
+    ],
+  }),
+  'next.html': `<button></button><script>
+    const api = parent.API_1484_11, button = document.querySelector('button');
+    api.Initialize('');
+    button.textContent = new URLSearchParams(location.search).get('word');
+    button.onclick = () => { api.SetValue('adl.nav.request', 'continue'); api.Terminate(''); };</script>`,
+  'asset.html': `<!doctype html><iframe src="about:blank"></iframe><script>
+    onload = () => {
+      const page = document.querySelector('iframe').contentDocument;
+      page.open(); page.write('<body><script src="range.js"><\\/script>'); page.close();
+    };</script>`,
+  'range.js': `fetch('clip.mp4', { headers: { range: 'bytes=2-4' } }).then((part) => part.text()).then((text) => document.body.append('Bytes ' + text));`,
+  'clip.mp4': '0123456789',
+  'unload.html': `<body onload="parent.API_1484_11.Initialize(''); document.body.append('The end')"
+    onunload="parent.API_1484_11.SetValue('cmi.completion_status', 'completed')">`,
+};
+
+test('a course of several parts plays offline, and completes when all do', async ({
+  org,
+  openAs,
+}) => {
+  const made = await assignedCourse(org, THREE_PARTS);
+  const page = await openAs(org.worker);
+  await openCourse(page, made);
+  await download(page);
+  await goOffline(page);
+  await link(page, 'Start course').click();
+
+  await button(inCourse(page), 'Onward').click();
+  await expect(inCourse(page).frameLocator('iframe').getByText('Bytes 234')).toBeVisible();
+  await button(page, 'Contents · 2 of 3').click();
+  await expect(item(page, 'Part 2')).toContainText('Completed');
+  await checkScreen(page, 'training-contents');
+  await answer(page, 'Close');
+  await button(page, 'Next').click();
+  await expect(inCourse(page).getByText('The end')).toBeVisible();
+  await expect(text(page, 'Attempt 1 · In progress')).toBeVisible();
+
+  await goTo(page, 'Home');
+  await page.goBack();
+  await expect(text(page, 'Attempt 1 · Completed')).toBeVisible();
+  await expect(inCourse(page).getByText('The end')).toBeVisible();
+});
+
+test('a broken or cancelled download is never ready, and signing out removes a whole one', async ({
+  org,
+  openAs,
+}) => {
+  const made = await assignedCourse(org);
+  const page = await openAs(org.worker);
+  await openCourse(page, made);
+  await page.route('**/api/files/*', (route) => route.fulfill({ body: 'half of it' }), {
+    times: 1,
+  });
+  await button(page, 'Download for offline').click();
+  await expect(text(page, 'The download did not finish')).toBeVisible();
+  await page.route('**/api/files/*', () => undefined, { times: 1 });
+  await Promise.all([
+    page.waitForRequest('**/api/files/*'),
+    button(page, 'Download for offline').click(),
+  ]);
+  await checkScreen(page, 'training-downloading');
+  await button(page, 'Cancel download').click();
+
+  const kept = () =>
+    page.evaluate(async (name) => {
+      const done = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await done(indexedDB.open(name));
+      return done(database.transaction('values').objectStore('values').count());
+    }, `courses-${org.worker.id}`);
+  await download(page);
+  expect(await kept()).toBe(1);
+  await signOut(page);
+  expect(await kept()).toBe(0);
+
+  await signIn(page, org.worker);
+  await expect(heading(page, 'Home')).toBeVisible();
+  await goOffline(page);
+  await openCourse(page, made);
+  await link(page, 'Start course').click();
+  await expect(text(page, 'This course is not on this device.')).toBeVisible();
+});
+
+test.describe(() => {
+  // The browser logs each of the course's tries that it blocks.
+  test.use({ courseMayLogErrors: true });
+
+  test("a course cannot read the app's storage, call the API as the learner or load another package", async ({
+    server,
+    org,
+    openAs,
+  }) => {
+    const other = await assignedCourse(org, {
+      ...quizFiles({ title: 'Other' }),
+      'answers.txt': 'B, C, A',
+    });
+    const { packageId } = other.course;
+    const nosy = await assignedCourse(org, {
+      'imsmanifest.xml': manifestOf({ items: [{ href: 'index.html' }] }),
+      'worker.js': '',
+      'index.html': `<!doctype html><script type="module">
+        const loads = async (url, init) => (await fetch(url, init)).ok;
+        const tries = {
+          'its own file': () => loads('worker.js'),
+          "the app's window": () => top.localStorage && top.indexedDB,
+          'storage': async () => localStorage.length + document.cookie.length + (await indexedDB.databases()).length + (await caches.keys()).length,
+          'the API': () => loads('${server.url}/api/changes', { credentials: 'include' }),
+          'an API on its own origin': () => loads('/api/files/${packageId}'),
+          'another package by name': () => loads('answers.txt'),
+          'another package by id': () => loads('../${packageId}/answers.txt'),
+          'a worker': () => navigator.serviceWorker.register('worker.js'),
+        };
+        const reached = [];
+        for (const [what, attempt] of Object.entries(tries)) {
+          try { if (await attempt()) reached.push(what); } catch {}
+        }
+        parent.eval('top.postMessage({ type: "save", launchId: "${other.enrollment.id}", data: {}, finished: true }, "*")');
+        document.body.append('Reached: ' + reached);</script>`,
+    });
+    const page = await openAs(org.worker);
+    await openCourse(page, other);
+    await download(page);
+    await openCourse(page, nosy);
+
+    await link(page, 'Start course').click();
+    await expect(inCourse(page).locator('body')).toHaveText('Reached: its own file');
+    await button(page, 'Back').click();
+    await download(page);
+    await link(page, 'Resume').click();
+    await expect(inCourse(page).locator('body')).toHaveText('Reached: its own file');
+    await expect(text(page, 'Attempt 1 · In progress')).toBeVisible();
+    expect((await enrollmentOf(org.worker, other.course)).state).toBe('not_started');
+  });
+});
