@@ -133,3 +133,10 @@ test("kept files are downloaded after a pull, and a portal's page is never kept 
   await device.sync.pull();
   await expect.poll(() => device.storage.files.get(key)).toEqual(new Uint8Array(pdf));
 });
+
+test('a file that is asked for twice at once is downloaded once', async ({ server, org }) => {
+  const key = await org.worker.upload(await makePdf('Procedure'));
+  const { sync, requests } = await open(server, org.worker);
+  await Promise.all([sync.files.fetch(key), sync.files.fetch(key)]);
+  expect(requests).toEqual([`GET /files/${key}/info`, `GET /files/${key}`]);
+});

@@ -60,7 +60,14 @@ const STALL_MS = MINUTE;
 const LINGER_MS = 14 * DAY;
 const KEYS = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
+type OnProgress = (fraction: number) => void;
+
 export class DeviceFiles {
+  private readonly fetching = new Map<
+    string,
+    { file: Promise<FileInfo>; listeners: OnProgress[] }
+  >();
+
   constructor(
     private readonly store: DeviceStore,
     private readonly shelf: FileShelf,
@@ -84,8 +91,20 @@ export class DeviceFiles {
     return { key, type, size };
   }
 
-  /** Makes sure that the file is on the device, downloading it if need be. */
-  async fetch(key: string, onProgress?: (fraction: number) => void): Promise<FileInfo> {
+  /** Makes sure that the file is on the device, downloading it if need be. Callers share one download. */
+  fetch(key: string, onProgress?: OnProgress): Promise<FileInfo> {
+    let fetching = this.fetching.get(key);
+    if (!fetching) {
+      const listeners: OnProgress[] = [];
+      const file = this.obtain(key, (fraction) => listeners.forEach((tell) => tell(fraction)));
+      fetching = { listeners, file: file.finally(() => this.fetching.delete(key)) };
+      this.fetching.set(key, fetching);
+    }
+    if (onProgress) fetching.listeners.push(onProgress);
+    return fetching.file;
+  }
+
+  private async obtain(key: string, onProgress: OnProgress): Promise<FileInfo> {
     const held = await this.held(key);
     if (held) return { key, type: held.type, size: held.size };
     const file = await this.call(getFileInfo, { params: { key } });
@@ -93,7 +112,7 @@ export class DeviceFiles {
       getFile,
       key,
       (transfer) => this.shelf.download(file, transfer),
-      (bytes) => onProgress?.(bytes / file.size),
+      (bytes) => onProgress(bytes / file.size),
     );
     await this.note(file, true);
     return file;
