@@ -4,6 +4,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Folder from 'lucide-react-native/icons/folder';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -18,6 +19,7 @@ const useStrings = defineStrings('navigation', {
     submissions: 'Submissions',
     certificates: 'My Certifications',
     certificatesTab: 'Certificates',
+    training: 'Training',
     loneWorker: 'Lone Worker',
     alerts: 'Alerts',
     team: 'Team',
@@ -41,6 +43,7 @@ export function useDestinations(): Destination[] {
       tabLabel: t('certificatesTab'),
       icon: Award,
     },
+    { href: '/training', label: t('training'), icon: GraduationCap },
     { href: '/lone-worker', label: t('loneWorker'), icon: ShieldCheck },
     role !== 'worker' && { href: '/alerts', label: t('alerts'), icon: Bell },
     role !== 'worker' && { href: '/team', label: t('team'), icon: Users },

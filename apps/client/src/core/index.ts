@@ -5,7 +5,7 @@ export { FileField } from './files/file-field';
 export { FileViewer } from './files/file-viewer';
 export { useForm } from './form';
 export { useEntries, useRow, useRows } from './rows';
-export { SyncBadge, useSyncState } from './sync-badge';
+export { SyncBadge } from './sync-badge';
 export { SyncProvider, useSync, useSyncStatus } from './sync-context';
 export { OfflineBanner, SyncSummary } from './sync-summary';
 export { CrashScreen, NotFoundScreen, UpdateBanner } from './system-screens';

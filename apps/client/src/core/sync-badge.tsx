@@ -16,7 +16,7 @@ const LOOKS = {
 } as const;
 
 /** Where a record stands, from its entry in the outbox. With no entry, the server has it. */
-export function useSyncState(entry: Entry | undefined): keyof typeof LOOKS {
+function useSyncState(entry: Entry | undefined): keyof typeof LOOKS {
   const sending = useSyncStatus(
     (status) =>
       status.connection !== 'offline' && Object.values(status.sending).includes(entry?.id ?? ''),

@@ -6,7 +6,7 @@ export { DateField } from './date-field';
 export { Dialog, useConfirm, useOverlays } from './dialog';
 export { EntryScreen } from './entry-screen';
 export { useErrorText, useFailureText } from './error-text';
-export { Field, type FieldProps, type InputProps } from './field';
+export { Field, type InputProps } from './field';
 export { FileView, Inset, Thumbnail } from './file-view';
 export { compareNames, formatDate, formatMoment, formatSize } from './format';
 export { defineStrings, useProblemText } from './i18n';

@@ -1,7 +1,6 @@
-import { useIsFocused, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { use, useEffect, useEffectEvent } from 'react';
-import { guardBrowserBack, guardTabClose } from './browser-exits';
+import { use, useEffect } from 'react';
+import { useBeforeLeaving } from './before-leaving';
+import { guardTabClose } from './browser-exits';
 import { useConfirm } from './dialog';
 import { DismissGuardsContext } from './overlay-context';
 import { useStrings } from './strings';
@@ -32,17 +31,6 @@ export function useDialogCancel(unsaved: boolean, close: () => void): () => void
 
 /** While `unsaved`, asks before the screen is left or the browser's tab is closed. */
 export function useUnsavedGuard(unsaved: boolean): void {
-  const navigation = useNavigation();
-  const focused = useIsFocused();
-  const mayLeave = useDiscardQuestion();
-
-  usePreventRemove(unsaved, ({ data }) => {
-    void mayLeave().then((leave) => leave && navigation.dispatch(data.action));
-  });
-  const onBrowserBack = useEffectEvent(mayLeave);
-  useEffect(
-    () => (unsaved && focused ? guardBrowserBack(() => onBrowserBack()) : undefined),
-    [unsaved, focused],
-  );
+  useBeforeLeaving(unsaved, useDiscardQuestion());
   useEffect(() => (unsaved ? guardTabClose() : undefined), [unsaved]);
 }

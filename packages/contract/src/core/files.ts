@@ -7,7 +7,7 @@ export const MAX_JSON_BYTES = 1 * MB;
 /** A form's attachment or a certificate's file, and the most that anyone but an admin may upload. */
 export const MAX_ATTACHMENT_BYTES = 20 * MB;
 /** A document's file. */
-export const MAX_UPLOAD_BYTES = 100 * MB;
+export const MAX_DOCUMENT_BYTES = 100 * MB;
 /** A course's zip, and the most that an admin may upload. */
 export const MAX_PACKAGE_BYTES = 1024 * MB;
 

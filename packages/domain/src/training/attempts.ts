@@ -53,7 +53,7 @@ export function withAttempt(attempts: readonly Attempt[], attempt: Attempt): Att
   );
 }
 
-export interface Standing {
+export interface CourseStanding {
   /** Of the current attempt, as are `score` and `attempt`. A failed attempt is completed too. */
   state: (typeof ENROLLMENT_STATES)[number];
   score: number | null;
@@ -62,7 +62,7 @@ export interface Standing {
   passedAt: Instant | null;
 }
 
-export function standingOf(attempts: readonly Attempt[]): Standing {
+export function courseStanding(attempts: readonly Attempt[]): CourseStanding {
   const current = attempts.at(-1);
   if (!current) return { state: 'not_started', score: null, attempt: 1, passedAt: null };
   const passes = attempts.filter(({ outcome }) => outcome === 'passed');

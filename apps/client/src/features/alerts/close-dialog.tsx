@@ -2,6 +2,7 @@ import { ALERT_OUTCOMES, closeAlert, type Alert, type AlertOutcome } from '@safe
 import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../core';
 import { Button, Choice, Dialog, TextField } from '../../ui';
+import { useDialogCancel } from '../../ui/unsaved-guard';
 import { useStrings } from './strings';
 
 /** For a kind whose closing either resumes or stops the watch over its record. */
@@ -37,12 +38,13 @@ export function CloseDialog({ alert, resumeQuestion, close }: Props): ReactNode 
   const resume = form.field('resume');
   const chosen = resume.value ? 'resume' : 'stop';
 
+  const cancel = useDialogCancel(form.unsaved, close);
   return (
     <Dialog
       title={t('close')}
       actions={
         <>
-          <Button grow label={t('cancel')} onPress={close} />
+          <Button grow label={t('cancel')} onPress={cancel} />
           <Button grow variant="primary" label={t('close')} onPress={form.submit} />
         </>
       }

@@ -10,6 +10,7 @@ import {
   FormsToFillIn,
   StartFormButton,
 } from '../submissions';
+import { TrainingDue } from '../training';
 import { useStrings } from './strings';
 
 export function HomeScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactNode {
             <CheckInDue />
             <FailedSubmissions />
             <DraftsToContinue />
+            <TrainingDue />
             <CertificatesNeedingAttention />
           </>
         }

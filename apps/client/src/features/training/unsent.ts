@@ -8,7 +8,7 @@ import type {
 import {
   judgeAttempt,
   mergeSave,
-  standingOf,
+  courseStanding,
   withAttempt,
   type ItemProgress,
 } from '@safety/domain';
@@ -55,5 +55,5 @@ export function withUnsent(
     attempts = withAttempt(attempts, judgeAttempt({ ...start, id }, contents, progress));
   }
   const entry = unsent.find(({ failure }) => failure) ?? unsent[0];
-  return { ...enrollment, ...standingOf(attempts), attempts, entry };
+  return { ...enrollment, ...courseStanding(attempts), attempts, entry };
 }

@@ -1,7 +1,7 @@
 import {
   documentsFeed,
   IMAGE_TYPES,
-  MAX_UPLOAD_BYTES,
+  MAX_DOCUMENT_BYTES,
   VIEWABLE_TYPES,
   type Document,
   type DocumentWrite,
@@ -20,7 +20,7 @@ export const documentSource = feedSource(documentsFeed, ({ db, orgId }) =>
 
 export const documentFiles: FileRule = {
   kind: 'document',
-  maxBytes: MAX_UPLOAD_BYTES,
+  maxBytes: MAX_DOCUMENT_BYTES,
   types: VIEWABLE_TYPES,
   // Documents are open to the whole organization, and a rule is asked only about its own files.
   mayRead: () => Promise.resolve(true),

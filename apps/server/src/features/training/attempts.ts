@@ -11,7 +11,7 @@ import {
   capAt,
   judgeAttempt,
   mergeSave,
-  standingOf,
+  courseStanding,
   withAttempt,
   type Attempt,
   type AttemptStart,
@@ -124,7 +124,7 @@ async function recordAttempt(
   const attempts = withAttempt(enrollment.attempts, attempt);
   return db
     .updateTable('enrollments')
-    .set({ ...standingOf(attempts), attempts: jsonb(attempts), updatedAt: now })
+    .set({ ...courseStanding(attempts), attempts: jsonb(attempts), updatedAt: now })
     .where((eb) => eb.and({ orgId, id }))
     .returningAll()
     .$castTo<Enrollment>()
