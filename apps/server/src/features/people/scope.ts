@@ -5,12 +5,13 @@ import { isAnyOf } from '../../core/database/sql';
 /** `column` names a person whose records the caller's devices hold: the caller, or one of their teams. */
 export function inWorkingSet(caller: Caller, column: string): RawBuilder<boolean> {
   if (caller.role === 'worker') return sql`${sql.ref(column)} = ${caller.id}`;
-  return sql`${sql.ref(column)} in (
+  // As an array, these few people lead the query. As a join, a sorted page may scan everyone's rows.
+  return sql`${sql.ref(column)} = any(array(
     select ${caller.id}::uuid
     union all
     select m.user_id from teams t join team_members m on (m.org_id, m.team_id) = (t.org_id, t.id)
     where t.org_id = ${caller.orgId} and t.supervisor_id = ${caller.id}
-  )`;
+  ))`;
 }
 
 /** `column` names a person whose records the caller may read. The query must also filter by organization. */
