@@ -37,7 +37,8 @@ function AttemptPlayer({ training, parent }: { training: Training; parent: strin
     training.attempts.find(({ id }) => id === attempt.id) ?? {};
   const standing = [
     t('attemptNumber', { number: attempt.number }),
-    t(outcome),
+    // Some courses say "completed" first and give their score only as they close.
+    t(outcome === 'failed' && score === null ? 'open' : outcome),
     score !== null && t('percent', { score }),
   ];
   return (
