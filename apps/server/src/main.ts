@@ -4,10 +4,13 @@ import { createLog } from './core/log';
 import { parseSettings, readEnvironment } from './core/settings';
 import { runProgram, stopOnSignal } from './core/program';
 import { createServer } from './create-server';
+import { loadIntegrations } from './ports/integrations';
 
 await runProgram(async () => {
+  const settings = parseSettings(readEnvironment());
   const server = await createServer({
-    settings: parseSettings(readEnvironment()),
+    settings,
+    senders: await loadIntegrations(settings.INTEGRATIONS),
     log: createLog('info'),
     webApp: builtWebApp(fileURLToPath(new URL('../../client/dist', import.meta.url))),
   });

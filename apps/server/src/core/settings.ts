@@ -33,6 +33,7 @@ const schema = z.object({
     .string()
     .transform((path) => resolve(path))
     .describe('the folder that will hold uploaded files'),
+  INTEGRATIONS: z.string().default('').describe('the paths of modules, separated by commas'),
   RATE_LIMIT_PER_MIN: z.coerce
     .number()
     .int()
