@@ -1,1 +1,1 @@
-export { useDirectory } from './data';
+export { useDirectory, useMembers, useTeams } from './data';

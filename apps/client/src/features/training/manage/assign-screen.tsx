@@ -1,20 +1,15 @@
-import { assignCourse, membersFeed, teamsFeed, type Course } from '@safety/contract';
-import { feedCollection } from '@safety/sync';
+import { assignCourse, type Course } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useApiWrite, useForm, useMe } from '../../../core';
-import { useNamedRows } from '../../../core/named-rows';
 import { Button, DateField, Screen, useLeave, useOverlays, useUnsavedGuard } from '../../../ui';
 import { MultiSelect } from '../../../ui/multi-select';
 import type { Option } from '../../../ui/option-list';
-import { useDirectory } from '../../people';
+import { useDirectory, useMembers, useTeams } from '../../people';
 import { useCourse } from '../data';
 import { NoCourse } from '../no-course';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';
-
-const memberRows = feedCollection(membersFeed);
-const teamRows = feedCollection(teamsFeed);
 
 type Choices = Record<'people' | 'teams', Option<string>[]>;
 
@@ -22,8 +17,8 @@ type Choices = Record<'people' | 'teams', Option<string>[]>;
 function useChoices(): Choices | undefined {
   const me = useMe();
   const directory = useDirectory();
-  const members = useNamedRows(memberRows);
-  const teams = useNamedRows(teamRows);
+  const members = useMembers();
+  const teams = useTeams();
   return useMemo(() => {
     const isAdmin = me.role === 'admin';
     const people = isAdmin ? directory : members;
