@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{packages/*/src,apps/*/src,dev}/**/*.test.ts'],
     globalSetup: 'testing/template-database.ts',
+    // Each runs a server or two, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
