@@ -85,6 +85,14 @@ test('an alert that found nobody goes to the first responder there is, never to 
   expect(await inboxOf(org.supervisor)).toEqual([]);
 });
 
+test('a new call for help goes at once to whoever has taken over', async ({ server, org }) => {
+  const id = await raise(server, org.worker);
+  await org.admin.call(updateUser, { params: { id: org.supervisor.id }, body: { role: 'worker' } });
+  await raise(server, org.worker);
+  expect(await inboxOf(org.admin)).toMatchObject([{ id, round: 2 }]);
+  await server.mailbox.next(org.admin.email, /^Alert for Wren Worker: Needs help/);
+});
+
 test('a long mail outage ends in one mail each, not a flood', async ({ server, org }) => {
   server.mailbox.refusing = true;
   onTestFinished(() => void (server.mailbox.refusing = false));

@@ -56,6 +56,8 @@ export async function raiseAgain(context: OrgContext, id: string, title: string)
     }))
     .where((eb) => eb.and({ orgId, id }))
     .execute();
+  // The first responders may have left since.
+  await addRecipients(context, [{ orgId, id }], respondersOf(orgId, sql`a.subject_id`));
   await announce(context, [{ orgId, id }], { kind: 'raised' });
 }
 

@@ -17,7 +17,9 @@ export const loneWorkerAlert: AlertKind = {
 
   async describe(context, id) {
     const { db, orgId, now } = context;
-    const { note, userPhone, lastCheckIn, lastLocation, alarmAt } = await readSession(context, id);
+    const session = await readSession(context, id);
+    const { note, userPhone, startedAt, lastCheckIn, lastLocation, alarmAt } = session;
+    const heard = lastCheckIn === startedAt ? 'No check-in since the start' : 'Last check-in';
     const { timeZone } = await db
       .selectFrom('organizations')
       .select('timeZone')
@@ -30,7 +32,7 @@ export const loneWorkerAlert: AlertKind = {
       userPhone && `Phone: ${userPhone}`,
       note && `Task and place: ${note}`,
       alarmAt && `Alarm: ${when(alarmAt)}`,
-      `Last check-in: ${when(lastCheckIn)}`,
+      `${heard}: ${when(lastCheckIn)}`,
       describePosition(lastLocation, now),
     ].filter((line): line is string => Boolean(line));
   },

@@ -197,6 +197,21 @@ describe('help', () => {
     });
   });
 
+  test('leaves out a position of an impossible time, so that the board stays readable', async ({
+    org,
+    session,
+  }) => {
+    await session.help({ location: { lat: 49, lng: -123, at: '0000-01-01T00:00:00+01:00' } });
+    const { items } = await org.supervisor.call(listLoneSessions, { query: {} });
+    expect(items).toMatchObject([{ state: 'alert', lastLocation: null }]);
+  });
+
+  test('claims no check-in in its mail when there was none', async ({ server, org, session }) => {
+    await session.help();
+    const { text } = await server.mailbox.next(org.supervisor.email, /Needs help/);
+    expect(text).toContain('No check-in since the start: ');
+  });
+
   test('reopens an ended session, or goes to the one running since', async ({
     server,
     org,

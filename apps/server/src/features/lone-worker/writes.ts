@@ -1,5 +1,12 @@
 import type { LoneEvent, LoneSession, LoneTap } from '@safety/contract';
-import { beginWatch, capAt, type CheckInSchedule, type Instant, type Watch } from '@safety/domain';
+import {
+  beginWatch,
+  capAt,
+  toInstant,
+  type CheckInSchedule,
+  type Instant,
+  type Watch,
+} from '@safety/domain';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { jsonb } from '../../core/database/sql';
 import { takeTurnAbout } from '../alerts';
@@ -60,7 +67,8 @@ export async function keepPosition(
 ): Promise<void> {
   if (!location) return;
   const position = { ...location, at: capAt(location.at ?? at, now) };
-  if (session.lastLocation && position.at < session.lastLocation.at) return;
+  // No fix is from before 1970, and a year before 0 would make the whole board unreadable.
+  if (position.at < (session.lastLocation?.at ?? toInstant(0))) return;
   await db
     .updateTable('loneSessions')
     .set({ lastLocation: jsonb(position) })
