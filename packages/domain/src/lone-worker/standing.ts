@@ -1,4 +1,4 @@
-import { later, type Instant } from '../time/instants';
+import { later, MINUTE, type Instant } from '../time/instants';
 import { OVERDUE_AFTER_MS } from './deadline';
 import type { Watch } from './watch';
 
@@ -15,6 +15,7 @@ export type Standing =
   | 'endTime'
   | 'overdue'
   | 'due'
+  | 'lastInterval'
   | 'monitored';
 
 type Confirmed = Pick<Watch, 'state' | 'dueAt' | 'endsAt'> & { acknowledgedByName: string | null };
@@ -48,5 +49,15 @@ export function standingOf(
   if (state === 'alert') return acknowledgedByName === null ? 'alerted' : 'acknowledged';
   if (endsAt !== null && now >= endsAt) return 'endTime';
   if (state === 'overdue' || now >= later(dueAt, OVERDUE_AFTER_MS)) return 'overdue';
-  return now >= dueAt ? 'due' : 'monitored';
+  if (now >= dueAt) return 'due';
+  // From here on, checking in no longer puts the alert off.
+  return dueAt === endsAt ? 'lastInterval' : 'monitored';
+}
+
+/**
+ * Whether a tap only repeats a call for help that is still unconfirmed. A later one is a call of
+ * its own: the first may have arrived and been closed, with only its answer lost.
+ */
+export function repeatsCall(calledAt: Instant, now: Instant): boolean {
+  return Math.abs(Date.parse(now) - Date.parse(calledAt)) < MINUTE;
 }

@@ -15,6 +15,7 @@ export const useWatchStrings = defineStrings('lone-watch', {
     responders: 'Your responders',
     andOthers: '{{names}} and {{count}} more',
     dueIn: 'Check in within {{span}}',
+    endsIn: 'End time in {{span}}',
     lateBy: '{{span}} late',
     dueAt: 'Check-in due at {{due}}',
 
@@ -49,6 +50,9 @@ export const useWatchStrings = defineStrings('lone-watch', {
     overdueMessage: '{{names}} will be alerted at {{alert}} unless you check in.',
     due: 'Check in now',
     dueMessage: '{{names}} will be alerted at {{alert}} unless you check in.',
+    lastInterval: 'Monitored',
+    lastIntervalMessage:
+      '{{names}} will be alerted at {{alert}} unless you end the session or choose to keep working.',
     monitored: 'Monitored',
     monitoredMessage: '{{names}} will be alerted at {{alert}} unless you check in.',
 

@@ -6,7 +6,7 @@ import { commands, type MessageKind } from '../offline';
 
 export interface Message {
   kind: MessageKind;
-  body: { id: string; sessionId?: string };
+  body: { id: string; sessionId?: string; at?: string };
   failure: Failure | null;
 }
 

@@ -10,6 +10,8 @@ type BodyOf<Kind extends MessageKind> = Input<(typeof commands)[Kind]['endpoint'
 export interface Unconfirmed {
   kind: MessageKind;
   sessionId: string;
+  /** When it was tapped. A start has no time. */
+  at?: string;
   failure: Failure | null;
 }
 
@@ -25,7 +27,7 @@ interface Messages {
 const KINDS = Object.keys(commands) as MessageKind[];
 
 function unconfirmedOf({ kind, body, failure }: Message): Unconfirmed {
-  return { kind, failure, sessionId: body.sessionId ?? body.id };
+  return { kind, failure, at: body.at, sessionId: body.sessionId ?? body.id };
 }
 
 export function useMessages(): Messages {

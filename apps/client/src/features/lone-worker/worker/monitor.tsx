@@ -1,4 +1,5 @@
 import type { Contact, LoneSession, LoneStart } from '@safety/contract';
+import { repeatsCall } from '@safety/domain';
 import type { Failure } from '@safety/sync';
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -55,6 +56,8 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
     (message) => message.kind === 'help' || message.sessionId === sessionId,
   );
   const unsent = current.map(({ kind }) => kind);
+  const justCalled = (): boolean =>
+    current.some(({ kind, at }) => kind === 'help' && at && repeatsCall(at, sync.now()));
 
   const responders = useResponders(sessionId !== undefined);
   const isLeaving = unsent.includes('end') || Boolean(session?.finishedAt);
@@ -77,7 +80,7 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
     },
     async tap(kind, extra) {
       // The call that is waiting is hurried on. A second would only sound the alarm twice.
-      if (kind === 'help' && unsent.includes('help')) return void sync.syncNow();
+      if (kind === 'help' && justCalled()) return void sync.syncNow();
       const tap = { id: uuid(), sessionId: sessionId ?? uuid(), at: sync.now() };
       const body = { ...tap, ...extra, location: position.latest() };
       await send(kind, body, tappedHere(tap.sessionId, tap.at));

@@ -4,6 +4,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { isWebBuild } from '../../../platform/build';
 import { openSettings } from '../../../platform/notifications';
 import { Button, Card, Column, Icon, Notice, Row, Screen, Section, Text } from '../../../ui';
+import { Revealed } from '../../../ui/field';
 import { formatSpan, formatTime } from '../../../ui/format-time';
 import { NotificationsNotice } from '../../alerts';
 import { SessionFacts } from '../session-facts';
@@ -43,6 +44,20 @@ function StandingCard({ view }: { view: StandingView }): ReactNode {
   );
 }
 
+/** The buttons stay put while the card scrolls away, so what became of a tap is said beside them. */
+function StandingLine({ view: { tone, icon, title } }: { view: StandingView }): ReactNode {
+  return (
+    <Row gap="sm">
+      <Icon glyph={icon} color={tone} />
+      <Column grow>
+        <Text variant="strong" color={tone}>
+          {title}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
 /** It asks in place, because a dialog would cover "I need help". */
 function Ending(): ReactNode {
   const t = useStrings();
@@ -67,15 +82,17 @@ function Ending(): ReactNode {
   }
   const message = t(session?.state === 'alert' ? 'endDuringAlert' : 'endMessage');
   return (
-    <Notice tone="warning" title={t('endQuestion')} message={message}>
-      <Button grow label={t('keepSession')} onPress={() => setAsking(false)} />
-      <Button
-        grow
-        variant="primary"
-        label={t('end')}
-        onPress={() => tap('end').then(() => setAsking(false))}
-      />
-    </Notice>
+    <Revealed on="asking">
+      <Notice tone="warning" title={t('endQuestion')} message={message}>
+        <Button grow label={t('keepSession')} onPress={() => setAsking(false)} />
+        <Button
+          grow
+          variant="primary"
+          label={t('end')}
+          onPress={() => tap('end').then(() => setAsking(false))}
+        />
+      </Notice>
+    </Revealed>
   );
 }
 
@@ -102,7 +119,12 @@ export function RunningSession({
   const callFirst = view.urgesCall || session?.state === 'alert';
   const responders = <Responders contacts={contacts} />;
   return (
-    <Screen kind="form" title={t('title')} actions={<TapButtons large />}>
+    <Screen
+      kind="form"
+      title={t('title')}
+      notice={view.tone !== 'valid' && <StandingLine view={view} />}
+      actions={<TapButtons large />}
+    >
       {children}
       <StandingCard view={view} />
       {callFirst && responders}

@@ -32,6 +32,7 @@ const LOOKS: Record<Standing, Look> = {
   endTime: { tone: 'warning', icon: Timer },
   overdue: { tone: 'danger', icon: Timer },
   due: { tone: 'warning', icon: Timer },
+  lastInterval: { tone: 'valid', icon: ShieldCheck },
   monitored: { tone: 'valid', icon: ShieldCheck },
 };
 
@@ -90,19 +91,21 @@ export function useStanding(): StandingView | null {
 
   const dueAt = session && session.state !== 'alert' ? session.dueAt : undefined;
   const isAhead = dueAt !== undefined && now < alertTime(dueAt);
+  const isTooLate = WARNINGS.includes(standing) && !isAhead;
   const values = {
     names: namesOf(contacts),
     alert: dueAt ? formatTime(alertTime(dueAt)) : '',
     responder: session?.acknowledgedByName ?? '',
   };
+  const until = dueAt === session?.endsAt ? 'endsIn' : 'dueIn';
   return {
     ...LOOKS[standing],
     standing,
     now,
     dueAt,
-    urgesCall: isStuck || standing === 'helpUnsent',
+    urgesCall: isStuck || isTooLate || standing === 'helpUnsent',
     title: t(standing, values),
-    message: t(WARNINGS.includes(standing) && !isAhead ? 'tooLate' : `${standing}Message`, values),
-    countdown: dueAt && t(now < dueAt ? 'dueIn' : 'lateBy', { span: formatSpan(now, dueAt) }),
+    message: t(isTooLate ? 'tooLate' : `${standing}Message`, values),
+    countdown: dueAt && t(now < dueAt ? until : 'lateBy', { span: formatSpan(now, dueAt) }),
   };
 }
