@@ -16,4 +16,8 @@ const project = (platform) => ({
   ],
 });
 
-export default { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+export default {
+  projects: [project('ios'), project('android')],
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -87,10 +87,10 @@ test('help does not wait for a fix, and carries the age of the last one', async 
   });
   await open();
   expect(Location.watchPositionAsync).not.toHaveBeenCalled();
-  fireEvent.press(screen.getByText('Check in'), { preventDefault: jest.fn() });
+  fireEvent.press(screen.getByText('Check in'), { preventDefault: jest.fn(), nativeEvent: {} });
   await waitFor(() => expect(Location.watchPositionAsync).toHaveBeenCalled(), patiently);
 
-  fireEvent.press(screen.getByText('I need help'), { preventDefault: jest.fn() });
+  fireEvent.press(screen.getByText('I need help'), { preventDefault: jest.fn(), nativeEvent: {} });
   await waitFor(() => expect(sentTo('/lone/help')).not.toEqual([]), patiently);
   const [{ at, location }] = sentTo('/lone/help');
   expect(location).toMatchObject({ lat: 49, lng: -123, accuracy: 8 });
