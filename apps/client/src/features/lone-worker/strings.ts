@@ -28,6 +28,7 @@ export const useStrings = defineStrings('lone-worker', {
     endMessage: 'Nobody will be alerted after this if you stop checking in.',
     endDuringAlert:
       'Your responders will be told. The alert stays open until one of them closes it.',
+    checkInPassedOn: 'Your check-in at {{time}} is with your responders.',
     endPassedOn:
       'Your request to end is with your responders. The session ends when one of them closes the alert.',
     keepSession: 'Keep it running',

@@ -1,7 +1,7 @@
 import type { Contact, LoneSession, LoneStart } from '@safety/contract';
 import { repeatsCall } from '@safety/domain';
 import type { Failure } from '@safety/sync';
-import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useSync } from '../../../core';
 import type { MessageKind } from '../offline';
@@ -9,11 +9,14 @@ import { useResponders, useRunningSession } from './confirmed';
 import { useMessages } from './messages';
 import { useKeptPartingNote, type PartingNote } from './parting-note';
 import { tappedHere, usePosition } from './position';
+import { useReliance } from './reliance';
 import { useReminders } from './reminders';
 
 export interface Monitor {
   /** As the server last confirmed it. Undefined while it is read from the disk. */
   session: LoneSession | null | undefined;
+  /** There is a session, or a start on its way, to check in to or to end. */
+  begun: boolean;
   /** What the worker has done that the server has not confirmed. */
   unsent: readonly MessageKind[];
   refusal: Failure | null;
@@ -64,11 +67,12 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
   const position = usePosition(isLeaving ? null : session);
   useReminders(session);
 
-  const [countsOnIt, setCountsOnIt] = useState(false);
+  const [countsOnIt, setCountsOnIt] = useReliance();
   if (session && countsOnIt === isLeaving) setCountsOnIt(!isLeaving);
 
   const monitor: Monitor = {
     session,
+    begun: sessionId !== undefined,
     unsent,
     refusal: unconfirmed.find(({ failure }) => failure)?.failure ?? null,
     endedElsewhere: countsOnIt && session === null,

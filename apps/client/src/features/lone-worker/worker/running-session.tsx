@@ -61,9 +61,9 @@ function StandingLine({ view: { tone, icon, title } }: { view: StandingView }): 
 /** It asks in place, because a dialog would cover "I need help". */
 function Ending(): ReactNode {
   const t = useStrings();
-  const { session, unsent, tap } = useMonitor();
+  const { session, begun, unsent, tap } = useMonitor();
   const [asking, setAsking] = useState(false);
-  if (unsent.includes('end')) return null;
+  if (!begun || unsent.includes('end')) return null;
   if (session?.finishedAt) return <Notice tone="primary" message={t('endPassedOn')} />;
   if (!asking) {
     const isLastCheckIn = session && session.state !== 'alert' && session.dueAt === session.endsAt;
@@ -127,6 +127,12 @@ export function RunningSession({
     >
       {children}
       <StandingCard view={view} />
+      {session?.alarmAt && session.lastCheckIn > session.alarmAt ? (
+        <Notice
+          tone="primary"
+          message={t('checkInPassedOn', { time: formatTime(session.lastCheckIn) })}
+        />
+      ) : null}
       {callFirst && responders}
       <Ending />
       <Section title={t('device')}>

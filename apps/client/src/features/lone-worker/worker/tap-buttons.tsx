@@ -18,7 +18,7 @@ export function HelpButton({ large }: { large?: boolean }): ReactNode {
 
 export function TapButtons({ large }: { large?: boolean }): ReactNode {
   const t = useWatchStrings();
-  const { tap } = useMonitor();
+  const { tap, begun } = useMonitor();
   const checkIn = (): Promise<void> => tap('checkIn');
   return (
     <>
@@ -28,6 +28,7 @@ export function TapButtons({ large }: { large?: boolean }): ReactNode {
         variant="primary"
         icon={Check}
         label={t('checkIn')}
+        disabled={!begun}
         onPress={checkIn}
       />
       <HelpButton large={large} />
