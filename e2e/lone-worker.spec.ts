@@ -1,4 +1,4 @@
-import { putPlan, updateProfile } from '@safety/contract';
+import { endLoneSession, putPlan, updateProfile } from '@safety/contract';
 import { later, MINUTE, SECOND } from '@safety/domain';
 import { close, inboxOf, loneSession, sweepAt } from '@safety/testing/lone-worker';
 import { checkScreen } from './support/screens';
@@ -129,6 +129,14 @@ test('acceptance 8: 20 minutes after a missed check-in the supervisor is alerted
   await wake(worker);
   await expect(bar(worker)).toContainText('Monitored');
   expect(await inboxOf(org.supervisor)).toMatchObject([{ raisedAt: alertAt, outcome: 'safe' }]);
+
+  const [{ sessionId }] = await inboxOf(org.supervisor);
+  const end = { id: crypto.randomUUID(), sessionId, at: server.clock.now() };
+  await org.worker.call(endLoneSession, { body: end });
+  await wake(worker);
+  await expect(bar(worker)).toContainText('No longer monitored');
+  await worker.reload();
+  await expect(bar(worker)).toContainText('No longer monitored');
 });
 
 test('the worker is told only what the server has confirmed, with no signal, space or sign-in', async ({

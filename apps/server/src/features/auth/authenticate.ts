@@ -1,7 +1,6 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { Instant } from '@safety/domain';
-import type { Pool } from 'pg';
-import type { Caller, Services } from '../../core/context';
+import type { Caller } from '../../core/context';
+import { gathered } from '../../core/database/gathered';
 import { prepared } from '../../core/database/sql';
 import type { Authenticate } from '../../core/http/admission';
 
@@ -20,23 +19,7 @@ const findCallers = prepared<[sessionIds: string[], now: Instant], Caller>(
    where s.expires_at > $2 and u.active`,
 );
 
-const gathering = new WeakMap<Pool, { ids: string[]; callers: Promise<Caller[]> }>();
-
-/** Requests that arrive together share one query. It starts after the last of them, so none is stale. */
-function readTogether({ pool, clock }: Services, sessionId: string): Promise<Caller[]> {
-  let batch = gathering.get(pool);
-  if (!batch) {
-    const ids: string[] = [];
-    const callers = endOfTurn().then(() => {
-      gathering.delete(pool);
-      return findCallers(pool, ids, clock());
-    });
-    batch = { ids, callers };
-    gathering.set(pool, batch);
-  }
-  batch.ids.push(sessionId);
-  return batch.callers;
-}
+const readTogether = gathered(({ pool, clock }, ids: string[]) => findCallers(pool, ids, clock()));
 
 /** Reads the session on every request, so that a sign-out or a change of role holds at once. */
 export const authenticate: Authenticate = async (services, token) => {
