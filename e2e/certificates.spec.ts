@@ -23,7 +23,7 @@ const onServer = async (person) => (await person.call(listCertificates, { query:
 const inDays = (org, days) => addDays(dateIn(org.timeZone, new Date().toISOString()), days);
 
 async function startAdding(page, name) {
-  await goTo(page, 'Certific');
+  await goTo(page, /Certific/);
   await expect(heading(page, 'My Certifications')).toBeVisible();
   await link(page, 'Add certificate').click();
   await field(page, 'Name').fill(name);
@@ -56,7 +56,7 @@ test('acceptance 2: a certificate stays unless its deletion is confirmed', async
 }) => {
   await saveCertificate(org.worker, { name: 'First aid' });
   const page = await openAs(org.worker);
-  await goTo(page, 'Certific');
+  await goTo(page, /Certific/);
   await link(page, 'First aid').click();
   await button(page, 'Delete').click();
   await checkScreen(page, 'certificate-delete');
@@ -120,7 +120,7 @@ test('a PDF added on another device opens offline, and dates are the same in eve
   await saveCertificate(org.worker, { name: 'Fall protection', expiresOn: inDays(org, 12) });
   await saveCertificate(org.worker, { name: 'Forklift operator', expiresOn: inDays(org, -1) });
   const page = await openAs(org.worker, { device: 'desk' });
-  await goTo(page, 'Certific');
+  await goTo(page, /Certific/);
   await expect(page.getByRole('row', { name: 'Forklift operator' })).toContainText('Expired');
   await checkScreen(page, 'certificates');
   await link(page, 'Confined space').click();

@@ -1,9 +1,12 @@
 import { logout } from '@safety/contract';
 import { sendInvitation, type Services } from '@safety/server';
+import { addAssets } from './assets';
+import { addAssignments } from './assignments';
 import { addCertificates } from './certificates';
 import { addCourses } from './courses';
 import { addFolders } from './folders';
 import { addPeople, INVITED } from './people';
+import { addRequirements } from './requirements';
 
 /** Makes the sample organization in an empty database; later, repeats the invitations still open. */
 export async function prepareSample(services: Services): Promise<void> {
@@ -22,6 +25,7 @@ export async function prepareSample(services: Services): Promise<void> {
 
   const sample = await addPeople(services);
   await Promise.all([addFolders(sample), addCertificates(sample), addCourses(sample)]);
+  await Promise.all([addRequirements(sample), addAssets(sample), addAssignments(sample)]);
 
   const { admin, supervisor, worker, crew } = sample;
   for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});

@@ -29,12 +29,13 @@ export async function signOut(page: Page) {
 }
 
 /** Opens a destination of the main navigation, through More if a phone has it there. */
-export async function goTo(page: Page, name: string) {
+export async function goTo(page: Page, name: string | RegExp) {
   const navigation = page.getByRole('navigation', { name: 'Main' });
   await expect(navigation).toBeVisible();
-  if (await link(navigation, name).count()) return link(navigation, name).click();
+  const named = (within: Locator) => within.getByRole('link', { name, exact: true });
+  if (await named(navigation).count()) return named(navigation).click();
   await link(navigation, 'More').click();
-  await link(page.getByRole('main'), name).click();
+  await named(page.getByRole('main')).click();
 }
 
 /** Presses a button of the open dialog. */

@@ -1,14 +1,26 @@
 import Award from 'lucide-react-native/icons/award';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleUser from 'lucide-react-native/icons/circle-user';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Folder from 'lucide-react-native/icons/folder';
+import Forklift from 'lucide-react-native/icons/forklift';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useMe } from './core';
 import { defineStrings, type Destination } from './ui';
 
@@ -19,13 +31,28 @@ const useStrings = defineStrings('navigation', {
     submissions: 'Submissions',
     certificates: 'My Certifications',
     certificatesTab: 'Certificates',
+    qr: 'My QR',
+    scan: 'Scan QR',
     training: 'Training',
+    assets: 'Assets',
+    actions: 'Actions',
     loneWorker: 'Lone Worker',
+    profile: 'Profile',
+    supervise: 'Supervise',
+    overview: 'Overview',
     alerts: 'Alerts',
     team: 'Team',
+    matrix: 'Training matrix',
+    matrixTab: 'Matrix',
+    verify: 'To verify',
+    assignments: 'Assignments',
+    review: 'Form review',
+    reports: 'Reports',
+    administer: 'Administer',
     people: 'People',
+    imports: 'Import',
+    history: 'History',
     organization: 'Organization',
-    profile: 'Profile',
   },
 });
 
@@ -33,7 +60,7 @@ const useStrings = defineStrings('navigation', {
 export function useDestinations(): Destination[] {
   const t = useStrings();
   const { role } = useMe();
-  const destinations: (Destination | false)[] = [
+  const forEveryone: Destination[] = [
     { href: '/', label: t('home'), icon: House },
     { href: '/folders', label: t('folders'), icon: Folder },
     { href: '/submissions', label: t('submissions'), icon: ClipboardList },
@@ -43,13 +70,34 @@ export function useDestinations(): Destination[] {
       tabLabel: t('certificatesTab'),
       icon: Award,
     },
+    { href: '/qr', label: t('qr'), icon: QrCode },
+    { href: '/scan', label: t('scan'), icon: ScanLine },
     { href: '/training', label: t('training'), icon: GraduationCap },
+    // Metro keeps /assets for itself.
+    { href: '/equipment', label: t('assets'), icon: Forklift },
+    { href: '/actions', label: t('actions'), icon: Wrench },
     { href: '/lone-worker', label: t('loneWorker'), icon: ShieldCheck },
-    role !== 'worker' && { href: '/alerts', label: t('alerts'), icon: Bell },
-    role !== 'worker' && { href: '/team', label: t('team'), icon: Users },
-    role === 'admin' && { href: '/people', label: t('people'), icon: IdCard },
-    role === 'admin' && { href: '/organization', label: t('organization'), icon: Building2 },
     { href: '/profile', label: t('profile'), icon: CircleUser },
   ];
-  return destinations.filter((destination) => destination !== false);
+  const forSupervisors = [
+    { href: '/overview', label: t('overview'), icon: ChartColumn },
+    { href: '/alerts', label: t('alerts'), icon: Bell },
+    { href: '/team', label: t('team'), icon: Users },
+    { href: '/matrix', label: t('matrix'), tabLabel: t('matrixTab'), icon: Grid3x3 },
+    { href: '/verify', label: t('verify'), icon: BadgeCheck },
+    { href: '/assignments', label: t('assignments'), icon: CalendarCheck },
+    { href: '/review', label: t('review'), icon: ClipboardCheck },
+    { href: '/reports', label: t('reports'), icon: FileDown },
+  ].map((destination) => ({ ...destination, group: t('supervise') }));
+  const forAdmins = [
+    { href: '/people', label: t('people'), icon: IdCard },
+    { href: '/imports', label: t('imports'), icon: FileUp },
+    { href: '/history', label: t('history'), icon: ScrollText },
+    { href: '/organization', label: t('organization'), icon: Building2 },
+  ].map((destination) => ({ ...destination, group: t('administer') }));
+  return [
+    ...forEveryone,
+    ...(role === 'worker' ? [] : forSupervisors),
+    ...(role === 'admin' ? forAdmins : []),
+  ];
 }

@@ -1,7 +1,10 @@
+import { actionsOffline } from './features/actions/offline';
+import { assetsOffline } from './features/assets/offline';
 import { Sessions } from './features/auth';
 import { certificatesOffline } from './features/certificates/offline';
 import { documentsOffline } from './features/documents/offline';
 import { loneWorkerOffline } from './features/lone-worker/offline';
+import { qualificationsOffline } from './features/qualifications/offline';
 import { submissionsOffline } from './features/submissions/offline';
 import { trainingOffline } from './features/training/offline';
 import { runInBackground } from './platform/background-task';
@@ -13,6 +16,9 @@ export const sessions = new Sessions([
   certificatesOffline,
   trainingOffline,
   loneWorkerOffline,
+  qualificationsOffline,
+  assetsOffline,
+  actionsOffline,
 ]);
 
 runInBackground(() => sessions.syncNow());

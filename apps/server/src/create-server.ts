@@ -4,15 +4,22 @@ import type { Feature } from './core/feature';
 import { listen } from './core/http/listen';
 import { startJobs } from './core/jobs';
 import { closeServices, openServices, type ServiceOptions } from './core/services';
+import { actions } from './features/actions';
 import { alerts } from './features/alerts';
+import { assets } from './features/assets';
+import { assignments } from './features/assignments';
+import { assistant } from './features/assistant';
 import { auth, authenticate } from './features/auth';
 import { certificates } from './features/certificates';
 import { documents } from './features/documents';
 import { folders } from './features/folders';
+import { imports } from './features/imports';
 import { loneWorker } from './features/lone-worker';
 import { organization } from './features/organization';
 import { people } from './features/people';
 import { privacy } from './features/privacy';
+import { qualifications } from './features/qualifications';
+import { reports } from './features/reports';
 import { submissions } from './features/submissions';
 import { templates } from './features/templates';
 import { training } from './features/training';
@@ -29,7 +36,14 @@ export const features: readonly Feature[] = [
   documents,
   training,
   loneWorker,
+  qualifications,
+  assets,
+  actions,
+  assistant,
   submissions,
+  assignments,
+  imports,
+  reports,
   privacy,
 ];
 

@@ -3,6 +3,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { TagMark } from './brand';
+import { Section } from './card';
 import { Icon, type Glyph } from './icon';
 import { List } from './list';
 import { Screen } from './screen';
@@ -17,6 +18,8 @@ export interface Destination {
   /** Where `label` is too long for a tab. */
   tabLabel?: string;
   icon: Glyph;
+  /** The heading that it is listed under. */
+  group?: string;
 }
 
 const TABS = 4;
@@ -62,6 +65,14 @@ const useStyles = makeStyles(({ colors, layout }) => ({
       } as const,
     }[layout],
   },
+  group: {
+    marginTop: space.sm,
+    paddingHorizontal: 20,
+    paddingTop: layout === 'desk' ? space.md : 0,
+    paddingBottom: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.inkRaised,
+  },
   raised: { backgroundColor: colors.inkRaised },
   current: { backgroundColor: colors.inkRaised, borderColor: colors.signal },
 }));
@@ -104,6 +115,11 @@ const leadsTo =
   ({ href }: Destination): boolean =>
     pathname === href || pathname.startsWith(`${href}/`);
 
+function inGroups(all: readonly Destination[]): [string | undefined, Destination[]][] {
+  const headings = [...new Set(all.map(({ group }) => group))];
+  return headings.map((heading) => [heading, all.filter(({ group }) => group === heading)]);
+}
+
 /** A phone's bottom tabs. */
 export function Tabs({ destinations }: { destinations: readonly Destination[] }): ReactNode {
   const t = useStrings();
@@ -132,23 +148,33 @@ export function SideBar({
   const t = useStrings();
   const styles = useStyles();
   const current = destinations.find(leadsTo(usePathname()));
+  const wide = useTheme().layout === 'desk';
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.side}>
       <View style={styles.brand}>
         <TagMark size={34} />
-        {useTheme().layout === 'desk' && (
+        {wide && (
           <Text variant="strong" color="onInk" numberOfLines={2}>
             {title}
           </Text>
         )}
       </View>
       <ScrollView>
-        {destinations.map((destination) => (
-          <Item
-            key={destination.href}
-            destination={destination}
-            current={destination === current}
-          />
+        {inGroups(destinations).map(([heading = '', listed]) => (
+          <View key={heading}>
+            {heading !== '' && (
+              <View style={styles.group}>
+                {wide && (
+                  <Text variant="eyebrow" color="onInkMuted">
+                    {heading}
+                  </Text>
+                )}
+              </View>
+            )}
+            {listed.map((one) => (
+              <Item key={one.href} destination={one} current={one === current} />
+            ))}
+          </View>
         ))}
       </ScrollView>
     </View>
@@ -158,17 +184,26 @@ export function SideBar({
 /** The destinations that a phone's tabs have no room for. */
 export function MoreScreen({ destinations }: { destinations: readonly Destination[] }): ReactNode {
   const t = useStrings();
-  const data = destinations
-    .slice(TABS)
-    .map((destination) => ({ ...destination, id: destination.href }));
   return (
     <Screen title={t('more')} kind="form">
-      <List
-        label={t('more')}
-        source={{ data }}
-        row={({ label, icon, href }) => ({ title: label, icon, href })}
-        empty={null}
-      />
+      {inGroups(destinations.slice(TABS)).map(([heading, listed]) => {
+        const list = (
+          <List
+            key="list"
+            label={heading ?? t('more')}
+            source={{ data: listed.map((one) => ({ ...one, id: one.href })) }}
+            row={({ label, icon, href }) => ({ title: label, icon, href })}
+            empty={null}
+          />
+        );
+        return heading ? (
+          <Section key={heading} title={heading}>
+            {list}
+          </Section>
+        ) : (
+          list
+        );
+      })}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTE } from '@safety/domain';
 import { Logger as JobLogger, run } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -5,8 +6,11 @@ import type { z } from 'zod';
 import type { Services } from './context';
 import { createPool } from './database/connect';
 
+const RECUR_EVERY_MS = 10 * MINUTE;
+
 export interface JobHandler {
   name: string;
+  recurs?: boolean;
   run(services: Services, payload: unknown): Promise<void>;
 }
 
@@ -32,6 +36,17 @@ export function job<Payload>(
   };
 }
 
+/**
+ * Work that every server queues every ten minutes. It finds what is due by the clock, and must be
+ * safe to run late, twice, and on two servers at once.
+ */
+export function recurring(
+  name: string,
+  work: (services: Services) => Promise<void>,
+): JobHandler & { run: typeof work } {
+  return { name, recurs: true, run: work };
+}
+
 export function jobLogger(log: Logger): JobLogger {
   const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
   return new JobLogger(() => (level, message) => log[levels[level]](message));
@@ -41,6 +56,7 @@ export function jobLogger(log: Logger): JobLogger {
 export async function startJobs(services: Services): Promise<() => Promise<void>> {
   const { settings, log, features } = services;
   const pgPool = createPool(settings.DATABASE_URL, log, { max: 4 });
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const runner = await run({
     pgPool,
     concurrency: 4,
@@ -48,12 +64,18 @@ export async function startJobs(services: Services): Promise<() => Promise<void>
     logger: jobLogger(log),
     parsedCronItems: [],
     taskList: Object.fromEntries(
-      features
-        .flatMap((feature) => feature.jobs ?? [])
-        .map((handler) => [handler.name, (payload: unknown) => handler.run(services, payload)]),
+      jobs.map((handler) => [handler.name, (payload: unknown) => handler.run(services, payload)]),
     ),
   });
+  const timer = setInterval(() => {
+    for (const { name } of jobs.filter(({ recurs }) => recurs)) {
+      runner
+        .addJob(name, {}, { jobKey: name, maxAttempts: 1 })
+        .catch((err: unknown) => log.error({ err }, `${name} could not be queued`));
+    }
+  }, RECUR_EVERY_MS);
   return async () => {
+    clearInterval(timer);
     await runner.stop();
     await pgPool.end();
   };

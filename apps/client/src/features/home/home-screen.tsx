@@ -2,8 +2,13 @@ import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
 import { formatDate, Screen, Section } from '../../ui';
 import { TwoColumns } from '../../ui/layout';
+import { MyActions } from '../actions';
+import { AssetNotices } from '../assets';
+import { AssignedForms } from '../assignments';
 import { CertificatesNeedingAttention } from '../certificates';
+import { DocumentsToSign } from '../documents';
 import { CheckInDue, WorkAloneLink } from '../lone-worker';
+import { MyReadiness, Reminders } from '../qualifications';
 import {
   DraftsToContinue,
   FailedSubmissions,
@@ -28,13 +33,19 @@ export function HomeScreen(): ReactNode {
           <>
             <CheckInDue />
             <FailedSubmissions />
+            <AssetNotices />
+            <MyReadiness />
+            <AssignedForms />
+            <MyActions />
             <DraftsToContinue />
+            <DocumentsToSign />
             <TrainingDue />
             <CertificatesNeedingAttention />
           </>
         }
         second={
           <>
+            <Reminders />
             <FormsToFillIn />
             <WorkAloneLink />
             <Section title={t('sync')}>

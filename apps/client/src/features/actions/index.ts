@@ -1,0 +1,1 @@
+export const MyActions = (): null => null;

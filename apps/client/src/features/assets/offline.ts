@@ -1,0 +1,3 @@
+import type { OfflineFeature } from '@safety/sync';
+
+export const assetsOffline: OfflineFeature = { commands: [] };

@@ -1,0 +1,1 @@
+export const DocumentsToSign = (): null => null;

@@ -1,0 +1,2 @@
+export const MyReadiness = (): null => null;
+export { Reminders } from './reminders/reminders';

@@ -1,0 +1,3 @@
+import type { Sample } from './people';
+
+export const addAssignments = (sample: Sample): Promise<unknown> => Promise.resolve(sample);

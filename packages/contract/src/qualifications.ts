@@ -1,0 +1,3 @@
+export * from './qualifications/qr';
+export * from './qualifications/reminders';
+export * from './qualifications/requirements';
