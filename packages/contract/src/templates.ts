@@ -30,7 +30,12 @@ const templateWriteSchema = z.object({
 });
 export type TemplateWrite = z.output<typeof templateWriteSchema>;
 
-export const templateSchema = templateWriteSchema.extend({ id, version: templateVersion });
+export const templateSchema = templateWriteSchema.extend({
+  id,
+  version: templateVersion,
+  /** It is offered to nobody. What was started on it can still be handed in. */
+  retired: z.boolean().default(false),
+});
 export type FormTemplate = z.output<typeof templateSchema>;
 
 /** The current version of each template. */
@@ -43,6 +48,16 @@ export const putTemplate = endpoint({
   access: admins,
   params: idParams,
   body: templateWriteSchema,
+  response: templateSchema,
+});
+
+export const fileTemplate = endpoint({
+  method: 'PUT',
+  path: '/templates/:id/filing',
+  summary: 'Move, retire or restore a form template. No version is published',
+  access: admins,
+  params: idParams,
+  body: z.object({ folderId: id.optional(), retired: z.boolean().optional() }),
   response: templateSchema,
 });
 

@@ -1,10 +1,17 @@
 import { templatesFeed, type FormTemplate } from '@safety/contract';
 import { feedCollection } from '@safety/sync';
+import { useMemo } from 'react';
 import { useRows } from '../../core';
 
 const templates = feedCollection(templatesFeed);
 
-/** The current version of each template. Undefined while they are read from the disk. */
-export function useTemplates(): readonly FormTemplate[] | undefined {
+/** The current version of each template, retired or not. Undefined while the disk is read. */
+export function useAllTemplates(): readonly FormTemplate[] | undefined {
   return useRows(templates);
+}
+
+/** The templates that can be started. */
+export function useTemplates(): readonly FormTemplate[] | undefined {
+  const all = useAllTemplates();
+  return useMemo(() => all?.filter(({ retired }) => !retired), [all]);
 }

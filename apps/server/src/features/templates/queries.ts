@@ -7,6 +7,7 @@ import type { OrgContext } from '../../core/context';
 import { jsonb, takeTurn } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
+import { notFound } from '../../core/http/refusals';
 import { checkFolderId } from '../folders';
 
 /** Each template at `version`, or else at its current one. */
@@ -19,7 +20,7 @@ function selectTemplates(
     .innerJoin('templateVersions', (join) =>
       join.onRef('templateVersions.orgId', '=', 'templates.orgId').onRef('templateId', '=', 'id'),
     )
-    .select(['id', 'folderId', sql<FieldDef[]>`fields`.as('fields')])
+    .select(['id', 'folderId', 'retired', sql<FieldDef[]>`fields`.as('fields')])
     .select(['templateVersions.title', 'templateVersions.language', 'templateVersions.version'])
     .where('templates.orgId', '=', orgId)
     .where((eb) => eb('templateVersions.version', '=', version ?? eb.ref('templates.version')));
@@ -72,5 +73,28 @@ export async function saveTemplate(
   }
   const action = unchanged ? 'moved' : 'published';
   await recordHistory(context, { kind: 'template', recordId: id, action, data: row });
-  return { ...write, id, version };
+  return { ...row, fields, id, retired: current?.retired ?? false };
+}
+
+export async function saveFiling(
+  context: OrgContext,
+  id: string,
+  filing: Partial<Pick<FormTemplate, 'folderId' | 'retired'>>,
+): Promise<FormTemplate> {
+  if (filing.folderId) await checkFolderId(context, filing.folderId);
+  await takeTurn(context, id);
+  const current = await readTemplate(context, id);
+  if (!current) throw notFound();
+  const { folderId = current.folderId, retired = current.retired } = filing;
+  if (folderId === current.folderId && retired === current.retired) return current;
+
+  const data = { folderId, retired };
+  await context.db
+    .updateTable('templates')
+    .set(data)
+    .where((eb) => eb.and({ orgId: context.orgId, id }))
+    .execute();
+  const action = retired === current.retired ? 'moved' : retired ? 'retired' : 'restored';
+  await recordHistory(context, { kind: 'template', recordId: id, action, data });
+  return { ...current, ...data };
 }
