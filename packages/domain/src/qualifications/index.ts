@@ -1,1 +1,3 @@
-export {};
+export * from './audience';
+export * from './readiness';
+export * from './standing';
