@@ -25,6 +25,8 @@ const summarySchema = z.object({
   title: z.string(),
   userId: id,
   assetId: id.nullable(),
+  // The default reads rows that a device stored before submissions had sites.
+  siteId: id.nullable().default(null),
   /** The other states exist only on a device. */
   state: z.literal('synced'),
   createdAt: instant,
@@ -54,6 +56,8 @@ export const createSubmission = endpoint({
     templateId: id,
     templateVersion,
     assetId: id.nullable().default(null),
+    /** Left out, it is the caller's own site. Null is no site. */
+    siteId: id.nullish(),
     values: formValues,
     // It may repeat the keys of the fields' own images.
     attachments: z

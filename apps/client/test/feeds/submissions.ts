@@ -5,6 +5,7 @@ export const rows = ({ ID, NOW }) => ({
     title: 'Ladder inspection',
     userId: ID,
     assetId: null,
+    siteId: null,
     state: 'synced',
     values: { text: 'Sound', number: 2.4, select: 'Yard', checkbox: true, calc: 4.8 },
     attachments: [],

@@ -28,6 +28,7 @@ export interface Caller extends Plan {
   id: string;
   orgId: string;
   role: Role;
+  siteId: string | null;
   sessionId: string;
   timeZone: string;
   /** The organization requires MFA, and this person has not set it up. */

@@ -44,6 +44,10 @@ export interface Feature {
   start?: (services: Services, senders: Senders) => Promise<() => Promise<void>>;
   /** Runs in the transaction that adds or changes the person. */
   onPersonChanged?: (context: OrgContext, change: PersonChange) => Promise<void>;
+  /** Runs in the transaction that creates, changes or deletes the team. */
+  onTeamChanged?: (context: OrgContext, teamId: string) => Promise<void>;
+  /** Runs in the transaction that retires the form or brings it back. */
+  onRetirementChanged?: (context: OrgContext, templateId: string) => Promise<void>;
   /** What an approved deletion request does to each of the feature's tables that refers to people. */
   erase?: Partial<Record<keyof DB, ErasureRule>>;
 }

@@ -21,7 +21,8 @@ import {
 import { queuedForms, submissions, type QueuedForm } from './offline';
 
 /** A submitted form, on the server or on its way there. */
-export interface SentForm extends Omit<Submission, 'userId' | 'state' | 'receivedAt'> {
+export interface SentForm extends Omit<Submission, 'userId' | 'siteId' | 'state' | 'receivedAt'> {
+  siteId?: string | null;
   receivedAt?: string;
   /** Present until the server has it. */
   entry?: Entry<QueuedForm>;

@@ -7,7 +7,7 @@ import type { Authenticate } from '../../core/http/admission';
 // As a subquery, the list's length stays unknown to the planner, which then keeps one plan for all.
 const findCallers = prepared<[sessionIds: string[], now: Instant], Caller>(
   'find-callers',
-  `select u.id, u.org_id as "orgId", u.role, s.id as "sessionId",
+  `select u.id, u.org_id as "orgId", u.role, u.site_id as "siteId", s.id as "sessionId",
           o.plan, o.plan_active as "planActive", o.time_zone as "timeZone",
           exists (select from mfa_policies p where p.org_id = u.org_id) and not exists (
             select from mfa_factors f where f.org_id = u.org_id and f.user_id = u.id

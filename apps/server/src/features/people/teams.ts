@@ -82,6 +82,7 @@ async function writeTeam(
   await redrawWorkingSets(context, affectedPeople(before, team));
   const action = deleted ? 'deleted' : before ? 'changed' : 'created';
   await recordHistory(context, { kind: 'team', recordId: team.id, action, data: team });
+  for (const { onTeamChanged } of context.features) await onTeamChanged?.(context, team.id);
 }
 
 export async function saveTeam(context: OrgContext, given: Team): Promise<Team> {

@@ -8,15 +8,34 @@ import { publishedForm } from '../templates';
 import { insertSubmission } from './insert';
 import { readableSubmissions, submissionFiles } from './queries';
 
+/** Without the times and a site that was left out, which may differ on each arrival. */
+function fingerprintOf(submission: Submission, { siteId }: SubmissionWrite): string {
+  const { userId, templateId, templateVersion, assetId, values, attachments } = submission;
+  const content = [userId, templateId, templateVersion, assetId, values, attachments];
+  return sha256(JSON.stringify(siteId ? [...content, siteId] : content));
+}
+
+/** A closed site is accepted, since the form may have waited on a device. */
+async function siteOf(
+  { db, orgId, caller }: CallerContext,
+  { siteId = caller.siteId }: SubmissionWrite,
+): Promise<string | null> {
+  if (siteId === null || siteId === caller.siteId) return siteId;
+  await db
+    .selectFrom('sites')
+    .select('id')
+    .where((eb) => eb.and({ orgId, id: siteId }))
+    .executeTakeFirstOrThrow(() => invalid({ siteId: 'Choose a site of this organization.' }));
+  return siteId;
+}
+
 async function storeOnce(
   context: CallerContext,
   submission: Submission,
+  fingerprint: string,
   defaults: FormValues,
 ): Promise<Submission> {
-  const { id, userId, templateId, templateVersion, assetId, values, attachments } = submission;
-  // Without the times, which are capped anew on each arrival.
-  const content = [userId, templateId, templateVersion, assetId, values, attachments];
-  const fingerprint = sha256(JSON.stringify(content));
+  const { id } = submission;
   if (await insertSubmission(context, submission, fingerprint, defaults)) return submission;
   return readableSubmissions(context)
     .where((eb) => eb.and({ id, fingerprint }))
@@ -57,6 +76,7 @@ export async function acceptSubmission(
     title,
     userId: caller.id,
     assetId: write.assetId,
+    siteId: await siteOf(context, write),
     state: 'synced',
     values,
     attachments: [...new Set(write.attachments)],
@@ -66,9 +86,12 @@ export async function acceptSubmission(
   };
   const defaults = rememberedAnswers(form, values);
   const images = imagesIn(form, values);
-  if (images.size + write.attachments.length === 0) return storeOnce(context, submission, defaults);
+  const fingerprint = fingerprintOf(submission, write);
+  if (images.size + write.attachments.length === 0) {
+    return storeOnce(context, submission, fingerprint, defaults);
+  }
   return inTransaction(context, async (tx) => {
-    const stored = await storeOnce(tx, submission, defaults);
+    const stored = await storeOnce(tx, submission, fingerprint, defaults);
     await attachAll(tx, submission, images);
     return stored;
   });

@@ -19,15 +19,15 @@ const STATEMENT = `
   with given as (
     select * from json_to_recordset($1) as (
       "orgId" uuid, id uuid, "userId" uuid, "templateId" uuid, "templateVersion" int, title text,
-      "assetId" uuid, "values" jsonb, attachments uuid[], "createdAt" timestamptz,
+      "assetId" uuid, "siteId" uuid, "values" jsonb, attachments uuid[], "createdAt" timestamptz,
       "submittedAt" timestamptz, "receivedAt" timestamptz, fingerprint text, defaults jsonb
     )
   ), added as (
     insert into submissions (
-      org_id, id, user_id, template_id, template_version, title, asset_id,
+      org_id, id, user_id, template_id, template_version, title, asset_id, site_id,
       answers, attachments, created_at, submitted_at, received_at, fingerprint
     )
-    select "orgId", id, "userId", "templateId", "templateVersion", title, "assetId",
+    select "orgId", id, "userId", "templateId", "templateVersion", title, "assetId", "siteId",
       "values", attachments, "createdAt", "submittedAt", "receivedAt", fingerprint
     from given order by id
     on conflict (org_id, id) do nothing

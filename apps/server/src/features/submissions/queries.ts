@@ -25,7 +25,7 @@ export function readableSummaries({
   return db
     .selectFrom('submissions')
     .select(['id', 'templateId', 'templateVersion', 'title', 'userId', 'assetId', state])
-    .select(['createdAt', 'submittedAt', 'receivedAt'])
+    .select(['siteId', 'createdAt', 'submittedAt', 'receivedAt'])
     .where('orgId', '=', orgId)
     .where(isReadable(caller, 'userId'));
 }
