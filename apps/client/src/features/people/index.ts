@@ -1,1 +1,2 @@
 export { useDirectory, useMembers, useTeams } from './data';
+export { PeopleAndTeams } from './people-and-teams';

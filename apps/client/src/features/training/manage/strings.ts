@@ -53,11 +53,7 @@ export const useManageStrings = defineStrings('course-management', {
 
     assign: 'Assign',
     assignTitle: 'Assign course',
-    teams: 'Teams',
     teamsHint: 'Everyone who is on the team now.',
-    chooseTeams: 'Choose teams',
-    people: 'People',
-    choosePeople: 'Choose people',
     dueOnHint: 'Whoever has the course already keeps their progress.',
     assigned_one: 'Assigned to {{count}} person.',
     assigned_other: 'Assigned to {{count}} people.',
