@@ -48,6 +48,8 @@ export interface Feature {
   onTeamChanged?: (context: OrgContext, teamId: string) => Promise<void>;
   /** Runs in the transaction that retires the form or brings it back. */
   onRetirementChanged?: (context: OrgContext, templateId: string) => Promise<void>;
+  /** Runs in the transaction that brings back a retired course or an archived document. */
+  onRestored?: (context: OrgContext, recordId: string) => Promise<void>;
   /** What an approved deletion request does to each of the feature's tables that refers to people. */
   erase?: Partial<Record<keyof DB, ErasureRule>>;
 }

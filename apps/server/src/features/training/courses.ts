@@ -70,6 +70,9 @@ async function writeCourse(
     action: before ? 'changed' : 'created',
     data: { ...values, packageKey },
   });
+  if (before?.retired && !retired) {
+    for (const { onRestored } of context.features) await onRestored?.(context, id);
+  }
   return selectCourses(context).where('courses.id', '=', id).executeTakeFirstOrThrow();
 }
 

@@ -31,7 +31,7 @@ export const useManageStrings = defineStrings('course-management', {
     reinstate: 'Reinstate',
     retireQuestion: 'Retire this course?',
     retireMessage:
-      'It can no longer be assigned, started or retaken. Attempts under way can be finished, and every result stays on record.',
+      'It can no longer be assigned, started or retaken. Attempts under way can be finished, and every result stays on record. If it is required of anyone, it stays required until you remove it under Requirements.',
 
     package: 'SCORM package',
     packageHint: 'A SCORM 1.2 or 2004 zip of up to 1 GB.',
