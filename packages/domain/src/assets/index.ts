@@ -1,1 +1,3 @@
-export {};
+export * from './content';
+export * from './label';
+export * from './tree';

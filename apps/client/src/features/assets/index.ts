@@ -1,1 +1,2 @@
+export { assetHrefOf } from '@safety/domain';
 export const AssetNotices = (): null => null;
