@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { putCertificate } from '@safety/contract';
+import { putCertificate, putCertificateType, verifyCertificate } from '@safety/contract';
 
 export function certificateInput({ id = randomUUID(), ...changes } = {}) {
   return {
@@ -17,5 +17,12 @@ export function certificateInput({ id = randomUUID(), ...changes } = {}) {
   };
 }
 
+export const saveType = (admin, { id = randomUUID(), ...changes } = {}) =>
+  admin.call(putCertificateType, { params: { id }, body: { name: 'First aid', ...changes } });
+
+export const verify = (person, { id, revision }) =>
+  person.call(verifyCertificate, { params: { id }, body: { revision } });
+
+/** With someone else's `userId`, it is verified at once. */
 export const saveCertificate = (person, changes = {}) =>
   person.call(putCertificate, certificateInput(changes));

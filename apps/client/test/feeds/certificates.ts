@@ -1,5 +1,13 @@
 export const rows = ({ ID, NOW }) => ({
+  certificateTypes: {
+    name: 'First aid',
+    spellings: ['OFA 1'],
+    topic: 'Emergencies',
+    validMonths: 36,
+    retired: false,
+  },
   certificates: {
+    typeId: ID,
     userId: ID,
     name: 'First aid',
     issuer: 'Harbour School',

@@ -25,6 +25,14 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
   return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 }
 
+/** The same day of a later month, or that month's last day. PostgreSQL adds months the same way. */
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+  const from = new Date(date);
+  const target = new Date(Date.UTC(from.getUTCFullYear(), from.getUTCMonth() + months + 1, 0));
+  target.setUTCDate(Math.min(from.getUTCDate(), target.getUTCDate()));
+  return target.toISOString().slice(0, 10);
+}
+
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY;
 }

@@ -1,5 +1,5 @@
 import { certificateStatus, type CertificateStatus } from '../certificates/status';
-import { dateIn, type CalendarDate } from '../time/calendar';
+import { addMonths, dateIn, type CalendarDate } from '../time/calendar';
 import type { Instant } from '../time/instants';
 
 export interface CoursePass {
@@ -7,14 +7,6 @@ export interface CoursePass {
   /** Null for a pass that never lapses. */
   goodThrough: CalendarDate | null;
   status: CertificateStatus;
-}
-
-/** The same day of a later month, or that month's last day. PostgreSQL adds months the same way. */
-function addMonths(date: CalendarDate, months: number): CalendarDate {
-  const from = new Date(date);
-  const target = new Date(Date.UTC(from.getUTCFullYear(), from.getUTCMonth() + months + 1, 0));
-  target.setUTCDate(Math.min(from.getUTCDate(), target.getUTCDate()));
-  return target.toISOString().slice(0, 10);
 }
 
 /** A pass lasts, runs out and lapses like a certificate issued on the day of the pass. */

@@ -17,7 +17,7 @@ export function CertificateCard({ certificate }: { certificate: ShownCertificate
         </Row>
         <Facts
           facts={[
-            { label: t('issuedOn'), value: formatDate(issuedOn) },
+            { label: t('issuedOn'), value: issuedOn ? formatDate(issuedOn) : t('notRecorded') },
             { label: t('expiresOn'), value: expiresOn ? formatDate(expiresOn) : t('noExpiry') },
             { label: t('issuer'), value: issuer },
           ]}

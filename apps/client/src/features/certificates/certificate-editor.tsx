@@ -12,7 +12,7 @@ function Editor({ existing }: { existing?: ShownCertificate }): ReactNode {
   const leave = useLeave('/certificates');
   const writes = useCertificateWrites();
   const form = useForm({
-    schema: certificateDetailsSchema,
+    schema: certificateDetailsSchema(existing),
     initial: {
       name: existing?.name ?? '',
       issuer: existing?.issuer ?? '',

@@ -1,5 +1,7 @@
 import { daysBetween } from '@safety/domain';
+import Archive from 'lucide-react-native/icons/archive';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BadgeX from 'lucide-react-native/icons/badge-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
@@ -16,24 +18,51 @@ export const STATUS_LOOKS = {
   expired: { icon: OctagonX, tone: 'danger' },
 } as const;
 
+export const VERDICT_LOOKS = {
+  verified: { icon: BadgeCheck, tone: 'valid' },
+  selfReported: { icon: UserPen, tone: 'muted' },
+  rejected: { icon: BadgeX, tone: 'danger' },
+} as const;
+
+type Standing = Pick<ShownCertificate, 'status' | 'verifiedAt'> &
+  Partial<Pick<ShownCertificate, 'rejectedAt' | 'supersededBy' | 'entry'>>;
+
+export function verdictOf({ verifiedAt, rejectedAt }: Standing): keyof typeof VERDICT_LOOKS {
+  if (verifiedAt) return 'verified';
+  return rejectedAt ? 'rejected' : 'selfReported';
+}
+
+/** The colour of its stripe. */
+export function certificateTone({
+  status,
+  rejectedAt,
+  supersededBy,
+}: Standing): RowContent['tone'] {
+  if (supersededBy) return 'muted';
+  return rejectedAt ? 'danger' : STATUS_LOOKS[status].tone;
+}
+
 /** Its status by date, whether anyone has checked it, and whether the server has it. */
-export function CertificateBadges({ certificate }: { certificate: ShownCertificate }): ReactNode {
+export function CertificateBadges({ certificate }: { certificate: Standing }): ReactNode {
   const t = useStrings();
-  const { status, verifiedAt, entry } = certificate;
+  const { status, supersededBy, entry } = certificate;
+  const verdict = verdictOf(certificate);
   return (
     <>
-      <Badge label={t(status)} {...STATUS_LOOKS[status]} />
-      {verifiedAt ? (
-        <Badge label={t('verified')} icon={BadgeCheck} tone="valid" />
+      {supersededBy ? (
+        <Badge label={t('superseded')} icon={Archive} tone="muted" />
       ) : (
-        <Badge label={t('selfReported')} icon={UserPen} tone="muted" />
+        <Badge label={t(status)} {...STATUS_LOOKS[status]} />
       )}
+      <Badge label={t(verdict)} {...VERDICT_LOOKS[verdict]} />
       {entry && <SyncBadge entry={entry} />}
     </>
   );
 }
 
-export function useExpiryText(): (certificate: ShownCertificate) => string {
+export function useExpiryText(): (
+  certificate: Pick<ShownCertificate, 'expiresOn' | 'status'>,
+) => string {
   const t = useStrings();
   const today = useToday();
   return ({ expiresOn, status }) => {
@@ -52,7 +81,7 @@ export function useCertificateRow(): (certificate: ShownCertificate) => RowConte
     title: certificate.name,
     subtitle: certificate.issuer,
     stamp: expiryText(certificate),
-    tone: STATUS_LOOKS[certificate.status].tone,
+    tone: certificateTone(certificate),
     badges: <CertificateBadges certificate={certificate} />,
     href: `/certificates?id=${certificate.id}`,
   });

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useApiList, useToday } from '../../core';
 import { Badge, Empty, List, Section, type ListSource } from '../../ui';
 import { STATUS_LOOKS, useCertificateRow } from './certificate-status';
-import { useStoredCertificates, withStatus, type ShownCertificate } from './data';
+import { useCertificates, withStatus, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 
 function Certificates({ source }: { source: ListSource<ShownCertificate> }): ReactNode {
@@ -25,7 +25,7 @@ function Certificates({ source }: { source: ListSource<ShownCertificate> }): Rea
 }
 
 export function MemberCertificates({ userId }: { userId: string }): ReactNode {
-  return <Certificates source={{ data: useStoredCertificates(userId) }} />;
+  return <Certificates source={{ data: useCertificates(userId) }} />;
 }
 
 export function PersonCertificates({ userId }: { userId: string }): ReactNode {
@@ -39,7 +39,7 @@ export function PersonCertificates({ userId }: { userId: string }): ReactNode {
 /** How many of a member's certificates are in each status, and how many nobody has checked. */
 export function CertificateCounts({ userId }: { userId: string }): ReactNode {
   const t = useStrings();
-  const held = useStoredCertificates(userId);
+  const held = useCertificates(userId);
   if (!held) return null;
   if (held.length === 0) return <Badge label={t('noCertificates')} icon={Award} tone="muted" />;
   const unchecked = held.filter(({ verifiedAt }) => !verifiedAt).length;

@@ -1,7 +1,8 @@
-import type { Certificate, CertificateDetails } from '@safety/contract';
+import type { Certificate, CertificateDetails, CertificateType } from '@safety/contract';
 import {
   certificateStatus,
   editTime,
+  typeFinder,
   type CalendarDate,
   type CertificateStatus,
 } from '@safety/domain';
@@ -9,11 +10,12 @@ import type { Entry } from '@safety/sync';
 import { useMemo } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useEntries, useMe, useRows, useSync, useToday } from '../../core';
+import { useNamedRows, type NamedRows } from '../../core/named-rows';
 import { compareNames } from '../../ui';
-import { certificates, saveCertificate } from './offline';
+import { certificates, certificateTypes, saveCertificate } from './offline';
 
 /** The server's row, with the changes that it has yet to confirm laid over it. */
-export interface ShownCertificate extends Omit<Certificate, 'userId' | 'rowVersion'> {
+export interface ShownCertificate extends Omit<Certificate, 'rowVersion'> {
   status: CertificateStatus;
   /** The oldest of those changes: the one being sent, or the one that failed. */
   entry?: Entry;
@@ -30,41 +32,51 @@ export function withStatus(
   return { ...row, status: certificateStatus(row.expiresOn, today) };
 }
 
-/** What the device holds of a team member's. */
-export function useStoredCertificates(userId: string): ShownCertificate[] | undefined {
-  const today = useToday();
-  const stored = useRows(certificates);
-  return useMemo(
-    () =>
-      stored
-        ?.filter((row) => row.userId === userId)
-        .map((row) => withStatus(row, today))
-        .sort(soonestFirst),
-    [stored, userId, today],
-  );
-}
+/** Offer only those that are not `retired` as a choice. */
+export const useCertificateTypes = (): NamedRows<CertificateType> | undefined =>
+  useNamedRows(certificateTypes);
 
-export function useMyCertificates(): ShownCertificate[] | undefined {
+/** Nobody has checked what the server has yet to see. */
+const UNCHECKED = {
+  verifiedAt: null,
+  verifiedBy: null,
+  rejectedAt: null,
+  rejectedBy: null,
+  rejectionReason: null,
+};
+const BLANK = { expiresOn: null, fileKey: null, deleted: false, revision: 0, supersededBy: null };
+
+/**
+ * What the device holds of one person's, or of everyone's, soonest expiry first. Superseded ones
+ * are among them, and so is one whose deletion was refused.
+ */
+export function useCertificates(holderId?: string): ShownCertificate[] | undefined {
   const { id: myId } = useMe();
   const today = useToday();
   const stored = useRows(certificates);
+  const types = useRows(certificateTypes);
   const entries = useEntries(saveCertificate);
 
   return useMemo(() => {
-    if (!stored) return undefined;
-    const mine = new Map<string, Omit<ShownCertificate, 'status'>>();
-    for (const row of stored) if (row.userId === myId) mine.set(row.id, row);
+    if (!stored || !types) return undefined;
+    const isWanted = (userId: string): boolean => !holderId || userId === holderId;
+    const held = new Map<string, Omit<ShownCertificate, 'status'>>();
+    for (const row of stored) if (isWanted(row.userId)) held.set(row.id, row);
     for (const entry of entries) {
       const { id } = entry.input.params;
-      const blank = { expiresOn: null, fileKey: null, verifiedAt: null, deleted: false };
-      mine.set(id, { ...blank, ...entry.input.body, id, entry: mine.get(id)?.entry ?? entry });
+      const { userId = myId, ...body } = entry.input.body;
+      if (!isWanted(userId)) continue;
+      const typeId = typeFinder(types)(body.name)?.id ?? null;
+      held.set(id, { ...BLANK, entry, ...held.get(id), ...UNCHECKED, ...body, id, userId, typeId });
     }
-    return [...mine.values()]
+    return [...held.values()]
       .filter(({ deleted, entry }) => !deleted || entry?.failure)
       .map((row) => withStatus(row, today))
       .sort(soonestFirst);
-  }, [stored, entries, myId, today]);
+  }, [stored, types, entries, holderId, myId, today]);
 }
+
+export const useMyCertificates = (): ShownCertificate[] | undefined => useCertificates(useMe().id);
 
 /** Undefined while loading; null if there is none. */
 export function useMyCertificate(id: string): ShownCertificate | null | undefined {

@@ -1,11 +1,19 @@
 import type { Feature } from '../../core/feature';
 import { erase } from './erase';
 import { certificateFiles, certificateSource } from './queries';
+import { startRenewals } from './renewals';
 import { routes } from './routes';
+import { typeSource } from './types';
+
+export { renewalOf } from './renewals';
+export { storeCertificates, type CertificateToStore } from './store-many';
+export { saveCertificateType } from './types';
+export { awaitsVerdict } from './verdicts';
 
 export const certificates: Feature = {
   routes,
-  feeds: [certificateSource],
+  jobs: [startRenewals],
+  feeds: [typeSource, certificateSource],
   fileRules: [certificateFiles],
   erase,
 };

@@ -1,0 +1,82 @@
+import {
+  certificateDetailsSchema,
+  check,
+  type Certificate,
+  type CertificateWrite,
+} from '@safety/contract';
+import { dateIn, typeFinder } from '@safety/domain';
+import type { CallerContext } from '../../core/context';
+import { attachFiles } from '../../core/files/attachments';
+import { judgeWrite } from '../../core/history';
+import { forbidden, invalid } from '../../core/http/refusals';
+import { isReadable } from '../people';
+import { certificateFiles } from './queries';
+import { settleRenewals } from './renewals';
+import { lockHolder, lockOne } from './turns';
+import { selectTypes } from './types';
+import { NO_VERDICT, recordVerdict } from './verdicts';
+
+/** What a verifier vouches for. Changing any of it makes a new revision, which nobody has checked. */
+const CONTENT = ['name', 'issuer', 'issuedOn', 'expiresOn', 'fileKey', 'deleted'] as const;
+
+async function checkMayWriteFor({ db, orgId, caller }: CallerContext, id: string): Promise<void> {
+  const holder = await db
+    .selectFrom('users')
+    .select('anonymous')
+    .where((eb) => eb.and({ orgId, id }))
+    .where(isReadable(caller, 'id'))
+    .executeTakeFirst();
+  if (!holder) {
+    throw forbidden('Only its holder, their supervisor or an admin can change this certificate.');
+  }
+  if (holder.anonymous)
+    throw forbidden('This person has been erased, so their records are closed.');
+}
+
+/** Answers with the row that stands afterwards, which is the stored one if this write is older. */
+export async function saveCertificate(
+  context: CallerContext,
+  id: string,
+  { userId: named, ...write }: CertificateWrite,
+): Promise<Certificate> {
+  const { db, orgId, caller, now } = context;
+  const stored = db
+    .selectFrom('certificates')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, id }));
+  await lockOne(context, id);
+  const current = await stored.executeTakeFirst();
+  const userId = current?.userId ?? named ?? caller.id;
+  if (userId !== caller.id) await checkMayWriteFor(context, userId);
+  if (named && named !== userId) throw invalid({ userId: 'A certificate cannot change hands.' });
+  const { problems } = check(certificateDetailsSchema(current), write);
+  if (problems && !write.deleted) throw invalid(problems);
+
+  await attachFiles(context, certificateFiles, id, write.fileKey ? [write.fileKey] : []);
+  const subject = { kind: 'certificate', recordId: id, subjectId: userId };
+  const updatedAt = await judgeWrite(context, { ...subject, write, current });
+  if (!updatedAt) return stored.executeTakeFirstOrThrow();
+
+  await lockHolder(context, userId);
+  const today = dateIn(caller.timeZone, now);
+  const isRevised = CONTENT.some((key) => write[key] !== current?.[key]);
+  const values = {
+    ...write,
+    updatedAt,
+    typeId: typeFinder(await selectTypes(context).execute())(write.name)?.id ?? null,
+    ...(isRevised && { ...NO_VERDICT, revision: (current?.revision ?? 0) + 1 }),
+    ...(write.expiresOn !== current?.expiresOn && { expiryKnownOn: today }),
+  };
+  const saved = await db
+    .insertInto('certificates')
+    .values({ ...values, orgId, id, userId })
+    .onConflict((row) => row.columns(['orgId', 'id']).doUpdateSet(values))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  // A write carries the whole content, so whoever makes it for someone else has seen all of it.
+  if (userId !== caller.id && !saved.deleted && !saved.verifiedAt) {
+    await recordVerdict(context, saved);
+  }
+  await settleRenewals(context, [saved, current ?? saved], today);
+  return stored.executeTakeFirstOrThrow();
+}
