@@ -123,3 +123,25 @@ jest.mock('expo-audio', () => {
   const player = { seekTo: jest.fn(), play: jest.fn() };
   return { player, createAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
 });
+
+// A test finds the view by its type, `NativeCamera`, and raises its events.
+jest.mock('expo-camera', () => {
+  const react = jest.requireActual('react');
+  const takePictureAsync = jest.fn(async () => ({ uri: 'file:///cache/shot.jpg' }));
+  return {
+    takePictureAsync,
+    scanFromURLAsync: jest.fn(async () => []),
+    Camera: {
+      requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+      getCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    },
+    CameraView({ ref, ...props }) {
+      react.useImperativeHandle(ref, () => ({ takePictureAsync }));
+      return react.createElement('NativeCamera', props);
+    },
+  };
+});
+jest.mock('expo-sharing', () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  shareAsync: jest.fn(async () => undefined),
+}));

@@ -9,7 +9,6 @@ export interface PickedFile {
   type: string;
 }
 
-export class CameraRefused extends Error {}
 export class UnreadablePhoto extends Error {}
 export class UnreadablePdf extends Error {}
 
@@ -17,8 +16,8 @@ export class UnreadablePdf extends Error {}
 const MAX_PIXELS = 2048 * 1536;
 const PDF_MARK = '%PDF';
 
-/** A desktop browser answers a request for the camera with its file dialog. */
-export const hasCamera = Platform.OS !== 'web' || matchMedia('(pointer: coarse)').matches;
+/** One that can be pointed at things, which a desktop's webcam cannot. */
+export const hasCamera = Platform.OS !== 'web' || matchMedia('(any-pointer: coarse)').matches;
 /** A browser's file dialog offers the photo library by itself. */
 export const hasPhotoLibrary = Platform.OS !== 'web';
 
@@ -55,19 +54,22 @@ async function photoOf(
 
 // Each of these answers null if the person backs out.
 
-export async function takePhoto(onChosen?: OnChosen): Promise<PickedFile | null> {
-  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) throw new CameraRefused();
-  return photoOf(
-    await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back }),
-    onChosen,
-  );
+/** `shot` is what the app's camera closes with. */
+export async function takenPhoto(
+  shot: Promise<string | undefined>,
+  onChosen?: OnChosen,
+): Promise<PickedFile | null> {
+  const uri = await shot;
+  if (!uri) return null;
+  onChosen?.();
+  return redraw(uri, 'image/jpeg');
 }
 
 export async function choosePhoto(onChosen?: OnChosen): Promise<PickedFile | null> {
   return photoOf(await ImagePicker.launchImageLibraryAsync(), onChosen);
 }
 
-/** The photo that was being taken or chosen when Android ended the app to free memory. */
+/** The photo that was being chosen when Android ended the app to free memory. */
 export async function recoverPhoto(onChosen?: OnChosen): Promise<PickedFile | null> {
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? photoOf(result, onChosen) : null;

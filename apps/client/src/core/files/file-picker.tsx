@@ -5,18 +5,18 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
-  CameraRefused,
   chooseFile,
   choosePhoto,
   hasCamera,
   hasPhotoLibrary,
   recoverPhoto,
-  takePhoto,
+  takenPhoto,
   UnreadablePdf,
   UnreadablePhoto,
   type PickedFile,
 } from '../../platform/pickers';
-import { Button, formatSize, Notice, Row, useErrorText, useProblemText } from '../../ui';
+import { Button, formatSize, Notice, Row, useErrorText, useOverlays, useProblemText } from '../../ui';
+import { PhotoCamera } from '../../ui/camera/photo-camera';
 import { Revealed } from '../../ui/field';
 import { useStrings } from '../strings';
 import { useSync } from '../sync-context';
@@ -50,11 +50,11 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   const errorText = useErrorText();
   const problemText = useProblemText();
   const { files } = useSync();
+  const { ask } = useOverlays();
   const [problem, setProblem] = useState<string>();
 
   function explain(error: unknown): string {
     if (error instanceof FileTooLarge) return t('tooLarge', { limit: formatSize(error.maxBytes) });
-    if (error instanceof CameraRefused) return t('cameraRefused');
     if (error instanceof WrongType)
       return t(types.includes('application/pdf') ? 'photoOrPdfOnly' : 'photoOnly');
     if (error instanceof UnreadablePdf) return t('unreadablePdf');
@@ -71,6 +71,9 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
     });
     return adding;
   }
+
+  const takePhoto: Picker = (onChosen) =>
+    takenPhoto(ask<string>((close) => <PhotoCamera close={close} />), onChosen);
 
   const keepPhoto = (pick: Picker): Promise<void> =>
     host?.leaveFor?.(() => keep(pick)) ?? keep(pick);
