@@ -24,6 +24,8 @@ export interface OfflineFeature {
   commands?: readonly Command[];
   /** The keys of the server's files that the device should hold, so that they open offline. */
   keptFiles?(store: DeviceStore, userId: string): Promise<string[]>;
+  /** After each pull, fetches what goes stale with time alone, which no feed would send. */
+  renew?(store: DeviceStore, call: Call, now: Instant): Promise<void>;
   /** Clears what the feature keeps for the account outside its store and shelf. */
   onSignOut?(userId: string): Promise<void>;
 }
@@ -194,6 +196,11 @@ export class Sync {
       await this.options.peers.exclusively('pull', this.pullChanges);
       this.update({ pullFailed: false });
       void this.fetchKeptFiles();
+      await Promise.allSettled(
+        this.options.features.map(async (feature) =>
+          feature.renew?.(this.store, this.plainCall, this.now()),
+        ),
+      );
     } catch {
       this.update({ pullFailed: true });
     }
