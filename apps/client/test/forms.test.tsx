@@ -8,10 +8,8 @@ import { sessions } from '../src/runtime';
 import { answerPulls, ID, me } from './fake-server';
 
 jest.mock('expo-image-picker', () => ({
-  CameraType: {},
-  requestCameraPermissionsAsync: async () => ({ granted: true }),
-  // The app is ended before the camera answers.
-  launchCameraAsync: jest.fn(() => new Promise(() => undefined)),
+  // The app is ended before the photo library answers.
+  launchImageLibraryAsync: jest.fn(() => new Promise(() => undefined)),
   getPendingResultAsync: async () => ({ assets: [{ uri: 'file:///cache/photo.heic' }] }),
 }));
 jest.mock('expo-image-manipulator', () => {
@@ -70,11 +68,11 @@ test('a signature is kept as the PNG that the drawing gives', async () => {
   await waitFor(() => expect(fileIn('signature')).toEqual(Uint8Array.of(0x89, 0x50, 0x4e, 0x47)));
 });
 
-test('a photo taken while the system ended the app joins the draft when it is reopened', async () => {
+test('a photo chosen while the system ended the app joins the draft when it is reopened', async () => {
   await openForm();
   fireEvent.changeText(screen.getByLabelText('The text'), 'Bent rung');
-  await userEvent.press(screen.getAllByText('Take photo')[0]);
-  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+  await userEvent.press(screen.getAllByText('Choose photo')[0]);
+  await waitFor(() => expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalled());
   screen.unmount();
 
   contents.set('file:///cache/a.jpg', 'the photo');

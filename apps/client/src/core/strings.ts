@@ -43,8 +43,6 @@ export const useStrings = defineStrings('core', {
     unreadablePdf: 'This PDF is empty or damaged. Download it again, or take a photo instead.',
     tooLarge: 'This file is over the limit of {{limit}}.',
     unreadablePhoto: 'This photo cannot be read. Try a JPEG or PNG.',
-    cameraRefused:
-      'The camera is turned off for this app. Allow it in the device’s settings, or choose a photo.',
     notFound: 'Page not found',
     notFoundMessage: 'This address leads nowhere. It may have been mistyped.',
     goHome: 'Go to Home',

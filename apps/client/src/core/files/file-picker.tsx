@@ -15,7 +15,15 @@ import {
   UnreadablePhoto,
   type PickedFile,
 } from '../../platform/pickers';
-import { Button, formatSize, Notice, Row, useErrorText, useOverlays, useProblemText } from '../../ui';
+import {
+  Button,
+  formatSize,
+  Notice,
+  Row,
+  useErrorText,
+  useOverlays,
+  useProblemText,
+} from '../../ui';
 import { PhotoCamera } from '../../ui/camera/photo-camera';
 import { Revealed } from '../../ui/field';
 import { useStrings } from '../strings';
@@ -73,7 +81,10 @@ export function FilePicker({ types, host, onAdded }: Props): ReactNode {
   }
 
   const takePhoto: Picker = (onChosen) =>
-    takenPhoto(ask<string>((close) => <PhotoCamera close={close} />), onChosen);
+    takenPhoto(
+      ask<string>((close) => <PhotoCamera close={close} />),
+      onChosen,
+    );
 
   const keepPhoto = (pick: Picker): Promise<void> =>
     host?.leaveFor?.(() => keep(pick)) ?? keep(pick);

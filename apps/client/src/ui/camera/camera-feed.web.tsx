@@ -9,7 +9,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { abilitiesOf, openCamera, setTorch } from '../../platform/camera-stream.web';
+import { abilitiesOf, openCamera, setTorch } from './camera-stream.web';
 import { readCode } from '../../platform/qr-reader.web';
 import type { CameraFeedProps } from './camera-feed';
 

@@ -26,7 +26,11 @@ export function CameraTrouble({ problem, why, onRetry }: Props): ReactNode {
       message={refused ? `${why} ${how}` : t(`${problem}Message`)}
     >
       {refused && !isWebBuild && (
-        <Button variant="primary" label={t('openSettings')} onPress={() => Linking.openSettings()} />
+        <Button
+          variant="primary"
+          label={t('openSettings')}
+          onPress={() => Linking.openSettings()}
+        />
       )}
       <Button label={t('tryAgain')} onPress={onRetry} />
     </Notice>

@@ -92,7 +92,13 @@ export function PhotoCamera({ close }: { close: (uri?: string) => void }): React
           <ThemeContext value={ON_INK}>
             <Row wrap>
               <Button grow label={t('retake')} icon={RotateCcw} onPress={() => setUri(undefined)} />
-              <Button grow variant="primary" label={t('use')} icon={Check} onPress={() => close(uri)} />
+              <Button
+                grow
+                variant="primary"
+                label={t('use')}
+                icon={Check}
+                onPress={() => close(uri)}
+              />
             </Row>
           </ThemeContext>
         ) : (

@@ -1,4 +1,4 @@
-import type { Abilities, CameraFeedProps, CameraProblem } from '../ui/camera/camera-feed';
+import type { Abilities, CameraFeedProps, CameraProblem } from './camera-feed';
 
 const PROBLEMS: Record<string, CameraProblem> = {
   NotAllowedError: 'refused',
