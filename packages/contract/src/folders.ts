@@ -6,9 +6,16 @@ import { id, idParams, label, pageOf, pageQuery, text } from './core/schemas';
 
 export const MAX_FOLDER_DEPTH = 20;
 
-const folderSchema = z.object({ id, orgId: id, parentId: id.nullable(), name: z.string() });
+const folderSchema = z.object({
+  id,
+  orgId: id,
+  parentId: id.nullable(),
+  name: z.string(),
+  archived: z.boolean().default(false),
+});
 export type Folder = z.infer<typeof folderSchema>;
 
+/** Only admins' devices hold archived folders. */
 export const foldersFeed = feed('folders', folderSchema);
 
 export const putFolder = endpoint({
@@ -21,9 +28,21 @@ export const putFolder = endpoint({
   response: folderSchema,
 });
 
+export const fileFolder = endpoint({
+  method: 'PUT',
+  path: '/folders/:id/filing',
+  summary:
+    'Rename or move a folder, or archive or restore it with its contents. What is left out stays as it is',
+  access: admins,
+  params: idParams,
+  body: z.object({ name: label, parentId: id.nullable(), archived: z.boolean() }).partial(),
+  response: folderSchema,
+});
+export type FolderFiling = z.output<typeof fileFolder.body>;
+
 const filed = z.object({ id, folderId: id, title: z.string() });
 const folderItemSchema = z.discriminatedUnion('type', [
-  folderSchema.extend({ type: z.literal('folder') }),
+  folderSchema.omit({ archived: true }).extend({ type: z.literal('folder') }),
   filed.extend({ type: z.literal('document'), kind: z.string(), fileKey: id }),
   filed.extend({ type: z.literal('template'), language: z.string(), version: z.int() }),
 ]);

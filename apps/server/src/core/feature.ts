@@ -22,6 +22,12 @@ export interface Erasure {
 /** `kept` is for a table that holds nothing of a person beyond their id and the record itself. */
 type ErasureRule = 'kept' | ((context: OrgContext, erasure: Erasure) => Promise<unknown>);
 
+type SetArchived = (
+  context: OrgContext,
+  ids: readonly string[],
+  archived: boolean,
+) => Promise<void>;
+
 /** A kind of alert, declared by the feature that raises it. Its hooks run in the response's transaction. */
 export interface AlertKind {
   name: string;
@@ -50,6 +56,8 @@ export interface Feature {
   onRetirementChanged?: (context: OrgContext, templateId: string) => Promise<void>;
   /** Runs in the transaction that brings back a retired course or an archived document. */
   onRestored?: (context: OrgContext, recordId: string) => Promise<void>;
+  /** Archives or restores what the feature keeps in folders, in the transaction that does so to a folder. */
+  setArchived?: Partial<Record<'document' | 'template', SetArchived>>;
   /** What an approved deletion request does to each of the feature's tables that refers to people. */
   erase?: Partial<Record<keyof DB, ErasureRule>>;
 }

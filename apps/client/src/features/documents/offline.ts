@@ -1,8 +1,10 @@
-import { documentsFeed, type Document } from '@safety/contract';
+import { documentsFeed, signDocument, signOffsFeed, type Document } from '@safety/contract';
 import {
+  command,
   deviceFiles,
   feedCollection,
   ownCollection,
+  putIfNewer,
   type DeviceStore,
   type OfflineFeature,
 } from '@safety/sync';
@@ -10,6 +12,22 @@ import { z } from 'zod';
 import { folders, pathFinder } from '../folders';
 
 export const documents = feedCollection(documentsFeed);
+export const signOffs = feedCollection(signOffsFeed);
+
+export const sendSignature = command({
+  name: 'signDocument',
+  version: 1,
+  endpoint: signDocument,
+  // Each signature is a record of its own, so one that is refused holds back no other.
+  record: ({ body }) => body.fileKey,
+  files: ({ body }) => [body.fileKey],
+  settle(signOff, { body }) {
+    const change = putIfNewer(signOffs, signOff);
+    if (!body.userId) return [change];
+    // An admin collects from anyone, and no pull would keep the row of someone off their teams current.
+    return [{ ...change, onlyIf: (stored) => Boolean(stored && change.onlyIf?.(stored)) }];
+  },
+});
 
 const choiceSchema = z.object({ id: z.string(), keep: z.boolean() });
 /** What the person has asked this device to keep or not to keep, by document or folder. */
@@ -28,8 +46,8 @@ export function keepRule(
     [...pathTo(subject.folderId), subject].reduce((kept, { id }) => chosen.get(id) ?? kept, false);
 }
 
-export function fileKeysOf({ fileKey, earlierFileKeys }: Document): string[] {
-  return [fileKey, ...earlierFileKeys];
+export function fileKeysOf({ revisions }: Document): string[] {
+  return revisions.map(({ fileKey }) => fileKey);
 }
 
 /** The key of the document's newest file that the device has stored. */

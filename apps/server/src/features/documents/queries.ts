@@ -1,75 +1,54 @@
 import {
   documentsFeed,
-  IMAGE_TYPES,
   MAX_DOCUMENT_BYTES,
   VIEWABLE_TYPES,
   type Document,
-  type DocumentWrite,
+  type DocumentRevision,
 } from '@safety/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
-import type { CallerContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
-import { attachFiles, readableFile, type FileRule } from '../../core/files/attachments';
-import { recordHistory } from '../../core/history';
-import { invalid } from '../../core/http/refusals';
-import { checkFolderId } from '../folders';
+import type { CallerContext, OrgContext } from '../../core/context';
+import type { DB } from '../../core/database/tables';
+import type { FileRule } from '../../core/files/attachments';
+import { notFound } from '../../core/http/refusals';
 
-export const documentSource = feedSource(documentsFeed, ({ db, orgId }) =>
-  db.selectFrom('documents').selectAll().where('orgId', '=', orgId),
+const revisions = sql<DocumentRevision[]>`array(
+  select json_build_object(
+    'revision', r.revision, 'fileKey', r.file_key, 'note', r.note, 'authorId', r.author_id,
+    'publishedAt', to_char(r.published_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  )
+  from document_revisions r where (r.org_id, r.document_id) = (documents.org_id, documents.id)
+  order by r.revision desc
+)`;
+
+function selectDocuments({ db, orgId }: OrgContext): SelectQueryBuilder<DB, 'documents', Document> {
+  return db
+    .selectFrom('documents')
+    .selectAll()
+    .select(revisions.as('revisions'))
+    .where('orgId', '=', orgId);
+}
+
+export function findDocument(context: OrgContext, id: string): Promise<Document | undefined> {
+  return selectDocuments(context).where('id', '=', id).executeTakeFirst();
+}
+
+export function readDocument(context: OrgContext, id: string): Promise<Document> {
+  return selectDocuments(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+}
+
+const seesArchive = ({ caller }: CallerContext): boolean => caller.role === 'admin';
+
+export const documentSource = feedSource(documentsFeed, (context) =>
+  selectDocuments(context)
+    .$castTo<Document & { xid: string }>()
+    .$if(!seesArchive(context), (all) => all.select('archived as gone')),
 );
 
 export const documentFiles: FileRule = {
   kind: 'document',
   maxBytes: MAX_DOCUMENT_BYTES,
   types: VIEWABLE_TYPES,
-  // Documents are open to the whole organization, and a rule is asked only about its own files.
-  mayRead: () => Promise.resolve(true),
+  mayRead: async (context, id) =>
+    seesArchive(context) || !(await readDocument(context, id)).archived,
 };
-
-/** A procedure may be a PDF or a picture. The other two kinds say which they are. */
-function checkKind(kind: Document['kind'], fileType: string): void {
-  const fitting = IMAGE_TYPES.includes(fileType) ? 'image' : 'pdf';
-  if (kind !== 'sop' && kind !== fitting) {
-    throw invalid({ kind: `Choose sop or ${fitting} for this file.` });
-  }
-}
-
-const CONTENT = ['folderId', 'title', 'kind', 'fileKey'] as const;
-
-export async function saveDocument(
-  context: CallerContext,
-  id: string,
-  write: DocumentWrite,
-): Promise<Document> {
-  const { db, orgId, now } = context;
-  await takeTurn(context, id);
-  const before = await db
-    .selectFrom('documents')
-    .selectAll()
-    .where((eb) => eb.and({ orgId, id }))
-    .executeTakeFirst();
-  if (before && CONTENT.every((key) => before[key] === write[key])) return before;
-
-  await checkFolderId(context, write.folderId);
-  await attachFiles(context, documentFiles, id, [write.fileKey]);
-  const file = await readableFile(context, write.fileKey);
-  checkKind(write.kind, file.type);
-
-  await recordHistory(context, {
-    kind: 'document',
-    recordId: id,
-    action: before ? 'changed' : 'created',
-    data: write,
-  });
-  const publishedAt = before?.fileKey === write.fileKey ? before.publishedAt : now;
-  const earlierFileKeys = (before ? [before.fileKey, ...before.earlierFileKeys] : []).filter(
-    (key) => key !== write.fileKey,
-  );
-  const values = { ...write, earlierFileKeys, fileSize: file.size, publishedAt };
-  return db
-    .insertInto('documents')
-    .values({ ...values, orgId, id })
-    .onConflict((row) => row.columns(['orgId', 'id']).doUpdateSet(values))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}

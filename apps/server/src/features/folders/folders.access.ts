@@ -1,4 +1,4 @@
-import { findFolderItems, listFolderItems, putFolder } from '@safety/contract';
+import { fileFolder, findFolderItems, listFolderItems, putFolder } from '@safety/contract';
 import type { AccessCase } from '@safety/testing/access-case';
 import { saveFolder } from '@safety/testing/folders';
 
@@ -15,6 +15,13 @@ export const cases: AccessCase[] = [
     endpoint: putFolder,
     by: 'admin',
     arrange: async (org) => ({ ...(await arrange(org)), body: { name: 'Renamed' } }),
+  },
+  {
+    endpoint: fileFolder,
+    by: 'admin',
+    arrange: async (org) => ({ ...(await arrange(org)), body: { archived: true } }),
+    colleague: 'allowed',
+    outsider: 'refused',
   },
   { ...openToAll, endpoint: listFolderItems, by: 'worker', outsider: 'refused' },
   { ...openToAll, endpoint: findFolderItems, by: 'worker' },

@@ -3,13 +3,19 @@ import { feedSource } from '../../core/changes/feed-source';
 import type { Feature } from '../../core/feature';
 import { routes } from './routes';
 
-export { checkFolderId } from './tree';
+export { markArchived } from './archive';
+export { hasEveryWord } from './items';
+export { checkFolderId, holdTree } from './tree';
 
 export const folders: Feature = {
   routes,
   feeds: [
-    feedSource(foldersFeed, ({ db, orgId }) =>
-      db.selectFrom('folders').selectAll().where('orgId', '=', orgId),
+    feedSource(foldersFeed, ({ db, orgId, caller }) =>
+      db
+        .selectFrom('folders')
+        .selectAll()
+        .$if(caller.role !== 'admin', (all) => all.select('archived as gone'))
+        .where('orgId', '=', orgId),
     ),
   ],
 };

@@ -4,17 +4,17 @@ import type { OrgContext } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 
 // Each row has the columns of all three types. The answer's schema keeps those of its own.
-const items = sql<{ orgId: string }>`(
-  select 'folder' as type, org_id, id, place, search_text,
+export const allItems = sql<{ orgId: string; archived: boolean }>`(
+  select 'folder' as type, org_id, id, archived, place, search_text,
     name, parent_id, null as title, null::uuid as folder_id,
     null as kind, null::uuid as file_key, null as language, null::integer as version
   from folders
   union all
-  select 'document', org_id, id, place, search_text,
+  select 'document', org_id, id, archived, place, search_text,
     title, folder_id, title, folder_id, kind::text, file_key, null, null
   from documents
   union all
-  select 'template', org_id, id, place, search_text,
+  select 'template', org_id, id, retired, place, search_text,
     title, folder_id, title, folder_id, null, null, language, version
   from templates
 )`;
@@ -34,9 +34,9 @@ export function readItems(
   cursor: string | undefined,
 ): Promise<Page<FolderItem>> {
   const query = db
-    .selectFrom(items.as('items'))
+    .selectFrom(allItems.as('items'))
     .selectAll()
-    .where('orgId', '=', orgId)
+    .where((eb) => eb.and({ orgId, archived: false }))
     .where(filter)
     .$castTo<FolderItem>();
   return readPage(query, { by: sql`place`, id: 'id' }, cursor);

@@ -1,13 +1,17 @@
-import { findFolderItems, listFolderItems, putFolder } from '@safety/contract';
+import { fileFolder, findFolderItems, listFolderItems, putFolder } from '@safety/contract';
 import { inTransaction } from '../../core/context';
 import { notFound } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
 import { hasEveryWord, isIn, readItems } from './items';
-import { findFolder, saveFolder } from './tree';
+import { findFolder, saveFiling, saveFolder } from './tree';
 
 export const routes = [
   route(putFolder, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveFolder(tx, { ...body, id: params.id, orgId: tx.orgId })),
+    inTransaction(context, (tx) => saveFolder(tx, params.id, body)),
+  ),
+
+  route(fileFolder, (context, { params, body }) =>
+    inTransaction(context, (tx) => saveFiling(tx, params.id, body)),
   ),
 
   route(listFolderItems, async (context, { params, query }) => {

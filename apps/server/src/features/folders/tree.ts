@@ -1,11 +1,16 @@
-import { MAX_FOLDER_DEPTH, type Folder } from '@safety/contract';
+import { MAX_FOLDER_DEPTH, type Folder, type FolderFiling } from '@safety/contract';
 import { sql } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
-import { invalid } from '../../core/http/refusals';
+import { invalid, notFound } from '../../core/http/refusals';
+import { setFolderArchived } from './archive';
 
-const NO_SUCH_FOLDER = 'Choose a folder of this organization.';
+/**
+ * Changes to folders and what is in them take turns. Two that are each sound could together make a
+ * cycle, or leave something in use inside an archived folder.
+ */
+export const holdTree = (context: OrgContext): Promise<void> => takeTurn(context, 'folders');
 
 export function findFolder({ db, orgId }: OrgContext, id: string): Promise<Folder | undefined> {
   return db
@@ -15,9 +20,18 @@ export function findFolder({ db, orgId }: OrgContext, id: string): Promise<Folde
     .executeTakeFirst();
 }
 
-/** Refuses a write whose `folderId` names no folder of the organization. */
-export async function checkFolderId(context: OrgContext, folderId: string): Promise<void> {
-  if (!(await findFolder(context, folderId))) throw invalid({ folderId: NO_SUCH_FOLDER });
+/** Refuses a write whose folder is not one in use. It holds the tree, so take other turns after it. */
+export async function checkFolderId(
+  context: OrgContext,
+  folderId: string,
+  field = 'folderId',
+): Promise<void> {
+  await holdTree(context);
+  const folder = await findFolder(context, folderId);
+  if (!folder) throw invalid({ [field]: 'Choose a folder of this organization.' });
+  if (folder.archived) {
+    throw invalid({ [field]: 'That folder is archived. Restore it, or choose another.' });
+  }
 }
 
 async function checkPlace({ db, orgId }: OrgContext, id: string, parentId: string): Promise<void> {
@@ -34,7 +48,6 @@ async function checkPlace({ db, orgId }: OrgContext, id: string, parentId: strin
     select array(select id from above) as above, (select max(level) from below) as height
   `.execute(db);
   for (const { above, height } of rows) {
-    if (above.length === 0) throw invalid({ parentId: NO_SUCH_FOLDER });
     if (above.includes(id)) throw invalid({ parentId: 'A folder cannot be inside itself.' });
     if (above.length + height > MAX_FOLDER_DEPTH) {
       throw invalid({ parentId: `Folders can be at most ${MAX_FOLDER_DEPTH} deep.` });
@@ -42,24 +55,43 @@ async function checkPlace({ db, orgId }: OrgContext, id: string, parentId: strin
   }
 }
 
-export async function saveFolder(context: OrgContext, folder: Folder): Promise<Folder> {
-  const { id, name, parentId } = folder;
-  // One turn for the whole tree: two moves that are each sound can make a cycle together.
-  await takeTurn(context, 'folders');
+export async function saveFolder(
+  context: OrgContext,
+  id: string,
+  { name, parentId }: Pick<Folder, 'name' | 'parentId'>,
+): Promise<Folder> {
+  await holdTree(context);
   const before = await findFolder(context, id);
   if (before?.name === name && before.parentId === parentId) return before;
-  if (parentId) await checkPlace(context, id, parentId);
+  if (parentId && parentId !== before?.parentId) {
+    await checkFolderId(context, parentId, 'parentId');
+    await checkPlace(context, id, parentId);
+  }
 
-  await context.db
+  const data = { name, parentId };
+  const action = before ? 'changed' : 'created';
+  await recordHistory(context, { kind: 'folder', recordId: id, action, data });
+  return context.db
     .insertInto('folders')
-    .values(folder)
-    .onConflict((row) => row.columns(['orgId', 'id']).doUpdateSet({ name, parentId }))
-    .execute();
-  await recordHistory(context, {
-    kind: 'folder',
-    recordId: id,
-    action: before ? 'changed' : 'created',
-    data: { name, parentId },
-  });
-  return folder;
+    .values({ ...data, id, orgId: context.orgId })
+    .onConflict((row) => row.columns(['orgId', 'id']).doUpdateSet(data))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function saveFiling(
+  context: OrgContext,
+  id: string,
+  filing: FolderFiling,
+): Promise<Folder> {
+  await holdTree(context);
+  const before = await findFolder(context, id);
+  if (!before) throw notFound();
+  const after = { ...before, ...filing };
+  await saveFolder(context, id, after);
+  if (after.archived !== before.archived) {
+    if (after.parentId) await checkFolderId(context, after.parentId, 'parentId');
+    await setFolderArchived(context, id, after.archived);
+  }
+  return after;
 }

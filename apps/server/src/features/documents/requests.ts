@@ -1,0 +1,135 @@
+import type { DocumentSigners } from '@safety/contract';
+import { sql } from 'kysely';
+import type { OrgContext } from '../../core/context';
+import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { recordHistory } from '../../core/history';
+import { conflict, invalid } from '../../core/http/refusals';
+import { readDocument } from './queries';
+
+async function record(
+  context: OrgContext,
+  recordId: string,
+  action: 'requested' | 'withdrawn',
+  who: keyof DocumentSigners,
+  changed: readonly { id: string }[],
+): Promise<void> {
+  if (changed.length === 0) return;
+  const data = { [who]: changed.map(({ id }) => id) };
+  await recordHistory(context, { kind: 'document', recordId, action, data });
+}
+
+/** Asks these people by name, in the caller's transaction. It is safe to repeat. */
+export async function askToSign(
+  context: OrgContext,
+  documentId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    insert into sign_offs (org_id, document_id, user_id, asked_by_name)
+    select distinct ${context.orgId}::uuid, ${documentId}::uuid, unnest(${userIds}::uuid[]), true
+    order by 3
+    on conflict (org_id, document_id, user_id) do update
+      set asked_by_name = true where not sign_offs.asked_by_name
+    returning user_id as id
+  `.execute(context.db);
+  await record(context, documentId, 'requested', 'userIds', rows);
+}
+
+/** Asks whoever is now on one of the document's teams, and stops asking whoever no longer is. */
+async function followTeams({ db, orgId }: OrgContext, documentId: string): Promise<void> {
+  await sql`
+    with members as (
+      select user_id from asked_teams join team_members using (org_id, team_id)
+      where org_id = ${orgId} and document_id = ${documentId}
+    ), asked as (
+      select user_id from sign_offs
+      where org_id = ${orgId} and document_id = ${documentId} and asked_by_team
+    )
+    insert into sign_offs (org_id, document_id, user_id, asked_by_team)
+    select ${orgId}, ${documentId}, * from (
+      select user_id, true from (table members except table asked) joined
+      union all
+      select user_id, false from (table asked except table members) gone
+    ) moved (user_id, is_member)
+    order by user_id
+    on conflict (org_id, document_id, user_id) do update set asked_by_team = excluded.asked_by_team
+  `.execute(db);
+}
+
+export async function onTeamChanged(context: OrgContext, teamId: string): Promise<void> {
+  const requests = await context.db
+    .selectFrom('askedTeams')
+    .select('documentId')
+    .where((eb) => eb.and({ orgId: context.orgId, teamId }))
+    .execute();
+  for (const { documentId } of requests) await followTeams(context, documentId);
+}
+
+async function checkSigners({ db, orgId }: OrgContext, signers: DocumentSigners): Promise<void> {
+  const { userIds, teamIds } = signers;
+  const teams = await db
+    .selectFrom('teams')
+    .select('id')
+    .where((eb) => eb.and({ orgId, deleted: false }))
+    .where(isAnyOf('id', teamIds))
+    .execute();
+  if (teams.length < new Set(teamIds).size) {
+    throw invalid({ teamIds: 'Choose teams of this organization.' });
+  }
+  const people = await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ orgId, active: true }))
+    .where(isAnyOf('id', userIds))
+    .execute();
+  if (people.length < new Set(userIds).size) {
+    throw invalid({ userIds: 'Choose active people of this organization.' });
+  }
+}
+
+export async function request(
+  context: OrgContext,
+  documentId: string,
+  signers: DocumentSigners,
+): Promise<void> {
+  // Changes to teams take the same turn, so nobody who joins at this moment is missed.
+  await takeTurn(context, 'people');
+  const { archived } = await readDocument(context, documentId);
+  if (archived) throw conflict('This document is archived, so nobody can be asked to sign it.');
+  await checkSigners(context, signers);
+
+  await askToSign(context, documentId, signers.userIds);
+  const { rows } = await sql<{ id: string }>`
+    insert into asked_teams
+    select ${context.orgId}, ${documentId}, unnest(${signers.teamIds}::uuid[])
+    on conflict do nothing returning team_id as id
+  `.execute(context.db);
+  await record(context, documentId, 'requested', 'teamIds', rows);
+  await followTeams(context, documentId);
+}
+
+export async function withdraw(
+  context: OrgContext,
+  documentId: string,
+  { userIds, teamIds, everyone }: DocumentSigners & { everyone: boolean },
+): Promise<void> {
+  const { db, orgId } = context;
+  await takeTurn(context, 'people');
+  await readDocument(context, documentId);
+  const people = await db
+    .updateTable('signOffs')
+    .set({ askedByName: false })
+    .where((eb) => eb.and({ orgId, documentId, askedByName: true }))
+    .$if(!everyone, (all) => all.where(isAnyOf('userId', userIds)))
+    .returning('userId as id')
+    .execute();
+  await record(context, documentId, 'withdrawn', 'userIds', people);
+  const teams = await db
+    .deleteFrom('askedTeams')
+    .where((eb) => eb.and({ orgId, documentId }))
+    .$if(!everyone, (all) => all.where(isAnyOf('teamId', teamIds)))
+    .returning('teamId as id')
+    .execute();
+  await record(context, documentId, 'withdrawn', 'teamIds', teams);
+  await followTeams(context, documentId);
+}
