@@ -1,7 +1,7 @@
 import { IMAGE_TYPES } from '@safety/contract';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Image, ScrollView, View } from 'react-native';
 import { IconButton } from './button';
 import { Notice } from './notice';
@@ -37,7 +37,7 @@ export function Thumbnail({ uri }: { uri: string | undefined }): ReactNode {
   return <Image aria-hidden source={uri ? { uri } : undefined} style={useStyles().thumbnail} />;
 }
 
-function ImageView({ uri, zoom, label, onError }: PdfViewProps & { label: string }): ReactNode {
+function ImageView({ uri, zoom, label, ...events }: PdfViewProps & { label: string }): ReactNode {
   const styles = useStyles();
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   return (
@@ -48,7 +48,7 @@ function ImageView({ uri, zoom, label, onError }: PdfViewProps & { label: string
             accessible
             aria-label={label}
             source={{ uri }}
-            onError={onError}
+            {...events}
             resizeMode="contain"
             style={{ width: width * zoom, height: height * zoom }}
           />
@@ -58,21 +58,27 @@ function ImageView({ uri, zoom, label, onError }: PdfViewProps & { label: string
   );
 }
 
-/** Shows a picture or a PDF that is on the device. It fills its parent. */
-export function FileView({
-  uri,
-  type,
-  label,
-}: {
+interface Props {
   uri: string;
   type: string;
   label: string;
-}): ReactNode {
+  /** Told whether the file is on the screen, as against loading, unreadable or gone. */
+  onShown?: (shown: boolean) => void;
+}
+
+/** Shows a picture or a PDF that is on the device. It fills its parent. */
+export function FileView({ uri, type, label, onShown }: Props): ReactNode {
   const t = useStrings();
   const styles = useStyles();
   const [zoom, setZoom] = useState(1);
   const [failed, setFailed] = useState(false);
   const onError = useCallback(() => setFailed(true), []);
+  const [loaded, setLoaded] = useState(false);
+  const onLoad = useCallback(() => setLoaded(true), []);
+  useEffect(() => {
+    onShown?.(loaded && !failed);
+    return () => onShown?.(false);
+  }, [onShown, loaded, failed]);
   const isImage = IMAGE_TYPES.includes(type);
 
   if (failed || !(isImage || type === 'application/pdf')) {
@@ -82,7 +88,7 @@ export function FileView({
       </Inset>
     );
   }
-  const view = { uri, zoom, onError };
+  const view = { uri, zoom, onLoad, onError };
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>

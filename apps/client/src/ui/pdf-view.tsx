@@ -8,10 +8,11 @@ export interface PdfViewProps {
   /** A file on the device. */
   uri: string;
   zoom: number;
+  onLoad: () => void;
   onError: () => void;
 }
 
-export function PdfView({ uri, zoom, onError }: PdfViewProps): ReactNode {
+export function PdfView({ uri, zoom, onLoad, onError }: PdfViewProps): ReactNode {
   const { colors } = useTheme();
   const pdf = useRef<PdfRef>(null);
   const [place, setPlace] = useState({ page: 1, pages: 0 });
@@ -24,7 +25,10 @@ export function PdfView({ uri, zoom, onError }: PdfViewProps): ReactNode {
         fitPolicy={0}
         scale={zoom}
         maxScale={4}
-        onLoadComplete={(pages) => setPlace(({ page }) => ({ page, pages }))}
+        onLoadComplete={(pages) => {
+          setPlace(({ page }) => ({ page, pages }));
+          onLoad();
+        }}
         onPageChanged={(page, pages) => setPlace({ page, pages })}
         onError={onError}
         style={{ flex: 1, backgroundColor: colors.page }}

@@ -121,7 +121,7 @@ function pageInView({ children, scrollTop, scrollHeight, clientHeight }: HTMLEle
   return 1 + (Array.from(children) as HTMLElement[]).findIndex(reachesView);
 }
 
-function Pages({ zoom, ...props }: OpenPdf & Omit<PdfViewProps, 'uri'>): ReactNode {
+function Pages({ zoom, ...props }: OpenPdf & Pick<PdfViewProps, 'zoom' | 'onError'>): ReactNode {
   const pages = props.pdf.numPages;
   const scroller = useRef<HTMLDivElement>(null);
   const [room, setRoom] = useState(0);
@@ -169,7 +169,7 @@ function Pages({ zoom, ...props }: OpenPdf & Omit<PdfViewProps, 'uri'>): ReactNo
   );
 }
 
-export function PdfView({ uri, ...props }: PdfViewProps): ReactNode {
+export function PdfView({ uri, onLoad, ...props }: PdfViewProps): ReactNode {
   const [opened, setOpened] = useState<OpenPdf>();
   const fail = useEffectEvent(props.onError);
   useEffect(() => {
@@ -181,6 +181,9 @@ export function PdfView({ uri, ...props }: PdfViewProps): ReactNode {
         () => undefined,
       );
   }, [uri]);
+  useEffect(() => {
+    if (opened) onLoad();
+  }, [opened, onLoad]);
 
   return opened ? <Pages {...opened} {...props} /> : <Loading />;
 }

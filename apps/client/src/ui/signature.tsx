@@ -59,13 +59,15 @@ async function pngOf(drawing: Svg): Promise<Uint8Array> {
 
 interface Props {
   title: string;
+  /** What the person declares by signing. */
+  statement?: string;
   /** If it rejects, the drawing stays on the pad. */
   onSigned: (png: Uint8Array) => Promise<void>;
   onCancel: () => void;
 }
 
 /** Shown with `useOverlays().ask`. */
-export function SignatureDialog({ title, onSigned, onCancel }: Props): ReactNode {
+export function SignatureDialog({ title, statement, onSigned, onCancel }: Props): ReactNode {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -138,6 +140,7 @@ export function SignatureDialog({ title, onSigned, onCancel }: Props): ReactNode
         </>
       }
     >
+      {statement !== undefined && <Text>{statement}</Text>}
       <Text color="muted">{t('how')}</Text>
     </Dialog>
   );

@@ -3,11 +3,17 @@ import { Failed, FileView, Inset, Loading, Progress } from '../../ui';
 import { useStrings } from '../strings';
 import { useFile } from './use-file';
 
+interface Props {
+  fileKey: string;
+  label: string;
+  onShown?: (shown: boolean) => void;
+}
+
 /** Fills a screen of the kind `fill` with a picture or PDF. */
-export function FileViewer({ fileKey, label }: { fileKey: string; label: string }): ReactNode {
+export function FileViewer({ fileKey, ...view }: Props): ReactNode {
   const t = useStrings();
   const { data, error, refetch, progress } = useFile(fileKey);
-  if (data) return <FileView key={data.uri} uri={data.uri} type={data.type} label={label} />;
+  if (data) return <FileView key={data.uri} uri={data.uri} type={data.type} {...view} />;
   if (error)
     return (
       <Inset>

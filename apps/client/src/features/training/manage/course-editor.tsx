@@ -1,26 +1,22 @@
-import {
-  courseDetailsSchema,
-  MAX_PACKAGE_BYTES,
-  NoConnection,
-  putCourse,
-  type Course,
-} from '@safety/contract';
+import { courseDetailsSchema, MAX_PACKAGE_BYTES, putCourse, type Course } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useEffect, useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { useApiWrite, useForm } from '../../../core';
-import type { PickedZip } from '../../../platform/choose-zip';
-import { Button, formatSize, Progress, Screen, TextField, useUnsavedGuard } from '../../../ui';
+import { UploadField, uploadSchema } from '../../../core/files/upload-field';
+import { useUpload } from '../../../core/files/use-upload';
+import type { PickedUpload } from '../../../platform/choose-upload';
+import { Button, Progress, Screen, TextField, useUnsavedGuard } from '../../../ui';
 import { useCourse } from '../data';
 import { NoCourse } from '../no-course';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';
-import { usePackageUpload } from './use-package-upload';
-import { ZipField } from './zip-field';
 
 const COURSES = '/training/courses';
+const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed'];
 const UNPACKING_TIMEOUT_MS = 5 * MINUTE;
 
 const { title, topic, validMonths } = courseDetailsSchema.shape;
@@ -37,12 +33,10 @@ function Editor({ course }: { course?: Course }): ReactNode {
   const t = useManageStrings();
   const words = useStrings();
   const write = useApiWrite();
-  const upload = usePackageUpload();
+  const upload = useUpload();
   const [id] = useState(() => course?.id ?? uuid());
   const [saved, setSaved] = useState(false);
-  const pickedZip = z
-    .object({ uri: z.string(), name: z.string(), size: z.number() })
-    .refine(({ size }) => size <= MAX_PACKAGE_BYTES, t('tooLarge'));
+  const pickedZip = uploadSchema(MAX_PACKAGE_BYTES, t('tooLarge'));
   const form = useForm({
     // The zip stands where its key will, so that the server's reason for refusing it lands on its field.
     schema: typedDetails.extend({
@@ -51,7 +45,7 @@ function Editor({ course }: { course?: Course }): ReactNode {
         : pickedZip,
     }),
     initial: {
-      packageKey: null as PickedZip | null,
+      packageKey: null as PickedUpload | null,
       title: course?.title ?? '',
       topic: course?.topic ?? '',
       validMonths: String(course?.validMonths ?? ''),
@@ -59,14 +53,14 @@ function Editor({ course }: { course?: Course }): ReactNode {
     async save({ packageKey: zip, ...details }) {
       const body = {
         ...details,
-        packageKey: typeof zip === 'string' ? zip : await upload.send(zip),
+        packageKey: typeof zip === 'string' ? zip : (await upload.send(zip)).key,
       };
       await write(putCourse, { params: { id }, body }, { timeoutMs: UNPACKING_TIMEOUT_MS }).catch(
         upload.forgetIfRefused,
       );
       setSaved(true);
     },
-    explain: (error) => (error instanceof NoConnection ? t('uploadBroke') : undefined),
+    explain: upload.explain,
   });
   // Leaving ends an upload, so the guard stays up until the course is saved.
   useUnsavedGuard((form.unsaved || form.submitting) && !saved);
@@ -74,32 +68,25 @@ function Editor({ course }: { course?: Course }): ReactNode {
     if (saved) router.dismissTo(`${COURSES}?id=${id}`);
   }, [saved, id]);
 
-  const zip = form.submitting ? form.values.packageKey : null;
-  const sending = zip !== null && upload.sentBytes < zip.size;
-  const progress = zip && (
-    <Progress
-      label={
-        sending
-          ? t('uploading', { done: formatSize(upload.sentBytes), size: formatSize(zip.size) })
-          : t('checking')
-      }
-      fraction={sending ? upload.sentBytes / zip.size : 1}
-    />
-  );
+  const checking = form.submitting && form.values.packageKey;
+  const notice = checking ? <Progress label={t('checking')} fraction={1} /> : form.notice;
   return (
     <Screen
       kind="form"
       title={t(course ? 'editTitle' : 'add')}
       parent={COURSES}
-      notice={progress ?? form.notice}
+      notice={upload.progress ?? notice}
       actions={
         <>
-          {sending && <Button grow label={t('cancelUpload')} onPress={upload.cancel} />}
+          {upload.cancelButton}
           <Button grow variant="primary" label={t('save')} onPress={form.submit} />
         </>
       }
     >
-      <ZipField
+      <UploadField
+        types={ZIP_TYPES}
+        icon={FileArchive}
+        chooseLabel={t('chooseZip')}
         label={t(course ? 'newPackage' : 'package')}
         hint={t(course ? 'newPackageHint' : 'packageHint')}
         mark={course && 'optional'}

@@ -38,7 +38,6 @@ export const useManageStrings = defineStrings('course-management', {
     newPackage: 'New version',
     newPackageHint: 'Attempts under way keep the version that they began with.',
     chooseZip: 'Choose zip',
-    chooseAnother: 'Choose another',
     tooLarge: 'The package is over the limit of 1 GB.',
     courseTitle: 'Title',
     titleHint: 'Leave it empty to use the title in the package.',
@@ -46,10 +45,7 @@ export const useManageStrings = defineStrings('course-management', {
     validMonths: 'Months that a pass lasts',
     validMonthsHint:
       'Leave it empty if a pass never expires. A change also holds for passes already earned.',
-    uploading: 'Uploading: {{done}} of {{size}}',
     checking: 'Checking and unpacking the package',
-    cancelUpload: 'Cancel upload',
-    uploadBroke: 'The upload did not finish. What you entered is kept: save to try again.',
 
     assign: 'Assign',
     assignTitle: 'Assign course',
