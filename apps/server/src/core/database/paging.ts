@@ -16,6 +16,13 @@ export function decodeCursor<T>(schema: z.ZodType<T>, cursor: string): T | undef
   }
 }
 
+/** Refuses text that is not such a cursor. */
+export function positionIn<T>(schema: z.ZodType<T>, cursor: string): T {
+  const position = decodeCursor(schema, cursor);
+  if (position === undefined) throw invalid({ cursor: 'Give the nextCursor of an earlier page.' });
+  return position;
+}
+
 const positionSchema = z.tuple([z.string(), z.string()]);
 
 interface Order {
@@ -33,8 +40,7 @@ export async function readPage<DB, Table extends keyof DB, Row extends { id: str
   cursor: string | undefined,
 ): Promise<Page<Row>> {
   if (cursor) {
-    const position = decodeCursor(positionSchema, cursor);
-    if (!position) throw invalid({ cursor: 'Give the nextCursor of an earlier page.' });
+    const position = positionIn(positionSchema, cursor);
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     query = query.where(sql<boolean>`(${by}, ${sql.ref(id)}) ${beyond} (${sql.join(position)})`);
   }
