@@ -1,6 +1,6 @@
 import type { CompiledForm } from './compile';
+import { imagesIn } from './contents';
 import type { FormValues, Problem } from './field';
-import { fieldRules } from './field-rules';
 import type { DecimalMark } from './numbers';
 import { Sheet } from './sheet';
 
@@ -9,6 +9,8 @@ export const TOO_MANY_ATTACHMENTS: Problem = {
   message: 'A form takes at most {{max}} photos and files.',
   values: { max: MAX_ATTACHMENTS },
 };
+/** Groups could otherwise make a small request's refusal run to megabytes. */
+const MAX_PROBLEMS = 1000;
 
 export interface FormContent {
   values: FormValues;
@@ -16,26 +18,11 @@ export interface FormContent {
   attachments: readonly string[];
 }
 
-/** The file key in each photo and signature field, by the field's key. */
-export function imagesIn({ fields }: CompiledForm, values: FormValues): Map<string, string> {
-  const images = new Map<string, string>();
-  for (const { key, type } of fields.values()) {
-    const value = values[key];
-    if (fieldRules[type].image && typeof value === 'string') images.set(key, value);
-  }
-  return images;
-}
-
 /** Photos and loose files count, each once. Signatures do not. */
 export function countAttachments(form: CompiledForm, { values, attachments }: FormContent): number {
-  const images = imagesIn(form, values);
-  const inFields = new Set(images.values());
-  const counted = new Set(attachments.filter((fileKey) => !inFields.has(fileKey)));
-  for (const [key, fileKey] of images) {
-    const type = form.fields.get(key)?.type;
-    if (type && fieldRules[type].image === 'counted') counted.add(fileKey);
-  }
-  return counted.size;
+  const signatures = new Set(attachments.length > 0 ? imagesIn(form, values, 'signature').values() : []);
+  const loose = attachments.filter((fileKey) => !signatures.has(fileKey));
+  return new Set([...loose, ...imagesIn(form, values, 'photo').values()]).size;
 }
 
 export type CheckedAnswers =
@@ -44,7 +31,7 @@ export type CheckedAnswers =
 
 /**
  * Gives the values to store, with every calculation done afresh, or else the problems by their
- * path in a submission, as `values.height`, in the form's order.
+ * path in a submission, as `values.height` or `values.tasks.2.hazard`, in the form's order.
  */
 export function checkAnswers(
   form: CompiledForm,
@@ -52,19 +39,17 @@ export function checkAnswers(
   decimalMark?: DecimalMark,
 ): CheckedAnswers {
   const sheet = new Sheet(form, answers, decimalMark);
-  const values: FormValues = {};
-  const problems: Record<string, Problem> = {};
-  for (const { key, type } of form.fields.values()) {
-    const { value, problem } = sheet.cell(key);
-    if (problem) problems[`values.${key}`] = problem;
-    else if (value !== null || type === 'calc') values[key] = value;
+  const values = sheet.values();
+  const problems: [string, Problem][] = [];
+  for (const [path, problem] of sheet.problems()) {
+    if (problems.push([`values.${path}`, problem]) === MAX_PROBLEMS) break;
   }
   const unknown = Object.keys(answers).find((key) => !form.fields.has(key));
   if (unknown !== undefined) {
-    problems[`values.${unknown}`] = { message: 'This version of the form has no such field.' };
+    problems.push([`values.${unknown}`, { message: 'This version of the form has no such field.' }]);
   }
   if (countAttachments(form, { values, attachments }) > MAX_ATTACHMENTS) {
-    problems.attachments = TOO_MANY_ATTACHMENTS;
+    problems.push(['attachments', TOO_MANY_ATTACHMENTS]);
   }
-  return Object.keys(problems).length > 0 ? { problems } : { values };
+  return problems.length > 0 ? { problems: Object.fromEntries(problems) } : { values };
 }

@@ -1,105 +1,104 @@
+import { definitionProblems, inputProblem, placeFields, type Placed } from './definitions';
 import type { FieldDef, Problem } from './field';
-import { fieldRules } from './field-rules';
 import { compileFormula, type Formula } from './formula';
+import { MAX_ROWS } from './readers';
 
+/** Columns count. */
 export const MAX_FIELDS = 1000;
-/** Bounds the work that one submission can ask of the server. */
+// These two bound the work that one template, and one submission, can ask of the server.
 const MAX_LENGTH_OF_ALL_FORMULAS = 100_000;
+const MAX_OPERATIONS = 100_000;
 
-const KEY = /^[a-z_]\w{0,63}$/i;
-/** Words that the formula parser does not read as a name. */
-const RESERVED = ['true', 'false', 'null', 'this'];
-
-export interface Calculation extends Formula {
-  key: string;
+/** One field or column, with what it is worked out from. */
+export interface Step extends Placed {
+  formula?: Formula;
+  /** The keys that its formula, its condition and its parent have: outside its row, and in it. */
+  needs: readonly string[];
+  needsInRow: readonly string[];
 }
 
 /** A template version, ready to be filled in. It holds no answers, so any number may share it. */
 export interface CompiledForm {
-  /** By key, in the template's order. */
+  /** By key, in the template's order. Columns are inside their groups. */
   fields: ReadonlyMap<string, FieldDef>;
-  /** Each comes after those that it uses. */
-  calculations: readonly Calculation[];
+  /** Every field and column by key, each after those that it needs. */
+  steps: ReadonlyMap<string, Step>;
 }
 
 export type Compiled =
   | { form: CompiledForm; problems?: undefined }
   | { form?: undefined; problems: Record<string, Problem> };
 
-function keyProblem(key: string, earlier: CompiledForm['fields']): string | undefined {
-  if (!KEY.test(key)) return 'Use up to 64 letters, digits and underscores, with no digit first.';
-  if (key in Object.prototype || RESERVED.includes(key)) return 'This key is reserved.';
-  return earlier.has(key) ? 'Another field has this key.' : undefined;
-}
-
-function inputProblem({ keys }: Formula, fields: CompiledForm['fields']): Problem | undefined {
-  for (const key of keys) {
-    const type = fields.get(key)?.type;
-    if (!type) return { message: 'No field has the key “{{key}}”.', values: { key } };
-    if (!fieldRules[type].numeric) {
-      return { message: '“{{key}}” is not a number field.', values: { key } };
-    }
-  }
-  return undefined;
-}
-
-/** Puts each calculation after its inputs, and names those at which a circle closes. */
-function sortByNeed(all: ReadonlyMap<string, Calculation>): {
-  sorted: Calculation[];
-  circular: Set<string>;
-} {
-  const entered = new Set<string>();
-  const sorted = new Set<Calculation>();
-  const circular = new Set<string>();
-  function visit(key: string): void {
-    const calculation = all.get(key);
-    if (!calculation || sorted.has(calculation)) return;
-    if (entered.has(key)) return void circular.add(key);
-    entered.add(key);
-    for (const input of calculation.keys) visit(input);
-    sorted.add(calculation);
+/** Puts each step after those that it needs, and names a calculation in each circle. */
+function sortByNeed(all: ReadonlyMap<string, Step>): { sorted: Map<string, Step>; circular: Step[] } {
+  const entered = new Set<Step>();
+  const sorted = new Map<string, Step>();
+  const circular: Step[] = [];
+  // A condition looks only backwards, so every circle passes through the latest formula.
+  function visit(key: string, latestFormula?: Step): void {
+    const step = all.get(key);
+    if (!step || sorted.has(key)) return;
+    const calculation = step.formula ? step : latestFormula;
+    if (entered.has(step)) return void (calculation && circular.push(calculation));
+    entered.add(step);
+    for (const need of [...step.needs, ...step.needsInRow]) visit(need, calculation);
+    sorted.set(key, step);
   }
   for (const key of all.keys()) visit(key);
-  return { sorted: [...sorted], circular };
+  return { sorted, circular };
+}
+
+const formulaText = ({ type, formula }: FieldDef): string | undefined =>
+  type === 'calc' ? (formula ?? '') : undefined;
+
+function sizeProblem(placed: readonly Placed[]): Problem | undefined {
+  if (placed.length > MAX_FIELDS) {
+    const message = 'A form takes at most {{max}} fields, counting those in groups.';
+    return { message, values: { max: MAX_FIELDS } };
+  }
+  const length = placed.reduce((sum, { field }) => sum + (formulaText(field)?.length ?? 0), 0);
+  const max = MAX_LENGTH_OF_ALL_FORMULAS;
+  const message = 'Use at most {{max}} characters in all formulas together.';
+  return length > max ? { message, values: { max } } : undefined;
 }
 
 /** Checks a template's fields and compiles its formulas. Problems are by path, as `fields.3.formula`. */
 export function compileForm(definitions: readonly FieldDef[]): Compiled {
+  const everyField = placeFields(definitions);
+  const tooLarge = sizeProblem(everyField);
+  if (tooLarge) return { problems: { fields: tooLarge } };
+
+  const all = new Map([...everyField].reverse().map((placed) => [placed.field.key, placed]));
   const problems: Record<string, Problem> = {};
-  const fields = new Map<string, FieldDef>();
-  for (const [index, field] of definitions.entries()) {
-    const message = keyProblem(field.key, fields);
-    const found = { ...fieldRules[field.type].checkDefinition?.(field) };
-    if (message) found.key = { message };
+  const steps = new Map<string, Step>();
+  let operations = 0;
+  for (const placed of everyField) {
+    const { field, path, group, parent } = placed;
+    const found = definitionProblems(placed, all);
+    const text = formulaText(field);
+    const compiled = text === undefined ? undefined : compileFormula(text);
+    const formula = compiled && 'evaluate' in compiled ? compiled : undefined;
+    if (compiled) found.formula = 'message' in compiled ? compiled : inputProblem(compiled, placed, all);
     for (const [name, problem] of Object.entries(found)) {
-      problems[`fields.${index}.${name}`] = problem;
+      if (problem) problems[`${path}.${name}`] = problem;
     }
-    fields.set(field.key, field);
+    const condition = found.showIf ? undefined : field.showIf;
+    const keys = [parent, condition?.key, ...(formula?.keys ?? [])].filter((key) => key !== undefined);
+    const inRow = (key: string): boolean => group !== undefined && all.get(key)?.group === group;
+    const needs = keys.filter((key) => !inRow(key));
+    steps.set(field.key, { ...placed, formula, needs, needsInRow: keys.filter(inRow) });
+    operations += (formula?.operations ?? 0) * (group ? MAX_ROWS : 1);
+  }
+  if (operations > MAX_OPERATIONS) {
+    problems.fields = { message: 'The formulas in repeating groups are too long. Shorten or remove some.' };
   }
 
-  const calculated = [...definitions.entries()].filter(([, { type }]) => type === 'calc');
-  const length = calculated.reduce((sum, [, { formula }]) => sum + (formula?.length ?? 0), 0);
-  if (length > MAX_LENGTH_OF_ALL_FORMULAS) {
-    const message = 'Use at most {{max}} characters in all formulas together.';
-    return {
-      problems: { ...problems, fields: { message, values: { max: MAX_LENGTH_OF_ALL_FORMULAS } } },
-    };
+  const { sorted, circular } = sortByNeed(steps);
+  for (const { path } of circular) {
+    problems[`${path}.formula`] ??= { message: 'This formula depends on its own result.' };
   }
-
-  const calculations = new Map<string, Calculation>();
-  for (const [index, { key, formula: text }] of calculated) {
-    const formula = compileFormula(text ?? '');
-    const problem = 'message' in formula ? formula : inputProblem(formula, fields);
-    if (problem) problems[`fields.${index}.formula`] = problem;
-    if ('evaluate' in formula) calculations.set(key, { ...formula, key });
-  }
-  const { sorted, circular } = sortByNeed(calculations);
-  for (const [index] of calculated.filter(([, { key }]) => circular.has(key))) {
-    problems[`fields.${index}.formula`] ??= { message: 'This formula depends on its own result.' };
-  }
-  return Object.keys(problems).length > 0
-    ? { problems }
-    : { form: { fields, calculations: sorted } };
+  if (Object.keys(problems).length > 0) return { problems };
+  return { form: { fields: new Map(definitions.map((field) => [field.key, field])), steps: sorted } };
 }
 
 /** For a published version, which was checked before it was stored. */

@@ -1,6 +1,6 @@
 import type { CompiledForm } from './compile';
 import type { FormValues } from './field';
-import { fieldRules, readAnswer } from './field-rules';
+import { isRemembered, readAnswer } from './field-rules';
 
 /**
  * The answers that carry over from one form to the next. It picks them out of a submission, and
@@ -9,9 +9,9 @@ import { fieldRules, readAnswer } from './field-rules';
 export function rememberedAnswers({ fields }: CompiledForm, values: FormValues): FormValues {
   const remembered: FormValues = {};
   for (const field of fields.values()) {
-    if (!fieldRules[field.type].remembered || field.remember === false) continue;
-    const { value } = readAnswer(field, values[field.key] ?? null, '.');
-    if (value) remembered[field.key] = value;
+    if (!isRemembered(field.type) || field.remember === false) continue;
+    const { value, problem } = readAnswer(field, values[field.key] ?? null, '.');
+    if (value && !problem) remembered[field.key] = value;
   }
   return remembered;
 }

@@ -21,7 +21,17 @@ type Evaluate = (valueOf: (key: string) => Outcome) => Outcome;
 export interface Formula {
   /** The keys of the fields that it uses. */
   keys: readonly string[];
+  /** Those of them that stand anywhere but as a whole term of `sum()`, where a column may stand. */
+  bareKeys: ReadonlySet<string>;
+  /** A measure of the work in one evaluation. */
+  operations: number;
   evaluate: Evaluate;
+}
+
+interface Uses {
+  keys: Set<string>;
+  bareKeys: Set<string>;
+  operations: number;
 }
 
 class NotAFormula extends Error {}
@@ -36,10 +46,11 @@ function depthOf(text: string): number {
   return deepest;
 }
 
-function compileCall(call: jsep.CallExpression, keys: Set<string>): Evaluate {
-  const terms = call.arguments.map((argument) => compileNode(argument, keys));
+function compileCall(call: jsep.CallExpression, uses: Uses): Evaluate {
+  const isSum = call.callee.name === 'sum';
+  const terms = call.arguments.map((argument) => compileNode(argument, uses, isSum));
   const [x, n, ...more] = terms;
-  if (call.callee.name === 'sum' && x) {
+  if (isSum && x) {
     return (valueOf) =>
       terms.reduce<Outcome>((total, term) => addSkippingBlanks(total, term(valueOf)), null);
   }
@@ -52,7 +63,8 @@ function compileCall(call: jsep.CallExpression, keys: Set<string>): Evaluate {
 }
 
 /** jsep reads far more than our grammar, so whatever is not named here is refused. */
-function compileNode(expression: jsep.Expression, keys: Set<string>): Evaluate {
+function compileNode(expression: jsep.Expression, uses: Uses, summed = false): Evaluate {
+  uses.operations++;
   const node = expression as jsep.CoreExpression;
   if (node.type === 'Literal' && typeof node.value === 'number' && !/e/i.test(node.raw)) {
     const constant = bounded(new Big(node.raw));
@@ -60,20 +72,21 @@ function compileNode(expression: jsep.Expression, keys: Set<string>): Evaluate {
   }
   if (node.type === 'Identifier') {
     const { name } = node;
-    keys.add(name);
+    uses.keys.add(name);
+    if (!summed) uses.bareKeys.add(name);
     return (valueOf) => valueOf(name);
   }
   if (node.type === 'UnaryExpression' && ['+', '-'].includes(node.operator)) {
-    const argument = compileNode(node.argument, keys);
+    const argument = compileNode(node.argument, uses);
     return node.operator === '+' ? argument : (valueOf) => negate(argument(valueOf));
   }
   if (node.type === 'BinaryExpression') {
     const operate = operations[node.operator];
-    const left = compileNode(node.left, keys);
-    const right = compileNode(node.right, keys);
+    const left = compileNode(node.left, uses);
+    const right = compileNode(node.right, uses);
     if (operate) return (valueOf) => operate(left(valueOf), right(valueOf));
   }
-  if (node.type === 'CallExpression') return compileCall(node, keys);
+  if (node.type === 'CallExpression') return compileCall(node, uses);
   throw new NotAFormula(GRAMMAR);
 }
 
@@ -89,9 +102,9 @@ export function compileFormula(text: string): Formula | Problem {
   // jsep would take a space for a comma, and so read sum(1 000) as 1 + 0.
   if (/[^\w .,()*/+-]|[\w.)] +[\w.]/.test(plain)) return { message: GRAMMAR };
   try {
-    const keys = new Set<string>();
-    const evaluate = compileNode(jsep(plain), keys);
-    return { keys: [...keys], evaluate };
+    const uses: Uses = { keys: new Set(), bareKeys: new Set(), operations: 0 };
+    const evaluate = compileNode(jsep(plain), uses);
+    return { ...uses, keys: [...uses.keys], evaluate };
   } catch (error) {
     if (error instanceof NotAFormula) return { message: error.message };
     const position = Math.min(((error as { index?: number }).index ?? 0) + 1, text.length);

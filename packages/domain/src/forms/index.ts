@@ -1,6 +1,16 @@
+export * from './answer-text';
 export * from './check-answers';
-export * from './compile';
+export { compileForm, compilePublished, MAX_FIELDS, type Compiled, type CompiledForm } from './compile';
+export * from './contents';
+export * from './crew';
 export * from './defaults';
+export { MAX_COLUMNS } from './definitions';
 export * from './field';
-export { formatNumber, type DecimalMark } from './numbers';
+export { conditionTests, isNumeric, isRemembered, limitsOf } from './field-rules';
+export { formatNumber, readNumber, type DecimalMark } from './numbers';
+export { optionsOf } from './options';
+export { MAX_SIGNER_NAME, signerIdentity } from './read-crew';
+export { MAX_ROWS } from './readers';
+export type { Cell } from './scope';
 export * from './sheet';
+export { checkOf, choicesOf, isAnswered, rowsOf, sameValue, signersOf, withAnswer } from './values';
