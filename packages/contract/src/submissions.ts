@@ -3,19 +3,10 @@ import { z } from 'zod';
 import { endpoint, everyone } from './core/endpoint';
 import { feed } from './core/feed';
 import { id, idParams, instant, pageOf, pageQuery } from './core/schemas';
-import { templateVersion } from './templates';
+import { formValues, templateVersion } from './templates';
 
 /** How many of a person's latest submissions their devices hold. Older ones need a connection. */
 export const SUBMISSIONS_ON_DEVICE = 200;
-
-/** Answers by field key. `checkAnswers` judges them against their template version. */
-export const formValues = z.record(
-  z.string(),
-  z.custom<string | number | boolean | null>(
-    (value) => value === null || typeof value !== 'object',
-    'Give text, a number, true, false or null.',
-  ),
-);
 
 const summarySchema = z.object({
   id,

@@ -1,21 +1,11 @@
-import { FIELD_TYPES, MAX_FIELDS, type FieldDef } from '@safety/domain';
+import { MAX_FIELDS } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from './core/endpoint';
 import { feed } from './core/feed';
-import { id, idParams, label, text } from './core/schemas';
+import { id, idParams, label } from './core/schemas';
+import { fieldSchema } from './templates/fields';
 
-const MAX_OPTIONS = 1000;
-
-/** A field's shape. `compileForm` checks its meaning: keys, options and formulas. */
-const fieldSchema = z.object({
-  key: z.string(),
-  label: text(500).trim().min(1),
-  type: z.enum(FIELD_TYPES),
-  required: z.boolean().default(false),
-  options: z.array(label).max(MAX_OPTIONS).nullish(),
-  formula: z.string().nullish(),
-  remember: z.boolean().nullish(),
-}) satisfies z.ZodType<FieldDef>;
+export * from './templates/fields';
 
 export const templateVersion = z.int32().min(1);
 

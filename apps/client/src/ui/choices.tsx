@@ -6,12 +6,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { Field, useInputStyles, type InputProps } from './field';
-import { Icon } from './icon';
+import { ControlGroup, Field, useInputStyles, type InputProps } from './field';
+import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { useStrings } from './strings';
 import { Text } from './text';
-import { makeStyles, space } from './theme';
+import { makeStyles, space, useTheme, type Tone } from './theme';
 import { Touchable } from './touchable';
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -23,6 +23,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  verdict: { flexBasis: 76, justifyContent: 'center', gap: 6, paddingHorizontal: space.xs },
   chosen: {
     backgroundColor: colors.primaryTint,
     borderColor: colors.primary,
@@ -60,6 +61,39 @@ function Option({ checked, invalid, children, ...props }: OptionProps): ReactNod
   );
 }
 
+interface Look {
+  icon: Glyph;
+  tone: Tone;
+}
+
+/** An option with a meaning of its own, which fills with its colour when it is chosen. */
+function Verdict({
+  icon,
+  tone,
+  checked,
+  invalid,
+  children,
+  ...props
+}: OptionProps & Look): ReactNode {
+  const styles = useStyles();
+  const input = useInputStyles();
+  const color = useTheme().colors[tone];
+  const filled = checked ? { backgroundColor: color, borderColor: color } : undefined;
+  return (
+    <Touchable
+      {...props}
+      aria-checked={checked}
+      style={[input.box, styles.option, styles.verdict, invalid && input.invalid, filled]}
+      activeStyle={filled}
+    >
+      <Icon glyph={icon} color={checked ? 'onFill' : tone} />
+      <Text variant="strong" color={checked ? 'onFill' : 'text'}>
+        {children}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function Checkbox({ value, onChange, ...field }: InputProps<boolean>): ReactNode {
   const t = useStrings();
   return (
@@ -90,7 +124,7 @@ export function Checkbox({ value, onChange, ...field }: InputProps<boolean>): Re
 
 interface ChoiceProps<Value> extends Omit<InputProps<Value>, 'value'> {
   value: Value | null;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; look?: Look }[];
   /** With it, a choice can be taken back. */
   onClear?: () => void;
 }
@@ -110,17 +144,23 @@ export function Choice<Value extends string>({
       {(control) => (
         <Row gap="xs" align="flex-start">
           <View {...control} role="radiogroup" style={styles.options}>
-            {options.map((option) => (
-              <Option
-                key={option.value}
-                role="radio"
-                checked={option.value === value}
-                invalid={control['aria-invalid']}
-                onPress={() => onChange(option.value)}
-              >
-                <Text>{option.label}</Text>
-              </Option>
-            ))}
+            {options.map((option) => {
+              const radio = {
+                role: 'radio' as const,
+                checked: option.value === value,
+                invalid: control['aria-invalid'],
+                onPress: () => onChange(option.value),
+              };
+              return option.look ? (
+                <Verdict key={option.value} {...radio} {...option.look}>
+                  {option.label}
+                </Verdict>
+              ) : (
+                <Option key={option.value} {...radio}>
+                  <Text>{option.label}</Text>
+                </Option>
+              );
+            })}
           </View>
           {onClear && (
             <IconButton
@@ -131,6 +171,36 @@ export function Choice<Value extends string>({
             />
           )}
         </Row>
+      )}
+    </Field>
+  );
+}
+
+interface CheckboxesProps extends Omit<InputProps<readonly string[]>, 'onChange'> {
+  options: readonly { value: string; label: string }[];
+  onToggle: (value: string) => void;
+}
+
+/** Any number of options, all in view. */
+export function Checkboxes({ value, onToggle, options, ...field }: CheckboxesProps): ReactNode {
+  return (
+    <Field {...field}>
+      {(control) => (
+        <ControlGroup {...control}>
+          <Row gap="sm" align="stretch" wrap>
+            {options.map((option) => (
+              <Option
+                key={option.value}
+                role="checkbox"
+                checked={value.includes(option.value)}
+                invalid={control['aria-invalid']}
+                onPress={() => onToggle(option.value)}
+              >
+                <Text>{option.label}</Text>
+              </Option>
+            ))}
+          </Row>
+        </ControlGroup>
       )}
     </Field>
   );

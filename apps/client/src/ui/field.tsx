@@ -37,6 +37,8 @@ export function Revealed({
 
 export interface FieldProps {
   label: string;
+  /** Tells a screen reader which it is, where a screen has the same label many times. */
+  about?: string;
   hint?: string;
   error?: string;
   /** Marks whichever is the exception on this form. */
@@ -94,6 +96,7 @@ interface Props extends FieldProps {
 /** A control with its label above and its hint and error below. */
 export function Field({
   label,
+  about,
   hint,
   error,
   mark,
@@ -120,7 +123,7 @@ export function Field({
         </Row>
       )}
       {children({
-        'aria-label': label,
+        'aria-label': about ? `${label} (${about})` : label,
         'aria-invalid': Boolean(error),
         'aria-describedby': hasNotes ? notesId : undefined,
       })}

@@ -33,7 +33,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
-  image: { height: 120 },
+
   untouchable: { pointerEvents: 'none' },
   line: {
     position: 'absolute',
@@ -64,10 +64,18 @@ interface Props {
   /** If it rejects, the drawing stays on the pad. */
   onSigned: (png: Uint8Array) => Promise<void>;
   onCancel: () => void;
+  /** Drawn under the title. */
+  children?: ReactNode;
 }
 
 /** Shown with `useOverlays().ask`. */
-export function SignatureDialog({ title, statement, onSigned, onCancel }: Props): ReactNode {
+export function SignatureDialog({
+  title,
+  statement,
+  onSigned,
+  onCancel,
+  children,
+}: Props): ReactNode {
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -140,23 +148,35 @@ export function SignatureDialog({ title, statement, onSigned, onCancel }: Props)
         </>
       }
     >
+      {children}
       {statement !== undefined && <Text>{statement}</Text>}
       <Text color="muted">{t('how')}</Text>
     </Dialog>
   );
 }
 
-export function SignatureImage({ uri, label }: { uri: string; label: string }): ReactNode {
+/** Blank paper until there is a `uri`, so that nothing moves when the image arrives. */
+export function SignatureImage({
+  uri,
+  label,
+  small,
+}: {
+  uri: string | undefined;
+  label: string;
+  small?: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.paper}>
-      <Image
-        accessible
-        aria-label={label}
-        source={{ uri }}
-        resizeMode="contain"
-        style={styles.image}
-      />
+    <View style={[styles.paper, { height: small ? 64 : 122 }]}>
+      {uri !== undefined && (
+        <Image
+          accessible
+          aria-label={label}
+          source={{ uri }}
+          resizeMode="contain"
+          style={{ flex: 1 }}
+        />
+      )}
     </View>
   );
 }

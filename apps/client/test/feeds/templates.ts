@@ -13,6 +13,7 @@ export const rows = ({ ID }) => ({
       required: false,
       options: ['Yard', 'Shop'],
       formula: 'number * 2',
+      fields: [{ key: 'task', label: 'Task', type: 'text', required: false }],
     })),
   },
 });

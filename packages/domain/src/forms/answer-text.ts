@@ -28,7 +28,9 @@ export function answerAsText({ type, fields }: FieldDef, value: FormValue | unde
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (type === 'crew') return signersOf(value).map(signerAsText).join('; ');
   if (type === 'group') {
-    return rowsOf(value).map((row, index) => `${index + 1}. ${rowAsText(fields ?? [], row)}`).join('\n');
+    return rowsOf(value)
+      .map((row, index) => `${index + 1}. ${rowAsText(fields ?? [], row)}`)
+      .join('\n');
   }
   const check = checkOf(value);
   if (!check) return choicesOf(value).join('; ');

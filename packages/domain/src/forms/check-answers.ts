@@ -20,7 +20,9 @@ export interface FormContent {
 
 /** Photos and loose files count, each once. Signatures do not. */
 export function countAttachments(form: CompiledForm, { values, attachments }: FormContent): number {
-  const signatures = new Set(attachments.length > 0 ? imagesIn(form, values, 'signature').values() : []);
+  const signatures = new Set(
+    attachments.length > 0 ? imagesIn(form, values, 'signature').values() : [],
+  );
   const loose = attachments.filter((fileKey) => !signatures.has(fileKey));
   return new Set([...loose, ...imagesIn(form, values, 'photo').values()]).size;
 }
@@ -46,7 +48,10 @@ export function checkAnswers(
   }
   const unknown = Object.keys(answers).find((key) => !form.fields.has(key));
   if (unknown !== undefined) {
-    problems.push([`values.${unknown}`, { message: 'This version of the form has no such field.' }]);
+    problems.push([
+      `values.${unknown}`,
+      { message: 'This version of the form has no such field.' },
+    ]);
   }
   if (countAttachments(form, { values, attachments }) > MAX_ATTACHMENTS) {
     problems.push(['attachments', TOO_MANY_ATTACHMENTS]);

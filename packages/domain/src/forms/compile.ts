@@ -30,7 +30,10 @@ export type Compiled =
   | { form?: undefined; problems: Record<string, Problem> };
 
 /** Puts each step after those that it needs, and names a calculation in each circle. */
-function sortByNeed(all: ReadonlyMap<string, Step>): { sorted: Map<string, Step>; circular: Step[] } {
+function sortByNeed(all: ReadonlyMap<string, Step>): {
+  sorted: Map<string, Step>;
+  circular: Step[];
+} {
   const entered = new Set<Step>();
   const sorted = new Map<string, Step>();
   const circular: Step[] = [];
@@ -78,19 +81,24 @@ export function compileForm(definitions: readonly FieldDef[]): Compiled {
     const text = formulaText(field);
     const compiled = text === undefined ? undefined : compileFormula(text);
     const formula = compiled && 'evaluate' in compiled ? compiled : undefined;
-    if (compiled) found.formula = 'message' in compiled ? compiled : inputProblem(compiled, placed, all);
+    if (compiled)
+      found.formula = 'message' in compiled ? compiled : inputProblem(compiled, placed, all);
     for (const [name, problem] of Object.entries(found)) {
       if (problem) problems[`${path}.${name}`] = problem;
     }
     const condition = found.showIf ? undefined : field.showIf;
-    const keys = [parent, condition?.key, ...(formula?.keys ?? [])].filter((key) => key !== undefined);
+    const keys = [parent, condition?.key, ...(formula?.keys ?? [])].filter(
+      (key) => key !== undefined,
+    );
     const inRow = (key: string): boolean => group !== undefined && all.get(key)?.group === group;
     const needs = keys.filter((key) => !inRow(key));
     steps.set(field.key, { ...placed, formula, needs, needsInRow: keys.filter(inRow) });
     operations += (formula?.operations ?? 0) * (group ? MAX_ROWS : 1);
   }
   if (operations > MAX_OPERATIONS) {
-    problems.fields = { message: 'The formulas in repeating groups are too long. Shorten or remove some.' };
+    problems.fields = {
+      message: 'The formulas in repeating groups are too long. Shorten or remove some.',
+    };
   }
 
   const { sorted, circular } = sortByNeed(steps);
@@ -98,7 +106,9 @@ export function compileForm(definitions: readonly FieldDef[]): Compiled {
     problems[`${path}.formula`] ??= { message: 'This formula depends on its own result.' };
   }
   if (Object.keys(problems).length > 0) return { problems };
-  return { form: { fields: new Map(definitions.map((field) => [field.key, field])), steps: sorted } };
+  return {
+    form: { fields: new Map(definitions.map((field) => [field.key, field])), steps: sorted },
+  };
 }
 
 /** For a published version, which was checked before it was stored. */

@@ -32,7 +32,8 @@ export function testProblem({ test, value }: Condition, source: FieldDef): Probl
     return Number.isFinite(value) ? undefined : { message: 'Give a number to compare with.' };
   }
   if (test !== 'is' && test !== 'isNot') return undefined;
-  if (!Array.isArray(value) || value.length === 0) return { message: 'Choose at least one answer.' };
+  if (!Array.isArray(value) || value.length === 0)
+    return { message: 'Choose at least one answer.' };
   const option = value.find((wanted) => positionIn(optionsOf(source), wanted) < 0);
   return option === undefined
     ? undefined

@@ -25,7 +25,12 @@ function answersIn({ fields }: CompiledForm, values: FormValues): Answered[] {
         const cell = row[column.key];
         if (!cell) continue;
         const label = `${field.label} ${index + 1}: ${column.label}`;
-        found.push({ field: column, value: cell, path: `${field.key}.${index}.${column.key}`, label });
+        found.push({
+          field: column,
+          value: cell,
+          path: `${field.key}.${index}.${column.key}`,
+          label,
+        });
       }
     }
   }
@@ -51,7 +56,11 @@ function imagesOf({ field: { type }, value, path }: Answered): FormImage[] {
 }
 
 /** The file key of each photo and signature, or of one kind of them, by its path among the values. */
-export function imagesIn(form: CompiledForm, values: FormValues, only?: FormImage['kind']): Map<string, string> {
+export function imagesIn(
+  form: CompiledForm,
+  values: FormValues,
+  only?: FormImage['kind'],
+): Map<string, string> {
   const images = new Map<string, string>();
   for (const answered of answersIn(form, values)) {
     for (const { path, fileKey, kind } of imagesOf(answered)) {
@@ -62,10 +71,15 @@ export function imagesIn(form: CompiledForm, values: FormValues, only?: FormImag
 }
 
 /** Everyone on the form's crew sign-ons. `path` is as `crew.2`. */
-export function signersIn({ fields }: CompiledForm, values: FormValues): (Signer & { path: string })[] {
+export function signersIn(
+  { fields }: CompiledForm,
+  values: FormValues,
+): (Signer & { path: string })[] {
   return [...fields.values()]
     .filter(({ type }) => type === 'crew')
-    .flatMap(({ key }) => signersOf(values[key]).map((signer, index) => ({ ...signer, path: `${key}.${index}` })));
+    .flatMap(({ key }) =>
+      signersOf(values[key]).map((signer, index) => ({ ...signer, path: `${key}.${index}` })),
+    );
 }
 
 export interface FailedCheck {
@@ -81,6 +95,12 @@ export function failedChecks(form: CompiledForm, values: FormValues): FailedChec
     .filter(({ value }) => checkOf(value)?.result === 'fail')
     .map(({ field, value, path, label }) => {
       const { note, photo } = checkOf(value) ?? {};
-      return { path, label, note: note ?? '', photo: photo ?? null, critical: field.critical ?? false };
+      return {
+        path,
+        label,
+        note: note ?? '',
+        photo: photo ?? null,
+        critical: field.critical ?? false,
+      };
     });
 }

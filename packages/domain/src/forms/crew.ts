@@ -3,10 +3,15 @@ import type { CompiledForm } from './compile';
 import type { FieldDef, FormValues, Signer } from './field';
 import { isAnswered, rowsOf, signersOf } from './values';
 
-function mapSigners({ fields }: CompiledForm, values: FormValues, change: (signer: Signer) => Signer): FormValues {
+function mapSigners(
+  { fields }: CompiledForm,
+  values: FormValues,
+  change: (signer: Signer) => Signer,
+): FormValues {
   let changed = values;
   for (const { key, type } of fields.values()) {
-    if (type === 'crew' && values[key]) changed = { ...changed, [key]: signersOf(values[key]).map(change) };
+    if (type === 'crew' && values[key])
+      changed = { ...changed, [key]: signersOf(values[key]).map(change) };
   }
   return changed;
 }
@@ -27,7 +32,8 @@ export function signedContent(fields: Iterable<FieldDef>, values: FormValues): F
   const content: FormValues = {};
   for (const field of fields) {
     let value = values[field.key] ?? null;
-    if (field.type === 'group') value = rowsOf(value).map((row) => signedContent(field.fields ?? [], row));
+    if (field.type === 'group')
+      value = rowsOf(value).map((row) => signedContent(field.fields ?? [], row));
     if (!isSigning(field) && isAnswered(value)) content[field.key] = value;
   }
   return content;
@@ -42,7 +48,11 @@ interface Witness {
 }
 
 /** Puts what the server knows in place of what a device says of each crew signature. */
-export function witnessed(form: CompiledForm, values: FormValues, { collectedBy, until, names }: Witness): FormValues {
+export function witnessed(
+  form: CompiledForm,
+  values: FormValues,
+  { collectedBy, until, names }: Witness,
+): FormValues {
   return mapSigners(form, values, (signer) => ({
     ...signer,
     name: names.get(signer.userId ?? '') ?? signer.name,

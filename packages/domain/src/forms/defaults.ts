@@ -15,3 +15,13 @@ export function rememberedAnswers({ fields }: CompiledForm, values: FormValues):
   }
   return remembered;
 }
+
+/** A required group opens with as many empty rows as it needs. */
+export function firstRows({ fields }: CompiledForm): FormValues {
+  const rows: FormValues = {};
+  for (const { key, type, required, min } of fields.values()) {
+    if (type === 'group' && required)
+      rows[key] = Array.from({ length: Math.max(min ?? 1, 1) }, () => ({}));
+  }
+  return rows;
+}

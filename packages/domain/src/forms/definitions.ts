@@ -10,6 +10,9 @@ const KEY = /^[a-z_]\w{0,63}$/i;
 /** Words that the formula parser does not read as a name. */
 const RESERVED = ['true', 'false', 'null', 'this'];
 
+export const isReservedKey = (key: string): boolean =>
+  key in Object.prototype || RESERVED.includes(key);
+
 /** A field or a column, and where it stands in its template. */
 export interface Placed {
   field: FieldDef;
@@ -39,7 +42,13 @@ export function placeFields(definitions: readonly FieldDef[]): Placed[] {
     if (type !== 'group') continue;
     for (const [n, column] of (field.fields ?? []).entries()) {
       const position = placed.length;
-      placed.push({ field: column, path: `${path}.fields.${n}`, position, group: key, parent: key });
+      placed.push({
+        field: column,
+        path: `${path}.fields.${n}`,
+        position,
+        group: key,
+        parent: key,
+      });
     }
   }
   return placed;
@@ -50,7 +59,7 @@ function keyProblem(placed: Placed, all: ByKey): Problem | undefined {
   if (!KEY.test(key)) {
     return { message: 'Use up to 64 letters, digits and underscores, with no digit first.' };
   }
-  if (key in Object.prototype || RESERVED.includes(key)) return { message: 'This key is reserved.' };
+  if (isReservedKey(key)) return { message: 'This key is reserved.' };
   return all.get(key) === placed ? undefined : { message: 'Another field has this key.' };
 }
 
@@ -109,7 +118,8 @@ export function inputProblem(formula: Formula, { group }: Placed, all: ByKey): P
     const input = all.get(key);
     const values = { key };
     if (!input) return { message: 'No field has the key “{{key}}”.', values };
-    if (!isNumeric(input.field.type)) return { message: '“{{key}}” is not a number field.', values };
+    if (!isNumeric(input.field.type))
+      return { message: '“{{key}}” is not a number field.', values };
     if (input.group && input.group !== group && formula.bareKeys.has(key)) {
       return { message: '“{{key}}” has a value in each row. Use sum({{key}}).', values };
     }

@@ -85,7 +85,11 @@ export const isNumeric = (type: FieldType): boolean => fieldRules[type].numeric 
 export const isRemembered = (type: FieldType): boolean => fieldRules[type].remembered ?? false;
 
 /** Holds a value against the field's `required`, `min` and `max`. An optional field may stay blank. */
-export function unmetDemand(field: FieldDef, value: FormValue, mark: DecimalMark): Problem | undefined {
+export function unmetDemand(
+  field: FieldDef,
+  value: FormValue,
+  mark: DecimalMark,
+): Problem | undefined {
   const { limits, whenMissing = 'This is required.' } = fieldRules[field.type];
   if (!isAnswered(value)) return field.required ? { message: whenMissing } : undefined;
   if (!limits) return undefined;

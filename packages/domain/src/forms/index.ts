@@ -1,15 +1,21 @@
 export * from './answer-text';
 export * from './check-answers';
-export { compileForm, compilePublished, MAX_FIELDS, type Compiled, type CompiledForm } from './compile';
+export {
+  compileForm,
+  compilePublished,
+  MAX_FIELDS,
+  type Compiled,
+  type CompiledForm,
+} from './compile';
 export * from './contents';
 export * from './crew';
 export * from './defaults';
-export { MAX_COLUMNS } from './definitions';
+export { isReservedKey, MAX_COLUMNS } from './definitions';
 export * from './field';
 export { conditionTests, isNumeric, isRemembered, limitsOf } from './field-rules';
 export { formatNumber, readNumber, type DecimalMark } from './numbers';
 export { optionsOf } from './options';
-export { MAX_SIGNER_NAME, signerIdentity } from './read-crew';
+export { signerIdentity } from './read-crew';
 export { MAX_ROWS } from './readers';
 export type { Cell } from './scope';
 export * from './sheet';

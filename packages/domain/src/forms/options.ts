@@ -1,4 +1,11 @@
-import { CHECK_RESULTS, refuse, type FieldDef, type FormValue, type Problem, type Reading } from './field';
+import {
+  CHECK_RESULTS,
+  refuse,
+  type FieldDef,
+  type FormValue,
+  type Problem,
+  type Reading,
+} from './field';
 import { choicesOf } from './values';
 
 const indexes = new WeakMap<readonly string[], ReadonlyMap<string, number>>();

@@ -2,7 +2,7 @@ import { refuse, type FormValue, type Reading, type Signer } from './field';
 import { MAX_ROWS, readDate, readText, uuidIn } from './readers';
 import { isRecord } from './values';
 
-export const MAX_SIGNER_NAME = 200;
+const MAX_SIGNER_NAME = 200;
 const INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 /** The same for two lines that mean one person. A guest is known only by name. */
@@ -25,7 +25,9 @@ function readSigner(given: unknown): Signer | undefined {
     collectedBy: uuidIn(given.collectedBy),
     signedAt: instantIn(given.signedAt),
   };
-  const whole = Object.entries(signer).every(([part, read]) => read || (given[part] ?? null) === null);
+  const whole = Object.entries(signer).every(
+    ([part, read]) => read || (given[part] ?? null) === null,
+  );
   return whole && !readText(signer.name, MAX_SIGNER_NAME).problem ? signer : undefined;
 }
 

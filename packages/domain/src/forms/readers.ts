@@ -1,4 +1,11 @@
-import { CHECK_RESULTS, refuse, type CheckValue, type FieldDef, type FormValue, type Reading } from './field';
+import {
+  CHECK_RESULTS,
+  refuse,
+  type CheckValue,
+  type FieldDef,
+  type FormValue,
+  type Reading,
+} from './field';
 import { checkOf, isBlank, isRecord } from './values';
 
 export const MAX_ROWS = 200;
@@ -39,7 +46,10 @@ export function readCheck(answer: FormValue): Reading {
   const value: CheckValue = { result, note };
   if (photo !== null) value.photo = uuidIn(photo);
   if (value.photo === null) return readFileKey(photo);
-  return { value, problem: isBlank(note) ? { message: 'Say what is wrong.' } : readText(note).problem };
+  return {
+    value,
+    problem: isBlank(note) ? { message: 'Say what is wrong.' } : readText(note).problem,
+  };
 }
 
 /** Only the shape of a group. Each cell is read by its own column. */

@@ -60,7 +60,9 @@ export class Sheet {
     top.stale = false;
     for (const { field, rows, hidden, problem: misshapen } of this.groups.values()) {
       const filled = this.filledRows(field).map((row) => row.answers);
-      const problem = hidden ? undefined : (misshapen ?? unmetDemand(field, filled, this.decimalMark));
+      const problem = hidden
+        ? undefined
+        : (misshapen ?? unmetDemand(field, filled, this.decimalMark));
       this.put(top, field.key, { ...BLANK, rowCount: rows.length, problem, hidden });
     }
     return this.changed;
@@ -109,7 +111,9 @@ export class Sheet {
   /** As far as it can be told outside a row. */
   private isShown({ field: { showIf }, parent, group, needsInRow }: Step): boolean {
     if (parent && !group && this.top.cell(parent).hidden) return false;
-    return !showIf || needsInRow.includes(showIf.key) || meets(showIf, this.top.cell(showIf.key).value);
+    return (
+      !showIf || needsInRow.includes(showIf.key) || meets(showIf, this.top.cell(showIf.key).value)
+    );
   }
 
   private layOutRows(field: FieldDef, shown: boolean): void {
@@ -122,7 +126,8 @@ export class Sheet {
       row.reached.clear();
       return Object.assign(row, { answers, empty, stale: !before[index] || empty !== row.empty });
     });
-    if (rows.length !== before.length) for (const column of columns ?? []) this.reach(this.top, column.key);
+    if (rows.length !== before.length)
+      for (const column of columns ?? []) this.reach(this.top, column.key);
     this.groups.set(key, { field, rows, problem, hidden: shown ? undefined : true });
   }
 
@@ -171,7 +176,9 @@ export class Sheet {
     const group = scope === this.top && this.form.steps.get(key)?.group;
     const { value } = scope.cell(key);
     if (group) {
-      outcome = this.rows(group).map((row) => this.outcomeOf(row, key)).reduce(addSkippingBlanks, null);
+      outcome = this.rows(group)
+        .map((row) => this.outcomeOf(row, key))
+        .reduce(addSkippingBlanks, null);
     } else outcome = typeof value === 'number' ? bounded(new Big(value)) : null;
     scope.outcomes.set(key, outcome);
     return outcome;

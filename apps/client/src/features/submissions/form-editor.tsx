@@ -1,3 +1,4 @@
+import { MAX_JSON_BYTES } from '@safety/contract';
 import { NotSaved } from '@safety/sync';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
@@ -5,6 +6,7 @@ import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react'
 import {
   Button,
   formatMoment,
+  formatSize,
   Notice,
   Row,
   Screen,
@@ -18,6 +20,7 @@ import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';
 import { AttachmentsField } from './attachments-field';
 import type { DraftForm } from './drafts/draft-form';
+import { SiteField } from './drafts/site-field';
 import { useStrings } from './strings';
 
 /** The notice above the buttons already says that the disk refused. */
@@ -43,9 +46,14 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   const failed = useSyncExternalStore(subscribe, () => keeper.failed);
   const time = useSyncExternalStore(subscribe, () => formatMoment(keeper.draft.updatedAt));
   const atRisk = useSyncExternalStore(subscribe, () => keeper.failed && keeper.hasUnsavedEdits);
+  const tooLarge = useSyncExternalStore(subscribe, () => form.tooLarge);
   useUnsavedGuard(atRisk || standing === 'gone');
   const files = useMemo(
-    (): FormFiles => ({ hrefOf: fileHref, hostFor: (key) => form.pickerHost(`values.${key}`) }),
+    (): FormFiles => ({
+      hrefOf: fileHref,
+      hostFor: (path) => form.pickerHost(`values.${path}`),
+      allArrive: () => form.incoming.allArrive(),
+    }),
     [form],
   );
 
@@ -74,8 +82,16 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   const notice =
     standing === 'gone' ? (
       <Notice tone="warning" title={t('draftGone')} message={t('editsLeft')} />
+    ) : failed ? (
+      <Notice tone="danger" title={t('notSaved')} message={t('notSavedMessage')} />
     ) : (
-      failed && <Notice tone="danger" title={t('notSaved')} message={t('notSavedMessage')} />
+      tooLarge && (
+        <Notice
+          tone="danger"
+          title={t('tooLarge')}
+          message={t('tooLargeMessage', { size: formatSize(MAX_JSON_BYTES) })}
+        />
+      )
     );
   const actions =
     standing === 'gone' ? (
@@ -97,6 +113,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
       actions={actions}
     >
       <WriteGuard form={form} />
+      <SiteField form={form} />
       <FormFields state={form} files={files} />
       <AttachmentsField form={form} />
       {standing === 'stored' && (

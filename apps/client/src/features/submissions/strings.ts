@@ -25,6 +25,10 @@ export const useStrings = defineStrings('submissions', {
     notSaved: 'Not saved',
     notSavedMessage:
       'This device may be out of space. Your answers are still on this screen: free some space and try again.',
+    site: 'Site',
+    tooLarge: 'This form is too long to send',
+    tooLargeMessage:
+      'Its answers come to more than {{size}} of text. It is still a draft: shorten the longest answers, or move some rows to a second form.',
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved on this device.',
     submit: 'Submit',

@@ -1,4 +1,6 @@
 export { useAllTemplates, useTemplates } from './data';
 export { FormAnswers } from './form-answers';
 export { FormFields } from './form-fields';
-export type { FieldState, FormFiles, FormState } from './form-state';
+export { FormPreview } from './form-preview';
+export { FormState } from './form-state';
+export type { FormFiles } from './fields/field-view';

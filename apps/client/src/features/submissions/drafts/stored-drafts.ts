@@ -8,6 +8,7 @@ import {
 } from '@safety/contract';
 import {
   compilePublished,
+  firstRows,
   rememberedAnswers,
   type DecimalMark,
   type FormValues,
@@ -32,6 +33,8 @@ const draftSchema = z.object({
   templateVersion: z.int(),
   title: z.string(),
   assetId: id.nullable(),
+  /** A draft that names none is at the person's own site. Null is no site. */
+  siteId: id.nullish(),
   /** As they were typed. */
   values: formValues,
   /** Kept with them, so that a change of the device's language cannot change a number. */
@@ -89,18 +92,19 @@ async function lastAnswers(store: DeviceStore, templateId: string): Promise<Form
 export async function blankDraft(
   sync: Sync,
   template: FormTemplate,
-  given: Pick<Draft, 'id' | 'assetId' | 'decimalMark'>,
+  given: Pick<Draft, 'id' | 'assetId' | 'siteId' | 'decimalMark'>,
 ): Promise<Draft> {
   const last = await lastAnswers(sync.store, template.id);
-  const values = rememberedAnswers(compilePublished(template.fields), last);
+  const form = compilePublished(template.fields);
+  const remembered = rememberedAnswers(form, last);
   const now = sync.now();
   return {
     ...given,
     templateId: template.id,
     templateVersion: template.version,
     title: template.title,
-    values,
-    remembered: Object.keys(values),
+    values: { ...firstRows(form), ...remembered },
+    remembered: Object.keys(remembered),
     attachments: [],
     awaitingPhoto: null,
     createdAt: now,

@@ -1,6 +1,6 @@
 import { id as idSchema } from '@safety/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSync } from '../../../core';
+import { useMe, useSync } from '../../../core';
 import { openPeers } from '../../../platform/peers';
 import { decimalMark } from '../../../ui/i18n';
 import { useTemplates } from '../../templates';
@@ -19,6 +19,7 @@ export interface FormToOpen {
 /** Undefined while it opens; null if there is no such template or draft. */
 export function useDraftForm({ id, start }: FormToOpen): DraftForm | null | undefined {
   const sync = useSync();
+  const { siteId } = useMe();
   const templates = useTemplates();
   const [form, setForm] = useState<DraftForm | null>();
   const [failure, setFailure] = useState<Error>();
@@ -27,7 +28,8 @@ export function useDraftForm({ id, start }: FormToOpen): DraftForm | null | unde
   const open = useEffectEvent(async (): Promise<DraftKeeper | undefined> => {
     if (start) {
       const template = templates?.find((candidate) => candidate.id === start.templateId);
-      const given = { id, assetId: idSchema.safeParse(start.assetId).data ?? null, decimalMark };
+      const assetId = idSchema.safeParse(start.assetId).data ?? null;
+      const given = { id, assetId, siteId, decimalMark };
       return (
         template && new DraftKeeper(sync, tabs, template, await blankDraft(sync, template, given))
       );

@@ -1,13 +1,24 @@
+import { choicesOf, type FieldDef, type FormValue } from '@safety/domain';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Checkbox, Choice, Select, Text } from '../../../ui';
+import { Badge, Checkbox, Choice, Field, Row, Select, Text } from '../../../ui';
+import { Checkboxes } from '../../../ui/choices';
+import { ControlGroup } from '../../../ui/field';
+import { OptionList, type Option } from '../../../ui/option-list';
 import { useStrings } from '../strings';
-import { textIn, type FieldView } from './field-view';
+import { textIn, textOf, type FieldInputProps, type FieldView } from './field-view';
+import { useLimitsHint } from './limits-hint';
 
 const MOST_OPTIONS_IN_VIEW = 6;
+/** A list of hazards is there to be read through, so it takes far more before it needs a search. */
+const MOST_TICKS_IN_VIEW = 50;
+
+const optionsIn = ({ options }: FieldDef): Option<string>[] =>
+  (options ?? []).map((option) => ({ value: option, label: option }));
 
 export const select: FieldView = {
   Input({ field, cell, input }) {
-    const options = (field.options ?? []).map((option) => ({ value: option, label: option }));
+    const options = optionsIn(field);
     const props = { ...input, options, value: textIn(cell) };
     return options.length > MOST_OPTIONS_IN_VIEW ? (
       <Select {...props} />
@@ -15,7 +26,51 @@ export const select: FieldView = {
       <Choice {...props} onClear={field.required ? undefined : () => input.onChange(null)} />
     );
   },
-  Answer: ({ value }) => <Text selectable>{value}</Text>,
+  Answer: ({ value }) => <Text selectable>{textOf(value)}</Text>,
+};
+
+function SeveralInput(props: FieldInputProps): ReactNode {
+  const { field, cell, input } = props;
+  const hint = useLimitsHint(props);
+  const options = optionsIn(field);
+  const chosen = choicesOf(cell.answer);
+  const toggle = (option: string): void =>
+    input.onChange(
+      (field.options ?? []).filter((one) => chosen.includes(one) !== (one === option)),
+    );
+  if (options.length <= MOST_TICKS_IN_VIEW) {
+    return <Checkboxes {...input} hint={hint} options={options} value={chosen} onToggle={toggle} />;
+  }
+  return (
+    <Field {...input} hint={hint}>
+      {(control) => (
+        <ControlGroup {...control}>
+          <OptionList
+            label={field.label}
+            options={options}
+            row={({ value }) => ({ checked: chosen.includes(value), onPress: () => toggle(value) })}
+          />
+          <Chosen value={chosen} />
+        </ControlGroup>
+      )}
+    </Field>
+  );
+}
+
+function Chosen({ value }: { value: FormValue }): ReactNode {
+  return (
+    <Row gap="sm" wrap>
+      {choicesOf(value).map((option) => (
+        <Badge key={option} label={option} icon={Check} tone="muted" />
+      ))}
+    </Row>
+  );
+}
+
+export const multiselect: FieldView = {
+  Input: SeveralInput,
+  Answer: Chosen,
+  failsEarly: ({ answer }, { max }) => choicesOf(answer).length > (max ?? Infinity),
 };
 
 function Ticked(): ReactNode {

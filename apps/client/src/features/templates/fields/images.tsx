@@ -4,32 +4,40 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { FileCard, FileField, useSync } from '../../../core';
 import { useFile } from '../../../core/files/use-file';
-import { Button, Field, Loading, Row, Text, useConfirm, useOverlays } from '../../../ui';
+import { Button, Field, Row, Text, useConfirm, useOverlays } from '../../../ui';
 import { ControlGroup } from '../../../ui/field';
 import { SignatureDialog, SignatureImage } from '../../../ui/signature';
 import { useStrings } from '../strings';
-import { textIn, type FieldAnswerProps, type FieldInputProps, type FieldView } from './field-view';
+import { textIn, textOf, type FieldInputProps, type FieldView } from './field-view';
 
 export const photo: FieldView = {
-  Input: ({ field, cell, files, input }) => (
+  Input: ({ path, cell, files, input }) => (
     <FileField
       {...input}
       value={textIn(cell)}
       types={IMAGE_TYPES}
       hrefOf={files.hrefOf}
-      host={files.hostFor?.(field.key)}
+      host={files.hostFor?.(path)}
     />
   ),
   Answer: ({ value, files }) => (
-    <FileCard fileKey={String(value)} href={files.hrefOf(String(value))} />
+    <FileCard fileKey={textOf(value)} href={files.hrefOf?.(textOf(value))} />
   ),
 };
 
-function Signed({ field: { label }, value }: Omit<FieldAnswerProps, 'files'>): ReactNode {
+export function Signed({
+  label,
+  fileKey,
+  small,
+}: {
+  label: string;
+  fileKey: string;
+  small?: boolean;
+}): ReactNode {
   const t = useStrings();
-  const { data: image, error } = useFile(String(value));
-  if (image) return <SignatureImage uri={image.uri} label={t('signed', { label })} />;
-  return error ? <Text color="muted">{t('signatureElsewhere')}</Text> : <Loading />;
+  const { data: image, error } = useFile(fileKey);
+  if (error) return <Text color="muted">{t('signatureElsewhere')}</Text>;
+  return <SignatureImage uri={image?.uri} label={t('signed', { label })} small={small} />;
 }
 
 function SignatureInput({
@@ -67,7 +75,7 @@ function SignatureInput({
         <ControlGroup {...control}>
           {cell.answer ? (
             <>
-              <Signed field={field} value={cell.answer} />
+              <Signed label={field.label} fileKey={textOf(cell.answer)} />
               <Row justify="flex-end">
                 <Button variant="quiet" label={t('clearSignature')} icon={Eraser} onPress={clear} />
               </Row>
@@ -81,4 +89,7 @@ function SignatureInput({
   );
 }
 
-export const signature: FieldView = { Input: SignatureInput, Answer: Signed };
+export const signature: FieldView = {
+  Input: SignatureInput,
+  Answer: ({ field, value }) => <Signed label={field.label} fileKey={textOf(value)} />,
+};

@@ -1,7 +1,10 @@
 import type { FieldType } from '@safety/domain';
-import { checkbox, select } from './chosen';
+import { check } from './check';
+import { checkbox, multiselect, select } from './chosen';
+import { crew } from './crew/crew';
 import type { FieldView } from './field-view';
 import { photo, signature } from './images';
+import { group, section } from './structure';
 import { calc, date, number, text } from './typed';
 
 export const fieldViews: Record<FieldType, FieldView> = {
@@ -13,4 +16,9 @@ export const fieldViews: Record<FieldType, FieldView> = {
   signature,
   photo,
   calc,
+  multiselect,
+  check,
+  section,
+  group,
+  crew,
 };

@@ -1,0 +1,27 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useMe } from '../../../core';
+import { Select } from '../../../ui';
+import { useSites } from '../../organization';
+import { useStrings } from '../strings';
+import type { DraftForm } from './draft-form';
+
+function useSiteId(form: DraftForm): string | null {
+  const { siteId: own } = useMe();
+  const chosen = useSyncExternalStore(form.subscribe, () => form.keeper.draft.siteId);
+  return chosen === undefined ? own : chosen;
+}
+
+export function SiteField({ form }: { form: DraftForm }): ReactNode {
+  const t = useStrings();
+  const siteId = useSiteId(form);
+  const sites = useSites()?.all.filter(({ id, closed }) => !closed || id === siteId) ?? [];
+  if (sites.length === 0) return null;
+  return (
+    <Select
+      label={t('site')}
+      options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+      value={siteId}
+      onChange={(id) => form.setSite(id)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { compileForm, type CompiledForm, type FieldDef, type FormValues } from '@safety/domain';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { decimalMark } from '../../ui/i18n';
+import type { FormFiles } from './fields/field-view';
+import { FormFields } from './form-fields';
+import { FormState } from './form-state';
+import { keptInMemory } from './form-memory';
+
+const NO_FIELDS: CompiledForm = { fields: new Map(), steps: new Map() };
+const files: FormFiles = {};
+
+/** Leaves out each field that has a problem, and then those that needed it. */
+function compileSoundFields(fields: readonly FieldDef[]): CompiledForm {
+  const { form, problems } = compileForm(fields);
+  if (form) return form;
+  const faulty = new Set(Object.keys(problems).map((path) => Number(path.split('.')[1])));
+  const sound = fields.filter((_, index) => !faulty.has(index));
+  return sound.length < fields.length ? compileSoundFields(sound) : NO_FIELDS;
+}
+
+const shapeOf = (field?: FieldDef): string =>
+  [field?.key, field?.type, ...(field?.fields ?? []).map(shapeOf)].join();
+
+/** Keeps what was tried in each field that can still hold it. A group opens with a row to look at. */
+function carriedOver(answers: FormValues, before: CompiledForm, after: CompiledForm): FormValues {
+  const values: FormValues = {};
+  for (const [key, field] of after.fields) {
+    const tried = shapeOf(before.fields.get(key)) === shapeOf(field) ? answers[key] : null;
+    values[key] = tried ?? (field.type === 'group' ? [{}] : null);
+  }
+  return values;
+}
+
+interface Props {
+  fields: readonly FieldDef[];
+  /** The key of a field to scroll to. */
+  reveal?: string;
+}
+
+/** A form that can be tried out while it is being written. Its answers are saved nowhere. */
+export function FormPreview({ fields, reveal }: Props): ReactNode {
+  const [kept] = useState(() => keptInMemory({}));
+  const [state] = useState(() => new FormState(NO_FIELDS, decimalMark, kept));
+  useLayoutEffect(() => {
+    const form = compileSoundFields(fields);
+    kept.edit((draft) => ({ ...draft, values: carriedOver(draft.values, state.form, form) }));
+    state.replaceForm(form);
+  }, [fields, kept, state]);
+  return <FormFields state={state} files={files} reveal={reveal} />;
+}
