@@ -5,12 +5,14 @@ import { changePerson } from './changes';
 import { photoFiles } from './photos';
 import { leaveTeams } from './teams';
 
+export const ANONYMOUS_NAME = 'Former employee';
+
 const NO_CONTACT = { email: null, phone: null, photoKey: null };
 
 /** In a small company a job title or a site is enough to tell who is meant. */
 const NO_IDENTITY = {
   ...NO_CONTACT,
-  name: 'Former employee',
+  name: ANONYMOUS_NAME,
   employeeNumber: null,
   jobTitle: null,
   siteId: null,

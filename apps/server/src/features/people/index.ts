@@ -6,6 +6,7 @@ import { routes } from './routes';
 import { vacateTeams } from './teams';
 
 export { addPerson, changePerson } from './changes';
+export { ANONYMOUS_NAME } from './erase';
 export { peopleMeant } from './people-meant';
 export { inWorkingSet, isReadable } from './scope';
 export { readUser } from './users';
