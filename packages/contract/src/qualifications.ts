@@ -1,3 +1,4 @@
+export * from './qualifications/matrix';
 export * from './qualifications/qr';
 export * from './qualifications/readiness';
 export * from './qualifications/reminders';

@@ -1,6 +1,7 @@
 import { QUALIFICATION_KINDS, QUALIFICATION_STATES, READINESS_STATUSES } from '@safety/domain';
 import { z } from 'zod';
-import { calendarDate, id } from '../core/schemas';
+import { endpoint, everyone } from '../core/endpoint';
+import { calendarDate, id, idParams } from '../core/schemas';
 
 export const qualificationSchema = z.object({
   kind: z.enum(QUALIFICATION_KINDS),
@@ -24,4 +25,15 @@ export const readinessSchema = z.object({
   date: calendarDate,
   siteId: id.nullable(),
   standings: z.array(qualificationSchema.extend(standingSchema.shape)),
+});
+
+export const getReadiness = endpoint({
+  method: 'GET',
+  path: '/users/:id/readiness',
+  summary:
+    'Whether a person is ready, and why not: at their own site and today, unless another site or a later date is given',
+  access: everyone,
+  params: idParams,
+  query: z.object({ siteId: id.optional(), date: calendarDate.optional() }),
+  response: readinessSchema,
 });

@@ -1,10 +1,19 @@
 import type { Feature } from '../../core/feature';
+import { assignOnChange, assignTarget } from './assigning';
 import { qr } from './qr';
 import { reminders } from './reminders';
+import { requirementSource } from './requirements';
+import { routes } from './routes';
+
+export { assignRequired } from './assigning';
+export { matrixBatches } from './matrix/rows';
+export { matrixTotals, readinessCounts } from './matrix/totals';
 
 export const qualifications: Feature = {
-  routes: [...(qr.routes ?? []), ...(reminders.routes ?? [])],
+  routes: [...routes, ...(qr.routes ?? []), ...(reminders.routes ?? [])],
   jobs: reminders.jobs,
-  feeds: reminders.feeds,
+  feeds: [requirementSource, ...(reminders.feeds ?? [])],
+  onPersonChanged: assignOnChange,
+  onRestored: assignTarget,
   erase: { ...qr.erase, ...reminders.erase },
 };

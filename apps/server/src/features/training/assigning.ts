@@ -1,5 +1,5 @@
 import type { CourseAssignment } from '@safety/contract';
-import type { CalendarDate } from '@safety/domain';
+import { appliesTo, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
@@ -13,7 +13,7 @@ import { selectEnrollments } from './enrollments';
  * Gives these people the course, in the caller's transaction. Whoever has it already keeps their
  * attempts, and their due date unless one is given, so it is safe to repeat.
  */
-async function enroll(
+export async function enroll(
   { db, orgId, actorId, now }: OrgContext,
   courseId: string,
   userIds: readonly string[],
@@ -81,14 +81,35 @@ export async function assign(
   return userIds.length;
 }
 
+async function isRequired(
+  { db, orgId }: OrgContext,
+  courseId: string,
+  userId: string,
+): Promise<boolean> {
+  const person = await db
+    .selectFrom('users')
+    .select(['jobTitle', 'siteId', 'active'])
+    .where((eb) => eb.and({ orgId, id: userId }))
+    .executeTakeFirstOrThrow();
+  const audiences = await db
+    .selectFrom('requirements')
+    .select(['jobTitle', 'siteId'])
+    .where((eb) => eb.and({ orgId, courseId, deleted: false }))
+    .execute();
+  return person.active && audiences.some((audience) => appliesTo(audience, person));
+}
+
 export async function withdraw(context: CallerContext, id: string): Promise<void> {
   const { db, orgId, caller, now } = context;
-  const { userId, withdrawn } = await selectEnrollments(context)
+  const { userId, courseId, withdrawn } = await selectEnrollments(context)
     .where('id', '=', id)
     .where(isReadable(caller, 'userId'))
     .forUpdate()
     .executeTakeFirstOrThrow(notFound);
   if (withdrawn) return;
+  // They would be Not ready, with no way to mend it.
+  if (await isRequired(context, courseId, userId))
+    throw conflict('This course is required of them. An admin can change that under Requirements.');
   await db
     .updateTable('enrollments')
     .set({ withdrawn: true, updatedAt: now })

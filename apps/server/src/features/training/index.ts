@@ -6,6 +6,8 @@ import { enrollmentSource } from './enrollments';
 import { contentFiles, packageSource, zipFiles } from './packages';
 import { routes } from './routes';
 
+export { enroll } from './assigning';
+
 export const training: Feature = {
   routes,
   feeds: [packageSource, courseSource, progressSource, enrollmentSource],

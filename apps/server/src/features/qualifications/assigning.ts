@@ -1,0 +1,60 @@
+import type { Requirement } from '@safety/contract';
+import { appliesTo } from '@safety/domain';
+import type { OrgContext } from '../../core/context';
+import { isAnyOf, takeTurn } from '../../core/database/sql';
+import type { PersonChange } from '../../core/feature';
+import { askToSign } from '../documents';
+import { enroll } from '../training';
+import { selectRequirements } from './requirements';
+
+/** Without `userIds`, to everyone whom they are for. Whoever has one already is left as they are. */
+async function assign(
+  context: OrgContext,
+  requirements: readonly Requirement[],
+  userIds?: readonly string[],
+): Promise<void> {
+  const { db, orgId } = context;
+  const assignable = requirements.filter(({ kind, retired }) => kind !== 'certificate' && !retired);
+  if (assignable.length === 0) return;
+  const active = db
+    .selectFrom('users')
+    .select(['id', 'jobTitle', 'siteId'])
+    .where((eb) => eb.and({ orgId, active: true }));
+  const people = await (userIds ? active.where(isAnyOf('id', userIds)) : active).execute();
+  for (const requirement of assignable) {
+    const ids = people.filter((person) => appliesTo(requirement, person)).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    if (requirement.kind === 'course') await enroll(context, requirement.targetId, ids, null);
+    else await askToSign(context, requirement.targetId, ids);
+  }
+}
+
+/** Gives a course or procedure to everyone of whom it is required, in the caller's transaction. */
+export async function assignTarget(context: OrgContext, targetId: string): Promise<void> {
+  await assign(
+    context,
+    await selectRequirements(context).where('targetId', '=', targetId).execute(),
+  );
+}
+
+/**
+ * Gives these people the courses and procedures that are required of them, in the caller's
+ * transaction and with one statement for each requirement. It is safe to repeat.
+ */
+export async function assignRequired(
+  context: OrgContext,
+  userIds: readonly string[],
+): Promise<void> {
+  // A person and a requirement that are added at the same moment would otherwise miss each other.
+  await takeTurn(context, 'people');
+  await assign(context, await selectRequirements(context).execute(), userIds);
+}
+
+export async function assignOnChange(
+  context: OrgContext,
+  { before, after }: PersonChange,
+): Promise<void> {
+  const asBefore =
+    before?.active && before.jobTitle === after.jobTitle && before.siteId === after.siteId;
+  if (after.active && !asBefore) await assignRequired(context, [after.id]);
+}

@@ -1,0 +1,70 @@
+import { dateIn, readiness, type CalendarDate, type Evidence, type Readiness } from '@safety/domain';
+import type { CallerContext, OrgContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
+import { invalid, notFound } from '../../core/http/refusals';
+import { selectRequirements } from './requirements';
+
+/** Today, unless a later day is asked about. Today's records cannot say who was ready before. */
+export function dayAsked({ caller, now }: CallerContext, date?: CalendarDate): CalendarDate {
+  const today = dateIn(caller.timeZone, now);
+  if (date && date < today) throw invalid({ date: 'Choose today or a later date.' });
+  return date ?? today;
+}
+
+/** Reads these people's records, and answers a function that gives each one's. */
+export async function readEvidence(
+  { db, orgId }: OrgContext,
+  userIds: readonly string[],
+): Promise<(userId: string) => Evidence> {
+  const [certificates, enrollments, signatures] = await Promise.all([
+    db
+      .selectFrom('certificates')
+      .select(['id', 'userId', 'typeId', 'expiresOn'])
+      .select(['verifiedAt', 'rejectedAt', 'supersededBy', 'deleted'])
+      .where('orgId', '=', orgId)
+      .where(isAnyOf('userId', userIds))
+      .execute(),
+    db
+      .selectFrom('enrollments')
+      .select(['id', 'userId', 'courseId', 'passedAt'])
+      .where('orgId', '=', orgId)
+      .where(isAnyOf('userId', userIds))
+      .execute(),
+    db
+      .selectFrom('documentSignatures')
+      .select(['id', 'userId', 'documentId', 'revision'])
+      .where('orgId', '=', orgId)
+      .where(isAnyOf('userId', userIds))
+      .execute(),
+  ]);
+  return (id) => {
+    const isTheirs = ({ userId }: { userId: string }): boolean => userId === id;
+    return {
+      certificates: certificates.filter(isTheirs),
+      enrollments: enrollments.filter(isTheirs),
+      signatures: signatures.filter(isTheirs),
+    };
+  };
+}
+
+/** At `siteId`, or at their own site if it is null. The caller decides who may ask. */
+export async function readinessOf(
+  context: CallerContext,
+  userId: string,
+  siteId: string | null,
+  date?: CalendarDate,
+): Promise<Readiness> {
+  const { db, orgId, caller } = context;
+  const asOf = { date: dayAsked(context, date), timeZone: caller.timeZone };
+  const [person, requirements, evidenceOf] = await Promise.all([
+    db
+      .selectFrom('users')
+      .select(['jobTitle', 'siteId'])
+      .where((eb) => eb.and({ orgId, id: userId }))
+      .executeTakeFirstOrThrow(notFound),
+    selectRequirements(context).execute(),
+    readEvidence(context, [userId]),
+  ]);
+  const posting = { ...person, siteId: siteId ?? person.siteId };
+  return readiness(requirements, posting, evidenceOf(userId), asOf);
+}
