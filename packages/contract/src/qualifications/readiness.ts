@@ -1,7 +1,7 @@
 import { QUALIFICATION_KINDS, QUALIFICATION_STATES, READINESS_STATUSES } from '@safety/domain';
 import { z } from 'zod';
 import { endpoint, everyone } from '../core/endpoint';
-import { calendarDate, id, idParams } from '../core/schemas';
+import { calendarDate, id, idParams, instant, pageOf } from '../core/schemas';
 
 export const qualificationSchema = z.object({
   kind: z.enum(QUALIFICATION_KINDS),
@@ -36,4 +36,14 @@ export const getReadiness = endpoint({
   params: idParams,
   query: z.object({ siteId: id.optional(), date: calendarDate.optional() }),
   response: readinessSchema,
+});
+
+export const listUserSignatures = endpoint({
+  method: 'GET',
+  path: '/users/:id/signatures',
+  summary: "One person's signatures on a document, latest revision first, on one page",
+  access: everyone,
+  params: idParams,
+  query: z.object({ documentId: id }),
+  response: pageOf(z.object({ id, revision: z.int(), fileKey: id.nullable(), signedAt: instant })),
 });

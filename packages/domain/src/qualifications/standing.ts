@@ -6,10 +6,11 @@ import { coursePass } from '../training/pass';
 export const QUALIFICATION_KINDS = ['certificate', 'course', 'procedure'] as const;
 export type QualificationKind = (typeof QUALIFICATION_KINDS)[number];
 
-/** Best first. `revised` is a signature on an earlier revision. */
+/** Best first. `upcoming` has yet to reach its issue date; `revised` signs an earlier revision. */
 export const QUALIFICATION_STATES = [
   'valid',
   'expiring',
+  'upcoming',
   'unverified',
   'rejected',
   'expired',
@@ -34,6 +35,7 @@ export interface Evidence {
   certificates: readonly {
     id: string;
     typeId: string | null;
+    issuedOn: CalendarDate | null;
     expiresOn: CalendarDate | null;
     verifiedAt: Instant | null;
     rejectedAt: Instant | null;
@@ -41,7 +43,7 @@ export interface Evidence {
     deleted: boolean;
   }[];
   enrollments: readonly { id: string; courseId: string; passedAt: Instant | null }[];
-  signatures: readonly { id: string; documentId: string; revision: number }[];
+  signOffs: readonly { id: string; documentId: string; signedRevision: number | null }[];
 }
 
 /** The day that is asked about, in the organization's time zone. */
@@ -54,7 +56,7 @@ export interface QualificationStanding {
   state: QualificationState;
   /** The last day that the evidence is good for. Null if it never lapses, or there is none. */
   goodThrough: CalendarDate | null;
-  /** The certificate, enrollment or signature that decides the state. */
+  /** The certificate, enrollment or sign-off that decides the state. */
   evidenceId: string | null;
 }
 
@@ -67,8 +69,8 @@ const JUDGES: Record<QualificationKind, Judge> = {
   certificate: ({ targetId }, { certificates }, { date }) =>
     certificates
       .filter(({ typeId, deleted, supersededBy }) => typeId === targetId && !deleted && !supersededBy)
-      .map(({ id, expiresOn, verifiedAt, rejectedAt }) => {
-        const status = certificateStatus(expiresOn, date);
+      .map(({ id, issuedOn, expiresOn, verifiedAt, rejectedAt }) => {
+        const status = issuedOn && issuedOn > date ? 'upcoming' : certificateStatus(expiresOn, date);
         const unchecked = rejectedAt ? 'rejected' : 'unverified';
         // Verifying an expired certificate would mend nothing, so its expiry is the reason.
         const state = verifiedAt || status === 'expired' ? status : unchecked;
@@ -84,15 +86,13 @@ const JUDGES: Record<QualificationKind, Judge> = {
         return { state: pass.status, goodThrough: pass.goodThrough, evidenceId: id };
       }),
 
-  procedure: ({ targetId, revision }, { signatures }) =>
-    signatures
-      .filter(({ documentId }) => documentId === targetId)
-      .sort((a, b) => b.revision - a.revision)
-      .slice(0, 1)
-      .map((latest) => ({
-        state: latest.revision === revision ? 'valid' : 'revised',
+  procedure: ({ targetId, revision }, { signOffs }) =>
+    signOffs
+      .filter(({ documentId, signedRevision }) => documentId === targetId && signedRevision !== null)
+      .map(({ id, signedRevision }) => ({
+        state: signedRevision === revision ? 'valid' : 'revised',
         goodThrough: null,
-        evidenceId: latest.id,
+        evidenceId: id,
       })),
 };
 

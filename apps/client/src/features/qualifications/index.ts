@@ -1,2 +1,3 @@
-export const MyReadiness = (): null => null;
+export { MyReadiness } from './my-readiness';
+export { PersonReadiness } from './person-readiness';
 export { Reminders } from './reminders/reminders';

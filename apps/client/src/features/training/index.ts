@@ -1,1 +1,3 @@
+export { AttemptHistory } from './attempt-history';
+export { useCourses, useTrainingOf } from './data';
 export { TrainingDue } from './training-list';

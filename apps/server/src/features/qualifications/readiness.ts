@@ -16,10 +16,10 @@ export async function readEvidence(
   { db, orgId }: OrgContext,
   userIds: readonly string[],
 ): Promise<(userId: string) => Evidence> {
-  const [certificates, enrollments, signatures] = await Promise.all([
+  const [certificates, enrollments, signOffs] = await Promise.all([
     db
       .selectFrom('certificates')
-      .select(['id', 'userId', 'typeId', 'expiresOn'])
+      .select(['id', 'userId', 'typeId', 'issuedOn', 'expiresOn'])
       .select(['verifiedAt', 'rejectedAt', 'supersededBy', 'deleted'])
       .where('orgId', '=', orgId)
       .where(isAnyOf('userId', userIds))
@@ -31,8 +31,8 @@ export async function readEvidence(
       .where(isAnyOf('userId', userIds))
       .execute(),
     db
-      .selectFrom('documentSignatures')
-      .select(['id', 'userId', 'documentId', 'revision'])
+      .selectFrom('signOffs')
+      .select(['id', 'userId', 'documentId', 'signedRevision'])
       .where('orgId', '=', orgId)
       .where(isAnyOf('userId', userIds))
       .execute(),
@@ -42,7 +42,7 @@ export async function readEvidence(
     return {
       certificates: certificates.filter(isTheirs),
       enrollments: enrollments.filter(isTheirs),
-      signatures: signatures.filter(isTheirs),
+      signOffs: signOffs.filter(isTheirs),
     };
   };
 }

@@ -3,6 +3,7 @@ import {
   getMatrixTotals,
   getReadiness,
   listMatrix,
+  listUserSignatures,
   putRequirement,
 } from '@safety/contract';
 import { inTransaction } from '../../core/context';
@@ -34,6 +35,17 @@ export const routes = [
       .executeTakeFirstOrThrow(notFound);
     return readinessOf(context, id, query.siteId ?? null, query.date);
   }),
+
+  route(listUserSignatures, async ({ db, orgId, caller }, { params, query }) => ({
+    items: await db
+      .selectFrom('documentSignatures')
+      .selectAll()
+      .where((eb) => eb.and({ orgId, userId: params.id, documentId: query.documentId }))
+      .where(isReadable(caller, 'userId'))
+      .orderBy('revision', 'desc')
+      .execute(),
+    nextCursor: null,
+  })),
 
   route(listMatrix, (context, { query }) => matrixPage(context, query)),
 

@@ -63,6 +63,7 @@ async function readHoldings(
       select user_id, digit, coalesce(expires_on, 'infinity') as good_through
       from certificates join wanted on type_id = target_id
       where ${theirs} and verified_at is not null and superseded_by is null and not deleted
+        and (issued_on is null or issued_on <= ${date})
       union all
       select user_id, digit, coalesce(
         ((passed_at at time zone ${caller.timeZone}) + make_interval(months => months))::date,
@@ -71,7 +72,7 @@ async function readHoldings(
       where ${theirs} and passed_at is not null
       union all
       select user_id, digit, 'infinity'
-      from document_signatures s join wanted w on (document_id, s.revision) = (target_id, w.revision)
+      from sign_offs join wanted on (document_id, signed_revision) = (target_id, revision)
       where ${theirs}
     ) evidence
     where good_through >= ${date}

@@ -1,0 +1,48 @@
+import { defineStrings } from '../../ui';
+
+export const useStrings = defineStrings('qualifications', {
+  en: {
+    readiness: 'Readiness',
+    ready: 'Ready',
+    notReady: 'Not ready',
+    unset: 'No requirements set',
+    metCount_one: '{{met}} of {{count}} requirement met',
+    metCount_other: '{{met}} of {{count}} requirements met',
+    nothingChecked: 'There is nothing to check against',
+    atSite: '{{summary}} for {{site}}',
+    reasons: 'Reasons',
+    reason: '{{name}}: {{state}}',
+    asOf: 'From records of {{time}}',
+    setRequirements: 'Set requirements',
+    required: 'Required',
+    unconfirmed: 'A change on this device counts only once the server has confirmed it.',
+    outOfUse: 'It is no longer in use, but is still required. An admin can change that.',
+
+    certificate: 'Certificate',
+    course: 'Course',
+    procedure: 'Procedure',
+
+    certificateHeld: 'Valid',
+    courseHeld: 'Passed',
+    procedureHeld: 'Signed',
+    certificateMissing: 'Missing',
+    courseMissing: 'Course not passed',
+    procedureMissing: 'Not signed',
+    valid: 'Good through {{date}}',
+    expiring: 'Expires on {{date}}',
+    expired: 'Expired on {{date}}',
+    upcoming: 'Not issued yet',
+    unverified: 'Awaiting verification',
+    rejected: 'Rejected',
+    revised: 'New revision not signed',
+
+    addIt: 'Add your certificate.',
+    renewIt: 'Add the renewed certificate.',
+    awaitIt: 'It counts once a supervisor has verified it.',
+    correctIt: 'See why, and correct it.',
+    checkIt: 'It counts from its issue date.',
+    takeIt: 'Take the course.',
+    retakeIt: 'Take the course again.',
+    signIt: 'Read and sign it.',
+  },
+});
