@@ -19,6 +19,11 @@ export type Requirement = z.infer<typeof requirementSchema>;
 
 export const requirementsFeed = feed('requirements', requirementSchema);
 
+export const requiredJobTitle = label.refine(
+  (title) => jobTitleKey(title) !== '',
+  'Enter a job title.',
+);
+
 export const putRequirement = endpoint({
   method: 'PUT',
   path: '/requirements/:id',
@@ -30,10 +35,7 @@ export const putRequirement = endpoint({
     .object({
       kind: z.enum(QUALIFICATION_KINDS),
       targetId: id,
-      jobTitle: label
-        .refine((title) => jobTitleKey(title) !== '', 'Enter a job title.')
-        .nullable()
-        .default(null),
+      jobTitle: requiredJobTitle.nullable().default(null),
       siteId: id.nullable().default(null),
     })
     .refine(({ jobTitle, siteId }) => jobTitle === null || siteId === null, {

@@ -68,9 +68,12 @@ type Judge = (wanted: Qualification, held: Evidence, asOf: AsOf) => Qualificatio
 const JUDGES: Record<QualificationKind, Judge> = {
   certificate: ({ targetId }, { certificates }, { date }) =>
     certificates
-      .filter(({ typeId, deleted, supersededBy }) => typeId === targetId && !deleted && !supersededBy)
+      .filter(
+        ({ typeId, deleted, supersededBy }) => typeId === targetId && !deleted && !supersededBy,
+      )
       .map(({ id, issuedOn, expiresOn, verifiedAt, rejectedAt }) => {
-        const status = issuedOn && issuedOn > date ? 'upcoming' : certificateStatus(expiresOn, date);
+        const status =
+          issuedOn && issuedOn > date ? 'upcoming' : certificateStatus(expiresOn, date);
         const unchecked = rejectedAt ? 'rejected' : 'unverified';
         // Verifying an expired certificate would mend nothing, so its expiry is the reason.
         const state = verifiedAt || status === 'expired' ? status : unchecked;
@@ -88,7 +91,9 @@ const JUDGES: Record<QualificationKind, Judge> = {
 
   procedure: ({ targetId, revision }, { signOffs }) =>
     signOffs
-      .filter(({ documentId, signedRevision }) => documentId === targetId && signedRevision !== null)
+      .filter(
+        ({ documentId, signedRevision }) => documentId === targetId && signedRevision !== null,
+      )
       .map(({ id, signedRevision }) => ({
         state: signedRevision === revision ? 'valid' : 'revised',
         goodThrough: null,

@@ -1,4 +1,5 @@
 import { isMet, type RequirementStanding } from '@safety/domain';
+import { signingHref } from '../documents';
 
 const CERTIFICATE_STEPS = {
   missing: 'addIt',
@@ -25,10 +26,10 @@ export function stepFor(standing: RequirementStanding): Step | 'outOfUse' {
 }
 
 /** Where the signed-in person mends it, or sees their record of it. */
-export function ownHref(standing: RequirementStanding): string | undefined {
+export function ownHref(standing: RequirementStanding, myId: string): string | undefined {
   const { kind, state, targetId, evidenceId } = standing;
   if (isStuck(standing)) return undefined;
-  if (kind === 'procedure') return `/folders/documents/${targetId}`;
+  if (kind === 'procedure') return signingHref(targetId, myId);
   if (kind === 'course') return evidenceId ? `/training?id=${evidenceId}` : '/training';
   return evidenceId && state !== 'expired'
     ? `/certificates?id=${evidenceId}`

@@ -16,7 +16,9 @@ function useUnsent(userId: string): Set<string | null> {
   return new Set([
     ...(useCertificates(userId) ?? []).flatMap((one) => (one.entry ? one.typeId : [])),
     ...(useTrainingOf(userId) ?? []).flatMap((one) => (one.entry ? one.courseId : [])),
-    ...(useSignOffs(userId) ?? []).flatMap((one) => (one.entry ? one.documentId : [])),
+    ...(useSignOffs() ?? []).flatMap((one) =>
+      one.entry && one.userId === userId ? one.documentId : [],
+    ),
   ]);
 }
 
@@ -48,7 +50,7 @@ export function MyReadiness(): ReactNode {
             subtitle: t(stepFor(reason)),
             tone: 'danger',
             badges: <StateBadge standing={reason} />,
-            href: ownHref(reason),
+            href: ownHref(reason, me.id),
           })}
           empty={null}
         />

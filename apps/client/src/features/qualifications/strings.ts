@@ -14,13 +14,12 @@ export const useStrings = defineStrings('qualifications', {
     reason: '{{name}}: {{state}}',
     asOf: 'From records of {{time}}',
     setRequirements: 'Set requirements',
-    required: 'Required',
     unconfirmed: 'A change on this device counts only once the server has confirmed it.',
     outOfUse: 'It is no longer in use, but is still required. An admin can change that.',
 
-    certificate: 'Certificate',
-    course: 'Course',
-    procedure: 'Procedure',
+    certificate: 'Required certificate',
+    course: 'Required course',
+    procedure: 'Required procedure',
 
     certificateHeld: 'Valid',
     courseHeld: 'Passed',

@@ -81,6 +81,7 @@ export const useStrings = defineStrings('training', {
 
     topics: 'Training Topics',
     noTopicsMessage: 'Topics show here once a supervisor or admin assigns a course under Training.',
+    requiredCount: '{{met}} of {{total}} required',
     passCount_one: '{{passed}} of {{count}} course passed',
     passCount_other: '{{passed}} of {{count}} courses passed',
   },

@@ -1,105 +1,37 @@
 import { listUserEnrollments } from '@safety/contract';
+import { foldText } from '@safety/domain';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useApiQuery, useMe } from '../../core';
-import {
-  Badge,
-  Button,
-  Column,
-  compareNames,
-  Dialog,
-  Empty,
-  List,
-  Loaded,
-  Row,
-  Screen,
-  Section,
-  Text,
-  useOverlays,
-  type Source,
-} from '../../ui';
-import { AttemptHistory } from './attempt-history';
-import { hasLastingPass, isListed, useDescribed, useTrainingOf, type Training } from './data';
+import { Column, compareNames, Empty, Loaded, Screen, Section, type Source } from '../../ui';
+import { isListed, useDescribed, useTrainingOf, type Training } from './data';
 import { useStrings } from './strings';
-import { useTrainingListing } from './training-status';
+import { PassCount, Topic, type RequiredItem } from './topic';
 
-/** How many of the courses that are asked of someone have a pass that lasts. */
-function PassCount({ courses }: { courses: Training[] }): ReactNode {
-  const t = useStrings();
-  const asked = courses.filter((training) => training.asked);
-  if (asked.length === 0) return null;
-  const passed = asked.filter(hasLastingPass).length;
-  const late = asked.some(({ overdue, pass }) => overdue || pass?.status === 'expired');
-  const tone = passed === asked.length ? 'valid' : late ? 'danger' : 'muted';
-  return (
-    <Badge
-      label={t('passCount', { passed, count: asked.length })}
-      icon={GraduationCap}
-      tone={tone}
-    />
-  );
+interface Props {
+  source: Source<Training[]>;
+  required: RequiredItem[];
 }
 
-function Topic({
-  topic,
-  courses,
-  level,
-}: {
-  topic: string;
-  courses: Training[];
-  level: 2 | 3;
-}): ReactNode {
-  const t = useStrings();
-  const me = useMe();
-  const { ask } = useOverlays();
-  const { row } = useTrainingListing();
-  const showHistory = ({ course, attempts }: Training): void =>
-    void ask((close) => (
-      <Dialog
-        title={course.title}
-        actions={<Button grow label={t('close')} onPress={() => close()} />}
-      >
-        <AttemptHistory attempts={attempts} />
-      </Dialog>
-    ));
-  return (
-    <Column gap="sm">
-      <Row justify="space-between" gap="sm" wrap>
-        <Text variant="heading" level={level}>
-          {topic}
-        </Text>
-        <PassCount courses={courses} />
-      </Row>
-      <List
-        label={topic}
-        source={{ data: courses }}
-        row={(training) => ({
-          ...row(training),
-          ...(training.userId === me.id
-            ? { href: `/training?id=${training.id}` }
-            : { onPress: () => showHistory(training) }),
-        })}
-        empty={null}
-      />
-    </Column>
-  );
-}
-
-function Topics({ source, level }: { source: Source<Training[]>; level: 2 | 3 }): ReactNode {
+function Topics({ source, required, level }: Props & { level: 2 | 3 }): ReactNode {
   const t = useStrings();
   function draw(all: Training[]): ReactNode {
     const listed = all.filter(isListed);
-    if (listed.length === 0)
+    const named = [...required, ...listed.map(({ course }) => course)];
+    if (named.length === 0)
       return <Empty icon={GraduationCap} title={t('emptyTitle')} message={t('noTopicsMessage')} />;
-    const topics = [...new Set(listed.map(({ course }) => course.topic))].sort(compareNames);
-    return topics.map((topic) => (
-      <Topic
-        key={topic}
-        topic={topic}
-        level={level}
-        courses={listed.filter(({ course }) => course.topic === topic)}
-      />
-    ));
+    const topics = new Map(named.map(({ topic }) => [foldText(topic), topic]));
+    return [...topics]
+      .sort(([, a], [, b]) => compareNames(a, b))
+      .map(([key, topic]) => (
+        <Topic
+          key={key}
+          topic={topic}
+          level={level}
+          courses={listed.filter(({ course }) => foldText(course.topic) === key)}
+          required={required.filter((item) => foldText(item.topic) === key)}
+        />
+      ));
   }
   return (
     <Column gap="xl">
@@ -108,28 +40,33 @@ function Topics({ source, level }: { source: Source<Training[]>; level: 2 | 3 })
   );
 }
 
-export function MyTopicsScreen(): ReactNode {
+export function MyTopicsScreen({ children }: PropsWithChildren): ReactNode {
   const t = useStrings();
-  const { id, name } = useMe();
   return (
-    <Screen kind="form" title={t('topics')} subtitle={name} parent="/training">
-      <Topics source={{ data: useTrainingOf(id) }} level={2} />
+    <Screen kind="form" title={t('topics')} subtitle={useMe().name} parent="/training">
+      {children}
     </Screen>
   );
 }
 
-function TopicsSection({ source }: { source: Source<Training[]> }): ReactNode {
+export function MyTopics({ required }: Pick<Props, 'required'>): ReactNode {
+  return <Topics source={{ data: useTrainingOf(useMe().id) }} required={required} level={2} />;
+}
+
+function TopicsSection(props: Props): ReactNode {
   const t = useStrings();
   return (
     <Section title={t('topics')}>
-      <Topics source={source} level={3} />
+      <Topics {...props} level={3} />
     </Section>
   );
 }
 
+type OfPerson = Pick<Props, 'required'> & { userId: string };
+
 /** A team member's, from the device. */
-export function MemberTopics({ userId }: { userId: string }): ReactNode {
-  return <TopicsSection source={{ data: useTrainingOf(userId) }} />;
+export function MemberTopics({ userId, required }: OfPerson): ReactNode {
+  return <TopicsSection source={{ data: useTrainingOf(userId) }} required={required} />;
 }
 
 export function MemberPassCount({ userId }: { userId: string }): ReactNode {
@@ -137,7 +74,8 @@ export function MemberPassCount({ userId }: { userId: string }): ReactNode {
 }
 
 /** Anyone's, from the server, for an admin. */
-export function PersonTopics({ userId }: { userId: string }): ReactNode {
+export function PersonTopics({ userId, required }: OfPerson): ReactNode {
   const source = useApiQuery(listUserEnrollments, { params: { id: userId } });
-  return <TopicsSection source={{ ...source, data: useDescribed(source.data?.items) }} />;
+  const data = useDescribed(source.data?.items);
+  return <TopicsSection source={{ ...source, data }} required={required} />;
 }

@@ -1,4 +1,10 @@
-import { dateIn, readiness, type CalendarDate, type Evidence, type Readiness } from '@safety/domain';
+import {
+  dateIn,
+  readiness,
+  type CalendarDate,
+  type Evidence,
+  type Readiness,
+} from '@safety/domain';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { invalid, notFound } from '../../core/http/refusals';

@@ -7,7 +7,11 @@ import { invalid, notFound } from '../../core/http/refusals';
 import { assignTarget } from './assigning';
 import { selectRequirements } from './requirements';
 
-const TABLES = { certificate: 'certificateTypes', course: 'courses', procedure: 'documents' } as const;
+const TABLES = {
+  certificate: 'certificateTypes',
+  course: 'courses',
+  procedure: 'documents',
+} as const;
 
 /** Call it in a transaction. */
 export async function saveRequirement(

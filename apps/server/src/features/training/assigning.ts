@@ -2,10 +2,9 @@ import type { CourseAssignment } from '@safety/contract';
 import { appliesTo, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { isAnyOf } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
-import { conflict, invalid, notFound } from '../../core/http/refusals';
-import { isReadable } from '../people';
+import { conflict, notFound } from '../../core/http/refusals';
+import { isReadable, peopleMeant } from '../people';
 import { holdCourse } from './courses';
 import { selectEnrollments } from './enrollments';
 
@@ -34,37 +33,6 @@ export async function enroll(
       jsonb_build_object('courseId', course_id, 'dueOn', due_on)
     from assigned
   `.execute(db);
-}
-
-async function peopleMeant(
-  { db, orgId, caller }: CallerContext,
-  { userIds, teamIds }: CourseAssignment,
-): Promise<string[]> {
-  const teams = await db
-    .selectFrom('teams')
-    .select('id')
-    .where((eb) => eb.and({ orgId, deleted: false }))
-    .where(isAnyOf('id', teamIds))
-    .$if(caller.role !== 'admin', (all) => all.where('supervisorId', '=', caller.id))
-    .execute();
-  if (teams.length < new Set(teamIds).size)
-    throw invalid({ teamIds: 'Choose teams that you look after.' });
-  const members = db
-    .selectFrom('teamMembers')
-    .select('userId')
-    .where('orgId', '=', orgId)
-    .where(isAnyOf('teamId', teamIds));
-  const people = await db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.and({ orgId, active: true }))
-    .where(isReadable(caller, 'id'))
-    .where((eb) => eb.or([isAnyOf('id', userIds), eb('id', 'in', members)]))
-    .execute();
-  const found = new Set(people.map(({ id }) => id));
-  if (!userIds.every((id) => found.has(id)))
-    throw invalid({ userIds: 'Choose active people whom you look after.' });
-  return [...found];
 }
 
 /** Answers how many people were meant. */

@@ -5,10 +5,20 @@ import { MfaPolicy } from '../../../features/auth/mfa-policy';
 import { OrganizationScreen } from '../../../features/organization/organization-screen';
 import { useTeamsLink } from '../../../features/people/team-list';
 import { useRequestsLink } from '../../../features/privacy/request-state';
+import {
+  useCertificateTypesLink,
+  useRequirementsLink,
+} from '../../../features/qualifications/requirements/links';
 
 function Organization(): ReactNode {
+  const links = [
+    useTeamsLink(),
+    useCertificateTypesLink(),
+    useRequirementsLink(),
+    useRequestsLink(),
+  ];
   return (
-    <OrganizationScreen links={[useTeamsLink(), useRequestsLink()]}>
+    <OrganizationScreen links={links}>
       <MfaPolicy />
     </OrganizationScreen>
   );

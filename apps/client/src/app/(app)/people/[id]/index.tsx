@@ -4,6 +4,7 @@ import { AccountAccess } from '../../../../features/auth/account-access';
 import { PersonCertificates } from '../../../../features/certificates/certificates-of';
 import { PersonScreen } from '../../../../features/people/person-screen';
 import { PersonalData } from '../../../../features/privacy/personal-data';
+import { WithFetchedReadiness } from '../../../../features/qualifications/required-items';
 import { PersonTopics } from '../../../../features/training/topics';
 
 export default onlyFor(admins, () => (
@@ -11,7 +12,9 @@ export default onlyFor(admins, () => (
     account={(person) => !person.anonymous && <AccountAccess user={person} />}
     records={(person) => (
       <>
-        <PersonTopics userId={person.id} />
+        <WithFetchedReadiness person={person}>
+          {(required) => <PersonTopics userId={person.id} required={required} />}
+        </WithFetchedReadiness>
         <PersonCertificates userId={person.id} />
         <PersonalData person={person} />
       </>

@@ -1,0 +1,121 @@
+import { calendarDate, MATRIX_STATUSES, type MatrixFilter } from '@safety/contract';
+import { jobTitleKey } from '@safety/domain';
+import Funnel from 'lucide-react-native/icons/funnel';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useMe, useToday } from '../../../core';
+import { Button, Column, DateField, Field, SearchField, Select } from '../../../ui';
+import { FilterBar } from '../../../ui/grid/grid-page';
+import type { Option } from '../../../ui/option-list';
+import { useSites } from '../../organization';
+import { useTeams } from '../../people';
+import { useJobTitles } from '../job-titles';
+import { setFilter, useFilter } from './address';
+import { useStrings } from './strings';
+
+const PAUSE_MS = 250;
+
+/** What is being typed for a filter. It reaches the address after a pause, if it is `usable`. */
+function useTyped(
+  name: 'search' | 'date',
+  usable: (text: string) => boolean,
+): [text: string, onChange: (text: string | null) => void] {
+  const applied = useFilter()[name] ?? '';
+  const [typed, setTyped] = useState<string>();
+  if (typed === applied) setTyped(undefined);
+  const ready = typed !== undefined && usable(typed);
+  useEffect(() => {
+    if (!ready) return;
+    const timer = setTimeout(() => setFilter({ [name]: typed || undefined }), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [name, typed, ready]);
+  return [typed ?? applied, (text) => setTyped(text ?? '')];
+}
+
+function Search(): ReactNode {
+  const [value, onChange] = useTyped('search', (text) => text.length <= 200);
+  return <SearchField label={useStrings()('search')} value={value} onChange={onChange} />;
+}
+
+function LapsedBy(): ReactNode {
+  const t = useStrings();
+  const today = useToday();
+  const usable = (text: string): boolean =>
+    text === '' || (calendarDate.safeParse(text).success && text >= today);
+  const [value, onChange] = useTyped('date', usable);
+  return (
+    <DateField
+      label={t('date')}
+      value={value || null}
+      onChange={onChange}
+      error={usable(value) ? undefined : t('notBefore')}
+    />
+  );
+}
+
+type Chosen = Extract<keyof MatrixFilter, 'teamId' | 'siteId' | 'jobTitle' | 'status'>;
+
+/** On a phone, all but the search are behind a button. */
+export function Filters({ folded }: { folded: boolean }): ReactNode {
+  const t = useStrings();
+  const me = useMe();
+  const filter = useFilter();
+  const [open, setOpen] = useState(false);
+  const sites = useSites()?.all ?? [];
+  const teams = useTeams()?.all.filter(
+    (team) => me.role === 'admin' || team.supervisorId === me.id,
+  );
+  const titles = new Map(useJobTitles());
+  if (filter.jobTitle) {
+    const key = jobTitleKey(filter.jobTitle);
+    titles.set(key, { people: 0, ...titles.get(key), title: filter.jobTitle });
+  }
+
+  const options: Record<Chosen, Option<string>[]> = {
+    teamId: teams?.map(({ id, name }) => ({ value: id, label: name })) ?? [],
+    siteId: sites.map(({ id, name }) => ({ value: id, label: name })),
+    jobTitle: [...titles.values()].map(({ title, people }) => ({
+      value: title,
+      label: title,
+      detail: t('people', { count: people }),
+    })),
+    status: MATRIX_STATUSES.map((value) => ({ value, label: t(value) })),
+  };
+  const names = Object.keys(options) as Chosen[];
+  const selects = names.map((name) => (
+    <Select
+      key={name}
+      label={t(name)}
+      clearable={false}
+      options={[{ value: '', label: t('all') }, ...options[name]]}
+      value={filter[name] ?? ''}
+      onChange={(value) => setFilter({ [name]: value === '' ? undefined : value })}
+    />
+  ));
+  if (!folded) {
+    return (
+      <FilterBar>
+        <Field label={t('name')}>{() => <Search />}</Field>
+        {selects}
+        <LapsedBy />
+      </FilterBar>
+    );
+  }
+
+  const count = [...names, 'date' as const].filter((name) => filter[name]).length;
+  return (
+    <Column>
+      <Search />
+      <Button
+        label={t(count > 0 ? 'filtersSet' : 'filters', { count })}
+        icon={Funnel}
+        onPress={() => setOpen(!open)}
+      />
+      {open && (
+        <FilterBar>
+          {selects}
+          <LapsedBy />
+        </FilterBar>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import { getMatrixTotals, listMatrix, type MatrixTotals } from '@safety/contract';
+import { outbox } from '@safety/sync';
+import { useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, type ReactNode } from 'react';
+import { useApiQuery, useMe, useRows, useToday } from '../../../core';
+import { Button, Column, Empty, formatDate, Loaded, Screen } from '../../../ui';
+import { GridPage, useRoomForGrid } from '../../../ui/grid/grid-page';
+import { useRequirements } from '../data';
+import { clearFilter, matrixHref, useFilter } from './address';
+import { Filters } from './filters';
+import { MatrixGrid } from './matrix-grid';
+import { MatrixList } from './matrix-list';
+import { useStrings } from './strings';
+import { Summary } from './summary';
+
+/** A cell leads to screens that change it, some of them through the outbox. */
+function useRefreshOnReturn(): void {
+  const queries = useQueryClient();
+  const allSent = useRows(outbox)?.every(({ failure }) => failure);
+  useFocusEffect(
+    useCallback(() => {
+      if (!allSent) return;
+      for (const { path } of [getMatrixTotals, listMatrix]) {
+        void queries.invalidateQueries({ queryKey: [path] }, { cancelRefetch: false });
+      }
+    }, [queries, allSent]),
+  );
+}
+
+function NoRequirements(): ReactNode {
+  const t = useStrings();
+  const isAdmin = useMe().role === 'admin';
+  const message = t(isAdmin ? 'noRequirementsAdmin' : 'noRequirementsOther');
+  return (
+    <Screen title={t('title')}>
+      <Empty icon={ListChecks} title={t('noRequirements')} message={message}>
+        {isAdmin && (
+          <Button
+            variant="primary"
+            label={t('setRequirements')}
+            href="/organization/requirements"
+          />
+        )}
+      </Empty>
+    </Screen>
+  );
+}
+
+function Matrix(): ReactNode {
+  const t = useStrings();
+  const today = useToday();
+  const filter = useFilter();
+  const { date = today } = filter;
+  const asList = !useRoomForGrid();
+  const include = asList ? undefined : ('userIds' as const);
+  const source = useApiQuery(getMatrixTotals, { query: { ...filter, include } });
+  useRefreshOnReturn();
+
+  const Rows = asList ? MatrixList : MatrixGrid;
+  const draw = (totals: MatrixTotals): ReactNode => (
+    <>
+      <Summary counts={totals.counts} />
+      {totals.people > 0 ? (
+        <Rows key={matrixHref(filter)} {...totals} />
+      ) : (
+        <Empty icon={SearchX} title={t('noMatches')} message={t('noMatchesMessage')} />
+      )}
+    </>
+  );
+  const Page = asList ? Column : GridPage;
+  return (
+    <Screen
+      kind={asList ? 'wide' : 'fill'}
+      title={t('title')}
+      subtitle={date > today ? t('later', { date: formatDate(date) }) : t('today')}
+      actions={
+        Object.values(filter).some(Boolean) && (
+          <Button grow label={t('clear')} icon={X} onPress={clearFilter} />
+        )
+      }
+    >
+      <Page>
+        <Filters folded={asList} />
+        <Loaded source={source}>{draw}</Loaded>
+      </Page>
+    </Screen>
+  );
+}
+
+export function MatrixScreen(): ReactNode {
+  return useRequirements()?.length === 0 ? <NoRequirements /> : <Matrix />;
+}

@@ -1,0 +1,66 @@
+import { listMatrix, PAGE_SIZE, type MatrixRow, type MatrixTotals } from '@safety/contract';
+import type { CalendarDate, RequirementStanding } from '@safety/domain';
+import { useQueries } from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
+import { useMe, useSync } from '../../../core';
+import type { Source } from '../../../ui';
+
+/** Pages that are in view for less than this are being scrolled past, and are not fetched. */
+const DWELL_MS = 60;
+
+/** By column. Undefined where it is not required of the person. */
+export function standingsOf(
+  { cells }: MatrixRow,
+  columns: MatrixTotals['columns'],
+): (RequirementStanding | undefined)[] {
+  const byTarget = new Map(cells.map((cell) => [cell.targetId, cell]));
+  return columns.map((column) => {
+    const cell = byTarget.get(column.targetId);
+    return cell && { ...column, ...cell };
+  });
+}
+
+/** Where the pages about people are, for the signed-in person's role. */
+export const usePeoplePath = (): string => (useMe().role === 'admin' ? '/people' : '/team');
+
+interface RowsInView {
+  rows: Map<string, MatrixRow>;
+  failure?: Omit<Source<unknown>, 'data'>;
+  show: (top: number, bottom: number) => void;
+}
+
+/** Fetches the rows around the ones that are shown. */
+export function useRowsInView(userIds: readonly string[], date: CalendarDate): RowsInView {
+  const { call } = useSync();
+  const [first, setFirst] = useState(0);
+  const [last, setLast] = useState(1);
+  const [settled, setSettled] = useState({ first, last });
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled({ first, last }), DWELL_MS);
+    return () => clearTimeout(timer);
+  }, [first, last]);
+  const show = useCallback((top: number, bottom: number) => {
+    setFirst(Math.max(0, Math.round(top / PAGE_SIZE) - 1));
+    setLast(Math.round(bottom / PAGE_SIZE));
+  }, []);
+
+  const queries = [];
+  for (let page = settled.first; page <= settled.last; page++) {
+    const query = { date, userIds: userIds.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE).join() };
+    if (!query.userIds) break;
+    queries.push({
+      queryKey: [listMatrix.path, query],
+      queryFn: () => call(listMatrix, { query }),
+    });
+  }
+  const pages = useQueries({ queries });
+  const failed = pages.filter(({ error }) => error);
+  return {
+    rows: new Map(pages.flatMap(({ data }) => data?.items ?? []).map((row) => [row.id, row])),
+    failure: failed[0] && {
+      error: failed[0].error,
+      refetch: () => Promise.all(failed.map(({ refetch }) => refetch())),
+    },
+    show,
+  };
+}

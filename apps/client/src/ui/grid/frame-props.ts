@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+export interface FrameProps {
+  label: string;
+  rowCount: number;
+  /** Of all the rows, drawn or not. */
+  size: { width: number; height: number };
+  /** How much of the view the fixed headings take. */
+  covered: { top: number; left: number };
+  /** Stays at the top. */
+  head: ReactNode;
+  children: ReactNode;
+  onScroll: (offset: { x?: number; y?: number }) => void;
+}

@@ -1,0 +1,31 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from '../layout';
+import { space, useTheme } from '../theme';
+
+/** A phone on its side is as wide as a tablet, but would have no height left for the rows. */
+export function useRoomForGrid(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return useTheme().layout !== 'phone' && height / fontScale >= 500;
+}
+
+/** The content of a `fill` screen that has a grid under its filters. */
+export function GridPage({ children }: PropsWithChildren): ReactNode {
+  const paddingHorizontal = useTheme().gutter;
+  return (
+    <View style={{ flex: 1, gap: space.md, paddingVertical: space.md, paddingHorizontal }}>
+      {children}
+    </View>
+  );
+}
+
+/** Controls of equal width, as many to a line as fit. */
+export function FilterBar({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Row gap="sm" align="flex-start" wrap>
+      {Children.map(children, (control) => (
+        <View style={{ flexGrow: 1, flexBasis: 160 }}>{control}</View>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,143 @@
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { makeStyles, RADIUS, space, useTheme } from '../theme';
+import { Frame, Pinned } from './frame';
+import { CellBox, HeadingBox, type GridCell, type GridHeading } from './grid-box';
+
+const SPARE = { rows: 6, columns: 2 };
+
+export interface GridRow {
+  heading: GridHeading;
+  /** By column, once the row has been loaded. One that is left out is blank. */
+  cells?: readonly (GridCell | undefined)[];
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  grid: {
+    flex: 1,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+  head: { flexDirection: 'row' },
+  loading: { flex: 1, margin: space.lg, backgroundColor: colors.mutedTint },
+  row: { flexDirection: 'row', position: 'absolute', left: 0, right: 0 },
+}));
+
+/** Boxes are of one size, so that a place can be worked out. They grow with the text. */
+function useSizes(): Record<'head' | 'row' | 'pinned' | 'column', number> {
+  const { fontSize, target } = useTheme();
+  const em = Math.round(fontSize * useWindowDimensions().fontScale);
+  return { head: 6 * em + 4, row: Math.max(target, 3 * em) + 4, pinned: 16 * em, column: 9 * em };
+}
+
+interface RowProps<Item> {
+  id: string;
+  item: Item | undefined;
+  index: number;
+  left: number;
+  right: number;
+  describe: (id: string, item: Item | undefined) => GridRow;
+}
+
+function BodyRow<Item>({ id, item, index, left, right, describe }: RowProps<Item>): ReactNode {
+  const styles = useStyles();
+  const sizes = useSizes();
+  const { heading, cells } = useMemo(() => describe(id, item), [describe, id, item]);
+  return (
+    <View
+      role="row"
+      aria-rowindex={index + 2}
+      aria-busy={!cells}
+      style={[styles.row, { top: index * sizes.row, height: sizes.row }]}
+    >
+      <Pinned>
+        <HeadingBox role="rowheader" heading={heading} width={sizes.pinned} />
+      </Pinned>
+      <View style={{ width: left * sizes.column }} />
+      {!cells && <View style={styles.loading} />}
+      {cells?.slice(left, right).map((cell, at) => (
+        <KeptCell key={left + at} cell={cell} width={sizes.column} />
+      ))}
+    </View>
+  );
+}
+
+const KeptCell = memo(CellBox);
+const KeptRow = memo(BodyRow) as typeof BodyRow;
+
+interface Props<Item> extends Pick<RowProps<Item>, 'describe'> {
+  label: string;
+  corner: GridHeading;
+  columns: readonly GridHeading[];
+  ids: readonly string[];
+  /** The rows that have been loaded. */
+  items: ReadonlyMap<string, Item>;
+  /** Told which rows are drawn: from `top` up to but not including `bottom`. */
+  onRows: (top: number, bottom: number) => void;
+}
+
+/** A table of any size that fills its parent, with fixed headings. Only what is near the view is drawn. */
+export function Grid<Item>({ columns, ids, items, onRows, ...props }: Props<Item>): ReactNode {
+  const styles = useStyles();
+  const sizes = useSizes();
+  const view = useRef({ x: 0, y: 0, width: 0, height: 0 });
+  const [drawn, setDrawn] = useState({ top: 0, bottom: 0, left: 0, right: 0 });
+  const { top, bottom, left, right } = drawn;
+  useEffect(() => onRows(top, bottom), [onRows, top, bottom]);
+
+  function look(change: Partial<typeof view.current>): void {
+    const { x, y, width, height } = Object.assign(view.current, change);
+    const next = {
+      top: Math.max(0, Math.floor(y / sizes.row) - SPARE.rows),
+      bottom: Math.ceil((y + height) / sizes.row) + SPARE.rows,
+      left: Math.max(0, Math.floor(x / sizes.column) - SPARE.columns),
+      right: Math.ceil((x + width - sizes.pinned) / sizes.column) + SPARE.columns,
+    };
+    setDrawn((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next));
+  }
+
+  const head = (
+    <View role="row" aria-rowindex={1} style={[styles.head, { height: sizes.head }]}>
+      <Pinned>
+        <HeadingBox role="columnheader" heading={props.corner} width={sizes.pinned} />
+      </Pinned>
+      <View style={{ width: left * sizes.column }} />
+      {columns.slice(left, right).map((column, at) => (
+        <HeadingBox key={left + at} role="columnheader" heading={column} width={sizes.column} />
+      ))}
+    </View>
+  );
+  return (
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent: { layout } }) =>
+        look({ width: layout.width, height: layout.height })
+      }
+    >
+      <Frame
+        label={props.label}
+        rowCount={ids.length + 1}
+        size={{
+          width: sizes.pinned + columns.length * sizes.column,
+          height: ids.length * sizes.row,
+        }}
+        covered={{ top: sizes.head, left: sizes.pinned }}
+        head={head}
+        onScroll={look}
+      >
+        {ids.slice(top, bottom).map((id, at) => (
+          <KeptRow
+            key={id}
+            {...{ id, left, right }}
+            item={items.get(id)}
+            index={top + at}
+            describe={props.describe}
+          />
+        ))}
+      </Frame>
+    </View>
+  );
+}
