@@ -13,7 +13,8 @@ import { copyVendorFiles } from './vendor-files';
 const WEB = join(CLIENT, 'dist');
 
 await build({
-  entryPoints: ['apps/server/src/main.ts'],
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/core/pdf-worker.js'],
+  entryNames: '[name]',
   outdir: 'apps/server/dist',
   bundle: true,
   platform: 'node',
