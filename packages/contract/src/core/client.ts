@@ -17,7 +17,8 @@ export type Call = <E extends JsonEndpoint>(
   options?: { timeoutMs?: number },
 ) => Promise<Answer<E>>;
 
-interface Parts {
+/** Any endpoint's input. */
+export interface Parts {
   params?: Record<string, string | number>;
   query?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;

@@ -10,6 +10,7 @@ import {
   type Connection,
   type Endpoint,
   type FileInfo,
+  type Parts,
   type RawAnswer,
 } from '@safety/contract';
 import { DAY, MINUTE } from '@safety/domain';
@@ -169,16 +170,17 @@ export class DeviceFiles {
   /** Moves a file's bytes to or from the server, giving up when they stall or `abort` is called. */
   async transfer<T>(
     endpoint: Endpoint,
-    key: string,
+    keyOrInput: string | Parts,
     move: (transfer: Transfer) => Promise<T>,
     report?: (bytes: number) => void,
     abort = new AbortController(),
   ): Promise<T> {
     const watch = (): ReturnType<typeof setTimeout> => setTimeout(() => abort.abort(), STALL_MS);
+    const input = typeof keyOrInput === 'string' ? { params: { key: keyOrInput } } : keyOrInput;
     let stall = watch();
     try {
       return await move({
-        url: urlOf(this.connection, endpoint, { params: { key } }),
+        url: urlOf(this.connection, endpoint, input),
         headers: authHeaders(this.connection),
         signal: abort.signal,
         onProgress(bytes) {
