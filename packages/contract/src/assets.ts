@@ -1,1 +1,3 @@
-export {};
+export * from './assets/history';
+export * from './assets/register';
+export * from './assets/service';

@@ -45,6 +45,24 @@ export async function scrubHistory(
     .execute();
 }
 
+/**
+ * The fingerprint to record with a device's write, or null if the history has that write already.
+ * A time from a fast clock is capped anew on each arrival, so a repeat could otherwise win twice.
+ */
+export async function newFingerprint(
+  { db, orgId, actorId }: OrgContext,
+  recordId: string,
+  write: object,
+): Promise<string | null> {
+  const fingerprint = sha256(JSON.stringify([actorId, write]));
+  const repeat = await db
+    .selectFrom('history')
+    .select('id')
+    .where((eb) => eb.and({ orgId, recordId, fingerprint }))
+    .executeTakeFirst();
+  return repeat ? null : fingerprint;
+}
+
 interface DeviceWrite extends Subject {
   write: { updatedAt: string; deleted?: boolean };
   /** The stored row, read after `takeTurn`. */
@@ -59,16 +77,8 @@ export async function judgeWrite(
   context: OrgContext,
   { write, current, ...subject }: DeviceWrite,
 ): Promise<Instant | null> {
-  // A time from a fast clock is capped anew on each arrival, so a repeat could otherwise win twice.
-  const fingerprint = sha256(JSON.stringify([context.actorId, write]));
-  const repeat = await context.db
-    .selectFrom('history')
-    .select('id')
-    .where('orgId', '=', context.orgId)
-    .where('recordId', '=', subject.recordId)
-    .where('fingerprint', '=', fingerprint)
-    .executeTakeFirst();
-  if (repeat) return null;
+  const fingerprint = await newFingerprint(context, subject.recordId, write);
+  if (!fingerprint) return null;
 
   const updatedAt = capAt(write.updatedAt, context.now);
   const wins = !current || updatedAt >= current.updatedAt;

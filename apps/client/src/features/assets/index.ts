@@ -1,2 +1,4 @@
 export { assetHrefOf } from '@safety/domain';
-export const AssetNotices = (): null => null;
+export { AssetBanner } from './notices/asset-banner';
+export { AssetNotices } from './notices/asset-notices';
+export { stopAsset } from './offline';

@@ -7,6 +7,7 @@ import { routes } from './routes';
 
 export { alertedAbout } from './queries';
 export { passOn, raiseAgain, raiseAlerts, takeTurnAbout } from './raise';
+export { closeAlertsAbout } from './respond';
 export { isReachable, respondersOf } from './responders';
 
 export const alerts: Feature = {

@@ -1,7 +1,9 @@
 import type { Alert, AlertClosing } from '@safety/contract';
 import { sql, type Updateable } from 'kysely';
 import type { CallerContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
 import type { Alerts } from '../../core/database/tables';
+import type { AlertKind } from '../../core/feature';
 import { conflict } from '../../core/http/refusals';
 import { addRecipients, announce } from './events';
 import { kindOf, readAlert } from './queries';
@@ -71,4 +73,23 @@ export async function close(
   await announce(context, [{ orgId, id }], { kind: 'closed', silent: !kind?.urgent });
   await kind?.onClosed?.(context, alert.recordId, { resume });
   return readAlert(context, id);
+}
+
+/** Closes alerts whose cause the caller has dealt with elsewhere. An urgent one is never closed so. */
+export async function closeAlertsAbout(
+  context: CallerContext,
+  { name: kind }: Pick<AlertKind, 'name'>,
+  recordIds: readonly string[],
+  note: string,
+): Promise<void> {
+  const { db, orgId, now, caller } = context;
+  const closed = await db
+    .updateTable('alerts')
+    .set({ closedAt: now, closedBy: caller.id, outcome: 'done', closingNote: note })
+    .where((eb) => eb.and({ orgId, kind, urgent: false }))
+    .where(isAnyOf('recordId', recordIds))
+    .where('closedAt', 'is', null)
+    .returning(['orgId', 'id'])
+    .execute();
+  await announce(context, closed, { kind: 'closed', silent: true });
 }

@@ -1,3 +1,16 @@
 import type { Feature } from '../../core/feature';
+import { feeds } from './queries';
+import { routes } from './routes';
+import { stopAlert } from './service';
 
-export const assets: Feature = {};
+export { lockAssets } from './checks';
+export { selectAssets } from './queries';
+export { stopAsset } from './service';
+export { storeAssets } from './store';
+
+export const assets: Feature = {
+  routes,
+  feeds,
+  alertKinds: [stopAlert],
+  erase: { assets: 'kept', assetEdits: 'kept', assetStops: 'kept' },
+};

@@ -1,0 +1,1 @@
+export { EditAsset as default } from '../../../../features/assets/asset-editor';

@@ -1,0 +1,1 @@
+export { AssetList as default } from '../../../features/assets/asset-list';

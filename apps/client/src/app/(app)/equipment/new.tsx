@@ -1,0 +1,1 @@
+export { NewAsset as default } from '../../../features/assets/asset-editor';

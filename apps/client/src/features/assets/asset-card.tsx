@@ -1,0 +1,62 @@
+import { pullState } from '@safety/sync';
+import type { ReactNode } from 'react';
+import { useRow, useSyncStatus } from '../../core';
+import { Card, Facts, formatMoment, Row, Text } from '../../ui';
+import { useCertificateTypes } from '../certificates';
+import { useDirectory } from '../people';
+import { AssetBadges, STATUS_LOOKS, statusOf } from './asset-status';
+import { AssignButton } from './assign-button';
+import { useFieldText } from './notices/change-text';
+import type { AssetProps } from './register';
+import { StopButton } from './service-buttons';
+import { useStrings } from './strings';
+
+/** "In service" may have stopped being true since the device last heard. */
+function StatusAge(): ReactNode {
+  const t = useStrings();
+  const behind = useSyncStatus(
+    ({ connection, pullFailed }) => connection === 'offline' || pullFailed,
+  );
+  const pulled = useRow(pullState, 'pull');
+  if (!behind || !pulled) return null;
+  return (
+    <Text variant="small" color="muted">
+      {t('asOf', { time: formatMoment(pulled.pulledAt) })}
+    </Text>
+  );
+}
+
+export function AssetCard({ asset, register }: AssetProps): ReactNode {
+  const t = useStrings();
+  const fieldText = useFieldText();
+  const holder = useDirectory()?.get(asset.assignedUserId);
+  const required = useCertificateTypes()?.get(asset.requiredTypeId);
+  const fields = Object.entries(asset.fields).map(([label, value]) => ({
+    label,
+    value: fieldText(value) || '—',
+  }));
+  const status = statusOf({ asset, register });
+  return (
+    <Card tone={STATUS_LOOKS[status].tone}>
+      <Row gap="sm" wrap>
+        <AssetBadges asset={asset} register={register} />
+        <StatusAge />
+      </Row>
+      <Facts
+        facts={[
+          { label: t('tag'), value: asset.tag },
+          { label: t('serial'), value: asset.serial },
+          { label: t('assignedTo'), value: asset.assignedUserId ? holder?.name : t('nobody') },
+          { label: t('required'), value: required?.name },
+        ]}
+      />
+      {fields.length > 0 && <Facts facts={fields} />}
+      {!asset.retired && (
+        <Row gap="sm" wrap>
+          <AssignButton asset={asset} />
+          <StopButton id={asset.id} again={status === 'outOfService'} />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,160 @@
+import { assetTitle, foldText, matcherFor } from '@safety/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import Forklift from 'lucide-react-native/icons/forklift';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMe } from '../../core';
+import {
+  Button,
+  Column,
+  Empty,
+  List,
+  ListDetail,
+  Screen,
+  SearchField,
+  Section,
+  Select,
+  Text,
+  useSelection,
+} from '../../ui';
+import { SideBySide } from '../../ui/side-by-side';
+import { useDirectory } from '../people';
+import { AssetDetail } from './asset-detail';
+import { AssetBadges, byName, statusOf, useAssetRow } from './asset-status';
+import { LabelsButton } from './labels-button';
+import type { AssetProps, Register, ShownAsset } from './register';
+import { useStrings } from './strings';
+import { ASSETS, WithRegister } from './with-asset';
+
+const FILTERS = {
+  all: ({ asset }) => !asset.retired,
+  outOfService: (one) => statusOf(one) === 'outOfService',
+  mine: ({ asset }, myId) => !asset.retired && asset.assignedUserId === myId,
+  retired: ({ asset }) => asset.retired,
+} satisfies Record<string, (one: AssetProps, myId: string) => boolean>;
+type Filter = keyof typeof FILTERS;
+const FILTER_NAMES = Object.keys(FILTERS) as Filter[];
+
+// A row keeps its identity until it changes, so each is folded once however often the list is drawn.
+const folded = new WeakMap<ShownAsset, string>();
+
+function searchText(asset: ShownAsset): string {
+  const { name, tag, serial, fields } = asset;
+  const text =
+    folded.get(asset) ?? foldText([name, tag, serial, ...Object.values(fields)].join(' '));
+  folded.set(asset, text);
+  return text;
+}
+
+interface Query {
+  register: Register;
+  filter: Filter;
+  search: string;
+}
+
+const Results = memo(function Results({ register, filter, search }: Query): ReactNode {
+  const t = useStrings();
+  const { id: myId, role } = useMe();
+  const directory = useDirectory();
+  const rowOf = useAssetRow(register);
+  const { linkTo } = useSelection(ASSETS);
+  const index = useMemo(
+    () =>
+      register.all
+        .filter((asset) => FILTERS[filter]({ asset, register }, myId))
+        .sort(byName)
+        .map((asset) => ({ asset, text: searchText(asset) })),
+    [register, filter, myId],
+  );
+  const matches = matcherFor(search);
+  const data = index.filter(({ text }) => matches(text)).map(({ asset }) => asset);
+  const emptyMessage = t(role === 'worker' ? 'emptyForWorker' : 'emptyMessage');
+
+  return (
+    <Section
+      title={t('count', { count: data.length })}
+      action={
+        data.length > 0 && <LabelsButton variant="quiet" label={t('printLabels')} assets={data} />
+      }
+    >
+      <List
+        key={`${filter} ${search}`}
+        label={t('title')}
+        source={{ data }}
+        row={(asset) => ({ ...rowOf(asset, true), ...linkTo(asset.id) })}
+        columns={[
+          { title: t('name'), weight: 1.5 },
+          { title: t('tag'), weight: 0.7, cell: ({ tag }) => <Text variant="stamp">{tag}</Text> },
+          { title: t('serial'), cell: ({ serial }) => <Text variant="stamp">{serial}</Text> },
+          {
+            title: t('partOf'),
+            cell: ({ parentId }) => register.lineOf(parentId).map(assetTitle)[0],
+          },
+          { title: t('assignedTo'), cell: (asset) => directory?.get(asset.assignedUserId)?.name },
+          {
+            title: t('status'),
+            weight: 1.4,
+            cell: (asset) => <AssetBadges asset={asset} register={register} />,
+          },
+        ]}
+        empty={
+          register.all.length > 0 ? (
+            <Empty icon={Forklift} title={t('noMatchTitle')} message={t('noMatchMessage')} />
+          ) : (
+            <Empty icon={Forklift} title={t('emptyTitle')} message={emptyMessage} />
+          )
+        }
+      />
+    </Section>
+  );
+});
+
+function Assets({ register }: { register: Register }): ReactNode {
+  const t = useStrings();
+  const mayAdd = useMe().role !== 'worker';
+  const { selectedId, linkTo } = useSelection(ASSETS);
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const filter = FILTER_NAMES.find((name) => name === show) ?? 'all';
+  const [search, setSearch] = useState('');
+  const settledSearch = useDeferredValue(search);
+
+  const list = (
+    <Screen
+      title={t('title')}
+      actions={
+        mayAdd && (
+          <Button grow variant="primary" label={t('add')} icon={Plus} href={`${ASSETS}/new`} />
+        )
+      }
+    >
+      <Column gap="sm">
+        <SideBySide
+          gap="sm"
+          weight={1.5}
+          first={<SearchField label={t('search')} value={search} onChange={setSearch} />}
+          second={
+            <Select
+              unlabelled
+              clearable={false}
+              label={t('show')}
+              options={FILTER_NAMES.map((value) => ({ value, label: t(value) }))}
+              value={filter}
+              onChange={(chosen) =>
+                router.setParams({ show: chosen === 'all' ? undefined : chosen })
+              }
+            />
+          }
+        />
+        <Results register={register} filter={filter} search={settledSearch} />
+      </Column>
+    </Screen>
+  );
+  const detail = selectedId && (
+    <AssetDetail key={selectedId} id={selectedId} register={register} linkTo={linkTo} />
+  );
+  return <ListDetail list={list} detail={detail} />;
+}
+
+export function AssetList(): ReactNode {
+  return <WithRegister>{(register) => <Assets register={register} />}</WithRegister>;
+}

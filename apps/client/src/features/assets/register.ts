@@ -1,0 +1,115 @@
+import type { Asset, AssetStop, Input, putAsset } from '@safety/contract';
+import {
+  ASSET_PARTS,
+  BLANK_ASSET,
+  editedParts,
+  withParts,
+  type AssetContent,
+} from '@safety/domain';
+import { entriesOf, type Entry } from '@safety/sync';
+import { returnAsset, saveAsset, stopAsset } from './offline';
+
+type EditEntry = Entry<Input<typeof putAsset>>;
+
+/** The server's row, with the edits that it has yet to confirm laid over it. */
+export interface ShownAsset extends Omit<Asset, 'orgId'> {
+  /** Those edits, oldest first. `rowVersion` is 0 while the server has no row at all. */
+  entries?: EditEntry[];
+}
+
+export interface ShownStop extends Pick<AssetStop, 'id' | 'assetId' | 'userId' | 'reason' | 'at'> {
+  /** Present while only this device knows of it. */
+  entry?: Entry;
+}
+
+export interface Register {
+  all: readonly ShownAsset[];
+  get: (id: string | null | undefined) => ShownAsset | undefined;
+  /** The asset and those that it is part of, nearest first. */
+  lineOf: (id: string | null) => ShownAsset[];
+  /** The stops that keep it out of service, oldest first. */
+  stopsOf: (id: string) => readonly ShownStop[];
+  /** Its sub-assets, at any depth, that are out of service and not retired. */
+  stoppedBelow: (id: string) => readonly ShownAsset[];
+}
+
+export interface AssetProps {
+  asset: ShownAsset;
+  register: Register;
+}
+
+function withEdit(shown: ShownAsset | undefined, entry: EditEntry): ShownAsset {
+  const { params, body } = entry.input;
+  const under = shown ?? { ...BLANK_ASSET, id: params.id, rowVersion: 0 };
+  // The app always sends the whole content.
+  const [base, edit] = [body.basedOn?.content, body] as [AssetContent | undefined, AssetContent];
+  return {
+    ...under,
+    ...withParts(under, edit, base ? editedParts(base, edit) : ASSET_PARTS),
+    updatedAt: body.updatedAt,
+    entries: [...(shown?.entries ?? []), entry],
+  };
+}
+
+function standingStops(
+  stored: readonly AssetStop[],
+  entries: readonly Entry[],
+  myId: string,
+): ShownStop[] {
+  const open = new Map<string, ShownStop>();
+  for (const entry of entriesOf(stopAsset, entries)) {
+    const { params, body } = entry.input;
+    open.set(body.id, { ...body, assetId: params.id, userId: myId, entry });
+  }
+  for (const stop of stored) {
+    if (stop.returnedAt) open.delete(stop.id);
+    else open.set(stop.id, stop);
+  }
+  for (const { input, failure } of entriesOf(returnAsset, entries)) {
+    if (!failure) for (const id of input.body.stopIds) open.delete(id);
+  }
+  return [...open.values()].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+}
+
+function add<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+  if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+}
+
+/** Every asset and its service status, as this device knows them. */
+export function buildRegister(
+  stored: readonly Asset[],
+  storedStops: readonly AssetStop[],
+  entries: readonly Entry[],
+  myId: string,
+): Register {
+  const byId = new Map<string, ShownAsset>(stored.map((row) => [row.id, row]));
+  for (const entry of entriesOf(saveAsset, entries)) {
+    byId.set(entry.record, withEdit(byId.get(entry.record), entry));
+  }
+  const get: Register['get'] = (id) => byId.get(id ?? '');
+
+  function lineOf(id: string | null): ShownAsset[] {
+    const line: ShownAsset[] = [];
+    // A queued move and someone else's may make a cycle here, until the server refuses the first.
+    for (let asset = get(id); asset && !line.includes(asset); asset = get(asset.parentId)) {
+      line.push(asset);
+    }
+    return line;
+  }
+
+  const stops = new Map<string, ShownStop[]>();
+  for (const stop of standingStops(storedStops, entries, myId)) add(stops, stop.assetId, stop);
+  const below = new Map<string, ShownAsset[]>();
+  for (const id of stops.keys()) {
+    const [asset, ...above] = lineOf(id);
+    if (asset && !asset.retired) for (const parent of above) add(below, parent.id, asset);
+  }
+
+  return {
+    all: [...byId.values()],
+    get,
+    lineOf,
+    stopsOf: (id) => stops.get(id) ?? [],
+    stoppedBelow: (id) => below.get(id) ?? [],
+  };
+}

@@ -1,0 +1,91 @@
+import { serviceReasonSchema } from '@safety/contract';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useForm, useSync } from '../../core';
+import { FormDialog } from '../../core/form-dialog';
+import { Button, Facts, TextField, useOverlays } from '../../ui';
+import { returnAsset, stopAsset } from './offline';
+import type { ShownStop } from './register';
+import { useStrings } from './strings';
+
+interface DialogProps {
+  action: 'stop' | 'return';
+  save: (reason: string) => Promise<void>;
+  close: () => void;
+  children?: ReactNode;
+}
+
+function ReasonDialog({ action, save, close, children }: DialogProps): ReactNode {
+  const t = useStrings();
+  const form = useForm({
+    schema: serviceReasonSchema,
+    initial: { reason: '' },
+    save: ({ reason }) => save(reason).then(close),
+  });
+  return (
+    <FormDialog
+      title={t(action)}
+      submitLabel={t(action)}
+      destructive={action === 'stop'}
+      form={form}
+      close={close}
+    >
+      {children}
+      <TextField
+        kind="paragraph"
+        label={t(`${action}Reason`)}
+        hint={t(`${action}Hint`)}
+        {...form.field('reason')}
+      />
+    </FormDialog>
+  );
+}
+
+/** Offered while it is out of service too, since a second fault must be cleared in its own right. */
+export function StopButton({ id, again }: { id: string; again: boolean }): ReactNode {
+  const t = useStrings();
+  const sync = useSync();
+  const { ask } = useOverlays();
+  const save = (reason: string): Promise<void> =>
+    sync.enqueue(stopAsset, { params: { id }, body: { id: uuid(), reason, at: sync.now() } });
+  const open = (): void =>
+    void ask((close) => <ReasonDialog action="stop" save={save} close={close} />);
+  return (
+    <Button
+      grow
+      variant="caution"
+      label={t(again ? 'stopAgain' : 'stop')}
+      icon={OctagonX}
+      onPress={open}
+    />
+  );
+}
+
+/** It clears only the stops that its dialog lists, not one that arrives while that is open. */
+export function ReturnButton({
+  id,
+  stops,
+}: {
+  id: string;
+  stops: readonly ShownStop[];
+}): ReactNode {
+  const t = useStrings();
+  const sync = useSync();
+  const { ask } = useOverlays();
+  const stopIds = stops.map((stop) => stop.id);
+  const save = (reason: string): Promise<void> =>
+    sync.enqueue(returnAsset, { params: { id }, body: { stopIds, reason, at: sync.now() } });
+  const open = (): void =>
+    void ask((close) => (
+      <ReasonDialog action="return" save={save} close={close}>
+        <Facts
+          facts={[
+            { label: t('clears'), value: stops.map(({ reason }) => `• ${reason}`).join('\n') },
+          ]}
+        />
+      </ReasonDialog>
+    ));
+  return <Button label={t('return')} icon={Wrench} onPress={open} />;
+}

@@ -1,0 +1,32 @@
+export const rows = ({ ID, NOW }) => ({
+  assets: {
+    orgId: ID,
+    name: 'Forklift',
+    tag: 'FL-02',
+    serial: '00042',
+    assignedUserId: ID,
+    fields: { Make: 'Toyota', Hours: 1200 },
+    parentId: null,
+    formTemplateIds: [ID],
+    requiredTypeId: ID,
+    retired: false,
+    updatedAt: NOW,
+    rowVersion: 1,
+  },
+  assetStops: {
+    assetId: ID,
+    userId: ID,
+    reason: 'The brakes are soft',
+    at: NOW,
+    submissionId: null,
+    returnedAt: null,
+    returnedBy: null,
+    returnReason: null,
+    rowVersion: 1,
+  },
+  lostAssetEdits: {
+    assetId: ID,
+    at: NOW,
+    changes: [{ property: 'assignedUserId', from: ID, to: null }],
+  },
+});
