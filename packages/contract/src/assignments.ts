@@ -1,1 +1,2 @@
-export {};
+export * from './assignments/assigning';
+export * from './assignments/progress';

@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { endpoint, everyone } from './core/endpoint';
 import { feed } from './core/feed';
 import { id, idParams, instant, pageOf, pageQuery } from './core/schemas';
+import { submissionFilters } from './submissions/filters';
 import { formValues, templateVersion } from './templates';
+
+export * from './submissions/filters';
+export * from './submissions/notes';
 
 /** How many of a person's latest submissions their devices hold. Older ones need a connection. */
 export const SUBMISSIONS_ON_DEVICE = 200;
@@ -76,6 +80,6 @@ export const listSubmissions = endpoint({
   path: '/submissions',
   summary: 'The submissions that the caller may read, newest first, without their answers',
   access: everyone,
-  query: pageQuery.extend({ userId: id.optional(), until: instant.optional() }),
+  query: submissionFilters.safeExtend({ ...pageQuery.shape, until: instant.optional() }),
   response: pageOf(summarySchema),
 });

@@ -13,5 +13,13 @@ export const rows = ({ ID, NOW }) => ({
     submittedAt: NOW,
     receivedAt: NOW,
   },
+  submissionNotes: {
+    submissionId: ID,
+    authorId: ID,
+    field: 'number',
+    value: '2.5',
+    text: 'Misread',
+    createdAt: NOW,
+  },
   formDefaults: { values: { select: 'Yard', checkbox: true }, submittedAt: NOW },
 });

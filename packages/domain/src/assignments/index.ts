@@ -1,1 +1,2 @@
-export {};
+export * from './duties';
+export * from './periods';

@@ -1,1 +1,1 @@
-export const AssignedForms = (): null => null;
+export { AssignedForms } from './assigned-forms';

@@ -1,16 +1,18 @@
 import {
   listSubmissions,
+  submissionNotesFeed,
   SUBMISSIONS_ON_DEVICE,
   type FormTemplate,
   type Page,
   type Submission,
+  type SubmissionNote,
   type SubmissionSummary,
 } from '@safety/contract';
-import { outbox, remove, type Entry } from '@safety/sync';
+import { feedCollection, outbox, remove, type Entry } from '@safety/sync';
 import { useEffect, useMemo, useState } from 'react';
 import { useMe, useRow, useRows, useSync } from '../../core';
 import { compareNames, type ListSource } from '../../ui';
-import { useTemplates } from '../templates';
+import { useAllTemplates, useTemplates } from '../templates';
 import {
   drafts,
   keptVersions,
@@ -22,6 +24,8 @@ import { queuedForms, submissions, type QueuedForm } from './offline';
 
 /** A submitted form, on the server or on its way there. */
 export interface SentForm extends Omit<Submission, 'userId' | 'siteId' | 'state' | 'receivedAt'> {
+  /** Left out while it is queued, when it can only be the signed-in person. */
+  userId?: string;
   siteId?: string | null;
   receivedAt?: string;
   /** Present until the server has it. */
@@ -29,6 +33,8 @@ export interface SentForm extends Omit<Submission, 'userId' | 'siteId' | 'state'
 }
 
 export type SentSummary = Pick<SentForm, 'id' | 'title' | 'submittedAt' | 'entry'>;
+
+const notes = feedCollection(submissionNotesFeed);
 
 const laterFirst = (a: string, b: string): number => Number(a < b) - Number(a > b);
 
@@ -54,7 +60,7 @@ export function useUnsentForms(): SentForm[] {
 }
 
 /** The latest that the server has, newest first. Those that they have pushed out leave the device. */
-function useSyncedForms(): Submission[] | undefined {
+export function useSyncedForms(): Submission[] | undefined {
   const { store } = useSync();
   const rows = useRows(submissions);
   const sorted = useMemo(
@@ -102,10 +108,17 @@ export function useSentForm(id: string): SentForm | null | undefined {
   return useUnsentForms().find((form) => form.id === id) ?? synced;
 }
 
+/** The comments and corrections on one of the person's own forms, oldest first. */
+export function useOwnNotes(submissionId: string): SubmissionNote[] | undefined {
+  return useRows(notes)
+    ?.filter((note) => note.submissionId === submissionId)
+    .sort((a, b) => laterFirst(b.createdAt, a.createdAt));
+}
+
 /** Undefined while loading; null if it is not on the device. */
 export function useTemplateVersion(of: VersionOf): FormTemplate | null | undefined {
   const kept = useRow(keptVersions, versionId(of));
-  const templates = useTemplates();
+  const templates = useAllTemplates();
   if (kept === undefined || !templates) return undefined;
   const current = templates.find(
     ({ id, version }) => id === of.templateId && version === of.templateVersion,

@@ -23,7 +23,7 @@ export function Refusal({ entry, fields }: Props): ReactNode {
   if (!entry.failure) return null;
 
   const details = Object.entries(entry.failure.fields ?? {}).map(([path, message]) => {
-    const field = fields?.find(({ key }) => path === `values.${key}`);
+    const field = fields?.find(({ key }) => `${path}.`.startsWith(`values.${key}.`));
     return [field?.label, problemText({ message })].filter(Boolean).join(': ');
   });
   const reopen = async (): Promise<void> =>

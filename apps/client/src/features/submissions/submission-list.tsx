@@ -7,6 +7,7 @@ import {
   formatMoment,
   List,
   ListDetail,
+  Row,
   Screen,
   Section,
   Text,
@@ -15,16 +16,29 @@ import {
 } from '../../ui';
 import { SUBMISSIONS } from './addresses';
 import { useSentForms, type SentSummary } from './data';
+import { SubmissionDetail } from './detail/submission-detail';
+import { NoteBadges } from './note-badges';
 import { DraftsToContinue, useSentRow } from './sections';
 import { StartFormButton } from './start-form';
 import { useStrings } from './strings';
-import { SubmissionDetail } from './submission-detail';
 
-function StateCell({ entry }: Pick<SentSummary, 'entry'>): ReactNode {
+function Badges({ form }: { form: SentSummary }): ReactNode {
+  return (
+    <>
+      <SyncBadge entry={form.entry} />
+      <NoteBadges submissionId={form.id} />
+    </>
+  );
+}
+
+function StateCell({ form }: { form: SentSummary }): ReactNode {
   const failureText = useFailureText();
+  const { entry } = form;
   return (
     <Column gap="xs" grow>
-      <SyncBadge entry={entry} />
+      <Row gap="sm" wrap>
+        <Badges form={form} />
+      </Row>
       {entry?.failure && <Text variant="small">{failureText(entry.failure)}</Text>}
     </Column>
   );
@@ -44,14 +58,14 @@ export function SubmissionList(): ReactNode {
         <List
           label={t('submitted')}
           source={source}
-          row={(form) => ({ ...rowOf(form), ...linkTo(form.id) })}
+          row={(form) => ({ ...rowOf(form), badges: <Badges form={form} />, ...linkTo(form.id) })}
           columns={[
             { title: t('form'), weight: 1.5 },
             {
               title: t('date'),
               cell: ({ submittedAt }) => <Text variant="stamp">{formatMoment(submittedAt)}</Text>,
             },
-            { title: t('state'), cell: ({ entry }) => <StateCell entry={entry} /> },
+            { title: t('state'), cell: (form) => <StateCell form={form} /> },
           ]}
           empty={<Empty icon={ClipboardList} title={t('emptyTitle')} message={t('emptyMessage')} />}
         />
@@ -61,7 +75,9 @@ export function SubmissionList(): ReactNode {
   return (
     <ListDetail
       list={list}
-      detail={selectedId && <SubmissionDetail key={selectedId} id={selectedId} />}
+      detail={
+        selectedId && <SubmissionDetail key={selectedId} id={selectedId} parent={SUBMISSIONS} />
+      }
     />
   );
 }

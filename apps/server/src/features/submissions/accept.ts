@@ -1,37 +1,31 @@
 import { IMAGE_TYPES, type Submission, type SubmissionWrite } from '@safety/contract';
-import { capAt, checkAnswers, imagesIn, rememberedAnswers, type FormValues } from '@safety/domain';
+import {
+  capAt,
+  checkAnswers,
+  imagesIn,
+  rememberedAnswers,
+  witnessed,
+  type FormValues,
+} from '@safety/domain';
 import { inTransaction, type CallerContext } from '../../core/context';
 import { attachFiles } from '../../core/files/attachments';
 import { conflict, invalid } from '../../core/http/refusals';
 import { sha256 } from '../../core/tokens';
 import { publishedForm } from '../templates';
-import { insertSubmission } from './insert';
+import { insertSubmission, type NewSubmission } from './insert';
 import { readableSubmissions, submissionFiles } from './queries';
+import { namesOfSigners, siteOf } from './references';
 
-/** Without the times and a site that was left out, which may differ on each arrival. */
-function fingerprintOf(submission: Submission, { siteId }: SubmissionWrite): string {
-  const { userId, templateId, templateVersion, assetId, values, attachments } = submission;
-  const content = [userId, templateId, templateVersion, assetId, values, attachments];
+/** Of what was sent. What the server adds to it, such as times and names, may differ on each arrival. */
+function fingerprintOf(userId: string, write: SubmissionWrite, values: FormValues): string {
+  const { templateId, templateVersion, assetId, attachments, siteId } = write;
+  const content = [userId, templateId, templateVersion, assetId, values, [...new Set(attachments)]];
   return sha256(JSON.stringify(siteId ? [...content, siteId] : content));
-}
-
-/** A closed site is accepted, since the form may have waited on a device. */
-async function siteOf(
-  { db, orgId, caller }: CallerContext,
-  { siteId = caller.siteId }: SubmissionWrite,
-): Promise<string | null> {
-  if (siteId === null || siteId === caller.siteId) return siteId;
-  await db
-    .selectFrom('sites')
-    .select('id')
-    .where((eb) => eb.and({ orgId, id: siteId }))
-    .executeTakeFirstOrThrow(() => invalid({ siteId: 'Choose a site of this organization.' }));
-  return siteId;
 }
 
 async function storeOnce(
   context: CallerContext,
-  submission: Submission,
+  submission: NewSubmission,
   fingerprint: string,
   defaults: FormValues,
 ): Promise<Submission> {
@@ -69,7 +63,8 @@ export async function acceptSubmission(
   if (problems) throw invalid(problems);
 
   const submittedAt = capAt(write.submittedAt ?? now, now);
-  const submission: Submission = {
+  const names = await namesOfSigners(context, form, values);
+  const submission: NewSubmission = {
     id: write.id,
     templateId: write.templateId,
     templateVersion: write.templateVersion,
@@ -78,7 +73,8 @@ export async function acceptSubmission(
     assetId: write.assetId,
     siteId: await siteOf(context, write),
     state: 'synced',
-    values,
+    values: witnessed(form, values, { collectedBy: caller.id, until: submittedAt, names }),
+    signerIds: [...names.keys()],
     attachments: [...new Set(write.attachments)],
     createdAt: capAt(write.createdAt, submittedAt),
     submittedAt,
@@ -86,7 +82,7 @@ export async function acceptSubmission(
   };
   const defaults = rememberedAnswers(form, values);
   const images = imagesIn(form, values);
-  const fingerprint = fingerprintOf(submission, write);
+  const fingerprint = fingerprintOf(caller.id, write, values);
   if (images.size + write.attachments.length === 0) {
     return storeOnce(context, submission, fingerprint, defaults);
   }

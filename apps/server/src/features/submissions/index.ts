@@ -1,11 +1,14 @@
 import type { Feature } from '../../core/feature';
 import { erase } from './erase';
+import { noteSource } from './notes';
 import { defaultsSource, submissionFiles, submissionSource } from './queries';
 import { routes } from './routes';
 
+export { filterSubmissions } from './filters';
+
 export const submissions: Feature = {
   routes,
-  feeds: [submissionSource, defaultsSource],
+  feeds: [submissionSource, defaultsSource, noteSource],
   fileRules: [submissionFiles],
-  erase,
+  erase: { ...erase, submissionNotes: 'kept', submissionSigners: 'kept' },
 };

@@ -17,6 +17,7 @@ test('submissions that share a statement each get their own outcome', async ({ s
     const content = {
       values: { place },
       attachments: [],
+      signerIds: [],
       createdAt: at,
       submittedAt: at,
       receivedAt: at,

@@ -5,7 +5,12 @@ import type { OrgContext, Services } from '../../core/context';
 import { gathered } from '../../core/database/gathered';
 import { prepared } from '../../core/database/sql';
 
-interface Row extends Submission {
+export interface NewSubmission extends Submission {
+  /** Those who signed on as crew, guests aside. */
+  signerIds: string[];
+}
+
+interface Row extends NewSubmission {
   orgId: string;
   fingerprint: string;
   defaults: FormValues;
@@ -20,18 +25,24 @@ const STATEMENT = `
     select * from json_to_recordset($1) as (
       "orgId" uuid, id uuid, "userId" uuid, "templateId" uuid, "templateVersion" int, title text,
       "assetId" uuid, "siteId" uuid, "values" jsonb, attachments uuid[], "createdAt" timestamptz,
-      "submittedAt" timestamptz, "receivedAt" timestamptz, fingerprint text, defaults jsonb
+      "submittedAt" timestamptz, "receivedAt" timestamptz, fingerprint text, defaults jsonb,
+      "signerIds" uuid[]
     )
   ), added as (
     insert into submissions (
       org_id, id, user_id, template_id, template_version, title, asset_id, site_id,
-      answers, attachments, created_at, submitted_at, received_at, fingerprint
+      answers, attachments, created_at, submitted_at, received_at, fingerprint, signer_ids
     )
     select "orgId", id, "userId", "templateId", "templateVersion", title, "assetId", "siteId",
-      "values", attachments, "createdAt", "submittedAt", "receivedAt", fingerprint
+      "values", attachments, "createdAt", "submittedAt", "receivedAt", fingerprint, "signerIds"
     from given order by id
     on conflict (org_id, id) do nothing
-    returning org_id, id, user_id, template_id, submitted_at, received_at, fingerprint
+    returning org_id, id, user_id, template_id, submitted_at, received_at, fingerprint, signer_ids
+  ), signed as (
+    insert into submission_signers (
+      org_id, user_id, template_id, submitted_at, submission_id, submitter_id
+    )
+    select org_id, unnest(signer_ids), template_id, submitted_at, id, user_id from added
   ), latest as (
     select distinct on (user_id, template_id) org_id, user_id, template_id, defaults, submitted_at
     from added join given using (id, fingerprint)
@@ -62,7 +73,7 @@ async function insertAlone({ db }: Services, row: Row): Promise<Added[]> {
 /** Stores a submission, its history row and the person's defaults at once. False if the id is taken. */
 export async function insertSubmission(
   context: OrgContext,
-  submission: Submission,
+  submission: NewSubmission,
   fingerprint: string,
   defaults: FormValues,
 ): Promise<boolean> {

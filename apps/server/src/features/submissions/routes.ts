@@ -1,10 +1,19 @@
-import { createSubmission, getSubmission, listSubmissions } from '@safety/contract';
+import {
+  addSubmissionNote,
+  createSubmission,
+  getSubmission,
+  listSubmissionNotes,
+  listSubmissions,
+} from '@safety/contract';
 import { sql } from 'kysely';
+import { inTransaction } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
 import { acceptSubmission } from './accept';
-import { readableSubmissions, readableSummaries } from './queries';
+import { filterSubmissions } from './filters';
+import { addNote, readNotes } from './notes';
+import { readableSubmissions } from './queries';
 
 export const routes = [
   route(createSubmission, (context, { body }) => acceptSubmission(context, body)),
@@ -13,10 +22,18 @@ export const routes = [
     readableSubmissions(context).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
   ),
 
-  route(listSubmissions, (context, { query: { userId, until, cursor } }) => {
-    let chosen = readableSummaries(context);
-    if (userId) chosen = chosen.where('userId', '=', userId);
-    if (until) chosen = chosen.where('submittedAt', '<=', until);
-    return readPage(chosen, { by: sql`submitted_at`, id: 'id', direction: 'desc' }, cursor);
+  route(listSubmissions, (context, { query }) => {
+    let chosen = filterSubmissions(context, query);
+    if (query.until) chosen = chosen.where('submittedAt', '<=', query.until);
+    return readPage(chosen, { by: sql`submitted_at`, id: 'id', direction: 'desc' }, query.cursor);
   }),
+
+  route(addSubmissionNote, (context, { params, body }) =>
+    inTransaction(context, (tx) => addNote(tx, params.id, body)),
+  ),
+
+  route(listSubmissionNotes, async (context, { params }) => ({
+    items: (await readNotes(context, params.id)).notes,
+    nextCursor: null,
+  })),
 ];

@@ -1,4 +1,10 @@
-import { createSubmission, getSubmission, listSubmissions } from '@safety/contract';
+import {
+  addSubmissionNote,
+  createSubmission,
+  getSubmission,
+  listSubmissionNotes,
+  listSubmissions,
+} from '@safety/contract';
 import type { AccessCase } from '@safety/testing/access-case';
 import { publishTemplate, submissionOf } from '@safety/testing/forms';
 
@@ -10,7 +16,21 @@ async function arrange({ admin, worker }) {
 }
 const read = async (org) => ({ ...(await arrange(org)), body: undefined });
 
+async function withNote(org) {
+  const { params } = await arrange(org);
+  const body = { id: crypto.randomUUID(), kind: 'comment', text: 'Sent to the clinic' };
+  await org.supervisor.call(addSubmissionNote, { params, body });
+  return { params, body, secret: body.text };
+}
+const refused = { by: 'supervisor', colleague: 'refused', outsider: 'refused' };
+
 export const cases: AccessCase[] = [
+  { endpoint: addSubmissionNote, arrange: withNote, ...refused },
+  {
+    endpoint: listSubmissionNotes,
+    arrange: async (org) => ({ ...(await withNote(org)), body: undefined }),
+    ...refused,
+  },
   { endpoint: createSubmission, by: 'worker', arrange, colleague: 'refused', outsider: 'refused' },
   {
     endpoint: getSubmission,

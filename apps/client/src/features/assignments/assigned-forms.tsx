@@ -1,0 +1,48 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ComponentProps, ReactNode } from 'react';
+import { SyncBadge, useToday } from '../../core';
+import { Badge, formatDate, List, Section, type RowContent } from '../../ui';
+import { newFormHref, submissionHref } from '../submissions';
+import { useOwedForms, type OwedForm } from './data';
+import { useStrings } from './strings';
+
+/** For Home: what is assigned to this person, until it is done and has synced. */
+export function AssignedForms(): ReactNode {
+  const t = useStrings();
+  const today = useToday();
+  const data = useOwedForms();
+  if (!data?.length) return null;
+
+  function statusOf({ dueOn, entry }: OwedForm): ComponentProps<typeof Badge> {
+    const date = formatDate(dueOn);
+    if (entry) return { label: t('done'), icon: CircleCheck, tone: 'valid' };
+    if (dueOn === today) return { label: t('dueToday'), icon: CalendarClock, tone: 'warning' };
+    if (dueOn > today) return { label: t('dueBy', { date }), icon: CalendarClock, tone: 'primary' };
+    return { label: t('overdueSince', { date }), icon: CircleAlert, tone: 'danger' };
+  }
+
+  function rowOf(form: OwedForm): RowContent {
+    const { id, title, repeat, entry } = form;
+    const status = statusOf(form);
+    return {
+      title,
+      subtitle: t(repeat),
+      tone: status.tone,
+      badges: (
+        <>
+          <Badge {...status} />
+          {entry && <SyncBadge entry={entry} />}
+        </>
+      ),
+      href: entry ? submissionHref(entry.record) : newFormHref(id),
+    };
+  }
+
+  return (
+    <Section title={t('assignedForms')}>
+      <List label={t('assignedForms')} source={{ data }} row={rowOf} empty={null} />
+    </Section>
+  );
+}

@@ -1,0 +1,118 @@
+import { putAssignment } from '@safety/contract';
+import { REPEATS, WEEKDAYS, type Repeat } from '@safety/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useApiWrite, useForm } from '../../../core';
+import {
+  Button,
+  Choice,
+  compareNames,
+  DateField,
+  Notice,
+  Screen,
+  Select,
+  useLeave,
+  useOverlays,
+  useUnsavedGuard,
+  type InputProps,
+} from '../../../ui';
+import { Checkboxes } from '../../../ui/choices';
+import { PeopleAndTeams } from '../../people';
+import { useTemplates } from '../../templates';
+import { useStrings } from '../strings';
+import { ASSIGNMENTS, useManageStrings } from './strings';
+import { weekdayName } from './wording';
+
+function Weekdays({ value, onChange, ...field }: InputProps<number[]>): ReactNode {
+  return (
+    <Checkboxes
+      {...field}
+      options={WEEKDAYS.map((day) => ({ value: String(day), label: weekdayName(day) }))}
+      value={value.map(String)}
+      onToggle={(turned) =>
+        onChange(WEEKDAYS.filter((day) => value.includes(day) !== (String(day) === turned)))
+      }
+    />
+  );
+}
+
+/** `?templateId=` chooses the form. */
+export function AssignScreen(): ReactNode {
+  const t = useManageStrings();
+  const words = useStrings();
+  const write = useApiWrite();
+  const leave = useLeave(ASSIGNMENTS);
+  const { toast } = useOverlays();
+  const { templateId = null } = useLocalSearchParams<{ templateId?: string }>();
+  const forms = useTemplates()
+    ?.map(({ id, title }) => ({ value: id, label: title }))
+    .sort((a, b) => compareNames(a.label, b.label));
+  const [id] = useState(() => uuid());
+  const form = useForm({
+    schema: putAssignment.body,
+    initial: {
+      templateId,
+      teamIds: [] as string[],
+      userIds: [] as string[],
+      repeat: 'daily' as Repeat,
+      weekdays: [...WEEKDAYS],
+      startsOn: null as string | null,
+      dueOn: null as string | null,
+    },
+    async save(body) {
+      await write(putAssignment, { params: { id }, body });
+      toast(t('assigned'));
+      leave();
+    },
+  });
+  useUnsavedGuard(form.unsaved);
+  const { repeat } = form.values;
+
+  function chooseRepeat(chosen: Repeat): void {
+    // A half-typed date must not be refused from a field that is no longer on screen.
+    form.field(chosen === 'once' ? 'startsOn' : 'dueOn').onChange(null);
+    form.field('repeat').onChange(chosen);
+  }
+
+  return (
+    <Screen
+      kind="form"
+      title={t('assignForm')}
+      parent={ASSIGNMENTS}
+      notice={form.notice}
+      actions={<Button grow variant="primary" label={t('assign')} onPress={form.submit} />}
+    >
+      {forms?.length === 0 && <Notice tone="primary" message={t('noForms')} />}
+      <Select
+        label={t('form')}
+        clearable={false}
+        options={forms ?? []}
+        {...form.field('templateId')}
+      />
+      <PeopleAndTeams
+        people={form.field('userIds')}
+        teams={form.field('teamIds')}
+        teamsHint={t('teamsHint')}
+      />
+      <Choice
+        label={t('howOften')}
+        hint={t(`${repeat}Hint`)}
+        options={REPEATS.map((value) => ({ value, label: words(value) }))}
+        value={repeat}
+        onChange={chooseRepeat}
+      />
+      {repeat === 'daily' && <Weekdays label={t('weekdays')} {...form.field('weekdays')} />}
+      {repeat === 'once' ? (
+        <DateField key="due" label={t('dueOn')} {...form.field('dueOn')} />
+      ) : (
+        <DateField
+          label={t('startsOn')}
+          mark="optional"
+          hint={t('startsOnHint')}
+          {...form.field('startsOn')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { defineStrings } from '../../../ui';
+
+export const ASSIGNMENTS = '/assignments';
+
+export const useManageStrings = defineStrings('manage-assignments', {
+  en: {
+    title: 'Assignments',
+    assignment: 'Assignment',
+    show: 'Show',
+    current: 'Current',
+    past: 'Past',
+    form: 'Form',
+    assignedTo: 'Assigned to',
+    assignedBy: 'Assigned by',
+    schedule: 'Schedule',
+    latestPeriod: 'Latest period',
+    currentEmpty: 'No forms are assigned',
+    currentEmptyMessage:
+      'Assign a form to people or a team. It shows on their Home until it is done.',
+    pastEmpty: 'No past assignments',
+    pastEmptyMessage: 'An assignment moves here, with its figures, when it is over.',
+    andMore: '{{names}} and {{count}} more',
+
+    assignForm: 'Assign a form',
+    assign: 'Assign',
+    assigned: 'Form assigned.',
+    noForms: 'There are no forms to assign yet. An admin publishes them in Folders.',
+    teamsHint: 'It follows the team: whoever joins gets it, and whoever leaves no longer owes it.',
+    howOften: 'How often',
+    onceHint: 'It stays on Home until it is done, also after the due date.',
+    dailyHint: 'One form on each of the chosen days.',
+    weeklyHint: 'One form in each week, from Monday to Sunday.',
+    monthlyHint: 'One form in each calendar month.',
+    weekdays: 'Days',
+    dueOn: 'Due date',
+    startsOn: 'First day',
+    startsOnHint: 'Left empty, it starts today.',
+
+    everyDay: 'Every day',
+    onceBy: 'Once, by {{date}}',
+    today: 'Today',
+    thisWeek: 'This week',
+    thisMonth: 'This month',
+    weekOf: 'Week of {{date}}',
+    starts: 'Starts {{date}}',
+    notBegun: 'Nothing due yet',
+    nothingDue: 'Nothing due',
+    tally: '{{done}} of {{due}} done',
+    missedCount: '{{count}} missed',
+    ended: 'Ended',
+    retired: 'Form retired',
+    retiredMessage:
+      'This form is retired, so it is not due. It will be again if an admin restores it.',
+
+    view: 'View',
+    latest: 'Latest',
+    byPeriod: 'By period',
+    byPerson: 'By person',
+    allPeriods: 'All periods',
+    allPeople: 'All people',
+    nobody: 'Nobody owed this form here.',
+    unsynced:
+      'A form that is still on a device counts once it syncs, for the day it was submitted.',
+    open: 'Not done yet',
+    missed: 'Missed',
+    overdue: 'Overdue',
+    late: 'Done late',
+    signedOn: "Signed on to {{name}}'s form",
+    unreadable: "Only an admin or {{name}}'s supervisor can open it",
+
+    end: 'End assignment',
+    endQuestion: 'End this assignment?',
+    endMessage: 'The form stops being due. What was done and missed until now is kept.',
+    hasEnded: 'Assignment ended.',
+  },
+});

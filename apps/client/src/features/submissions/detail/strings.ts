@@ -1,0 +1,32 @@
+import { defineStrings } from '../../../ui';
+
+export const useDetailStrings = defineStrings('submission-detail', {
+  en: {
+    submittedBy: 'Submitted by',
+    site: 'Site',
+    started: 'Started, device time',
+    submitted: 'Submitted, device time',
+    received: 'Received, server time',
+    openAsset: 'Open the asset',
+    failedChecks_one: '{{count}} check failed',
+    failedChecks_other: '{{count}} checks failed',
+    failedCheck: '{{label}}: {{note}}',
+    criticalCheck: '{{label}} (critical): {{note}}',
+    notes: 'Comments and corrections',
+    comment: 'Comment',
+    addComment: 'Add a comment',
+    correct: 'Correct',
+    addCorrection: 'Correct an answer',
+    add: 'Add',
+    answer: 'Answer',
+    original: 'Submitted as: {{value}}',
+    leftBlank: 'It was left blank.',
+    rightValue: 'Right value',
+    reason: 'Reason',
+    permanent: 'It is kept beside the original, and cannot be changed or removed.',
+    commentAdded: 'Comment added.',
+    correctionAdded: 'Correction added.',
+    correctedTo: 'Corrected to: {{value}}',
+    answerCorrected: '{{label}} corrected to: {{value}}',
+  },
+});

@@ -1,0 +1,93 @@
+import { listSubmissions, type SubmissionFilters, type SubmissionSummary } from '@safety/contract';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useApiList } from '../../../core';
+import { useLive } from '../../../core/live';
+import {
+  Button,
+  Empty,
+  formatMoment,
+  List,
+  ListDetail,
+  Notice,
+  Screen,
+  Text,
+  useSelection,
+} from '../../../ui';
+import { useSites } from '../../organization';
+import { useDirectory } from '../../people';
+import { SubmissionDetail } from '../detail/submission-detail';
+import { SubmissionFilterBar, useSubmissionFilters } from './filters';
+import { useReviewStrings } from './strings';
+
+const REVIEW = '/review';
+
+function Results({ query, empty }: { query: SubmissionFilters; empty: ReactNode }): ReactNode {
+  const t = useReviewStrings();
+  const source = useApiList(listSubmissions, { query });
+  useLive(listSubmissions);
+  const people = useDirectory();
+  const sites = useSites();
+  const { linkTo } = useSelection(REVIEW);
+  const personOf = (form: SubmissionSummary): string | undefined => people?.get(form.userId)?.name;
+  const siteOf = (form: SubmissionSummary): string | undefined => sites?.get(form.siteId)?.name;
+  return (
+    <List
+      key={JSON.stringify(query)}
+      label={t('list')}
+      source={source}
+      row={(form) => ({
+        title: form.title,
+        subtitle: [personOf(form), siteOf(form)].filter(Boolean).join(' · '),
+        stamp: formatMoment(form.submittedAt),
+        ...linkTo(form.id),
+      })}
+      columns={[
+        { title: t('form'), weight: 1.5 },
+        { title: t('person'), cell: personOf },
+        { title: t('site'), cell: siteOf },
+        {
+          title: t('submitted'),
+          cell: ({ submittedAt }) => <Text variant="stamp">{formatMoment(submittedAt)}</Text>,
+        },
+      ]}
+      empty={empty}
+    />
+  );
+}
+
+export function ReviewScreen(): ReactNode {
+  const t = useReviewStrings();
+  const filters = useSubmissionFilters();
+  const { selectedId } = useSelection(REVIEW);
+  const showAll = <Button label={t('showAll')} onPress={filters.clear} />;
+  const empty =
+    Object.keys(filters.typed).length > 0 ? (
+      <Empty icon={SearchX} title={t('noMatchTitle')} message={t('noMatchMessage')}>
+        {showAll}
+      </Empty>
+    ) : (
+      <Empty icon={ClipboardCheck} title={t('emptyTitle')} message={t('emptyMessage')}>
+        <Button label={t('assign')} href="/assignments/new" />
+      </Empty>
+    );
+
+  return (
+    <ListDetail
+      list={
+        <Screen title={t('title')}>
+          <SubmissionFilterBar {...filters} />
+          {filters.value ? (
+            <Results query={filters.value} empty={empty} />
+          ) : (
+            <Notice tone="warning" message={t('badFilters')}>
+              {showAll}
+            </Notice>
+          )}
+        </Screen>
+      }
+      detail={selectedId && <SubmissionDetail key={selectedId} id={selectedId} parent={REVIEW} />}
+    />
+  );
+}

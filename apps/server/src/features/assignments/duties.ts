@@ -1,0 +1,91 @@
+import type { Assignment, PersonDuty } from '@safety/contract';
+import { dutiesOf, type Assignee, type Duty, type Period } from '@safety/domain';
+import { sql } from 'kysely';
+import type { CallerContext } from '../../core/context';
+import { isAnyOf, jsonb } from '../../core/database/sql';
+import { isReadable } from '../people';
+import { creditsOfStint, isStintVisible, todayOf } from './queries';
+
+export interface Asked {
+  assignment: Assignment;
+  /** Latest first. */
+  periods: Period[];
+}
+
+interface Person {
+  userId: string;
+  name: string;
+}
+
+interface Owed extends Person {
+  assignmentId: string;
+  duties: Duty[];
+}
+
+/** What each person whom the caller may see owed in these periods of these assignments. */
+export async function readDuties(
+  context: CallerContext,
+  asked: readonly Asked[],
+  onlyUserIds?: readonly string[],
+): Promise<Owed[]> {
+  const { db, orgId, caller } = context;
+  const ranges = asked.flatMap(({ assignment: { id, repeat }, periods }, place) => {
+    const [first, last] = [periods.at(-1)?.start, periods[0]?.end];
+    return first ? { place, id, first, last: repeat === 'once' ? 'infinity' : last } : [];
+  });
+  const { rows } = await sql<Assignee & Person & { place: number }>`
+    select asked.place, s.user_id, s.stints, (select name from users where id = s.user_id),
+      to_json(array(
+        select distinct (c.submitted_at at time zone ${caller.timeZone})::date
+        from ${creditsOfStint}
+          and c.submitted_at >= asked.first::timestamp at time zone ${caller.timeZone}
+          and c.submitted_at < (asked.last + 1)::timestamp at time zone ${caller.timeZone}
+        order by 1
+      )) as days
+    from jsonb_to_recordset(${jsonb(ranges)}) as asked (place int, id uuid, first date, last date)
+    join assignments a on (a.org_id, a.id) = (${orgId}, asked.id)
+    cross join lateral (
+      select s.user_id,
+        json_agg(json_build_object('startedOn', s.started_on, 'endedOn', s.ended_on)) as stints
+      from assignment_stints s
+      where (s.org_id, s.assignment_id) = (a.org_id, a.id) and ${isStintVisible(caller)}
+        and (s.ended_on is null or s.ended_on >= greatest(asked.first, a.starts_on))
+        and ${onlyUserIds ? isAnyOf('s.userId', onlyUserIds) : true}
+      group by s.user_id
+    ) s`.execute(db);
+
+  const today = todayOf(context);
+  return rows.map(({ place, userId, name, ...assignee }) => {
+    const { assignment, periods } = asked[place] as Asked;
+    const duties = dutiesOf(assignment, periods, assignee, today);
+    return { assignmentId: assignment.id, userId, name, duties };
+  });
+}
+
+/** Finds what each duty was done with: that day's first form, among those the caller may read if any. */
+export async function withSubmissions(
+  { db, orgId, caller }: CallerContext,
+  assignmentId: string,
+  duties: readonly (Duty & Person)[],
+): Promise<PersonDuty[]> {
+  const readable = isReadable(caller, 'c.submitterId');
+  const { rows } = await sql<NonNullable<PersonDuty['submission']> & { place: number }>`
+    select s.place, done.*
+    from unnest(
+      ${duties.map(({ userId }) => userId)}::uuid[], ${duties.map(({ doneOn }) => doneOn)}::date[]
+    ) with ordinality as s (user_id, day, place)
+    join assignments a on (a.org_id, a.id) = (${orgId}, ${assignmentId})
+    cross join lateral (
+      select * from (
+        select case when ${readable} then c.submission_id end as id,
+          c.submitter_id as user_id, c.submitted_at
+        from ${creditsOfStint}
+          and (c.submitted_at at time zone ${caller.timeZone})::date = s.day
+      ) forms order by id is null, submitted_at limit 1
+    ) done`.execute(db);
+  return duties.map((duty, index) => ({
+    ...duty,
+    id: `${duty.userId} ${duty.period.start} ${duty.state}`,
+    submission: rows.find(({ place }) => place === index + 1) ?? null,
+  }));
+}

@@ -1,0 +1,62 @@
+import {
+  endAssignment,
+  getAssignment,
+  getAssignmentTotals,
+  listAssignees,
+  listAssignmentPeriods,
+  listAssignments,
+  listDutiesInPeriod,
+  listDutiesOfPerson,
+  putAssignment,
+  type AssignmentProgress,
+} from '@safety/contract';
+import { sql } from 'kysely';
+import { inTransaction } from '../../core/context';
+import { readPage } from '../../core/database/paging';
+import { route } from '../../core/http/route';
+import { assignForm, end } from './assigning';
+import { dutiesInPeriod, talliesByPeriod } from './by-period';
+import { dutiesOfPerson, talliesByPerson } from './by-person';
+import { isCurrent, readAssignment, visibleAssignments } from './queries';
+import { totalsIn, withLatestPeriod } from './totals';
+
+export const routes = [
+  route(putAssignment, (context, { params, body }) =>
+    inTransaction(context, (tx) => assignForm(tx, params.id, body)),
+  ),
+
+  route(endAssignment, (context, { params }) => inTransaction(context, (tx) => end(tx, params.id))),
+
+  route(listAssignments, async (context, { query: { status, cursor } }) => {
+    let chosen = visibleAssignments(context);
+    if (status) chosen = chosen.where(isCurrent(context), '=', status === 'current');
+    const order = { by: sql`a.assigned_at`, id: 'a.id', direction: 'desc' } as const;
+    const page = await readPage(chosen, order, cursor);
+    return { ...page, items: await withLatestPeriod(context, page.items) };
+  }),
+
+  route(getAssignment, async (context, { params: { id } }) => {
+    const [progress] = await withLatestPeriod(context, [await readAssignment(context, id)]);
+    return progress as AssignmentProgress;
+  }),
+
+  route(listAssignmentPeriods, async (context, { params: { id }, query }) =>
+    talliesByPeriod(context, await readAssignment(context, id), query.cursor),
+  ),
+
+  route(listDutiesInPeriod, async (context, { params: { id, start }, query }) =>
+    dutiesInPeriod(context, await readAssignment(context, id), start, query.cursor),
+  ),
+
+  route(listAssignees, async (context, { params: { id }, query }) =>
+    talliesByPerson(context, await readAssignment(context, id), query.cursor),
+  ),
+
+  route(listDutiesOfPerson, async (context, { params: { id, userId }, query }) =>
+    dutiesOfPerson(context, await readAssignment(context, id), userId, query.cursor),
+  ),
+
+  route(getAssignmentTotals, (context, { query: { from, to } }) =>
+    totalsIn(context, { start: from, end: to }),
+  ),
+];

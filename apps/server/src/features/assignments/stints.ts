@@ -1,0 +1,68 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { OrgContext } from '../../core/context';
+import { takeTurn } from '../../core/database/sql';
+import type { PersonChange } from '../../core/feature';
+
+/**
+ * Starts and ends stints so that the open ones say whom the chosen assignments (`a`) apply to now.
+ * It has no history of its own: each follows from a change that has.
+ */
+export async function redrawStints(
+  context: OrgContext,
+  chosen: RawBuilder<boolean>,
+  onlyUserId: string | null = null,
+): Promise<void> {
+  const { db, orgId, now } = context;
+  const concerned = onlyUserId ? sql`user_id = ${onlyUserId}` : sql`true`;
+  // Changes to people and teams take the same turn, so neither misses the other.
+  await takeTurn(context, 'people');
+  await sql`
+    with chosen as (
+      select a.*, t.retired, (${now}::timestamptz at time zone o.time_zone)::date as today
+      from assignments a
+      join templates t on (t.org_id, t.id) = (a.org_id, a.template_id)
+      join organizations o on o.id = a.org_id
+      where a.org_id = ${orgId} and ${chosen}
+    ), wanted as (
+      select a.id as assignment_id, user_id, team_id
+      from chosen a
+      cross join lateral (
+        select unnest(a.user_ids) as user_id, null::uuid as team_id
+        union all
+        select user_id, team_id from team_members
+        where org_id = a.org_id and team_id = any(a.team_ids)
+      ) named
+      join users u on u.id = user_id
+      where u.active and a.ended_on is null and not a.retired and ${concerned}
+    ), held as (
+      select assignment_id, user_id, team_id from assignment_stints
+      where org_id = ${orgId} and assignment_id in (select id from chosen)
+        and ended_on is null and ${concerned}
+    ), ended as (
+      update assignment_stints s set ended_on = a.today
+      from (table held except table wanted) gone join chosen a on a.id = gone.assignment_id
+      where (s.org_id, s.assignment_id, s.user_id) = (a.org_id, a.id, gone.user_id)
+        and s.team_id is not distinct from gone.team_id and s.ended_on is null
+    )
+    insert into assignment_stints (org_id, assignment_id, user_id, team_id, started_on)
+    select a.org_id, a.id, user_id, team_id, a.today
+    from (table wanted except table held) added join chosen a on a.id = added.assignment_id
+    where a.due_on is null or a.due_on >= a.today`.execute(db);
+}
+
+export async function followPerson(
+  context: OrgContext,
+  { before, after }: PersonChange,
+): Promise<void> {
+  if (before && before.active !== after.active) {
+    await redrawStints(context, sql`a.ended_on is null`, after.id);
+  }
+}
+
+export function followTeam(context: OrgContext, teamId: string): Promise<void> {
+  return redrawStints(context, sql`a.ended_on is null and ${teamId} = any(a.team_ids)`);
+}
+
+export function followRetirement(context: OrgContext, templateId: string): Promise<void> {
+  return redrawStints(context, sql`a.ended_on is null and a.template_id = ${templateId}`);
+}

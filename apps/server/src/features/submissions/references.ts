@@ -1,0 +1,41 @@
+// What a form names may have closed or left while it waited on a device, and is still accepted.
+import type { SubmissionWrite } from '@safety/contract';
+import { signersIn, type CompiledForm, type FormValues } from '@safety/domain';
+import type { CallerContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
+import { invalid } from '../../core/http/refusals';
+
+export async function siteOf(
+  { db, orgId, caller }: CallerContext,
+  { siteId = caller.siteId }: SubmissionWrite,
+): Promise<string | null> {
+  if (siteId === null || siteId === caller.siteId) return siteId;
+  await db
+    .selectFrom('sites')
+    .select('id')
+    .where((eb) => eb.and({ orgId, id: siteId }))
+    .executeTakeFirstOrThrow(() => invalid({ siteId: 'Choose a site of this organization.' }));
+  return siteId;
+}
+
+/** The names of those who signed on, guests aside, by user id. */
+export async function namesOfSigners(
+  { db, orgId }: CallerContext,
+  form: CompiledForm,
+  values: FormValues,
+): Promise<Map<string, string>> {
+  const signers = signersIn(form, values);
+  const userIds = signers.flatMap(({ userId }) => userId ?? []);
+  if (userIds.length === 0) return new Map();
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('orgId', '=', orgId)
+    .where(isAnyOf('id', userIds))
+    .execute();
+  const names = new Map(people.map(({ id, name }) => [id, name]));
+  const unknown = signers.find(({ userId }) => userId && !names.has(userId));
+  if (unknown)
+    throw invalid({ [`values.${unknown.path}`]: 'Choose a person of this organization.' });
+  return names;
+}

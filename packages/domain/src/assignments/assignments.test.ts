@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { countsNow, dutiesOf, tallyDuties } from './duties';
+import { periodOn, periodsDueIn, periodsUpTo } from './periods';
+
+// 1 March 2027 is a Monday.
+const march = (day) => `2027-03-${String(day).padStart(2, '0')}`;
+const schedule = (repeat, more = {}) => ({
+  repeat,
+  weekdays: [1, 2, 3, 4, 5],
+  startsOn: march(3),
+  dueOn: repeat === 'once' ? march(10) : null,
+  ...more,
+});
+const spell = (period) => period && `${period.start} ${period.end}`;
+
+test.each([
+  ['daily', march(2), null],
+  ['daily', march(5), '2027-03-05 2027-03-05'],
+  ['daily', march(6), null],
+  ['weekly', march(2), null],
+  ['weekly', march(7), '2027-03-01 2027-03-07'],
+  ['weekly', march(8), '2027-03-08 2027-03-14'],
+  ['weekly', '2028-01-01', '2027-12-27 2028-01-02'],
+  ['monthly', '2027-12-31', '2027-12-01 2027-12-31'],
+  ['monthly', '2028-02-01', '2028-02-01 2028-02-29'],
+  ['once', march(20), '2027-03-03 2027-03-10'],
+])('the %s period on %s is %s', (repeat, day, period) => {
+  expect(spell(periodOn(schedule(repeat), day))).toBe(period);
+});
+
+test('periods go back to the start, past days off', () => {
+  const starts = (options) => periodsUpTo(schedule('daily'), march(8), options).map((p) => p.start);
+  expect(starts({})).toEqual([8, 5, 4, 3].map(march));
+  expect(starts({ limit: 2 })).toEqual([8, 5].map(march));
+});
+
+test.each(['once', 'daily', 'weekly', 'monthly'])(
+  'however a range is split, each %s period falls due in one part',
+  (repeat) => {
+    for (const today of [march(9), march(17), '2027-04-01']) {
+      const dueIn = (start, end) => periodsDueIn(schedule(repeat), { start, end }, today);
+      for (let day = 1; day < 31; day++) {
+        expect([...dueIn(march(day + 1), '2027-04-30'), ...dueIn(march(1), march(day))]).toEqual(
+          periodsUpTo(schedule(repeat), today),
+        );
+      }
+    }
+  },
+);
+
+test.each([
+  ['there throughout', 'weekly', [[3]], [2, 9, 10], '15 open, 8 done, 1 done'],
+  ['joining in a week', 'weekly', [[12]], [4], '15 open, 8 missed'],
+  ['leaving before doing it', 'weekly', [[3, 10]], [12], '1 missed'],
+  ['leaving after doing it', 'weekly', [[3, 10]], [9], '8 done, 1 missed'],
+  ['away for a week', 'weekly', [[3, 8], [15]], [], '15 open, 1 missed'],
+  ['on two teams', 'monthly', [[3], [4]], [5], '1 done'],
+  ['late', 'once', [[3]], [12], '3 done'],
+  ['overdue', 'once', [[3]], [], '3 missed'],
+  ['overdue when it ended', 'once', [[3, 11]], [12], '3 missed'],
+  ['let off in time', 'once', [[3, 10]], [], ''],
+  ['joining after the due date', 'once', [[11]], [], ''],
+])('duties of someone %s', (_, repeat, stints, days, expected) => {
+  const today = march(17);
+  const assignee = {
+    stints: stints.map(([from, to]) => ({
+      startedOn: march(from),
+      endedOn: to ? march(to) : null,
+    })),
+    days: days.map(march),
+  };
+  const duties = dutiesOf(schedule(repeat), periodsUpTo(schedule(repeat), today), assignee, today);
+  const spelled = duties.map(({ period, state }) => `${Number(period.start.slice(8))} ${state}`);
+  expect(spelled.join(', ')).toBe(expected);
+  const { due, done, missed, open } = tallyDuties(duties);
+  expect([due, done + missed + open]).toEqual([duties.length, duties.length]);
+});
+
+test("a form counts by the organization's calendar, and for a one-off only after the asking", () => {
+  const counts = (repeat, submittedAt) => {
+    const asked = schedule(repeat, { assignedAt: '2027-03-03T20:00:00.000Z' });
+    return countsNow(asked, periodOn(asked, march(4)), submittedAt, 'America/Vancouver');
+  };
+  expect(counts('daily', '2027-03-04T07:59:59.999Z')).toBe(false);
+  expect(counts('daily', '2027-03-04T08:00:00.000Z')).toBe(true);
+  expect(counts('once', '2027-03-03T19:59:00.000Z')).toBe(false);
+  expect(counts('once', '2027-03-03T20:01:00.000Z')).toBe(true);
+});
