@@ -7,6 +7,7 @@ import { addCourses } from './courses';
 import { addFolders } from './folders';
 import { addPeople, INVITED } from './people';
 import { addRequirements } from './requirements';
+import { addScans } from './scans';
 
 /** Makes the sample organization in an empty database; later, repeats the invitations still open. */
 export async function prepareSample(services: Services): Promise<void> {
@@ -26,6 +27,7 @@ export async function prepareSample(services: Services): Promise<void> {
   const sample = await addPeople(services);
   await Promise.all([addFolders(sample), addCertificates(sample), addCourses(sample)]);
   await Promise.all([addRequirements(sample), addAssets(sample), addAssignments(sample)]);
+  await addScans(sample);
 
   const { admin, supervisor, worker, crew } = sample;
   for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});

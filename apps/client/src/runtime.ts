@@ -5,6 +5,7 @@ import { certificatesOffline } from './features/certificates/offline';
 import { documentsOffline } from './features/documents/offline';
 import { loneWorkerOffline } from './features/lone-worker/offline';
 import { qualificationsOffline } from './features/qualifications/offline';
+import { qrOffline } from './features/qualifications/qr/offline';
 import { submissionsOffline } from './features/submissions/offline';
 import { trainingOffline } from './features/training/offline';
 import { runInBackground } from './platform/background-task';
@@ -17,6 +18,7 @@ export const sessions = new Sessions([
   trainingOffline,
   loneWorkerOffline,
   qualificationsOffline,
+  qrOffline,
   assetsOffline,
   actionsOffline,
 ]);

@@ -1,0 +1,44 @@
+import type { QrVerification } from '@safety/contract';
+import type { ReactNode } from 'react';
+import { Card, Column, List, Section, Text } from '../../../ui';
+import { CertificateBadges, certificateTone, useExpiryText } from '../../certificates';
+import { ReadinessCard } from '../readiness-card';
+import { GateSiteSelect, type GateSite } from './gate-site';
+import { Identity } from './identity';
+import { useStrings } from './strings';
+
+interface Props {
+  verification: QrVerification;
+  site: GateSite;
+}
+
+export function Verified({ verification, site }: Props): ReactNode {
+  const t = useStrings();
+  const expiryText = useExpiryText();
+  const { user, readiness, certificates } = verification;
+  return (
+    <>
+      <Column>
+        <ReadinessCard readiness={readiness} />
+        <Card>
+          <Identity person={user}>{t(user.photoKey ? 'compareFace' : 'noPhoto')}</Identity>
+        </Card>
+        <GateSiteSelect {...site} />
+      </Column>
+      <Section title={t('certificates')}>
+        <List
+          label={t('certificates')}
+          source={{ data: certificates }}
+          empty={<Text color="muted">{t('noCertificates')}</Text>}
+          row={(certificate) => ({
+            title: certificate.name,
+            subtitle: certificate.issuer,
+            stamp: expiryText(certificate),
+            tone: certificateTone(certificate),
+            badges: <CertificateBadges certificate={certificate} />,
+          })}
+        />
+      </Section>
+    </>
+  );
+}
