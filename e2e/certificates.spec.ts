@@ -79,7 +79,7 @@ test('adding with a photo, editing and deleting work offline, across a reload', 
   const page = await openAs(org.worker);
   await goOffline(page);
   await startAdding(page, 'Forklift');
-  await attach(button(page, 'Take photo'), {
+  await attach(button(page, 'Choose file'), {
     name: 'image.jpg',
     mimeType: 'image/jpeg',
     buffer: await makeImage(),

@@ -1,91 +1,86 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useSync } from '../../core';
-import { Button, Notice, Screen, useConfirm, useFailureText, useLeave } from '../../ui';
+import { FileCard, useMe } from '../../core';
+import { Button, Notice, Row, Screen, useConfirm, useLeave } from '../../ui';
+import { useDirectory } from '../people';
 import { CertificateCard } from './certificate-card';
-import { useCertificateWrites, type ShownCertificate } from './data';
+import type { ShownCertificate } from './data';
+import { RefusedChange } from './refused-change';
 import { useStrings } from './strings';
-import { WithCertificate } from './with-certificate';
+import { VerdictButtons } from './verify/verdict-buttons';
+import { useCertificateWrite } from './writes';
 
-function Refusal({
-  certificate: { entry, deleted },
-}: {
+interface Props {
   certificate: ShownCertificate;
-}): ReactNode {
-  const t = useStrings();
-  const sync = useSync();
-  const confirm = useConfirm();
-  const failureText = useFailureText();
-  if (!entry?.failure) return null;
-
-  const discard = async (): Promise<void> => {
-    const question = {
-      title: t('discardQuestion'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      destructive: true,
-    };
-    if (await confirm(question)) await sync.discard(entry.id);
-  };
-  return (
-    <Notice
-      tone="danger"
-      title={t(deleted ? 'deletionRefused' : 'refused')}
-      message={failureText(entry.failure)}
-    >
-      <Button label={t('retry')} onPress={() => sync.retry(entry.id)} />
-      <Button variant="caution" label={t('discard')} onPress={discard} />
-    </Notice>
-  );
+  kind?: 'form';
 }
 
-function Detail({ certificate }: { certificate: ShownCertificate }): ReactNode {
+/** Whoever can read a certificate may change it, and anyone but its holder may judge it. */
+export function CertificateDetail({ certificate, kind }: Props): ReactNode {
   const t = useStrings();
   const confirm = useConfirm();
-  const leave = useLeave('/certificates');
-  const writes = useCertificateWrites();
-  const { id, name } = certificate;
+  const { id, userId, name, fileKey, expiresOn, rejectedAt, supersededBy, entry } = certificate;
+  const isMine = useMe().id === userId;
+  const holder = useDirectory()?.get(userId)?.name ?? '';
+  const parent = isMine ? '/certificates' : '/';
+  const leave = useLeave(parent);
+  const write = useCertificateWrite(userId, certificate);
+  const editHref = `/certificates/${id}/edit`;
 
   async function remove(): Promise<void> {
     const question = {
       title: t('deleteQuestion'),
-      message: t('deleteMessage', { name }),
+      message: t(isMine ? 'deleteMessage' : 'deleteTheirsMessage', { name, holder }),
       confirmLabel: t('delete'),
       destructive: true,
     };
     if (!(await confirm(question))) return;
-    await writes.remove(certificate);
+    // Without the file, so that a certificate whose file was refused can still be deleted.
+    await write({ ...certificate, fileKey: null }, { deleted: true });
     leave();
   }
 
   return (
     <Screen
+      kind={kind}
       title={name}
-      parent="/certificates"
+      subtitle={isMine ? undefined : holder}
+      parent={parent}
       actions={
         <>
           <Button grow variant="caution" label={t('delete')} icon={Trash} onPress={remove} />
-          <Button
-            grow
-            variant="primary"
-            label={t('edit')}
-            icon={Pencil}
-            href={`/certificates/${id}/edit`}
-          />
+          <Button grow variant="primary" label={t('edit')} icon={Pencil} href={editHref} />
         </>
       }
     >
-      <Refusal certificate={certificate} />
-      <CertificateCard certificate={certificate} />
+      <RefusedChange certificate={certificate} />
+      {rejectedAt !== null && (
+        <Notice
+          tone="danger"
+          title={t('rejectedTitle')}
+          message={certificate.rejectionReason ?? ''}
+        >
+          {isMine && !supersededBy && <Button label={t('correct')} href={editHref} />}
+        </Notice>
+      )}
+      {supersededBy !== null && (
+        <Notice tone="muted" message={t('supersededNote')}>
+          <Button label={t('openRenewal')} href={`/certificates/${supersededBy}`} />
+        </Notice>
+      )}
+      <CertificateCard certificate={certificate}>
+        {!isMine && !entry && (
+          <Row wrap>
+            <VerdictButtons certificate={certificate} />
+          </Row>
+        )}
+      </CertificateCard>
+      {fileKey !== null && <FileCard fileKey={fileKey} href={`/certificates/${id}/file`} />}
+      {expiresOn !== null && !supersededBy && !rejectedAt && (
+        <Button label={t('renew')} icon={CalendarPlus} href={`/certificates/new?renews=${id}`} />
+      )}
     </Screen>
-  );
-}
-
-export function CertificateDetail({ id }: { id: string }): ReactNode {
-  return (
-    <WithCertificate id={id}>
-      {(certificate) => <Detail certificate={certificate} />}
-    </WithCertificate>
   );
 }

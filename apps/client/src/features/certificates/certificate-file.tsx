@@ -2,15 +2,15 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FileViewer, useMe } from '../../core';
 import { Screen } from '../../ui';
-import { WithReadableCertificate } from './with-certificate';
+import { WithCertificate } from './with-certificate';
 
 export function CertificateFile(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const me = useMe();
   return (
-    <WithReadableCertificate id={id}>
-      {({ name, fileKey }, holderId) => {
-        const parent = holderId === me.id ? `/certificates?id=${id}` : `/certificates/${id}`;
+    <WithCertificate id={id}>
+      {({ name, fileKey, userId }) => {
+        const parent = userId === me.id ? `/certificates?id=${id}` : `/certificates/${id}`;
         if (!fileKey) return <Redirect href={parent} />;
         return (
           <Screen kind="fill" title={name} parent={parent}>
@@ -18,6 +18,6 @@ export function CertificateFile(): ReactNode {
           </Screen>
         );
       }}
-    </WithReadableCertificate>
+    </WithCertificate>
   );
 }

@@ -76,10 +76,13 @@ export function useExpiryText(): (
 }
 
 export function useCertificateRow(): (certificate: ShownCertificate) => RowContent {
+  const t = useStrings();
   const expiryText = useExpiryText();
   return (certificate) => ({
     title: certificate.name,
-    subtitle: certificate.issuer,
+    subtitle: certificate.rejectionReason
+      ? t('rejectedFor', { reason: certificate.rejectionReason })
+      : certificate.issuer,
     stamp: expiryText(certificate),
     tone: certificateTone(certificate),
     badges: <CertificateBadges certificate={certificate} />,

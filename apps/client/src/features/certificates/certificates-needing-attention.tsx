@@ -2,18 +2,29 @@ import { EXPIRING_WITHIN_DAYS as days } from '@safety/domain';
 import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Button, Empty, List, Section } from '../../ui';
+import { useMe } from '../../core';
+import { Button, Empty, List, Section, type RowContent } from '../../ui';
 import { useCertificateRow } from './certificate-status';
-import { useMyCertificates } from './data';
+import { isCurrent, useCertificates, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 
-/** For Home: what is expiring, has expired, or was refused by the server. */
+/** For Home: what is expiring, has expired or was rejected, and any change that the server refused. */
 export function CertificatesNeedingAttention(): ReactNode {
   const t = useStrings();
-  const all = useMyCertificates();
-  const row = useCertificateRow();
-  const data = all?.filter(({ status, entry }) => status !== 'valid' || entry?.failure);
-  const empty = all?.length ? (
+  const me = useMe();
+  const all = useCertificates();
+  const rowOf = useCertificateRow();
+  const isMine = ({ userId }: ShownCertificate): boolean => userId === me.id;
+  const data = all?.filter(
+    (one) =>
+      one.entry?.failure ??
+      (isMine(one) && isCurrent(one) && (one.status !== 'valid' || one.rejectedAt)),
+  );
+  const row = (one: ShownCertificate): RowContent => ({
+    ...rowOf(one),
+    ...(!isMine(one) && { subtitle: t('someoneElses'), href: `/certificates/${one.id}` }),
+  });
+  const empty = all?.some(isMine) ? (
     <Empty
       icon={Award}
       title={t('nothingExpiring', { days })}

@@ -1,61 +1,94 @@
 // Other people's certificates: a team's from the device, and anyone's from the server for an admin.
 import { listCertificates } from '@safety/contract';
 import Award from 'lucide-react-native/icons/award';
-import UserPen from 'lucide-react-native/icons/user-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useApiList, useToday } from '../../core';
-import { Badge, Empty, List, Section, type ListSource } from '../../ui';
-import { STATUS_LOOKS, useCertificateRow } from './certificate-status';
-import { useCertificates, withStatus, type ShownCertificate } from './data';
+import { Badge, Button, Empty, List, Section, type ListSource, type RowContent } from '../../ui';
+import { useMembers } from '../people';
+import { STATUS_LOOKS, useCertificateRow, VERDICT_LOOKS, verdictOf } from './certificate-status';
+import { isCurrent, useCertificates, withStatus, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 
-function Certificates({ source }: { source: ListSource<ShownCertificate> }): ReactNode {
+interface Props {
+  userId: string;
+}
+
+type Lists = Record<'current' | 'superseded', ListSource<ShownCertificate>>;
+
+function Certificates({ userId, current, superseded }: Props & Lists): ReactNode {
   const t = useStrings();
   const rowOf = useCertificateRow();
-  return (
-    <Section title={t('certificates')}>
-      <List
-        label={t('certificates')}
-        source={source}
-        row={(certificate) => ({ ...rowOf(certificate), href: `/certificates/${certificate.id}` })}
-        empty={<Empty icon={Award} title={t('emptyTitle')} message={t('noneOfTheirs')} />}
-      />
-    </Section>
-  );
-}
-
-export function MemberCertificates({ userId }: { userId: string }): ReactNode {
-  return <Certificates source={{ data: useCertificates(userId) }} />;
-}
-
-export function PersonCertificates({ userId }: { userId: string }): ReactNode {
-  const today = useToday();
-  const source = useApiList(listCertificates, { query: { userId } });
-  return (
-    <Certificates source={{ ...source, data: source.data?.map((row) => withStatus(row, today)) }} />
-  );
-}
-
-/** How many of a member's certificates are in each status, and how many nobody has checked. */
-export function CertificateCounts({ userId }: { userId: string }): ReactNode {
-  const t = useStrings();
-  const held = useCertificates(userId);
-  if (!held) return null;
-  if (held.length === 0) return <Badge label={t('noCertificates')} icon={Award} tone="muted" />;
-  const unchecked = held.filter(({ verifiedAt }) => !verifiedAt).length;
+  const row = (certificate: ShownCertificate): RowContent => ({
+    ...rowOf(certificate),
+    href: `/certificates/${certificate.id}`,
+  });
   return (
     <>
-      {(['expired', 'expiring', 'valid'] as const).map((status) => {
-        const count = held.filter((certificate) => certificate.status === status).length;
-        return (
-          count > 0 && (
-            <Badge key={status} label={t(`${status}Count`, { count })} {...STATUS_LOOKS[status]} />
-          )
-        );
-      })}
-      {unchecked > 0 && (
-        <Badge label={t('selfReportedCount', { count: unchecked })} icon={UserPen} tone="muted" />
-      )}
+      <Section title={t('certificates')}>
+        <List
+          label={t('certificates')}
+          source={current}
+          row={row}
+          empty={<Empty icon={Award} title={t('emptyTitle')} message={t('noneOfTheirs')} />}
+        />
+        <Button label={t('add')} icon={Plus} href={`/certificates/new?userId=${userId}`} />
+      </Section>
+      {superseded.data?.length ? (
+        <Section title={t('history')}>
+          <List label={t('history')} source={superseded} row={row} empty={null} />
+        </Section>
+      ) : null}
     </>
   );
+}
+
+export function MemberCertificates({ userId }: Props): ReactNode {
+  const all = useCertificates(userId);
+  return (
+    <Certificates
+      userId={userId}
+      current={{ data: all?.filter(isCurrent) }}
+      superseded={{ data: all?.filter((certificate) => !isCurrent(certificate)).reverse() }}
+    />
+  );
+}
+
+function useListed(userId: string, only: keyof Lists): ListSource<ShownCertificate> {
+  const today = useToday();
+  const source = useApiList(listCertificates, { query: { userId, only } });
+  return { ...source, data: source.data?.map((row) => withStatus(row, today)) };
+}
+
+function FromServer({ userId }: Props): ReactNode {
+  const current = useListed(userId, 'current');
+  const superseded = useListed(userId, 'superseded');
+  return <Certificates userId={userId} current={current} superseded={superseded} />;
+}
+
+/** Where the device holds a person's records, it also has the changes that are still on their way. */
+export function PersonCertificates({ userId }: Props): ReactNode {
+  const members = useMembers();
+  if (!members) return null;
+  return members.get(userId) ? (
+    <MemberCertificates userId={userId} />
+  ) : (
+    <FromServer key={userId} userId={userId} />
+  );
+}
+
+const COUNTED = ['expired', 'expiring', 'valid', 'rejected', 'selfReported'] as const;
+const LOOKS = { ...STATUS_LOOKS, ...VERDICT_LOOKS };
+
+/** How many of a member's certificates are in each status, and how many are not verified. */
+export function CertificateCounts({ userId }: Props): ReactNode {
+  const t = useStrings();
+  const held = useCertificates(userId)?.filter(isCurrent);
+  if (!held) return null;
+  if (held.length === 0) return <Badge label={t('noCertificates')} icon={Award} tone="muted" />;
+  const facts = held.flatMap((one) => (one.rejectedAt ? 'rejected' : [one.status, verdictOf(one)]));
+  return COUNTED.map((fact) => {
+    const count = facts.filter((one) => one === fact).length;
+    return count > 0 && <Badge key={fact} label={t(`${fact}Count`, { count })} {...LOOKS[fact]} />;
+  });
 }

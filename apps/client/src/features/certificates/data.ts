@@ -1,15 +1,13 @@
-import type { Certificate, CertificateDetails, CertificateType } from '@safety/contract';
+import type { Certificate, CertificateType } from '@safety/contract';
 import {
   certificateStatus,
-  editTime,
   typeFinder,
   type CalendarDate,
   type CertificateStatus,
 } from '@safety/domain';
 import type { Entry } from '@safety/sync';
 import { useMemo } from 'react';
-import { v4 as uuid } from 'uuid';
-import { useEntries, useMe, useRows, useSync, useToday } from '../../core';
+import { useEntries, useMe, useRows, useToday } from '../../core';
 import { useNamedRows, type NamedRows } from '../../core/named-rows';
 import { compareNames } from '../../ui';
 import { certificates, certificateTypes, saveCertificate } from './offline';
@@ -21,14 +19,15 @@ export interface ShownCertificate extends Omit<Certificate, 'rowVersion'> {
   entry?: Entry;
 }
 
+type Held = Omit<ShownCertificate, 'status'>;
+
 function soonestFirst(a: ShownCertificate, b: ShownCertificate): number {
   return compareNames(a.expiresOn ?? '9999', b.expiresOn ?? '9999') || compareNames(a.name, b.name);
 }
 
-export function withStatus(
-  row: Omit<ShownCertificate, 'status'>,
-  today: CalendarDate,
-): ShownCertificate {
+export const isCurrent = ({ supersededBy }: ShownCertificate): boolean => supersededBy === null;
+
+export function withStatus(row: Held, today: CalendarDate): ShownCertificate {
   return { ...row, status: certificateStatus(row.expiresOn, today) };
 }
 
@@ -60,7 +59,7 @@ export function useCertificates(holderId?: string): ShownCertificate[] | undefin
   return useMemo(() => {
     if (!stored || !types) return undefined;
     const isWanted = (userId: string): boolean => !holderId || userId === holderId;
-    const held = new Map<string, Omit<ShownCertificate, 'status'>>();
+    const held = new Map<string, Held>();
     for (const row of stored) if (isWanted(row.userId)) held.set(row.id, row);
     for (const entry of entries) {
       const { id } = entry.input.params;
@@ -69,45 +68,17 @@ export function useCertificates(holderId?: string): ShownCertificate[] | undefin
       const typeId = typeFinder(types)(body.name)?.id ?? null;
       held.set(id, { ...BLANK, entry, ...held.get(id), ...UNCHECKED, ...body, id, userId, typeId });
     }
+    // A renewal that is being changed or deleted is no longer verified, so it supersedes nothing.
+    const isBack = ({ supersededBy }: Held): boolean => {
+      const renewal = held.get(supersededBy ?? '');
+      return renewal?.entry !== undefined && renewal.supersededBy === null;
+    };
     return [...held.values()]
       .filter(({ deleted, entry }) => !deleted || entry?.failure)
+      .map((row) => (isBack(row) ? { ...row, supersededBy: null } : row))
       .map((row) => withStatus(row, today))
       .sort(soonestFirst);
   }, [stored, types, entries, holderId, myId, today]);
 }
 
 export const useMyCertificates = (): ShownCertificate[] | undefined => useCertificates(useMe().id);
-
-/** Undefined while loading; null if there is none. */
-export function useMyCertificate(id: string): ShownCertificate | null | undefined {
-  const all = useMyCertificates();
-  return all && (all.find((certificate) => certificate.id === id) ?? null);
-}
-
-interface CertificateWrites {
-  save: (details: CertificateDetails, existing?: ShownCertificate) => Promise<void>;
-  remove: (certificate: ShownCertificate) => Promise<void>;
-}
-
-export function useCertificateWrites(): CertificateWrites {
-  const sync = useSync();
-
-  function write(
-    details: CertificateDetails,
-    existing: ShownCertificate | undefined,
-    deleted: boolean,
-  ): Promise<void> {
-    const { name, issuer, issuedOn, expiresOn, fileKey } = details;
-    const updatedAt = editTime(sync.now(), existing?.updatedAt);
-    return sync.enqueue(saveCertificate, {
-      params: { id: existing?.id ?? uuid() },
-      body: { name, issuer, issuedOn, expiresOn, fileKey, updatedAt, deleted },
-    });
-  }
-
-  return {
-    save: (details, existing) => write(details, existing, false),
-    // Without the file, so that a certificate whose file was refused can still be deleted.
-    remove: (certificate) => write({ ...certificate, fileKey: null }, certificate, true),
-  };
-}

@@ -1,13 +1,12 @@
 import { getCertificate } from '@safety/contract';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
-import { useApiQuery, useMe, useRow, useToday } from '../../core';
+import { useApiQuery, useMe, useToday } from '../../core';
 import { Empty, Loaded, Screen, type Source } from '../../ui';
-import { useMyCertificate, withStatus, type ShownCertificate } from './data';
-import { certificates } from './offline';
+import { useCertificates, withStatus, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 
-function Absent({ source }: { source: Source<unknown> }): ReactNode {
+export function NoCertificate({ source }: { source: Source<unknown> }): ReactNode {
   const t = useStrings();
   return (
     <Screen title={t('certificate')} parent="/certificates">
@@ -18,42 +17,28 @@ function Absent({ source }: { source: Source<unknown> }): ReactNode {
   );
 }
 
-/** Draws a screen about one of the person's own certificates, or says that it is gone. */
-export function WithCertificate({
-  id,
-  children,
-}: {
+interface Props {
   id: string;
   children: (certificate: ShownCertificate) => ReactNode;
-}): ReactNode {
-  const certificate = useMyCertificate(id);
-  return certificate ? children(certificate) : <Absent source={{ data: certificate }} />;
 }
 
-interface ReadableProps {
-  id: string;
-  children: (certificate: ShownCertificate, holderId: string) => ReactNode;
-}
-
-function FromServer({ id, children }: ReadableProps): ReactNode {
+function FromServer({ id, children }: Props): ReactNode {
   const today = useToday();
   const source = useApiQuery(getCertificate, { params: { id } });
   const { data } = source;
-  return data && !data.deleted ? (
-    children(withStatus(data, today), data.userId)
-  ) : (
-    <Absent source={source} />
-  );
+  if (!data || data.deleted) return <NoCertificate source={source} />;
+  return children(withStatus(data, today));
 }
 
-/** The same for anyone's certificate: from the device if it is there, else from the server. */
-export function WithReadableCertificate({ id, children }: ReadableProps): ReactNode {
-  const me = useMe();
-  const today = useToday();
-  const mine = useMyCertificate(id);
-  const stored = useRow(certificates, id);
-  if (mine) return children(mine, me.id);
-  if (stored === null) return <FromServer id={id}>{children}</FromServer>;
-  if (stored && stored.userId !== me.id) return children(withStatus(stored, today), stored.userId);
-  return <Absent source={{ data: mine }} />;
+/**
+ * Draws a screen about a certificate, or says that it is gone. Only an admin may read more than
+ * their device holds.
+ */
+export function WithCertificate({ id, children }: Props): ReactNode {
+  const { role } = useMe();
+  const all = useCertificates();
+  const held = all?.find((certificate) => certificate.id === id);
+  if (held) return children(held);
+  if (all && role === 'admin') return <FromServer id={id}>{children}</FromServer>;
+  return <NoCertificate source={{ data: all }} />;
 }

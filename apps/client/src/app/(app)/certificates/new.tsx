@@ -1,1 +1,1 @@
-export { NewCertificate as default } from '../../../features/certificates/certificate-editor';
+export { NewCertificate as default } from '../../../features/certificates/editor/certificate-editor';

@@ -1,1 +1,1 @@
-export { EditCertificate as default } from '../../../../features/certificates/certificate-editor';
+export { EditCertificate as default } from '../../../../features/certificates/editor/certificate-editor';

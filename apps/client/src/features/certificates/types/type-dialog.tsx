@@ -1,0 +1,63 @@
+import { putCertificateType, type CertificateType } from '@safety/contract';
+import { useState, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { z } from 'zod';
+import { useApiWrite, useForm } from '../../../core';
+import { FormDialog } from '../../../core/form-dialog';
+import { Checkbox, TextField } from '../../../ui';
+import { useStrings } from './strings';
+
+const schema = z.preprocess(
+  (typed: Record<'spellings' | 'topic' | 'validMonths', string>) => ({
+    ...typed,
+    spellings: typed.spellings.split('\n').filter((line) => line.trim()),
+    topic: typed.topic.trim() || null,
+    validMonths: typed.validMonths.trim() ? Number(typed.validMonths) : null,
+  }),
+  putCertificateType.body,
+);
+
+export function TypeDialog({
+  type,
+  close,
+}: {
+  type?: CertificateType;
+  close: () => void;
+}): ReactNode {
+  const t = useStrings();
+  const write = useApiWrite();
+  const [id] = useState(() => type?.id ?? uuid());
+  const form = useForm({
+    schema,
+    initial: {
+      name: type?.name ?? '',
+      spellings: type?.spellings.join('\n') ?? '',
+      topic: type?.topic ?? '',
+      validMonths: String(type?.validMonths ?? ''),
+      retired: type?.retired ?? false,
+    },
+    save: (body) => write(putCertificateType, { params: { id }, body }).then(close),
+  });
+  return (
+    <FormDialog title={t(type ? 'edit' : 'add')} form={form} close={close}>
+      <TextField label={t('name')} {...form.field('name')} />
+      <TextField
+        kind="paragraph"
+        label={t('spellings')}
+        mark="optional"
+        hint={t('spellingsHint')}
+        {...form.field('spellings')}
+      />
+      <TextField label={t('topic')} mark="optional" {...form.field('topic')} />
+      <TextField
+        kind="number"
+        label={t('validMonths')}
+        mark="optional"
+        hint={t('validMonthsHint')}
+        onSubmit={form.submit}
+        {...form.field('validMonths')}
+      />
+      {type && <Checkbox label={t('retired')} hint={t('retiredHint')} {...form.field('retired')} />}
+    </FormDialog>
+  );
+}

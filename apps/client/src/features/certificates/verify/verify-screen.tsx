@@ -1,0 +1,68 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import FileX from 'lucide-react-native/icons/file-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { FileViewer } from '../../../core';
+import { Button, Column, Empty, formatMoment, List, Screen, Section, Text } from '../../../ui';
+import { BesideFile } from '../../../ui/beside-file';
+import { Revealed } from '../../../ui/field';
+import { useDirectory } from '../../people';
+import { CertificateCard } from '../certificate-card';
+import { useStrings } from './strings';
+import { useQueue } from './use-queue';
+import { VerdictButtons } from './verdict-buttons';
+
+export function VerifyScreen(): ReactNode {
+  const t = useStrings();
+  const directory = useDirectory();
+  const { source, open, choose } = useQueue();
+
+  const queue = (
+    <List
+      label={t('title')}
+      source={source}
+      row={({ id, name, userId, updatedAt }) => ({
+        title: name,
+        subtitle: directory?.get(userId)?.name,
+        stamp: t('entered', { time: formatMoment(updatedAt) }),
+        selected: id === open?.id,
+        onPress: () => choose(id),
+      })}
+      empty={<Empty icon={BadgeCheck} title={t('emptyTitle')} message={t('emptyMessage')} />}
+    />
+  );
+  if (!open) return <Screen title={t('title')}>{queue}</Screen>;
+
+  const { id, revision, name, userId, fileKey } = open;
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t(source.fetchMore ? 'moreWaiting' : 'waiting', {
+        count: source.data?.length ?? 0,
+      })}
+      // New buttons for each, so that a double tap cannot verify the next one unseen.
+      actions={<VerdictButtons key={`${id} ${revision}`} certificate={open} />}
+    >
+      <BesideFile
+        details={
+          <Revealed on={id}>
+            <Column>
+              <Column gap="none">
+                <Text variant="heading" level={2}>
+                  {name}
+                </Text>
+                <Text color="muted">{directory?.get(userId)?.name}</Text>
+              </Column>
+              <CertificateCard certificate={open} />
+            </Column>
+          </Revealed>
+        }
+        file={fileKey !== null && <FileViewer fileKey={fileKey} label={name} />}
+        noFile={<Empty icon={FileX} title={t('noFileTitle')} message={t('noFileMessage')} />}
+      >
+        <Button label={t('correct')} icon={Pencil} href={`/certificates/${id}/edit`} />
+        <Section title={t('queue')}>{queue}</Section>
+      </BesideFile>
+    </Screen>
+  );
+}
