@@ -1,3 +1,4 @@
 import type { OfflineFeature } from '@safety/sync';
+import { dismissal } from './reminders/offline';
 
-export const qualificationsOffline: OfflineFeature = { commands: [] };
+export const qualificationsOffline: OfflineFeature = { commands: [dismissal] };
