@@ -7,7 +7,8 @@ import { typeSource } from './types';
 
 export { renewalOf } from './renewals';
 export { storeCertificates, type CertificateToStore } from './store-many';
-export { saveCertificateType } from './types';
+export { lockAll as lockAllCertificates } from './turns';
+export { saveCertificateType, selectTypes } from './types';
 export { awaitsVerdict } from './verdicts';
 
 export const certificates: Feature = {

@@ -1,7 +1,7 @@
 import type { Certificate } from '@safety/contract';
-import { dateIn, typeFinder } from '@safety/domain';
-import { sql } from 'kysely';
-import type { CallerContext } from '../../core/context';
+import { typeFinder, type CalendarDate } from '@safety/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { OrgContext } from '../../core/context';
 import { settleRenewals, type Lineage } from './renewals';
 import { lockAll } from './turns';
 import { selectTypes } from './types';
@@ -11,22 +11,27 @@ export type CertificateToStore = Pick<
   'id' | 'userId' | 'name' | 'issuer' | 'issuedOn' | 'expiresOn'
 >;
 
+const contentOf = (table: string): RawBuilder<unknown> =>
+  sql`(${sql.join(
+    ['name', 'issuer', 'issued_on', 'expires_on', 'deleted'].map((column) => sql.id(table, column)),
+  )})`;
+
 /**
  * Creates or changes thousands of certificates in the caller's transaction. The caller has checked
- * the rows, and names each id once. A row that says what is stored already is left alone, and a
- * changed one keeps its file.
+ * the rows, and names each id once. A row that says what is stored already is at most verified,
+ * and a changed one keeps its file.
  */
 export async function storeCertificates(
-  context: CallerContext,
+  context: OrgContext,
   rows: readonly CertificateToStore[],
-  { verified }: { verified: boolean },
+  { verified, today }: { verified: boolean; today: CalendarDate },
 ): Promise<void> {
-  const { db, orgId, caller, now } = context;
+  const { db, orgId, actorId, now } = context;
   await lockAll(context);
-  const today = dateIn(caller.timeZone, now);
+
   const typeOf = typeFinder(await selectTypes(context).execute());
   const all = (key: keyof CertificateToStore): unknown[] => rows.map((row) => row[key]);
-  const vouched = sql`${verified} and user_id <> ${caller.id}`;
+  const vouched = sql`${verified} and user_id is distinct from ${actorId}::uuid`;
 
   const { rows: written } = await sql<Lineage & { former: string | null }>`
     with written as (
@@ -36,7 +41,7 @@ export async function storeCertificates(
       )
       select given.*, ${orgId}, ${now}, false, ${today},
         case when ${vouched} then ${now}::timestamptz end,
-        case when ${vouched} then ${caller.id}::uuid end
+        case when ${vouched} then ${actorId}::uuid end
       from unnest(
         ${all('id')}::uuid[], ${all('userId')}::uuid[], ${all('name')}::text[],
         ${all('issuer')}::text[], ${all('issuedOn')}::date[], ${all('expiresOn')}::date[],
@@ -50,23 +55,29 @@ export async function storeCertificates(
         rejected_at = null, rejected_by = null, rejection_reason = null,
         expiry_known_on = case when c.expires_on = excluded.expires_on
           then c.expiry_known_on else excluded.expiry_known_on end
-      where c.user_id = excluded.user_id
-        and (c.name, c.issuer, c.issued_on, c.expires_on, c.deleted) is distinct from
-          (excluded.name, excluded.issuer, excluded.issued_on, excluded.expires_on, false)
+      where c.user_id = excluded.user_id and (
+        ${contentOf('c')} is distinct from ${contentOf('excluded')}
+        or excluded.verified_at is not null and c.verified_at is null and c.rejected_at is null
+      )
       returning *
+    ), compared as (
+      -- The statement still reads the rows as they were before it.
+      select written.*, earlier.lineage as former, case
+        when earlier.id is null then 'created'
+        when ${contentOf('earlier')} is distinct from ${contentOf('written')} then 'changed'
+        else 'verified' end as action
+      from written left join lateral (
+        select * from certificates
+        where written.revision > 1 and (org_id, id) = (written.org_id, written.id) offset 0
+      ) earlier on true
     ), noted as (
       insert into history (org_id, kind, record_id, action, actor_id, subject_id, at, data)
-      select org_id, 'certificate', id, case when revision = 1 then 'created' else 'changed' end,
-        ${caller.id}, user_id, ${now},
+      select org_id, 'certificate', id, action, ${actorId}, user_id, ${now},
         jsonb_build_object('name', name, 'issuer', issuer, 'issuedOn', issued_on,
           'expiresOn', expires_on, 'fileKey', file_key, 'verifiedBy', verified_by)
-      from written
+      from compared
     )
-    -- The statement still reads the rows as they were before it.
-    select user_id, lineage, case when revision > 1 then (
-      select lineage from certificates where (org_id, id) = (written.org_id, written.id)
-    ) end as former
-    from written`.execute(db);
+    select user_id, lineage, former from compared`.execute(db);
 
   const left = written.flatMap(({ userId, former }) => (former ? { userId, lineage: former } : []));
   await settleRenewals(context, [...written, ...left], today);

@@ -161,7 +161,7 @@ test('a batch is stored with types, renewals and history, and may leave blanks',
   server,
   org,
 }) => {
-  const { admin, worker, timeZone } = org;
+  const { admin, worker } = org;
   const store = (rows, verified) =>
     inTransaction(
       {
@@ -169,9 +169,8 @@ test('a batch is stored with types, renewals and history, and may leave blanks',
         orgId: org.id,
         actorId: admin.id,
         now: server.clock.now(),
-        caller: { ...admin, timeZone },
       },
-      (context) => storeCertificates(context, rows, { verified }),
+      (context) => storeCertificates(context, rows, { verified, today: '2026-01-01' }),
     );
   const row = (userId, expiresOn) => ({
     id: randomUUID(),
@@ -192,8 +191,8 @@ test('a batch is stored with types, renewals and history, and may leave blanks',
     verifiedBy: admin.id,
   });
   expect((await read(org, own)).verifiedAt).toBeNull();
-  await store([{ ...renewal, name: 'Rigging' }], true);
-  expect(await actionsOf(server, renewal)).toEqual(['created', 'changed']);
+  for (const verified of [false, true]) await store([{ ...renewal, name: 'Rigging' }], verified);
+  expect(await actionsOf(server, renewal)).toEqual(['created', 'changed', 'verified']);
   expect(await actionsOf(server, old)).toEqual(['created', 'superseded', 'reinstated']);
 
   expect((await edit(worker, old, { expiresOn: '2021-01-01' })).issuedOn).toBeNull();
