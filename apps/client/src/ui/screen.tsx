@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { use, useCallback, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { use, useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton } from './button';
-import { RevealContext } from './field';
 import { Column, Row } from './layout';
 import { PaneContext } from './list-detail';
 import { usePageTitle } from './page-title';
+import { Scroller } from './scroller';
 import { useStrings } from './strings';
 import { Text } from './text';
 import { FORM_WIDTH, makeStyles, space, useTheme } from './theme';
@@ -26,9 +26,7 @@ const useStyles = makeStyles(({ colors, gutter }) => ({
     borderColor: colors.line,
   },
   withBack: { paddingLeft: gutter - space.md },
-  content: { width: '100%', padding: gutter, gap: space.xl },
   form: { maxWidth: FORM_WIDTH + 2 * gutter },
-  wide: { maxWidth: 1400 },
   filled: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
   actions: { gap: space.md, paddingHorizontal: gutter, paddingVertical: space.md },
@@ -75,15 +73,6 @@ export function Screen({
   const leave = useLeave(parent ?? '/');
   usePageTitle(pane === 'list' ? undefined : title);
 
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const reveal = useCallback((view: View) => {
-    if (!content.current) return;
-    view.measureLayout(content.current, (_, top) =>
-      scroller.current?.scrollTo({ y: top - space.lg, animated: false }),
-    );
-  }, []);
-
   return (
     <View style={styles.screen}>
       <View style={[styles.header, hasBack && styles.withBack]}>
@@ -105,11 +94,7 @@ export function Screen({
       {kind === 'fill' ? (
         <View style={styles.filled}>{children}</View>
       ) : (
-        <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
-          <View ref={content} collapsable={false} style={[styles.content, styles[kind]]}>
-            <RevealContext value={reveal}>{children}</RevealContext>
-          </View>
-        </ScrollView>
+        <Scroller kind={kind}>{children}</Scroller>
       )}
 
       {notice || (actions && !actionsOnTop) ? (

@@ -5,7 +5,7 @@ import { Platform, TextInput, View, type TextInputProps, type TextStyle } from '
 import { IconButton } from './button';
 import { Field, useInputStyles, type InputProps } from './field';
 import { useStrings } from './strings';
-import { space } from './theme';
+import { fonts, space } from './theme';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
@@ -14,6 +14,7 @@ const KINDS = {
   text: {},
   paragraph: { multiline: true, textAlignVertical: 'top' },
   growing: { multiline: true, ...(Platform.OS === 'web' && { rows: 1 }) },
+  formula: { ...verbatim, autoComplete: 'off', multiline: true, textAlignVertical: 'top' },
   // iOS's decimal pad has no minus sign, and a browser cannot ask it for one.
   number: {
     ...verbatim,
@@ -47,6 +48,8 @@ interface Props extends InputProps<string> {
   kind?: keyof typeof KINDS;
   /** What the keyboard's Enter key does. */
   onSubmit?: () => unknown;
+  /** Told where the caret or the selection is. */
+  onSelect?: (range: { start: number; end: number }) => void;
 }
 
 export function TextField({
@@ -54,6 +57,7 @@ export function TextField({
   onChange,
   kind = 'text',
   onSubmit,
+  onSelect,
   ...field
 }: Props): ReactNode {
   const t = useStrings();
@@ -76,10 +80,12 @@ export function TextField({
             value={value}
             onChangeText={onChange}
             onSubmitEditing={onSubmit && (() => void onSubmit())}
+            onSelectionChange={onSelect && (({ nativeEvent }) => onSelect(nativeEvent.selection))}
             secureTextEntry={secret && !shown}
             style={[
               styles.input,
               kind === 'growing' && growing,
+              kind === 'formula' && { fontFamily: fonts.mono, paddingVertical: space.md },
               kind === 'paragraph' && { minHeight: 96, paddingVertical: space.md },
             ]}
           />
