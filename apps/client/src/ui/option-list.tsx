@@ -12,6 +12,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  icon?: RowContent['icon'];
 }
 
 interface Props<Value> {
@@ -44,7 +45,12 @@ export function OptionList<Value extends string>({ label, options, row }: Props<
         key={search}
         label={label}
         source={{ data: all.filter(({ folded }) => matches(folded)) }}
-        row={(option) => ({ title: option.label, subtitle: option.detail, ...row(option) })}
+        row={(option) => ({
+          title: option.label,
+          subtitle: option.detail,
+          icon: option.icon,
+          ...row(option),
+        })}
         empty={<Text color="muted">{t('noMatches')}</Text>}
       />
     </>

@@ -50,6 +50,16 @@ export function Picker<Value extends string>({
   );
 }
 
+type PickOne = <Value extends string>(
+  question: Omit<PickerProps<Value>, 'close'>,
+) => Promise<Value | undefined>;
+
+/** Returns a function that shows a `Picker`, and resolves with what is chosen. */
+export function usePick(): PickOne {
+  const { ask } = useOverlays();
+  return (question) => ask((close) => <Picker {...question} close={close} />);
+}
+
 interface Props<Value> extends InputProps<Value | null> {
   options: readonly Option<Value>[];
   /** Whether a choice can be taken back, leaving none. */
@@ -68,14 +78,12 @@ export function Select<Value extends string>({
 }: Props<Value>): ReactNode {
   const t = useStrings();
   const styles = { ...useInputStyles(), ...useStyles() };
-  const { ask } = useOverlays();
+  const pick = usePick();
   const { label } = field;
   const shown = options.find((option) => option.value === value)?.label ?? t('choose');
 
   async function open(): Promise<void> {
-    const chosen = await ask<Value>((close) => (
-      <Picker label={label} options={options} value={value} close={close} />
-    ));
+    const chosen = await pick({ label, options, value });
     if (chosen !== undefined) onChange(chosen);
   }
 

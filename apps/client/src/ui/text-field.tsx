@@ -48,6 +48,8 @@ interface Props extends InputProps<string> {
   kind?: keyof typeof KINDS;
   /** What the keyboard's Enter key does. */
   onSubmit?: () => unknown;
+  /** For one of a list, under the list's own label. */
+  unlabelled?: boolean;
   /** Told where the caret or the selection is. */
   onSelect?: (range: { start: number; end: number }) => void;
 }
