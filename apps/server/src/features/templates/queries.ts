@@ -4,11 +4,11 @@ import type { FieldDef } from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
 import type { OrgContext } from '../../core/context';
-import { jsonb, takeTurn } from '../../core/database/sql';
+import { jsonb } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
-import { notFound } from '../../core/http/refusals';
-import { checkFolderId } from '../folders';
+import { conflict, notFound } from '../../core/http/refusals';
+import { checkFolderId, holdTree } from '../folders';
 
 /** Each template at `version`, or else at its current one. */
 function selectTemplates(
@@ -47,15 +47,18 @@ function contentOf({ title, language, fields }: TemplateWrite): unknown {
 export async function saveTemplate(
   context: OrgContext,
   id: string,
-  write: TemplateWrite,
+  write: TemplateWrite & { baseVersion?: number },
 ): Promise<FormTemplate> {
   const { db, orgId, now } = context;
-  const { folderId, title, language, fields } = write;
-  await checkFolderId(context, folderId);
-  await takeTurn(context, id);
+  const { folderId, title, language, fields, baseVersion } = write;
+  await holdTree(context);
   const current = await readTemplate(context, id);
+  if (folderId !== current?.folderId) await checkFolderId(context, folderId);
   const unchanged = current && isDeepStrictEqual(contentOf(current), contentOf(write));
   if (unchanged && current.folderId === folderId) return current;
+  if (baseVersion !== undefined && baseVersion !== (current?.version ?? 0)) {
+    throw conflict('A newer version of this form was published meanwhile.');
+  }
 
   const version = unchanged ? current.version : (current?.version ?? 0) + 1;
   const heading = { title, language, version };
@@ -81,12 +84,12 @@ export async function saveFiling(
   id: string,
   filing: Partial<Pick<FormTemplate, 'folderId' | 'retired'>>,
 ): Promise<FormTemplate> {
-  if (filing.folderId) await checkFolderId(context, filing.folderId);
-  await takeTurn(context, id);
+  await holdTree(context);
   const current = await readTemplate(context, id);
   if (!current) throw notFound();
   const { folderId = current.folderId, retired = current.retired } = filing;
   if (folderId === current.folderId && retired === current.retired) return current;
+  if (folderId !== current.folderId || !retired) await checkFolderId(context, folderId);
 
   const data = { folderId, retired };
   await context.db
@@ -96,5 +99,9 @@ export async function saveFiling(
     .execute();
   const action = retired === current.retired ? 'moved' : retired ? 'retired' : 'restored';
   await recordHistory(context, { kind: 'template', recordId: id, action, data });
+  if (action !== 'moved') {
+    for (const { onRetirementChanged } of context.features)
+      await onRetirementChanged?.(context, id);
+  }
   return { ...current, ...data };
 }

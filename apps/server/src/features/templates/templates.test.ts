@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getTemplate } from '@safety/contract';
-import { field, publishTemplate } from '@safety/testing/forms';
+import { fileFolder, fileTemplate, getTemplate } from '@safety/contract';
+import { field, publishTemplate, submit } from '@safety/testing/forms';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -37,6 +37,33 @@ test('changes made at the same moment each get a version', async ({ org: { admin
     ['A', 'B', 'C'].map((title) => publishTemplate(admin, { ...first, title })),
   );
   expect(all.map(({ version }) => version).sort()).toEqual([2, 3, 4]);
+});
+
+test('a change that names an outdated version is refused', async ({ org: { admin } }) => {
+  const first = await publishTemplate(admin);
+  const rename = (title) => publishTemplate(admin, { ...first, title, baseVersion: 1 });
+  expect([await rename('A'), await rename('A')]).toMatchObject([{ version: 2 }, { version: 2 }]);
+  expect((await refusal(rename('B'))).status).toBe(409);
+});
+
+test('a retired template still takes submissions, and comes back only into a folder in use', async ({
+  server,
+  org: { admin, worker },
+}) => {
+  const template = await publishTemplate(admin);
+  const file = (body) => admin.call(fileTemplate, { params: template, body });
+  await admin.call(fileFolder, { params: { id: template.folderId }, body: { archived: true } });
+  expect(await file({})).toEqual({ ...template, retired: true });
+  expect((await submit(worker, template, { notes: 'Late' })).values).toEqual({ notes: 'Late' });
+
+  expect((await refusal(file({ retired: false }))).fields.folderId).toContain('archived');
+  const { folderId } = await publishTemplate(admin);
+  expect(await file({ retired: false, folderId })).toEqual({ ...template, folderId });
+  const history = await server.sql(
+    'select action from history where record_id = $1 order by id',
+    template.id,
+  );
+  expect(history.map(({ action }) => action)).toEqual(['published', 'retired', 'restored']);
 });
 
 test('a bad template is refused at the field concerned', async ({ org }) => {

@@ -1,0 +1,5 @@
+import { admins } from '@safety/contract';
+import { onlyFor } from '../../../core/only-for';
+import { BuilderScreen } from '../../../features/templates/builder/builder-screen';
+
+export default onlyFor(admins, BuilderScreen);

@@ -1,0 +1,50 @@
+import { getWorkbench, type Workbench } from '@safety/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useId, useState, type ReactNode } from 'react';
+import { useRows, useSync } from '../../../core';
+import { Loaded, Notice, Screen } from '../../../ui';
+import { decimalMark } from '../../../ui/i18n';
+import { Builder } from './builder';
+import { DraftSaver } from './model/draft-saver';
+import { unsentWork, type Unsent } from './model/unsent';
+import { useStrings } from './strings';
+import { useSaving } from './use-saving';
+
+function OpenBuilder({
+  id,
+  ...start
+}: {
+  id: string;
+  bench: Workbench;
+  unsent?: Unsent;
+}): ReactNode {
+  const sync = useSync();
+  const [saver] = useState(() => new DraftSaver(sync, id, decimalMark, start));
+  const saved = useSaving(saver);
+  return <Builder key={saved.loads} saver={saver} saved={saved} />;
+}
+
+export function BuilderScreen(): ReactNode {
+  const t = useStrings();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { call } = useSync();
+  // Read once for each visit, never from an earlier one. From then on the saver keeps up.
+  const source = useQuery({
+    queryKey: [getWorkbench.path, id, useId()],
+    queryFn: () => call(getWorkbench, { params: { id } }),
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+    gcTime: 0,
+  });
+  const rows = useRows(unsentWork);
+  const unsent = rows?.find(({ templateId }) => templateId === id);
+
+  if (source.data && rows)
+    return <OpenBuilder key={id} id={id} bench={source.data} unsent={unsent} />;
+  return (
+    <Screen kind="form" title={t('builder')} parent="/templates">
+      <Loaded source={source}>{() => null}</Loaded>
+      {unsent && source.isError && <Notice tone="primary" message={t('waitingHere')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import type { DraftField } from '@safety/contract';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { memo, type ReactNode } from 'react';
+import { IconButton, Text, useProblemText } from '../../../../ui';
+import { Revealed } from '../../../../ui/field';
+import { Fold } from '../../../../ui/fold';
+import type { Editor, EditorState } from '../model/editor';
+import { everyField, takesAnswer } from '../model/outline';
+import type { Verdict } from '../model/verdict';
+import { ConditionSentence } from './condition-words';
+import { FieldSettings } from './field-settings';
+import { AddFieldButton, TYPE_ICONS } from './field-types';
+import { useFieldStrings } from './strings';
+
+interface CardProps {
+  editor: Editor;
+  field: DraftField;
+  /** The field that its condition asks about. */
+  source?: DraftField;
+  fault?: string;
+  first: boolean;
+  last: boolean;
+  reveal?: number;
+  settings: ReactNode;
+  columns: ReactNode;
+}
+
+const FieldCard = memo(function FieldCard({
+  editor,
+  field,
+  fault,
+  ...props
+}: CardProps): ReactNode {
+  const t = useFieldStrings();
+  const { id, type, showIf } = field;
+  const label = field.label.trim() || t('unlabelled');
+  const traits = [
+    t(type),
+    field.required && takesAnswer(type) && t('required'),
+    field.critical && type === 'check' && t('critical'),
+  ];
+  return (
+    <Revealed on={props.reveal}>
+      <Fold
+        title={label}
+        icon={TYPE_ICONS[type]}
+        tone={fault ? 'danger' : undefined}
+        leading={type === 'section'}
+        open={Boolean(props.settings)}
+        onToggle={() => editor.toggle(id)}
+        nested={props.columns}
+        summary={
+          <>
+            <Text variant="small" color="muted">
+              {traits.filter(Boolean).join(' · ')}
+            </Text>
+            {showIf && props.source && <ConditionSentence showIf={showIf} source={props.source} />}
+            {fault !== undefined && !props.settings && (
+              <Text variant="label" color="danger">
+                {fault}
+              </Text>
+            )}
+          </>
+        }
+        accessory={
+          <>
+            <IconButton
+              label={t('moveUp', { label })}
+              icon={ArrowUp}
+              disabled={props.first}
+              onPress={() => editor.move(id, -1)}
+            />
+            <IconButton
+              label={t('moveDown', { label })}
+              icon={ArrowDown}
+              disabled={props.last}
+              onPress={() => editor.move(id, 1)}
+            />
+          </>
+        }
+      >
+        {props.settings}
+      </Fold>
+    </Revealed>
+  );
+});
+
+interface Props {
+  editor: Editor;
+  state: EditorState;
+  fields: DraftField[];
+  verdict: Verdict;
+}
+
+/** A card for each field. A keystroke redraws only the open one, and those that it affects. */
+export function FieldList({ editor, state, fields, verdict }: Props): ReactNode {
+  const t = useFieldStrings();
+  const problemText = useProblemText();
+  const byId = new Map(everyField(fields).map((field) => [field.id, field]));
+
+  function cards(siblings: DraftField[], groupId?: string): ReactNode {
+    return siblings.map((field, index) => {
+      const open = field.id === state.openId;
+      const pointer = open && state.pointer?.id === field.id ? state.pointer : undefined;
+      const faults = { ...verdict.ofFields.get(field.id) };
+      if (open && state.fresh) {
+        if (!field.label) delete faults.label;
+        if (!field.formula) delete faults.formula;
+        if (!field.options.some(({ text }) => text)) delete faults.options;
+        delete faults.fields;
+      }
+      const [fault] = Object.values(faults);
+      return (
+        <FieldCard
+          key={field.id}
+          editor={editor}
+          field={field}
+          source={byId.get(field.showIf?.fieldId ?? '')}
+          fault={fault && problemText(fault)}
+          first={index === 0}
+          last={index === siblings.length - 1}
+          reveal={pointer && (state.fresh || !pointer.property) ? pointer.count : undefined}
+          settings={
+            open && (
+              <FieldSettings {...{ editor, field, fields, siblings, groupId, faults, pointer }} />
+            )
+          }
+          columns={
+            field.fields && (
+              <>
+                {cards(field.fields, field.id)}
+                <AddFieldButton editor={editor} groupId={field.id} label={t('addColumn')} />
+              </>
+            )
+          }
+        />
+      );
+    });
+  }
+
+  return cards(fields);
+}

@@ -1,0 +1,71 @@
+import {
+  check,
+  templateWriteSchema,
+  type DraftContent,
+  type DraftField,
+  type TemplateWrite,
+} from '@safety/contract';
+import { compileForm, limitsOf, readNumber, type DecimalMark, type Problem } from '@safety/domain';
+import { definitionsOf } from './convert';
+
+/** By the name of the property. */
+export type Faults = Partial<Record<string, Problem>>;
+
+export interface Verdict {
+  /** What to publish, if nothing is wrong. */
+  write?: TemplateWrite;
+  ofForm: Faults;
+  /** By the field's id, in reading order. */
+  ofFields: ReadonlyMap<string, Faults>;
+}
+
+const OWNER_AND_PROPERTY = /^((?:fields\.\d+\.)*)(\w*)/;
+
+function unreadableLimits(field: DraftField, mark: DecimalMark): Faults {
+  const faults: Faults = {};
+  for (const name of limitsOf(field.type) ? (['min', 'max'] as const) : []) {
+    const problem = field[name].trim() && readNumber(field[name], mark).problem;
+    if (problem) faults[name] = problem;
+  }
+  return faults;
+}
+
+/** Judges a draft by the server's own rules. */
+export function judge(content: DraftContent, mark: DecimalMark): Verdict {
+  const fields = definitionsOf(content.fields, mark);
+  const { value, problems } = check(templateWriteSchema, { ...content, fields });
+  const byOwner = new Map<string, Faults>();
+  for (const [path, problem] of Object.entries({ ...problems, ...compileForm(fields).problems })) {
+    const [, owner = '', property = ''] = OWNER_AND_PROPERTY.exec(path) ?? [];
+    // A key is made from the label, so that is where it is mended.
+    byOwner.set(owner, {
+      ...byOwner.get(owner),
+      [property === 'key' ? 'label' : property]: problem,
+    });
+  }
+
+  const ofFields = new Map<string, Faults>();
+  function collect(list: readonly DraftField[], prefix: string): void {
+    for (const [index, field] of list.entries()) {
+      const owner = `${prefix}fields.${index}.`;
+      const faults = { ...byOwner.get(owner), ...unreadableLimits(field, mark) };
+      if (Object.keys(faults).length > 0) ofFields.set(field.id, faults);
+      collect(field.fields ?? [], owner);
+    }
+  }
+  collect(content.fields, '');
+  const ofForm = byOwner.get('');
+  return { write: ofForm || ofFields.size > 0 ? undefined : value, ofForm: ofForm ?? {}, ofFields };
+}
+
+/** Each input that needs mending, from the top of the screen down. */
+export function placesOfFaults({ ofForm, ofFields }: Verdict): { id?: string; property: string }[] {
+  return [
+    ...['title', 'folderId', 'language', 'fields']
+      .filter((property) => property in ofForm)
+      .map((property) => ({ property })),
+    ...[...ofFields].flatMap(([id, faults]) =>
+      Object.keys(faults).map((property) => ({ id, property })),
+    ),
+  ];
+}

@@ -1,0 +1,40 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+import { onWake } from '../../../platform/wake';
+import { useConfirm } from '../../../ui';
+import { useBeforeLeaving } from '../../../ui/before-leaving';
+import { guardTabClose } from '../../../ui/browser-exits';
+import type { DraftSaver } from './model/draft-saver';
+import type { SaveState } from './model/save-state';
+import { useStrings } from './strings';
+
+/** Runs the saver while the screen is open, and asks before leaving work that the server lacks. */
+export function useSaving(saver: DraftSaver): SaveState {
+  const t = useStrings();
+  const confirm = useConfirm();
+  const state = useSyncExternalStore(saver.subscribe, saver.read);
+  const focused = useIsFocused();
+  const unsaved = state.status !== 'saved';
+
+  useEffect(() => saver.start(), [saver]);
+  useEffect(() => {
+    if (!focused) return;
+    void saver.refresh();
+    return onWake(() => void saver.refresh());
+  }, [saver, focused]);
+
+  useEffect(() => (unsaved ? guardTabClose() : undefined), [unsaved]);
+  useBeforeLeaving(unsaved, async () => {
+    await saver.flush();
+    const { status, kept, content } = saver.state;
+    if (status === 'saved') return true;
+    return confirm({
+      title: t('leaveTitle'),
+      message: t(kept === content ? 'leaveKept' : 'leaveLost'),
+      confirmLabel: t('leave'),
+      cancelLabel: t('stay'),
+      destructive: kept !== content,
+    });
+  });
+  return state;
+}
