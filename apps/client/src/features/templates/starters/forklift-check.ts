@@ -5,6 +5,7 @@ import {
   is,
   number,
   optional,
+  remembered,
   section,
   select,
   signature,
@@ -26,7 +27,7 @@ export const FORKLIFT_CHECK: Starter = {
     number('hour_meter', 'Hour meter', { min: 0 }),
     select('power', 'Power', {
       options: ['Electric', 'Propane', 'Diesel or gasoline'],
-      remember: true,
+      ...remembered,
     }),
 
     section('walk_around', 'Walk around, with the key off', {

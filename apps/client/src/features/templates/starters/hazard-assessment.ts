@@ -9,6 +9,7 @@ import {
   number,
   optional,
   photo,
+  remembered,
   section,
   select,
   text,
@@ -93,7 +94,7 @@ export const HAZARD_ASSESSMENT: Starter = {
     text('first_aider', 'First aider on site'),
     select('call_for_help', 'How we call for help', {
       options: ['Phone', 'Radio', 'Air horn', 'Satellite device'],
-      remember: true,
+      ...remembered,
     }),
 
     section('sign_on', 'Sign-on'),

@@ -16,6 +16,7 @@ const maker =
   (key, label, more) => ({ key, label, type, required: true, ...usual, ...more });
 
 export const optional = { required: false };
+export const remembered = { remember: undefined };
 
 export const text = maker('text');
 export const number = maker('number');
