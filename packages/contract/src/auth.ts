@@ -224,6 +224,22 @@ export const resendInvitation = endpoint({
   response: done,
 });
 
+export const countUninvited = endpoint({
+  method: 'GET',
+  path: '/auth/uninvited',
+  summary: 'How many active people have an address, but no password and no open invitation',
+  access: admins,
+  response: z.object({ count: z.int() }),
+});
+
+export const inviteEveryone = endpoint({
+  method: 'POST',
+  path: '/auth/invitations',
+  summary: 'Queue an invitation for each person who has no password and no open invitation',
+  access: admins,
+  response: countUninvited.response,
+});
+
 export const resetMfa = endpoint({
   method: 'POST',
   path: '/users/:id/mfa/reset',

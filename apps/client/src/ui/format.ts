@@ -21,6 +21,10 @@ export function formatMoment(instant: Instant): string {
   return moments.format(new Date(instant));
 }
 
+export function formatCount(count: number): string {
+  return sizes.format(count);
+}
+
 export function formatSize(bytes: number): string {
   return bytes < MB
     ? `${sizes.format(Math.ceil(bytes / 1024))} KB`

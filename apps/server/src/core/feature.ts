@@ -11,6 +11,8 @@ export interface PersonChange {
   /** Null for a new person. */
   before: User | null;
   after: User;
+  /** A new address gets no invitation. */
+  uninvited?: boolean;
 }
 
 export interface Erasure {

@@ -17,6 +17,8 @@ export interface JobHandler {
 interface Job<Payload> extends JobHandler {
   /** Queues the job in the caller's transaction, so it exists exactly if the change does. */
   enqueue(services: Services, payload: Payload): Promise<void>;
+  /** The same, in one statement. A payload that still waits from an earlier call is not doubled. */
+  enqueueMany(services: Services, payloads: readonly Payload[]): Promise<void>;
 }
 
 /** Work done after the answer. It is retried with backoff for days, so it must be safe to repeat. */
@@ -32,6 +34,11 @@ export function job<Payload>(
       await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(
         db,
       );
+    },
+    async enqueueMany({ db }, payloads) {
+      await sql`
+        select count(graphile_worker.add_job(${name}, value, job_key => ${name} || value::text))
+        from json_array_elements(${JSON.stringify(payloads)})`.execute(db);
     },
   };
 }

@@ -10,7 +10,8 @@ export const useStrings = defineStrings('auth-admin', {
     expired: 'Invitation expired',
     expiredMessage: 'The link ran out on {{time}}. Send a new one.',
     unsent: 'Invitation not sent yet',
-    unsentMessage: 'It usually leaves within moments. If this stays, send it again.',
+    unsentMessage:
+      'An import invites nobody. Otherwise it leaves within moments. If this stays, send it now.',
     noAddress: 'Cannot sign in',
     noAddressMessage: 'Add an e-mail address, and they are sent an invitation.',
     deactivated: 'Cannot sign in',

@@ -1,7 +1,7 @@
 import { accessRefusal, ApiError, worksWithoutMfa, type Endpoint } from '@safety/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Services } from '../context';
-import { forbidden } from './refusals';
+import { forbidden, planRequired } from './refusals';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -51,8 +51,7 @@ export function createAdmission(
     if (!caller) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
     const refusal = accessRefusal(endpoint, caller);
     if (refusal === 'role') throw forbidden('Your role does not allow this.');
-    if (refusal === 'plan')
-      throw new ApiError(403, 'plan_required', 'This needs an active Pro plan.');
+    if (refusal === 'plan') throw planRequired();
     if (caller.owesMfa && !worksWithoutMfa(endpoint)) {
       throw new ApiError(
         403,

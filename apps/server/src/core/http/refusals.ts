@@ -9,6 +9,10 @@ export function forbidden(message: string): ApiError {
   return new ApiError(403, 'forbidden', message);
 }
 
+export function planRequired(): ApiError {
+  return new ApiError(403, 'plan_required', 'This needs an active Pro plan.');
+}
+
 export function conflict(message: string): ApiError {
   return new ApiError(409, 'conflict', message);
 }

@@ -56,14 +56,17 @@ export async function removeFactor(context: CallerContext, userId: string): Prom
 }
 
 /** Keeps a person's sign-ins, links and invitation in step with their record. */
-export async function followPerson(tx: OrgContext, { before, after }: PersonChange): Promise<void> {
+export async function followPerson(
+  tx: OrgContext,
+  { before, after, uninvited }: PersonChange,
+): Promise<void> {
   // Whoever read the old mailbox chose the password, so the next address starts with an invitation.
   if (before?.email && !after.email) await removeRows(tx, after, 'credentials');
   const [earlier, address] = [before, after].map((user) => (user?.active ? user.email : null));
   if (address === earlier) return;
   if (!address) await removeRows(tx, after, 'sessions');
   if (earlier) await removeRows(tx, after, 'passwordLinks', 'mfaChallenges');
-  if (address && (await take(tx, mailThrottle('invitation', address)))) {
+  if (address && !uninvited && (await take(tx, mailThrottle('invitation', address)))) {
     await invitationJob.enqueue(tx, { userId: after.id });
   }
 }

@@ -46,6 +46,8 @@ export const cases: AccessCase[] = [
       return { body: { code: authenticator(server, uri)() } };
     },
   },
+  { ...byAdmins, endpoint: api.countUninvited, outsider: 'unaware' },
+  { ...byAdmins, endpoint: api.inviteEveryone, outsider: 'unaware' },
   { ...byAdmins, endpoint: api.getMfaPolicy, outsider: 'unaware' },
   {
     ...byAdmins,

@@ -14,6 +14,7 @@ import {
 import { readPolicy, setPolicy } from './mfa-policy';
 import { endSession, extendSession, listSessions } from './sessions';
 import { finishSignIn, resendCode, signIn } from './sign-in';
+import { findUninvited, inviteUninvited } from './uninvited';
 
 const ok = (): { ok: true } => ({ ok: true });
 
@@ -45,5 +46,7 @@ export const routes = [
   ),
   route(api.getAccountAccess, (context, { params }) => readAccess(context, params.id)),
   route(api.resendInvitation, (context, { params }) => inviteAgain(context, params.id).then(ok)),
+  route(api.countUninvited, async (context) => ({ count: (await findUninvited(context)).length })),
+  route(api.inviteEveryone, inviteUninvited),
   route(api.resetMfa, (context, { params }) => removeFactor(context, params.id).then(ok)),
 ];

@@ -5,6 +5,7 @@ import { routes } from './routes';
 import { siteSource } from './sites';
 
 export { createOrganization } from './queries';
+export { saveSite } from './sites';
 
 export const organization: Feature = {
   routes,

@@ -22,6 +22,12 @@ function explainViolation(error: unknown): never {
   throw error;
 }
 
+/** What the history calls a change to a person. */
+export function actionOf(before: User | null | undefined, active: boolean): string {
+  if (!before) return 'created';
+  return before.active === active ? 'changed' : active ? 'reactivated' : 'deactivated';
+}
+
 /** Puts a change that has been written in the history, and tells every feature of it. */
 async function announce(
   context: OrgContext,
@@ -30,8 +36,7 @@ async function announce(
   data: UserChanges,
 ): Promise<User> {
   const after = await readUser(context, id);
-  const turn = after.active ? 'reactivated' : 'deactivated';
-  const action = !before ? 'created' : before.active === after.active ? 'changed' : turn;
+  const action = actionOf(before, after.active);
   await recordHistory(context, { kind: 'user', recordId: id, subjectId: id, action, data });
   for (const { onPersonChanged } of context.features) {
     await onPersonChanged?.(context, { before, after });

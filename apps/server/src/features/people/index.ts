@@ -9,7 +9,9 @@ export { addPerson, changePerson } from './changes';
 export { ANONYMOUS_NAME } from './erase';
 export { peopleMeant } from './people-meant';
 export { inWorkingSet, isReadable } from './scope';
-export { readUser } from './users';
+export { storePeople, type PersonToStore } from './store-many';
+export { selectTeams, writeTeam } from './teams';
+export { readUser, selectUsers } from './users';
 
 export const people: Feature = {
   routes,

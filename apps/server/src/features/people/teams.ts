@@ -56,7 +56,8 @@ function affectedPeople(before: Team | undefined, after: Team): string[] {
   return [...moved, after.supervisorId, (before ?? after).supervisorId].filter((id) => id !== null);
 }
 
-async function writeTeam(
+/** The caller has taken its turn on `people`, and has checked the team's people. */
+export async function writeTeam(
   context: OrgContext,
   before: Team | undefined,
   team: Team,
@@ -73,12 +74,9 @@ async function writeTeam(
     .deleteFrom('teamMembers')
     .where((eb) => eb.and({ orgId, teamId: team.id }))
     .execute();
-  if (memberIds.length > 0) {
-    await db
-      .insertInto('teamMembers')
-      .values(memberIds.map((userId) => ({ orgId, teamId: team.id, userId })))
-      .execute();
-  }
+  await sql`
+    insert into team_members (org_id, team_id, user_id)
+    select ${orgId}, ${team.id}, unnest(${memberIds}::uuid[])`.execute(db);
   await redrawWorkingSets(context, affectedPeople(before, team));
   const action = deleted ? 'deleted' : before ? 'changed' : 'created';
   await recordHistory(context, { kind: 'team', recordId: team.id, action, data: team });
