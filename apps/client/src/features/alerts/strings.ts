@@ -6,7 +6,8 @@ export const useStrings = defineStrings('alerts', {
     alert: 'Alert',
     status: 'Status',
     emptyTitle: 'No alerts',
-    emptyMessage: 'When someone you answer for misses a check-in or needs help, it shows here.',
+    emptyMessage:
+      'When someone you answer for misses a check-in, needs help or takes an asset out of service, it shows here.',
     withoutNotifications: 'This device will only alert you while you have the app in front of you.',
     noPush: 'This phone is not registered for push, so it sounds only while the app is open.',
     browserOnly: 'A browser sounds alerts only while the app is open. They also come by e-mail.',
