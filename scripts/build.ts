@@ -13,7 +13,11 @@ import { copyVendorFiles } from './vendor-files';
 const WEB = join(CLIENT, 'dist');
 
 await build({
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/core/pdf-worker.js'],
+  entryPoints: [
+    'apps/server/src/main.ts',
+    'apps/server/src/core/pdf-worker.js',
+    'apps/server/src/features/imports/sheets/sheet-reader.ts',
+  ],
   entryNames: '[name]',
   outdir: 'apps/server/dist',
   bundle: true,

@@ -1,4 +1,5 @@
 import { createOrg } from './commands/create-org';
+import { importCommand } from './commands/import';
 import type { Services } from './core/context';
 import { createLog } from './core/log';
 import { closeServices, openServices } from './core/services';
@@ -9,6 +10,7 @@ import { features } from './create-server';
 /** Each reads its arguments first, so that a slip is reported before anything is touched. */
 const commands = new Map<string, (args: string[]) => (services: Services) => Promise<string>>([
   ['create-org', createOrg],
+  ['import', importCommand],
 ]);
 
 await runProgram(async () => {

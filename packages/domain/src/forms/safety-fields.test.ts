@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { field } from '@safety/testing/forms';
 import { expect, test } from 'vitest';
-import { answerAsText, checkAnswers, compilePublished, failedChecks, imagesIn, rememberedAnswers, signersIn, witnessed } from '.';
+import {
+  answerAsText,
+  checkAnswers,
+  compilePublished,
+  failedChecks,
+  imagesIn,
+  rememberedAnswers,
+  signersIn,
+  witnessed,
+} from '.';
 
 const [ANA, BEN, PHOTO, MARK, OTHER_MARK] = Array.from({ length: 5 }, () => randomUUID());
 const NINE = '2027-03-01T09:00:00.000Z';
@@ -10,7 +19,8 @@ const fields = [field('task', 'text', { label: 'Task' }), field('ok', 'check', {
 const ana = { userId: ANA, name: 'Ana', signature: MARK, collectedBy: ANA, signedAt: NINE };
 const guest = { ...ana, userId: null, name: 'Zoë Lam', signature: OTHER_MARK };
 
-const check = (defined, values, attachments = []) => checkAnswers(compilePublished(defined), { values, attachments });
+const check = (defined, values, attachments = []) =>
+  checkAnswers(compilePublished(defined), { values, attachments });
 const checkOne = (type, more, x) => check([field('x', type, { options, fields, ...more })], { x });
 
 test.for([
@@ -21,12 +31,22 @@ test.for([
   ['check', {}, { result: 'na' }, { result: 'na' }],
   ['check', {}, { result: 'pass', note: 'Was bent', photo: PHOTO }, { result: 'pass' }],
   ['check', {}, { result: 'fail', note: 'Bent', photo: null }, { result: 'fail', note: 'Bent' }],
-  ['check', {}, { result: 'fail', note: 'Bent', photo: PHOTO.toUpperCase() }, { result: 'fail', note: 'Bent', photo: PHOTO }],
+  [
+    'check',
+    {},
+    { result: 'fail', note: 'Bent', photo: PHOTO.toUpperCase() },
+    { result: 'fail', note: 'Bent', photo: PHOTO },
+  ],
   ['section', { required: true }, 'Anything', undefined],
   ['group', { max: 1 }, [{}, { task: 'Lift' }], [{ task: 'Lift' }]],
   ['crew', { min: 2, max: 2 }, [ana, guest], [ana, guest]],
   ['crew', {}, [{ ...ana, signedAt: '2027-03-01T01:00:00-08:00', role: 'admin' }], [ana]],
-  ['crew', {}, [ana, { ...guest, userId: BEN, name: 'Ana' }], [ana, { ...guest, userId: BEN, name: 'Ana' }]],
+  [
+    'crew',
+    {},
+    [ana, { ...guest, userId: BEN, name: 'Ana' }],
+    [ana, { ...guest, userId: BEN, name: 'Ana' }],
+  ],
 ])('a %s with %j stores what it should (%#)', ([type, more, answer, stored]) => {
   expect(checkOne(type, more, answer)).toEqual({ values: { x: stored } });
 });
@@ -70,8 +90,15 @@ test.for([
 
 test('a multi-select is remembered; a check, a row and a crew never are', () => {
   const types = ['multiselect', 'check', 'group', 'crew'];
-  const form = compilePublished(types.map((type) => field(type, type, { options, fields, remember: true })));
-  const values = { multiselect: ['Dust'], check: { result: 'pass' }, group: [{ task: 'Lift' }], crew: [ana] };
+  const form = compilePublished(
+    types.map((type) => field(type, type, { options, fields, remember: true })),
+  );
+  const values = {
+    multiselect: ['Dust'],
+    check: { result: 'pass' },
+    group: [{ task: 'Lift' }],
+    crew: [ana],
+  };
   expect(rememberedAnswers(form, values)).toEqual({ multiselect: ['Dust'] });
 });
 
@@ -86,12 +113,20 @@ const fail = (photo?) => ({ result: 'fail', note: 'Worn', photo });
 test("a form gives its failed checks, its signers and its images, but not a hidden field's", () => {
   const form = compilePublished(INSPECTION);
   const jobs = [{ ok: { ...fail(randomUUID()), result: 'pass' } }, { ok: fail(PHOTO) }];
-  const { values } = check(INSPECTION, { brakes: fail(), damage: randomUUID(), jobs, crew: [ana, guest] });
+  const { values } = check(INSPECTION, {
+    brakes: fail(),
+    damage: randomUUID(),
+    jobs,
+    crew: [ana, guest],
+  });
   expect(failedChecks(form, values)).toEqual([
     { path: 'brakes', label: 'Brakes', note: 'Worn', photo: null, critical: true },
     { path: 'jobs.1.ok', label: 'Job 2: Safe', note: 'Worn', photo: PHOTO, critical: false },
   ]);
-  expect(signersIn(form, values)).toEqual([{ ...ana, path: 'crew.0' }, { ...guest, path: 'crew.1' }]);
+  expect(signersIn(form, values)).toEqual([
+    { ...ana, path: 'crew.0' },
+    { ...guest, path: 'crew.1' },
+  ]);
   expect(Object.fromEntries(imagesIn(form, values))).toEqual({
     'jobs.1.ok.photo': PHOTO,
     'crew.0.signature': MARK,
@@ -103,12 +138,17 @@ test("a Fail's photo counts toward the ten attachments; a hidden photo and a cre
   const jobs = Array.from({ length: 9 }, () => ({ ok: fail(randomUUID()) }));
   const values = { damage: randomUUID(), jobs, crew: [ana, guest] };
   expect(check(INSPECTION, values, [randomUUID(), MARK]).problems).toBeUndefined();
-  expect(Object.keys(check(INSPECTION, { ...values, brakes: fail(PHOTO) }, [randomUUID()]).problems)).toEqual(['attachments']);
+  expect(
+    Object.keys(check(INSPECTION, { ...values, brakes: fail(PHOTO) }, [randomUUID()]).problems),
+  ).toEqual(['attachments']);
 });
 
 test("the collector, the names and the latest time are the server's", () => {
   const until = '2027-03-01T10:00:00.000Z';
-  const crew = [{ ...ana, name: 'The Minister' }, { ...guest, signedAt: '2030-01-01T00:00:00.000Z' }];
+  const crew = [
+    { ...ana, name: 'The Minister' },
+    { ...guest, signedAt: '2030-01-01T00:00:00.000Z' },
+  ];
   const witness = { collectedBy: BEN, until, names: new Map([[ANA, 'Ana']]) };
   expect(witnessed(compilePublished(INSPECTION), { crew }, witness).crew).toEqual([
     { ...ana, collectedBy: BEN },
@@ -131,7 +171,11 @@ test.for([
   ['multiselect', ['Noise', 'Heat'], 'Noise; Heat'],
   ['check', { result: 'na' }, 'N/A'],
   ['check', fail(PHOTO), 'Fail: Worn (photo attached)'],
-  ['group', [{ task: 'Lift', ok: { result: 'pass' } }, { task: 'Cut' }], '1. Task: Lift; Safe: Pass\n2. Task: Cut'],
+  [
+    'group',
+    [{ task: 'Lift', ok: { result: 'pass' } }, { task: 'Cut' }],
+    '1. Task: Lift; Safe: Pass\n2. Task: Cut',
+  ],
   ['crew', [ana, guest], 'Ana; Zoë Lam (guest)'],
 ])('a %s reads as plain text (%#)', ([type, value, text]) => {
   expect(answerAsText(field('x', type, { fields }), value)).toBe(text);

@@ -9,13 +9,27 @@ const form = compilePublished([
   field('job', 'text'),
   field('unseen', 'text', { showIf: { key: 'job', test: 'blank' } }),
   field('brakes', 'check'),
-  field('tasks', 'group', { fields: [field('task', 'text', { required: true }), field('initials', 'signature')] }),
+  field('tasks', 'group', {
+    fields: [field('task', 'text', { required: true }), field('initials', 'signature')],
+  }),
   field('crew', 'crew'),
   field('visitors', 'crew'),
   field('foreman', 'signature', { required: true }),
 ]);
-const signer = (name) => ({ userId: null, name, signature: randomUUID(), collectedBy: randomUUID(), signedAt: '2027-03-01T09:00:00.000Z' });
-const SIGNED = { job: 'Roof', brakes: { result: 'pass' }, tasks: [{ task: 'Lift' }, {}], crew: [signer('Ana'), signer('Ben')], visitors: [signer('Zoë')] };
+const signer = (name) => ({
+  userId: null,
+  name,
+  signature: randomUUID(),
+  collectedBy: randomUUID(),
+  signedAt: '2027-03-01T09:00:00.000Z',
+});
+const SIGNED = {
+  job: 'Roof',
+  brakes: { result: 'pass' },
+  tasks: [{ task: 'Lift' }, {}],
+  crew: [signer('Ana'), signer('Ben')],
+  visitors: [signer('Zoë')],
+};
 
 function signedForm(agrees) {
   const state = new FormState(form, '.', keptInMemory(SIGNED));
@@ -32,24 +46,33 @@ const CHANGES = [
   ['tasks', []],
 ];
 
-test.for(CHANGES)('changing %s after signing warns first, and then leaves only the names', async ([path, answer]) => {
-  const { state, warn } = signedForm(true);
-  const changing = state.answer(path, answer);
-  expect(state.answers).toEqual(SIGNED);
-  expect(await changing).toBe(true);
-  expect(warn).toHaveBeenCalledExactlyOnceWith(3);
-  expect(state.field(path).answer ?? state.answers[path]).toEqual(answer);
-  expect(state.answers).toMatchObject({ crew: SIGNED.crew.map(unsigned), visitors: SIGNED.visitors.map(unsigned) });
-  expect(state.field('crew').problem.values).toEqual({ name: 'Ana' });
-});
+test.for(CHANGES)(
+  'changing %s after signing warns first, and then leaves only the names',
+  async ([path, answer]) => {
+    const { state, warn } = signedForm(true);
+    const changing = state.answer(path, answer);
+    expect(state.answers).toEqual(SIGNED);
+    expect(await changing).toBe(true);
+    expect(warn).toHaveBeenCalledExactlyOnceWith(3);
+    expect(state.field(path).answer ?? state.answers[path]).toEqual(answer);
+    expect(state.answers).toMatchObject({
+      crew: SIGNED.crew.map(unsigned),
+      visitors: SIGNED.visitors.map(unsigned),
+    });
+    expect(state.field('crew').problem.values).toEqual({ name: 'Ana' });
+  },
+);
 
-test.for(CHANGES)('%s stays as it was signed if the warning is declined, or cannot be given', async ([path, answer]) => {
-  const { state } = signedForm(false);
-  expect(await state.answer(path, answer)).toBe(false);
-  state.warnWith(undefined);
-  expect(await state.answer(path, answer)).toBe(false);
-  expect(state.answers).toEqual(SIGNED);
-});
+test.for(CHANGES)(
+  '%s stays as it was signed if the warning is declined, or cannot be given',
+  async ([path, answer]) => {
+    const { state } = signedForm(false);
+    expect(await state.answer(path, answer)).toBe(false);
+    state.warnWith(undefined);
+    expect(await state.answer(path, answer)).toBe(false);
+    expect(state.answers).toEqual(SIGNED);
+  },
+);
 
 test('several answers set at once share one warning', async () => {
   const { state, warn } = signedForm(true);

@@ -1,3 +1,6 @@
 import type { Feature } from '../../core/feature';
+import { routes } from './routes';
 
-export const imports: Feature = {};
+export { runImport } from './run';
+
+export const imports: Feature = { routes, erase: { imports: 'kept' } };

@@ -1,0 +1,77 @@
+import { assetFieldSchema, label, type ImportField } from '@safety/contract';
+import type { ImportJob } from '../importer';
+import { checked, Rejection } from '../ledger';
+import { NO_VALUE, Roster, whoField, whoIn } from '../roster';
+import type { SheetRow } from '../sheets/header-row';
+import type { Column } from '../table';
+
+/** What a row says of one asset. An empty text says nothing. */
+export interface Entry {
+  row: SheetRow;
+  recordId: string;
+  name: string;
+  tag: string;
+  serial: string;
+  parent: string;
+  parentRecordId: string;
+  assignedUserId: string | undefined;
+  fields: [name: string, value: string][];
+}
+
+/** The field that keeps the name of a holder who is not one of the organization's people. */
+export const UNKNOWN_HOLDER = 'Last known holder';
+
+/** Two columns of one heading become two fields. */
+function namedFields(columns: Column[]): [string, Column][] {
+  const extras = columns.filter(({ field }) => field === 'extra');
+  return extras.map((column) => {
+    const { heading, letter } = column;
+    const first = extras.find((other) => other.heading.toLowerCase() === heading.toLowerCase());
+    const usable = heading && first === column && heading !== '__proto__';
+    return [usable ? heading : `${heading} (${letter})`.trim(), column];
+  });
+}
+
+export async function readEntries({ table, ledger }: ImportJob, roster: Roster): Promise<Entry[]> {
+  const extras = namedFields(table.columns);
+
+  function entryIn(row: SheetRow): Entry {
+    const text = (field: ImportField): string => {
+      const cell = table.text(row, field).replace(NO_VALUE, '');
+      return cell && checked(label, cell, field);
+    };
+    const fields = extras.flatMap(([name, column]): Entry['fields'] => {
+      const cell = row.cells[column.index];
+      return cell
+        ? [[checked(label, name, column), checked(assetFieldSchema.shape.value, cell, column)]]
+        : [];
+    });
+    const entry = {
+      row,
+      recordId: text('assetId').toLowerCase(),
+      name: text('asset'),
+      tag: text('tag'),
+      serial: text('serial'),
+      parent: text('parent'),
+      parentRecordId: text('parentId').toLowerCase(),
+      fields,
+    };
+    if (!entry.name && !entry.tag) {
+      throw new Rejection(table.column('asset') ?? 'tag', 'Give the asset a name or a tag.');
+    }
+    const [who, named] = [whoIn(table, row), whoField(table, row)];
+    const holder = named && roster.find(who);
+    if (named && !holder) {
+      const { name, email, employeeNumber } = who;
+      fields.push([UNKNOWN_HOLDER, checked(label, name || email || employeeNumber, named)]);
+      ledger.note(row, named, 'There is no such person, so this is kept as a field of the asset.');
+    }
+    return { ...entry, assignedUserId: holder?.id };
+  }
+
+  const entries: Entry[] = [];
+  await ledger.each(table.grid.rows, (row) =>
+    ledger.attempt(row, () => entries.push(entryIn(row))),
+  );
+  return entries;
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_ASSET_FIELDS } from '@safety/contract';
+import { assetContentOf, BLANK_ASSET, type AssetContent } from '@safety/domain';
+import { lockAssets, storeAssets } from '../../assets';
+import type { Importer, ImportJob } from '../importer';
+import { Rejection, type Described } from '../ledger';
+import { newer } from '../lookup';
+import { Roster } from '../roster';
+import { readEntries } from './entries';
+import { inLevels, type Node } from './levels';
+import { matchLookAlikes } from './look-alikes';
+import { Register } from './register';
+
+/** An asset's content, with what a row says laid over it. */
+function contentOf(node: Node): AssetContent {
+  const was = node.stored ? assetContentOf(node.stored) : BLANK_ASSET;
+  const fields = new Map(Object.entries(was.fields));
+  const spelled = new Map([...fields.keys()].map((name) => [name.toLowerCase(), name]));
+  for (const [heading, value] of node.fields) {
+    const name = fields.has(heading) ? heading : (spelled.get(heading.toLowerCase()) ?? heading);
+    const stored = String(fields.get(name) ?? '');
+    if (newer(stored, value) !== stored) fields.set(name, value);
+  }
+  if (fields.size > MAX_ASSET_FIELDS) {
+    throw new Rejection('extra', `An asset has at most ${MAX_ASSET_FIELDS} fields.`);
+  }
+  return {
+    ...was,
+    name: newer(was.name, node.name) || node.tag,
+    tag: newer(was.tag, node.tag),
+    serial: newer(was.serial, node.serial),
+    assignedUserId: node.assignedUserId ?? was.assignedUserId,
+    parentId: node.above?.id ?? was.parentId,
+    fields: Object.fromEntries(fields),
+  };
+}
+
+async function plan(job: ImportJob): Promise<() => Promise<void>> {
+  const { context, ledger } = job;
+  const [roster, register] = [await Roster.read(job), await Register.read(job)];
+  const levels = await inLevels(job, register, await readEntries(job, roster));
+  const claimed = new Set(levels.flat().map(({ stored }) => stored));
+  const changed = new Map<string, AssetContent & { id: string }>();
+
+  function describe(asset: AssetContent): Described {
+    const parent = register.byId.get(asset.parentId ?? '') ?? changed.get(asset.parentId ?? '');
+    const described: Described = {
+      Name: asset.name,
+      Tag: asset.tag,
+      'Serial number': asset.serial,
+      'Part of': parent ? `${parent.name} ${parent.tag || parent.serial}`.trim() : '',
+      'Assigned to': roster.byId.get(asset.assignedUserId ?? '')?.name ?? '',
+    };
+    for (const [name, value] of Object.entries(asset.fields)) {
+      described[name in described ? `${name} (field)` : name] = String(value ?? '');
+    }
+    return described;
+  }
+
+  for (const level of levels) {
+    const unclear = await matchLookAlikes(ledger, register, level, claimed);
+    await ledger.each(level, (node) =>
+      ledger.attempt(node.row, () => {
+        const { row, above, stored } = node;
+        if (above && !above.id) throw new Rejection('parent', "The parent's row is rejected.");
+        if (unclear.has(node)) {
+          throw new Rejection(
+            'asset',
+            'Several assets fit this row. Give each its tag under Assets.',
+          );
+        }
+        const asset = { ...contentOf(node), id: stored?.id ?? randomUUID() };
+        if (asset.parentId) register.move(asset.id, asset.parentId);
+        node.id = asset.id;
+        if (ledger.record(row, asset.name, stored && describe(stored), describe(asset))) {
+          changed.set(asset.id, asset);
+        }
+      }),
+    );
+  }
+  return () => job.inBatches([...changed.values()], (batch) => storeAssets(context, batch));
+}
+
+export const assetImporter: Importer = {
+  sample: [
+    ['Name', 'Asset tag', 'Serial number', 'Parent', 'Assigned to', 'Make', 'Capacity'],
+    ['Forklift', 'EX-01', '00042', '', 'Dana Example', 'Example Lift', '2,500 kg'],
+    ['Side shifter', 'EX-01-A', '', 'EX-01', '', '', ''],
+  ],
+  arrange(table) {
+    if (!table.column('asset', 'tag')) table.askFor('asset', "the assets' names");
+  },
+  lock: lockAssets,
+  plan,
+};

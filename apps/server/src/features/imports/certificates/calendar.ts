@@ -1,0 +1,65 @@
+import type { ImportQuestion } from '@safety/contract';
+import type { CalendarDate } from '@safety/domain';
+import type { ImportJob } from '../importer';
+import { Rejection } from '../ledger';
+import { readDate, type DateOrder, type DateReadings } from '../sheets/dates';
+import type { SheetRow } from '../sheets/header-row';
+import type { Column } from '../table';
+
+const ORDERS: DateOrder[] = ['day-first', 'month-first'];
+const inWords = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+
+function askOrder(cell: string, text: string, readings: DateReadings): ImportQuestion {
+  return {
+    id: 'dateOrder',
+    message: `Does the day or the month come first? ${cell} has “${text}”.`,
+    options: ORDERS.map((dateOrder) => ({
+      label: `${dateOrder === 'day-first' ? 'Day' : 'Month'} first: ${inWords.format(new Date(readings[dateOrder] ?? 0))}`,
+      answer: { dateOrder },
+    })),
+  };
+}
+
+export interface Calendar {
+  question?: ImportQuestion;
+  dateAt: (row: SheetRow, column: Column) => CalendarDate;
+}
+
+/**
+ * Reads a file's dates. One such as 03/04/2027 follows the others if they can all be read in only
+ * one order, and is otherwise a question.
+ */
+export async function readCalendar(
+  { table, ledger, choices }: ImportJob,
+  columns: readonly Column[],
+): Promise<Calendar> {
+  const known = new Map<string, DateReadings | string>();
+  const proven = new Set<DateOrder>();
+  let question: ImportQuestion | undefined;
+  await ledger.each(table.grid.rows, ({ cells, number }) => {
+    for (const { index, letter } of columns) {
+      const text = cells[index];
+      if (!text || known.has(text)) continue;
+      const readings = readDate(text);
+      known.set(text, readings);
+      if (typeof readings === 'string') continue;
+      const [first, second] = ORDERS.filter((order) => readings[order]);
+      if (first && !second) proven.add(first);
+      else if (readings['day-first'] !== readings['month-first']) {
+        question ??= askOrder(`${letter}${number}`, text, readings);
+      }
+    }
+  });
+
+  const order = choices.dateOrder ?? (proven.size === 1 ? [...proven][0] : undefined);
+  return {
+    question: order ? undefined : question,
+    dateAt(row, column) {
+      const readings = known.get(row.cells[column.index] ?? '') ?? {};
+      if (typeof readings === 'string') throw new Rejection(column, readings);
+      const date = order ? readings[order] : (readings['day-first'] ?? readings['month-first']);
+      if (date) return date;
+      throw new Rejection(column, `This date does not exist when it is read ${order}.`);
+    },
+  };
+}

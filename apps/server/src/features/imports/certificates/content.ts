@@ -1,0 +1,71 @@
+import { label, type CertificateType } from '@safety/contract';
+import { addMonths, type CalendarDate } from '@safety/domain';
+import type { ImportJob } from '../importer';
+import { checked, Rejection } from '../ledger';
+import { NO_VALUE } from '../roster';
+import type { SheetRow } from '../sheets/header-row';
+import type { Column } from '../table';
+import type { Calendar } from './calendar';
+import type { Slot } from './layout';
+
+const NEVER_EXPIRES =
+  /^(never( expires)?|no expir(y|ation)( date)?|does not expire|non.?expiring|lifetime|permanent)$/i;
+const NOT_NEEDED = /^(n\/r|not (required|applicable|needed))$/i;
+
+/** What a row says of one certificate. What it leaves open is undefined. */
+export interface Given {
+  name: string;
+  issuer: string;
+  issuedOn?: CalendarDate;
+  expiresOn?: CalendarDate | null;
+}
+
+/** Undefined where a matrix has no certificate. */
+export function givenIn(
+  { table, today }: ImportJob,
+  { dateAt }: Calendar,
+  row: SheetRow,
+  slot: Slot,
+): Given | undefined {
+  const textAt = (column?: Column): string => (column && row.cells[column.index]) ?? '';
+  const filled = (column?: Column): Column | undefined => {
+    const text = textAt(column);
+    return !text || (slot.name && (NO_VALUE.test(text) || NOT_NEEDED.test(text)))
+      ? undefined
+      : column;
+  };
+  const [issued, expires] = [filled(slot.issuedOn), filled(slot.expiresOn)];
+  const dated = issued ?? expires;
+  if (slot.name && !dated) return undefined;
+
+  const name = checked(
+    label,
+    slot.name ?? table.text(row, 'certificate'),
+    slot.name && dated ? dated : 'certificate',
+  );
+  if (!dated) throw new Rejection(slot.issuedOn ?? 'expiresOn', 'Give an issue or expiry date.');
+  const issuer = table.text(row, 'issuer');
+  const issuedOn = issued && dateAt(row, issued);
+  if (issuedOn && issuedOn > today) {
+    throw new Rejection(dated, 'This issue date is still to come. Import it once it is done.');
+  }
+  return {
+    name,
+    issuer: issuer && checked(label, issuer, 'issuer'),
+    issuedOn,
+    expiresOn: expires && (NEVER_EXPIRES.test(textAt(expires)) ? null : dateAt(row, expires)),
+  };
+}
+
+/** The expiry of a new certificate for which the file gives none. */
+export function usualExpiry(
+  { name, issuedOn }: Given,
+  type: CertificateType | undefined,
+  slot: Slot,
+): CalendarDate | null {
+  if (issuedOn && type?.validMonths) return addMonths(issuedOn, type.validMonths);
+  // An empty cell under "Expires" says that there is none. A matrix of completion dates says nothing.
+  if (type || slot.expiresOn || !slot.name) return null;
+  const reason = `It is not known how long ${name} lasts. Add it under Organization, Certificate types.`;
+  throw new Rejection(slot.issuedOn ?? 'issuedOn', reason);
+}

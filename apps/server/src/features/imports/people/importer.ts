@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import type { ImportField, User } from '@safety/contract';
+import { sql } from 'kysely';
+import { takeTurn } from '../../../core/database/sql';
+import { storePeople, type PersonToStore } from '../../people';
+import { assignRequired } from '../../qualifications';
+import type { Importer, ImportJob } from '../importer';
+import { Rejection } from '../ledger';
+import { codeKey, Lookup } from '../lookup';
+import { NAME_FIELDS, nameKey, Roster, whoIn, type Who } from '../roster';
+import type { SheetRow } from '../sheets/header-row';
+import type { Column, Table } from '../table';
+import { activeIn, describePerson, detailsIn, NOBODY, roleIn } from './details';
+import { Placement } from './placement';
+
+interface Entry {
+  row: SheetRow;
+  who: Who;
+}
+
+function arrange(table: Table): void {
+  const mostlyOther = (column: Column, read: (text: string) => unknown): boolean => {
+    const cells = table.sample(column);
+    return cells.filter((cell) => read(cell) === undefined).length > cells.length / 2;
+  };
+  // "Role" often holds trades, and "Status" things like "Full time".
+  const [role, active] = [table.column('role'), table.column('active')];
+  if (role && !role.fixed && mostlyOther(role, roleIn)) {
+    role.field = table.column('jobTitle') ? 'ignored' : 'jobTitle';
+  }
+  if (active && !active.fixed && mostlyOther(active, activeIn)) active.field = 'ignored';
+  if (!table.column(...NAME_FIELDS)) table.askFor('person', 'the names');
+}
+
+/** An address belongs to one account on the whole server. */
+async function takenElsewhere({ context }: ImportJob, entries: Entry[]): Promise<Set<unknown>> {
+  const taken = await context.db
+    .selectFrom('users')
+    .select('email')
+    .where('orgId', '!=', context.orgId)
+    .where(sql<boolean>`email = any(${entries.map(({ who }) => who.email.replace(/\0/g, ''))})`)
+    .execute();
+  return new Set(taken.map(({ email }) => email));
+}
+
+/** What only an admin on that person's own page may do. */
+function guard(before: User, after: PersonToStore): void {
+  const changed = (['email', 'role', 'active'] as const).find((key) => before[key] !== after[key]);
+  if (before.role === 'admin' && changed) {
+    const reason =
+      "An import never changes an admin's address, role or status. Do it under People.";
+    throw new Rejection(changed, reason);
+  }
+}
+
+async function plan(job: ImportJob): Promise<() => Promise<void>> {
+  const { context, table, ledger } = job;
+  const [roster, placement] = [await Roster.read(job), await Placement.read(job)];
+  const nameField = table.column(...NAME_FIELDS)?.field ?? 'person';
+
+  const entries: (Entry & { known: User | undefined })[] = [];
+  const strangers = new Lookup<Entry>();
+  await ledger.each(table.grid.rows, (row) =>
+    ledger.attempt(row, () => {
+      const who = whoIn(table, row);
+      const entry = { row, who, known: roster.identify(who) };
+      entries.push(entry);
+      if (!entry.known) strangers.add(nameKey(who.name), entry);
+    }),
+  );
+  const taken = await takenElsewhere(job, entries);
+
+  function byName({ row, who }: Entry): User | undefined {
+    const found = roster.byNameAlone(who);
+    const anonymous = !who.email && !who.employeeNumber;
+    const [first, second] = strangers.get(nameKey(who.name));
+    const namesake = first?.row === row ? second : first;
+    // Of two rows that nothing tells apart, the first stands.
+    const alike = anonymous && !namesake?.who.email && !namesake?.who.employeeNumber;
+    if (!namesake || !(found ?? anonymous) || (alike && first?.row === row)) return found;
+    const reason = `Row ${namesake.row.number} has this name too. Give each person an e-mail address or employee number.`;
+    throw new Rejection(nameField, reason);
+  }
+
+  const rowWith = new Map<string, number>();
+  function claim({ number }: SheetRow, { id, email, employeeNumber }: PersonToStore): void {
+    const keys = Object.entries({
+      email,
+      employeeNumber: codeKey(employeeNumber),
+      [nameField]: id,
+    });
+    for (const [field, key] of keys) {
+      const earlier = key && rowWith.get(`${field} ${key}`);
+      if (earlier) throw new Rejection(field as ImportField, `Row ${earlier} is this person too.`);
+    }
+    for (const [field, key] of keys) rowWith.set(`${field} ${key}`, number);
+  }
+
+  const changes: { before: User | undefined; after: PersonToStore }[] = [];
+  await ledger.each(entries, ({ row, who, known }) =>
+    ledger.attempt(row, () => {
+      const before = known ?? byName({ row, who });
+      const was = before ?? { ...NOBODY, id: randomUUID() };
+      const from = placement.of(was);
+      // Nothing may put an erased person's details back.
+      const to = before?.anonymous ? from : placement.wanted(row, from);
+      const details = before?.anonymous ? was : detailsIn(table, row, who, was);
+      const after = { ...details, siteId: to.site?.id ?? null };
+      if (taken.has(after.email)) throw new Rejection('email', 'Someone already has this address.');
+      if (before) guard(before, after);
+      claim(row, after);
+      const described = before && describePerson(before, from);
+      if (!ledger.record(row, after.name, described, describePerson(after, to))) return;
+      placement.move(row, after.id, from, to);
+      changes.push({ before, after });
+    }),
+  );
+
+  return async () => {
+    await placement.storeSites();
+    await job.inBatches(changes, async (batch) => {
+      await storePeople(context, batch);
+      await assignRequired(
+        context,
+        batch.map(({ after }) => after.id),
+      );
+    });
+    await placement.storeTeams();
+  };
+}
+
+export const peopleImporter: Importer = {
+  sample: [
+    ['Name', 'E-mail', 'Employee number', 'Job title', 'Phone', 'Site', 'Teams', 'Role'],
+    [
+      'Dana Example',
+      'dana@example.com',
+      'E-101',
+      'Foreman',
+      '604 555 0100',
+      'Yard',
+      'Day crew',
+      'supervisor',
+    ],
+    ['Lee Example', '', 'E-102', 'Labourer', '', 'Yard', 'Day crew', 'worker'],
+  ],
+  arrange,
+  lock: (context) => takeTurn(context, 'people'),
+  plan,
+};

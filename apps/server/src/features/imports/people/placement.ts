@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { label, type Site, type Team } from '@safety/contract';
+import { foldText } from '@safety/domain';
+import { saveSite } from '../../organization';
+import { selectTeams, writeTeam } from '../../people';
+import type { ImportJob } from '../importer';
+import { checked, Rejection } from '../ledger';
+import { Lookup } from '../lookup';
+import type { SheetRow } from '../sheets/header-row';
+import { Unreadable } from '../sheets/unreadable';
+
+const MAX_NEW = 2000;
+
+export interface Place {
+  site: Site | undefined;
+  teams: readonly Team[];
+}
+
+const keyOf = (name: string): string => foldText(name).replace(/\s+/g, ' ');
+
+/** The sites and teams that rows put people in. One that does not exist yet is added. */
+export class Placement {
+  private readonly sitesByName = new Lookup<Site>();
+  private readonly teamsByName = new Lookup<Team>();
+  private readonly teamsOf = new Lookup<Team>();
+  private readonly members = new Map<Team, Set<string>>();
+  private readonly added = new Set<Site | Team>();
+  private readonly sites: Map<string | null, Site>;
+  private readonly teams: Set<Team>;
+
+  private constructor(
+    private readonly job: ImportJob,
+    sites: Site[],
+    teams: Team[],
+  ) {
+    this.sites = new Map(sites.map((site) => [site.id, site]));
+    this.teams = new Set(teams);
+    for (const site of sites) this.sitesByName.add(keyOf(site.name), site);
+    for (const team of teams) {
+      this.teamsByName.add(keyOf(team.name), team);
+      for (const id of team.memberIds) this.teamsOf.add(id, team);
+    }
+  }
+
+  static async read(job: ImportJob): Promise<Placement> {
+    const { db, orgId } = job.context;
+    const sites = db.selectFrom('sites').select(['id', 'name', 'closed']);
+    const teams = selectTeams(job.context).where('deleted', '=', false);
+    return new Placement(
+      job,
+      await sites.where('orgId', '=', orgId).execute(),
+      await teams.execute(),
+    );
+  }
+
+  of({ id, siteId }: { id: string; siteId: string | null }): Place {
+    return { site: this.sites.get(siteId), teams: this.teamsOf.get(id) };
+  }
+
+  /** Where a row puts someone who is now at `current`. */
+  wanted(row: SheetRow, current: Place): Place {
+    const [site, teams] = [this.job.table.text(row, 'site'), this.job.table.text(row, 'teams')];
+    const names = this.teamsByName.get(keyOf(teams))[0] ? [teams] : teams.split(/ ?; ?/);
+    const listed = [...new Map(names.filter(Boolean).map((name) => [keyOf(name), name])).values()];
+    return {
+      site: site ? this.siteNamed(site) : current.site,
+      teams: teams ? listed.map((name) => this.teamNamed(name, current)) : current.teams,
+    };
+  }
+
+  move(row: SheetRow, userId: string, from: Place, { site, teams }: Place): void {
+    if (site && !this.sites.has(site.id)) {
+      this.sites.set(site.id, site);
+      this.sitesByName.add(keyOf(site.name), site);
+      this.added.add(site);
+      this.job.ledger.note(row, 'site', 'This site is new.');
+    }
+    for (const team of teams.filter((one) => !this.teams.has(one))) {
+      this.teams.add(team);
+      this.teamsByName.add(keyOf(team.name), team);
+      this.added.add(team);
+      this.job.ledger.note(row, 'teams', 'This team is new, and needs a supervisor.');
+    }
+    if (this.added.size > MAX_NEW) {
+      throw new Unreadable('The file is over the limit of 2,000 new sites and teams.', true);
+    }
+    for (const team of [...from.teams, ...teams]) {
+      if (from.teams.includes(team) === teams.includes(team)) continue;
+      const members = this.members.get(team) ?? new Set(team.memberIds);
+      if (!members.delete(userId)) members.add(userId);
+      this.members.set(team, members);
+    }
+  }
+
+  async storeSites(): Promise<void> {
+    for (const one of this.added) if ('closed' in one) await saveSite(this.job.context, one);
+  }
+
+  async storeTeams(): Promise<void> {
+    const { context } = this.job;
+    for (const [team, members] of this.members) {
+      // Read again, since the same file may have deactivated its supervisor.
+      const stored = await selectTeams(context).where('id', '=', team.id).executeTakeFirst();
+      await writeTeam(context, stored, { ...(stored ?? team), memberIds: [...members] });
+    }
+  }
+
+  private siteNamed(text: string): Site {
+    const name = checked(label, text, 'site');
+    const found = this.sitesByName.get(keyOf(name));
+    return (
+      found.find((site) => site.name === name) ??
+      found[0] ?? { id: randomUUID(), name, closed: false }
+    );
+  }
+
+  private teamNamed(text: string, current: Place): Team {
+    const name = checked(label, text, 'teams');
+    const found = this.teamsByName.get(keyOf(name));
+    const own = found.find((team) => current.teams.includes(team));
+    if (!own && found.length > 1) throw new Rejection('teams', 'More than one team has this name.');
+    const { orgId } = this.job.context;
+    return own ?? found[0] ?? { id: randomUUID(), orgId, name, supervisorId: null, memberIds: [] };
+  }
+}

@@ -1,0 +1,112 @@
+import type { ImportField, User } from '@safety/contract';
+import { spellingKey } from '@safety/domain';
+import { selectUsers } from '../people';
+import type { ImportJob } from './importer';
+import { Rejection } from './ledger';
+import { closest, codeKey, Lookup } from './lookup';
+import type { SheetRow } from './sheets/header-row';
+import type { Table } from './table';
+
+export const NAME_FIELDS: ImportField[] = ['person', 'lastName', 'firstName'];
+export const WHO_FIELDS: ImportField[] = ['email', 'employeeNumber', ...NAME_FIELDS, 'personId'];
+
+/** What a row says of who someone is. */
+export interface Who {
+  id: string;
+  name: string;
+  email: string;
+  employeeNumber: string;
+}
+
+const SUFFIX = /^(jr|sr|ii|iii|iv|phd|md|p\.? ?eng|crsp|csp)\.?$/i;
+export const NO_VALUE = /^(n\/a|na|null|none|\p{Pd}+)$/iu;
+
+/** Turns "Last, First" around. */
+export function inOrder(name: string): string {
+  const parts = name.replace(/\s+/g, ' ').split(/ ?, ?/);
+  const [last, first, ...more] = parts.filter((part) => !SUFFIX.test(part));
+  if (!last || !first || more.length > 0) return parts.join(', ');
+  return [first, last, ...parts.filter((part) => SUFFIX.test(part))].join(' ');
+}
+
+export const nameKey = (name: string): string => spellingKey(inOrder(name));
+
+export function whoIn(table: Table, row: SheetRow): Who {
+  const text = (field: ImportField): string => table.text(row, field);
+  const code = (field: ImportField): string => text(field).replace(NO_VALUE, '');
+  const [whole, first, last] = [code('person'), text('firstName'), text('lastName')];
+  // Beside a first name or a surname alone, "Name" may be the other half.
+  const isWhole = whole && ((first && last) || whole.includes(first || last));
+  const halves = first ? [first, last || whole] : [whole, last];
+  return {
+    id: text('personId').toLowerCase(),
+    name: isWhole ? inOrder(whole) : halves.join(' ').trim(),
+    email: code('email').toLowerCase(),
+    employeeNumber: code('employeeNumber'),
+  };
+}
+
+/** The cell to point at when a row's person is not found. */
+export function whoField(table: Table, row: SheetRow): ImportField | undefined {
+  return WHO_FIELDS.find((field) => table.text(row, field).replace(NO_VALUE, ''));
+}
+
+function shareAWord(a: string, b: string): boolean {
+  const words = (name: string): string[] => name.split(/[\s,-]+/).map(spellingKey);
+  return a === b || nameKey(a) === nameKey(b) || words(a).some((word) => words(b).includes(word));
+}
+
+/** The organization's people, by each thing that a spreadsheet knows them by. */
+export class Roster {
+  readonly byId = new Map<string, User>();
+  private readonly byEmail = new Lookup<User>();
+  private readonly byNumber = new Lookup<User>();
+  private readonly byName = new Lookup<User>();
+
+  private constructor(private readonly nameField: ImportField) {}
+
+  static async read({ context, table, ledger }: ImportJob): Promise<Roster> {
+    const roster = new Roster(table.column(...NAME_FIELDS)?.field ?? 'person');
+    await ledger.each(await selectUsers(context).execute(), (user) => {
+      roster.byId.set(user.id, user);
+      roster.byEmail.add(user.email ?? '', user);
+      roster.byNumber.add(codeKey(user.employeeNumber), user);
+      if (!user.anonymous) roster.byName.add(nameKey(user.name), user);
+    });
+    return roster;
+  }
+
+  /** By record id, e-mail address or employee number. */
+  identify({ id, name, email, employeeNumber }: Who): User | undefined {
+    const numbered = this.byNumber.get(codeKey(employeeNumber));
+    const [byNumber, second] = closest(numbered, employeeNumber, (user) => user.employeeNumber);
+    const [byEmail] = this.byEmail.get(email);
+    const byId = this.byId.get(id);
+    const found = byId ?? byEmail ?? byNumber;
+    // A shared address or a slip of one digit must not put one person's records under another's name.
+    const isOther = (user: User): boolean =>
+      user !== found || (!byId && name !== '' && !shareAWord(name, user.name));
+    if (byEmail && isOther(byEmail)) {
+      throw new Rejection('email', `This is the address of ${byEmail.name}.`);
+    }
+    if (second) throw new Rejection('employeeNumber', 'More than one person has such a number.');
+    if (byNumber && isOther(byNumber)) {
+      throw new Rejection('employeeNumber', `This is the employee number of ${byNumber.name}.`);
+    }
+    return found;
+  }
+
+  /** The only person of this name who has no other address or number. */
+  byNameAlone({ name, email, employeeNumber }: Who): User | undefined {
+    const fits = this.byName
+      .get(nameKey(name))
+      .filter((user) => !(email && user.email) && !(employeeNumber && user.employeeNumber));
+    if (fits.length < 2) return fits[0];
+    const reason = `${fits.length} people have this name. Give an e-mail address or employee number.`;
+    throw new Rejection(this.nameField, reason);
+  }
+
+  find(who: Who): User | undefined {
+    return this.identify(who) ?? this.byNameAlone(who);
+  }
+}

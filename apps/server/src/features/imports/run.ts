@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, type ImportChoices, type ImportKind, type ImportResult } from '@safety/contract';
+import { dateIn, hasPaidFeatures } from '@safety/domain';
+import { inTransaction, type OrgContext } from '../../core/context';
+import { planRequired } from '../../core/http/refusals';
+import { assetImporter } from './assets/importer';
+import { certificateImporter } from './certificates/importer';
+import { findTable } from './find-table';
+import type { Importer, ImportJob } from './importer';
+import { Ledger } from './ledger';
+import { peopleImporter } from './people/importer';
+import { withProgress, type Progress } from './progress';
+import { Unclear } from './question';
+import { storeRejectedRows } from './rejected-rows';
+import { readSheets } from './sheets/read-sheets';
+import { Unreadable } from './sheets/unreadable';
+import { Table } from './table';
+
+const RECORDS_AT_ONCE = 2000;
+
+export const importers: Record<ImportKind, Importer> = {
+  people: peopleImporter,
+  certificates: certificateImporter,
+  assets: assetImporter,
+};
+
+export interface ImportRequest extends ImportChoices {
+  id?: string;
+  kind: ImportKind;
+  path: string;
+  fileName?: string;
+  dryRun: boolean;
+}
+
+const NOTHING = {
+  ...{ created: 0, updated: 0, unchanged: 0, rejectedCount: 0 },
+  ...{ rejected: [], notes: [], changes: [], rejectedFileKey: null },
+};
+
+async function importFile(
+  context: OrgContext,
+  { kind, path, dryRun, ...choices }: ImportRequest,
+  { report, finish }: Progress,
+  today: ImportJob['today'],
+): Promise<ImportResult> {
+  const importer = importers[kind];
+  const inBatches: ImportJob['inBatches'] = async (records, store) => {
+    for (let start = 0; start < records.length; start += RECORDS_AT_ONCE) {
+      report('storing', start / records.length);
+      await store(records.slice(start, start + RECORDS_AT_ONCE));
+    }
+  };
+
+  let describeColumns = (): ImportResult['columns'] => [];
+  try {
+    const grid = findTable(kind, await readSheets(kind, path), choices.sheet);
+    const table = new Table(kind, grid, choices.columns);
+    describeColumns = () =>
+      table.columns.map((one) => ({ ...one, example: table.sample(one)[0]?.slice(0, 200) ?? '' }));
+    importer.arrange(table, choices);
+
+    report('checking', 0);
+    const ledger = new Ledger(table);
+    const job = { table, ledger, choices, today, inBatches };
+    async function carryOut(tx: OrgContext): Promise<ImportResult> {
+      if (!dryRun) await importer.lock(tx);
+      const store = await importer.plan({ ...job, context: tx });
+      const rejectedFileKey = await storeRejectedRows(tx, table, ledger);
+      if (!dryRun) await store().then(() => finish(tx, ledger.counts));
+      const columns = describeColumns();
+      return { ...ledger.counts, ...ledger.lists(), questions: [], columns, rejectedFileKey };
+    }
+    return await (dryRun ? carryOut(context) : inTransaction(context, carryOut));
+  } catch (error) {
+    if (error instanceof Unclear) {
+      return { ...NOTHING, questions: error.questions, columns: describeColumns() };
+    }
+    if (!(error instanceof Unreadable)) throw error;
+    const [status, code] = error.tooLarge ? [413, 'too_large'] : [422, 'unreadable_file'];
+    throw new ApiError(status, code, error.message);
+  }
+}
+
+/** A process holds one file in memory at a time. */
+let latest: Promise<unknown> = Promise.resolve();
+
+/** Stores all of a file's accepted rows or none, or with `dryRun` says what that would do. */
+export async function runImport(
+  context: OrgContext,
+  request: ImportRequest,
+): Promise<ImportResult> {
+  const { id = randomUUID(), kind, fileName = '', dryRun } = request;
+  const organization = await context.db
+    .selectFrom('organizations')
+    .select(['timeZone', 'plan', 'planActive'])
+    .where('id', '=', context.orgId)
+    .executeTakeFirstOrThrow();
+  if (kind === 'assets' && !hasPaidFeatures(organization)) throw planRequired();
+  const today = dateIn(organization.timeZone, context.now);
+
+  return withProgress(context, { id, kind, fileName, dryRun }, (progress) => {
+    const result = latest.then(() => importFile(context, request, progress, today));
+    latest = result.then(Boolean, Boolean);
+    return result;
+  });
+}

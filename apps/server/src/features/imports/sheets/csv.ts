@@ -1,0 +1,47 @@
+import type { ImportKind } from '@safety/contract';
+import { detect } from 'chardet';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { bestFirst, findHeaderRow, HEADER_WITHIN_ROWS } from './header-row';
+import { OTHER_FORMAT, Unreadable } from './unreadable';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const LENIENT: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true,
+};
+
+/** The separator is the one under which the headings make most sense. */
+function separatorOf(kind: ImportKind, text: string): string | undefined {
+  const start = text.slice(0, 200_000);
+  const trials = SEPARATORS.map((delimiter) => {
+    const options = { delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true };
+    const rows = parse(start, { ...LENIENT, ...options, skip_records_with_empty_values: true });
+    return {
+      delimiter,
+      ...findHeaderRow(
+        kind,
+        rows.map((cells) => ({ cells })),
+      ),
+    };
+  });
+  return trials.sort(bestFirst)[0]?.delimiter;
+}
+
+export function readCsv(kind: ImportKind, bytes: Buffer, onRow: (cells: string[]) => void): void {
+  const text = iconv.decode(bytes, detect(bytes) ?? 'utf8');
+  if (text.slice(0, 100).includes('\0') || /^\s*[<{]|^\s*\[\s*[{["]/.test(text.slice(0, 100))) {
+    throw new Unreadable(OTHER_FORMAT);
+  }
+  try {
+    const delimiter = separatorOf(kind, text);
+    parse(text, { ...LENIENT, delimiter, on_record: (cells) => void onRow(cells) });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Unreadable(
+      `Row ${Number(error.records) + 1} has a quotation mark that is not closed.`,
+    );
+  }
+}

@@ -1,0 +1,71 @@
+import type { ImportChoices } from '@safety/contract';
+import { foldText, type CalendarDate } from '@safety/domain';
+
+export type DateOrder = NonNullable<ImportChoices['dateOrder']>;
+
+/** The day that a cell names under each order. It has none for an order under which it is no date. */
+export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
+
+const namesOf = (part: Intl.DateTimeFormatOptions, day: Date): string[] =>
+  ['en', 'fr', 'es', 'de'].map((language) =>
+    foldText(day.toLocaleDateString(language, { ...part, timeZone: 'UTC' })),
+  );
+const MONTHS = Array.from({ length: 12 }, (_, month) =>
+  namesOf({ month: 'long' }, new Date(Date.UTC(2000, month))),
+);
+
+const TIME = /[t, ]+\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|[+-]\d\d(:?\d\d)?)?$/;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
+const FILLERS = /(?<=\d)(st|nd|rd|th|er)\b|\b(of|de)\b/g;
+
+const NOT_A_DATE = 'This is not a date. Write it like 2027-03-14.';
+const NO_SUCH_DAY = 'This date does not exist.';
+const WHOLE_YEAR = 'The year is unclear. Write it with four digits.';
+
+function monthOf(word: string): string | undefined {
+  const fits = MONTHS.flatMap((names, index) =>
+    word.length >= 3 && names.some((name) => name.startsWith(word)) ? [index + 1] : [],
+  );
+  return fits.length === 1 ? String(fits[0]) : undefined;
+}
+
+function dayOf(year: string, month: string, day: string): CalendarDate | undefined {
+  const century = year.length === 2 ? (year < '70' ? '20' : '19') : '';
+  const date = `${century}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return new Date(date).toJSON()?.startsWith(`${date}T`) ? date : undefined;
+}
+
+const eitherWay = (date?: CalendarDate): DateReadings => ({
+  'day-first': date,
+  'month-first': date,
+});
+
+function readingsOf(text: string): DateReadings | string {
+  const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+|[a-z]+/g) ?? [];
+  const [a = '', b = '', c = ''] = parts;
+  if (/^\d+([.,]\d+)?$/.test(text) && parts.length < 3) {
+    return 'This is a number, not a date. Format the column as dates, and save again.';
+  }
+  if (parts.length !== 3 || /[^\w\s,./'-]/.test(text) || !/^\d/.test(c)) return NOT_A_DATE;
+  const word = [a, b].find((part) => !/^\d/.test(part));
+  const month = word ? monthOf(word) : b;
+  if (!month) return NOT_A_DATE;
+  if (/^\d{4}$/.test(a)) return eitherWay(dayOf(a, month, c));
+  // 27-03-14 is year first in some places. 00 to 03 is how Excel shows a formula on an empty cell.
+  if (/^\d\d-\d\d-\d\d$/.test(text) || /^0[0-3]$/.test(c)) return WHOLE_YEAR;
+  if (word) return eitherWay(dayOf(c, month, word === a ? b : a));
+  return { 'day-first': dayOf(c, b, a), 'month-first': dayOf(c, a, b) };
+}
+
+/** Every way to read a cell as a date, or the reason why there is none. */
+export function readDate(cell: string): DateReadings | string {
+  const folded = foldText(cell.slice(0, 100).normalize('NFKC')).replace(/\p{Pd}/gu, '-');
+  const readings = readingsOf(folded.replace(TIME, '').replace(WEEKDAY, '').replace(FILLERS, ''));
+  if (typeof readings === 'string') return readings;
+  const date = readings['day-first'] ?? readings['month-first'];
+  if (!date) return NO_SUCH_DAY;
+  if (date < '1904') {
+    return 'A date before 1904 is what a spreadsheet makes of an empty cell or a small number.';
+  }
+  return date < '2200' ? readings : 'This date is after the year 2199.';
+}

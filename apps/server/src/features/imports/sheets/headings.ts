@@ -1,0 +1,141 @@
+import type { ImportField, ImportKind } from '@safety/contract';
+import { spellingKey } from '@safety/domain';
+
+const headingKey = (heading: string): string =>
+  spellingKey(
+    heading
+      .replace(/(?<=[a-z])(?=[A-Z])|_/g, ' ')
+      .replace(/#|\bn[°º]|\b(no|nr|num|nbr)\b/gi, 'number'),
+  );
+
+/** `a|b c` stands for "a c" and "b c", and `a| c` for "a c" and "c". */
+function spellings(list: string): string[] {
+  return list
+    .split(/,\s*/)
+    .flatMap((pattern) =>
+      pattern
+        .split(' ')
+        .reduce((all, word) => all.flatMap((start) => word.split('|').map((w) => start + w)), ['']),
+    );
+}
+
+const STAFF = 'employee|emp|staff|worker|person|personnel|user|learner|trainee|student|participant';
+const FIRST = 'firstname|givenname|forename|first|fname|prenom|vorname';
+const LAST = 'lastname|surname|familyname|last|lname|nomdefamille|apellido|apellidos|nachname';
+const EMAIL = 'email|emailaddress|mail|courriel|correo|correoelectronico';
+const HOLDER = 'assignedto|assigneduser|assignee|checkedoutto|issuedto|custodian|operator|holder';
+
+type Headings = Partial<Record<ImportField, string>>;
+
+const PERSON: Headings = {
+  person: `${STAFF}|full|legal name, name, employee|worker|person|staff|learner|trainee|holder,
+    staff|team|crew member, last first, lastname firstname, nom complet|, nombre completo|`,
+  firstName: `|${STAFF}|legal ${FIRST}`,
+  lastName: `|${STAFF}|legal ${LAST}`,
+  email: `|work|business|company|primary|${STAFF} ${EMAIL}`,
+  employeeNumber: `${STAFF}|payroll|badge|clock number|id|code|idnumber, matricule, personalnummer,
+    numero|number demploye|deempleado, id number|`,
+  personId: 'person record id',
+};
+
+/** Each field's usual headings. Where a file has several of them, the earliest here wins. */
+const HEADINGS: Record<ImportKind, Headings> = {
+  people: {
+    ...PERSON,
+    jobTitle: `job|position title|, job role|name, title, trade, occupation, designation, craft,
+      poste, fonction, puesto, cargo`,
+    phone: `mobile|cell|work|contact| phone|telephone|tel number|, mobile|cell|contact number,
+      mobile, cell, telefono, telefon`,
+    site: '|work|job|home site|location name|, branch, depot, chantier, sitio, obra',
+    teams: 'teams, team|crew name|, equipe, equipo, cuadrilla',
+    role: '|user|app role, access level',
+    active: 'active, is active, |employment|employee status',
+  },
+  certificates: {
+    ...PERSON,
+    certificate: `certificate|certification|cert|qualification|course|training|ticket|licence|license|competency|credential |name|title|type,
+      certificat, formation, certificado, curso`,
+    issuer: `issuer, issued by, issuing|awarding body|authority|organization|organisation|agency,
+      |training|course provider, trainer, instructor, emetteur, organisme, emisor`,
+    issuedOn: `issued|issue|completed|completion|obtained|awarded|achieved|passed|taken|attended|trained |on|date,
+      date |of issue|issued|completion|completed|obtained|awarded|achieved|taken|training,
+      valid from, training|course|start|effective|certification date, date demission|dobtention,
+      fecha de emision`,
+    expiresOn: `expires|expiry|expiration|expire|exp|renewal|recertification |on|date|due,
+      date |of expiry|expiration|expires|renewal, valid|good until|to|through|thru|till, renew by,
+      |next|refresher due |date, end date, |dated expiration|echeance, |fechade vencimiento|caducidad`,
+  },
+  assets: {
+    asset: `|asset|equipment|item|unit name, asset, equipment, item, |asset|equipment|item description,
+      nom, nombre, designation, model name|`,
+    tag: `asset tag, unit|asset|equipment|fleet|tag|inventory|plant number|id|code, tag, unit, barcode,
+      numero|number dunite, id`,
+    serial: 'serial |number, sn, vin, serial vin, vin serial, numero|number de serie, seriennummer',
+    parent: 'parent |asset|unit|equipment |tag|number|id|name, part of, belongs to',
+    person: `${HOLDER} |name|fullname, employee|worker|full name, employee`,
+    firstName: `|${HOLDER} ${FIRST}`,
+    lastName: `|${HOLDER} ${LAST}`,
+    email: `${HOLDER}| ${EMAIL}`,
+    employeeNumber: `${HOLDER}| employee number|id`,
+    personId: 'person record id',
+    assetId: 'asset record id',
+    parentId: 'parent record id',
+  },
+};
+
+export interface Recognised {
+  field: ImportField;
+  /** Lower is better. */
+  rank: number;
+}
+
+function dictionaryOf(headings: Headings): Map<string, Recognised> {
+  return new Map(
+    Object.entries(headings).flatMap(([field, list]) =>
+      spellings(list).map((key, rank) => [key, { field: field as ImportField, rank }] as const),
+    ),
+  );
+}
+
+const DICTIONARIES = {
+  people: dictionaryOf(HEADINGS.people),
+  certificates: dictionaryOf(HEADINGS.certificates),
+  assets: dictionaryOf(HEADINGS.assets),
+};
+
+/** What a heading names, also when a remark follows it in brackets. */
+export function recognise(kind: ImportKind, heading: string): Recognised | undefined {
+  const find = (text: string): Recognised | undefined => DICTIONARIES[kind].get(headingKey(text));
+  return heading.length > 100 ? undefined : (find(heading) ?? find(heading.replace(/[([].*/s, '')));
+}
+
+const ABOUT_THE_PERSON = new Set(
+  spellings(`|dateof birth|hire|hired|start|started|joined|termination|review|leaving |date, dob, birthday,
+    |last updated|reviewed|modified, department, dept, division, company, employer, shift, supervisor,
+    |line manager, foreman, notes, note, comments, comment, remarks, address, total, compliance, number`),
+);
+
+/** Whether a heading in a matrix is about the person, and so names no certificate. */
+export function isAboutThePerson(heading: string): boolean {
+  return ABOUT_THE_PERSON.has(headingKey(heading)) || recognise('people', heading) !== undefined;
+}
+
+export type DateField = 'issuedOn' | 'expiresOn';
+
+export function dateFieldOf(heading: string): DateField | undefined {
+  const field = recognise('certificates', heading)?.field;
+  return field === 'issuedOn' || field === 'expiresOn' ? field : undefined;
+}
+
+/** Splits a matrix heading such as "First aid (expiry date)" into the certificate and its date. */
+export function matrixHeading(heading: string): { name: string; holds?: DateField } {
+  for (const { index, 0: gap } of heading.slice(0, 300).matchAll(/[\s(:_\p{Pd}]+/gu)) {
+    const rest = heading.slice(index + gap.length);
+    // In "Forklift training date", the training is part of the name.
+    const holds = /^(training|course|cert)/i.test(rest) ? undefined : dateFieldOf(rest);
+    if (index > 0 && (holds ?? spellingKey(rest) === 'date')) {
+      return { name: heading.slice(0, index), holds };
+    }
+  }
+  return { name: heading };
+}

@@ -1,0 +1,57 @@
+import { fork } from 'node:child_process';
+import { stat } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { MAX_IMPORT_BYTES, MB, type ImportKind } from '@safety/contract';
+import { MINUTE } from '@safety/domain';
+import { fileTypeFromFile } from 'file-type';
+import type { Sheet, SheetRow } from './header-row';
+import type { ReaderMessage } from './sheet-reader';
+import { OTHER_FORMAT, overLimit, Unreadable } from './unreadable';
+
+export const MAX_ROWS = 200_000;
+
+// TypeScript when run from the source, and JavaScript in the build.
+const EXTENSION = extname(import.meta.url);
+const READER = new URL(`sheet-reader${EXTENSION}`, import.meta.url);
+const execArgv = ['--max-old-space-size=768', ...(EXTENSION === '.ts' ? ['--import=tsx'] : [])];
+
+async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
+  const { size } = await stat(path);
+  if (size > MAX_IMPORT_BYTES) throw overLimit(MAX_IMPORT_BYTES / MB, 'MB');
+  const { ext, mime = '' } = (await fileTypeFromFile(path)) ?? {};
+  if (ext === 'zip' || /^xl[st][xm]$/.test(ext ?? '')) return 'xlsx';
+  if (ext === 'cfb') {
+    throw new Unreadable(
+      'This is an old XLS file, or has a password. Save it as plain XLSX or CSV.',
+    );
+  }
+  // Other formats' marks are so short that a text may begin with one by chance.
+  if (/pdf|png|jpeg|webp|document|gzip|apple/.test(mime)) {
+    throw new Unreadable(`${OTHER_FORMAT} Its format is ${ext?.toUpperCase()}.`);
+  }
+  return 'csv';
+}
+
+/**
+ * A file's sheets, as text, without the empty ones. Another process reads it, so that no file can
+ * hold up a check-in or use up the server's memory.
+ */
+export async function readSheets(kind: ImportKind, path: string): Promise<Sheet[]> {
+  const args = [kind, await formatOf(path), path, String(MAX_ROWS)];
+  const reader = fork(READER, args, { execArgv, stdio: 'ignore', timeout: 1.5 * MINUTE });
+  const sheets = new Map<string, SheetRow[]>();
+  await new Promise<void>((resolve, reject) => {
+    reader.on('message', (message: ReaderMessage) => {
+      if ('refusal' in message) return reject(new Unreadable(message.refusal, message.tooLarge));
+      const { name, rows } = message.part;
+      if (!sheets.get(name)?.push(...rows) && rows.length > 0) sheets.set(name, rows);
+      if (message.last) resolve();
+    });
+    reader.on('error', reject).on('close', (code, signal) => {
+      const tooMuch = 'The file takes too long or too much memory to read. Save one sheet as CSV.';
+      reject(signal ? new Unreadable(tooMuch, true) : new Error(`The reader ended with ${code}.`));
+    });
+  });
+  if (sheets.size === 0) throw new Unreadable('The file is empty.');
+  return [...sheets].map(([name, rows]) => ({ name, rows }));
+}

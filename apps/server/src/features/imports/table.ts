@@ -1,0 +1,110 @@
+import {
+  IMPORT_FIELDS,
+  REPEATABLE_IMPORT_FIELDS,
+  type ImportChoices,
+  type ImportField,
+  type ImportKind,
+} from '@safety/contract';
+import { invalid } from '../../core/http/refusals';
+import type { Grid } from './find-table';
+import { Unclear } from './question';
+import type { SheetRow } from './sheets/header-row';
+import { recognise } from './sheets/headings';
+import { Unreadable } from './sheets/unreadable';
+
+export interface Column {
+  index: number;
+  letter: string;
+  heading: string;
+  field: ImportField;
+  /** The admin or the heading has had the last word on what it holds. */
+  fixed: boolean;
+}
+
+/** Ends the heading of a column that an export gives for information only. */
+export const NOT_IMPORTED = '(not imported)';
+const SAMPLED_ROWS = 500;
+
+export function letterOf(index: number): string {
+  const last = String.fromCharCode(65 + (index % 26));
+  return index < 26 ? last : letterOf(Math.floor(index / 26) - 1) + last;
+}
+
+/** A sheet's rows, with what each column holds. */
+export class Table {
+  readonly columns: Column[];
+
+  constructor(
+    kind: ImportKind,
+    readonly grid: Grid,
+    chosen: ImportChoices['columns'] = {},
+  ) {
+    const width = grid.rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+    const length = Math.max(grid.headings.length, Math.min(width, grid.span));
+    this.columns = Array.from({ length }, (_, index) => {
+      const heading = (grid.headings[index] ?? '').replace(/\s+/g, ' ');
+      const fixed = heading.toLowerCase().endsWith(NOT_IMPORTED);
+      const field = kind === 'assets' && heading && !fixed ? 'extra' : 'ignored';
+      return { index, letter: letterOf(index), heading, field, fixed };
+    });
+
+    for (const [letter, field] of Object.entries(chosen)) {
+      const column = this.columns.find((candidate) => candidate.letter === letter);
+      const refuse = (problem: string): Error => invalid({ [`columns.${letter}`]: problem });
+      if (!column) throw refuse('The file has no such column.');
+      if (!IMPORT_FIELDS[kind].some((known) => known === field)) {
+        throw refuse(`This is not a field of ${kind}.`);
+      }
+      if (!REPEATABLE_IMPORT_FIELDS.includes(field) && this.column(field)) {
+        throw refuse('Another column has been given this field.');
+      }
+      Object.assign(column, { field, fixed: true });
+    }
+
+    const named = this.open().flatMap((column) => {
+      const found = recognise(kind, column.heading);
+      return found ? { column, ...found } : [];
+    });
+    for (const { column, field } of named.sort((a, b) => a.rank - b.rank)) {
+      if (!this.column(field)) column.field = field;
+    }
+  }
+
+  /** The column of the first of these fields that has one. */
+  column(...fields: ImportField[]): Column | undefined {
+    for (const field of fields) {
+      for (const column of this.columns) if (column.field === field) return column;
+    }
+    return undefined;
+  }
+
+  /** The columns that may still be given a field. */
+  open(): Column[] {
+    return this.columns.filter(
+      ({ field, fixed }) => !fixed && REPEATABLE_IMPORT_FIELDS.includes(field),
+    );
+  }
+
+  text({ cells }: SheetRow, field: ImportField): string {
+    const column = this.column(field);
+    return (column && cells[column.index]) ?? '';
+  }
+
+  /** Some of a column's cells that are not empty. */
+  sample({ index }: Column): string[] {
+    return this.grid.rows.slice(0, SAMPLED_ROWS).flatMap(({ cells }) => cells[index] || []);
+  }
+
+  /** Asks which column holds a field that no heading names. */
+  askFor(field: ImportField, what: string, orNone?: string): never {
+    const open = this.open();
+    if (open.length === 0) throw new Unreadable(`The file has no column for ${what}.`);
+    const options = open.map((column) => ({
+      label: `${column.letter}: ${column.heading || (this.sample(column)[0] ?? '')}`,
+      answer: { columns: { [column.letter]: field } },
+    }));
+    const none = Object.fromEntries(open.map(({ letter }) => [letter, 'ignored'] as const));
+    if (orNone) options.push({ label: orNone, answer: { columns: none } });
+    throw new Unclear({ id: 'columns', message: `Which column has ${what}?`, options });
+  }
+}
