@@ -9,4 +9,5 @@ export * from './qualifications';
 export * from './text/search';
 export * from './time/calendar';
 export * from './time/instants';
+export * from './time/start-of-day';
 export * from './training';

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { countsNow, dutiesOf, tallyDuties } from './duties';
+import { startOfDay } from '../time/start-of-day';
+import { dutiesOf, tallyDuties } from './duties';
+import { owedForms } from './owed';
 import { periodOn, periodsDueIn, periodsUpTo } from './periods';
 
 // 1 March 2027 is a Monday.
@@ -76,13 +78,49 @@ test.each([
   expect([due, done + missed + open]).toEqual([duties.length, duties.length]);
 });
 
-test("a form counts by the organization's calendar, and for a one-off only after the asking", () => {
-  const counts = (repeat, submittedAt) => {
-    const asked = schedule(repeat, { assignedAt: '2027-03-03T20:00:00.000Z' });
-    return countsNow(asked, periodOn(asked, march(4)), submittedAt, 'America/Vancouver');
+const assigned = (repeat, more = {}) =>
+  schedule(repeat, { templateId: 'a', assignedAt: '2027-03-03T20:00:00.000Z', ...more });
+const owed = (onDevice, day = 4) =>
+  owedForms({ synced: [], queued: [], ...onDevice }, march(day), 'America/Los_Angeles');
+
+test.each([
+  ['daily', '2027-03-04T07:59:59.999Z', false],
+  ['daily', '2027-03-04T08:00:00.000Z', true],
+  ['weekly', '2027-03-01T20:00:00.000Z', true],
+  ['once', '2027-03-03T19:59:00.000Z', false],
+  ['once', '2027-03-03T20:01:00.000Z', true],
+])('on a device, a %s form submitted at %s counts: %s', (repeat, submittedAt, counts) => {
+  const form = { templateId: 'a', submittedAt };
+  const left = counts ? 0 : 1;
+  expect(owed({ assigned: [assigned(repeat, { lastSubmittedAt: submittedAt })] })).toHaveLength(
+    left,
+  );
+  expect(owed({ assigned: [assigned(repeat)], synced: [form] })).toHaveLength(left);
+  expect(owed({ assigned: [assigned(repeat)], queued: [form] })[0].queued).toBe(
+    counts ? form : undefined,
+  );
+});
+
+test('a form assigned twice is listed once, and is owed again the next day with no pull', () => {
+  const queued = { templateId: 'a', submittedAt: '2027-03-04T20:00:00.000Z' };
+  const onDevice = {
+    assigned: [assigned('weekly'), assigned('daily'), assigned('once', { templateId: 'b' })],
+    queued: [queued],
   };
-  expect(counts('daily', '2027-03-04T07:59:59.999Z')).toBe(false);
-  expect(counts('daily', '2027-03-04T08:00:00.000Z')).toBe(true);
-  expect(counts('once', '2027-03-03T19:59:00.000Z')).toBe(false);
-  expect(counts('once', '2027-03-03T20:01:00.000Z')).toBe(true);
+  expect(owed(onDevice)).toMatchObject([{ templateId: 'b' }, { templateId: 'a', queued }]);
+  expect(owed(onDevice, 5)).toMatchObject([
+    { dueOn: march(5), queued: undefined },
+    { templateId: 'b' },
+  ]);
+});
+
+test.each([
+  ['America/Los_Angeles', '2020-03-08', '2020-03-08T08:00'],
+  ['America/Los_Angeles', '2020-03-09', '2020-03-09T07:00'],
+  ['Asia/Kathmandu', '2020-03-08', '2020-03-07T18:15'],
+  ['Pacific/Kiritimati', '2020-03-08', '2020-03-07T10:00'],
+  // This day had no midnight.
+  ['America/Sao_Paulo', '2018-11-04', '2018-11-04T03:00'],
+])('in %s, %s begins at %s', (timeZone, date, instant) => {
+  expect(startOfDay(timeZone, date)).toBe(`${instant}:00.000Z`);
 });

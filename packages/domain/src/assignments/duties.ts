@@ -1,5 +1,4 @@
-import { dateIn, type CalendarDate } from '../time/calendar';
-import type { Instant } from '../time/instants';
+import type { CalendarDate } from '../time/calendar';
 import type { Period, Schedule } from './periods';
 
 /** A stretch of days during which an assignment applied to a person. */
@@ -65,15 +64,4 @@ export function tallyDuties(
   const sum = { ...tally, due: tally.due + duties.length };
   for (const { state } of duties) sum[state]++;
   return sum;
-}
-
-/** Whether a form counts for the running period. One asked for once must come after the asking. */
-export function countsNow(
-  { repeat, assignedAt }: Schedule & { assignedAt: Instant },
-  running: Period,
-  submittedAt: Instant,
-  timeZone: string,
-): boolean {
-  if (repeat === 'once') return submittedAt >= assignedAt;
-  return dateIn(timeZone, submittedAt) >= running.start;
 }

@@ -1,2 +1,3 @@
 export * from './duties';
+export * from './owed';
 export * from './periods';

@@ -5,26 +5,26 @@ import type { ComponentProps, ReactNode } from 'react';
 import { SyncBadge, useToday } from '../../core';
 import { Badge, formatDate, List, Section, type RowContent } from '../../ui';
 import { newFormHref, submissionHref } from '../submissions';
-import { useOwedForms, type OwedForm } from './data';
+import { useFormsToDo, type FormToDo } from './data';
 import { useStrings } from './strings';
 
 /** For Home: what is assigned to this person, until it is done and has synced. */
 export function AssignedForms(): ReactNode {
   const t = useStrings();
   const today = useToday();
-  const data = useOwedForms();
+  const data = useFormsToDo();
   if (!data?.length) return null;
 
-  function statusOf({ dueOn, entry }: OwedForm): ComponentProps<typeof Badge> {
+  function statusOf({ dueOn, queued }: FormToDo): ComponentProps<typeof Badge> {
     const date = formatDate(dueOn);
-    if (entry) return { label: t('done'), icon: CircleCheck, tone: 'valid' };
+    if (queued) return { label: t('done'), icon: CircleCheck, tone: 'valid' };
     if (dueOn === today) return { label: t('dueToday'), icon: CalendarClock, tone: 'warning' };
     if (dueOn > today) return { label: t('dueBy', { date }), icon: CalendarClock, tone: 'primary' };
     return { label: t('overdueSince', { date }), icon: CircleAlert, tone: 'danger' };
   }
 
-  function rowOf(form: OwedForm): RowContent {
-    const { id, title, repeat, entry } = form;
+  function rowOf(form: FormToDo): RowContent {
+    const { id, title, repeat, queued } = form;
     const status = statusOf(form);
     return {
       title,
@@ -33,10 +33,10 @@ export function AssignedForms(): ReactNode {
       badges: (
         <>
           <Badge {...status} />
-          {entry && <SyncBadge entry={entry} />}
+          {queued && <SyncBadge entry={queued.entry} />}
         </>
       ),
-      href: entry ? submissionHref(entry.record) : newFormHref(id),
+      href: queued ? submissionHref(queued.id) : newFormHref(id),
     };
   }
 

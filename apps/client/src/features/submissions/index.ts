@@ -1,4 +1,4 @@
 export { newFormHref, submissionHref } from './addresses';
-export { useSyncedForms, useUnsentForms } from './data';
+export { useSyncedForms, useUnsentForms, type SentForm } from './data';
 export { DraftsToContinue, FailedSubmissions } from './sections';
 export { FormsToFillIn, StartFormButton } from './start-form';

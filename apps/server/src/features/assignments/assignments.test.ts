@@ -3,6 +3,7 @@ import {
   assignedFormsFeed,
   deleteTeam,
   endAssignment,
+  fileTemplate,
   getAssignmentTotals,
   listAssignees,
   listAssignmentPeriods,
@@ -154,6 +155,39 @@ test('it counts for everyone who signed on, and their devices hear of it', async
   expect(await refusal(supervisor.call(endAssignment, { params: assignment }))).toMatchObject({
     status: 403,
   });
+});
+
+test('nothing is due while the form is retired, or after the end', async ({
+  server,
+  org,
+  form,
+}) => {
+  const { admin, supervisor, worker } = org;
+  const assignment = await assign(supervisor, form, { userIds: [worker.id] });
+  const workerHas = await openPuller(server, worker);
+  const retire = (retired) => admin.call(fileTemplate, { params: form, body: { retired } });
+  server.clock.set(noon(3));
+  await retire(true);
+  expect(await workerHas(assignedFormsFeed)).toEqual([]);
+  expect((await refusal(assign(supervisor, form, { userIds: [worker.id] }))).fields).toHaveProperty(
+    'templateId',
+  );
+  server.clock.set(noon(4));
+  await retire(false);
+  expect(await workerHas(assignedFormsFeed)).toHaveLength(1);
+
+  for (const day of [5, 6]) {
+    server.clock.set(noon(day));
+    await submit(worker, form, {}, on(day));
+    expect(await supervisor.call(endAssignment, { params: assignment })).toMatchObject({
+      endedOn: march(5),
+    });
+  }
+  expect(await workerHas(assignedFormsFeed)).toEqual([]);
+  expect(await figures(supervisor, assignment)).toBe('5: 1/1, 4: 0/1, 3: 0/0, 2: 0/1');
+  expect(
+    await server.sql('select action from history where record_id = $1 order by id', assignment.id),
+  ).toEqual([{ action: 'created' }, { action: 'ended' }]);
 });
 
 test('a one-off needs a form made after it, and stays current until that comes', async ({

@@ -1,5 +1,13 @@
 import type { Assignment, PersonDuty } from '@safety/contract';
-import { dutiesOf, type Assignee, type Duty, type Period } from '@safety/domain';
+import {
+  addDays,
+  daysBetween,
+  dutiesOf,
+  startOfDay,
+  type Assignee,
+  type Duty,
+  type Period,
+} from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../core/context';
 import { isAnyOf, jsonb } from '../../core/database/sql';
@@ -29,17 +37,24 @@ export async function readDuties(
   onlyUserIds?: readonly string[],
 ): Promise<Owed[]> {
   const { db, orgId, caller } = context;
+  const today = todayOf(context);
   const ranges = asked.flatMap(({ assignment: { id, repeat }, periods }, place) => {
     const [first, last] = [periods.at(-1)?.start, periods[0]?.end];
-    return first ? { place, id, first, last: repeat === 'once' ? 'infinity' : last } : [];
+    return first ? { place, id, first, last: repeat === 'once' ? today : last } : [];
   });
+  const [dayOne = today] = ranges.map(({ first }) => first).sort();
+  const dayStarts = Array.from({ length: daysBetween(dayOne, today) + 1 }, (_, n) =>
+    startOfDay(caller.timeZone, addDays(dayOne, n)),
+  );
+  const [starts, dayZero] = [sql`(${dayStarts}::timestamptz[])`, sql`${addDays(dayOne, -1)}::date`];
+
   const { rows } = await sql<Assignee & Person & { place: number }>`
     select asked.place, s.user_id, s.stints, (select name from users where id = s.user_id),
       to_json(array(
-        select distinct (c.submitted_at at time zone ${caller.timeZone})::date
+        select distinct ${dayZero} + width_bucket(c.submitted_at, ${starts})
         from ${creditsOfStint}
-          and c.submitted_at >= asked.first::timestamp at time zone ${caller.timeZone}
-          and c.submitted_at < (asked.last + 1)::timestamp at time zone ${caller.timeZone}
+          and c.submitted_at >= ${starts}[asked.first - ${dayZero}]
+          and c.submitted_at < coalesce(${starts}[asked.last + 1 - ${dayZero}], 'infinity')
         order by 1
       )) as days
     from jsonb_to_recordset(${jsonb(ranges)}) as asked (place int, id uuid, first date, last date)
@@ -54,7 +69,6 @@ export async function readDuties(
       group by s.user_id
     ) s`.execute(db);
 
-  const today = todayOf(context);
   return rows.map(({ place, userId, name, ...assignee }) => {
     const { assignment, periods } = asked[place] as Asked;
     const duties = dutiesOf(assignment, periods, assignee, today);
@@ -68,24 +82,28 @@ export async function withSubmissions(
   assignmentId: string,
   duties: readonly (Duty & Person)[],
 ): Promise<PersonDuty[]> {
+  const days = duties.flatMap(({ userId, doneOn }, place) => {
+    if (!doneOn) return [];
+    const [opens, closes] = [0, 1].map((n) => startOfDay(caller.timeZone, addDays(doneOn, n)));
+    return { place, user_id: userId, opens, closes };
+  });
   const readable = isReadable(caller, 'c.submitterId');
   const { rows } = await sql<NonNullable<PersonDuty['submission']> & { place: number }>`
     select s.place, done.*
-    from unnest(
-      ${duties.map(({ userId }) => userId)}::uuid[], ${duties.map(({ doneOn }) => doneOn)}::date[]
-    ) with ordinality as s (user_id, day, place)
+    from jsonb_to_recordset(${jsonb(days)})
+      as s (place int, user_id uuid, opens timestamptz, closes timestamptz)
     join assignments a on (a.org_id, a.id) = (${orgId}, ${assignmentId})
     cross join lateral (
       select * from (
         select case when ${readable} then c.submission_id end as id,
           c.submitter_id as user_id, c.submitted_at
         from ${creditsOfStint}
-          and (c.submitted_at at time zone ${caller.timeZone})::date = s.day
+          and c.submitted_at >= s.opens and c.submitted_at < s.closes
       ) forms order by id is null, submitted_at limit 1
     ) done`.execute(db);
   return duties.map((duty, index) => ({
     ...duty,
     id: `${duty.userId} ${duty.period.start} ${duty.state}`,
-    submission: rows.find(({ place }) => place === index + 1) ?? null,
+    submission: rows.find(({ place }) => place === index) ?? null,
   }));
 }

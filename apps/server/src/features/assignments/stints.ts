@@ -1,3 +1,4 @@
+import { dateIn } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
@@ -13,15 +14,19 @@ export async function redrawStints(
   onlyUserId: string | null = null,
 ): Promise<void> {
   const { db, orgId, now } = context;
+  const { timeZone } = await db
+    .selectFrom('organizations')
+    .select('timeZone')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
   const concerned = onlyUserId ? sql`user_id = ${onlyUserId}` : sql`true`;
   // Changes to people and teams take the same turn, so neither misses the other.
   await takeTurn(context, 'people');
   await sql`
     with chosen as (
-      select a.*, t.retired, (${now}::timestamptz at time zone o.time_zone)::date as today
+      select a.*, t.retired, ${dateIn(timeZone, now)}::date as today
       from assignments a
       join templates t on (t.org_id, t.id) = (a.org_id, a.template_id)
-      join organizations o on o.id = a.org_id
       where a.org_id = ${orgId} and ${chosen}
     ), wanted as (
       select a.id as assignment_id, user_id, team_id

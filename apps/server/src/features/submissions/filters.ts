@@ -1,6 +1,6 @@
 import type { SubmissionFilters, SubmissionSummary } from '@safety/contract';
-import { addDays, type CalendarDate, type Instant } from '@safety/domain';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { addDays, startOfDay } from '@safety/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import type { CallerContext } from '../../core/context';
 import type { DB } from '../../core/database/tables';
 import { readableSummaries } from './queries';
@@ -10,13 +10,12 @@ export function filterSubmissions(
   context: CallerContext,
   { templateId, userId, siteId, from, to }: SubmissionFilters,
 ): SelectQueryBuilder<DB, 'submissions', SubmissionSummary> {
-  const startOf = (day: CalendarDate): RawBuilder<Instant> =>
-    sql`${day}::timestamp at time zone ${context.caller.timeZone}`;
+  const { timeZone } = context.caller;
   let chosen = readableSummaries(context);
   if (templateId) chosen = chosen.where('templateId', '=', templateId);
   if (userId) chosen = chosen.where('userId', '=', userId);
   if (siteId) chosen = chosen.where('siteId', '=', siteId);
-  if (from) chosen = chosen.where('submittedAt', '>=', startOf(from));
-  if (to) chosen = chosen.where('submittedAt', '<', startOf(addDays(to, 1)));
+  if (from) chosen = chosen.where('submittedAt', '>=', startOfDay(timeZone, from));
+  if (to) chosen = chosen.where('submittedAt', '<', startOfDay(timeZone, addDays(to, 1)));
   return chosen;
 }

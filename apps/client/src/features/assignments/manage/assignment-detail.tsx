@@ -36,7 +36,7 @@ function EndButton({ id }: { id: string }): ReactNode {
     toast(t('hasEnded'));
   }
 
-  return <Button grow variant="caution" label={t('end')} icon={CalendarX} onPress={end} />;
+  return <Button variant="caution" label={t('end')} icon={CalendarX} onPress={end} />;
 }
 
 function Summary({ assignment }: { assignment: AssignmentProgress }): ReactNode {
@@ -74,11 +74,7 @@ export function AssignmentDetail({ id }: { id: string }): ReactNode {
   const { data } = source;
   const mayEnd = data?.endedOn === null && (me.role === 'admin' || data.assignedBy === me.id);
   return (
-    <Screen
-      title={data?.title ?? t('assignment')}
-      parent={ASSIGNMENTS}
-      actions={mayEnd && <EndButton id={id} />}
-    >
+    <Screen title={data?.title ?? t('assignment')} parent={ASSIGNMENTS}>
       <Loaded source={source}>
         {(assignment) => (
           <>
@@ -87,6 +83,7 @@ export function AssignmentDetail({ id }: { id: string }): ReactNode {
             )}
             <Summary assignment={assignment} />
             <Breakdown assignment={assignment} />
+            {mayEnd && <EndButton id={id} />}
           </>
         )}
       </Loaded>

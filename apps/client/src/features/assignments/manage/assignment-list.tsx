@@ -28,12 +28,14 @@ function Assignments({ status }: { status: Status }): ReactNode {
 
   function standing(one: AssignmentProgress): ReactNode {
     const tally = liveTally(one);
+    const overdue = tally?.missed ? t('overdueCount', { count: tally.missed }) : undefined;
+    const remark = one.repeat === 'once' ? overdue : tally && wording.period(one, tally.period);
     return (
       <>
         <AssignmentStatus of={one} />
-        {tally && one.repeat !== 'once' && (
+        {remark !== undefined && (
           <Text variant="small" color="muted">
-            {wording.period(one, tally.period)}
+            {remark}
           </Text>
         )}
       </>

@@ -47,6 +47,7 @@ export const useManageStrings = defineStrings('manage-assignments', {
     nothingDue: 'Nothing due',
     tally: '{{done}} of {{due}} done',
     missedCount: '{{count}} missed',
+    overdueCount: '{{count}} overdue',
     ended: 'Ended',
     retired: 'Form retired',
     retiredMessage:

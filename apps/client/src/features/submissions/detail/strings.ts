@@ -4,9 +4,9 @@ export const useDetailStrings = defineStrings('submission-detail', {
   en: {
     submittedBy: 'Submitted by',
     site: 'Site',
-    started: 'Started, device time',
-    submitted: 'Submitted, device time',
-    received: 'Received, server time',
+    started: 'Started (device)',
+    submitted: 'Submitted (device)',
+    received: 'Received (server)',
     openAsset: 'Open the asset',
     failedChecks_one: '{{count}} check failed',
     failedChecks_other: '{{count}} checks failed',
