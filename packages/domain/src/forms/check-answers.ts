@@ -11,6 +11,7 @@ export const TOO_MANY_ATTACHMENTS: Problem = {
 };
 /** Groups could otherwise make a small request's refusal run to megabytes. */
 const MAX_PROBLEMS = 1000;
+export const MAX_SIGNATURES = 1000;
 
 export interface FormContent {
   values: FormValues;
@@ -55,6 +56,10 @@ export function checkAnswers(
   }
   if (countAttachments(form, { values, attachments }) > MAX_ATTACHMENTS) {
     problems.push(['attachments', TOO_MANY_ATTACHMENTS]);
+  }
+  if (imagesIn(form, values, 'signature').size > MAX_SIGNATURES) {
+    const message = 'A form takes at most {{max}} signatures.';
+    problems.push(['values', { message, values: { max: MAX_SIGNATURES } }]);
   }
   return problems.length > 0 ? { problems: Object.fromEntries(problems) } : { values };
 }

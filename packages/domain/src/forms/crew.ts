@@ -3,7 +3,7 @@ import type { CompiledForm } from './compile';
 import type { FieldDef, FormValues, Signer } from './field';
 import { isAnswered, rowsOf, signersOf } from './values';
 
-function mapSigners(
+export function mapSigners(
   { fields }: CompiledForm,
   values: FormValues,
   change: (signer: Signer) => Signer,

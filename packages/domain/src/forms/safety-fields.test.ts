@@ -143,6 +143,15 @@ test("a Fail's photo counts toward the ten attachments; a hidden photo and a cre
   ).toEqual(['attachments']);
 });
 
+test.for([
+  [5, []],
+  [6, ['values']],
+])('%d signatures in each of 200 rows is refused at %j', ([length, paths]) => {
+  const columns = Array.from({ length }, (_, n) => field(`s${n}`, 'signature'));
+  const x = Array(200).fill(Object.fromEntries(columns.map(({ key }) => [key, MARK])));
+  expect(Object.keys(checkOne('group', { fields: columns }, x).problems ?? {})).toEqual(paths);
+});
+
 test("the collector, the names and the latest time are the server's", () => {
   const until = '2027-03-01T10:00:00.000Z';
   const crew = [

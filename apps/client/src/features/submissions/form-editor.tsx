@@ -1,4 +1,5 @@
 import { MAX_JSON_BYTES } from '@safety/contract';
+import { MAX_SIGNATURES } from '@safety/domain';
 import { NotSaved } from '@safety/sync';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
@@ -89,7 +90,10 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
         <Notice
           tone="danger"
           title={t('tooLarge')}
-          message={t('tooLargeMessage', { size: formatSize(MAX_JSON_BYTES) })}
+          message={t('tooLargeMessage', {
+            size: formatSize(MAX_JSON_BYTES),
+            signatures: MAX_SIGNATURES,
+          })}
         />
       )
     );

@@ -28,7 +28,7 @@ export const useStrings = defineStrings('submissions', {
     site: 'Site',
     tooLarge: 'This form is too long to send',
     tooLargeMessage:
-      'Its answers come to more than {{size}} of text. It is still a draft: shorten the longest answers, or move some rows to a second form.',
+      'A form holds {{size}} of text and {{signatures}} signatures. This one is still a draft: shorten the longest answers, or move some rows to a second form.',
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved on this device.',
     submit: 'Submit',

@@ -9,13 +9,31 @@ import { keptInMemory } from './form-memory';
 const NO_FIELDS: CompiledForm = { fields: new Map(), steps: new Map() };
 const files: FormFiles = {};
 
-/** Leaves out each field that has a problem, and then those that needed it. */
+/** Leaves out each condition that is wrong, and each field or column with any other problem. */
+function withoutFaults(
+  fields: readonly FieldDef[],
+  faults: Map<string, string>,
+  at = 'fields',
+): FieldDef[] {
+  return fields.flatMap((field, index) => {
+    const path = `${at}.${index}`;
+    const fault = faults.get(path);
+    if (fault) return fault === 'showIf' ? { ...field, showIf: null } : [];
+    return field.type === 'group'
+      ? { ...field, fields: withoutFaults(field.fields ?? [], faults, `${path}.fields`) }
+      : field;
+  });
+}
+
 function compileSoundFields(fields: readonly FieldDef[]): CompiledForm {
   const { form, problems } = compileForm(fields);
   if (form) return form;
-  const faulty = new Set(Object.keys(problems).map((path) => Number(path.split('.')[1])));
-  const sound = fields.filter((_, index) => !faulty.has(index));
-  return sound.length < fields.length ? compileSoundFields(sound) : NO_FIELDS;
+  if (problems.fields) return NO_FIELDS;
+  const faults = Object.keys(problems).map((path): [string, string] => {
+    const dot = path.lastIndexOf('.');
+    return [path.slice(0, dot), path.slice(dot + 1)];
+  });
+  return compileSoundFields(withoutFaults(fields, new Map(faults)));
 }
 
 const shapeOf = (field?: FieldDef): string =>

@@ -1,7 +1,74 @@
+import {
+  imagesIn,
+  mapSigners,
+  signersIn,
+  type CompiledForm,
+  type FormValues,
+} from '@safety/domain';
 import { sql } from 'kysely';
+import type { OrgContext } from '../../core/context';
+import { jsonb } from '../../core/database/sql';
 import type { Feature } from '../../core/feature';
 import { eraseAttachments } from '../../core/files/erase-files';
+import { ANONYMOUS_NAME } from '../people';
+import { publishedForm } from '../templates';
 import { submissionFiles } from './queries';
+
+/** A signature field does not say whose it is, so it is taken for the submitter's. */
+function signaturesOf(
+  userId: string,
+  form: CompiledForm,
+  values: FormValues,
+  submitter: string,
+): string[] {
+  const signers = new Map(signersIn(form, values).map((signer) => [signer.signature, signer]));
+  return [...imagesIn(form, values, 'signature').values()].filter(
+    (key) => (signers.get(key) ?? { userId: submitter }).userId === userId,
+  );
+}
+
+// A signature spells out a name. Its key stays among the answers, to show that the form was signed.
+async function eraseSignatures(context: OrgContext, userId: string): Promise<void> {
+  const { db, orgId } = context;
+  const rows = await db
+    .selectFrom('submissions')
+    .select([
+      'id',
+      'userId',
+      'templateId',
+      'templateVersion',
+      sql<FormValues>`answers`.as('values'),
+    ])
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`(user_id = ${userId} or signer_ids @> array[${userId}::uuid])`)
+    // Two people on one crew may be erased at the same time.
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  const keys: string[] = [];
+  const renamed: { id: string; answers: FormValues }[] = [];
+  for (const { id, templateId, templateVersion, values, userId: submitter } of rows) {
+    const { form } = (await publishedForm(context, templateId, templateVersion)) ?? {};
+    if (!form) throw new Error(`Submission ${id} has no template version.`);
+    keys.push(...signaturesOf(userId, form, values, submitter));
+    if (!signersIn(form, values).some((signer) => signer.userId === userId)) continue;
+    const answers = mapSigners(form, values, (signer) =>
+      signer.userId === userId ? { ...signer, name: ANONYMOUS_NAME } : signer,
+    );
+    renamed.push({ id, answers });
+  }
+  await sql`
+    update submissions s set answers = given.answers, xid = pg_current_xact_id()
+    from jsonb_to_recordset(${jsonb(renamed)}) as given(id uuid, answers jsonb)
+    where s.org_id = ${orgId} and s.id = given.id`.execute(db);
+  await eraseAttachments(
+    context,
+    submissionFiles,
+    rows.map(({ id }) => id),
+    keys,
+  );
+}
 
 export const erase: Feature['erase'] = {
   formDefaults: ({ db, orgId }, { userId }) =>
@@ -10,19 +77,7 @@ export const erase: Feature['erase'] = {
       .where((eb) => eb.and({ orgId, userId }))
       .execute(),
 
-  // A signature spells out a name. Its key stays among the answers, to show that the form was signed.
   async submissions(context, { userId, records }) {
-    if (records === 'named') return;
-    const { rows } = await sql<{ id: string; key: string }>`
-      select s.id, s.answers ->> field.key as key
-      from submissions s
-      join template_versions v
-        on (v.org_id, v.template_id, v.version) = (s.org_id, s.template_id, s.template_version)
-      join jsonb_to_recordset(v.fields) as field(key text, type text)
-        on field.type = 'signature' and s.answers ? field.key
-      where s.org_id = ${context.orgId} and s.user_id = ${userId}`.execute(context.db);
-    const keys = rows.map(({ key }) => key);
-    const signed = rows.map(({ id }) => id);
-    await eraseAttachments(context, submissionFiles, signed, keys);
+    if (records === 'anonymous') await eraseSignatures(context, userId);
   },
 };

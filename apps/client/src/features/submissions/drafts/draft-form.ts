@@ -73,7 +73,7 @@ export class DraftForm extends FormState<Draft> {
   private prepare(): QueuedForm | undefined {
     const { draft, sync } = this.keeper;
     const { values, problems } = checkAnswers(this.form, draft, this.decimalMark);
-    this.tooLarge = false;
+    this.tooLarge = problems?.values !== undefined;
     if (problems) return void this.showProblems(Object.keys(problems)[0] ?? '');
     const { id, templateId, templateVersion, assetId, siteId, attachments, createdAt } = draft;
     const sent = { id, templateId, templateVersion, assetId, siteId, attachments, createdAt };
