@@ -41,6 +41,8 @@ export interface FieldProps {
   about?: string;
   hint?: string;
   error?: string;
+  /** Puts the hint and error above the control: for one that is tall, or that needs them read first. */
+  notesFirst?: boolean;
   /** Marks whichever is the exception on this form. */
   mark?: 'required' | 'optional';
   /** Each new number above 0 scrolls the screen to this field. */
@@ -99,6 +101,7 @@ export function Field({
   about,
   hint,
   error,
+  notesFirst,
   mark,
   attention,
   unlabelled,
@@ -107,6 +110,25 @@ export function Field({
   const t = useStrings();
   const notesId = useId();
   const hasNotes = Boolean(error) || Boolean(hint);
+  const notes = hasNotes && (
+    <View id={notesId} style={{ gap: space.xs }}>
+      {error ? (
+        <View role="alert" aria-live="polite">
+          <Row gap="sm" align="flex-start">
+            <Icon glyph={CircleAlert} color="danger" size={18} />
+            <Text variant="label" color="danger">
+              {error}
+            </Text>
+          </Row>
+        </View>
+      ) : null}
+      {hint ? (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
 
   return (
     <Revealed on={attention}>
@@ -122,30 +144,13 @@ export function Field({
           )}
         </Row>
       )}
+      {notesFirst && notes}
       {children({
         'aria-label': about ? `${label} (${about})` : label,
         'aria-invalid': Boolean(error),
         'aria-describedby': hasNotes ? notesId : undefined,
       })}
-      {hasNotes && (
-        <View id={notesId} style={{ gap: space.xs }}>
-          {error ? (
-            <View role="alert" aria-live="polite">
-              <Row gap="sm" align="flex-start">
-                <Icon glyph={CircleAlert} color="danger" size={18} />
-                <Text variant="label" color="danger">
-                  {error}
-                </Text>
-              </Row>
-            </View>
-          ) : null}
-          {hint ? (
-            <Text variant="small" color="muted">
-              {hint}
-            </Text>
-          ) : null}
-        </View>
-      )}
+      {!notesFirst && notes}
     </Revealed>
   );
 }

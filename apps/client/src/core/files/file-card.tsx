@@ -40,28 +40,34 @@ export function FileCard({ fileKey, href, onRemove }: Props): ReactNode {
 
   return (
     <Card>
-      <Row>
-        {isImage ? (
-          <Thumbnail uri={file?.uri} />
-        ) : (
-          <Icon glyph={FileText} color="primary" size={32} />
-        )}
-        <Column gap="none" grow>
-          <Text variant="strong">{name}</Text>
-          {file && (
-            <Text variant="stamp" color="muted">
-              {formatSize(file.size)}
-            </Text>
+      <Row justify="space-between" gap="sm" wrap>
+        <Row>
+          {isImage ? (
+            <Thumbnail uri={file?.uri} />
+          ) : (
+            <Icon glyph={FileText} color="primary" size={32} />
           )}
-          {error ? (
-            <Text variant="small" color="muted">
-              {t('notOnDevice')}
-            </Text>
-          ) : null}
-        </Column>
-        {href !== undefined && <Button label={t('view')} href={href} />}
-        {onRemove && <IconButton label={t('removeFile', { name })} icon={Trash} onPress={remove} />}
+          <Column gap="none">
+            <Text variant="strong">{name}</Text>
+            {file && (
+              <Text variant="stamp" color="muted">
+                {formatSize(file.size)}
+              </Text>
+            )}
+          </Column>
+        </Row>
+        <Row gap="xs">
+          {href !== undefined && <Button label={t('view')} href={href} />}
+          {onRemove && (
+            <IconButton label={t('removeFile', { name })} icon={Trash} onPress={remove} />
+          )}
+        </Row>
       </Row>
+      {error ? (
+        <Text variant="small" color="muted">
+          {t('notOnDevice')}
+        </Text>
+      ) : null}
     </Card>
   );
 }

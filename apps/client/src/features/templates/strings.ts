@@ -22,7 +22,6 @@ export const useStrings = defineStrings('templates', {
     na: 'N/A',
     critical: 'Critical',
     criticalHint: 'Critical item.',
-    clearCheckQuestion: 'Clear this check?',
     whatIsWrong: 'What is wrong?',
     photoOfIt: 'Photo of the problem',
 

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { FileCard, FileField } from '../../../core';
-import { Badge, Card, Choice, Column, Row, Text, TextField, useConfirm } from '../../../ui';
+import { Badge, Card, Choice, Column, Row, Text, TextField } from '../../../ui';
 import { useStrings } from '../strings';
 import type { FieldAnswerProps, FieldInputProps, FieldView } from './field-view';
 
@@ -18,7 +18,6 @@ const LOOKS = {
 
 function CheckInput({ field, path, cell, state, files, input }: FieldInputProps): ReactNode {
   const t = useStrings();
-  const confirm = useConfirm();
   const { onChange, error, attention, hint, ...frame } = input;
   const answer = checkOf(cell.answer);
   const failed = answer?.result === 'fail';
@@ -26,16 +25,6 @@ function CheckInput({ field, path, cell, state, files, input }: FieldInputProps)
   // From the latest answer, since the note may have grown while a photo was on its way.
   const change = (part: Partial<CheckValue>): void =>
     onChange({ result: 'fail', ...checkOf(state.field(path).answer), ...part });
-
-  async function clear(): Promise<void> {
-    const question = {
-      title: t('clearCheckQuestion'),
-      message: t('entryLost'),
-      confirmLabel: t('clear'),
-      destructive: true,
-    };
-    if (![answer?.note, answer?.photo].some(Boolean) || (await confirm(question))) onChange(null);
-  }
 
   return (
     <>
@@ -46,7 +35,7 @@ function CheckInput({ field, path, cell, state, files, input }: FieldInputProps)
         options={CHECK_RESULTS.map((value) => ({ value, label: t(value), look: LOOKS[value] }))}
         value={answer?.result ?? null}
         onChange={(result) => change({ result })}
-        onClear={field.required ? undefined : () => void clear()}
+        notesFirst
       />
       {failed && (
         <Card tone="danger">

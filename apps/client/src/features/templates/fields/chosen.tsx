@@ -31,7 +31,7 @@ export const select: FieldView = {
 
 function SeveralInput(props: FieldInputProps): ReactNode {
   const { field, cell, input } = props;
-  const hint = useLimitsHint(props);
+  const frame = { ...input, hint: useLimitsHint(props), notesFirst: true };
   const options = optionsIn(field);
   const chosen = choicesOf(cell.answer);
   const toggle = (option: string): void =>
@@ -39,10 +39,10 @@ function SeveralInput(props: FieldInputProps): ReactNode {
       (field.options ?? []).filter((one) => chosen.includes(one) !== (one === option)),
     );
   if (options.length <= MOST_TICKS_IN_VIEW) {
-    return <Checkboxes {...input} hint={hint} options={options} value={chosen} onToggle={toggle} />;
+    return <Checkboxes {...frame} options={options} value={chosen} onToggle={toggle} />;
   }
   return (
-    <Field {...input} hint={hint}>
+    <Field {...frame}>
       {(control) => (
         <ControlGroup {...control}>
           <OptionList

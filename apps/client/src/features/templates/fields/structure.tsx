@@ -15,7 +15,7 @@ export const section: FieldView = {
 function GroupInput({ field, cell, state, files, input, drawColumn }: FieldInputProps): ReactNode {
   const t = useStrings();
   const confirm = useConfirm();
-  const { onChange, hint, ...frame } = input;
+  const { onChange, ...frame } = input;
   const { rowCount = 0 } = cell;
   const max = field.max ?? MAX_ROWS;
   const titleOf = (row: number): string => t('row', { label: field.label, number: row + 1 });
@@ -36,10 +36,9 @@ function GroupInput({ field, cell, state, files, input, drawColumn }: FieldInput
   }
 
   return (
-    <Field {...frame}>
+    <Field {...frame} notesFirst>
       {(control) => (
         <ControlGroup {...control}>
-          {hint ? <Text color="muted">{hint}</Text> : null}
           {Array.from({ length: rowCount }, (_, row) => (
             <EntryCard
               key={row}

@@ -33,7 +33,6 @@ export function CrewInput({ field, state, signerBadge, input }: FieldInputProps)
   const crew = { field, state, signerBadge };
   const { signers, max, replace, remove } = useCrew(crew);
   const waiting = signers.filter(({ signature }) => !signature);
-  const { hint, ...frame } = input;
 
   // An answer that Submit would ask for later would cost everyone their signature.
   async function collect(queue: Signer[]): Promise<void> {
@@ -90,10 +89,9 @@ export function CrewInput({ field, state, signerBadge, input }: FieldInputProps)
   }
 
   return (
-    <Field {...frame}>
+    <Field {...input} notesFirst>
       {(control) => (
         <ControlGroup {...control}>
-          {hint ? <Text color="muted">{hint}</Text> : null}
           {signers.length > 0 && <SignOnSheet label={field.label} lines={signers.map(lineOf)} />}
           {waiting.length > 1 && (
             <Button

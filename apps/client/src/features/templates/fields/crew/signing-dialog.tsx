@@ -44,7 +44,11 @@ export function SigningDialog({ queue, close, ...props }: Props): ReactNode {
             <Text variant="eyebrow" color="muted">
               {t('turn', { number: turn + 1, total: queue.length })}
             </Text>
-            {next && <Text color="muted">{t('next', { name: next.name })}</Text>}
+            {next && (
+              <Text variant="small" color="muted" numberOfLines={1}>
+                {t('next', { name: next.name })}
+              </Text>
+            )}
           </Column>
           <Button variant="quiet" label={t('skip')} icon={SkipForward} onPress={passOn} />
         </Row>
