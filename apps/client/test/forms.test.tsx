@@ -1,8 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { outbox } from '@safety/sync';
 import { contents } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { fireEvent, renderRouter, screen, userEvent, waitFor } from 'expo-router/testing-library';
 import Svg from 'react-native-svg';
-import { drafts } from '../src/features/submissions/drafts/stored-drafts';
+import { DraftForm } from '../src/features/submissions/drafts/draft-form';
+import { DraftKeeper } from '../src/features/submissions/drafts/draft-keeper';
+import {
+  blankDraft,
+  drafts,
+  readDraft,
+  reopenAsDraft,
+} from '../src/features/submissions/drafts/stored-drafts';
 import { fieldViews } from '../src/features/templates/fields';
 import { sessions } from '../src/runtime';
 import { answerPulls, ID, me } from './fake-server';
@@ -81,3 +90,72 @@ test('a photo chosen while the system ended the app joins the draft when it is r
   expect(fileIn('photo')).toBe('the photo');
   expect(screen.getByLabelText('The text')).toHaveDisplayValue('Bent rung');
 });
+
+const define = (key, type, more = {}) => ({ key, label: key, type, required: false, ...more });
+const queued = (form) => sessions.state.sync.store.get(outbox, form.keeper.draft.id);
+
+function formOf({ template, draft }) {
+  const oneTab = { exclusively: (_, work) => work() };
+  return new DraftForm(new DraftKeeper(sessions.state.sync, oneTab, template, draft));
+}
+
+async function start(fields, given = {}) {
+  const template = {
+    id: randomUUID(),
+    folderId: ID,
+    title: 'Toolbox talk',
+    language: 'en',
+    version: 1,
+    fields,
+  };
+  const blank = { id: randomUUID(), assetId: null, decimalMark: '.', ...given };
+  return formOf({ template, draft: await blankDraft(sessions.state.sync, template, blank) });
+}
+
+test("a hidden field's photo is not sent, and a reopened form keeps its site and asset", async () => {
+  const place = { siteId: randomUUID(), assetId: randomUUID() };
+  const showIf = { key: 'front', test: 'blank' };
+  const form = await start([define('front', 'photo'), define('back', 'photo', { showIf })], place);
+  await form.answer('back', randomUUID());
+  await form.answer('front', ID);
+  expect(await form.submit()).toBe(true);
+  expect(queued(form).input).toMatchObject({ body: place, images: [ID] });
+  const id = await reopenAsDraft(sessions.state.sync, queued(form), '.');
+  expect(await readDraft(sessions.state.sync.store, id)).toMatchObject({ draft: place });
+});
+
+test('a form of more bytes than the server takes stays a draft until it is shortened', async () => {
+  const form = await start([define('rows', 'group', { fields: [define('note', 'text')] })]);
+  const rows = (length) => Array(length).fill({ note: 'é'.repeat(10_000) });
+  await form.answer('rows', rows(53));
+  expect([await form.submit(), form.tooLarge, form.keeper.standing]).toEqual([
+    false,
+    true,
+    'stored',
+  ]);
+  await form.answer('rows', rows(52));
+  expect([await form.submit(), form.tooLarge]).toEqual([true, false]);
+});
+
+test.each([
+  ['an answer', (form) => form.answer('topic', 'Ladders')],
+  ['an attachment', (form) => form.setAttached(ID, true)],
+  ['the site', (form) => form.setSite(ID)],
+])(
+  'changing %s in a signed draft that was closed warns, and clears the signature on the disk',
+  async (_, change) => {
+    const signed = await start([define('topic', 'text'), define('crew', 'crew')]);
+    await signed.answer('crew', [{ userId: null, name: 'Gus', signature: randomUUID() }]);
+    await signed.keeper.save();
+    const stored = () => readDraft(sessions.state.sync.store, signed.keeper.draft.id);
+
+    const form = formOf(await stored());
+    const warn = jest.fn(async () => true);
+    form.warnWith(warn);
+    change(form);
+    await waitFor(async () =>
+      expect((await stored()).draft.values.crew).toMatchObject([{ name: 'Gus', signature: null }]),
+    );
+    expect(warn.mock.calls).toEqual([[1]]);
+  },
+);

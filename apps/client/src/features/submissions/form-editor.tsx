@@ -3,7 +3,7 @@ import { MAX_SIGNATURES } from '@safety/domain';
 import { NotSaved } from '@safety/sync';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import {
   Button,
   formatMoment,
@@ -17,11 +17,12 @@ import {
   useUnsavedGuard,
 } from '../../ui';
 import { guardTabClose } from '../../ui/browser-exits';
+import { AssetBanner } from '../assets';
 import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';
 import { AttachmentsField } from './attachments-field';
 import type { DraftForm } from './drafts/draft-form';
-import { SiteField } from './drafts/site-field';
+import { SignerReadiness, SiteField } from './drafts/site-field';
 import { useStrings } from './strings';
 
 /** The notice above the buttons already says that the disk refused. */
@@ -57,6 +58,11 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
     }),
     [form],
   );
+  const signerBadge = useCallback(
+    (userId: string) => <SignerReadiness form={form} userId={userId} />,
+    [form],
+  );
+  const { assetId } = keeper.draft;
 
   async function save(): Promise<void> {
     if (await keeper.save().catch(unlessNotSaved)) toast(t('draftSaved'));
@@ -117,8 +123,9 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
       actions={actions}
     >
       <WriteGuard form={form} />
+      {assetId !== null && <AssetBanner assetId={assetId} />}
       <SiteField form={form} />
-      <FormFields state={form} files={files} />
+      <FormFields state={form} files={files} signerBadge={signerBadge} />
       <AttachmentsField form={form} />
       {standing === 'stored' && (
         <Row>

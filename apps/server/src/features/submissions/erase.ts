@@ -58,16 +58,17 @@ async function eraseSignatures(context: OrgContext, userId: string): Promise<voi
     );
     renamed.push({ id, answers });
   }
-  await sql`
-    update submissions s set answers = given.answers, xid = pg_current_xact_id()
-    from jsonb_to_recordset(${jsonb(renamed)}) as given(id uuid, answers jsonb)
-    where s.org_id = ${orgId} and s.id = given.id`.execute(db);
   await eraseAttachments(
     context,
     submissionFiles,
     rows.map(({ id }) => id),
     keys,
   );
+  if (renamed.length === 0) return;
+  await sql`
+    update submissions s set answers = given.answers, xid = pg_current_xact_id()
+    from jsonb_to_recordset(${jsonb(renamed)}) as given(id uuid, answers jsonb)
+    where s.org_id = ${orgId} and s.id = given.id`.execute(db);
 }
 
 export const erase: Feature['erase'] = {

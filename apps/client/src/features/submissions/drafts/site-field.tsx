@@ -2,6 +2,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useMe } from '../../../core';
 import { Select } from '../../../ui';
 import { useSites } from '../../organization';
+import { PersonReadiness } from '../../qualifications';
 import { useStrings } from '../strings';
 import type { DraftForm } from './draft-form';
 
@@ -9,6 +10,11 @@ function useSiteId(form: DraftForm): string | null {
   const { siteId: own } = useMe();
   const chosen = useSyncExternalStore(form.subscribe, () => form.keeper.draft.siteId);
   return chosen === undefined ? own : chosen;
+}
+
+/** Whether a signer is qualified for the site that the form names. */
+export function SignerReadiness({ form, userId }: { form: DraftForm; userId: string }): ReactNode {
+  return <PersonReadiness userId={userId} siteId={useSiteId(form)} />;
 }
 
 export function SiteField({ form }: { form: DraftForm }): ReactNode {

@@ -2,7 +2,7 @@ import type { DirectoryEntry } from '@safety/contract';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
 import { useMe } from '../../../../core';
-import { Button, Dialog, Loading, Notice, type RowContent } from '../../../../ui';
+import { Button, Column, Dialog, Loading, Notice, type RowContent } from '../../../../ui';
 import { OptionList, type Option } from '../../../../ui/option-list';
 import { useDirectory, useTeams } from '../../../people';
 import { useStrings } from '../../strings';
@@ -48,7 +48,8 @@ export function PeopleDialog({ close, ...props }: CrewProps & { close: () => voi
 
   function row(option: Option<string>): Partial<RowContent> {
     const signer = listed.get(option.value);
-    const content = { checked: signer !== undefined, badges: props.signerBadge?.(option.value) };
+    const badges = <Column grow>{props.signerBadge?.(option.value)}</Column>;
+    const content = { checked: signer !== undefined, badges };
     // A signature is removed only on the form, where that is asked about.
     if (signer?.signature) return { ...content, subtitle: t('hasSigned') };
     if (signer) return { ...content, onPress: () => remove(signer) };
