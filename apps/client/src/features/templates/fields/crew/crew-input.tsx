@@ -61,7 +61,8 @@ export function CrewInput({ field, state, signerBadge, input }: FieldInputProps)
     const { userId, name, signature } = signer;
     return {
       id: signerIdentity(signer),
-      tone: signature ? 'valid' : 'warning',
+      // Not green once signed, which would read as a verdict on the person.
+      tone: signature ? undefined : 'warning',
       who: (
         <>
           <SignerName signer={signer} />

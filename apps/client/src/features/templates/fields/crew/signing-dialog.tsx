@@ -53,7 +53,6 @@ export function SigningDialog({ queue, close, ...props }: Props): ReactNode {
           <Button variant="quiet" label={t('skip')} icon={SkipForward} onPress={passOn} />
         </Row>
       )}
-      {signer.userId !== null && props.signerBadge?.(signer.userId)}
     </SignatureDialog>
   );
 }
