@@ -5,9 +5,12 @@ import sharp from 'sharp';
 import { makePdf } from '../make-pdf';
 import {
   FORKLIFT_CHECK,
+  HAZARD_ASSESSMENT,
   HAZARD_REPORT,
+  INCIDENT_REPORT,
   LADDER_INSPECTION,
   SITE_INSPECTION,
+  TOOLBOX_TALK,
   type Form,
 } from './forms';
 import type { Sample } from './people';
@@ -19,11 +22,13 @@ import {
   SITE_PLAN_SVG,
   TOOLBOX_TOPICS,
 } from './procedures';
+import { reviseAndSign } from './signing';
 
 /** Twelve topics, five times over: sixty items, which take "Load more" twice. */
 const TALKS = Array.from({ length: 5 }, () => Object.entries(TOOLBOX_TOPICS)).flat();
 
-export async function addFolders({ admin }: Sample): Promise<void> {
+export async function addFolders(sample: Sample): Promise<void> {
+  const { admin } = sample;
   const fresh = (): { id: string } => ({ id: randomUUID() });
   const addFolder = async (name: string, parentId?: string): Promise<string> =>
     (await admin.call(putFolder, { params: fresh(), body: { name, parentId } })).id;
@@ -35,13 +40,14 @@ export async function addFolders({ admin }: Sample): Promise<void> {
     kind: Document['kind'],
     title: string,
     content: Content[] | Buffer,
-  ): Promise<void> {
+  ): Promise<Document> {
     const fileKey = await admin.upload(
       Array.isArray(content) ? await makePdf(title, content) : content,
     );
-    await admin.call(putDocument, { params: fresh(), body: { folderId, kind, title, fileKey } });
+    return admin.call(putDocument, { params: fresh(), body: { folderId, kind, title, fileKey } });
   }
 
+  const daily = await addFolder('Crew forms');
   const inspections = await addFolder('Inspections');
   const equipment = await addFolder('Equipment', inspections);
   const procedures = await addFolder('Procedures');
@@ -50,11 +56,16 @@ export async function addFolders({ admin }: Sample): Promise<void> {
   const sitePlan = await sharp(Buffer.from(SITE_PLAN_SVG)).png().toBuffer();
 
   await Promise.all([
+    addForm(daily, HAZARD_ASSESSMENT),
+    addForm(daily, TOOLBOX_TALK),
+    addForm(daily, INCIDENT_REPORT),
     addForm(inspections, SITE_INSPECTION),
     addForm(inspections, HAZARD_REPORT),
     addForm(equipment, FORKLIFT_CHECK),
     addForm(equipment, LADDER_INSPECTION),
-    addDocument(procedures, 'sop', 'Lockout and tagout', LOCKOUT),
+    addDocument(procedures, 'sop', 'Lockout and tagout', LOCKOUT).then((lockout) =>
+      reviseAndSign(sample, lockout),
+    ),
     addDocument(procedures, 'sop', 'Working from ladders', LADDERS),
     addDocument(emergencies, 'pdf', 'What to do in an emergency', EMERGENCY_CARD),
     addDocument(emergencies, 'image', 'North yard site plan', sitePlan),

@@ -1,65 +1,82 @@
 import type { Document, FormTemplate } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Archive from 'lucide-react-native/icons/archive';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
+import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { useRows } from './core';
+import { useMe, useRows } from './core';
 import { useKeeper } from './features/documents/data';
 import { useDocumentLook } from './features/documents/document-look';
 import { KeepFolderButton } from './features/documents/keep-buttons';
 import { documents } from './features/documents/offline';
 import { Downloading } from './features/documents/offline-status';
-import type { ItemLook } from './features/folders';
 import { FolderScreen } from './features/folders/folder-screen';
-import { useTemplates } from './features/templates';
-import { defineStrings } from './ui';
+import { useAllTemplates } from './features/templates';
+import { useTemplateLook } from './template-look';
+import { Button, defineStrings, Row } from './ui';
 
 const useStrings = defineStrings('folderContents', {
-  en: { form: 'Form', version: 'Version {{version}}' },
+  en: { upload: 'Upload document', newForm: 'New form', allForms: 'All forms', archive: 'Archive' },
 });
 
-type Item = { type: 'document'; row: Document } | { type: 'template'; row: FormTemplate };
+type Item = { archived: boolean } & (
+  { type: 'document'; row: Document } | { type: 'template'; row: FormTemplate }
+);
 
 function useItems(): Item[] | undefined {
   const allDocuments = useRows(documents);
-  const templates = useTemplates();
+  const templates = useAllTemplates();
   return useMemo(
     () =>
       allDocuments &&
       templates && [
-        ...allDocuments.map((row): Item => ({ type: 'document', row })),
-        ...templates.map((row): Item => ({ type: 'template', row })),
+        ...allDocuments.map((row): Item => ({ type: 'document', row, archived: row.archived })),
+        ...templates.map((row): Item => ({ type: 'template', row, archived: row.retired })),
       ],
     [allDocuments, templates],
   );
 }
 
-/** The Folders screen, filled with the documents and forms that `folders` may not import. */
-export function FolderContents(): ReactNode {
+function AdminLinks(): ReactNode {
   const t = useStrings();
+  return (
+    <Row gap="none" wrap>
+      <Button variant="quiet" label={t('allForms')} icon={ClipboardList} href="/templates" />
+      <Button variant="quiet" label={t('archive')} icon={Archive} href="/folders/archive" />
+    </Row>
+  );
+}
+
+/** The Folders screen, filled with the documents and forms that `folders` may not import. */
+export function FolderContents({ isArchive = false }: { isArchive?: boolean }): ReactNode {
+  const t = useStrings();
+  const isAdmin = useMe().role === 'admin';
   const { id = null } = useLocalSearchParams<{ id?: string }>();
   const { keeper, progress } = useKeeper();
   const documentLook = useDocumentLook(keeper);
+  const templateLook = useTemplateLook();
 
   const describe = useCallback(
-    ({ type, row }: Item): ItemLook =>
-      type === 'document'
-        ? documentLook(row)
-        : {
-            icon: ClipboardPen,
-            href: `/submissions/new?templateId=${row.id}`,
-            kind: t('form'),
-            detail: t('version', { version: row.version }),
-          },
-    [documentLook, t],
+    ({ type, row }: Item) => (type === 'document' ? documentLook(row) : templateLook(row)),
+    [documentLook, templateLook],
   );
-  const action = useMemo(() => id && <KeepFolderButton id={id} keeper={keeper} />, [id, keeper]);
+  const action = useMemo(
+    () => (id ? <KeepFolderButton id={id} keeper={keeper} /> : isAdmin && <AdminLinks />),
+    [id, keeper, isAdmin],
+  );
 
   return (
     <FolderScreen
       folderId={id}
+      isArchive={isArchive}
       items={useItems()}
       describe={describe}
       action={action}
+      additions={[
+        { label: t('upload'), icon: Upload, href: `/folders/documents/new?folderId=${id}` },
+        { label: t('newForm'), icon: ClipboardPlus, href: `/templates/new?folderId=${id}` },
+      ]}
       notice={progress && <Downloading {...progress} />}
     />
   );

@@ -29,11 +29,13 @@ interface OpenPdf {
 }
 
 async function openPdf(url: string): Promise<OpenPdf> {
+  // Read first: the address is void as soon as the viewer is left.
+  const data = await (await fetch(url)).arrayBuffer();
   // Served as it is published and fetched on first use, because it is as large as the rest of the app.
   const pdfjs = (await import(/* @metro-ignore */ `${VENDOR}/pdf.min.mjs`)) as typeof PdfJs;
   pdfjs.GlobalWorkerOptions.workerSrc = `${VENDOR}/pdf.worker.min.mjs`;
   const pdf = await pdfjs.getDocument({
-    url,
+    data,
     isEvalSupported: false,
     wasmUrl: `${VENDOR}/wasm/`,
     standardFontDataUrl: `${VENDOR}/standard_fonts/`,

@@ -49,6 +49,8 @@ interface Props {
   parent?: string;
   /** The main actions, as buttons with `grow`: at the bottom, or in the header of a wide screen at a desk. */
   actions?: ReactNode;
+  /** A lesser control, in the header at every width. */
+  accessory?: ReactNode;
   /** A message that must be seen from the actions, such as why saving failed. */
   notice?: ReactNode;
   /** `form` is at most 720 wide. `fill` leaves scrolling and padding to the content. */
@@ -61,6 +63,7 @@ export function Screen({
   subtitle,
   parent,
   actions,
+  accessory,
   notice,
   kind = 'wide',
   children,
@@ -87,6 +90,7 @@ export function Screen({
             </Text>
           ) : null}
         </Column>
+        {accessory}
         {actionsOnTop && <Row gap="sm">{actions}</Row>}
         {pane === 'detail' && <IconButton label={t('close')} icon={X} onPress={leave} />}
       </View>

@@ -10,7 +10,7 @@ const useStrings = defineStrings('upload', {
   en: {
     uploading: 'Uploading: {{done}} of {{size}}',
     cancel: 'Cancel upload',
-    broke: 'The upload did not finish. What you entered is kept: save to try again.',
+    broke: 'The upload did not finish. What you entered is kept, so you can try again.',
   },
 });
 

@@ -1,22 +1,31 @@
-import { NoConnection, type Document } from '@safety/contract';
-import { dateIn } from '@safety/domain';
+import { NoConnection, type Document, type DocumentRevision } from '@safety/contract';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { FileViewer, useOrganization, useRow } from '../../core';
-import { Banner, Button, Empty, Failed, formatDate, Inset, Loading, Screen } from '../../ui';
-import { useKeeper, useNewestCopy } from './data';
-import { documents } from './offline';
+import { FileViewer } from '../../core';
+import { Banner, Button, Empty, Failed, Inset, Loading, Screen } from '../../ui';
+import { detailsHref } from './addresses';
+import { useDayText, useKeeper, useNewestCopy } from './data';
 import { Downloading } from './offline-status';
+import { SigningBanner } from './signing/signing-banner';
+import { useSignButtons } from './signing/use-sign-buttons';
 import { useStrings } from './strings';
+import { withDocument } from './with-document';
 
-function Viewer({ document }: { document: Document }): ReactNode {
+function usePublishedText({ revision, publishedAt }: Document | DocumentRevision): string {
+  return useStrings()('published', { revision, date: useDayText()(publishedAt) });
+}
+
+function Current({ document }: { document: Document }): ReactNode {
   const t = useStrings();
-  const { timeZone } = useOrganization();
-  const { id, folderId, title, fileKey, publishedAt } = document;
+  const { id, folderId, title, fileKey, archived } = document;
+  const published = usePublishedText(document);
   const copy = useNewestCopy(document);
   const isOlder = copy !== undefined && copy !== fileKey;
+  const [shownKey, setShownKey] = useState<string>();
+  const onShown = useCallback((shown: boolean) => setShownKey(shown ? copy : undefined), [copy]);
+  const signButtons = useSignButtons(document, shownKey === fileKey);
   const {
     keeper: { keep },
     progress,
@@ -46,7 +55,6 @@ function Viewer({ document }: { document: Document }): ReactNode {
     );
   }
 
-  const published = t('published', { date: formatDate(dateIn(timeZone, publishedAt)) });
   return (
     <Screen
       kind="fill"
@@ -54,25 +62,41 @@ function Viewer({ document }: { document: Document }): ReactNode {
       subtitle={isOlder ? undefined : published}
       parent={`/folders/${folderId}`}
       notice={isOlder && progress && <Downloading {...progress} />}
+      accessory={<Button variant="quiet" label={t('details')} href={detailsHref(id)} />}
+      actions={signButtons}
     >
-      {isOlder && <Banner tone="warning" message={t('olderVersion')} />}
-      {copy ? <FileViewer fileKey={copy} label={title} /> : <Inset>{drawWithoutCopy()}</Inset>}
-    </Screen>
-  );
-}
-
-export function DocumentScreen(): ReactNode {
-  const t = useStrings();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const document = useRow(documents, id);
-  if (document) return <Viewer key={id} document={document} />;
-  return (
-    <Screen title={t('document')} parent="/folders">
-      {document === undefined ? (
-        <Loading />
+      {archived && <Banner tone="muted" icon={Archive} message={t('isArchived')} />}
+      {isOlder && (
+        <Banner tone="warning" message={t(signButtons ? 'olderToSign' : 'olderVersion')} />
+      )}
+      {!archived && !isOlder && <SigningBanner document={document} />}
+      {copy ? (
+        <FileViewer key={copy} fileKey={copy} label={title} onShown={onShown} />
       ) : (
-        <Empty icon={FileText} title={t('goneTitle')} message={t('goneMessage')} />
+        <Inset>{drawWithoutCopy()}</Inset>
       )}
     </Screen>
   );
 }
+
+function Earlier(props: { document: Document; revision: DocumentRevision }): ReactNode {
+  const t = useStrings();
+  const { id, title, revision: current } = props.document;
+  const published = usePublishedText(props.revision);
+  return (
+    <Screen kind="fill" title={title} subtitle={published} parent={detailsHref(id)}>
+      <Banner tone="warning" message={t('replaced', { current })} />
+      <FileViewer fileKey={props.revision.fileKey} label={title} />
+    </Screen>
+  );
+}
+
+export const DocumentScreen = withDocument(function Viewer({ document }) {
+  const wanted = Number(useLocalSearchParams<{ revision?: string }>().revision);
+  const earlier = document.revisions.slice(1).find(({ revision }) => revision === wanted);
+  return earlier ? (
+    <Earlier document={document} revision={earlier} />
+  ) : (
+    <Current document={document} />
+  );
+});

@@ -1,3 +1,3 @@
 export { signingHref } from './addresses';
 export { useDocuments, useSignOffs } from './sign-offs';
-export const DocumentsToSign = (): null => null;
+export { DocumentsToSign } from './signing/documents-to-sign';

@@ -16,7 +16,7 @@ export async function coveredBy(
       .map((folder) => folder.id),
   );
   const covered = (await store.read(documents)).filter(
-    (document) => document.id === id || folderIds.has(document.folderId),
+    (document) => document.id === id || (!document.archived && folderIds.has(document.folderId)),
   );
   return {
     ids: new Set([...folderIds, ...covered.map((document) => document.id)]),

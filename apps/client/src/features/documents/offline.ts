@@ -1,4 +1,10 @@
-import { documentsFeed, signDocument, signOffsFeed, type Document } from '@safety/contract';
+import {
+  documentsFeed,
+  signDocument,
+  signOffsFeed,
+  type Document,
+  type SignOff,
+} from '@safety/contract';
 import {
   command,
   deviceFiles,
@@ -55,15 +61,38 @@ export function newestCopy(store: DeviceStore, document: Document): string | und
   return fileKeysOf(document).find((key) => store.get(deviceFiles, key));
 }
 
-/** A replaced file stays until its successor has arrived, so the person is never left with neither. */
+/** The documents whose current revision someone is asked to sign and has not, each with who that is. */
+export function owedOn<Standing extends Pick<SignOff, 'documentId' | 'asked' | 'signedRevision'>>(
+  inUse: readonly Document[],
+  standings: readonly Standing[],
+): { document: Document; owing: Standing[] }[] {
+  const byId = new Map(
+    inUse.map((document) => [document.id, { document, owing: [] as Standing[] }]),
+  );
+  for (const one of standings) {
+    const owed = byId.get(one.documentId);
+    if (owed && one.asked && (one.signedRevision ?? 0) < owed.document.revision)
+      owed.owing.push(one);
+  }
+  return [...byId.values()].filter(({ owing }) => owing.length > 0);
+}
+
+/**
+ * What the person has chosen, and what they or their teams have to sign. A replaced file stays until
+ * its successor has arrived, so they are never left with neither.
+ */
 export async function keptFiles(store: DeviceStore): Promise<string[]> {
   const choices = await store.read(keepChoices);
-  if (!choices.some(({ keep }) => keep)) return [];
+  const standings = await store.read(signOffs);
+  if (!choices.some(({ keep }) => keep) && !standings.some(({ asked }) => asked)) return [];
   const isKept = keepRule(choices, pathFinder(await store.read(folders)));
-  const keys = (await store.read(documents))
-    .filter(isKept)
-    .flatMap((document) => [document.fileKey, newestCopy(store, document) ?? document.fileKey]);
+  const inUse = (await store.read(documents)).filter(({ archived }) => !archived);
+  const toSign = owedOn(inUse, standings).map(({ document }) => document);
+  const keys = [...toSign, ...inUse.filter(isKept)].flatMap((document) => [
+    document.fileKey,
+    newestCopy(store, document) ?? document.fileKey,
+  ]);
   return [...new Set(keys)];
 }
 
-export const documentsOffline: OfflineFeature = { keptFiles };
+export const documentsOffline: OfflineFeature = { commands: [sendSignature], keptFiles };

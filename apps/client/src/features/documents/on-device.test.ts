@@ -1,11 +1,14 @@
-import { NoConnection } from '@safety/contract';
-import { makePdf } from '@safety/testing/files';
-import { saveDocument, saveFolder } from '@safety/testing/folders';
+import { fileDocument, NoConnection } from '@safety/contract';
+import { makeImage, makePdf } from '@safety/testing/files';
+import { askFor, revise, saveDocument, saveFolder } from '@safety/testing/folders';
 import { test } from '@safety/testing/server-test';
 import { networks, openDevice } from '@safety/testing/test-device';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { keepOffline, stopKeeping } from './keeping';
-import { documentsOffline, keptFiles, newestCopy } from './offline';
+import { documentsOffline, keptFiles, newestCopy, sendSignature, signOffs } from './offline';
+
+// The rest of that index needs React Native, which Node cannot load.
+vi.mock('../folders', () => import('../folders/data'));
 
 async function arrange(server, { admin, worker }) {
   const top = await saveFolder(admin);
@@ -96,4 +99,34 @@ test('a file that two documents share stays while either is kept', async ({ serv
   await keepOffline(sync, twin.id);
   await stopKeeping(sync, upper.id);
   expectFilesOf(twin);
+});
+
+test('what has to be signed is fetched ahead, until it is signed or archived', async ({
+  server,
+  org,
+}) => {
+  const { upper, device, sync, refresh, expectFilesOf } = await arrange(server, org);
+  const params = { id: upper.id };
+  await askFor(org.admin, upper, { teamIds: [org.team.id] });
+  await refresh();
+  expectFilesOf(upper);
+
+  device.network = networks.down;
+  const { key: fileKey } = await sync.files.add(await makeImage(), 'image/png', Infinity);
+  await sync.enqueue(sendSignature, {
+    params,
+    body: { revision: 1, fileKey, signedAt: sync.now() },
+  });
+  await refresh();
+  device.network = networks.good;
+  await refresh();
+  expect(await sync.store.read(signOffs)).toMatchObject([{ signedRevision: 1 }]);
+  expect(await keptFiles(sync.store)).toEqual([]);
+
+  const second = await revise(org.admin, upper);
+  await refresh();
+  expect(newestCopy(sync.store, second)).toBe(second.fileKey);
+  await org.admin.call(fileDocument, { params, body: { archived: true } });
+  await refresh();
+  expect(await keptFiles(sync.store)).toEqual([]);
 });

@@ -1,8 +1,10 @@
-import type { Document, SignOff } from '@safety/contract';
+import type { Document, Member, SignOff } from '@safety/contract';
 import type { Entry } from '@safety/sync';
 import { useMemo } from 'react';
 import { useEntries, useMe, useRows } from '../../core';
-import { documents, sendSignature, signOffs } from './offline';
+import { compareNames } from '../../ui';
+import { useMembers } from '../people';
+import { documents, owedOn, sendSignature, signOffs } from './offline';
 
 /** The documents in use. Undefined while they are read from the disk. */
 export function useDocuments(): readonly Document[] | undefined {
@@ -36,4 +38,31 @@ export function useSignOffs(): ShownSignOff[] | undefined {
     }
     return [...shown.values()];
   }, [stored, entries, myId]);
+}
+
+export interface Owed extends Document {
+  byMe?: ShownSignOff;
+  /** The active members of the signed-in person's teams who have yet to sign it, by name. */
+  byMembers: Member[];
+}
+
+/** The documents that the signed-in person or their teams have yet to sign, by title. */
+export function useOwed(): Owed[] | undefined {
+  const { id: myId } = useMe();
+  const all = useDocuments();
+  const shown = useSignOffs();
+  const members = useMembers();
+  return useMemo(() => {
+    if (!all || !shown || !members) return undefined;
+    return owedOn(all, shown)
+      .map(({ document, owing }) => ({
+        ...document,
+        byMe: owing.find(({ userId }) => userId === myId),
+        byMembers: owing
+          .flatMap(({ userId }) => members.get(userId) ?? [])
+          .filter(({ id, active }) => active && id !== myId)
+          .sort((a, b) => compareNames(a.name, b.name)),
+      }))
+      .sort((a, b) => compareNames(a.title, b.title));
+  }, [all, shown, members, myId]);
 }

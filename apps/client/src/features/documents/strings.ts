@@ -6,7 +6,12 @@ export const useStrings = defineStrings('documents', {
     sop: 'Procedure',
     pdf: 'PDF',
     image: 'Picture',
-    published: 'Published {{date}}',
+    published: 'Revision {{revision}} · Published {{date}}',
+    revisionAndSize: 'Revision {{revision}} · {{size}}',
+    details: 'Details',
+    toSign: 'To sign',
+    isArchived: 'This document is archived. Only admins see it, and nobody is asked to sign it.',
+    replaced: 'Do not work from this revision. The current one is revision {{current}}.',
     available: 'Available offline',
     outdated: 'Older version offline',
     waiting: 'Not downloaded yet',
@@ -29,11 +34,12 @@ export const useStrings = defineStrings('documents', {
     removeFolderMessage:
       'The documents in this folder, and in the folders inside it, will need a connection to open.',
     olderVersion: 'This is an older version. The current one is not on this device yet.',
+    olderToSign: 'This is an older version. You can sign once the current one has downloaded.',
     notHereTitle: 'This document is not on this device',
     notHereMessage:
       'It will download when you have a connection, and from then on open without one.',
     tryAgain: 'Try again',
     goneTitle: 'This document is not here',
-    goneMessage: 'The link may be wrong, or the document has not reached this device yet.',
+    goneMessage: 'It may have been archived, or may not have reached this device yet.',
   },
 });

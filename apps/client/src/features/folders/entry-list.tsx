@@ -1,32 +1,37 @@
+import Archive from 'lucide-react-native/icons/archive';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
-import { Column, List, Row, Text, type RowContent } from '../../ui';
+import { useMe } from '../../core';
+import { Badge, List, Row, Text, type RowContent } from '../../ui';
 import type { Entry, Filed, FolderTree } from './folder-tree';
+import type { Filing } from './manage/filing';
+import { ManageButton } from './manage/manage-buttons';
+import { useManagedFolder } from './manage/use-manage-menu';
+import { pathText } from './places';
 import { useStrings } from './strings';
 
 export interface ItemLook extends Pick<RowContent, 'icon' | 'href' | 'badges' | 'accessory'> {
   /** What it is, in a word. */
   kind: string;
   detail: string;
+  filing: Filing;
 }
 
 interface Props<Item extends Filed> {
+  label: string;
   tree: FolderTree<Item>;
   entries: readonly Entry<Item>[];
   describe: (item: Item) => ItemLook;
-  /** Search results say which folder they are in. */
-  areResults: boolean;
+  /** Whether each row says which folder it is in. */
+  withPlaces: boolean;
   empty: ReactNode;
 }
 
-export function EntryList<Item extends Filed>({
-  tree,
-  entries,
-  describe,
-  areResults,
-  empty,
-}: Props<Item>): ReactNode {
+export function EntryList<Item extends Filed>(props: Props<Item>): ReactNode {
+  const { label, tree, entries, describe, withPlaces, empty } = props;
   const t = useStrings();
+  const isAdmin = useMe().role === 'admin';
+  const managed = useManagedFolder();
 
   function lookOf({ item }: Entry<Item>): ItemLook {
     if (item.type !== 'folder') return describe(item);
@@ -35,25 +40,36 @@ export function EntryList<Item extends Filed>({
       href: `/folders/${item.row.id}`,
       kind: t('folder'),
       detail: t('items', { count: tree.countIn(item.row.id) }),
+      filing: managed(item.row),
     };
   }
 
-  function placeOf({ parentId }: Entry<Item>): string {
-    const names = tree.pathTo(parentId).map(({ name }) => name);
-    return names.join(' › ') || t('title');
-  }
+  const placeOf = ({ parentId }: Entry<Item>): string =>
+    pathText(tree.pathTo(parentId)) || t('title');
 
   function rowOf(entry: Entry<Item>): RowContent {
-    const { kind, detail, ...look } = lookOf(entry);
-    const more = areResults ? t('livesIn', { path: placeOf(entry) }) : detail;
-    return { ...look, title: entry.name, subtitle: `${kind} · ${more}` };
+    const { kind, detail, filing, ...look } = lookOf(entry);
+    const more = withPlaces ? t('livesIn', { path: placeOf(entry) }) : detail;
+    const accessory = isAdmin ? (
+      <Row gap="none">
+        {look.accessory}
+        <ManageButton subject={{ ...entry, ...filing }} />
+      </Row>
+    ) : (
+      look.accessory
+    );
+    const archived = <Badge label={t('archived')} icon={Archive} tone="muted" />;
+    const badges = entry.archived ? archived : look.badges;
+    return { ...look, accessory, badges, title: entry.name, subtitle: `${kind} · ${more}` };
   }
 
-  function offlineCell(entry: Entry<Item>): ReactNode {
-    const { badges, accessory } = lookOf(entry);
+  function statusCell(entry: Entry<Item>): ReactNode {
+    const { badges, accessory } = rowOf(entry);
     return (
       <Row grow gap="sm">
-        <Column grow>{badges}</Column>
+        <Row grow wrap gap="xs">
+          {badges}
+        </Row>
         {accessory}
       </Row>
     );
@@ -61,20 +77,20 @@ export function EntryList<Item extends Filed>({
 
   return (
     <List
-      label={t(areResults ? 'searchResults' : 'contents')}
+      label={label}
       source={{ data: entries }}
       row={rowOf}
       columns={[
-        { title: t('name'), weight: 3.4 },
+        { title: t('name'), weight: 3.2 },
         { title: t('type'), cell: (entry) => lookOf(entry).kind },
-        areResults
+        withPlaces
           ? { title: t('folder'), weight: 2, cell: placeOf }
           : {
               title: t('details'),
-              weight: 1.2,
+              weight: 2,
               cell: (entry) => <Text variant="stamp">{lookOf(entry).detail}</Text>,
             },
-        { title: t('offline'), weight: 2.2, cell: offlineCell },
+        { title: t('status'), weight: 2.8, cell: statusCell },
       ]}
       empty={empty}
     />

@@ -1,94 +1,46 @@
+import Archive from 'lucide-react-native/icons/archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useRows } from '../../core';
-import { Button, Column, Empty, Loading, Screen, SearchField, Section } from '../../ui';
+import { useMemo, type ReactNode } from 'react';
+import { useMe, useRows } from '../../core';
+import { Button, Column, Empty, Loading, Notice, Screen } from '../../ui';
 import { Breadcrumbs } from '../../ui/breadcrumbs';
+import type { MenuAction } from '../../ui/menu';
 import { folders } from './data';
-import { EntryList, type ItemLook } from './entry-list';
-import { buildTree, type Filed, type FolderTree } from './folder-tree';
+import { FolderListing, type ListingProps } from './folder-listing';
+import { buildTree, type Filed } from './folder-tree';
+import { FolderActions } from './manage/manage-buttons';
 import { useStrings } from './strings';
 
-interface ContentProps<Item extends Filed> {
-  /** Null for the top level. */
-  folderId: string | null;
-  describe: (item: Item) => ItemLook;
-  /** What can be done with the folder as a whole. */
-  action?: ReactNode;
-}
-
-function Contents<Item extends Filed>({
-  tree,
-  folderId,
-  describe,
-  action,
-}: ContentProps<Item> & { tree: FolderTree<Item> }): ReactNode {
-  const t = useStrings();
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed.trim());
-  const entries = useMemo(
-    () => (search ? tree.search(search) : tree.entriesIn(folderId)),
-    [tree, folderId, search],
-  );
-
-  // Kept between keystrokes, so that a letter shows before the rows are drawn again.
-  const listing = useMemo(() => {
-    const reason = search ? 'noResults' : folderId ? 'empty' : 'nothingYet';
-    return (
-      <Section
-        title={t(search ? 'results' : 'items', { count: entries.length })}
-        action={search ? null : action}
-      >
-        <EntryList
-          key={search}
-          tree={tree}
-          entries={entries}
-          describe={describe}
-          areResults={search !== ''}
-          empty={
-            <Empty
-              icon={search ? SearchX : FolderOpen}
-              title={t(`${reason}Title`)}
-              message={t(`${reason}Message`)}
-            />
-          }
-        />
-      </Section>
-    );
-  }, [tree, entries, search, folderId, describe, action, t]);
-
-  return (
-    <Column gap={action && !search ? 'xs' : 'lg'}>
-      <SearchField label={t('search')} value={typed} onChange={setTyped} />
-      {listing}
-    </Column>
-  );
-}
-
-interface Props<Item extends Filed> extends ContentProps<Item> {
+interface Props<Item extends Filed> extends ListingProps<Item> {
   /** Of every folder. Undefined while they are read from the disk. */
   items: readonly Item[] | undefined;
+  /** What an admin can add to this folder, besides a folder. */
+  additions: readonly MenuAction[];
   notice?: ReactNode;
 }
 
-export function FolderScreen<Item extends Filed>({
-  items,
-  notice,
-  ...props
-}: Props<Item>): ReactNode {
+export function FolderScreen<Item extends Filed>(props: Props<Item>): ReactNode {
+  const { folderId, items, additions, notice, describe, action } = props;
   const t = useStrings();
+  const isAdmin = useMe().role === 'admin';
   const all = useRows(folders);
   const tree = useMemo(() => all && items && buildTree(all, items), [all, items]);
-  const path = tree?.pathTo(props.folderId) ?? [];
-  const title = path.at(-1)?.name ?? t('title');
-  const trail = [
+  const path = tree?.pathTo(folderId) ?? [];
+  const isGone = folderId !== null && path.length === 0;
+  const isArchive = props.isArchive || path.some(({ archived }) => archived);
+  const steps = [
     { label: t('title'), href: '/folders' },
-    ...path.map(({ id, name }) => ({ label: name, href: `/folders/${id}` })),
-  ].slice(0, -1);
+    ...(isArchive ? [{ label: t('archive'), href: '/folders/archive' }] : []),
+    ...path
+      .filter(({ archived }) => archived === isArchive)
+      .map(({ id, name }) => ({ label: name, href: `/folders/${id}` })),
+  ];
+  const trail = steps.slice(0, -1);
+  const title = steps.at(-1)?.label ?? '';
 
   function draw(): ReactNode {
     if (!tree) return <Loading />;
-    if (props.folderId && path.length === 0) {
+    if (isGone) {
       return (
         <Empty icon={FolderOpen} title={t('goneTitle')} message={t('goneMessage')}>
           <Button label={t('showAll')} href="/folders" />
@@ -96,15 +48,29 @@ export function FolderScreen<Item extends Filed>({
       );
     }
     return (
-      <Column gap="xs">
-        {path.length > 0 && <Breadcrumbs trail={trail} here={title} />}
-        <Contents key={props.folderId} tree={tree} {...props} />
+      <Column gap={isArchive ? 'md' : 'xs'}>
+        {trail.length > 0 && <Breadcrumbs trail={trail} here={title} />}
+        {isArchive && <Notice tone="muted" icon={Archive} message={t('archiveNotice')} />}
+        <FolderListing
+          key={folderId}
+          tree={tree}
+          folderId={folderId}
+          isArchive={isArchive}
+          describe={describe}
+          action={!isArchive && action}
+        />
       </Column>
     );
   }
 
+  const canManage = isAdmin && tree && !isGone && !props.isArchive;
   return (
-    <Screen title={title} parent={trail.at(-1)?.href} notice={notice}>
+    <Screen
+      title={title}
+      parent={trail.at(-1)?.href}
+      notice={notice}
+      actions={canManage && <FolderActions path={path} additions={additions} />}
+    >
       {draw()}
     </Screen>
   );

@@ -14,7 +14,17 @@ export const useStrings = defineStrings('folders', {
     name: 'Name',
     type: 'Type',
     details: 'Details',
-    offline: 'Offline copy',
+    status: 'Status',
+    archive: 'Archive',
+    archived: 'Archived',
+    searchArchive: 'Search the archive',
+    archiveNotice:
+      'Only admins see what is archived. A restored folder brings back what was archived with it.',
+    noArchiveTitle: 'Nothing is archived',
+    noArchiveMessage:
+      'Folders, documents and forms that you archive wait here until you restore them.',
+    nothingYetForAdmin: 'Make a folder, then add your procedures and forms to it.',
+    emptyForAdmin: 'Choose Add to upload a document, or to make a form or a folder here.',
     livesIn: 'In {{path}}',
     nothingYetTitle: 'No folders yet',
     nothingYetMessage: 'Your company’s forms and procedures show here once an admin adds them.',
@@ -23,7 +33,7 @@ export const useStrings = defineStrings('folders', {
     noResultsTitle: 'Nothing has that name',
     noResultsMessage: 'Check the spelling, or try fewer words.',
     goneTitle: 'This folder is not here',
-    goneMessage: 'The link may be wrong, or the folder has not reached this device yet.',
+    goneMessage: 'It may have been archived, or may not have reached this device yet.',
     showAll: 'Show all folders',
   },
 });

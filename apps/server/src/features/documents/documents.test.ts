@@ -1,6 +1,6 @@
-import { getFileInfo, MB } from '@safety/contract';
+import { fileDocument, getFileInfo, MB, publishRevision } from '@safety/contract';
 import { makeImage, makePdf } from '@safety/testing/files';
-import { saveDocument, saveFolder } from '@safety/testing/folders';
+import { revise, saveDocument, saveFolder } from '@safety/testing/folders';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -69,4 +69,31 @@ test('a wrong folder, file or kind is refused with its reason', async ({ server,
   expect((await refusal(org.worker.call(getFileInfo, { params: { key: picture } }))).status).toBe(
     404,
   );
+});
+
+test('of two revisions published at once one is refused, and a repeat adds none', async ({
+  org,
+}) => {
+  const { admin } = org;
+  const first = await saveDocument(admin);
+  const outcomes = await Promise.allSettled([revise(admin, first, 'A'), revise(admin, first, 'B')]);
+  expect(outcomes.flatMap(({ reason }) => reason?.status ?? [])).toEqual([409]);
+
+  const second = outcomes.find(({ value }) => value).value;
+  const third = await revise(admin, second);
+  const repeat = (body) => admin.call(publishRevision, { params: { id: first.id }, body });
+  expect(await repeat(second.revisions[0])).toEqual(third);
+  expect(await repeat({ ...third.revisions[0], revision: 4 })).toEqual(third);
+  expect((await refusal(revise(admin, third, ' '))).fields).toHaveProperty('note');
+});
+
+test('a rename, a move and a revision at one moment all hold', async ({ org: { admin } }) => {
+  const [document, { id: folderId }] = [await saveDocument(admin), await saveFolder(admin)];
+  const file = (body) => admin.call(fileDocument, { params: { id: document.id }, body });
+  const [{ fileKey }] = await Promise.all([
+    revise(admin, document),
+    file({ title: 'Isolation' }),
+    file({ folderId }),
+  ]);
+  expect(await file({})).toMatchObject({ title: 'Isolation', folderId, fileKey, revision: 2 });
 });

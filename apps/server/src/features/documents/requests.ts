@@ -1,9 +1,10 @@
 import type { DocumentSigners } from '@safety/contract';
 import { sql } from 'kysely';
-import type { OrgContext } from '../../core/context';
+import type { CallerContext, OrgContext } from '../../core/context';
 import { isAnyOf, takeTurn } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
-import { conflict, invalid } from '../../core/http/refusals';
+import { conflict } from '../../core/http/refusals';
+import { peopleMeant } from '../people';
 import { readDocument } from './queries';
 
 async function record(
@@ -65,30 +66,8 @@ export async function onTeamChanged(context: OrgContext, teamId: string): Promis
   for (const { documentId } of requests) await followTeams(context, documentId);
 }
 
-async function checkSigners({ db, orgId }: OrgContext, signers: DocumentSigners): Promise<void> {
-  const { userIds, teamIds } = signers;
-  const teams = await db
-    .selectFrom('teams')
-    .select('id')
-    .where((eb) => eb.and({ orgId, deleted: false }))
-    .where(isAnyOf('id', teamIds))
-    .execute();
-  if (teams.length < new Set(teamIds).size) {
-    throw invalid({ teamIds: 'Choose teams of this organization.' });
-  }
-  const people = await db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.and({ orgId, active: true }))
-    .where(isAnyOf('id', userIds))
-    .execute();
-  if (people.length < new Set(userIds).size) {
-    throw invalid({ userIds: 'Choose active people of this organization.' });
-  }
-}
-
 export async function request(
-  context: OrgContext,
+  context: CallerContext,
   documentId: string,
   signers: DocumentSigners,
 ): Promise<void> {
@@ -96,7 +75,7 @@ export async function request(
   await takeTurn(context, 'people');
   const { archived } = await readDocument(context, documentId);
   if (archived) throw conflict('This document is archived, so nobody can be asked to sign it.');
-  await checkSigners(context, signers);
+  await peopleMeant(context, signers);
 
   await askToSign(context, documentId, signers.userIds);
   const { rows } = await sql<{ id: string }>`

@@ -79,7 +79,7 @@ export async function saveRevision(
   await holdTree(context);
   const before = await readDocument(context, id);
   const taken = before.revisions.find((earlier) => earlier.revision === revision);
-  if (taken?.fileKey === fileKey) return before;
+  if ([taken?.fileKey, before.fileKey].includes(fileKey)) return before;
   if (taken) throw conflict('Another revision was published meanwhile. Check it before you go on.');
   if (revision !== before.revision + 1) {
     throw invalid({ revision: `The next revision is ${before.revision + 1}.` });

@@ -1,6 +1,17 @@
-import { findFolderItems, itemOrder, listFolderItems } from '@safety/contract';
+import {
+  documentsFeed,
+  fileDocument,
+  fileFolder,
+  fileTemplate,
+  findFolderItems,
+  foldersFeed,
+  getFileInfo,
+  itemOrder,
+  listFolderItems,
+} from '@safety/contract';
 import { saveDocument, saveFolder } from '@safety/testing/folders';
 import { publishTemplate } from '@safety/testing/forms';
+import { openPuller } from '@safety/testing/people';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -156,4 +167,84 @@ test('the top level is listed, and a search looks in every folder, ignoring case
   expect(await find('ECHELLE')).toEqual(['Échelles', 'Sécurité des échelles']);
   expect(await find(' échelles  securite ')).toEqual(['Sécurité des échelles']);
   expect(await find('%')).toEqual(['100% tie-off']);
+});
+
+/** Kit, with a folder, a document and a form in it, and a document and a form in that folder. */
+async function arrangeKit({ admin, worker }) {
+  const top = await saveFolder(admin, { name: 'Kit' });
+  const inner = await saveFolder(admin, { name: 'Kit inner', parentId: top.id });
+  return {
+    top,
+    inner,
+    manual: await saveDocument(admin, { title: 'Kit manual', folderId: inner.id }),
+    check: await publishTemplate(admin, { title: 'Kit check', folderId: inner.id }),
+    memo: await saveDocument(admin, { title: 'Kit memo', folderId: top.id }),
+    survey: await publishTemplate(admin, { title: 'Kit survey', folderId: top.id }),
+    file: (endpoint, { id }, body) => admin.call(endpoint, { params: { id }, body }),
+    inUse: async () =>
+      (await worker.call(findFolderItems, { query: { search: 'kit' } })).items.map(nameOf),
+  };
+}
+
+test('an archived folder takes its contents off devices, and brings back only what left with it', async ({
+  server,
+  org,
+}) => {
+  const { top, manual, memo, survey, file, inUse } = await arrangeKit(org);
+  const [workers, admins] = [
+    await openPuller(server, org.worker),
+    await openPuller(server, org.admin),
+  ];
+  const readManual = (person) => person.call(getFileInfo, { params: { key: manual.fileKey } });
+  await file(fileDocument, memo, { archived: true });
+  await file(fileTemplate, survey, { retired: true });
+  expect(await workers(documentsFeed)).toEqual([manual]);
+
+  await Promise.all([1, 2].map(() => file(fileFolder, top, { archived: true })));
+  expect(await inUse()).toEqual([]);
+  expect([...(await workers(documentsFeed)), ...(await workers(foldersFeed))]).toEqual([]);
+  expect((await refusal(readManual(org.worker))).status).toBe(404);
+  expect(await admins(documentsFeed)).toMatchObject([{ archived: true }, { archived: true }]);
+  await readManual(org.admin);
+
+  await file(fileFolder, top, { archived: false });
+  expect(await inUse()).toEqual(['Kit', 'Kit inner', 'Kit check', 'Kit manual']);
+  expect(await workers(documentsFeed)).toEqual([manual]);
+  const history = await server.sql(
+    'select action from history where record_id = $1 order by id',
+    manual.id,
+  );
+  expect(history.map(({ action }) => action)).toEqual(['created', 'archived', 'restored']);
+});
+
+test('nothing comes into use inside an archived folder, but it can be restored to another', async ({
+  org,
+}) => {
+  const { admin } = org;
+  const { top, inner, memo, survey, manual, file, inUse } = await arrangeKit(org);
+  const adding = [1, 2, 3].map(() => saveDocument(admin, { title: 'Kit late', folderId: top.id }));
+  await Promise.allSettled([...adding, file(fileFolder, top, { archived: true })]);
+  for (const attempt of [
+    () => file(fileFolder, inner, { archived: false }),
+    () => file(fileDocument, memo, { archived: false }),
+    () => file(fileTemplate, survey, { retired: false }),
+    () => saveFolder(admin, { parentId: top.id }),
+    () => saveDocument(admin, { folderId: top.id }),
+    () => publishTemplate(admin, { folderId: top.id }),
+  ]) {
+    expect(Object.values((await refusal(attempt())).fields)[0]).toMatch(/archived/);
+  }
+  expect(await inUse()).toEqual([]);
+
+  await file(fileFolder, inner, { archived: false, parentId: null });
+  await file(fileDocument, memo, { archived: false, folderId: inner.id });
+  expect(await inUse()).toEqual(['Kit inner', 'Kit check', 'Kit manual', 'Kit memo']);
+  for (const document of [memo, manual]) await file(fileDocument, document, { archived: true });
+  await file(fileFolder, top, { archived: false });
+  expect((await inUse()).filter((name) => name !== 'Kit late')).toEqual([
+    'Kit',
+    'Kit inner',
+    'Kit check',
+    'Kit survey',
+  ]);
 });

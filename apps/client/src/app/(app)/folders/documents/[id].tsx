@@ -1,1 +1,0 @@
-export { DocumentScreen as default } from '../../../../features/documents/document-screen';

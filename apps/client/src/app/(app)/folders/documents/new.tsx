@@ -1,0 +1,5 @@
+import { admins } from '@safety/contract';
+import { onlyFor } from '../../../../core/only-for';
+import { NewDocumentScreen } from '../../../../features/documents/manage/new-document-screen';
+
+export default onlyFor(admins, NewDocumentScreen);

@@ -1,0 +1,76 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+import { useRows } from '../../../core';
+import { List, Section } from '../../../ui';
+import { documentHref } from '../addresses';
+import { signOffs } from '../offline';
+import { OfflineBadge } from '../offline-status';
+import { useOwed, type Owed } from '../sign-offs';
+import { changesSince } from './changes';
+import { RefusedSignatures } from './refused-signatures';
+import { useSigningStrings } from './strings';
+
+interface Props {
+  title: string;
+  data: readonly Owed[];
+  describe: (owed: Owed) => string;
+}
+
+function OwedSection({ title, data, describe }: Props): ReactNode {
+  if (data.length === 0) return null;
+  return (
+    <Section title={title}>
+      <List
+        label={title}
+        source={{ data }}
+        row={(owed) => ({
+          title: owed.title,
+          subtitle: describe(owed),
+          icon: PenLine,
+          href: documentHref(owed.id),
+          badges: <OfflineBadge document={owed} />,
+        })}
+        empty={null}
+      />
+    </Section>
+  );
+}
+
+const countWithoutSignIn = ({ byMembers }: Owed): number =>
+  byMembers.filter(({ email }) => !email).length;
+
+function OwedSections(): ReactNode {
+  const t = useSigningStrings();
+  const all = useOwed() ?? [];
+
+  function describeMine(owed: Owed): string {
+    const { changes } = changesSince(owed, owed.byMe?.signedRevision);
+    return t(changes ? 'revisionWithChanges' : 'revision', { revision: owed.revision, changes });
+  }
+
+  return (
+    <>
+      <OwedSection
+        title={t('toSign')}
+        data={all.filter(({ byMe }) => byMe)}
+        describe={describeMine}
+      />
+      <OwedSection
+        title={t('toCollect')}
+        data={all.filter((owed) => countWithoutSignIn(owed) > 0)}
+        describe={(owed) => t('cannotSignIn', { count: countWithoutSignIn(owed) })}
+      />
+    </>
+  );
+}
+
+/** For Home. The documents are read from the disk only if someone has been asked to sign. */
+export function DocumentsToSign(): ReactNode {
+  const anyAsked = useRows(signOffs)?.some(({ asked }) => asked);
+  return (
+    <>
+      <RefusedSignatures />
+      {anyAsked && <OwedSections />}
+    </>
+  );
+}
