@@ -1,31 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Scroller } from './scroller';
-import { Text } from './text';
+import { Tabs } from './tabs';
 import { makeStyles, space, useTheme } from './theme';
-import { Touchable } from './touchable';
 
 const useStyles = makeStyles(({ colors, gutter, target, layout }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   main: { flex: 6 },
   side: { flex: 5, borderLeftWidth: 1, borderColor: colors.line },
-  bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.line },
+  bar: { backgroundColor: colors.surface },
   status: {
-    minHeight: layout === 'desk' ? target : 32,
+    minHeight: layout === 'desk' ? target + 1 : 32,
     justifyContent: 'center',
     paddingHorizontal: gutter,
     paddingVertical: space.xs,
+    borderBottomWidth: layout === 'desk' ? 1 : 0,
+    borderColor: colors.line,
   },
-  tabs: { flexDirection: 'row' },
-  tab: {
-    flex: 1,
-    minHeight: target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderBottomWidth: 3,
-    borderColor: 'transparent',
-  },
-  chosen: { borderColor: colors.primary },
+  panel: { flex: 1 },
 }));
 
 interface Pane<Name> {
@@ -35,6 +27,8 @@ interface Pane<Name> {
 }
 
 interface Props<Name> {
+  /** Names the switch. */
+  label: string;
   /** A line that stays in view above the main pane. */
   status: ReactNode;
   panes: readonly [main: Pane<Name>, beside: Pane<Name>, ...more: Pane<Name>[]];
@@ -44,6 +38,7 @@ interface Props<Name> {
 
 /** For a `fill` screen. At a desk the main pane has one other beside it; elsewhere they take turns. */
 export function Panes<Name extends string>({
+  label,
   status,
   panes,
   shown,
@@ -55,27 +50,17 @@ export function Panes<Name extends string>({
   const switched = atDesk ? others : panes;
   const current = switched.find(({ name }) => name === shown) ?? switched[0];
 
-  const tabs = (
-    <View role="tablist" style={styles.tabs}>
-      {switched.map(({ name, label }) => (
-        <Touchable
-          key={name}
-          role="tab"
-          aria-selected={name === current.name}
-          onPress={() => onShow(name)}
-          style={[styles.tab, name === current.name && styles.chosen]}
-        >
-          <Text variant="strong" color={name === current.name ? 'primary' : 'muted'}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+  const options = switched.map(({ name, label }) => ({ value: name, label }));
+  const tabs = <Tabs label={label} options={options} value={current.name} onChange={onShow} />;
+  const body = (pane: Pane<Name>): ReactNode => (
+    <View
+      key={pane.name}
+      role={pane === current ? 'tabpanel' : 'region'}
+      aria-label={pane.label}
+      style={styles.panel}
+    >
+      <Scroller kind="form">{pane.content}</Scroller>
     </View>
-  );
-  const body = ({ name, content }: Pane<Name>): ReactNode => (
-    <Scroller key={name} kind="form">
-      {content}
-    </Scroller>
   );
 
   return (

@@ -1,4 +1,4 @@
-import { getWorkbench, type Workbench } from '@safety/contract';
+import { getWorkbench, NoConnection, type Workbench } from '@safety/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useId, useState, type ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { useRows, useSync } from '../../../core';
 import { Loaded, Notice, Screen } from '../../../ui';
 import { decimalMark } from '../../../ui/i18n';
 import { Builder } from './builder';
-import { DraftSaver } from './model/draft-saver';
+import { DraftSaver, RETRY_MS } from './model/draft-saver';
 import { unsentWork, type Unsent } from './model/unsent';
 import { useStrings } from './strings';
 import { useSaving } from './use-saving';
@@ -34,6 +34,7 @@ export function BuilderScreen(): ReactNode {
     queryKey: [getWorkbench.path, id, useId()],
     queryFn: () => call(getWorkbench, { params: { id } }),
     staleTime: ({ state }) => (state.data ? 'static' : 0),
+    refetchInterval: ({ state }) => state.error instanceof NoConnection && RETRY_MS,
     gcTime: 0,
   });
   const rows = useRows(unsentWork);

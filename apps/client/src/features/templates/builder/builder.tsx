@@ -1,9 +1,8 @@
+import { NoConnection } from '@safety/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { Banner, Button, Empty, IconButton, Row, Screen } from '../../../ui';
+import { Button, Empty, IconButton, Row, Screen } from '../../../ui';
 import { decimalMark } from '../../../ui/i18n';
 import { Panes } from '../../../ui/panes';
 import { useFolderOptions } from '../../folders';
@@ -12,11 +11,14 @@ import { DraftPreview } from './draft-preview';
 import { HistoryPane } from './history-pane';
 import type { DraftSaver } from './model/draft-saver';
 import { Editor } from './model/editor';
+import { everyField } from './model/outline';
+import { lastPage } from './model/pages';
 import type { SaveState } from './model/save-state';
 import { judge, placesOfFaults } from './model/verdict';
-import { SaveTrouble, VersionNotices } from './notices';
+import { Deleted, Refused, SaveTrouble, VersionNotices } from './notices';
 import { SaveStatus } from './save-status';
 import { useStrings } from './strings';
+import { UndoButtons } from './undo-buttons';
 import { useFormActions } from './use-form-actions';
 
 export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState }): ReactNode {
@@ -35,6 +37,8 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   const verdict = useMemo(() => judge(content, decimalMark), [content]);
   const faults = placesOfFaults(verdict);
   const actions = useFormActions(saver, content);
+  const page = Math.min(state.page, lastPage(content.fields));
+  if (refused && faults.length === 0) setRefused(false);
 
   function pointAtFault(): void {
     setRefused(true);
@@ -43,28 +47,20 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   }
 
   function notice(): ReactNode {
-    if (state.deleted && saved.status !== 'clash') {
-      return (
-        <Banner tone="muted" message={t('deleted', { label: state.deleted.label })}>
-          <Button label={t('putBack')} onPress={() => editor.travel('past')} />
-        </Banner>
-      );
-    }
-    if (saved.status === 'failed' || saved.status === 'clash') {
+    const { status, error } = saved;
+    if (status === 'clash' || (status === 'failed' && !(error instanceof NoConnection))) {
       return <SaveTrouble saver={saver} state={saved} actions={actions} />;
     }
-    if (!refused || faults.length === 0) return null;
-    return (
-      <Banner tone="danger" message={t('faults', { count: faults.length })}>
-        <Button label={t('showMe')} onPress={pointAtFault} />
-      </Banner>
-    );
+    if (state.deleted) return <Deleted field={state.deleted} undo={() => editor.travel('past')} />;
+    if (!refused) return null;
+    const first = everyField(content.fields).find(({ id }) => id === faults[0]?.id);
+    return <Refused field={first} count={faults.length} show={pointAtFault} />;
   }
 
   const build = exists ? (
     <>
       <VersionNotices state={saved} actions={actions} showHistory={() => setShown('history')} />
-      <BuildPane {...{ editor, state, content, verdict, refused }} />
+      <BuildPane {...{ editor, state, content, page, verdict, refused }} />
     </>
   ) : (
     <Empty icon={FileX} title={t('nothingHere')} message={t('nothingHereHint')} />
@@ -72,6 +68,8 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   const preview = (
     <DraftPreview
       fields={content.fields}
+      page={page}
+      onTurn={editor.turnTo}
       openId={state.openId}
       unfinished={verdict.ofFields.size}
     />
@@ -91,18 +89,7 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
       actions={
         <>
           <Row gap="none">
-            <IconButton
-              label={t('undo')}
-              icon={Undo2}
-              disabled={state.past.length === 0}
-              onPress={() => editor.travel('past')}
-            />
-            <IconButton
-              label={t('redo')}
-              icon={Redo2}
-              disabled={state.future.length === 0}
-              onPress={() => editor.travel('future')}
-            />
+            <UndoButtons editor={editor} state={state} />
             <IconButton
               label={t('more')}
               icon={Ellipsis}
@@ -121,6 +108,7 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
       }
     >
       <Panes
+        label={t('builder')}
         status={<SaveStatus state={saved} />}
         shown={shown}
         onShow={setShown}

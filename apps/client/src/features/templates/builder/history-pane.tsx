@@ -39,6 +39,7 @@ function EarlierForm({
   const authorship = useAuthorship();
   const confirm = useConfirm();
   const { call } = useSync();
+  const [page, setPage] = useState(0);
   const { id } = saver;
   const { version } = work;
   const source = useQuery({
@@ -73,7 +74,9 @@ function EarlierForm({
         </Text>
         <Text color="muted">{`${nameOf(work)} · ${t('byAndAt', authorship(work))}`}</Text>
       </Column>
-      <Loaded source={source}>{({ fields }) => <DraftPreview fields={fields} />}</Loaded>
+      <Loaded source={source}>
+        {({ fields }) => <DraftPreview fields={fields} page={page} onTurn={setPage} />}
+      </Loaded>
     </>
   );
 }

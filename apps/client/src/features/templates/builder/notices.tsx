@@ -1,7 +1,7 @@
-import { NoConnection } from '@safety/contract';
+import type { DraftField } from '@safety/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Button, Notice, useErrorText } from '../../../ui';
+import { Banner, Button, Notice, useErrorText } from '../../../ui';
 import { useAuthorship } from './data';
 import type { DraftSaver } from './model/draft-saver';
 import type { SaveState } from './model/save-state';
@@ -39,10 +39,34 @@ export function SaveTrouble({ saver, state, actions }: Props & { saver: DraftSav
       </Notice>
     );
   }
-  return error instanceof NoConnection ? (
-    <Notice tone="warning" message={t('offline')} />
-  ) : (
-    <Notice tone="danger" message={errorText(error)} />
+  return <Notice tone="danger" message={errorText(error)} />;
+}
+
+export function Deleted({ field, undo }: { field: DraftField; undo: () => void }): ReactNode {
+  const t = useStrings();
+  const { label } = field;
+  return (
+    <Banner tone="muted" message={t(label ? 'deleted' : 'deletedUnlabelled', { label })}>
+      <Button label={t('putBack')} onPress={undo} />
+    </Banner>
+  );
+}
+
+export function Refused({
+  field,
+  count,
+  show,
+}: {
+  field?: DraftField;
+  count: number;
+  show: () => void;
+}): ReactNode {
+  const t = useStrings();
+  const label = count === 1 && field?.label.trim();
+  return (
+    <Banner tone="danger" message={label ? t('faultIn', { label }) : t('faults', { count })}>
+      <Button label={t('showMe')} onPress={show} />
+    </Banner>
   );
 }
 
@@ -60,6 +84,9 @@ export function VersionNotices({
   const newer = { ...authorship(published), version, title };
   return (
     <>
+      {state.closedElsewhere && !state.edited && (
+        <Notice tone="warning" message={t('closedElsewhere')} />
+      )}
       {retired && (
         <Notice tone="muted" message={t('isRetired')}>
           <Button label={t('restore')} onPress={actions.restore} />

@@ -7,6 +7,7 @@ import {
 } from '@safety/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiWrite } from '../../../core';
@@ -61,9 +62,7 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
     if (!agreed) return;
     const folderId = judged.folderId ?? published?.folderId ?? form.folderId;
     const body = { ...form, folderId, draftId, baseVersion: replaces };
-    const { version } = await write(publishTemplateDraft, { params, body }).finally(() =>
-      saver.refresh(),
-    );
+    const { version } = await saver.close(write(publishTemplateDraft, { params, body }));
     toast(t(version === replaces ? 'unchanged' : 'published', { version }));
   }
 
@@ -86,9 +85,7 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
       confirmLabel: t('discard'),
     };
     if (!draftId || !(await confirm({ ...question, destructive: true }))) return;
-    await write(discardTemplateDraft, { params: { ...params, draftId } }).finally(() =>
-      saver.refresh(),
-    );
+    await saver.close(write(discardTemplateDraft, { params: { ...params, draftId } }));
     toast(t('draftDiscarded'));
   }
 
@@ -117,7 +114,13 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
     const filing = bench.published?.retired
       ? { label: t('restore'), icon: ArchiveRestore, onPress: restore }
       : { label: t('retire'), icon: Archive, onPress: retire };
+    const assign = {
+      label: t('assign'),
+      icon: CalendarCheck,
+      href: `/assignments/new?templateId=${saver.id}`,
+    };
     return menu(t('more'), [
+      ...(bench.published?.retired === false ? [assign] : []),
       { label: t('duplicate'), icon: Copy, onPress: duplicate },
       ...(draftId || edited ? [{ label: t('discard'), icon: Trash, onPress: discard }] : []),
       ...(bench.published ? [filing] : []),

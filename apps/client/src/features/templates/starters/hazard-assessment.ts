@@ -49,20 +49,20 @@ export const HAZARD_ASSESSMENT: Starter = {
       help: 'Look up, down and behind you. Think of falls, moving equipment, stored energy, chemicals, weather and other crews.',
     }),
     group('tasks', 'Tasks', {
-      help: 'Add one for each hazard of each step.',
+      help: 'Add one for each hazard of each step. Score it as it will be with the control in place.',
       fields: [
         text('task', 'Task'),
         text('hazard', 'What could hurt someone?'),
         text('control', 'Control', {
           help: 'Remove the hazard if you can. Protective equipment comes last.',
         }),
-        number('likelihood', 'Likelihood, with the control in place', {
-          help: '1 rare, 2 unlikely, 3 possible, 4 likely, 5 almost certain',
+        number('likelihood', 'Likelihood', {
+          help: '1 rare, 2 unlikely, 3 possible, 4 likely, 5 almost certain.',
           min: 1,
           max: 5,
         }),
         number('severity', 'Severity', {
-          help: '1 first aid, 2 medical care, 3 time off work, 4 lasting harm, 5 death',
+          help: '1 first aid, 2 medical care, 3 time off work, 4 lasting harm, 5 death.',
           min: 1,
           max: 5,
         }),

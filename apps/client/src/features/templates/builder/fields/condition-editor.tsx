@@ -8,7 +8,7 @@ import { MultiSelect } from '../../../../ui/multi-select';
 import { usePick } from '../../../../ui/select';
 import { comparedWith, conditionSources, everyField, type DraftCondition } from '../model/outline';
 import { useConditionWords } from './condition-words';
-import { TYPE_ICONS } from './field-types';
+import { useFieldOption } from './field-types';
 import { useFieldStrings } from './strings';
 
 const MOST_IN_VIEW = 8;
@@ -85,11 +85,7 @@ export function ConditionEditor({
   const source = everyField(fields).find(({ id }) => id === showIf?.fieldId);
   // The nearest first: a condition is usually about the question just above.
   const sources = conditionSources(fields, field.id).reverse();
-  const options = sources.map(({ id, label, type }) => ({
-    value: id,
-    label: label || t('unlabelled'),
-    icon: TYPE_ICONS[type],
-  }));
+  const options = sources.map(useFieldOption());
 
   function askAbout(fieldId: string | null): void {
     if (fieldId === showIf?.fieldId) return;

@@ -7,11 +7,15 @@ import { Revealed } from '../../../../ui/field';
 import { Fold } from '../../../../ui/fold';
 import type { Editor, EditorState } from '../model/editor';
 import { everyField, takesAnswer } from '../model/outline';
+import { fieldsOn } from '../model/pages';
 import type { Verdict } from '../model/verdict';
 import { ConditionSentence } from './condition-words';
 import { FieldSettings } from './field-settings';
 import { AddFieldButton, TYPE_ICONS } from './field-types';
 import { useFieldStrings } from './strings';
+
+/** These are so near the top of a card that its title can stay in view with them. */
+const NEAR_THE_TOP = [undefined, 'label', 'options', 'formula'];
 
 interface CardProps {
   editor: Editor;
@@ -90,17 +94,18 @@ interface Props {
   editor: Editor;
   state: EditorState;
   fields: DraftField[];
+  page: number;
   verdict: Verdict;
 }
 
 /** A card for each field. A keystroke redraws only the open one, and those that it affects. */
-export function FieldList({ editor, state, fields, verdict }: Props): ReactNode {
+export function FieldList({ editor, state, fields, page, verdict }: Props): ReactNode {
   const t = useFieldStrings();
   const problemText = useProblemText();
   const byId = new Map(everyField(fields).map((field) => [field.id, field]));
 
   function cards(siblings: DraftField[], groupId?: string): ReactNode {
-    return siblings.map((field, index) => {
+    return (groupId ? siblings : fieldsOn(siblings, page)).map((field) => {
       const open = field.id === state.openId;
       const pointer = open && state.pointer?.id === field.id ? state.pointer : undefined;
       const faults = { ...verdict.ofFields.get(field.id) };
@@ -118,9 +123,9 @@ export function FieldList({ editor, state, fields, verdict }: Props): ReactNode 
           field={field}
           source={byId.get(field.showIf?.fieldId ?? '')}
           fault={fault && problemText(fault)}
-          first={index === 0}
-          last={index === siblings.length - 1}
-          reveal={pointer && (state.fresh || !pointer.property) ? pointer.count : undefined}
+          first={field === siblings[0]}
+          last={field === siblings.at(-1)}
+          reveal={NEAR_THE_TOP.includes(pointer?.property) ? pointer?.count : undefined}
           settings={
             open && (
               <FieldSettings {...{ editor, field, fields, siblings, groupId, faults, pointer }} />

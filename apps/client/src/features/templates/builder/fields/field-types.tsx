@@ -1,3 +1,4 @@
+import type { DraftField } from '@safety/contract';
 import { COLUMN_TYPES, type FieldType } from '@safety/domain';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -49,6 +50,16 @@ export function useTypeOptions(inGroup: boolean): Option<FieldType>[] {
       detail: t(`${type} is for`),
       icon: TYPE_ICONS[type],
     }));
+}
+
+/** Returns a function that makes a field into an option of a picker. */
+export function useFieldOption(): (field: DraftField) => Option<string> {
+  const t = useFieldStrings();
+  return ({ id, label, type }) => ({
+    value: id,
+    label: label || t('unlabelled'),
+    icon: TYPE_ICONS[type],
+  });
 }
 
 interface Props extends Place {

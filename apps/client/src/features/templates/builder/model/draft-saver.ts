@@ -14,7 +14,7 @@ import { unsentWork, type Unsent } from './unsent';
 import { Watched } from './watched';
 
 const PAUSE_MS = 800;
-const RETRY_MS = 3000;
+export const RETRY_MS = 3000;
 
 /** Keeps one template's draft on the server as it is edited. */
 export class DraftSaver extends Watched<SaveState> {
@@ -23,6 +23,7 @@ export class DraftSaver extends Watched<SaveState> {
   /** For the next request. */
   private mode: DraftSave['mode'] = 'continue';
   private mustCompare = false;
+  private closedId?: string | null;
   private timer?: ReturnType<typeof setTimeout>;
   private readonly rowId: string;
 
@@ -60,6 +61,12 @@ export class DraftSaver extends Watched<SaveState> {
     const { bench, loads } = this.state;
     this.set({ content, baseVersion: bench.published?.version ?? 0, loads: loads + 1 });
     return this.resolve('mine');
+  }
+
+  /** Waits for a call that publishes or discards the draft, and then shows the outcome. */
+  async close<T>(call: Promise<T>): Promise<T> {
+    this.closedId = this.state.draftId;
+    return call.finally(() => this.refresh());
   }
 
   /** Saves, and then sees what others have done. */
@@ -128,7 +135,8 @@ export class DraftSaver extends Watched<SaveState> {
     const closed =
       !bench.draft && (draftId !== null || baseVersion !== (bench.published?.version ?? 0));
     if (status === 'saved' && (closed || (rival && !edited))) {
-      return this.set(stateOf(bench, this.mark, loads + 1));
+      const closedElsewhere = closed && draftId !== null && draftId !== this.closedId;
+      return this.set({ ...stateOf(bench, this.mark, loads + 1), closedElsewhere });
     }
     if (rival) this.request = undefined;
     this.set({ bench, status: rival ? 'clash' : status === 'clash' ? 'saving' : status });

@@ -9,6 +9,7 @@ import { Editor } from './editor';
 import { optionsIn } from './edits';
 import { keyFor } from './keys';
 import { conditionSources, formulaInputs } from './outline';
+import { selfContained } from './pages';
 import { judge, placesOfFaults } from './verdict';
 
 const folderId = randomUUID();
@@ -159,6 +160,28 @@ test('the editors offer only what the engine takes', () => {
   expect(terms('double')).toEqual(['tare', 'weight', 'total']);
   expect([sources('double'), sources('total')]).toEqual([['tare', 'weight'], ['tare']]);
   expect(sources('loads')).toEqual(['tare']);
+});
+
+test('a long form turns to the field in hand, and previews it with all that it depends on', () => {
+  const fillers = Array.from({ length: 46 }, (_, index) => field(`q${index}`, 'text'));
+  const lifting = field('lifting', 'section', { showIf: { key: 'lift', test: 'answered' } });
+  const total = field('total', 'calc', { formula: 'sum(weight)' });
+  const { editor } = open([
+    field('lift', 'checkbox'),
+    lifting,
+    LOADS,
+    ...fillers,
+    total,
+    field('z', 'text'),
+  ]);
+  editor.move('total', 1);
+  expect(editor.state).toMatchObject({ page: 1, openId: 'total' });
+  expect(selfContained(editor.fields, 1).map(({ key }) => key)).toEqual([
+    'lift',
+    'lifting',
+    'loads',
+    'total',
+  ]);
 });
 
 test('a pasted list loses its bullets, blanks and repeats, and keeps its minus signs', () => {

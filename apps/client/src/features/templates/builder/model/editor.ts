@@ -3,6 +3,7 @@ import type { FieldType } from '@safety/domain';
 import type { DraftSaver } from './draft-saver';
 import { changeField, copyOf, insertField, moveField, removeField, type Place } from './edits';
 import { blankField, groupOf } from './outline';
+import { pageOfField } from './pages';
 import { Watched } from './watched';
 
 const MAX_UNDO = 200;
@@ -10,6 +11,7 @@ const MAX_UNDO = 200;
 export interface EditorState {
   past: readonly DraftContent[];
   future: readonly DraftContent[];
+  page: number;
   /** The field whose settings are open. */
   openId?: string;
   /** The open field was just added, so what it still lacks is not yet a mistake. */
@@ -26,7 +28,7 @@ export class Editor extends Watched<EditorState> {
   private pointings = 0;
 
   constructor(readonly saver: DraftSaver) {
-    super({ past: [], future: [] });
+    super({ past: [], future: [], page: 0 });
   }
 
   get fields(): DraftField[] {
@@ -67,8 +69,14 @@ export class Editor extends Watched<EditorState> {
   }
 
   pointAt(id: string | undefined, property?: string, fresh = false): void {
-    this.set({ openId: id, fresh, pointer: { id, property, count: ++this.pointings } });
+    const page = id ? pageOfField(this.fields, id) : this.state.page;
+    this.set({ openId: id, fresh, page, pointer: { id, property, count: ++this.pointings } });
   }
+
+  readonly turnTo = (page: number): void => {
+    this.set({ page });
+    this.pointAt(undefined, 'fields');
+  };
 
   change(id: string, changes: Partial<DraftField>, input?: string): void {
     const fields = changeField(this.fields, id, changes, this.saver.state.bench.publishedKeys);
@@ -86,6 +94,7 @@ export class Editor extends Watched<EditorState> {
 
   move(id: string, by: number): void {
     this.edit({ fields: moveField(this.fields, id, by) });
+    if (pageOfField(this.fields, id) !== this.state.page) this.pointAt(id);
   }
 
   remove(field: DraftField): void {

@@ -16,6 +16,8 @@ export interface SaveState {
   status: 'saved' | 'saving' | 'failed' | 'clash';
   error?: unknown;
   edited: boolean;
+  /** The draft that was on screen was published or discarded from another. */
+  closedElsewhere?: boolean;
   /** Counts the times that the screen has started afresh from the server's side. */
   loads: number;
 }
