@@ -71,8 +71,7 @@ export function CameraFeed({ ref, facing, torch, onCode, ...on }: CameraFeedProp
     },
   }));
 
-  // A webcam faces its user without saying so.
-  const mirrored = playing && playing.getSettings().facingMode !== 'environment';
+  const mirrored = playing?.getSettings().facingMode === 'user';
   return (
     <video
       ref={video}

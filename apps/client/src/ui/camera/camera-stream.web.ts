@@ -48,7 +48,9 @@ function hasTorch(track: Partial<MediaStreamTrack>): boolean {
 export async function abilitiesOf(track: MediaStreamTrack): Promise<Abilities> {
   const devices = await navigator.mediaDevices.enumerateDevices();
   const cameras = devices.filter(({ kind }) => kind === 'videoinput');
-  return { torch: hasTorch(track), flip: cameras.length > 1 };
+  // Webcams have no front or back to switch between.
+  const hasSides = Boolean(track.getSettings().facingMode);
+  return { torch: hasTorch(track), flip: hasSides && cameras.length > 1 };
 }
 
 export function setTorch(track: MediaStreamTrack, torch: boolean): void {

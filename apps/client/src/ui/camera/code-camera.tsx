@@ -14,7 +14,6 @@ const useStyles = makeStyles(({ colors, layout }) => ({
   frame: {
     width: '100%',
     aspectRatio: layout === 'phone' ? 1 : 16 / 10,
-    justifyContent: 'flex-end',
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: colors.ink,

@@ -14,7 +14,7 @@ export const useStrings = defineStrings('camera', {
     retake: 'Retake',
     use: 'Use photo',
     refused: 'Camera access is turned off',
-    whyScan: 'Scanning needs the camera to read a code. Nothing is recorded.',
+    whyScan: 'Scanning needs the camera to read a code, and keeps no picture.',
     whyPhoto: 'Taking a photo needs the camera.',
     allowOnPhone: 'Allow it for this app in the settings.',
     allowInBrowser:

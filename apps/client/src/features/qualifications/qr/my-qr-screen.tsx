@@ -66,8 +66,8 @@ export function MyQrScreen(): ReactNode {
   return (
     <Screen kind="form" title={t('myQr')}>
       <Card>
-        <Identity person={useMe()}>{useOrganization().name}</Identity>
         <MyCode />
+        <Identity person={useMe()}>{useOrganization().name}</Identity>
       </Card>
       <Text variant="small" color="muted" centered>
         {t('showIt')}

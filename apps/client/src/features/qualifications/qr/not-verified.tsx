@@ -19,7 +19,7 @@ export function NotVerified({ reason, message, children }: Props): ReactNode {
         </Column>
       </Row>
       <Text>{message}</Text>
-      {children}
+      {children ? <Row>{children}</Row> : null}
     </Card>
   );
 }

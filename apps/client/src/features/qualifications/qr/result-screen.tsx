@@ -1,5 +1,6 @@
-import { MINUTE } from '@safety/domain';
+import { MINUTE, SECOND } from '@safety/domain';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useNow } from '../../../core/live';
@@ -25,7 +26,7 @@ function Result({ check, site, onRetry, stale }: Props & { stale: boolean }): Re
   const t = useStrings();
   const errorText = useErrorText();
   const { code, outcome } = check;
-  const retry = <Button label={t('tryAgain')} onPress={onRetry} />;
+  const retry = <Button icon={RotateCw} label={t('tryAgain')} onPress={onRetry} />;
 
   if (!outcome) return <Loading />;
   if (outcome.kind === 'verified') {
@@ -56,21 +57,22 @@ export function ResultScreen({ onNext, ...props }: Props & { onNext: () => void 
   const t = useStrings();
   const now = useNow();
   const { at, outcome } = props.check;
-  const age = formatSpan(at, now);
+  // A clock that is set back must not keep a result young.
+  const ageMs = Math.abs(Date.parse(now) - Date.parse(at));
+  const age = ageMs < 5 * SECOND ? t('justNow') : t('ago', { span: formatSpan(at, now) });
   const when =
     outcome?.kind === 'verified'
       ? t('checkedAt', { time: formatTime(outcome.verification.checkedAt), age })
       : t('scannedAt', { time: formatTime(at), age });
   return (
     <Screen
-      kind="form"
       title={t('result')}
       subtitle={outcome ? when : t('checking')}
       actions={
         <Button grow variant="primary" label={t('scanNext')} icon={ScanLine} onPress={onNext} />
       }
     >
-      <Result {...props} stale={Math.abs(Date.parse(now) - Date.parse(at)) > FRESH_MS} />
+      <Result {...props} stale={ageMs > FRESH_MS} />
     </Screen>
   );
 }

@@ -36,7 +36,8 @@ export function ScanScreen({ labelHrefOf }: Props): ReactNode {
         key={check.id}
         check={check}
         site={{
-          siteId: site.siteId,
+          // The two differ if the camera read the code while the list of sites was open.
+          siteId: check.siteId,
           onChange(siteId) {
             site.onChange(siteId);
             start(check.code, siteId);

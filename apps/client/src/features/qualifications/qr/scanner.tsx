@@ -10,7 +10,7 @@ import {
   UnreadablePhoto,
 } from '../../../platform/pickers';
 import { readCodeInPicture } from '../../../platform/qr-reader';
-import { Button, Column, Notice, Screen, Text, useErrorText } from '../../../ui';
+import { Button, Notice, Screen, useErrorText } from '../../../ui';
 import { CodeCamera } from '../../../ui/camera/code-camera';
 import { GateSiteSelect, type GateSite } from './gate-site';
 import { useStrings } from './strings';
@@ -66,6 +66,7 @@ export function Scanner({ site, lastCode, onCode }: Props): ReactNode {
     <Screen
       kind="form"
       title={t('scan')}
+      subtitle={t(mayVerify ? 'aimAtAny' : 'aimAtLabel')}
       notice={problem !== undefined && <Notice tone="danger" message={problem} />}
       actions={
         <>
@@ -74,13 +75,8 @@ export function Scanner({ site, lastCode, onCode }: Props): ReactNode {
         </>
       }
     >
-      <Column gap="sm">
-        <CodeCamera onCode={see} />
-        <Text variant="small" color="muted" centered>
-          {t(mayVerify ? 'aimAtAny' : 'aimAtLabel')}
-        </Text>
-        {mayVerify && <GateSiteSelect {...site} />}
-      </Column>
+      <CodeCamera onCode={see} />
+      {mayVerify ? <GateSiteSelect {...site} /> : <Notice tone="muted" message={t('labelsOnly')} />}
     </Screen>
   );
 }

@@ -16,9 +16,9 @@ export const useStrings = defineStrings('qr', {
     notRenewed: 'No new code could be fetched. Check the connection.',
 
     scan: 'Scan QR',
-    aimAtAny: 'Point the camera at a person’s code or an asset’s label.',
-    aimAtLabel:
-      'Point the camera at an asset’s label. Only supervisors and admins can verify people.',
+    aimAtAny: 'A person’s code, or an asset’s label',
+    aimAtLabel: 'Open an asset by its label',
+    labelsOnly: 'Only supervisors and admins can verify a person’s code.',
     choosePicture: 'Choose picture',
     nothingInPicture:
       'No QR code was found in this picture. Try a sharper one, with all of the code in it.',
@@ -29,8 +29,10 @@ export const useStrings = defineStrings('qr', {
 
     result: 'Verification result',
     checking: 'Checking the code',
-    checkedAt: 'Checked {{time}} · {{age}} ago',
-    scannedAt: 'Scanned {{time}} · {{age}} ago',
+    checkedAt: 'Checked at {{time}} · {{age}}',
+    scannedAt: 'Scanned at {{time}} · {{age}}',
+    justNow: 'just now',
+    ago: '{{span}} ago',
     scanNext: 'Scan next',
     tryAgain: 'Try again',
     compareFace: 'Check that this is the person in front of you.',
@@ -64,7 +66,7 @@ export const useStrings = defineStrings('qr', {
     myScans: 'Your scans',
     allScans: 'Everyone’s scans',
     person: 'Person',
-    anyone: 'Anyone',
+    anyone: 'All people',
     nobody: 'Unknown code',
     notSynced: 'Name not synced yet',
     outcome: 'Result',

@@ -27,6 +27,7 @@ type Outcome =
 export interface Check {
   id: string;
   code: string;
+  siteId: string | null;
   at: Instant;
   /** Undefined until the server has answered. */
   outcome?: Outcome;
@@ -48,7 +49,7 @@ export function useCheck(): Checker {
   const mayVerify = useMayVerify();
   const [check, setCheck] = useState<Check>();
 
-  async function outcomeOf({ id, code, at }: Check, siteId: string | null): Promise<Outcome> {
+  async function outcomeOf({ id, code, siteId, at }: Check): Promise<Outcome> {
     // A stray code, which may hold a password, stays off the disk.
     const ours = qrClaimsOf(code) ? code : null;
     const log = (outcome: 'unanswered' | 'notAllowed'): Promise<void> =>
@@ -75,9 +76,9 @@ export function useCheck(): Checker {
   return {
     check,
     start(code, siteId) {
-      const started = { id: uuid(), code, at: sync.now() };
+      const started = { id: uuid(), code, siteId: mayVerify ? siteId : null, at: sync.now() };
       setCheck(started);
-      void outcomeOf(started, mayVerify ? siteId : null).then((outcome) =>
+      void outcomeOf(started).then((outcome) =>
         setCheck((current) => (current === started ? { ...started, outcome } : current)),
       );
     },

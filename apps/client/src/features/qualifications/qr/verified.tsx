@@ -1,6 +1,7 @@
 import type { QrVerification } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { Card, Column, List, Section, Text } from '../../../ui';
+import { SideBySide } from '../../../ui/side-by-side';
 import { CertificateBadges, certificateTone, useExpiryText } from '../../certificates';
 import { ReadinessCard } from '../readiness-card';
 import { GateSiteSelect, type GateSite } from './gate-site';
@@ -17,28 +18,32 @@ export function Verified({ verification, site }: Props): ReactNode {
   const expiryText = useExpiryText();
   const { user, readiness, certificates } = verification;
   return (
-    <>
-      <Column>
-        <ReadinessCard readiness={readiness} />
-        <Card>
-          <Identity person={user}>{t(user.photoKey ? 'compareFace' : 'noPhoto')}</Identity>
-        </Card>
-        <GateSiteSelect {...site} />
-      </Column>
-      <Section title={t('certificates')}>
-        <List
-          label={t('certificates')}
-          source={{ data: certificates }}
-          empty={<Text color="muted">{t('noCertificates')}</Text>}
-          row={(certificate) => ({
-            title: certificate.name,
-            subtitle: certificate.issuer,
-            stamp: expiryText(certificate),
-            tone: certificateTone(certificate),
-            badges: <CertificateBadges certificate={certificate} />,
-          })}
-        />
-      </Section>
-    </>
+    <SideBySide
+      first={
+        <Column>
+          <ReadinessCard readiness={readiness} />
+          <Card>
+            <Identity person={user}>{t(user.photoKey ? 'compareFace' : 'noPhoto')}</Identity>
+          </Card>
+          <GateSiteSelect {...site} />
+        </Column>
+      }
+      second={
+        <Section title={t('certificates')}>
+          <List
+            label={t('certificates')}
+            source={{ data: certificates }}
+            empty={<Text color="muted">{t('noCertificates')}</Text>}
+            row={(certificate) => ({
+              title: certificate.name,
+              subtitle: certificate.issuer,
+              stamp: expiryText(certificate),
+              tone: certificateTone(certificate),
+              badges: <CertificateBadges certificate={certificate} />,
+            })}
+          />
+        </Section>
+      }
+    />
   );
 }
