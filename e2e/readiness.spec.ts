@@ -1,10 +1,24 @@
 import { saveType } from '@safety/testing/certificates';
 import { change } from '@safety/testing/people';
 import { checkScreen } from './support/screens';
-import { answer, button, field, goTo, heading, item, link, text } from './support/steps';
+import {
+  answer,
+  button,
+  field,
+  goOffline,
+  goOnline,
+  goTo,
+  heading,
+  item,
+  link,
+  text,
+} from './support/steps';
 import { expect, test } from './support/test';
 
-test('a required certificate that a worker types in leaves them Not ready until it is verified', async ({ org, openAs }) => {
+test('a required certificate that a worker types in leaves them Not ready until it is verified', async ({
+  org,
+  openAs,
+}) => {
   await saveType(org.admin, { name: 'Rigging' });
   await change(org.admin, org.worker, { jobTitle: 'Rigger' });
   await change(org.admin, org.colleague, { jobTitle: 'rigger' });
@@ -28,6 +42,7 @@ test('a required certificate that a worker types in leaves them Not ready until 
 
   await button(phone, 'Sync now').click();
   await expect(item(phone, 'Rigging')).toContainText('Missing');
+  await goOffline(phone);
   await link(phone, 'Rigging').click();
   await expect(field(phone, 'Name')).toHaveValue('Rigging');
   await field(phone, 'Issuer').fill('Harbour School');
@@ -36,6 +51,10 @@ test('a required certificate that a worker types in leaves them Not ready until 
   await button(phone, 'Save').click();
   await expect(field(phone, 'Issuer')).toBeHidden();
   await goTo(phone, 'Home');
+  await expect(text(phone, 'counts only once the server has confirmed it')).toBeVisible();
+  await expect(text(phone, 'From records of')).toBeVisible();
+  await checkScreen(phone, 'home-not-ready');
+  await goOnline(phone);
   await expect(item(phone, 'Rigging')).toContainText('Awaiting verification');
   await expect(text(phone, /^Not ready$/)).toBeVisible();
 

@@ -57,7 +57,6 @@ export const listMatrix = endpoint({
 
 const matrixTotalsSchema = z.object({
   date: calendarDate,
-  /** Before `status` and `lacking` narrow the people down. The rest comes after. */
   counts: z.record(z.enum(MATRIX_STATUSES), z.int()),
   people: z.int(),
   /** What is required of any of them: of how many, and how many of those have it. */

@@ -1,4 +1,11 @@
-import { getMatrixTotals, listMatrix, MATRIX_STATUSES, membersFeed } from '@safety/contract';
+import {
+  getMatrixTotals,
+  getQr,
+  listMatrix,
+  MATRIX_STATUSES,
+  membersFeed,
+  verifyQr,
+} from '@safety/contract';
 import { addDays, dateIn, isMet, QUALIFICATION_STATES, readiness } from '@safety/domain';
 import { feedCollection } from '@safety/sync';
 import { fillAtRandom } from '@safety/testing/random-organization';
@@ -107,9 +114,12 @@ test(
     expect(seen).toEqual(new Set([...MATRIX_STATUSES, ...QUALIFICATION_STATES]));
 
     for (const person of people) {
+      const { code } = await person.call(getQr, {});
       for (const siteId of [undefined, ...sites.map(({ id }) => id)]) {
         const expected = onDevice(person, today, siteId);
         expect(await askReadiness(person, person, { siteId })).toEqual(expected);
+        const scan = await supervisor.call(verifyQr, { body: { code, siteId } });
+        expect(scan.readiness).toEqual(expected);
       }
     }
   },

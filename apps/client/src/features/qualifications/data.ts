@@ -1,29 +1,17 @@
 import type { Requirement } from '@safety/contract';
-import { readiness, type AsOf, type Evidence, type Readiness } from '@safety/domain';
-import { useOrganization, useRows, useToday } from '../../core';
+import { readiness, type Readiness } from '@safety/domain';
+import { useRows } from '../../core';
 import { useMembers } from '../people';
-import { certificates, enrollments, evidenceIn, requirements, signOffs } from './on-device';
+import { requirements } from './on-device';
+import { useEvidence } from './stored-evidence';
 
 export const useRequirements = (): readonly Requirement[] | undefined => useRows(requirements);
 
-const useAsOfToday = (): AsOf => ({ date: useToday(), timeZone: useOrganization().timeZone });
-
-/** Undefined while it is read, and for a person whose records the device does not hold. */
-function useEvidence(userId: string): Evidence | undefined {
-  const tables = {
-    certificates: useRows(certificates),
-    enrollments: useRows(enrollments),
-    signOffs: useRows(signOffs),
-  };
-  return useMembers()?.get(userId) && evidenceIn(tables, userId);
-}
-
-/** Today, at `siteId` or else at their own site. Undefined where the device cannot tell. */
+/** Today, at `siteId` or else at their own site. Undefined if the device cannot tell, or they have left. */
 export function useReadiness(userId: string, siteId?: string | null): Readiness | undefined {
   const person = useMembers()?.get(userId);
   const required = useRequirements();
   const evidence = useEvidence(userId);
-  const asOf = useAsOfToday();
-  if (!person || !required || !evidence) return undefined;
-  return readiness(required, { ...person, siteId: siteId ?? person.siteId }, evidence, asOf);
+  if (!person?.active || !required || !evidence) return undefined;
+  return readiness(required, { ...person, siteId: siteId ?? person.siteId }, ...evidence);
 }

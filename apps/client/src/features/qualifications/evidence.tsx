@@ -72,13 +72,13 @@ function EvidenceDialog({ close, ...props }: Props & { close: () => void }): Rea
   const t = useEvidenceStrings();
   const shared = useStrings();
   const { person, standing } = props;
-  const { kind, targetId } = standing;
+  const { kind, targetId, evidenceId } = standing;
   const next = {
     certificate: {
       label: t('addCertificate'),
       href: `/certificates/new?userId=${person.id}&typeId=${targetId}`,
     },
-    course: undefined,
+    course: !evidenceId && { label: t('assign'), href: `/training/courses/${targetId}/assign` },
     procedure: { label: t('collectSignature'), href: signingHref(targetId, person.id) },
   }[kind];
   return (

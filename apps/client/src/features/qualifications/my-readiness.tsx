@@ -8,6 +8,7 @@ import { useTrainingOf } from '../training';
 import { useReadiness } from './data';
 import { ownHref, stepFor } from './mending';
 import { Verdict } from './readiness-card';
+import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { StateBadge } from './wording';
 
@@ -39,6 +40,7 @@ export function MyReadiness(): ReactNode {
             <Button label={t('setRequirements')} href="/organization/requirements" />
           </Row>
         )}
+        <StaleRecordsAge />
       </Verdict>
       {all.some(({ id }) => unsent.has(id)) && <Notice tone="primary" message={t('unconfirmed')} />}
       {reasons.length > 0 && (

@@ -1,9 +1,8 @@
 import { isMet } from '@safety/domain';
-import { pullState } from '@safety/sync';
 import type { ReactNode } from 'react';
-import { useRow } from '../../core';
-import { Column, formatMoment, Text } from '../../ui';
+import { Column, Text } from '../../ui';
 import { useReadiness } from './data';
+import { RecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { ReadinessBadge, useStateText } from './wording';
 
@@ -18,8 +17,7 @@ export function PersonReadiness({ userId, siteId }: Props): ReactNode {
   const t = useStrings();
   const stateText = useStateText();
   const readiness = useReadiness(userId, siteId);
-  const pulled = useRow(pullState, 'pull');
-  if (!readiness || !pulled) return null;
+  if (!readiness) return null;
   return (
     <Column gap="xs">
       <ReadinessBadge status={readiness.status} />
@@ -31,9 +29,7 @@ export function PersonReadiness({ userId, siteId }: Props): ReactNode {
             </Text>
           ),
       )}
-      <Text variant="small" color="muted">
-        {t('asOf', { time: formatMoment(pulled.pulledAt) })}
-      </Text>
+      <RecordsAge />
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import { useEvidenceOpener } from './evidence';
 import { useEvidenceStrings } from './evidence-strings';
 import { ownHref } from './mending';
 import { ReadinessCard } from './readiness-card';
+import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { STATE_LOOKS, StateBadge } from './wording';
 
@@ -41,6 +42,7 @@ function Headed({ person, source, children }: Props & { source: Source<Readiness
     <>
       <Section title={t('readiness')}>
         <Loaded source={source}>{(readiness) => <ReadinessCard readiness={readiness} />}</Loaded>
+        {isMe && <StaleRecordsAge />}
       </Section>
       {children(required)}
     </>

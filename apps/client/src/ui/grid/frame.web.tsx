@@ -24,6 +24,7 @@ export function Frame({
         position: 'absolute',
         inset: 0,
         overflow: 'auto',
+        willChange: 'scroll-position',
         overflowAnchor: 'none',
         overscrollBehavior: 'none',
         outlineOffset: -3,

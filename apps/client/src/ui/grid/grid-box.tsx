@@ -28,6 +28,12 @@ export interface GridHeading extends Pressed {
   selected?: boolean;
 }
 
+export interface GridRow {
+  heading: GridHeading;
+  /** Undefined leaves the cell blank. */
+  cellAt: (column: number) => GridCell | undefined;
+}
+
 const useStyles = makeStyles(({ colors }) => ({
   box: { borderRightWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
   rowheader: { backgroundColor: colors.surface },
@@ -39,7 +45,14 @@ const useStyles = makeStyles(({ colors }) => ({
   inColumn: { justifyContent: 'space-between', paddingVertical: space.sm },
 }));
 
-export function CellBox({ cell, width }: { cell: GridCell | undefined; width: number }): ReactNode {
+interface CellProps {
+  cellAt: GridRow['cellAt'];
+  column: number;
+  width: number;
+}
+
+export function CellBox({ cellAt, column, width }: CellProps): ReactNode {
+  const cell = cellAt(column);
   const styles = useStyles();
   const { colors } = useTheme();
   return (

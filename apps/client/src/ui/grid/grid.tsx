@@ -2,15 +2,12 @@ import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'reac
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, RADIUS, space, useTheme } from '../theme';
 import { Frame, Pinned } from './frame';
-import { CellBox, HeadingBox, type GridCell, type GridHeading } from './grid-box';
+import { CellBox, HeadingBox, type GridHeading, type GridRow } from './grid-box';
 
-const SPARE = { rows: 6, columns: 2 };
+const SPARE = { rows: 5, columns: 1 };
 
-export interface GridRow {
-  heading: GridHeading;
-  /** By column, once the row has been loaded. One that is left out is blank. */
-  cells?: readonly (GridCell | undefined)[];
-}
+const KeptCell = memo(CellBox);
+const KeptHeading = memo(HeadingBox);
 
 const useStyles = makeStyles(({ colors }) => ({
   grid: {
@@ -45,27 +42,29 @@ interface RowProps<Item> {
 function BodyRow<Item>({ id, item, index, left, right, describe }: RowProps<Item>): ReactNode {
   const styles = useStyles();
   const sizes = useSizes();
-  const { heading, cells } = useMemo(() => describe(id, item), [describe, id, item]);
+  const { heading, cellAt } = useMemo(() => describe(id, item), [describe, id, item]);
   return (
     <View
       role="row"
       aria-rowindex={index + 2}
-      aria-busy={!cells}
+      aria-busy={!item}
       style={[styles.row, { top: index * sizes.row, height: sizes.row }]}
     >
       <Pinned>
-        <HeadingBox role="rowheader" heading={heading} width={sizes.pinned} />
+        <KeptHeading role="rowheader" heading={heading} width={sizes.pinned} />
       </Pinned>
       <View style={{ width: left * sizes.column }} />
-      {!cells && <View style={styles.loading} />}
-      {cells?.slice(left, right).map((cell, at) => (
-        <KeptCell key={left + at} cell={cell} width={sizes.column} />
-      ))}
+      {item ? (
+        Array.from({ length: right - left }, (_, at) => (
+          <KeptCell key={left + at} cellAt={cellAt} column={left + at} width={sizes.column} />
+        ))
+      ) : (
+        <View style={styles.loading} />
+      )}
     </View>
   );
 }
 
-const KeptCell = memo(CellBox);
 const KeptRow = memo(BodyRow) as typeof BodyRow;
 
 interface Props<Item> extends Pick<RowProps<Item>, 'describe'> {
@@ -85,14 +84,15 @@ export function Grid<Item>({ columns, ids, items, onRows, ...props }: Props<Item
   const sizes = useSizes();
   const view = useRef({ x: 0, y: 0, width: 0, height: 0 });
   const [drawn, setDrawn] = useState({ top: 0, bottom: 0, left: 0, right: 0 });
-  const { top, bottom, left, right } = drawn;
+  const { top, bottom, left } = drawn;
+  const right = Math.min(drawn.right, columns.length);
   useEffect(() => onRows(top, bottom), [onRows, top, bottom]);
 
   function look(change: Partial<typeof view.current>): void {
     const { x, y, width, height } = Object.assign(view.current, change);
     const next = {
       top: Math.max(0, Math.floor(y / sizes.row) - SPARE.rows),
-      bottom: Math.ceil((y + height) / sizes.row) + SPARE.rows,
+      bottom: Math.ceil((y + height - sizes.head) / sizes.row) + SPARE.rows,
       left: Math.max(0, Math.floor(x / sizes.column) - SPARE.columns),
       right: Math.ceil((x + width - sizes.pinned) / sizes.column) + SPARE.columns,
     };
@@ -102,11 +102,11 @@ export function Grid<Item>({ columns, ids, items, onRows, ...props }: Props<Item
   const head = (
     <View role="row" aria-rowindex={1} style={[styles.head, { height: sizes.head }]}>
       <Pinned>
-        <HeadingBox role="columnheader" heading={props.corner} width={sizes.pinned} />
+        <KeptHeading role="columnheader" heading={props.corner} width={sizes.pinned} />
       </Pinned>
       <View style={{ width: left * sizes.column }} />
       {columns.slice(left, right).map((column, at) => (
-        <HeadingBox key={left + at} role="columnheader" heading={column} width={sizes.column} />
+        <KeptHeading key={left + at} role="columnheader" heading={column} width={sizes.column} />
       ))}
     </View>
   );

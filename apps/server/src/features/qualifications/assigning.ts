@@ -1,5 +1,6 @@
 import type { Requirement } from '@safety/contract';
 import { appliesTo } from '@safety/domain';
+import { sql } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { isAnyOf, takeTurn } from '../../core/database/sql';
 import type { PersonChange } from '../../core/feature';
@@ -18,11 +19,12 @@ async function assign(
   if (assignable.length === 0) return;
   const active = db
     .selectFrom('users')
-    .select(['id', 'jobTitle', 'siteId'])
-    .where((eb) => eb.and({ orgId, active: true }));
-  const people = await (userIds ? active.where(isAnyOf('id', userIds)) : active).execute();
+    .select(['jobTitle', 'siteId', sql<string[]>`json_agg(id)`.as('ids')])
+    .where((eb) => eb.and({ orgId, active: true }))
+    .groupBy(['jobTitle', 'siteId']);
+  const postings = await (userIds ? active.where(isAnyOf('id', userIds)) : active).execute();
   for (const requirement of assignable) {
-    const ids = people.filter((person) => appliesTo(requirement, person)).map(({ id }) => id);
+    const ids = postings.flatMap((posting) => (appliesTo(requirement, posting) ? posting.ids : []));
     if (ids.length === 0) continue;
     if (requirement.kind === 'course') await enroll(context, requirement.targetId, ids, null);
     else await askToSign(context, requirement.targetId, ids);

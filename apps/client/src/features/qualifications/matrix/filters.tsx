@@ -31,9 +31,9 @@ function useTyped(
   return [typed ?? applied, (text) => setTyped(text ?? '')];
 }
 
-function Search(): ReactNode {
+function Search({ label }: { label: string }): ReactNode {
   const [value, onChange] = useTyped('search', (text) => text.length <= 200);
-  return <SearchField label={useStrings()('search')} value={value} onChange={onChange} />;
+  return <SearchField label={label} value={value} onChange={onChange} />;
 }
 
 function LapsedBy(): ReactNode {
@@ -94,7 +94,7 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
   if (!folded) {
     return (
       <FilterBar>
-        <Field label={t('name')}>{() => <Search />}</Field>
+        <Field label={t('name')}>{() => <Search label={t('search')} />}</Field>
         {selects}
         <LapsedBy />
       </FilterBar>
@@ -104,7 +104,7 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
   const count = [...names, 'date' as const].filter((name) => filter[name]).length;
   return (
     <Column>
-      <Search />
+      <Search label={t('searchByName')} />
       <Button
         label={t(count > 0 ? 'filtersSet' : 'filters', { count })}
         icon={Funnel}

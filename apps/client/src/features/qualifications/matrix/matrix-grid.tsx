@@ -1,15 +1,16 @@
 import type { MatrixRow, MatrixTotals } from '@safety/contract';
-import type { RequirementStanding } from '@safety/domain';
 import { useCallback, type ReactNode } from 'react';
 import { Failed, formatDate } from '../../../ui';
-import { Grid, type GridRow } from '../../../ui/grid/grid';
-import type { GridCell } from '../../../ui/grid/grid-box';
+import { Grid } from '../../../ui/grid/grid';
+import type { GridCell, GridRow } from '../../../ui/grid/grid-box';
 import { useDirectory } from '../../people';
 import { useEvidenceOpener } from '../evidence';
 import { STATE_LOOKS, STATUS_LOOKS, useStateText } from '../wording';
 import { setFilter, useFilter } from './address';
-import { standingsOf, usePeoplePath, useRowsInView } from './rows';
+import { standingIn, usePeoplePath, useRowsInView } from './rows';
 import { useStrings } from './strings';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 type Describe = (id: string, row: MatrixRow | undefined) => GridRow;
 
@@ -23,12 +24,15 @@ function useDescribe(columns: MatrixTotals['columns']): Describe {
   return useCallback<Describe>(
     (id, row) => {
       const { name = '', jobTitle } = row ?? directory?.get(id) ?? {};
-      function cellOf(standing: RequirementStanding): GridCell {
+      function cellAt(at: number): GridCell | undefined {
+        const standing = row && columns[at] && standingIn(row, columns[at]);
+        if (!standing) return undefined;
         const state = stateText(standing);
-        const until = standing.state === 'valid' && standing.goodThrough;
+        const date = standing.goodThrough ? formatDate(standing.goodThrough) : '';
+        const text = standing.state === 'valid' && date ? date : state;
         return {
           label: t('cell', { person: name, name: standing.name, state }),
-          text: until ? formatDate(until) : state,
+          text: text.replace(date, date.replaceAll(' ', NO_BREAK_SPACE)),
           ...STATE_LOOKS[standing.state],
           ...opener({ id, name }, standing),
         };
@@ -42,7 +46,7 @@ function useDescribe(columns: MatrixTotals['columns']): Describe {
           tone: row && STATUS_LOOKS[row.status].tone,
           href: `${peoplePath}/${id}`,
         },
-        cells: row && standingsOf(row, columns).map((standing) => standing && cellOf(standing)),
+        cellAt,
       };
     },
     [t, stateText, opener, directory, peoplePath, columns],

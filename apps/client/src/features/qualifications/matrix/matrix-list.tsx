@@ -6,7 +6,7 @@ import { Badge, Button, Dialog, List, useOverlays } from '../../../ui';
 import { useEvidenceOpener } from '../evidence';
 import { ReadinessBadge, STATE_LOOKS, StateBadge, STATUS_LOOKS } from '../wording';
 import { useFilter } from './address';
-import { standingsOf, usePeoplePath } from './rows';
+import { standingIn, usePeoplePath } from './rows';
 import { useStrings } from './strings';
 
 interface Props {
@@ -58,7 +58,7 @@ export function MatrixList({ columns }: MatrixTotals): ReactNode {
       label={t('title')}
       source={source}
       row={(person) => {
-        const standings = standingsOf(person, columns).filter((one) => one !== undefined);
+        const standings = columns.flatMap((column) => standingIn(person, column) ?? []);
         const lacked = standings.filter((one) => !isMet(one)).map(({ name }) => name);
         const lacks = lacked.length > 0 && t('lacks', { names: lacked.join(', ') });
         return {

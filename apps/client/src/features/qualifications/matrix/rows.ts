@@ -1,5 +1,5 @@
-import { listMatrix, PAGE_SIZE, type MatrixRow, type MatrixTotals } from '@safety/contract';
-import type { CalendarDate, RequirementStanding } from '@safety/domain';
+import { listMatrix, PAGE_SIZE, type MatrixRow } from '@safety/contract';
+import type { CalendarDate, NamedQualification, RequirementStanding } from '@safety/domain';
 import { useQueries } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { useMe, useSync } from '../../../core';
@@ -8,16 +8,13 @@ import type { Source } from '../../../ui';
 /** Pages that are in view for less than this are being scrolled past, and are not fetched. */
 const DWELL_MS = 60;
 
-/** By column. Undefined where it is not required of the person. */
-export function standingsOf(
+/** Undefined if the column is not required of the person. */
+export function standingIn(
   { cells }: MatrixRow,
-  columns: MatrixTotals['columns'],
-): (RequirementStanding | undefined)[] {
-  const byTarget = new Map(cells.map((cell) => [cell.targetId, cell]));
-  return columns.map((column) => {
-    const cell = byTarget.get(column.targetId);
-    return cell && { ...column, ...cell };
-  });
+  column: NamedQualification,
+): RequirementStanding | undefined {
+  const cell = cells.find(({ targetId }) => targetId === column.targetId);
+  return cell && { ...column, ...cell };
 }
 
 /** Where the pages about people are, for the signed-in person's role. */

@@ -5,7 +5,7 @@ import {
   type MatrixTotals,
 } from '@safety/contract';
 import type { CallerContext } from '../../../core/context';
-import { hasStatus, narrow, survey, type Surveyed } from './survey';
+import { hasStatus, survey, type Surveyed } from './survey';
 
 type Counts = Record<MatrixStatus, number>;
 
@@ -21,7 +21,7 @@ export async function matrixTotals(
   filter: MatrixFilter,
 ): Promise<Required<MatrixTotals>> {
   const surveyed = await survey(context, filter);
-  const listed = narrow(surveyed, filter);
+  const listed = surveyed.people;
   const columns = surveyed.columns.map((column) => ({ ...column, required: 0, met: 0 }));
   for (const person of listed) {
     for (const total of ['required', 'met'] as const) {
@@ -33,7 +33,7 @@ export async function matrixTotals(
   }
   return {
     date: surveyed.date,
-    counts: surveyed.people.reduce(tally, nobody()),
+    counts: listed.reduce(tally, nobody()),
     people: listed.length,
     columns: columns.filter(({ required }) => required > 0),
     userIds: listed.map(({ id }) => id),
@@ -51,7 +51,7 @@ export interface ReadinessCounts {
 /** How many people have each status. The matrix, filtered by that team or site, lists them. */
 export async function readinessCounts(
   context: CallerContext,
-  filter: Omit<MatrixFilter, 'status' | 'lacking'>,
+  filter: MatrixFilter,
 ): Promise<ReadinessCounts> {
   const { db, orgId, caller } = context;
   const { people } = await survey(context, filter);
