@@ -98,7 +98,20 @@ export function assetChanges(
     .filter((change) => !hasChange(before, change));
 }
 
+/** The content with these changes made again. A field that was changed to nothing is removed. */
+export function withChanges(asset: AssetContent, changes: readonly AssetChange[]): AssetContent {
+  const fields = new Map<string, unknown>(Object.entries(asset.fields));
+  const values = new Map<string, unknown>();
+  for (const { property, field, to } of changes) {
+    if (field === undefined) values.set(property, to);
+    else if (to === null) fields.delete(field);
+    else fields.set(field, to);
+  }
+  values.set('fields', Object.fromEntries(fields));
+  return { ...assetContentOf(asset), ...Object.fromEntries(values) };
+}
+
 /** Ten forklifts may share a name, so the tag goes with it. */
 export function assetTitle({ name, tag }: Pick<AssetContent, 'name' | 'tag'>): string {
-  return name.includes(tag) ? name : `${name} (${tag})`;
+  return !tag || name.split(' ').includes(tag) ? name : `${name} (${tag})`;
 }

@@ -7,6 +7,7 @@ import { useDirectory } from '../people';
 import { AssetBadges, STATUS_LOOKS, statusOf } from './asset-status';
 import { AssignButton } from './assign-button';
 import { useFieldText } from './notices/change-text';
+import { OperatorNotice } from './notices/operator-notice';
 import type { AssetProps } from './register';
 import { StopButton } from './service-buttons';
 import { useStrings } from './strings';
@@ -26,7 +27,11 @@ function StatusAge(): ReactNode {
   );
 }
 
-export function AssetCard({ asset, register }: AssetProps): ReactNode {
+export function AssetCard({
+  asset,
+  register,
+  onStopped,
+}: AssetProps & { onStopped: () => void }): ReactNode {
   const t = useStrings();
   const fieldText = useFieldText();
   const holder = useDirectory()?.get(asset.assignedUserId);
@@ -47,14 +52,15 @@ export function AssetCard({ asset, register }: AssetProps): ReactNode {
           { label: t('tag'), value: asset.tag },
           { label: t('serial'), value: asset.serial },
           { label: t('assignedTo'), value: asset.assignedUserId ? holder?.name : t('nobody') },
-          { label: t('required'), value: required?.name },
+          { label: t('requires'), value: required?.name },
         ]}
       />
+      {holder && !asset.retired && <OperatorNotice asset={asset} userId={holder.id} />}
       {fields.length > 0 && <Facts facts={fields} />}
       {!asset.retired && (
         <Row gap="sm" wrap>
           <AssignButton asset={asset} />
-          <StopButton id={asset.id} again={status === 'outOfService'} />
+          <StopButton id={asset.id} again={status === 'outOfService'} onStopped={onStopped} />
         </Row>
       )}
     </Card>

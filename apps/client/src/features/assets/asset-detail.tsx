@@ -2,43 +2,30 @@ import { assetHref, assetTitle } from '@safety/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useEntries, useMe, useSync } from '../../core';
-import {
-  Button,
-  Column,
-  List,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  Text,
-  useConfirm,
-  type RowContent,
-} from '../../ui';
+import { Button, Column, Notice, Row, Screen, useConfirm } from '../../ui';
 import { Breadcrumbs } from '../../ui/breadcrumbs';
+import { Revealed } from '../../ui/field';
+import { SideBySide } from '../../ui/side-by-side';
 import { AssetCard } from './asset-card';
 import { AssetForms, StartFormButton } from './asset-forms';
 import { AssetHistory } from './asset-history';
-import { byName, useAssetRow } from './asset-status';
 import { LabelsButton } from './labels-button';
-import { OperatorNotice } from './notices/operator-notice';
 import { Refusal, useRefused } from './notices/refusals';
 import { ServiceNotices } from './notices/service-notices';
 import { returnAsset } from './offline';
 import type { AssetProps, Register, ShownAsset } from './register';
 import { ReturnButton } from './service-buttons';
 import { useStrings } from './strings';
+import { SubAssets, type LinkTo } from './sub-assets';
 import { AbsentAsset, ASSETS, WithRegister } from './with-asset';
 import { editAsset } from './writes';
-
-type LinkTo = (id: string) => Partial<RowContent>;
 
 function Warnings({ asset, register }: AssetProps): ReactNode {
   const t = useStrings();
   const mayReturn = useMe().role !== 'worker';
-  const { id, assignedUserId } = asset;
+  const { id } = asset;
   const refusals = useRefused().filter(({ assetId }) => assetId === id);
   const returning = useEntries(returnAsset).some(
     ({ record, failure }) => record === id && !failure,
@@ -52,33 +39,7 @@ function Warnings({ asset, register }: AssetProps): ReactNode {
       {refusals.map((refused) => (
         <Refusal key={refused.entry.id} refused={refused} name={assetTitle(asset)} />
       ))}
-      {assignedUserId !== null && !asset.retired && (
-        <OperatorNotice asset={asset} userId={assignedUserId} />
-      )}
     </>
-  );
-}
-
-function SubAssets({ asset, register, linkTo }: AssetProps & { linkTo: LinkTo }): ReactNode {
-  const t = useStrings();
-  const rowOf = useAssetRow(register);
-  const href = `${ASSETS}/new?parentId=${asset.id}`;
-  return (
-    <Section
-      title={t('subAssets')}
-      action={
-        !asset.retired && (
-          <Button variant="quiet" label={t('addSubAsset')} icon={Plus} href={href} />
-        )
-      }
-    >
-      <List
-        label={t('subAssets')}
-        source={{ data: register.all.filter(({ parentId }) => parentId === asset.id).sort(byName) }}
-        row={(sub) => ({ ...rowOf(sub), ...linkTo(sub.id) })}
-        empty={<Text color="muted">{t('noSubAssets')}</Text>}
-      />
-    </Section>
   );
 }
 
@@ -92,28 +53,56 @@ function RetireButton({ asset }: { asset: ShownAsset }): ReactNode {
     const question = { title, message: t('retireMessage'), confirmLabel: t('retire') };
     if (retired || (await confirm(question))) await editAsset(sync, asset, { retired: !retired });
   }
-  return <Button label={t(retired ? 'restore' : 'retire')} icon={Archive} onPress={turn} />;
+  return (
+    <Button
+      variant="quiet"
+      label={t(retired ? 'restore' : 'retire')}
+      icon={Archive}
+      onPress={turn}
+    />
+  );
 }
 
 interface Props {
   id: string;
   register: Register;
+  /** Given by the list, which it then stands beside. */
   linkTo?: LinkTo;
 }
 
-export function AssetDetail({
-  id,
-  register,
-  linkTo = (other) => ({ href: assetHref(other) }),
-}: Props): ReactNode {
+export function AssetDetail({ id, register, linkTo }: Props): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const mayRetire = useMe().role !== 'worker';
   // Whoever opens an asset may be about to use it, so its status should not wait for the next pull.
   useEffect(() => void sync.pull(), [sync, id]);
+  const [stopsMade, setStopsMade] = useState(0);
   const [asset, ...above] = register.lineOf(id);
   if (!asset) return <AbsentAsset />;
   const trail = above.reverse().map((one) => ({ label: assetTitle(one), href: assetHref(one.id) }));
+
+  const history = <AssetHistory asset={asset} register={register} />;
+  const standing = (
+    <>
+      <Revealed on={stopsMade}>
+        <Column>
+          {trail.length > 0 && <Breadcrumbs trail={trail} here={asset.name} />}
+          <Warnings asset={asset} register={register} />
+          <AssetCard
+            asset={asset}
+            register={register}
+            onStopped={() => setStopsMade(stopsMade + 1)}
+          />
+          <Row gap="sm" wrap>
+            <LabelsButton label={t('printLabel')} assets={[asset]} />
+            {mayRetire && <RetireButton asset={asset} />}
+          </Row>
+        </Column>
+      </Revealed>
+      {!asset.retired && <AssetForms asset={asset} />}
+      <SubAssets asset={asset} register={register} linkTo={linkTo} />
+    </>
+  );
 
   return (
     <Screen
@@ -127,18 +116,14 @@ export function AssetDetail({
         </>
       }
     >
-      <Column>
-        {trail.length > 0 && <Breadcrumbs trail={trail} here={asset.name} />}
-        <Warnings asset={asset} register={register} />
-        <AssetCard asset={asset} register={register} />
-        <Row gap="sm" wrap>
-          <LabelsButton label={t('printLabel')} assets={[asset]} />
-          {mayRetire && <RetireButton asset={asset} />}
-        </Row>
-      </Column>
-      {!asset.retired && <AssetForms asset={asset} />}
-      <SubAssets asset={asset} register={register} linkTo={linkTo} />
-      <AssetHistory asset={asset} register={register} />
+      {linkTo ? (
+        <>
+          {standing}
+          {history}
+        </>
+      ) : (
+        <SideBySide weight={1.3} first={standing} second={history} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { listAssetHistory, NoConnection, type AssetEvent } from '@safety/contract';
+import { listAssetHistory, type AssetEvent } from '@safety/contract';
 import type { AssetChange } from '@safety/domain';
 import { pullState } from '@safety/sync';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -8,7 +8,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
-import { useApiList, useMe, useRow } from '../../core';
+import { useApiList, useMe, useRow, useSyncStatus } from '../../core';
 import { Badge, formatMoment, List, Section, Text, type RowContent } from '../../ui';
 import { useDirectory } from '../people';
 import { STATUS_LOOKS } from './asset-status';
@@ -68,10 +68,12 @@ function useEventRow(register: Register): (event: AssetEvent) => RowContent {
     }
   }
 
-  return (event) => ({
-    ...describe(event),
-    stamp: [formatMoment(event.at), nameOf(event.userId)].filter(Boolean).join(' · '),
-  });
+  return (event) => {
+    const row = describe(event);
+    const name = nameOf(event.userId);
+    const subtitle = [row.subtitle, name && t('by', { name })].filter(Boolean).join('\n');
+    return { ...row, subtitle, stamp: formatMoment(event.at) };
+  };
 }
 
 function Events({ asset: { id }, register }: AssetProps): ReactNode {
@@ -82,7 +84,7 @@ function Events({ asset: { id }, register }: AssetProps): ReactNode {
   // A pull follows each delivery, so what was just done here shows without being asked for.
   const pulledAt = useRow(pullState, 'pull')?.pulledAt;
   useEffect(() => void refetch?.(), [refetch, pulledAt]);
-  const offline = source.error instanceof NoConnection;
+  const offline = useSyncStatus(({ connection }) => connection === 'offline');
   return (
     <>
       {offline && <Text color="muted">{t(source.data ? 'historyBehind' : 'historyOffline')}</Text>}

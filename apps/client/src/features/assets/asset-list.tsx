@@ -1,4 +1,4 @@
-import { assetTitle, foldText, matcherFor } from '@safety/domain';
+import { assetTitle, matcherFor } from '@safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Forklift from 'lucide-react-native/icons/forklift';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,9 +20,10 @@ import {
 import { SideBySide } from '../../ui/side-by-side';
 import { useDirectory } from '../people';
 import { AssetDetail } from './asset-detail';
-import { AssetBadges, byName, statusOf, useAssetRow } from './asset-status';
+import { AssetBadges, statusOf, useAssetRow } from './asset-status';
 import { LabelsButton } from './labels-button';
-import type { AssetProps, Register, ShownAsset } from './register';
+import { listingOf } from './listing';
+import type { AssetProps, Register } from './register';
 import { useStrings } from './strings';
 import { ASSETS, WithRegister } from './with-asset';
 
@@ -34,17 +35,6 @@ const FILTERS = {
 } satisfies Record<string, (one: AssetProps, myId: string) => boolean>;
 type Filter = keyof typeof FILTERS;
 const FILTER_NAMES = Object.keys(FILTERS) as Filter[];
-
-// A row keeps its identity until it changes, so each is folded once however often the list is drawn.
-const folded = new WeakMap<ShownAsset, string>();
-
-function searchText(asset: ShownAsset): string {
-  const { name, tag, serial, fields } = asset;
-  const text =
-    folded.get(asset) ?? foldText([name, tag, serial, ...Object.values(fields)].join(' '));
-  folded.set(asset, text);
-  return text;
-}
 
 interface Query {
   register: Register;
@@ -59,11 +49,7 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
   const rowOf = useAssetRow(register);
   const { linkTo } = useSelection(ASSETS);
   const index = useMemo(
-    () =>
-      register.all
-        .filter((asset) => FILTERS[filter]({ asset, register }, myId))
-        .sort(byName)
-        .map((asset) => ({ asset, text: searchText(asset) })),
+    () => listingOf(register.all.filter((asset) => FILTERS[filter]({ asset, register }, myId))),
     [register, filter, myId],
   );
   const matches = matcherFor(search);
@@ -73,12 +59,10 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
   return (
     <Section
       title={t('count', { count: data.length })}
-      action={
-        data.length > 0 && <LabelsButton variant="quiet" label={t('printLabels')} assets={data} />
-      }
+      action={data.length > 0 && <LabelsButton label={t('printLabels')} assets={data} />}
     >
       <List
-        key={`${filter} ${search}`}
+        key={`${filter} ${search === ''}`}
         label={t('title')}
         source={{ data }}
         row={(asset) => ({ ...rowOf(asset, true), ...linkTo(asset.id) })}

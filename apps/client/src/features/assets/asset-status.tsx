@@ -5,7 +5,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { SyncBadge } from '../../core';
-import { Badge, compareNames, type RowContent } from '../../ui';
+import { Badge, type RowContent } from '../../ui';
 import { useDirectory } from '../people';
 import type { AssetProps, Register, ShownAsset } from './register';
 import { useStrings } from './strings';
@@ -34,9 +34,6 @@ export function AssetBadges({ asset, register }: AssetProps): ReactNode {
     </>
   );
 }
-
-export const byName = (a: ShownAsset, b: ShownAsset): number =>
-  compareNames(a.name, b.name) || compareNames(a.tag, b.tag);
 
 export function useAssetRow(
   register: Register,

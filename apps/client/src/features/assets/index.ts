@@ -1,4 +1,5 @@
 export { assetHrefOf } from '@safety/domain';
+export { useRegister } from './data';
 export { AssetBanner } from './notices/asset-banner';
 export { AssetNotices } from './notices/asset-notices';
 export { stopAsset } from './offline';

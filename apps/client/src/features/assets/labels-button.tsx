@@ -41,10 +41,9 @@ function LabelsDialog({ assetIds, close }: { assetIds: string[]; close: () => vo
 interface Props {
   label: string;
   assets: readonly { id: string }[];
-  variant?: 'quiet';
 }
 
-export function LabelsButton({ assets, ...look }: Props): ReactNode {
+export function LabelsButton({ label, assets }: Props): ReactNode {
   const t = useStrings();
   const { ask, toast } = useOverlays();
   function open(): void {
@@ -52,5 +51,5 @@ export function LabelsButton({ assets, ...look }: Props): ReactNode {
       toast(t('tooManyLabels', { max: MAX_ASSET_LABELS }), 'warning');
     else void ask((close) => <LabelsDialog assetIds={assets.map(({ id }) => id)} close={close} />);
   }
-  return <Button {...look} icon={QrCode} onPress={open} />;
+  return <Button variant="quiet" label={label} icon={QrCode} onPress={open} />;
 }

@@ -13,7 +13,7 @@ import { useStrings } from './strings';
 interface DialogProps {
   action: 'stop' | 'return';
   save: (reason: string) => Promise<void>;
-  close: () => void;
+  close: (saved?: boolean) => void;
   children?: ReactNode;
 }
 
@@ -22,7 +22,7 @@ function ReasonDialog({ action, save, close, children }: DialogProps): ReactNode
   const form = useForm({
     schema: serviceReasonSchema,
     initial: { reason: '' },
-    save: ({ reason }) => save(reason).then(close),
+    save: ({ reason }) => save(reason).then(() => close(true)),
   });
   return (
     <FormDialog
@@ -43,15 +43,23 @@ function ReasonDialog({ action, save, close, children }: DialogProps): ReactNode
   );
 }
 
+interface StopProps {
+  id: string;
+  again: boolean;
+  onStopped: () => void;
+}
+
 /** Offered while it is out of service too, since a second fault must be cleared in its own right. */
-export function StopButton({ id, again }: { id: string; again: boolean }): ReactNode {
+export function StopButton({ id, again, onStopped }: StopProps): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const { ask } = useOverlays();
   const save = (reason: string): Promise<void> =>
     sync.enqueue(stopAsset, { params: { id }, body: { id: uuid(), reason, at: sync.now() } });
   const open = (): void =>
-    void ask((close) => <ReasonDialog action="stop" save={save} close={close} />);
+    void ask<boolean>((close) => <ReasonDialog action="stop" save={save} close={close} />).then(
+      (saved) => saved && onStopped(),
+    );
   return (
     <Button
       grow

@@ -4,7 +4,7 @@ import { compareNames, Select, type InputProps } from '../../ui';
 import { MultiSelect } from '../../ui/multi-select';
 import { useCertificateTypes } from '../certificates';
 import { useTemplates } from '../templates';
-import { byName } from './asset-status';
+import { listingOf } from './listing';
 import type { Register } from './register';
 import { useStrings } from './strings';
 
@@ -25,10 +25,11 @@ export function SetupFields({ register, assetId, parent, forms, requiredType }: 
   const types = useCertificateTypes()?.all ?? [];
   const parents = useMemo(
     () =>
-      register.all
-        .filter(({ id, retired }) => id !== assetId && (!retired || id === parent.value))
-        .sort(byName)
-        .map((asset) => ({ value: asset.id, label: assetTitle(asset), detail: asset.serial })),
+      listingOf(
+        register.all.filter(
+          ({ id, retired }) => id !== assetId && (!retired || id === parent.value),
+        ),
+      ).map(({ asset }) => ({ value: asset.id, label: assetTitle(asset), detail: asset.serial })),
     [register, assetId, parent.value],
   );
   return (

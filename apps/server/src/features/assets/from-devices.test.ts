@@ -1,6 +1,6 @@
 // The app's own writes and outbox, without its screens, against the real server.
 import { getAsset, listAlerts, listAssetHistory } from '@safety/contract';
-import { assetContentOf, HOUR, later } from '@safety/domain';
+import { assetContentOf, HOUR, later, withChanges } from '@safety/domain';
 import { outbox } from '@safety/sync';
 import { returnInput, saveAsset, stopInput, takeOutOfService } from '@safety/testing/assets';
 import { test } from '@safety/testing/server-test';
@@ -69,6 +69,10 @@ describe.for(['the first', 'the second'])('when %s device reconnects first', (wh
     const changes = [{ property: 'fields', field: 'Hours', from: null, to: '10' }];
     expect(assetContentOf(result)).toEqual({ ...assetContentOf(asset), name: 'Big forklift' });
     expect(told).toEqual([changes, []]);
+    expect(withChanges(result, changes)).toMatchObject({
+      name: 'Big forklift',
+      fields: { Hours: '10' },
+    });
 
     const [{ id }] = devices[0].rows(offline.lostEdits);
     await devices[0].sync.enqueue(offline.acknowledgeLoss, { params: { id } });
@@ -115,7 +119,7 @@ describe.for(['the first', 'the second'])('when %s device reconnects first', (wh
   });
 
   test.for(['worker', 'admin'])(
-    "a move outlasts a %s's later renaming",
+    "a move outlasts the %s's later renaming",
     async (role, { server, org }) => {
       const parentId = (await saveAsset(org.admin)).id;
       const { result, told } = await race(

@@ -1,46 +1,17 @@
 import type { LostAssetEdit } from '@safety/contract';
-import { assetHref, assetTitle } from '@safety/domain';
+import { assetTitle } from '@safety/domain';
 import type { ReactNode } from 'react';
-import { useEntries, useRows, useSync } from '../../../core';
-import { Button, Column, formatMoment, Notice } from '../../../ui';
+import { useEntries, useRows } from '../../../core';
+import { Column } from '../../../ui';
 import { useRegister } from '../data';
 import { acknowledgeLoss, lostEdits, stopAsset } from '../offline';
-import type { Register } from '../register';
-import { useChangesText } from './change-text';
+import { LostEdit } from './lost-edit';
 import { Refusal, useRefused, type Refused } from './refusals';
 import { TagItNotice } from './service-notices';
 import { useNoticeStrings } from './strings';
 
 /** The next ones show as these are put away. */
 const LOSSES_AT_ONCE = 5;
-
-function LostEdit({
-  edit,
-  name,
-  register,
-}: {
-  edit: LostAssetEdit;
-  name: string;
-  register: Register;
-}): ReactNode {
-  const t = useNoticeStrings();
-  const sync = useSync();
-  const changesText = useChangesText(register);
-  const { id, assetId, at, changes } = edit;
-  return (
-    <Notice
-      tone="warning"
-      title={t('lost', { name })}
-      message={`${t('lostMessage', { time: formatMoment(at) })}\n${changesText(changes)}`}
-    >
-      <Button label={t('open')} href={assetHref(assetId)} />
-      <Button
-        label={t('understood')}
-        onPress={() => sync.enqueue(acknowledgeLoss, { params: { id } })}
-      />
-    </Notice>
-  );
-}
 
 interface News {
   untoldIds: string[];

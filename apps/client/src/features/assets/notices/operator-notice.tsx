@@ -18,6 +18,8 @@ interface Question {
 
 type State = QualificationState | 'checking' | 'cannotCheck';
 
+const REASONS = ['upcoming', 'unverified', 'rejected', 'expired'] as const;
+
 function Verdict({ typeId, userId, affirm, state }: Question & { state: State }): ReactNode {
   const t = useNoticeStrings();
   const isMe = useMe().id === userId;
@@ -28,12 +30,12 @@ function Verdict({ typeId, userId, affirm, state }: Question & { state: State })
   if (state === 'checking') return affirm && <Notice tone="muted" message={t(state, names)} />;
   if (state === 'cannotCheck') return <Notice tone="muted" message={t(state, names)} />;
   if (isMet({ state })) return affirm && <Notice tone="valid" message={t('holds', names)} />;
-  const hasReason = state === 'unverified' || state === 'rejected' || state === 'expired';
+  const reason = REASONS.find((one) => one === state);
   return (
     <Notice
       tone="warning"
       title={t(isMe ? 'youLack' : 'theyLack', names)}
-      message={hasReason ? `${t('requires', names)} ${t(state)}` : t('requires', names)}
+      message={reason ? `${t('requires', names)} ${t(reason)}` : t('requires', names)}
     />
   );
 }

@@ -24,6 +24,7 @@ export const useNoticeStrings = defineStrings('asset-notices', {
     requires: 'It requires a verified, current “{{type}}”.',
     unverified: 'The one on record has not been verified yet.',
     rejected: 'The one on record was rejected.',
+    upcoming: 'The one on record has not begun yet.',
     expired: 'The one on record has expired.',
     holds: '{{name}} has a verified, current “{{type}}”.',
     checking: 'Checking whether {{name}} has “{{type}}”…',
@@ -31,7 +32,9 @@ export const useNoticeStrings = defineStrings('asset-notices', {
       'This asset requires “{{type}}”. This device cannot check right now whether {{name}} has it, so ask to see it.',
 
     lost: 'Your edit of {{name}} was replaced',
-    lostMessage: 'A later edit was made without sight of yours, and it stands. Yours, of {{time}}:',
+    lostMessage:
+      'It crossed with a later edit from another device. This is what you changed on {{time}}.',
+    redo: 'Apply again',
     understood: 'Got it',
     editRefused: 'The server did not accept your change to {{name}}',
     stopRefused: 'The server did not take {{name}} out of service',
