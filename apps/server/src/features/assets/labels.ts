@@ -1,6 +1,8 @@
 import type { Asset, LabelPaper } from '@safety/contract';
 import { assetHref } from '@safety/domain';
 import type { Content } from 'pdfmake/interfaces';
+import sharp from 'sharp';
+import { encode } from 'uqr';
 import type { OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { invalid } from '../../core/http/refusals';
@@ -26,23 +28,38 @@ const SHEETS = {
   LETTER: { down: 5, left: 11.25, top: 36, width: 288, height: 144, gap: 13.5 },
 };
 
-/** Lines that would not fit are left out, so that a long name cannot run into the next label. */
-function lines(count: number, text: string, fontSize: number, bold = false): Content {
-  const clipped = {
-    text,
-    fontSize,
-    bold,
-    lineHeight: 0.9,
-    maxHeight: (count + 0.2) * fontSize * 1.17,
-  };
+/** About what a line holds at a size of one point. */
+const LETTERS_ACROSS = 240;
+/** Plex's own 1.3, at a `lineHeight` of 0.9. */
+const LEADING = 1.17;
+
+/** Text of at most `count` lines, so that a long name cannot run into the next label. */
+function lines(count: number, whole: string, fontSize: number, bold = false): Content {
+  const letters = Array.from(whole);
+  const room = Math.floor((count * LETTERS_ACROSS) / fontSize);
+  const text = letters.length > room ? `${letters.slice(0, room - 1).join('')}…` : whole;
+  const maxHeight = (count + 0.2) * fontSize * LEADING;
+  const clipped = { text, fontSize, bold, lineHeight: 0.9, maxHeight };
   return text ? clipped : [];
+}
+
+/** A picture, because pdfmake's own QR code is hundreds of shapes, each slow to draw. */
+async function qrPicture(text: string): Promise<string> {
+  const { data, size } = encode(text, { ecc: 'M', border: 0 });
+  const pixels = Uint8Array.from(data.flat(), (dark) => (dark ? 0 : 255));
+  const png = await sharp(pixels, { raw: { width: size, height: size, channels: 1 } })
+    .resize({ width: size * 8, kernel: 'nearest' })
+    .toColourspace('b-w')
+    .png()
+    .toBuffer();
+  return `data:image/png;base64,${png.toString('base64')}`;
 }
 
 function labelAt(
   index: number,
   paper: LabelPaper,
   { name, tag, serial }: Asset,
-  url: string,
+  code: string,
 ): Content {
   const { down, left, top, width, height, gap } = SHEETS[paper];
   const place = index % (down * ACROSS);
@@ -57,13 +74,13 @@ function labelAt(
         },
         columnGap: PADDING,
         columns: [
-          { width: side, stack: [{ qr: url, fit: side, eccLevel: 'M' }] },
+          { image: code, width: side },
           {
             width: width - side - 3 * PADDING,
             stack: [
               lines(1, tag, tag.length > 12 ? 10 : 17, true),
               lines(3, name, 11, !tag),
-              lines(2, serial && `Serial ${serial}`, 8),
+              lines(2, serial && `Serial\u00a0${serial}`, 8),
             ],
           },
         ],
@@ -79,10 +96,12 @@ export async function labelSheets(
 ): Promise<Download> {
   const found = await selectAssets(context).where(isAnyOf('id', ids)).execute();
   const assets = new Map(found.map((asset) => [asset.id, asset]));
-  const content = ids.map((id, index) => {
+  const content: Content[] = [];
+  for (const [index, id] of ids.entries()) {
     const asset = assets.get(id);
     if (!asset) throw invalid({ assetIds: 'One of these assets has not reached the server yet.' });
-    return labelAt(index, paper, asset, context.settings.PUBLIC_URL + assetHref(id));
-  });
+    const code = await qrPicture(context.settings.PUBLIC_URL + assetHref(id));
+    content.push(labelAt(index, paper, asset, code));
+  }
   return renderPdf({ info: { title: 'Asset labels' }, pageSize: paper, pageMargins: 0, content });
 }
