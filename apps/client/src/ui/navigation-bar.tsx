@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import Menu from 'lucide-react-native/icons/menu';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { TagMark } from './brand';
 import { Section } from './card';
@@ -24,6 +24,8 @@ export interface Destination {
 
 const TABS = 4;
 const MORE = '/more';
+/** With a mouse, the sidebar's rows close up so that an admin's many destinations fit. */
+const hasMouse = Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   tabs: { flexDirection: 'row', backgroundColor: colors.ink },
@@ -36,8 +38,8 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     gap: space.md,
     paddingHorizontal: 20,
     paddingVertical: space.sm,
-    marginBottom: space.sm,
   },
+  list: { flexGrow: 1 },
   item: {
     alignItems: 'center',
     borderColor: 'transparent',
@@ -57,7 +59,9 @@ const useStyles = makeStyles(({ colors, layout }) => ({
         paddingRight: 4,
       } as const,
       desk: {
-        minHeight: 44,
+        flexGrow: 1,
+        minHeight: hasMouse ? 27 : 44,
+        maxHeight: hasMouse ? 44 : undefined,
         flexDirection: 'row',
         gap: space.md,
         paddingHorizontal: space.lg,
@@ -66,9 +70,9 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     }[layout],
   },
   group: {
-    marginTop: space.sm,
+    marginTop: space.xs,
     paddingHorizontal: 20,
-    paddingTop: layout === 'desk' ? space.md : 0,
+    paddingTop: layout === 'desk' ? space.sm : 0,
     paddingBottom: space.xs,
     borderTopWidth: 1,
     borderColor: colors.inkRaised,
@@ -88,6 +92,7 @@ function Item({ destination, current }: { destination: Destination; current: boo
   const styles = useStyles();
   const { href, label, tabLabel = label, icon } = destination;
   const color = current ? 'onInk' : 'onInkMuted';
+  const wide = useTheme().layout === 'desk';
   return (
     <Touchable
       href={href}
@@ -96,8 +101,8 @@ function Item({ destination, current }: { destination: Destination; current: boo
       style={[styles.item, current && styles.current]}
       activeStyle={styles.raised}
     >
-      <Icon glyph={icon} color={color} />
-      {useTheme().layout === 'desk' ? (
+      <Icon glyph={icon} color={color} size={wide ? 18 : undefined} />
+      {wide ? (
         <Text variant={current ? 'strong' : 'body'} color={color}>
           {label}
         </Text>
@@ -159,9 +164,9 @@ export function SideBar({
           </Text>
         )}
       </View>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.list}>
         {inGroups(destinations).map(([heading = '', listed]) => (
-          <View key={heading}>
+          <Fragment key={heading}>
             {heading !== '' && (
               <View style={styles.group}>
                 {wide && (
@@ -174,7 +179,7 @@ export function SideBar({
             {listed.map((one) => (
               <Item key={one.href} destination={one} current={one === current} />
             ))}
-          </View>
+          </Fragment>
         ))}
       </ScrollView>
     </View>
