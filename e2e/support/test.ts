@@ -39,7 +39,8 @@ export const test = base.extend<Fixtures, { workerServer: TestServer }>({
     workerServer.clock.reset();
   },
 
-  org: async ({ server }, use) => use(await server.createOrg()),
+  // Node and the browser each carry zone data of their own, and some releases differ about Vancouver.
+  org: async ({ server }, use) => use(await server.createOrg({ timeZone: 'America/Los_Angeles' })),
 
   courseMayLogErrors: [false, { option: true }],
 
