@@ -29,9 +29,9 @@ describe('people', () => {
     org: { admin },
   }) => {
     const file = [
-      'First Name,Surname,Work Email,Emp #,Role,Location,Crew,Shoe size',
-      'Hélène,Côté,Helene@Example.com,00042,Welder,Yard,North crew; Night crew,38',
-      'José,Núñez,,7,Rigger,yard,,44',
+      'First Name,Surname,Work Email,Emp #,Role,Location,Crew,Username',
+      'Hélène,Côté,Helene@Example.com,00042,Welder,Yard,North crew; Night crew,hcote',
+      'José,Núñez,,7,Rigger,yard,,jnunez',
     ];
     const preview = await importFile(admin, 'people', file, { dryRun: true });
     expect(await all(admin, api.listUsers)).toHaveLength(4);
@@ -236,7 +236,7 @@ describe('certificates', () => {
   });
 
   test('with an expiry under an unknown heading are a question', async ({ org: { admin } }) => {
-    const file = ['Name,Ticket,Issued,Runs out', 'Wren Worker,H2S,2020-01-02,2023-01-02'];
+    const file = ['Employee,Name,Issued,Runs out', 'Wren Worker,H2S,2020-01-02,2023-01-02'];
     const [{ message, options }] = (await importFile(admin, 'certificates', file)).questions;
     expect(message).toBe('Which column has the expiry dates?');
     await importFile(admin, 'certificates', file, options[0].answer);

@@ -11,9 +11,11 @@ export class Lookup<T> {
   }
 }
 
-/** A spreadsheet drops the zeros in front of a number, so 00042 and 42 are taken to be one. */
-export const codeKey = (code: string | null): string =>
-  code?.toLowerCase().replace(/^0+(?=\d+$)/, '') ?? '';
+/** A spreadsheet reformats what looks like a number, so 01042, 1,042 and 1042.0 are taken to be one. */
+export function codeKey(code: string | null): string {
+  const [, digits] = /^(\d+|\d{1,3}(?:[ ,]\d{3})+)(?:\.0+)?$/.exec(code ?? '') ?? [];
+  return digits?.replace(/^0+(?=\d)|\D/g, '') ?? code?.toLowerCase() ?? '';
+}
 
 /** Of those that a code finds, the ones that spell it exactly, if any do. */
 export function closest<T>(

@@ -36,7 +36,7 @@ export function whoIn(table: Table, row: SheetRow): Who {
   const code = (field: ImportField): string => text(field).replace(NO_VALUE, '');
   const [whole, first, last] = [code('person'), text('firstName'), text('lastName')];
   // Beside a first name or a surname alone, "Name" may be the other half.
-  const isWhole = whole && ((first && last) || whole.includes(first || last));
+  const isWhole = whole && !(first && last) && whole.includes(first || last);
   const halves = first ? [first, last || whole] : [whole, last];
   return {
     id: text('personId').toLowerCase(),

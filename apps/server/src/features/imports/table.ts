@@ -63,6 +63,11 @@ export class Table {
 
     const named = this.open().flatMap((column) => {
       const found = recognise(kind, column.heading);
+      // "Employee" heads numbers as often as names.
+      const numbers = found?.field === 'person' && /\d{2}|^\d+$/.test(this.sample(column)[0] ?? '');
+      if (numbers && !/name|nom/i.test(column.heading)) {
+        return { column, field: 'employeeNumber' as const, rank: Infinity };
+      }
       return found ? { column, ...found } : [];
     });
     for (const { column, field } of named.sort((a, b) => a.rank - b.rank)) {

@@ -35,9 +35,15 @@ function arrangeMatrix(table: Table): void {
 
 export function arrange(table: Table, { datesAre }: ImportChoices): void {
   if (!table.column(...WHO_FIELDS)) table.askFor('person', "the people's names");
+  // A column headed just "Name" is the certificate's if another names the person, and else may be.
+  const plain = table.columns.find(({ heading, fixed }) => !fixed && /^name$/i.test(heading));
+  if (plain?.field === 'ignored' && !table.column('certificate')) plain.field = 'certificate';
   arrangeMatrix(table);
   if (table.column('matrix')) return;
-  if (!table.column('certificate')) table.askFor('certificate', "the certificates' names");
+  if (!table.column('certificate')) {
+    if (plain && table.column('email', 'employeeNumber', 'lastName')) plain.field = 'ignored';
+    table.askFor('certificate', "the certificates' names");
+  }
 
   const bare = table.open().find(({ heading }) => /^(date|fecha)$/.test(spellingKey(heading)));
   if (bare && !table.column('issuedOn')) {

@@ -19,7 +19,7 @@ function spellings(list: string): string[] {
     );
 }
 
-const STAFF = 'employee|emp|staff|worker|person|personnel|user|learner|trainee|student|participant';
+const STAFF = 'employee|emp|staff|worker|person|personnel|learner|trainee|student|participant';
 const FIRST = 'firstname|givenname|forename|first|fname|prenom|vorname';
 const LAST = 'lastname|surname|familyname|last|lname|nomdefamille|apellido|apellidos|nachname';
 const EMAIL = 'email|emailaddress|mail|courriel|correo|correoelectronico';
@@ -28,11 +28,11 @@ const HOLDER = 'assignedto|assigneduser|assignee|checkedoutto|issuedto|custodian
 type Headings = Partial<Record<ImportField, string>>;
 
 const PERSON: Headings = {
-  person: `${STAFF}|full|legal name, name, employee|worker|person|staff|learner|trainee|holder,
-    staff|team|crew member, last first, lastname firstname, nom complet|, nombre completo|`,
+  person: `${STAFF}|full|legal name, employee|worker|person|learner|trainee|holder,
+    staff|team|crew member, name, last first, lastname firstname, nom complet|, nombre completo|`,
   firstName: `|${STAFF}|legal ${FIRST}`,
   lastName: `|${STAFF}|legal ${LAST}`,
-  email: `|work|business|company|primary|${STAFF} ${EMAIL}`,
+  email: `|work|business|company|primary|user|${STAFF} ${EMAIL}`,
   employeeNumber: `${STAFF}|payroll|badge|clock number|id|code|idnumber, matricule, personalnummer,
     numero|number demploye|deempleado, id number|`,
   personId: 'person record id',
