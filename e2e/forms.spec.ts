@@ -2,7 +2,7 @@ import { getSubmission, listSubmissions, MB } from '@safety/contract';
 import { makeImage, makePdf } from '@safety/testing/files';
 import { field as define, publishTemplate, submit } from '@safety/testing/forms';
 import sharp from 'sharp';
-import { group, sign } from './support/forms';
+import { addToCrew, choose, group, sign, signForCrew } from './support/forms';
 import { checkScreen } from './support/screens';
 import {
   answer,
@@ -49,12 +49,24 @@ test('acceptance 3: a form with every type of field is queued offline, survives 
   org,
   openAs,
 }) => {
-  await publish(org);
+  const more = [
+    define('part', 'section', { label: 'Condition' }),
+    define('wear', 'multiselect', { label: 'Wear', options: ['Cuts', 'Burns'] }),
+    define('hooks', 'group', {
+      label: 'Hook',
+      required: true,
+      fields: [define('latch', 'check', { label: 'Latch' })],
+    }),
+    define('crew', 'crew', { label: 'Riggers' }),
+  ];
+  await publish(org, { fields: [...FIELDS, ...more] });
   const page = await openAs(org.worker);
   await goOffline(page);
   await link(page, TITLE).click();
   await field(page, 'Tag number').fill('S-104');
-  await page.getByRole('radio', { name: 'Yard' }).click();
+  await choose(page, 'Location', 'Yard');
+  await page.getByRole('checkbox', { name: 'Burns' }).click();
+  await choose(group(page, 'Hook 1'), 'Latch', 'Pass');
   await field(page, 'Stored outdoors').click();
   await field(page, 'Load (t)').fill('10');
   await field(page, 'Legs').fill('4');
@@ -63,6 +75,8 @@ test('acceptance 3: a form with every type of field is queued offline, survives 
   await attach(button(group(page, 'Attachments'), 'Choose file'), await jpeg());
   await expect(text(page, '2 of 10 photos and files')).toBeVisible();
   await sign(page, 'Inspector', 'form-signature');
+  await addToCrew(page, 'Riggers', ['Cole Colleague'], ['Gus Guest']);
+  await signForCrew(page, 'Riggers', ['Cole Colleague', 'Gus Guest']);
   await checkScreen(page, 'form-files');
   await button(page, 'Save draft').click();
   await expect(text(page, 'Draft saved')).toBeVisible();
@@ -86,6 +100,9 @@ test('acceptance 3: a form with every type of field is queued offline, survives 
     b: 4,
     c: 2.5,
     due: '2027-03-01',
+    wear: ['Burns'],
+    hooks: [{ latch: { result: 'pass' } }],
+    crew: [{ userId: org.colleague.id }, { name: 'Gus Guest', collectedBy: org.worker.id }],
   };
   expect(stored).toMatchObject([{ values }]);
   const headers = { authorization: `Bearer ${org.supervisor.token}` };

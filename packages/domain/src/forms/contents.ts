@@ -1,5 +1,5 @@
 import type { CompiledForm } from './compile';
-import type { FieldDef, FormValue, FormValues, Signer } from './field';
+import type { FieldDef, FieldType, FormValue, FormValues, Signer } from './field';
 import { checkOf, rowsOf, signersOf } from './values';
 
 // These read values that `checkAnswers` or a sheet gave, in which nothing is hidden.
@@ -13,17 +13,20 @@ interface Answered {
   label: string;
 }
 
+const WITH_EVIDENCE = new Set<FieldType>(['photo', 'signature', 'check', 'crew', 'group']);
+
+/** The answers that may hold an image or a check. */
 function answersIn({ fields }: CompiledForm, values: FormValues): Answered[] {
   const found: Answered[] = [];
   for (const field of fields.values()) {
     const value = values[field.key];
-    if (!value) continue;
+    if (!value || !WITH_EVIDENCE.has(field.type)) continue;
     found.push({ field, value, path: field.key, label: field.label });
     if (field.type !== 'group') continue;
     for (const [index, row] of rowsOf(value).entries()) {
       for (const column of field.fields ?? []) {
         const cell = row[column.key];
-        if (!cell) continue;
+        if (!cell || !WITH_EVIDENCE.has(column.type)) continue;
         const label = `${field.label} ${index + 1}: ${column.label}`;
         found.push({
           field: column,

@@ -80,9 +80,7 @@ export type FormValue =
   string | number | boolean | null | string[] | CheckValue | Signer[] | FormValues[];
 
 /** By field key: a whole form, or one row of a group. */
-export interface FormValues {
-  [key: string]: FormValue;
-}
+export type FormValues = Record<string, FormValue>;
 
 /** What is wrong with one input: an English sentence, which is also its key for translation. */
 export interface Problem {

@@ -27,7 +27,8 @@ export function isAnswered(value: Given): boolean {
 }
 
 export function sameValue(a: Given | FormValues, b: Given | FormValues): boolean {
-  return a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+  if (a === b) return true;
+  return typeof a === 'object' && a !== null && JSON.stringify(a) === JSON.stringify(b);
 }
 
 /** `path` is a field's key, or a cell of a row that exists, as `tasks.2.hazard`. */

@@ -6,7 +6,7 @@ import { makeImage } from '@safety/testing/files';
 import { field, publishTemplate } from '@safety/testing/forms';
 import { test as base } from '@safety/testing/server-test';
 import { networks, openDevice } from '@safety/testing/test-device';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { DraftForm } from '../../../../client/src/features/submissions/drafts/draft-form';
 import { DraftKeeper } from '../../../../client/src/features/submissions/drafts/draft-keeper';
 import {
@@ -16,6 +16,12 @@ import {
   reopenAsDraft,
 } from '../../../../client/src/features/submissions/drafts/stored-drafts';
 import { submissionsOffline } from '../../../../client/src/features/submissions/offline';
+
+// The rest of that feature is screens, which Node cannot load.
+vi.mock(
+  '../../../../client/src/features/templates',
+  () => import('../../../../client/src/features/templates/form-state'),
+);
 
 const fields = [
   field('note', 'text'),
