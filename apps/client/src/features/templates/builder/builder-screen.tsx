@@ -2,7 +2,7 @@ import { getWorkbench, NoConnection, type Workbench } from '@safety/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useId, useState, type ReactNode } from 'react';
-import { useRows, useSync } from '../../../core';
+import { useSync } from '../../../core';
 import { Loaded, Notice, Screen } from '../../../ui';
 import { decimalMark } from '../../../ui/i18n';
 import { Builder } from './builder';
@@ -10,6 +10,8 @@ import { DraftSaver, RETRY_MS } from './model/draft-saver';
 import { unsentWork, type Unsent } from './model/unsent';
 import { useStrings } from './strings';
 import { useSaving } from './use-saving';
+
+const ONCE = { staleTime: 'static', gcTime: 0 } as const;
 
 function OpenBuilder({
   id,
@@ -28,20 +30,26 @@ function OpenBuilder({
 export function BuilderScreen(): ReactNode {
   const t = useStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { call } = useSync();
-  // Read once for each visit, never from an earlier one. From then on the saver keeps up.
+  const { call, store } = useSync();
+  // Both are read once for each visit, never from an earlier one. From then on the saver keeps up.
+  const visit = useId();
   const source = useQuery({
-    queryKey: [getWorkbench.path, id, useId()],
+    queryKey: [getWorkbench.path, id, visit],
     queryFn: () => call(getWorkbench, { params: { id } }),
-    staleTime: ({ state }) => (state.data ? 'static' : 0),
     refetchInterval: ({ state }) => state.error instanceof NoConnection && RETRY_MS,
-    gcTime: 0,
+    ...ONCE,
   });
-  const rows = useRows(unsentWork);
+  const { data: rows } = useQuery({
+    queryKey: [unsentWork.table, id, visit],
+    queryFn: () => store.read(unsentWork),
+    throwOnError: true,
+    ...ONCE,
+  });
   const unsent = rows?.find(({ templateId }) => templateId === id);
 
-  if (source.data && rows)
+  if (source.data && rows) {
     return <OpenBuilder key={id} id={id} bench={source.data} unsent={unsent} />;
+  }
   return (
     <Screen kind="form" title={t('builder')} parent="/templates">
       <Loaded source={source}>{() => null}</Loaded>

@@ -14,12 +14,13 @@ import { Editor } from './model/editor';
 import { everyField } from './model/outline';
 import { lastPage } from './model/pages';
 import type { SaveState } from './model/save-state';
-import { judge, placesOfFaults } from './model/verdict';
+import { judge, placesOfFaults, type Verdict } from './model/verdict';
 import { Deleted, Refused, SaveTrouble, VersionNotices } from './notices';
 import { SaveStatus } from './save-status';
 import { useStrings } from './strings';
 import { UndoButtons } from './undo-buttons';
 import { useFormActions } from './use-form-actions';
+import { useVerdict } from './use-verdict';
 
 export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState }): ReactNode {
   const t = useStrings();
@@ -34,16 +35,23 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   const filedIn = saved.content.folderId ?? published?.folderId;
   const folderId = useFolderOptions()?.find(({ value }) => value === filedIn)?.value ?? null;
   const content = useMemo(() => ({ ...saved.content, folderId }), [saved.content, folderId]);
-  const verdict = useMemo(() => judge(content, decimalMark), [content]);
+  const [judged, verdict] = useVerdict(content);
   const faults = placesOfFaults(verdict);
   const actions = useFormActions(saver, content);
   const page = Math.min(state.page, lastPage(content.fields));
-  if (refused && faults.length === 0) setRefused(false);
+  if (refused && judged === content && faults.length === 0) setRefused(false);
 
-  function pointAtFault(): void {
+  function publish(): Promise<void> | void {
+    const now = judge(content, decimalMark);
+    if (now.write) return actions.publish(now.write);
     setRefused(true);
+    pointAtFault(now);
+  }
+
+  function pointAtFault(found: Verdict): void {
+    const [first] = placesOfFaults(found);
     setShown('build');
-    editor.pointAt(faults[0]?.id, faults[0]?.property);
+    editor.pointAt(first?.id, first?.property);
   }
 
   function notice(): ReactNode {
@@ -52,9 +60,9 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
       return <SaveTrouble saver={saver} state={saved} actions={actions} />;
     }
     if (state.deleted) return <Deleted field={state.deleted} undo={() => editor.travel('past')} />;
-    if (!refused) return null;
+    if (!refused || faults.length === 0) return null;
     const first = everyField(content.fields).find(({ id }) => id === faults[0]?.id);
-    return <Refused field={first} count={faults.length} show={pointAtFault} />;
+    return <Refused field={first} count={faults.length} show={() => pointAtFault(verdict)} />;
   }
 
   const build = exists ? (
@@ -67,7 +75,7 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   );
   const preview = (
     <DraftPreview
-      fields={content.fields}
+      fields={judged.fields}
       page={page}
       onTurn={editor.turnTo}
       openId={state.openId}
@@ -102,7 +110,7 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
             variant="primary"
             label={t('publish')}
             disabled={!hasDraft || saved.status === 'clash'}
-            onPress={() => (verdict.write ? actions.publish(verdict.write) : pointAtFault())}
+            onPress={publish}
           />
         </>
       }

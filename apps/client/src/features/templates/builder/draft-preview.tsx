@@ -1,6 +1,6 @@
 import type { DraftField } from '@safety/contract';
 import type { FieldDef } from '@safety/domain';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { Notice, Text } from '../../../ui';
 import { decimalMark } from '../../../ui/i18n';
 import { FormPreview } from '../form-preview';
@@ -41,7 +41,6 @@ interface Props extends Paged, TrialProps {
   unfinished?: number;
 }
 
-/** It follows the fields a moment later, so that typing never waits for it. */
 export function DraftPreview({ openId, unfinished = 0, ...paged }: Props): ReactNode {
   const t = useStrings();
   const { fields, page } = paged;
@@ -51,11 +50,7 @@ export function DraftPreview({ openId, unfinished = 0, ...paged }: Props): React
         {t(fields.length > 0 ? 'previewHint' : 'previewEmpty')}
       </Text>
       <Pager {...paged} />
-      <Trial
-        fields={useDeferredValue(fields)}
-        page={useDeferredValue(page)}
-        openId={useDeferredValue(openId)}
-      />
+      <Trial fields={fields} page={page} openId={openId} />
       {unfinished > 0 && <Notice tone="muted" message={t('previewLacks', { count: unfinished })} />}
     </>
   );

@@ -7,7 +7,7 @@ export const useStrings = defineStrings('builder', {
     builder: 'Form builder',
     search: 'Search forms',
     show: 'Show',
-    'show current': 'In use',
+    'show current': 'Current',
     'show drafts': 'Drafts',
     'show retired': 'Retired',
     'none current': 'No forms yet',

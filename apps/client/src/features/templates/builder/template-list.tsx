@@ -12,7 +12,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useApiList, useRows } from '../../../core';
-import { Badge, Button, Choice, Empty, List, Screen, SearchField, Text } from '../../../ui';
+import { Badge, Button, Empty, List, Screen, SearchField, Text } from '../../../ui';
+import { Tabs } from '../../../ui/tabs';
 import { folders, pathFinder } from '../../folders';
 import { useStrings } from './strings';
 
@@ -57,7 +58,7 @@ export function TemplateList(): ReactNode {
       }
     >
       <SearchField label={t('search')} value={search} onChange={setSearch} />
-      <Choice
+      <Tabs
         label={t('show')}
         value={show}
         options={TEMPLATE_FILTERS.map((value) => ({ value, label: t(`show ${value}`) }))}

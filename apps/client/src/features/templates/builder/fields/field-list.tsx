@@ -8,7 +8,7 @@ import { Fold } from '../../../../ui/fold';
 import type { Editor, EditorState } from '../model/editor';
 import { everyField, takesAnswer } from '../model/outline';
 import { fieldsOn } from '../model/pages';
-import type { Verdict } from '../model/verdict';
+import { mistakesIn, type Verdict } from '../model/verdict';
 import { ConditionSentence } from './condition-words';
 import { FieldSettings } from './field-settings';
 import { AddFieldButton, TYPE_ICONS } from './field-types';
@@ -108,13 +108,8 @@ export function FieldList({ editor, state, fields, page, verdict }: Props): Reac
     return (groupId ? siblings : fieldsOn(siblings, page)).map((field) => {
       const open = field.id === state.openId;
       const pointer = open && state.pointer?.id === field.id ? state.pointer : undefined;
-      const faults = { ...verdict.ofFields.get(field.id) };
-      if (open && state.fresh) {
-        if (!field.label) delete faults.label;
-        if (!field.formula) delete faults.formula;
-        if (!field.options.some(({ text }) => text)) delete faults.options;
-        delete faults.fields;
-      }
+      const found = verdict.ofFields.get(field.id) ?? {};
+      const faults = open && state.fresh ? mistakesIn(found) : found;
       const [fault] = Object.values(faults);
       return (
         <FieldCard

@@ -46,7 +46,8 @@ export class DraftSaver extends Watched<SaveState> {
   change(content: DraftContent): void {
     const { status } = this.state;
     this.set({ content, edited: true, status: status === 'saved' ? 'saving' : status });
-    this.timer ??= setTimeout(() => void this.flush(), PAUSE_MS);
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.flush(), PAUSE_MS);
   }
 
   /** Ends a clash. The draft that is not kept is set aside. */
@@ -85,7 +86,6 @@ export class DraftSaver extends Watched<SaveState> {
   /** Never rejects: the state says how it went. */
   readonly flush = coalesce(async () => {
     clearTimeout(this.timer);
-    this.timer = undefined;
     try {
       if (this.state.status !== 'saved') await this.send();
       if (this.mustCompare) await this.compare();

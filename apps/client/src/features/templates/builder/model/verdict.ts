@@ -9,7 +9,11 @@ import { compileForm, limitsOf, readNumber, type DecimalMark, type Problem } fro
 import { definitionsOf } from './convert';
 
 /** By the name of the property. */
-export type Faults = Partial<Record<string, Problem>>;
+export type Faults = Partial<Record<string, Problem & { blank?: boolean }>>;
+
+/** Leaves out what is only not filled in yet. */
+export const mistakesIn = (faults: Faults): Faults =>
+  Object.fromEntries(Object.entries(faults).filter(([, fault]) => !fault?.blank));
 
 export interface Verdict {
   /** What to publish, if nothing is wrong. */
@@ -21,8 +25,19 @@ export interface Verdict {
 
 const OWNER_AND_PROPERTY = /^((?:fields\.\d+\.)*)(\w*)/;
 
-function unreadableLimits(field: DraftField, mark: DecimalMark): Faults {
-  const faults: Faults = {};
+/** Marks the faults of blank inputs, and adds those of limits that are not numbers. */
+function faultsOf(field: DraftField, found: Faults | undefined, mark: DecimalMark): Faults {
+  const faults = { ...found };
+  const { label, formula } = field;
+  const given = {
+    label,
+    formula,
+    options: field.options.some(({ text }) => text),
+    fields: field.fields?.length,
+  };
+  for (const [name, filled] of Object.entries(given)) {
+    if (faults[name] && !filled) faults[name] = { ...faults[name], blank: true };
+  }
   for (const name of limitsOf(field.type) ? (['min', 'max'] as const) : []) {
     const problem = field[name].trim() && readNumber(field[name], mark).problem;
     if (problem) faults[name] = problem;
@@ -48,7 +63,7 @@ export function judge(content: DraftContent, mark: DecimalMark): Verdict {
   function collect(list: readonly DraftField[], prefix: string): void {
     for (const [index, field] of list.entries()) {
       const owner = `${prefix}fields.${index}.`;
-      const faults = { ...byOwner.get(owner), ...unreadableLimits(field, mark) };
+      const faults = faultsOf(field, byOwner.get(owner), mark);
       if (Object.keys(faults).length > 0) ofFields.set(field.id, faults);
       collect(field.fields ?? [], owner);
     }
