@@ -6,7 +6,7 @@ export const useStrings = defineStrings('documents', {
     sop: 'Procedure',
     pdf: 'PDF',
     image: 'Picture',
-    published: 'Revision {{revision}} · Published {{date}}',
+    published: 'Revision {{revision}} · {{date}}',
     revisionAndSize: 'Revision {{revision}} · {{size}}',
     details: 'Details',
     toSign: 'To sign',
