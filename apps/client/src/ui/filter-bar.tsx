@@ -6,7 +6,7 @@ import { Button } from './button';
 import { defineStrings } from './i18n';
 import { Column, Row } from './layout';
 import { PaneContext } from './list-detail';
-import { makeStyles, space, useTheme } from './theme';
+import { makeStyles, useTheme } from './theme';
 
 const useStrings = defineStrings('filter-bar', {
   en: {

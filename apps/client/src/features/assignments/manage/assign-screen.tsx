@@ -1,4 +1,4 @@
-import { putAssignment } from '@safety/contract';
+import { putAssignment, type AssignmentWrite } from '@safety/contract';
 import { REPEATS, WEEKDAYS, type Repeat } from '@safety/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -23,6 +23,15 @@ import { useTemplates } from '../../templates';
 import { useStrings } from '../strings';
 import { ASSIGNMENTS, useManageStrings } from './strings';
 import { weekdayName } from './wording';
+
+const BLANK: Required<Omit<AssignmentWrite, 'templateId'>> = {
+  teamIds: [],
+  userIds: [],
+  repeat: 'daily',
+  weekdays: [...WEEKDAYS],
+  startsOn: null,
+  dueOn: null,
+};
 
 function Weekdays({ value, onChange, ...field }: InputProps<number[]>): ReactNode {
   return (
@@ -51,15 +60,7 @@ export function AssignScreen(): ReactNode {
   const [id] = useState(() => uuid());
   const form = useForm({
     schema: putAssignment.body,
-    initial: {
-      templateId,
-      teamIds: [] as string[],
-      userIds: [] as string[],
-      repeat: 'daily' as Repeat,
-      weekdays: [...WEEKDAYS],
-      startsOn: null as string | null,
-      dueOn: null as string | null,
-    },
+    initial: { templateId, ...BLANK },
     async save(body) {
       await write(putAssignment, { params: { id }, body });
       toast(t('assigned'));

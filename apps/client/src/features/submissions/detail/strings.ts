@@ -7,7 +7,6 @@ export const useDetailStrings = defineStrings('submission-detail', {
     started: 'Started (device)',
     submitted: 'Submitted (device)',
     received: 'Received (server)',
-    openAsset: 'Open the asset',
     failedChecks_one: '{{count}} check failed',
     failedChecks_other: '{{count}} checks failed',
     failedCheck: '{{label}}: {{note}}',

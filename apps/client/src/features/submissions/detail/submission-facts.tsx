@@ -1,13 +1,20 @@
+import { assetTitle } from '@safety/domain';
 import Forklift from 'lucide-react-native/icons/forklift';
 import type { ReactNode } from 'react';
 import { SyncBadge, useMe } from '../../../core';
 import { Button, Card, Facts, formatMoment } from '../../../ui';
+import { useRegister } from '../../assets';
 import { useSites } from '../../organization';
 import { useDirectory } from '../../people';
 import type { SentForm } from '../data';
 import { toneOf } from '../sections';
 import { useStrings } from '../strings';
 import { useDetailStrings } from './strings';
+
+function AssetLink({ id }: { id: string }): ReactNode {
+  const asset = useRegister()?.get(id);
+  return asset && <Button label={assetTitle(asset)} icon={Forklift} href={`/equipment/${id}`} />;
+}
 
 export function SubmissionFacts({ form }: { form: SentForm }): ReactNode {
   const t = useDetailStrings();
@@ -30,9 +37,7 @@ export function SubmissionFacts({ form }: { form: SentForm }): ReactNode {
           { label: t('received'), value: receivedAt ? formatMoment(receivedAt) : words('notYet') },
         ]}
       />
-      {assetId ? (
-        <Button label={t('openAsset')} icon={Forklift} href={`/equipment/${assetId}`} />
-      ) : null}
+      {assetId ? <AssetLink id={assetId} /> : null}
     </Card>
   );
 }
