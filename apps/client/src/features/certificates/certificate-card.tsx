@@ -24,7 +24,8 @@ export function CertificateCard({
     checkedAt &&
       checker &&
       t(`${verdict}Note`, { name: checker.name, time: formatMoment(checkedAt) }),
-    !checkedAt && t('selfReportedNote'),
+    checkedAt && !checker && t('checkedNote', { time: formatMoment(checkedAt) }),
+    !checkedAt && !certificate.entry && t('selfReportedNote'),
     issuedOn && issuedOn > today && t('upcomingNote'),
     !type && types?.all.length && t('untypedNote'),
   ].filter(Boolean);

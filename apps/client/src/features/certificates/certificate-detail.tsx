@@ -51,7 +51,13 @@ export function CertificateDetail({ certificate, kind }: Props): ReactNode {
       actions={
         <>
           <Button grow variant="caution" label={t('delete')} icon={Trash} onPress={remove} />
-          <Button grow variant="primary" label={t('edit')} icon={Pencil} href={editHref} />
+          <Button
+            grow
+            variant={isMine ? 'primary' : 'secondary'}
+            label={t('edit')}
+            icon={Pencil}
+            href={editHref}
+          />
         </>
       }
     >

@@ -7,7 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
-import { SyncBadge, useToday } from '../../core';
+import { SyncBadge, useMe, useToday } from '../../core';
 import { Badge, formatDate, type RowContent } from '../../ui';
 import type { ShownCertificate } from './data';
 import { useStrings } from './strings';
@@ -25,7 +25,7 @@ export const VERDICT_LOOKS = {
 } as const;
 
 type Standing = Pick<ShownCertificate, 'status' | 'verifiedAt'> &
-  Partial<Pick<ShownCertificate, 'rejectedAt' | 'supersededBy' | 'entry'>>;
+  Partial<Pick<ShownCertificate, 'userId' | 'rejectedAt' | 'supersededBy' | 'entry'>>;
 
 export function verdictOf({ verifiedAt, rejectedAt }: Standing): keyof typeof VERDICT_LOOKS {
   if (verifiedAt) return 'verified';
@@ -45,31 +45,34 @@ export function certificateTone({
 /** Its status by date, whether anyone has checked it, and whether the server has it. */
 export function CertificateBadges({ certificate }: { certificate: Standing }): ReactNode {
   const t = useStrings();
-  const { status, supersededBy, entry } = certificate;
+  const me = useMe();
+  const { userId, status, rejectedAt, supersededBy, entry } = certificate;
+  // What is on its way for someone else is neither self-reported nor, as yet, verified.
+  const hasVerdict = !entry || userId === me.id;
   const verdict = verdictOf(certificate);
   return (
     <>
       {supersededBy ? (
         <Badge label={t('superseded')} icon={Archive} tone="muted" />
       ) : (
-        <Badge label={t(status)} {...STATUS_LOOKS[status]} />
+        <Badge label={t(status)} {...STATUS_LOOKS[status]} {...(rejectedAt && { tone: 'muted' })} />
       )}
-      <Badge label={t(verdict)} {...VERDICT_LOOKS[verdict]} />
+      {hasVerdict && <Badge label={t(verdict)} {...VERDICT_LOOKS[verdict]} />}
       {entry && <SyncBadge entry={entry} />}
     </>
   );
 }
 
 export function useExpiryText(): (
-  certificate: Pick<ShownCertificate, 'expiresOn' | 'status'>,
+  certificate: Pick<ShownCertificate, 'expiresOn' | 'status'> & Pick<Standing, 'supersededBy'>,
 ) => string {
   const t = useStrings();
   const today = useToday();
-  return ({ expiresOn, status }) => {
+  return ({ expiresOn, status, supersededBy }) => {
     if (!expiresOn) return t('noExpiry');
     const date = formatDate(expiresOn);
-    if (status !== 'expiring')
-      return t(status === 'valid' ? 'goodThrough' : 'lapsedAfter', { date });
+    if (status === 'expired') return t('lapsedAfter', { date });
+    if (status === 'valid' || supersededBy) return t('goodThrough', { date });
     const count = daysBetween(today, expiresOn);
     return count === 0 ? t('lastDay') : `${date} · ${t('daysLeft', { count })}`;
   };

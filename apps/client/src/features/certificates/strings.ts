@@ -26,6 +26,7 @@ export const useStrings = defineStrings('certificates', {
     selfReportedNote: 'Self-reported means that no supervisor or admin has checked it yet.',
     verifiedNote: 'Verified by {{name}} on {{time}}.',
     rejectedNote: 'Rejected by {{name}} on {{time}}.',
+    checkedNote: 'Recorded as checked on {{time}}.',
     upcomingNote: 'It counts from its issue date, which is still to come.',
     untypedNote: 'Its name matches none of the company’s types, so it meets no requirement.',
     supersededNote: 'A verified renewal has taken this one’s place.',

@@ -1,6 +1,6 @@
 import { getCertificate } from '@safety/contract';
 import Award from 'lucide-react-native/icons/award';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApiQuery, useMe, useToday } from '../../core';
 import { Empty, Loaded, Screen, type Source } from '../../ui';
 import { useCertificates, withStatus, type ShownCertificate } from './data';
@@ -22,23 +22,28 @@ interface Props {
   children: (certificate: ShownCertificate) => ReactNode;
 }
 
-function FromServer({ id, children }: Props): ReactNode {
+function FromServer({ id, held, children }: Props & { held?: ShownCertificate }): ReactNode {
   const today = useToday();
   const source = useApiQuery(getCertificate, { params: { id } });
   const { data } = source;
+  if (held) return children(held);
   if (!data || data.deleted) return <NoCertificate source={source} />;
   return children(withStatus(data, today));
 }
 
-/**
- * Draws a screen about a certificate, or says that it is gone. Only an admin may read more than
- * their device holds.
- */
+/** Draws a screen about a certificate, from the device or else from the server, or says that it is gone. */
 export function WithCertificate({ id, children }: Props): ReactNode {
   const { role } = useMe();
   const all = useCertificates();
   const held = all?.find((certificate) => certificate.id === id);
-  if (held) return children(held);
-  if (all && role === 'admin') return <FromServer id={id}>{children}</FromServer>;
-  return <NoCertificate source={{ data: all }} />;
+  // It stays true when a pull brings the row, or a form would be drawn anew and lose what was typed.
+  const [asksServer, setAsksServer] = useState(false);
+  if (all && !held && role !== 'worker' && !asksServer) setAsksServer(true);
+  if (asksServer)
+    return (
+      <FromServer id={id} held={held}>
+        {children}
+      </FromServer>
+    );
+  return held ? children(held) : <NoCertificate source={{ data: all }} />;
 }

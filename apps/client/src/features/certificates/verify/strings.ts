@@ -5,7 +5,7 @@ export const useStrings = defineStrings('certificate-verification', {
     title: 'To verify',
     waiting: '{{count}} waiting',
     moreWaiting: 'More than {{count}} waiting',
-    queue: 'Longest waiting first',
+
     entered: 'Entered {{time}}',
     emptyTitle: 'Nothing to verify',
     emptyMessage:

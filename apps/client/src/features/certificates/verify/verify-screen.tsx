@@ -34,12 +34,13 @@ export function VerifyScreen(): ReactNode {
   if (!open) return <Screen title={t('title')}>{queue}</Screen>;
 
   const { id, revision, name, userId, fileKey } = open;
+  const holder = directory?.get(userId)?.name ?? '';
+  const count = source.data?.length ?? 0;
   return (
     <Screen
       title={t('title')}
-      subtitle={t(source.fetchMore ? 'moreWaiting' : 'waiting', {
-        count: source.data?.length ?? 0,
-      })}
+      // The header never scrolls away, so the buttons always have their subject in view.
+      subtitle={`${holder} · ${name}`}
       // New buttons for each, so that a double tap cannot verify the next one unseen.
       actions={<VerdictButtons key={`${id} ${revision}`} certificate={open} />}
     >
@@ -51,7 +52,7 @@ export function VerifyScreen(): ReactNode {
                 <Text variant="heading" level={2}>
                   {name}
                 </Text>
-                <Text color="muted">{directory?.get(userId)?.name}</Text>
+                <Text color="muted">{holder}</Text>
               </Column>
               <CertificateCard certificate={open} />
             </Column>
@@ -61,7 +62,9 @@ export function VerifyScreen(): ReactNode {
         noFile={<Empty icon={FileX} title={t('noFileTitle')} message={t('noFileMessage')} />}
       >
         <Button label={t('correct')} icon={Pencil} href={`/certificates/${id}/edit`} />
-        <Section title={t('queue')}>{queue}</Section>
+        <Section title={t(source.fetchMore ? 'moreWaiting' : 'waiting', { count })}>
+          {queue}
+        </Section>
       </BesideFile>
     </Screen>
   );
