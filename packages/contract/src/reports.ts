@@ -1,1 +1,3 @@
-export {};
+export * from './reports/dossiers';
+export * from './reports/exports';
+export * from './reports/oversight';

@@ -1,0 +1,3 @@
+import type { Route } from '../../../core/http/route';
+
+export const dossierRoutes: Route[] = [];
