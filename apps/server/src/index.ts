@@ -9,5 +9,6 @@ export { parseSettings, readEnvironment, type Environment } from './core/setting
 export { runProgram, StartupError, stopOnSignal } from './core/program';
 export { createServer } from './create-server';
 export { sweep } from './features/lone-worker';
+export type { AssistantRequest, FormAssistant } from './ports/form-assistant';
 export type { PushSender, SmsSender } from './ports/senders';
 export { sendInvitation, startSession } from './features/auth';

@@ -8,9 +8,11 @@ import { loadIntegrations } from './ports/integrations';
 
 await runProgram(async () => {
   const settings = parseSettings(readEnvironment());
+  const { assistant, ...senders } = await loadIntegrations(settings.INTEGRATIONS);
   const server = await createServer({
     settings,
-    senders: await loadIntegrations(settings.INTEGRATIONS),
+    senders,
+    assistant,
     log: createLog('info'),
     webApp: builtWebApp(fileURLToPath(new URL('../../client/dist', import.meta.url))),
   });

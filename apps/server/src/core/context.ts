@@ -2,6 +2,7 @@ import type { Role } from '@safety/contract';
 import type { Instant, Plan } from '@safety/domain';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { FormAssistant } from '../ports/form-assistant';
 import type { Database } from './database/connect';
 import type { Feature } from './feature';
 import type { FileStore } from './files/file-store';
@@ -22,6 +23,8 @@ export interface Services {
   mailer: Mailer;
   tokens: Tokens;
   features: readonly Feature[];
+  /** Absent if none was handed in. */
+  assistant?: FormAssistant;
 }
 
 export interface Caller extends Plan {

@@ -8,7 +8,7 @@ import { createMailer } from './mailer';
 import type { Settings } from './settings';
 import { createTokens } from './tokens';
 
-export interface ServiceOptions {
+export interface ServiceOptions extends Pick<Services, 'assistant'> {
   settings: Settings;
   log: Logger;
   clock?: Clock;
@@ -16,7 +16,7 @@ export interface ServiceOptions {
 
 /** Connects to the database and the file store, and migrates. `closeServices` undoes it. */
 export async function openServices(
-  { settings, log, clock = () => new Date().toISOString() }: ServiceOptions,
+  { settings, log, assistant, clock = () => new Date().toISOString() }: ServiceOptions,
   features: readonly Feature[],
 ): Promise<Services> {
   const files = await openFileStore(settings.FILES_DIR);
@@ -28,6 +28,7 @@ export async function openServices(
     log,
     files,
     features,
+    assistant,
     mailer: createMailer(settings),
     tokens: createTokens(settings.SECRET_KEY, clock),
   };
