@@ -53,6 +53,8 @@ export function MyReadiness(): ReactNode {
             tone: 'danger',
             badges: <StateBadge standing={reason} />,
             href: ownHref(reason, me.id),
+            // Asking again would have them do it twice.
+            ...(unsent.has(reason.id) && { subtitle: t('unsent'), href: undefined }),
           })}
           empty={null}
         />
