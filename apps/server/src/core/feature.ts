@@ -56,8 +56,8 @@ export interface Feature {
   onTeamChanged?: (context: OrgContext, teamId: string) => Promise<void>;
   /** Runs in the transaction that retires the form or brings it back. */
   onRetirementChanged?: (context: OrgContext, templateId: string) => Promise<void>;
-  /** Runs in the transaction that brings back a retired course or an archived document. */
-  onRestored?: (context: OrgContext, recordId: string) => Promise<void>;
+  /** Runs in the transaction that brings back retired courses or archived documents. */
+  onRestored?: (context: OrgContext, recordIds: readonly string[]) => Promise<void>;
   /** Archives or restores what the feature keeps in folders, in the transaction that does so to a folder. */
   setArchived?: Partial<Record<'document' | 'template', SetArchived>>;
   /** What an approved deletion request does to each of the feature's tables that refers to people. */

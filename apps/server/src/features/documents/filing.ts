@@ -11,9 +11,7 @@ export async function setArchived(
 ): Promise<void> {
   await markArchived(context, 'document', ids, archived);
   if (archived) return;
-  for (const { onRestored } of context.features) {
-    for (const id of ids) await onRestored?.(context, id);
-  }
+  for (const { onRestored } of context.features) await onRestored?.(context, ids);
 }
 
 /** Changes only what is named, and never the file. */

@@ -31,11 +31,11 @@ async function assign(
   }
 }
 
-/** Gives a course or procedure to everyone of whom it is required, in the caller's transaction. */
-export async function assignTarget(context: OrgContext, targetId: string): Promise<void> {
+/** Gives courses or procedures to everyone of whom they are required, in the caller's transaction. */
+export async function assignTargets(context: OrgContext, ids: readonly string[]): Promise<void> {
   await assign(
     context,
-    await selectRequirements(context).where('targetId', '=', targetId).execute(),
+    await selectRequirements(context).where(isAnyOf('targetId', ids)).execute(),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Feature } from '../../core/feature';
-import { assignOnChange, assignTarget } from './assigning';
+import { assignOnChange, assignTargets } from './assigning';
 import { qr } from './qr';
 import { reminders } from './reminders';
 import { requirementSource } from './requirements';
@@ -14,6 +14,6 @@ export const qualifications: Feature = {
   jobs: reminders.jobs,
   feeds: [requirementSource, ...(reminders.feeds ?? [])],
   onPersonChanged: assignOnChange,
-  onRestored: assignTarget,
+  onRestored: assignTargets,
   erase: { ...qr.erase, ...reminders.erase },
 };

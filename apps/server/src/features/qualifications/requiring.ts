@@ -4,7 +4,7 @@ import type { OrgContext } from '../../core/context';
 import { takeTurn, violates } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { invalid, notFound } from '../../core/http/refusals';
-import { assignTarget } from './assigning';
+import { assignTargets } from './assigning';
 import { selectRequirements } from './requirements';
 
 const TABLES = {
@@ -62,7 +62,7 @@ export async function saveRequirement(
     action: rowVersion === 1 ? 'created' : 'changed',
     data: { ...write, name: saved.name },
   });
-  await assignTarget(context, targetId);
+  await assignTargets(context, [targetId]);
   return saved;
 }
 

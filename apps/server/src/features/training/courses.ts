@@ -71,7 +71,7 @@ async function writeCourse(
     data: { ...values, packageKey },
   });
   if (before?.retired && !retired) {
-    for (const { onRestored } of context.features) await onRestored?.(context, id);
+    for (const { onRestored } of context.features) await onRestored?.(context, [id]);
   }
   return selectCourses(context).where('courses.id', '=', id).executeTakeFirstOrThrow();
 }

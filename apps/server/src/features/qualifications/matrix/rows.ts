@@ -1,4 +1,4 @@
-import type { listMatrix, MatrixFilter, MatrixRow, Page } from '@safety/contract';
+import type { listMatrix, MatrixRow, Page } from '@safety/contract';
 import { readiness, type CalendarDate } from '@safety/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { z } from 'zod';
