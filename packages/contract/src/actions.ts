@@ -1,1 +1,2 @@
-export {};
+export * from './actions/records';
+export * from './actions/steps';

@@ -1,3 +1,4 @@
+export * from './actions/due';
 export * from './assets';
 export * from './assignments';
 export * from './auth/offline-age';

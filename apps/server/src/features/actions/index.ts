@@ -1,3 +1,10 @@
 import type { Feature } from '../../core/feature';
+import { actionFiles, actionSource } from './queries';
 
-export const actions: Feature = {};
+export { filterActions } from './queries';
+
+export const actions: Feature = {
+  feeds: [actionSource],
+  fileRules: [actionFiles],
+  erase: { actions: 'kept' },
+};

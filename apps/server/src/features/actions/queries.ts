@@ -1,0 +1,68 @@
+import {
+  actionsFeed,
+  IMAGE_TYPES,
+  MAX_ATTACHMENT_BYTES,
+  type Action,
+  type ActionFilters,
+} from '@safety/contract';
+import { addDays, dateIn, startOfDay } from '@safety/domain';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { feedSource } from '../../core/changes/feed-source';
+import type { Caller, CallerContext, OrgContext } from '../../core/context';
+import type { DB } from '../../core/database/tables';
+import type { FileRule } from '../../core/files/attachments';
+import { isReadable } from '../people';
+
+type Actions = SelectQueryBuilder<DB, 'actions', Action & { xid: string }>;
+
+export function selectActions({ db, orgId }: Pick<OrgContext, 'db' | 'orgId'>): Actions {
+  return db.selectFrom('actions').selectAll('actions').where('actions.orgId', '=', orgId);
+}
+
+/** Its owner, who raised it, the supervisors of those two, and the one who follows it up. */
+export function mayRead(caller: Caller): RawBuilder<boolean> {
+  return sql`(
+    ${isReadable(caller, 'actions.ownerId')} or ${isReadable(caller, 'actions.openedBy')}
+    or (${sql.lit(caller.role !== 'worker')} and actions.supervisor_id = ${caller.id})
+  )`;
+}
+
+export function hasOwned({ id }: Caller): RawBuilder<boolean> {
+  return sql`(owner_id = ${id} or ${id} = any(former_owner_ids))`;
+}
+
+export function readableAction(context: CallerContext, id: string): Actions {
+  return selectActions(context).where(mayRead(context.caller)).where('id', '=', id);
+}
+
+/** The actions that the caller may read and that pass the filters, in no order. */
+export function filterActions(context: CallerContext, filters: ActionFilters): Actions {
+  const { timeZone } = context.caller;
+  const { overdue, from, to } = filters;
+  let chosen = selectActions(context).where(mayRead(context.caller));
+  for (const name of ['state', 'ownerId', 'assetId', 'siteId', 'submissionId'] as const) {
+    if (filters[name]) chosen = chosen.where(`actions.${name}`, '=', filters[name]);
+  }
+  if (overdue) {
+    const today = dateIn(timeZone, context.now);
+    const isLate = sql<boolean>`(actions.state = 'open' and actions.due_on < ${today})`;
+    chosen = chosen.where((eb) => (overdue === 'true' ? isLate : eb.not(isLate)));
+  }
+  if (from) chosen = chosen.where('actions.openedAt', '>=', startOfDay(timeZone, from));
+  if (to) chosen = chosen.where('actions.openedAt', '<', startOfDay(timeZone, addDays(to, 1)));
+  return chosen;
+}
+
+export const actionSource = feedSource(actionsFeed, (context) =>
+  selectActions(context)
+    .select(sql<boolean>`state = 'closed' or owner_id <> ${context.caller.id}`.as('gone'))
+    .where(hasOwned(context.caller)),
+);
+
+export const actionFiles: FileRule = {
+  kind: 'action',
+  maxBytes: MAX_ATTACHMENT_BYTES,
+  types: IMAGE_TYPES,
+  mayRead: async (context, id) =>
+    (await readableAction(context, id).executeTakeFirst()) !== undefined,
+};
