@@ -43,15 +43,16 @@ type Download = <E extends Endpoint & { response: 'bytes' }>(
   endpoint: E,
   input: Input<E>,
   file: { name: string; type: string },
+  watcher?: { onBytes?: (received: number) => void; abort?: AbortController },
 ) => Promise<void>;
 
 /** Returns a function that hands an endpoint's answer to the person as a file, once all of it is here. */
 export function useDownload(): Download {
   const { files } = useSync();
-  return (endpoint, input, { name, type }) => {
+  return (endpoint, input, { name, type }, { onBytes, abort } = {}) => {
     const parts = input as Parts;
-    return files.transfer(endpoint, parts, async (transfer) =>
-      saveFile(name, type, await request(endpoint, parts, type, transfer)),
-    );
+    const save = async (transfer: Transfer): Promise<void> =>
+      saveFile(name, type, await request(endpoint, parts, type, transfer));
+    return files.transfer(endpoint, parts, save, onBytes, abort);
   };
 }

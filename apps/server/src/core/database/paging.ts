@@ -38,6 +38,7 @@ export async function readPage<DB, Table extends keyof DB, Row extends { id: str
   query: SelectQueryBuilder<DB, Table, Row>,
   { by, id, direction = 'asc' }: Order,
   cursor: string | undefined,
+  size = PAGE_SIZE,
 ): Promise<Page<Row>> {
   if (cursor) {
     const position = positionIn(positionSchema, cursor);
@@ -49,10 +50,10 @@ export async function readPage<DB, Table extends keyof DB, Row extends { id: str
     .select(sql<string>`(${by})::text`.as('sortKey'))
     .orderBy(by, direction)
     .orderBy(sql.ref(id), direction)
-    .limit(PAGE_SIZE + 1)
+    .limit(size + 1)
     .$castTo<Row & { sortKey: string }>()
     .execute();
-  const items = rows.slice(0, PAGE_SIZE) as (Row & { sortKey: string })[];
-  const last = rows.length > PAGE_SIZE && items.at(-1);
+  const items = rows.slice(0, size) as (Row & { sortKey: string })[];
+  const last = rows.length > size && items.at(-1);
   return { items, nextCursor: last ? encodeCursor([last.sortKey, String(last.id)]) : null };
 }

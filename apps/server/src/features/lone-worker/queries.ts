@@ -71,14 +71,19 @@ export const sessionSource = feedSource(loneSessionsFeed, (context) =>
 const WORST_FIRST = sql`extract(epoch from due_at) + 1e11 * case
   when state <> 'alert' then 2 when acknowledged_by_name is not null then 1 else 0 end`;
 
+type Wanted = Partial<z.output<typeof listLoneSessions.query>>;
+
+export function filterSessions(context: CallerContext, { status, userId }: Wanted): Selection {
+  const sessions = readableSessions(context).where((eb) => eb.and({ userId }));
+  return status ? sessions.where('state', status === 'past' ? '=' : '!=', 'ended') : sessions;
+}
+
 export function findSessions(
   context: CallerContext,
-  { status, userId, cursor }: z.output<typeof listLoneSessions.query>,
+  { cursor, ...wanted }: Wanted,
 ): Promise<Page<LoneSession>> {
-  const past = status === 'past';
-  const sessions = readableSessions(context)
-    .where((eb) => eb.and({ userId }))
-    .where('state', past ? '=' : '!=', 'ended');
+  const past = wanted.status === 'past';
+  const sessions = filterSessions(context, wanted);
   const by = past ? sql`started_at` : WORST_FIRST;
   return readPage(sessions, { by, id: 'id', direction: past ? 'desc' : 'asc' }, cursor);
 }

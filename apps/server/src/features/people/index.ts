@@ -11,7 +11,7 @@ export { peopleMeant } from './people-meant';
 export { inWorkingSet, isReadable } from './scope';
 export { storePeople, type PersonToStore } from './store-many';
 export { selectTeams, writeTeam } from './teams';
-export { readUser, selectUsers } from './users';
+export { filterUsers, readUser, selectUsers } from './users';
 
 export const people: Feature = {
   routes,

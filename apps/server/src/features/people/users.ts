@@ -41,14 +41,21 @@ export function searchTextOf({ name, email, jobTitle, employeeNumber }: Partial<
   return foldText([name, email, jobTitle, employeeNumber].join('\n'));
 }
 
-export function findUsers(
+type Wanted = z.output<typeof listUsers.query>;
+
+export function filterUsers(
   context: InOrg,
-  { search = '', status, role, siteId, cursor }: z.output<typeof listUsers.query>,
-): Promise<Page<User>> {
+  { search = '', status, role, siteId }: Wanted,
+): Selection<User> {
   const active = status && status === 'active';
   let query = selectUsers(context).where((eb) => eb.and({ active, role, siteId }));
   for (const word of foldText(search).match(/\S+/g) ?? []) {
     query = query.where(sql<boolean>`strpos(search_text, ${word}) > 0`);
   }
-  return readPage(query, { by: sql`left(search_text, 60)`, id: 'id' }, cursor);
+  return query;
+}
+
+export function findUsers(context: InOrg, wanted: Wanted): Promise<Page<User>> {
+  const byName = { by: sql`left(search_text, 60)`, id: 'id' };
+  return readPage(filterUsers(context, wanted), byName, wanted.cursor);
 }
