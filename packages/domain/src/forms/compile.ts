@@ -10,7 +10,7 @@ const MAX_LENGTH_OF_ALL_FORMULAS = 100_000;
 const MAX_OPERATIONS = 100_000;
 
 /** One field or column, with what it is worked out from. */
-export interface Step extends Placed {
+export interface Step extends Omit<Placed, 'position'> {
   formula?: Formula;
   /** The keys that its formula, its condition and its parent have: outside its row, and in it. */
   needs: readonly string[];
@@ -92,7 +92,16 @@ export function compileForm(definitions: readonly FieldDef[]): Compiled {
     );
     const inRow = (key: string): boolean => group !== undefined && all.get(key)?.group === group;
     const needs = keys.filter((key) => !inRow(key));
-    steps.set(field.key, { ...placed, formula, needs, needsInRow: keys.filter(inRow) });
+    // Spelled out, since a spread would give each step a shape of its own and slow every keystroke.
+    steps.set(field.key, {
+      field,
+      path,
+      group,
+      parent,
+      formula,
+      needs,
+      needsInRow: keys.filter(inRow),
+    });
     operations += (formula?.operations ?? 0) * (group ? MAX_ROWS : 1);
   }
   if (operations > MAX_OPERATIONS) {

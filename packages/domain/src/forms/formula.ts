@@ -104,7 +104,7 @@ export function compileFormula(text: string): Formula | Problem {
   try {
     const uses: Uses = { keys: new Set(), bareKeys: new Set(), operations: 0 };
     const evaluate = compileNode(jsep(plain), uses);
-    return { ...uses, keys: [...uses.keys], evaluate };
+    return { keys: [...uses.keys], bareKeys: uses.bareKeys, operations: uses.operations, evaluate };
   } catch (error) {
     if (error instanceof NotAFormula) return { message: error.message };
     const position = Math.min(((error as { index?: number }).index ?? 0) + 1, text.length);

@@ -154,9 +154,11 @@ export class Sheet {
         this.outcomeOf(needsInRow.includes(input) ? scope : this.top, input),
       );
       scope.outcomes.set(key, outcome);
-      this.put(scope, key, { answer, ...resultOf(outcome) });
+      const { value, warning } = resultOf(outcome);
+      this.put(scope, key, { answer, value, warning });
     } else {
-      this.put(scope, key, { answer, ...readAnswer(field, answer, this.decimalMark) });
+      const { value, problem } = readAnswer(field, answer, this.decimalMark);
+      this.put(scope, key, { answer, value, problem });
     }
   }
 

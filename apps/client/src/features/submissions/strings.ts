@@ -15,7 +15,6 @@ export const useStrings = defineStrings('submissions', {
     failedForms: 'Forms that were not accepted',
     state: 'State',
     date: 'Date',
-    received: 'Received',
     notYet: 'Not yet',
     version: 'Form version',
     emptyTitle: 'Nothing submitted yet',
