@@ -1,6 +1,5 @@
 import { getWorkbench, NoConnection, type Workbench } from '@safety/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import { useId, useState, type ReactNode } from 'react';
 import { useSync } from '../../../core';
 import { Loaded, Notice, Screen } from '../../../ui';
@@ -27,9 +26,8 @@ function OpenBuilder({
   return <Builder key={saved.loads} saver={saver} saved={saved} />;
 }
 
-export function BuilderScreen(): ReactNode {
+export function BuilderScreen({ id }: { id: string }): ReactNode {
   const t = useStrings();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { call, store } = useSync();
   // Both are read once for each visit, never from an earlier one. From then on the saver keeps up.
   const visit = useId();

@@ -15,7 +15,7 @@ import { useApiList, useRows } from '../../../core';
 import { Badge, Button, Empty, List, Screen, SearchField, Text } from '../../../ui';
 import { Tabs } from '../../../ui/tabs';
 import { folders, pathFinder } from '../../folders';
-import { useStrings } from './strings';
+import { useListStrings } from './list-strings';
 
 const LOOKS = {
   published: { icon: CircleCheck, tone: 'valid' },
@@ -25,7 +25,7 @@ const LOOKS = {
 } as const;
 
 function Badges({ state, version, hasDraft }: TemplateSummary): ReactNode {
-  const t = useStrings();
+  const t = useListStrings();
   const label = state === 'published' ? t('version', { version: version ?? 0 }) : t(state);
   return (
     <>
@@ -36,7 +36,7 @@ function Badges({ state, version, hasDraft }: TemplateSummary): ReactNode {
 }
 
 export function TemplateList(): ReactNode {
-  const t = useStrings();
+  const t = useListStrings();
   const [show, setShow] = useState<TemplateFilter>('current');
   const [search, setSearch] = useState('');
   const source = useApiList(listTemplates, { query: { show, search } });
