@@ -34,6 +34,8 @@ export function connect(url: string, log: Logger, max = 10): { db: Database; poo
   const pool = createPool(url, log, {
     max,
     types,
+    // Compiling a report's query takes longer than running it.
+    options: '-c jit=off',
     statement_timeout: 30_000,
     query_timeout: 35_000,
     idle_in_transaction_session_timeout: 60_000,

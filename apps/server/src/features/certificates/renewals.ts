@@ -40,7 +40,8 @@ export async function settleRenewals(
   // `offset 0` and `materialized` keep to index lookups while an import outruns the statistics.
   await sql`
     with judged as materialized (
-      select held.id, held.superseded_by as was, held.upcoming as was_upcoming,
+      select held.id, held.user_id, held.lineage,
+        held.superseded_by as was, held.upcoming as was_upcoming,
         case when not held.deleted then ${renewalOf('held', sql`${today}::date`)} end as renewal_id,
         (held.verified_at is not null and held.issued_on > ${today}::date) is true as upcoming
       from (
@@ -55,7 +56,7 @@ export async function settleRenewals(
     ), changed as (
       update certificates c set superseded_by = renewal_id, upcoming = judged.upcoming
       from judged
-      where c.org_id = ${orgId} and c.id = judged.id
+      where (c.user_id, c.lineage, c.id) = (judged.user_id, judged.lineage, judged.id)
         and (was, was_upcoming) is distinct from (renewal_id, judged.upcoming)
       returning c.id, c.user_id, was, renewal_id
     )
