@@ -20,7 +20,7 @@ import { idFinder } from './ids';
 import type { Sample } from './people';
 
 /** A loop for each letter of the name. */
-function drawSignature(name: string): Promise<Buffer> {
+export function drawSignature(name: string): Promise<Buffer> {
   const loops = [...Buffer.from(name)].map((code) => {
     const height = 20 + (code % 7) * 18;
     return `c40,-${height} -10,-${height} 28,0`;

@@ -1,5 +1,6 @@
 import { logout } from '@safety/contract';
 import { sendInvitation, type Services } from '@safety/server';
+import { addActions } from './actions';
 import { addAssets } from './assets';
 import { addAssignments } from './assignments';
 import { addCertificates } from './certificates';
@@ -27,7 +28,7 @@ export async function prepareSample(services: Services): Promise<void> {
   const sample = await addPeople(services);
   await Promise.all([addFolders(sample), addCertificates(sample), addCourses(sample)]);
   await Promise.all([addRequirements(sample), addAssets(sample), addAssignments(sample)]);
-  await addScans(sample);
+  await Promise.all([addScans(sample), addActions(sample)]);
 
   const { admin, supervisor, worker, crew } = sample;
   for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});

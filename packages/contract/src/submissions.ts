@@ -8,6 +8,7 @@ import { formValues, templateVersion } from './templates';
 
 export * from './submissions/filters';
 export * from './submissions/notes';
+export * from './submissions/stop';
 
 /** How many of a person's latest submissions their devices hold. Older ones need a connection. */
 export const SUBMISSIONS_ON_DEVICE = 200;
@@ -51,6 +52,8 @@ export const createSubmission = endpoint({
     templateId: id,
     templateVersion,
     assetId: id.nullable().default(null),
+    /** The asset was made on the caller's device, and may arrive after the form or never. */
+    assetUnsent: z.boolean().optional(),
     /** Left out, it is the caller's own site. Null is no site. */
     siteId: id.nullish(),
     values: formValues,

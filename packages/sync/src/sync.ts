@@ -49,6 +49,13 @@ export interface SyncStatus {
   pullFailed: boolean;
 }
 
+interface EnqueueOptions<A extends JsonEndpoint> {
+  id?: string;
+  along?: readonly Change[];
+  /** It may be another feature's, and so is named by its endpoint. */
+  ahead?: { endpoint: A; input: Input<A> };
+}
+
 /** One account's store, files, outbox and pull, working together. */
 export class Sync {
   readonly files: DeviceFiles;
@@ -56,6 +63,7 @@ export class Sync {
 
   private readonly listeners = new Set<() => void>();
   private readonly senders = new Map<Lane, LaneSender>();
+  private readonly commands: readonly Command[];
   private readonly plainCall: Call;
   private readonly pullChanges: () => Promise<void>;
   private lastSequence = 0;
@@ -69,11 +77,11 @@ export class Sync {
     this.plainCall = createClient(connection);
     this.files = new DeviceFiles(store, shelf, connection, this.call);
     this.pullChanges = createPull(store, this.call);
-    const commands = features.flatMap((feature) => feature.commands ?? []);
-    for (const lane of new Set(commands.map((command) => command.lane))) {
+    this.commands = features.flatMap((feature) => feature.commands ?? []);
+    for (const lane of new Set(this.commands.map((command) => command.lane))) {
       const sender = new LaneSender(
         lane,
-        commands.filter((command) => command.lane === lane),
+        this.commands.filter((command) => command.lane === lane),
         {
           store,
           peers,
@@ -126,44 +134,22 @@ export class Sync {
   };
 
   /**
-   * Queues a write, in one disk transaction with the changes made `along` with it. A second call
-   * with the `id` of an entry that is still waiting adds nothing.
+   * Queues a write, in one disk transaction with the changes made `along` with it and with a write
+   * that goes `ahead` of it. A second call with the `id` of an entry that is still waiting adds nothing.
    */
-  async enqueue<E extends JsonEndpoint>(
+  async enqueue<E extends JsonEndpoint, A extends JsonEndpoint>(
     command: Command<E>,
     input: Input<E>,
-    { id = uuid(), along = [] }: { id?: string; along?: readonly Change[] } = {},
+    { id = uuid(), along = [], ahead }: EnqueueOptions<A> = {},
   ): Promise<void> {
-    const sender = this.senders.get(command.lane);
-    if (!sender || !this.options.features.some(({ commands }) => commands?.includes(command))) {
-      throw new Error(`The command ${command.name} was not handed in, so it would never be sent.`);
-    }
-    const entries = this.store.rows(outbox) ?? [];
-    const record = command.record(input);
-    const earlier = entriesOf(
-      command,
-      entries.filter((entry) => entry.record === record),
-    );
-    const replaced =
-      command.replacesFailed && earlier.some(({ failure }) => failure) ? earlier : [];
-    this.lastSequence =
-      1 + entries.reduce((last, entry) => Math.max(last, entry.sequence), this.lastSequence);
-    const entry = put(outbox, {
-      id,
-      sequence: this.lastSequence,
-      command: command.name,
-      version: command.version,
-      record,
-      input,
-      queuedAt: this.now(),
-      failure: null,
-    });
+    const first = ahead && this.commandFor(ahead.endpoint);
     await this.store.write([
-      ...replaced.map((old) => remove(outbox, old.id)),
-      { ...entry, onlyIf: (stored) => !stored },
+      ...(first ? this.entryFor(first, ahead.input, `ahead of ${id}`) : []),
+      ...this.entryFor(command, input, id),
       ...along,
     ]);
-    void sender.drain();
+    if (first) void this.senders.get(first.lane)?.drain();
+    void this.senders.get(command.lane)?.drain();
   }
 
   /** Queues a failed entry again. */
@@ -237,6 +223,46 @@ export class Sync {
     } finally {
       await this.store.close(keep);
     }
+  }
+
+  private commandFor(endpoint: JsonEndpoint): Command {
+    const command = this.commands.find((candidate) => candidate.endpoint === endpoint);
+    if (!command) throw new Error(`No command for ${endpoint.path} was handed in.`);
+    return command;
+  }
+
+  private entryFor<E extends JsonEndpoint>(
+    command: Command<E>,
+    input: Input<E>,
+    id: string,
+  ): Change[] {
+    if (!this.commands.includes(command)) {
+      throw new Error(`The command ${command.name} was not handed in, so it would never be sent.`);
+    }
+    const entries = this.store.rows(outbox) ?? [];
+    const record = command.record(input);
+    const earlier = entriesOf(
+      command,
+      entries.filter((entry) => entry.record === record),
+    );
+    const replaced =
+      command.replacesFailed && earlier.some(({ failure }) => failure) ? earlier : [];
+    this.lastSequence =
+      1 + entries.reduce((last, entry) => Math.max(last, entry.sequence), this.lastSequence);
+    const entry = put(outbox, {
+      id,
+      sequence: this.lastSequence,
+      command: command.name,
+      version: command.version,
+      record,
+      input,
+      queuedAt: this.now(),
+      failure: null,
+    });
+    return [
+      ...replaced.map((old) => remove(outbox, old.id)),
+      { ...entry, onlyIf: (stored) => !stored },
+    ];
   }
 
   private async drain(): Promise<void> {

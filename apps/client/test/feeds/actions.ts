@@ -7,6 +7,7 @@ export const rows = ({ ID, NOW }) => ({
     submissionId: ID,
     formTitle: 'Forklift check',
     assetId: ID,
+    assetLabel: { name: 'Forklift', tag: 'FL-02' },
     siteId: ID,
     openedBy: ID,
     openedAt: NOW,

@@ -15,6 +15,8 @@ export const actionSchema = z.object({
   submissionId: id.nullable(),
   formTitle: z.string().nullable(),
   assetId: id.nullable(),
+  /** So that Home can name the asset without reading the whole register. */
+  assetLabel: z.object({ name: z.string(), tag: z.string() }).nullable(),
   siteId: id.nullable(),
   /** Who submitted the form, or opened it by hand. */
   openedBy: id,
@@ -38,7 +40,7 @@ export const actionSchema = z.object({
 });
 export type Action = z.infer<typeof actionSchema>;
 
-/** The actions that the caller owns, until they are closed. */
+/** The actions that the caller owns, until they are closed, and those that wait for them to close. */
 export const actionsFeed = feed('actions', actionSchema);
 
 /** `from` and `to` are days of opening on the organization's calendar, both included. */

@@ -1,1 +1,2 @@
-export const MyActions = (): null => null;
+export { MyActions } from './my-actions';
+export { RelatedActions } from './related-actions';

@@ -2,7 +2,7 @@ import { assetHref, assetTitle } from '@safety/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useEntries, useMe, useSync } from '../../core';
 import { Button, Column, Notice, Row, Screen, useConfirm } from '../../ui';
 import { Breadcrumbs } from '../../ui/breadcrumbs';
@@ -63,14 +63,19 @@ function RetireButton({ asset }: { asset: ShownAsset }): ReactNode {
   );
 }
 
-interface Props {
+export interface AssetSlots {
+  /** What later features have to show of the asset. */
+  Related?: ComponentType<ShownAsset>;
+}
+
+interface Props extends AssetSlots {
   id: string;
   register: Register;
   /** Given by the list, which it then stands beside. */
   linkTo?: LinkTo;
 }
 
-export function AssetDetail({ id, register, linkTo }: Props): ReactNode {
+export function AssetDetail({ id, register, linkTo, Related }: Props): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const mayRetire = useMe().role !== 'worker';
@@ -99,6 +104,7 @@ export function AssetDetail({ id, register, linkTo }: Props): ReactNode {
           </Row>
         </Column>
       </Revealed>
+      {Related && <Related {...asset} />}
       {!asset.retired && <AssetForms asset={asset} />}
       <SubAssets asset={asset} register={register} linkTo={linkTo} />
     </>
@@ -129,11 +135,11 @@ export function AssetDetail({ id, register, linkTo }: Props): ReactNode {
 }
 
 /** Where a label leads. */
-export function AssetScreen(): ReactNode {
+export function AssetScreen(slots: AssetSlots): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <WithRegister parent={ASSETS}>
-      {(register) => <AssetDetail key={id} id={id} register={register} />}
+      {(register) => <AssetDetail key={id} id={id} register={register} {...slots} />}
     </WithRegister>
   );
 }

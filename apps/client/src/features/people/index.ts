@@ -1,3 +1,3 @@
-export { useDirectory, useMembers, useTeams } from './data';
+export { editedFields, useDirectory, useMembers, useTeams } from './data';
 export { PeopleAndTeams } from './people-and-teams';
 export { PersonAvatar } from './person-avatar';

@@ -17,9 +17,10 @@ import {
   useUnsavedGuard,
 } from '../../ui';
 import { guardTabClose } from '../../ui/browser-exits';
-import { AssetBanner } from '../assets';
 import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';
+import { AssetField } from './asset-link/asset-field';
+import { CriticalAdvice, TagOutDialog } from './asset-link/tag-out';
 import { AttachmentsField } from './attachments-field';
 import type { DraftForm } from './drafts/draft-form';
 import { SignerReadiness, SiteField } from './drafts/site-field';
@@ -41,7 +42,7 @@ function WriteGuard({ form }: { form: DraftForm }): ReactNode {
 export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   const t = useStrings();
   const confirm = useConfirm();
-  const { toast } = useOverlays();
+  const { ask, toast } = useOverlays();
   const leave = useLeave(SUBMISSIONS);
   const { keeper, subscribe } = form;
   const standing = useSyncExternalStore(subscribe, () => keeper.standing);
@@ -62,7 +63,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
     (userId: string) => <SignerReadiness form={form} userId={userId} />,
     [form],
   );
-  const { assetId } = keeper.draft;
+  const advice = useMemo(() => <CriticalAdvice form={form} />, [form]);
 
   async function save(): Promise<void> {
     if (await keeper.save().catch(unlessNotSaved)) toast(t('draftSaved'));
@@ -70,6 +71,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
 
   async function submit(): Promise<void> {
     if (!(await form.submit().catch(unlessNotSaved))) return;
+    if (form.failsCriticalCheck) await ask((close) => <TagOutDialog form={form} close={close} />);
     toast(t('syncsItself'));
     router.replace(SUBMISSIONS);
   }
@@ -123,9 +125,9 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
       actions={actions}
     >
       <WriteGuard form={form} />
-      {assetId !== null && <AssetBanner assetId={assetId} />}
+      <AssetField form={form} />
       <SiteField form={form} />
-      <FormFields state={form} files={files} signerBadge={signerBadge} />
+      <FormFields state={form} files={files} signerBadge={signerBadge} criticalAdvice={advice} />
       <AttachmentsField form={form} />
       {standing === 'stored' && (
         <Row>

@@ -15,8 +15,17 @@ import { isReadable } from '../people';
 
 type Actions = SelectQueryBuilder<DB, 'actions', Action & { xid: string }>;
 
+const assetLabel = sql<Action['assetLabel']>`(
+  select json_build_object('name', a.name, 'tag', a.tag) from assets a
+  where (a.org_id, a.id) = (actions.org_id, actions.asset_id)
+)`.as('assetLabel');
+
 export function selectActions({ db, orgId }: Pick<OrgContext, 'db' | 'orgId'>): Actions {
-  return db.selectFrom('actions').selectAll('actions').where('actions.orgId', '=', orgId);
+  return db
+    .selectFrom('actions')
+    .selectAll('actions')
+    .select(assetLabel)
+    .where('actions.orgId', '=', orgId);
 }
 
 /** Its owner, who raised it, the supervisors of those two, and the one who follows it up. */
@@ -53,11 +62,16 @@ export function filterActions(context: CallerContext, filters: ActionFilters): A
   return chosen;
 }
 
-export const actionSource = feedSource(actionsFeed, (context) =>
-  selectActions(context)
-    .select(sql<boolean>`state = 'closed' or owner_id <> ${context.caller.id}`.as('gone'))
-    .where(hasOwned(context.caller)),
-);
+export const actionSource = feedSource(actionsFeed, (context) => {
+  const { caller } = context;
+  const follows = sql<boolean>`supervisor_id = ${caller.id}`;
+  const gone = sql<boolean>`not (
+    (owner_id = ${caller.id} and state <> 'closed') or (${follows} and state = 'completed')
+  )`;
+  return selectActions(context)
+    .select(gone.as('gone'))
+    .where((eb) => eb.or([hasOwned(caller), follows]));
+});
 
 export const actionFiles: FileRule = {
   kind: 'action',

@@ -2,7 +2,7 @@ import type { AssetReturn, AssetStop, AssetStopWrite } from '@safety/contract';
 import { assetHref, assetTitle, capAt, editTime } from '@safety/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { isAnyOf } from '../../core/database/sql';
+import { isAnyOf, takeTurn } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import type { AlertKind } from '../../core/feature';
 import { recordHistory } from '../../core/history';
@@ -30,7 +30,8 @@ export const stopAlert: AlertKind = {
 
 /**
  * Takes an asset out of service, in the caller's transaction. A stop that is sent again changes
- * nothing, also after it has been cleared. It needs neither the asset's row nor its lock.
+ * nothing, also after it has been cleared, and nor does a second one for the same submission.
+ * It needs neither the asset's row nor its lock.
  */
 export async function stopAsset(
   context: CallerContext,
@@ -38,6 +39,13 @@ export async function stopAsset(
   { id, reason, submissionId, at }: AssetStopWrite,
 ): Promise<AssetStop> {
   const { db, orgId, caller, now } = context;
+  if (submissionId) {
+    await takeTurn(context, `stop ${submissionId}`);
+    const made = await selectStops(context)
+      .where((eb) => eb.and({ assetId, submissionId }))
+      .executeTakeFirst();
+    if (made) return made;
+  }
   const stop = await db
     .insertInto('assetStops')
     .values({ orgId, id, assetId, userId: caller.id, reason, submissionId, at: capAt(at, now) })

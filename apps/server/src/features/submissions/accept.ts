@@ -2,6 +2,7 @@ import { IMAGE_TYPES, type Submission, type SubmissionWrite } from '@safety/cont
 import {
   capAt,
   checkAnswers,
+  failedChecks,
   imagesIn,
   rememberedAnswers,
   witnessed,
@@ -12,9 +13,10 @@ import { attachFiles } from '../../core/files/attachments';
 import { conflict, invalid } from '../../core/http/refusals';
 import { sha256 } from '../../core/tokens';
 import { publishedForm } from '../templates';
+import { followUp } from './follow-up';
 import { insertSubmission, type NewSubmission } from './insert';
 import { readableSubmissions, submissionFiles } from './queries';
-import { namesOfSigners, siteOf } from './references';
+import { assetOf, namesOfSigners, siteOf } from './references';
 
 /** Of what was sent. What the server adds to it, such as times and names, may differ on each arrival. */
 function fingerprintOf(userId: string, write: SubmissionWrite, values: FormValues): string {
@@ -23,14 +25,7 @@ function fingerprintOf(userId: string, write: SubmissionWrite, values: FormValue
   return sha256(JSON.stringify(siteId ? [...content, siteId] : content));
 }
 
-async function storeOnce(
-  context: CallerContext,
-  submission: NewSubmission,
-  fingerprint: string,
-  defaults: FormValues,
-): Promise<Submission> {
-  const { id } = submission;
-  if (await insertSubmission(context, submission, fingerprint, defaults)) return submission;
+function readRepeat(context: CallerContext, id: string, fingerprint: string): Promise<Submission> {
   return readableSubmissions(context)
     .where((eb) => eb.and({ id, fingerprint }))
     .executeTakeFirstOrThrow(() => conflict('A different submission already has this id.'));
@@ -70,7 +65,7 @@ export async function acceptSubmission(
     templateVersion: write.templateVersion,
     title,
     userId: caller.id,
-    assetId: write.assetId,
+    assetId: await assetOf(context, write),
     siteId: await siteOf(context, write),
     state: 'synced',
     values: witnessed(form, values, { collectedBy: caller.id, until: submittedAt, names }),
@@ -83,12 +78,14 @@ export async function acceptSubmission(
   const defaults = rememberedAnswers(form, values);
   const images = imagesIn(form, values);
   const fingerprint = fingerprintOf(caller.id, write, values);
-  if (images.size + write.attachments.length === 0) {
-    return storeOnce(context, submission, fingerprint, defaults);
-  }
-  return inTransaction(context, async (tx) => {
-    const stored = await storeOnce(tx, submission, fingerprint, defaults);
+  const failures = failedChecks(form, values);
+  async function store(tx: CallerContext): Promise<Submission> {
+    const isNew = await insertSubmission(tx, submission, fingerprint, defaults);
+    const stored = isNew ? submission : await readRepeat(tx, submission.id, fingerprint);
     await attachAll(tx, submission, images);
+    if (isNew) await followUp(tx, submission, failures);
     return stored;
-  });
+  }
+  const isOneStatement = images.size + write.attachments.length + failures.length === 0;
+  return isOneStatement ? store(context) : inTransaction(context, store);
 }

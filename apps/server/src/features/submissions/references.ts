@@ -2,20 +2,25 @@
 import type { SubmissionWrite } from '@safety/contract';
 import { signersIn, type CompiledForm, type FormValues } from '@safety/domain';
 import type { CallerContext } from '../../core/context';
+import { checkReference } from '../../core/database/references';
 import { isAnyOf } from '../../core/database/sql';
 import { invalid } from '../../core/http/refusals';
 
 export async function siteOf(
-  { db, orgId, caller }: CallerContext,
-  { siteId = caller.siteId }: SubmissionWrite,
+  context: CallerContext,
+  { siteId = context.caller.siteId }: SubmissionWrite,
 ): Promise<string | null> {
-  if (siteId === null || siteId === caller.siteId) return siteId;
-  await db
-    .selectFrom('sites')
-    .select('id')
-    .where((eb) => eb.and({ orgId, id: siteId }))
-    .executeTakeFirstOrThrow(() => invalid({ siteId: 'Choose a site of this organization.' }));
+  if (siteId && siteId !== context.caller.siteId) await checkReference(context, 'siteId', siteId);
   return siteId;
+}
+
+/** Ids are per organization, so one that is taken unseen can only ever name an asset of this one. */
+export async function assetOf(
+  context: CallerContext,
+  { assetId, assetUnsent }: SubmissionWrite,
+): Promise<string | null> {
+  if (assetId && !assetUnsent) await checkReference(context, 'assetId', assetId);
+  return assetId;
 }
 
 /** The names of those who signed on, guests aside, by user id. */

@@ -7,6 +7,7 @@ import {
   listSubmissions,
   SUBMISSIONS_ON_DEVICE,
 } from '@safety/contract';
+import { saveAsset } from '@safety/testing/assets';
 import { makeImage, makePdf } from '@safety/testing/files';
 import { field, publishTemplate, submissionOf, submit } from '@safety/testing/forms';
 import { refusal, test as base } from '@safety/testing/server-test';
@@ -32,7 +33,7 @@ test('the server checks the answers and does the calculations itself', async ({
   org,
   template,
 }) => {
-  const assetId = randomUUID();
+  const { id: assetId } = await saveAsset(org.admin);
   const stored = await submit(
     org.worker,
     template,

@@ -5,9 +5,11 @@ import {
   type FormTemplate,
   type SubmissionNote,
 } from '@safety/contract';
+import { compilePublished, failedChecks } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../core';
 import { Failed, Loaded, Loading, Screen, type Source } from '../../../ui';
+import { RelatedActions } from '../../actions';
 import { useOwnNotes, useSentForm, useTemplateVersion, type SentForm } from '../data';
 import { Refusal } from '../refusal';
 import { useStrings } from '../strings';
@@ -37,10 +39,13 @@ function Detail({
   const { id, title, entry } = form;
   const fields = template.data?.fields;
   const actions = !entry && fields && <NoteButtons id={id} fields={fields} values={form.values} />;
+  const hasActions =
+    !entry && fields && failedChecks(compilePublished(fields), form.values).length > 0;
   return (
     <Screen kind="form" title={title} parent={parent} actions={actions}>
       {entry && <Refusal entry={entry} fields={fields} />}
       <SubmissionFacts form={form} />
+      {hasActions && <RelatedActions of={{ submissionId: id }} />}
       <Loaded source={notes}>{(all) => <Notes notes={all} fields={fields} />}</Loaded>
       <Loaded source={template}>
         {(version) => <Answers form={form} fields={version.fields} notes={notes.data ?? []} />}

@@ -3,6 +3,7 @@ import {
   checkAnswers,
   compilePublished,
   countAttachments,
+  failedChecks,
   imagesIn,
   MAX_ATTACHMENTS,
   TOO_MANY_ATTACHMENTS,
@@ -32,6 +33,10 @@ export class DraftForm extends FormState<Draft> {
     return countAttachments(this.form, { values: this.sheet.values(), attachments });
   }
 
+  get failsCriticalCheck(): boolean {
+    return failedChecks(this.form, this.sheet.values()).some(({ critical }) => critical);
+  }
+
   setAttached(fileKey: string, attached: boolean): void {
     void this.change((draft) => {
       const others = draft.attachments.filter((other) => other !== fileKey);
@@ -41,6 +46,11 @@ export class DraftForm extends FormState<Draft> {
 
   setSite(siteId: string | null): void {
     if (siteId !== this.keeper.draft.siteId) void this.change((draft) => ({ ...draft, siteId }));
+  }
+
+  setAsset(assetId: string | null): void {
+    if (assetId === this.keeper.draft.assetId) return;
+    void this.change((draft) => ({ ...draft, assetId, assetPicked: true }));
   }
 
   /** For the picker of a photo field, as `values.damage`, or of `attachments`. */

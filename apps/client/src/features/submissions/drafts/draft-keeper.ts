@@ -1,7 +1,8 @@
 import type { FormTemplate } from '@safety/contract';
 import { NotSaved, put, remove, type Change, type Peers, type Sync } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
-import { submitForm, type QueuedForm } from '../offline';
+import type { QueuedForm } from '../offline';
+import { queueForm } from './queue-form';
 import { drafts, keptVersions, versionId, type Draft } from './stored-drafts';
 
 /** A change to a draft. Making it twice must be the same as making it once. */
@@ -71,7 +72,7 @@ export class DraftKeeper {
     await this.inTurn(async () => {
       const form = prepare();
       const along = [remove(drafts, id), ...this.version()];
-      if (form) await this.close(() => this.sync.enqueue(submitForm, form, { id, along }));
+      if (form) await this.close(() => queueForm(this.sync, this.template, form, along));
     });
     return this.standing === 'closed';
   }

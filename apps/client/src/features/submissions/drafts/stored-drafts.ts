@@ -33,6 +33,8 @@ const draftSchema = z.object({
   templateVersion: z.int(),
   title: z.string(),
   assetId: id.nullable(),
+  /** It was chosen in the form, and so can be changed there. */
+  assetPicked: z.boolean().optional(),
   /** A draft that names none is at the person's own site. Null is no site. */
   siteId: id.nullish(),
   /** As they were typed. */
@@ -120,7 +122,8 @@ export async function reopenAsDraft(
 ): Promise<string> {
   const { body, title } = entry.input;
   const fresh = { id: uuid(), remembered: [], awaitingPhoto: null, updatedAt: sync.now() };
-  const draft = draftSchema.parse({ ...body, ...fresh, title, decimalMark });
+  const assetPicked = entry.failure?.fields?.assetId !== undefined;
+  const draft = draftSchema.parse({ ...body, ...fresh, assetPicked, title, decimalMark });
   await sync.discard(entry.id, [put(drafts, draft)]);
   return draft.id;
 }

@@ -16,7 +16,15 @@ const LOOKS = {
   na: { icon: Minus, tone: 'muted' },
 } as const;
 
-function CheckInput({ field, path, cell, state, files, input }: FieldInputProps): ReactNode {
+function CheckInput({
+  field,
+  path,
+  cell,
+  state,
+  files,
+  criticalAdvice,
+  input,
+}: FieldInputProps): ReactNode {
   const t = useStrings();
   const { onChange, error, attention, hint, ...frame } = input;
   const answer = checkOf(cell.answer);
@@ -37,6 +45,7 @@ function CheckInput({ field, path, cell, state, files, input }: FieldInputProps)
         onChange={(result) => change({ result })}
         notesFirst
       />
+      {failed && field.critical ? criticalAdvice : null}
       {failed && (
         <Card tone="danger">
           <TextField

@@ -19,6 +19,8 @@ export interface FormHost {
   files: FormFiles;
   /** Drawn beside a person on a crew sign-on, and in its picker. */
   signerBadge?: (userId: string) => ReactNode;
+  /** Drawn under a critical check while it is failed. */
+  criticalAdvice?: ReactNode;
 }
 
 interface Nesting {

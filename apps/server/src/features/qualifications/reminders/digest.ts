@@ -4,9 +4,10 @@ import { z } from 'zod';
 import type { OrgContext, Services } from '../../../core/context';
 import { isAnyOf } from '../../../core/database/sql';
 import { job } from '../../../core/jobs';
+import { findRecipient, type Recipient } from '../../../core/letters';
 import { awaitsVerdict } from '../../certificates';
 import { lapsing, NOTICE_DAYS } from './lapsing';
-import { expiryPhrase, findRecipient, type Recipient } from './letters';
+import { expiryPhrase } from './letters';
 
 const MOST_LINES = 50;
 

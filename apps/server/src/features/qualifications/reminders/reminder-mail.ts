@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { inTransaction, type Services } from '../../../core/context';
 import { isAnyOf } from '../../../core/database/sql';
 import { job } from '../../../core/jobs';
+import { findRecipient } from '../../../core/letters';
 import { lapsing } from './lapsing';
-import { expiryPhrase, findRecipient } from './letters';
+import { expiryPhrase } from './letters';
 
 const ADVICE = {
   certificate: [

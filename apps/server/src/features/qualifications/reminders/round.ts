@@ -1,19 +1,12 @@
-import { addDays, dateIn, type CalendarDate, type Instant } from '@safety/domain';
+import { addDays, dateIn, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import { inTransaction, type OrgContext } from '../../../core/context';
 import { takeTurn } from '../../../core/database/sql';
 import { recurring } from '../../../core/jobs';
+import { isCivilHour } from '../../../core/letters';
 import { queueDigests } from './digest';
 import { lapsing, NOTICE_DAYS, STEPS } from './lapsing';
 import { reminderMail } from './reminder-mail';
-
-const CIVIL_HOURS = { from: 8, until: 20 };
-
-function isCivilHour(timeZone: string, now: Instant): boolean {
-  const clock = new Intl.DateTimeFormat('en-GB', { timeZone, hour: 'numeric', hourCycle: 'h23' });
-  const hour = Number(clock.format(new Date(now)));
-  return hour >= CIVIL_HOURS.from && hour < CIVIL_HOURS.until;
-}
 
 const mondayOf = (date: CalendarDate): CalendarDate =>
   addDays(date, -((new Date(date).getUTCDay() + 6) % 7));

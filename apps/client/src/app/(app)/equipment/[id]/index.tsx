@@ -1,1 +1,7 @@
-export { AssetScreen as default } from '../../../../features/assets/asset-detail';
+import type { ReactNode } from 'react';
+import { AssetActions } from '../../../../features/actions/screens/asset-actions';
+import { AssetScreen } from '../../../../features/assets/asset-detail';
+
+export default function AssetRoute(): ReactNode {
+  return <AssetScreen Related={AssetActions} />;
+}

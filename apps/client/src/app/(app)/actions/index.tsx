@@ -1,0 +1,1 @@
+export { ActionList as default } from '../../../features/actions/screens/action-list';

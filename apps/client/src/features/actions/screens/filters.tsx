@@ -1,0 +1,28 @@
+import { ACTION_STATES, type ActionFilters } from '@safety/contract';
+import type { ReactNode } from 'react';
+import type { AddressFilters } from '../../../core/address-filters';
+import { Select } from '../../../ui';
+import { FilterBar } from '../../../ui/filter-bar';
+import { useAssetOptions, usePersonOptions, useSiteOptions } from './choices';
+import { useStrings } from './strings';
+
+export function Filters({ typed, clear, input }: AddressFilters<ActionFilters>): ReactNode {
+  const t = useStrings();
+  const people = usePersonOptions('all');
+  const assets = useAssetOptions('all');
+  const sites = useSiteOptions('all');
+  const states = ACTION_STATES.map((value) => ({ value, label: t(value) }));
+  const lateness = [
+    { value: 'true', label: t('overdue') },
+    { value: 'false', label: t('notOverdue') },
+  ];
+  return (
+    <FilterBar active={Object.keys(typed).length} onClear={clear}>
+      <Select label={t('state')} options={states} {...input('state')} />
+      <Select label={t('due')} options={lateness} {...input('overdue')} />
+      <Select label={t('owner')} options={people} {...input('ownerId')} />
+      {assets.length > 0 && <Select label={t('asset')} options={assets} {...input('assetId')} />}
+      {sites.length > 0 && <Select label={t('site')} options={sites} {...input('siteId')} />}
+    </FilterBar>
+  );
+}

@@ -1,0 +1,27 @@
+import { defineStrings } from '../../ui';
+
+/** What Home and other features' screens draw. The rest loads with the Actions screens. */
+export const useRowStrings = defineStrings('action-rows', {
+  en: {
+    mine: 'My actions',
+    toClose: 'Actions to close',
+    related: 'Corrective actions',
+    seeAll: 'See all {{count}}',
+    onlyOwn: 'Without a connection, only your own actions are shown.',
+    open: 'Open',
+    overdue: 'Overdue',
+    sentBack: 'Sent back',
+    completed: 'Completed',
+    closed: 'Closed',
+    critical: 'Critical',
+    dueOn: 'Due {{date}}',
+    closedAt: 'Closed {{time}}',
+    refused: 'The server did not accept your completion of “{{title}}”',
+    youWrote: 'You wrote: {{note}}',
+    retry: 'Retry',
+    withoutPhoto: 'Send without photo',
+    discard: 'Discard',
+    discardQuestion: 'Discard this completion?',
+    discardMessage: 'Your note and photo are lost, and the action stays as it is.',
+  },
+});
