@@ -8,6 +8,7 @@ import {
   runProgram,
   stopOnSignal,
 } from '@safety/server';
+import { ruleBasedAssistant } from './assistant';
 import { createDatabaseIfMissing } from './databases';
 import { startMailServer } from './mail-server';
 import { prepareSample } from './sample';
@@ -38,6 +39,7 @@ await runProgram(async () => {
       push: localPushSender(createPool(settings.DATABASE_URL, log, { max: 1 }), console.log),
       sms: localSmsSender(console.log),
     },
+    assistant: ruleBasedAssistant,
     webApp: async (web) => {
       // A production build tried at this address leaves a service worker that would hide the dev app.
       web.get('/service-worker.js', (_, reply) =>

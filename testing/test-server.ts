@@ -6,6 +6,7 @@ import { acceptInvitation, createClient, createUser, putTeam } from '@safety/con
 import { createLog, createServer, foundOrganization, parseSettings } from '@safety/server';
 import getPort from 'get-port';
 import { actAs } from '../dev/act-as';
+import { ruleBasedAssistant as assistant } from '../dev/assistant';
 import { createScratchDatabase } from '../dev/databases';
 import { openMailbox } from './mailbox';
 
@@ -46,7 +47,13 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
       if (line.includes('"request failed"')) console.error(line);
     },
   });
-  const { services, close } = await createServer({ settings, log, clock: clock.now, ...options });
+  const { services, close } = await createServer({
+    settings,
+    log,
+    clock: clock.now,
+    assistant,
+    ...options,
+  });
   const url = settings.PUBLIC_URL;
   const stranger = createClient({ serverUrl: url });
 

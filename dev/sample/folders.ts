@@ -13,6 +13,7 @@ import {
   TOOLBOX_TALK,
   type Form,
 } from './forms';
+import { VEHICLE_CHECK } from './french-form';
 import type { Sample } from './people';
 import {
   byline,
@@ -33,7 +34,7 @@ export async function addFolders(sample: Sample): Promise<void> {
   const addFolder = async (name: string, parentId?: string): Promise<string> =>
     (await admin.call(putFolder, { params: fresh(), body: { name, parentId } })).id;
   const addForm = (folderId: string, form: Form): Promise<unknown> =>
-    admin.call(putTemplate, { params: fresh(), body: { ...form, folderId, language: 'en' } });
+    admin.call(putTemplate, { params: fresh(), body: { language: 'en', ...form, folderId } });
 
   async function addDocument(
     folderId: string,
@@ -63,6 +64,7 @@ export async function addFolders(sample: Sample): Promise<void> {
     addForm(inspections, HAZARD_REPORT),
     addForm(equipment, FORKLIFT_CHECK),
     addForm(equipment, LADDER_INSPECTION),
+    addForm(equipment, VEHICLE_CHECK),
     addDocument(procedures, 'sop', 'Lockout and tagout', LOCKOUT).then((lockout) =>
       reviseAndSign(sample, lockout),
     ),

@@ -1,6 +1,7 @@
 export * from './actions/due';
 export * from './assets';
 export * from './assignments';
+export * from './assistant';
 export * from './auth/offline-age';
 export * from './certificates';
 export * from './forms';

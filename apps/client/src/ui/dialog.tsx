@@ -35,17 +35,21 @@ export function Dialog({
   title,
   actions,
   notice,
+  language,
   children,
 }: {
   title: string;
   actions: ReactNode;
   /** A message that must be seen from the actions, such as why saving failed. */
   notice?: ReactNode;
+  /** Tells a screen reader how to speak it, where that is not the app's language. */
+  language?: string;
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const spoken = { lang: language, accessibilityLanguage: language };
   return (
-    <View role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>
+    <View {...spoken} role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>
       <Text variant="title" level={1}>
         {title}
       </Text>

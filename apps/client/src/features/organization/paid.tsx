@@ -4,12 +4,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useMe, useSync, useSyncStatus } from '../../core';
 import { Badge, Button, Card, Column, Loading, Notice, Text } from '../../ui';
 import { usePlan } from './data';
+import { usePaidStrings } from './paid-strings';
 import { PlanButton } from './plan-button';
-import { useStrings } from './strings';
 
 /** Draws its children on an active Pro plan, and otherwise the locked card, headed `feature`. */
-export function Paid({ feature, children }: PropsWithChildren<{ feature: string }>): ReactNode {
-  const t = useStrings();
+export function Paid({
+  feature,
+  language,
+  children,
+}: PropsWithChildren<{ feature: string; language?: string }>): ReactNode {
+  const t = usePaidStrings(language);
   const sync = useSync();
   const plan = usePlan();
   const offline = useSyncStatus(({ connection }) => connection === 'offline');
@@ -33,7 +37,7 @@ export function Paid({ feature, children }: PropsWithChildren<{ feature: string 
           {t(plan.plan === 'pro' ? 'lockedLapsed' : 'lockedFree')} {!isAdmin && t('askAdmin')}
         </Text>
       </Column>
-      <PlanButton />
+      <PlanButton language={language} />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { FormDialog } from '../../core/form-dialog';
 import { isWebBuild } from '../../platform/build';
 import { Button, Checkbox, Choice, Row, useOverlays } from '../../ui';
 import { usePlan } from './data';
+import { usePaidStrings } from './paid-strings';
 import { useStrings } from './strings';
 
 function PlanDialog({ current, close }: { current: Plan; close: () => void }): ReactNode {
@@ -33,8 +34,8 @@ function PlanDialog({ current, close }: { current: Plan; close: () => void }): R
 }
 
 /** The plan is set by an admin on the web. The phone app only reads it. */
-export function PlanButton(): ReactNode {
-  const t = useStrings();
+export function PlanButton({ language }: { language?: string }): ReactNode {
+  const t = usePaidStrings(language);
   const { ask } = useOverlays();
   const { role } = useMe();
   const plan = usePlan();

@@ -29,12 +29,6 @@ export const useStrings = defineStrings('organization', {
     includes: 'Includes {{features}}.',
     planActive: 'The plan is active',
     planActiveHint: '{{features}} need an active Pro plan. No record is removed when it lapses.',
-    locked: 'Locked',
-    lockedFree: 'Your organization is on the Free plan, which does not include this.',
-    lockedLapsed: 'Your organization’s Pro plan is not active.',
-    askAdmin: 'Ask your admin about it.',
     changePlan: 'Change the plan',
-    planUnknown: 'Connect once, so that this device can learn your organization’s plan.',
-    tryAgain: 'Try again',
   },
 });

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { routes } from './routes';
 
-export const assistant: Feature = {};
+export const assistant: Feature = { routes };

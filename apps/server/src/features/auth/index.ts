@@ -9,6 +9,7 @@ import { routes } from './routes';
 export { sendInvitation } from './links';
 export { authenticate } from './authenticate';
 export { startSession } from './sessions';
+export { take } from './throttles';
 
 export const auth: Feature = {
   routes,

@@ -1,0 +1,65 @@
+import { use, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useSyncStatus } from '../../core';
+import { Button, Dialog, Loading, Notice } from '../../ui';
+import { Paid } from '../organization';
+import type { Consultation } from './consultation';
+import { OfferList } from './offer-list';
+import { Question, type DescriptionKeeper } from './question';
+import { LanguageContext, useStrings } from './strings';
+
+interface Props {
+  consultation: Consultation;
+  keeper: DescriptionKeeper;
+}
+
+function Consulting({ consultation, keeper }: Props): ReactNode {
+  const t = useStrings();
+  const standing = useSyncExternalStore(consultation.subscribe, () => consultation.standing);
+  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  useEffect(() => void consultation.check(), [consultation, offline]);
+
+  const trouble = offline ? 'offline' : standing.trouble;
+  if (!trouble && !standing.checked) return <Loading />;
+  const barred = trouble === 'offline' || trouble === 'locked' || trouble === 'notSetUp';
+  return (
+    <>
+      {trouble && (
+        <Notice
+          tone={barred ? 'warning' : 'danger'}
+          title={t(trouble)}
+          message={t(`${trouble}Message`)}
+        >
+          {trouble === 'offline' && (
+            <Button label={t('tryAgain')} onPress={() => consultation.check()} />
+          )}
+        </Notice>
+      )}
+      {standing.found === false && (
+        <Notice tone="primary" title={t('nothingFound')} message={t('nothingFoundMessage')} />
+      )}
+      <Question
+        keeper={keeper}
+        barred={barred}
+        standing={standing}
+        ask={(description) => consultation.ask(description)}
+      />
+      <OfferList consultation={consultation} standing={standing} />
+    </>
+  );
+}
+
+export function AssistantPanel({ close, ...props }: Props & { close: () => void }): ReactNode {
+  const t = useStrings();
+  const language = use(LanguageContext);
+  return (
+    <Dialog
+      title={t('assistant')}
+      language={language}
+      actions={<Button grow label={t('close')} onPress={close} />}
+    >
+      <Paid feature={t('feature')} language={language}>
+        <Consulting {...props} />
+      </Paid>
+    </Dialog>
+  );
+}

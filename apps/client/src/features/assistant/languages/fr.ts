@@ -1,0 +1,51 @@
+import type { en } from './en';
+
+/** Model-made. */
+export const fr: typeof en = {
+  assistant: 'Assistant',
+  feature: 'Assistant de formulaire',
+  close: 'Retour au formulaire',
+  describe: 'Décrivez la situation',
+  describeHint: 'Dites quoi, où et quand. Rien ne change dans le formulaire sans votre accord.',
+  describeFirst: 'Écrivez d’abord une phrase ou deux.',
+  tooLong: 'Utilisez au plus {{max}} caractères.',
+  edit: 'Modifier la description',
+  ask: 'Suggérer des réponses',
+  asking: 'Recherche de réponses…',
+
+  suggestions: 'Suggestions à vérifier\u00a0: {{offers}}',
+  now: 'Actuellement',
+  suggested: 'Suggestion',
+  newEntry: 'Entrée à ajouter',
+  entries: 'Entrées\u00a0: {{rows}}',
+  noRoom: 'Cette liste est pleine. Retirez une entrée pour faire de la place.',
+  accept: 'Accepter',
+  dismiss: 'Ignorer',
+  blank: 'Vide',
+  ticked: 'Coché',
+  unticked: 'Non coché',
+  pass: 'Conforme',
+  fail: 'Non conforme',
+  na: 'Sans objet',
+  labelled: '{{label}} – {{text}}',
+  allSeen: 'Il ne reste aucune suggestion',
+  allSeenMessage: 'Relisez le formulaire et remplissez le reste vous-même.',
+  nothingFound: 'Rien de nouveau à suggérer',
+  nothingFoundMessage: 'Ajoutez des détails ou reprenez les mots des questions du formulaire.',
+
+  offline: 'L’assistant a besoin d’une connexion',
+  offlineMessage: 'Vous pouvez remplir et soumettre le formulaire sans connexion.',
+  tryAgain: 'Réessayer',
+  locked: 'L’assistant est verrouillé',
+  lockedMessage: 'Il exige un forfait Pro actif.',
+  notSetUp: 'L’assistant n’est pas configuré',
+  notSetUpMessage:
+    'La personne qui gère votre serveur peut en ajouter un. Le formulaire fonctionne sans lui.',
+  tooOften: 'Trop de demandes de suite',
+  tooOftenMessage: 'Réessayez dans quelques minutes. Votre texte est conservé.',
+  slow: 'L’assistant a mis trop de temps',
+  slowMessage:
+    'Le formulaire n’a pas changé et votre texte est conservé. Réessayez ou raccourcissez-le.',
+  failed: 'L’assistant n’a pas pu répondre',
+  failedMessage: 'Le formulaire n’a pas changé et votre texte est conservé. Réessayez.',
+};

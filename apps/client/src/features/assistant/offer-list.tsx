@@ -1,0 +1,73 @@
+import { offersOf, rowsOf, type Offer } from '@safety/domain';
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { Button, Card, Facts, Notice, Row, Section, Text } from '../../ui';
+import { ControlGroup } from '../../ui/field';
+import type { Consultation, Standing } from './consultation';
+import { useStrings } from './strings';
+import { useValueText } from './value-text';
+
+function OfferCard({
+  offer,
+  consultation,
+}: {
+  offer: Offer;
+  consultation: Consultation;
+}): ReactNode {
+  const t = useStrings();
+  const textOf = useValueText(consultation.state.decimalMark);
+  const { id, field, current, value, accepted } = offer;
+  const isRow = field.type === 'group';
+  const rows = rowsOf(current).length;
+  const now = isRow && rows > 0 ? t('entries', { rows }) : textOf(field, current);
+  return (
+    <ControlGroup aria-label={field.label} aria-invalid={false} aria-describedby={undefined}>
+      <Card>
+        <Text variant="strong">{field.label}</Text>
+        <Facts
+          facts={[
+            { label: t('now'), value: now || t('blank') },
+            { label: t(isRow ? 'newEntry' : 'suggested'), value: textOf(field, value) },
+          ]}
+        />
+        {accepted === undefined && <Text color="warning">{t('noRoom')}</Text>}
+        <Row wrap>
+          <Button grow label={t('dismiss')} onPress={() => consultation.dismiss(id)} />
+          <Button
+            grow
+            variant="primary"
+            label={t('accept')}
+            disabled={accepted === undefined}
+            onPress={() => consultation.accept(id)}
+          />
+        </Row>
+      </Card>
+    </ControlGroup>
+  );
+}
+
+interface Props {
+  consultation: Consultation;
+  standing: Standing;
+}
+
+export function OfferList({ consultation, standing: { open, found } }: Props): ReactNode {
+  const t = useStrings();
+  const { state } = consultation;
+  const { form, decimalMark } = state;
+  const answers = useSyncExternalStore(state.subscribe, () => state.answers);
+  const offers = useMemo(
+    () => offersOf({ form, answers, decimalMark }, open),
+    [form, answers, decimalMark, open],
+  );
+
+  if (offers.length === 0) {
+    return found && <Notice tone="primary" title={t('allSeen')} message={t('allSeenMessage')} />;
+  }
+  return (
+    <Section title={t('suggestions', { offers: offers.length })}>
+      {offers.map((offer) => (
+        <OfferCard key={offer.id} offer={offer} consultation={consultation} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { ApiError, getAssistant, suggestAnswers } from '@safety/contract';
+import { checkSuggestions, dateIn, MINUTE, type FieldDef } from '@safety/domain';
+import type { CallerContext } from '../../core/context';
+import { notFound } from '../../core/http/refusals';
+import { route } from '../../core/http/route';
+import { take } from '../auth';
+import { consult } from './consult';
+
+const QUESTIONS = 20;
+const REST_MIN = 5;
+
+/** Counted in the database, since each question costs money whichever server takes it. */
+async function countQuestion(context: CallerContext): Promise<void> {
+  const key = `assistant ${context.caller.id}`;
+  if (await take(context, { key, limit: QUESTIONS, restMs: REST_MIN * MINUTE })) return;
+  const message = `The limit is ${QUESTIONS} questions in a row. Try again in ${REST_MIN} minutes.`;
+  throw new ApiError(429, 'rate_limited', message);
+}
+
+export const routes = [
+  route(getAssistant, ({ assistant }) => Promise.resolve({ setUp: assistant !== undefined })),
+
+  // No transaction: a connection must not be held while the assistant thinks.
+  route(suggestAnswers, async (context, { body }) => {
+    const { db, orgId, caller, now, assistant, log } = context;
+    const { templateId, templateVersion: version, description } = body;
+    if (!assistant) {
+      throw new ApiError(503, 'assistant_not_set_up', 'This server has no form assistant.');
+    }
+    const { language, fields } = await db
+      .selectFrom('templateVersions')
+      .select(['language', 'fields'])
+      .where((eb) => eb.and({ orgId, templateId, version }))
+      .$castTo<{ language: string; fields: FieldDef[] }>()
+      .executeTakeFirstOrThrow(notFound);
+    await countQuestion(context);
+    const today = dateIn(caller.timeZone, now);
+    // A copy, so that the assistant cannot alter what its answer is checked against.
+    const request = { fields: structuredClone(fields), language, description, today };
+    return { values: checkSuggestions(fields, await consult(assistant, request, log)) };
+  }),
+];

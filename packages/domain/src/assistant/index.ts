@@ -1,0 +1,2 @@
+export * from './check-suggestions';
+export * from './offers';
