@@ -15,7 +15,7 @@ const WEB = join(CLIENT, 'dist');
 await build({
   entryPoints: [
     'apps/server/src/main.ts',
-    'apps/server/src/core/pdf-worker.js',
+    'apps/server/src/core/pdf/pdf-worker.ts',
     'apps/server/src/features/imports/sheets/sheet-reader.ts',
   ],
   entryNames: '[name]',

@@ -14,7 +14,9 @@ const useStrings = defineStrings('people-and-teams', {
   },
 });
 
-function useChoices(): Record<'people' | 'teams', Option<string>[]> | undefined {
+function useChoices(
+  withDeactivated: boolean,
+): Record<'people' | 'teams', Option<string>[]> | undefined {
   const me = useMe();
   const directory = useDirectory();
   const members = useMembers();
@@ -25,7 +27,7 @@ function useChoices(): Record<'people' | 'teams', Option<string>[]> | undefined 
     if (!people || !teams) return undefined;
     return {
       people: people.all
-        .filter(({ active }) => active)
+        .filter(({ active }) => active || withDeactivated)
         .map(({ id, name, jobTitle }) => ({
           value: id,
           label: name,
@@ -35,7 +37,7 @@ function useChoices(): Record<'people' | 'teams', Option<string>[]> | undefined 
         .filter(({ supervisorId }) => isAdmin || supervisorId === me.id)
         .map(({ id, name }) => ({ value: id, label: name })),
     };
-  }, [me, directory, members, teams]);
+  }, [me, directory, members, teams, withDeactivated]);
 }
 
 type IdsInput = Omit<InputProps<string[]>, 'label'>;
@@ -45,12 +47,18 @@ interface Props {
   teams: IdsInput;
   /** Says whether those who join a team later are meant too. */
   teamsHint: string;
+  withDeactivated?: boolean;
 }
 
 /** Two fields of a form. An admin chooses from everyone, and a supervisor from their own teams. */
-export function PeopleAndTeams({ people, teams, teamsHint }: Props): ReactNode {
+export function PeopleAndTeams({
+  people,
+  teams,
+  teamsHint,
+  withDeactivated = false,
+}: Props): ReactNode {
   const t = useStrings();
-  const choices = useChoices();
+  const choices = useChoices(withDeactivated);
   if (!choices) return <Loading />;
   return (
     <>

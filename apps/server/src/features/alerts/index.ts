@@ -5,7 +5,7 @@ import { deliveryTimer } from './deliver';
 import { reminderTimer } from './remind';
 import { routes } from './routes';
 
-export { alertedAbout } from './queries';
+export { alertedAbout, readableAlerts, readEvents as readAlertEvents } from './queries';
 export { passOn, raiseAgain, raiseAlerts, takeTurnAbout } from './raise';
 export { closeAlertsAbout } from './respond';
 export { isReachable, respondersOf } from './responders';

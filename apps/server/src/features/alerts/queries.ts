@@ -50,13 +50,15 @@ export function alertedAbout(caller: Caller, column: string): RawBuilder<boolean
 }
 
 /** Also for an admin or the subject's supervisor who was not sent it: they need not wait to act. */
-export function readAlert(context: CallerContext, id: string): Promise<Alert> {
+export function readableAlerts(context: CallerContext): Selection {
   const { caller } = context;
   return selectAlerts(context)
-    .where('id', '=', id)
     .where(mayAnswer(caller))
-    .where((eb) => eb.or([inInbox(caller), isReadable(caller, 'subjectId')]))
-    .executeTakeFirstOrThrow(notFound);
+    .where((eb) => eb.or([inInbox(caller), isReadable(caller, 'subjectId')]));
+}
+
+export function readAlert(context: CallerContext, id: string): Promise<Alert> {
+  return readableAlerts(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
 /** What most needs an answer comes first, so no number of other alerts can hide an alarm. */

@@ -5,6 +5,7 @@ import { onTeamChanged } from './requests';
 import { routes } from './routes';
 import { eraseDrawings, signatureFiles, signOffSource } from './signatures';
 
+export { documentFiles } from './queries';
 export { askToSign } from './requests';
 
 export const documents: Feature = {

@@ -5,7 +5,7 @@ import { sessionSource } from './queries';
 import { routes } from './routes';
 import { sweepTimer } from './sweep';
 
-export { filterSessions } from './queries';
+export { filterSessions, readEvents as readLoneEvents } from './queries';
 export { sweep } from './sweep';
 
 export const loneWorker: Feature = {

@@ -8,6 +8,7 @@ import { routes } from './routes';
 export { assignRequired } from './assigning';
 export { matrixBatches } from './matrix/rows';
 export { matrixTotals, readinessCounts } from './matrix/totals';
+export { readinessOf } from './readiness';
 
 export const qualifications: Feature = {
   routes: [...routes, ...(qr.routes ?? []), ...(reminders.routes ?? [])],

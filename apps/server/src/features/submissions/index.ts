@@ -5,6 +5,8 @@ import { defaultsSource, submissionFiles, submissionSource } from './queries';
 import { routes } from './routes';
 
 export { filterSubmissions } from './filters';
+export { readNotes } from './notes';
+export { readableSubmissions } from './queries';
 
 export const submissions: Feature = {
   routes,

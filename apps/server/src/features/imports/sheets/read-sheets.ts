@@ -1,19 +1,13 @@
-import { fork } from 'node:child_process';
 import { stat } from 'node:fs/promises';
-import { extname } from 'node:path';
 import { MAX_IMPORT_BYTES, MB, type ImportKind } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
 import { fileTypeFromFile } from 'file-type';
+import { forkModule } from '../../../core/fork-module';
 import type { Sheet, SheetRow } from './header-row';
 import type { ReaderMessage } from './sheet-reader';
 import { OTHER_FORMAT, overLimit, Unreadable } from './unreadable';
 
 export const MAX_ROWS = 200_000;
-
-// TypeScript when run from the source, and JavaScript in the build.
-const EXTENSION = extname(import.meta.url);
-const READER = new URL(`sheet-reader${EXTENSION}`, import.meta.url);
-const execArgv = ['--max-old-space-size=768', ...(EXTENSION === '.ts' ? ['--import=tsx'] : [])];
 
 async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
   const { size } = await stat(path);
@@ -38,7 +32,7 @@ async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
  */
 export async function readSheets(kind: ImportKind, path: string): Promise<Sheet[]> {
   const args = [kind, await formatOf(path), path, String(MAX_ROWS)];
-  const reader = fork(READER, args, { execArgv, stdio: 'ignore', timeout: 1.5 * MINUTE });
+  const reader = forkModule('sheet-reader', import.meta.url, { args, timeout: 1.5 * MINUTE });
   const sheets = new Map<string, SheetRow[]>();
   await new Promise<void>((resolve, reject) => {
     reader.on('message', (message: ReaderMessage) => {

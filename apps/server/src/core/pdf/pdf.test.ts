@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { makeImage } from '@safety/testing/files';
 import { expect, onTestFinished, test } from 'vitest';
-import { renderPdf } from './pdf';
+import { renderPdf } from '.';
 
 test('a document takes a picture as data, but neither from a file nor from an address', async () => {
   const picture = await makeImage();
