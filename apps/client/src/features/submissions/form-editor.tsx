@@ -17,6 +17,7 @@ import {
   useUnsavedGuard,
 } from '../../ui';
 import { guardTabClose } from '../../ui/browser-exits';
+import { AssistantButton } from '../assistant';
 import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';
 import { AssetField } from './asset-link/asset-field';
@@ -126,6 +127,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
     >
       <WriteGuard form={form} />
       <AssetField form={form} />
+      <AssistantButton state={form} keeper={keeper} />
       <SiteField form={form} />
       <FormFields state={form} files={files} signerBadge={signerBadge} criticalAdvice={advice} />
       <AttachmentsField form={form} />

@@ -46,6 +46,8 @@ const draftSchema = z.object({
   attachments: z.array(id),
   /** While the camera is open, the path of what the photo is for, as `values.damage`. */
   awaitingPhoto: z.string().nullable(),
+  /** What the person wrote to the assistant. It is not submitted. */
+  description: z.string().optional(),
   createdAt: instant,
   updatedAt: instant,
 });
