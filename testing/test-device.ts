@@ -1,57 +1,8 @@
-import { NoConnection } from '@safety/contract';
 import { alone, Sync } from '@safety/sync';
 import { onTestFinished } from 'vitest';
+import { createStorage, diskOn, shelfOn } from '../dev/memory-storage';
 
-/** Rows and bytes that outlast a restart of the app. */
-export function createStorage() {
-  return {
-    tables: new Map<string, Map<string, string>>(),
-    files: new Map<string, Uint8Array>(),
-    full: false,
-  };
-}
-
-function diskOn(storage, isAlive) {
-  const rowsOf = (table) => storage.tables.get(table) ?? new Map();
-  return {
-    read: async (table, ids = [...rowsOf(table).keys()]) =>
-      ids.filter((id) => rowsOf(table).has(id)).map((id) => ({ id, json: rowsOf(table).get(id) })),
-    async write(changes) {
-      await new Promise(setImmediate);
-      if (storage.full || !isAlive()) throw new Error('The disk is full.');
-      for (const { table, id, json } of changes) {
-        storage.tables.set(table, rowsOf(table));
-        if (json === null) rowsOf(table).delete(id);
-        else rowsOf(table).set(id, json);
-      }
-    },
-    tables: async () => [...storage.tables.keys()],
-    dropTable: async (table) => void storage.tables.delete(table),
-    close: async () => undefined,
-  };
-}
-
-function shelfOn({ files }, send) {
-  const request = (url, init) =>
-    send(url, init).catch((cause) => {
-      throw new NoConnection(cause);
-    });
-  return {
-    add: async (key, bytes) => files.set(key, bytes) && bytes.length,
-    has: async (key) => files.has(key),
-    remove: async (key) => void files.delete(key),
-    async upload(key, { url, headers, signal }) {
-      const response = await request(url, { method: 'PUT', headers, signal, body: files.get(key) });
-      return { status: response.status, body: await response.text() };
-    },
-    async download({ key, size }, { url, headers, signal }) {
-      const response = await request(url, { method: 'GET', headers, signal });
-      const bytes = new Uint8Array(await response.arrayBuffer());
-      if (bytes.length !== size) throw new NoConnection();
-      files.set(key, bytes);
-    },
-  };
-}
+export { createStorage };
 
 /** What a network can do to a request. Assign one to a device's `network`. */
 export const networks = {

@@ -1,12 +1,7 @@
 import * as contract from '@safety/contract';
 import { test } from '@safety/testing/server-test';
 import { describe, expect } from 'vitest';
-
-const cases = Object.values(
-  import.meta.glob('./**/*.access.ts', { eager: true, import: 'cases' }),
-).flat();
-const endpoints = Object.values(contract).filter((value) => value?.method && value.path);
-const nameOf = ({ method, path }) => `${method} ${path}`;
+import { cases, endpoints, nameOf } from './endpoints.test-support';
 
 /** A digest of every row that the organization has. */
 async function rowsOf(server, orgId) {
