@@ -1,18 +1,30 @@
-import { pipeline, Readable } from 'node:stream';
-import { stringify } from 'csv-stringify';
+import { Readable } from 'node:stream';
+import type { Cell, RowBatches } from './cells';
 import type { Download } from './http/route';
 
-/** Rows as a CSV file that Excel opens with its accents intact, and in which no text runs as a formula. */
-export function csvOf(rows: Iterable<readonly string[]>): Download {
-  const csv = stringify({
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n;]/,
-    escape_formulas: true,
-  });
-  // An error reaches whoever reads the stream.
+/** Text that a spreadsheet would run. Its own apostrophes count, so that a reader can always drop one. */
+const FORMULA = /^('*[=+\-@＝＋－＠]|[\t\r])/;
+/** Where a decimal is written with a comma, Excel splits cells at semicolons. */
+const NEEDS_QUOTES = /[",;\t\r\n]/;
+
+function fieldOf(cell: Cell): string | number {
+  if (typeof cell === 'number') return cell;
+  if (typeof cell !== 'string') return cell?.date ?? '';
+  const text = FORMULA.test(cell) ? `'${cell}` : cell;
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+async function* chunksOf(batches: RowBatches): AsyncIterable<string> {
+  yield '\ufeff';
+  for await (const rows of batches) {
+    yield rows.map((row) => `${row.map(fieldOf).join()}\r\n`).join('');
+  }
+}
+
+/** A CSV file that Excel opens with its accents intact, and in which no text runs as a formula. */
+export function csvOf(batches: RowBatches): Download {
   return {
-    stream: pipeline(Readable.from(rows), csv, () => undefined),
+    stream: Readable.from(chunksOf(batches), { objectMode: false }),
     type: 'text/csv; charset=utf-8',
   };
 }

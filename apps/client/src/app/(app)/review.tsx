@@ -1,5 +1,6 @@
 import { supervisors } from '@safety/contract';
 import { onlyFor } from '../../core/only-for';
+import { exportAction } from '../../features/reports/exports/export-action';
 import { ReviewScreen } from '../../features/submissions/review/review-screen';
 
-export default onlyFor(supervisors, ReviewScreen);
+export default onlyFor(supervisors, () => <ReviewScreen accessory={exportAction('submissions')} />);

@@ -1,4 +1,10 @@
-import { assetTitle, matcherFor } from '@safety/domain';
+import {
+  ASSET_VIEW_NAMES,
+  assetTitle,
+  isInAssetView,
+  matcherFor,
+  type AssetView,
+} from '@safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Forklift from 'lucide-react-native/icons/forklift';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,25 +26,21 @@ import {
 import { SideBySide } from '../../ui/side-by-side';
 import { useDirectory } from '../people';
 import { AssetDetail } from './asset-detail';
-import { AssetBadges, statusOf, useAssetRow } from './asset-status';
+import { AssetBadges, useAssetRow } from './asset-status';
 import { LabelsButton } from './labels-button';
 import { listingOf } from './listing';
-import type { AssetProps, Register } from './register';
+import type { Register } from './register';
 import { useStrings } from './strings';
 import { ASSETS, WithRegister } from './with-asset';
 
-const FILTERS = {
-  all: ({ asset }) => !asset.retired,
-  outOfService: (one) => statusOf(one) === 'outOfService',
-  mine: ({ asset }, myId) => !asset.retired && asset.assignedUserId === myId,
-  retired: ({ asset }) => asset.retired,
-} satisfies Record<string, (one: AssetProps, myId: string) => boolean>;
-type Filter = keyof typeof FILTERS;
-const FILTER_NAMES = Object.keys(FILTERS) as Filter[];
+interface Props {
+  /** A control that acts on what the filters show. */
+  accessory: (filters: { show: AssetView; search: string }) => ReactNode;
+}
 
 interface Query {
   register: Register;
-  filter: Filter;
+  filter: AssetView;
   search: string;
 }
 
@@ -49,7 +51,12 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
   const rowOf = useAssetRow(register);
   const { linkTo } = useSelection(ASSETS);
   const index = useMemo(
-    () => listingOf(register.all.filter((asset) => FILTERS[filter]({ asset, register }, myId))),
+    () =>
+      listingOf(
+        register.all.filter((asset) =>
+          isInAssetView(filter, asset, { stopped: register.stopsOf(asset.id).length > 0, myId }),
+        ),
+      ),
     [register, filter, myId],
   );
   const matches = matcherFor(search);
@@ -93,18 +100,19 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
   );
 });
 
-function Assets({ register }: { register: Register }): ReactNode {
+function Assets({ register, accessory }: Props & { register: Register }): ReactNode {
   const t = useStrings();
   const mayAdd = useMe().role !== 'worker';
   const { selectedId, linkTo } = useSelection(ASSETS);
   const { show } = useLocalSearchParams<{ show?: string }>();
-  const filter = FILTER_NAMES.find((name) => name === show) ?? 'all';
+  const filter = ASSET_VIEW_NAMES.find((name) => name === show) ?? 'all';
   const [search, setSearch] = useState('');
   const settledSearch = useDeferredValue(search);
 
   const list = (
     <Screen
       title={t('title')}
+      accessory={accessory({ show: filter, search })}
       actions={
         mayAdd && (
           <Button grow variant="primary" label={t('add')} icon={Plus} href={`${ASSETS}/new`} />
@@ -121,7 +129,7 @@ function Assets({ register }: { register: Register }): ReactNode {
               unlabelled
               clearable={false}
               label={t('show')}
-              options={FILTER_NAMES.map((value) => ({ value, label: t(value) }))}
+              options={ASSET_VIEW_NAMES.map((value) => ({ value, label: t(value) }))}
               value={filter}
               onChange={(chosen) =>
                 router.setParams({ show: chosen === 'all' ? undefined : chosen })
@@ -139,6 +147,6 @@ function Assets({ register }: { register: Register }): ReactNode {
   return <ListDetail list={list} detail={detail} />;
 }
 
-export function AssetList(): ReactNode {
-  return <WithRegister>{(register) => <Assets register={register} />}</WithRegister>;
+export function AssetList(props: Props): ReactNode {
+  return <WithRegister>{(register) => <Assets {...props} register={register} />}</WithRegister>;
 }

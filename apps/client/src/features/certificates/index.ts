@@ -1,3 +1,3 @@
 export { CertificateBadges, certificateTone, useExpiryText } from './certificate-status';
 export { CertificatesNeedingAttention } from './certificates-needing-attention';
-export { useCertificates, useCertificateTypes, type ShownCertificate } from './data';
+export { useCertificates, useCertificateTypes, withStatus, type ShownCertificate } from './data';

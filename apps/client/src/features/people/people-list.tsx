@@ -35,8 +35,13 @@ function useViews(): View[] {
   ];
 }
 
+interface Props extends PropsWithChildren {
+  /** A control that acts on what the filters show. */
+  accessory: (filters: View['query']) => ReactNode;
+}
+
 /** Its children are notices, shown above the table. */
-export function PeopleList({ children }: PropsWithChildren): ReactNode {
+export function PeopleList({ accessory, children }: Props): ReactNode {
   const t = useStrings();
   const sites = useSites();
   const views = useViews();
@@ -48,6 +53,7 @@ export function PeopleList({ children }: PropsWithChildren): ReactNode {
   return (
     <Screen
       title={t('people')}
+      accessory={accessory({ ...filter, search })}
       actions={
         <Button grow variant="primary" label={t('addPerson')} icon={UserPlus} href="/people/new" />
       }

@@ -1,4 +1,5 @@
 export { AttemptHistory } from './attempt-history';
-export { useCourses, useTrainingOf } from './data';
+export { useCourses, useDescribed, useTrainingOf } from './data';
 export type { RequiredItem } from './topic';
 export { TrainingDue } from './training-list';
+export { TrainingBadges, useTrainingListing } from './training-status';

@@ -5,6 +5,7 @@ import { startRenewals } from './renewals';
 import { routes } from './routes';
 import { typeSource } from './types';
 
+export { readableCertificates } from './queries';
 export { renewalOf } from './renewals';
 export { storeCertificates, type CertificateToStore } from './store-many';
 export { lockAll as lockAllCertificates } from './turns';

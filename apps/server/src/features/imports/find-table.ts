@@ -48,14 +48,16 @@ export function findTable(kind: ImportKind, sheets: Sheet[], chosen: string | un
   const all = chooseSheet(kind, sheets, chosen).rows.filter((row) => !isComment(row));
   const { index } = findHeaderRow(kind, all);
   const { cells = [], span = 0 } = all[index] ?? {};
+  // An export has one row of headings, and a row with a record id is no total.
+  const idAt = cells.findIndex((cell) => recognise(kind, cell)?.field.endsWith('Id'));
   const stack = (top: number): string[] | undefined =>
-    kind === 'certificates' ? stacked(all[top]?.cells, all[top + 1]?.cells) : undefined;
+    kind === 'certificates' && idAt < 0 ? stacked(all[top]?.cells, all[top + 1]?.cells) : undefined;
   const repeatsHeadings = (row: SheetRow): boolean =>
     row.cells.length === cells.length && row.cells.every((cell, at) => cell === cells[at]);
 
   const rows = all
     .slice(index + (stack(index) ? 2 : 1))
-    .filter((row) => !isTotal(row) && !repeatsHeadings(row));
+    .filter((row) => (row.cells[idAt] || !isTotal(row)) && !repeatsHeadings(row));
   if (rows.length === 0) throw new Unreadable('The file has no rows under its headings.');
   if (rows.length > MAX_ROWS) throw overLimit(MAX_ROWS, 'rows');
   return { headings: stack(index) ?? stack(index - 1) ?? cells, span, rows };

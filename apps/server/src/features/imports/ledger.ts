@@ -9,7 +9,8 @@ import {
 } from '@safety/contract';
 import type { z } from 'zod';
 import type { SheetRow } from './sheets/header-row';
-import { letterOf, type Column, type Table } from './table';
+import { letterOf } from '../../core/cells';
+import type { Column, Table } from './table';
 
 type Place = ImportField | Pick<Column, 'index'>;
 

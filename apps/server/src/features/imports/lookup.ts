@@ -1,3 +1,22 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { tidy } from './sheets/tidy';
+
+/**
+ * The id for a new record. One that another organization exported always gets the same, so that
+ * later files which name its record id find it.
+ */
+export function idFor(orgId: string, recordId: string): string {
+  if (!recordId) return randomUUID();
+  const hash = createHash('sha256')
+    .update(orgId + recordId)
+    .digest('hex');
+  return hash.replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+export function withRecordId<T>(byId: Map<string, T>, orgId: string, id: string): T | undefined {
+  return id ? (byId.get(id) ?? byId.get(idFor(orgId, id))) : undefined;
+}
+
 /** Records by a key that several may share. An empty key finds none. */
 export class Lookup<T> {
   private readonly all = new Map<string, T[]>();
@@ -27,12 +46,14 @@ export function closest<T>(
   return exact.length > 0 ? exact : found;
 }
 
-const plain = (text: string): string => codeKey(text).replace(/\s+/g, ' ').trim();
+/** What is left of a text however a spreadsheet has kept it. */
+export const plain = (text: string): string =>
+  codeKey(tidy(text)).replace(/^'+/, '').replace(/\s+/g, ' ');
 
 /** An empty cell changes nothing, and nor does another letter case, spacing or lost zeros. */
 export function newer<Stored extends string | null>(
   stored: Stored,
   given: string,
 ): Stored | string {
-  return !given || (stored && plain(stored.normalize()) === plain(given)) ? stored : given;
+  return !given || given === stored || (stored && plain(stored) === plain(given)) ? stored : given;
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { NOT_IMPORTED } from '../../core/cells';
 import type { OrgContext } from '../../core/context';
 import { csvOf } from '../../core/csv';
 import type { Ledger } from './ledger';
-import { NOT_IMPORTED, type Table } from './table';
+import type { Table } from './table';
 
-function* rowsOf({ columns }: Table, { reasons }: Ledger): Iterable<string[]> {
-  yield [`Problem ${NOT_IMPORTED}`, ...columns.map(({ heading }) => heading)];
+function* rowsOf({ columns }: Table, { reasons }: Ledger): Iterable<string[][]> {
+  yield [[`Problem ${NOT_IMPORTED}`, ...columns.map(({ heading }) => heading)]];
   for (const [row, reason] of [...reasons].sort(([a], [b]) => a.number - b.number)) {
-    yield [`Row ${row.number}, ${reason}`, ...row.cells];
+    yield [[`Row ${row.number}, ${reason}`, ...row.cells]];
   }
 }
 

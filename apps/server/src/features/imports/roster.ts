@@ -3,7 +3,7 @@ import { spellingKey } from '@safety/domain';
 import { selectUsers } from '../people';
 import type { ImportJob } from './importer';
 import { Rejection } from './ledger';
-import { closest, codeKey, Lookup } from './lookup';
+import { closest, codeKey, Lookup, withRecordId } from './lookup';
 import type { SheetRow } from './sheets/header-row';
 import type { Table } from './table';
 
@@ -31,16 +31,23 @@ export function inOrder(name: string): string {
 
 export const nameKey = (name: string): string => spellingKey(inOrder(name));
 
+/** A cell's text, or nothing where a person has typed "n/a" or the like. */
+export function valueIn(table: Table, row: SheetRow, field: ImportField): string {
+  const text = table.text(row, field);
+  return NO_VALUE.test(text) && !table.isExported(row) ? '' : text;
+}
+
 export function whoIn(table: Table, row: SheetRow): Who {
   const text = (field: ImportField): string => table.text(row, field);
-  const code = (field: ImportField): string => text(field).replace(NO_VALUE, '');
+  const code = (field: ImportField): string => valueIn(table, row, field);
   const [whole, first, last] = [code('person'), text('firstName'), text('lastName')];
   // Beside a first name or a surname alone, "Name" may be the other half.
   const isWhole = whole && !(first && last) && whole.includes(first || last);
+  const spelled = table.isExported(row) ? whole : inOrder(whole);
   const halves = first ? [first, last || whole] : [whole, last];
   return {
     id: text('personId').toLowerCase(),
-    name: isWhole ? inOrder(whole) : halves.join(' ').trim(),
+    name: isWhole ? spelled : halves.join(' ').trim(),
     email: code('email').toLowerCase(),
     employeeNumber: code('employeeNumber'),
   };
@@ -63,10 +70,13 @@ export class Roster {
   private readonly byNumber = new Lookup<User>();
   private readonly byName = new Lookup<User>();
 
-  private constructor(private readonly nameField: ImportField) {}
+  private constructor(
+    private readonly orgId: string,
+    private readonly nameField: ImportField,
+  ) {}
 
   static async read({ context, table, ledger }: ImportJob): Promise<Roster> {
-    const roster = new Roster(table.column(...NAME_FIELDS)?.field ?? 'person');
+    const roster = new Roster(context.orgId, table.column(...NAME_FIELDS)?.field ?? 'person');
     await ledger.each(await selectUsers(context).execute(), (user) => {
       roster.byId.set(user.id, user);
       roster.byEmail.add(user.email ?? '', user);
@@ -81,7 +91,7 @@ export class Roster {
     const numbered = this.byNumber.get(codeKey(employeeNumber));
     const [byNumber, second] = closest(numbered, employeeNumber, (user) => user.employeeNumber);
     const [byEmail] = this.byEmail.get(email);
-    const byId = this.byId.get(id);
+    const byId = withRecordId(this.byId, this.orgId, id);
     const found = byId ?? byEmail ?? byNumber;
     // A shared address or a slip of one digit must not put one person's records under another's name.
     const isOther = (user: User): boolean =>

@@ -5,6 +5,7 @@ import {
   type ImportField,
   type ImportKind,
 } from '@safety/contract';
+import { letterOf, NOT_IMPORTED, OWN_FIELD } from '../../core/cells';
 import { invalid } from '../../core/http/refusals';
 import type { Grid } from './find-table';
 import { Unclear } from './question';
@@ -21,14 +22,8 @@ export interface Column {
   fixed: boolean;
 }
 
-/** Ends the heading of a column that an export gives for information only. */
-export const NOT_IMPORTED = '(not imported)';
 const SAMPLED_ROWS = 500;
-
-export function letterOf(index: number): string {
-  const last = String.fromCharCode(65 + (index % 26));
-  return index < 26 ? last : letterOf(Math.floor(index / 26) - 1) + last;
-}
+const HOLDER_DETAILS: ImportField[] = ['email', 'employeeNumber', 'firstName', 'lastName'];
 
 /** A sheet's rows, with what each column holds. */
 export class Table {
@@ -39,12 +34,14 @@ export class Table {
     readonly grid: Grid,
     chosen: ImportChoices['columns'] = {},
   ) {
+    const assetExport = grid.headings.some((one) => recognise(kind, one)?.field === 'assetId');
     const width = grid.rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
     const length = Math.max(grid.headings.length, Math.min(width, grid.span));
     this.columns = Array.from({ length }, (_, index) => {
       const heading = (grid.headings[index] ?? '').replace(/\s+/g, ' ');
-      const fixed = heading.toLowerCase().endsWith(NOT_IMPORTED);
-      const field = kind === 'assets' && heading && !fixed ? 'extra' : 'ignored';
+      const skipped = heading.toLowerCase().endsWith(NOT_IMPORTED);
+      const field = kind === 'assets' && heading && !skipped ? 'extra' : 'ignored';
+      const fixed = skipped || (assetExport && heading.endsWith(OWN_FIELD));
       return { index, letter: letterOf(index), heading, field, fixed };
     });
 
@@ -65,12 +62,16 @@ export class Table {
       const found = recognise(kind, column.heading);
       // "Employee" heads numbers as often as names.
       const numbers = found?.field === 'person' && /\d{2}|^\d+$/.test(this.sample(column)[0] ?? '');
-      if (numbers && !/name|nom/i.test(column.heading)) {
+      if (numbers && !assetExport && !/name|nom/i.test(column.heading)) {
         return { column, field: 'employeeNumber' as const, rank: Infinity };
       }
       return found ? { column, ...found } : [];
     });
-    for (const { column, field } of named.sort((a, b) => a.rank - b.rank)) {
+    // An export's own columns come first. A later "Serial" or "E-mail" is a field of the assets.
+    const bestFirst = assetExport
+      ? named.filter(({ field }) => !HOLDER_DETAILS.includes(field))
+      : named.sort((a, b) => a.rank - b.rank);
+    for (const { column, field } of bestFirst) {
       if (!this.column(field)) column.field = field;
     }
   }
@@ -93,6 +94,11 @@ export class Table {
   text({ cells }: SheetRow, field: ImportField): string {
     const column = this.column(field);
     return (column && cells[column.index]) ?? '';
+  }
+
+  /** Such a row is one record of its own, and means what it says: "Total" and "N/A" are not guessed at. */
+  isExported(row: SheetRow): boolean {
+    return Boolean(this.text(row, 'assetId') || this.text(row, 'personId'));
   }
 
   /** Some of a column's cells that are not empty. */

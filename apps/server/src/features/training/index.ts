@@ -7,6 +7,7 @@ import { contentFiles, packageSource, zipFiles } from './packages';
 import { routes } from './routes';
 
 export { enroll } from './assigning';
+export { selectEnrollments } from './enrollments';
 
 export const training: Feature = {
   routes,

@@ -77,8 +77,13 @@ function PersonFilter(field: Omit<InputProps<string | null>, 'label'>): ReactNod
   return <Select {...field} label={t('person')} mark="optional" options={options} />;
 }
 
+interface Props {
+  /** A control that acts on what the filters show. */
+  accessory: (filters: { status: Status; userId?: string }) => ReactNode;
+}
+
 /** The live board, and past sessions. A worker has only their own past ones. */
-export function SessionBoard(): ReactNode {
+export function SessionBoard({ accessory }: Props): ReactNode {
   const t = useStrings();
   const isWorker = useMe().role === 'worker';
   const { selectedId: id } = useSelection(PATH);
@@ -87,7 +92,11 @@ export function SessionBoard(): ReactNode {
   const userId = status === 'past' && person ? person : undefined;
 
   const list = (
-    <Screen title={t(isWorker ? 'myPast' : 'board')} parent="/lone-worker">
+    <Screen
+      title={t(isWorker ? 'myPast' : 'board')}
+      parent="/lone-worker"
+      accessory={accessory({ status, userId })}
+    >
       {!isWorker && (
         <Choice
           label={t('show')}

@@ -1,12 +1,15 @@
-import { getMatrixTotals, listMatrix, type MatrixTotals } from '@safety/contract';
-import { outbox } from '@safety/sync';
-import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import {
+  getMatrixTotals,
+  listMatrix,
+  type MatrixFilter,
+  type MatrixTotals,
+} from '@safety/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, type ReactNode } from 'react';
-import { useApiQuery, useMe, useRows, useToday } from '../../../core';
+import type { ReactNode } from 'react';
+import { useApiQuery, useMe, useToday } from '../../../core';
+import { useRefreshOnReturn } from '../../../core/refresh-on-return';
 import { Button, Column, Empty, formatDate, Loaded, Screen } from '../../../ui';
 import { GridPage, useRoomForGrid } from '../../../ui/grid/grid-page';
 import { useRequirements } from '../data';
@@ -16,20 +19,6 @@ import { MatrixGrid } from './matrix-grid';
 import { MatrixList } from './matrix-list';
 import { useStrings } from './strings';
 import { Summary } from './summary';
-
-/** A cell leads to screens that change it, some of them through the outbox. */
-function useRefreshOnReturn(): void {
-  const queries = useQueryClient();
-  const allSent = useRows(outbox)?.every(({ failure }) => failure);
-  useFocusEffect(
-    useCallback(() => {
-      if (!allSent) return;
-      for (const { path } of [getMatrixTotals, listMatrix]) {
-        void queries.invalidateQueries({ queryKey: [path] }, { cancelRefetch: false });
-      }
-    }, [queries, allSent]),
-  );
-}
 
 function NoRequirements(): ReactNode {
   const t = useStrings();
@@ -50,7 +39,12 @@ function NoRequirements(): ReactNode {
   );
 }
 
-function Matrix(): ReactNode {
+interface Props {
+  /** A control that acts on what the filters show. */
+  accessory: (filter: MatrixFilter) => ReactNode;
+}
+
+function Matrix({ accessory }: Props): ReactNode {
   const t = useStrings();
   const today = useToday();
   const filter = useFilter();
@@ -58,7 +52,8 @@ function Matrix(): ReactNode {
   const asList = !useRoomForGrid();
   const include = asList ? undefined : ('userIds' as const);
   const source = useApiQuery(getMatrixTotals, { query: { ...filter, include } });
-  useRefreshOnReturn();
+  useRefreshOnReturn(getMatrixTotals);
+  useRefreshOnReturn(listMatrix);
 
   const Rows = asList ? MatrixList : MatrixGrid;
   const draw = (totals: MatrixTotals): ReactNode => (
@@ -77,6 +72,7 @@ function Matrix(): ReactNode {
       kind={asList ? 'wide' : 'fill'}
       title={t('title')}
       subtitle={date > today ? t('later', { date: formatDate(date) }) : t('today')}
+      accessory={accessory(filter)}
       actions={
         Object.values(filter).some(Boolean) && (
           <Button grow label={t('clear')} icon={X} onPress={clearFilter} />
@@ -91,6 +87,6 @@ function Matrix(): ReactNode {
   );
 }
 
-export function MatrixScreen(): ReactNode {
-  return useRequirements()?.length === 0 ? <NoRequirements /> : <Matrix />;
+export function MatrixScreen(props: Props): ReactNode {
+  return useRequirements()?.length === 0 ? <NoRequirements /> : <Matrix {...props} />;
 }

@@ -1,38 +1,20 @@
-import { check, submissionFilters, type Problem, type SubmissionFilters } from '@safety/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { SubmissionFilters } from '@safety/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useMe } from '../../../core';
-import { compareNames, DateField, Select, useProblemText, type InputProps } from '../../../ui';
+import type { AddressFilters } from '../../../core/address-filters';
+import { compareNames, DateField, Select } from '../../../ui';
 import { FilterBar } from '../../../ui/filter-bar';
 import { useSites } from '../../organization';
 import { useDirectory, useMembers } from '../../people';
 import { useAllTemplates } from '../../templates';
 import { useReviewStrings } from './strings';
 
-type Name = keyof SubmissionFilters;
-const NAMES = submissionFilters.keyof().options;
-
-interface FiltersInAddress {
-  /** Undefined while one of them is wrong. */
-  value?: SubmissionFilters;
-  problems?: Record<string, Problem>;
-  typed: Partial<Record<Name, string>>;
-  clear: () => void;
-}
-
-/** The filters are kept in the address, so that a reload, Back or a link shows the same forms. */
-export function useSubmissionFilters(): FiltersInAddress {
-  const params = useLocalSearchParams<Partial<Record<Name, string>>>();
-  const given = NAMES.filter((name) => params[name]);
-  const typed = Object.fromEntries(given.map((name) => [name, params[name]]));
-  const clear = (): void =>
-    router.setParams(Object.fromEntries(given.map((name) => [name, undefined])));
-  return { ...check(submissionFilters, typed), typed, clear };
-}
-
-export function SubmissionFilterBar({ typed, problems, clear }: FiltersInAddress): ReactNode {
+export function SubmissionFilterBar({
+  typed,
+  input,
+  clear,
+}: AddressFilters<SubmissionFilters>): ReactNode {
   const t = useReviewStrings();
-  const problemText = useProblemText();
   const templates = useAllTemplates() ?? [];
   const sites = useSites()?.all ?? [];
   const [everyone, members] = [useDirectory(), useMembers()];
@@ -59,11 +41,6 @@ export function SubmissionFilterBar({ typed, problems, clear }: FiltersInAddress
     label: name,
     detail: closed ? t('closed') : undefined,
   }));
-  const input = (name: Name): Omit<InputProps<string | null>, 'label'> => ({
-    value: typed[name] ?? null,
-    onChange: (value) => router.setParams({ [name]: value ?? undefined }),
-    error: problems?.[name] && problemText(problems[name]),
-  });
 
   return (
     <FilterBar active={Object.keys(typed).length} onClear={clear}>

@@ -1,8 +1,14 @@
-import { listSubmissions, type SubmissionFilters, type SubmissionSummary } from '@safety/contract';
+import {
+  listSubmissions,
+  submissionFilters,
+  type SubmissionFilters,
+  type SubmissionSummary,
+} from '@safety/contract';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useApiList } from '../../../core';
+import { useAddressFilters } from '../../../core/address-filters';
 import { useLive } from '../../../core/live';
 import {
   Button,
@@ -18,7 +24,7 @@ import {
 import { useSites } from '../../organization';
 import { useDirectory } from '../../people';
 import { SubmissionDetail } from '../detail/submission-detail';
-import { SubmissionFilterBar, useSubmissionFilters } from './filters';
+import { SubmissionFilterBar } from './filters';
 import { useReviewStrings } from './strings';
 
 const REVIEW = '/review';
@@ -57,9 +63,14 @@ function Results({ query, empty }: { query: SubmissionFilters; empty: ReactNode 
   );
 }
 
-export function ReviewScreen(): ReactNode {
+interface Props {
+  /** A control that acts on what the filters show. */
+  accessory: (filters: SubmissionFilters) => ReactNode;
+}
+
+export function ReviewScreen({ accessory }: Props): ReactNode {
   const t = useReviewStrings();
-  const filters = useSubmissionFilters();
+  const filters = useAddressFilters(submissionFilters);
   const { selectedId } = useSelection(REVIEW);
   const showAll = <Button label={t('showAll')} onPress={filters.clear} />;
   const empty =
@@ -76,7 +87,7 @@ export function ReviewScreen(): ReactNode {
   return (
     <ListDetail
       list={
-        <Screen title={t('title')}>
+        <Screen title={t('title')} accessory={filters.value && accessory(filters.value)}>
           <SubmissionFilterBar {...filters} />
           {filters.value ? (
             <Results query={filters.value} empty={empty} />

@@ -1,7 +1,8 @@
 import { assetFieldSchema, label, type ImportField } from '@safety/contract';
+import { OWN_FIELD } from '../../../core/cells';
 import type { ImportJob } from '../importer';
 import { checked, Rejection } from '../ledger';
-import { NO_VALUE, Roster, whoField, whoIn } from '../roster';
+import { nameKey, Roster, valueIn, whoField, whoIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
 import type { Column } from '../table';
 
@@ -24,11 +25,14 @@ export const UNKNOWN_HOLDER = 'Last known holder';
 /** Two columns of one heading become two fields. */
 function namedFields(columns: Column[]): [string, Column][] {
   const extras = columns.filter(({ field }) => field === 'extra');
+  const exported = columns.some(({ field }) => field === 'assetId');
+  const keyOf = ({ heading }: Column): string => (exported ? heading : heading.toLowerCase());
   return extras.map((column) => {
-    const { heading, letter } = column;
-    const first = extras.find((other) => other.heading.toLowerCase() === heading.toLowerCase());
+    const marked = exported && column.heading.endsWith(OWN_FIELD);
+    const heading = marked ? column.heading.slice(0, -OWN_FIELD.length).trim() : column.heading;
+    const first = extras.find((other) => keyOf(other) === keyOf(column));
     const usable = heading && first === column && heading !== '__proto__';
-    return [usable ? heading : `${heading} (${letter})`.trim(), column];
+    return [usable ? heading : `${heading} (${column.letter})`.trim(), column];
   });
 }
 
@@ -37,7 +41,7 @@ export async function readEntries({ table, ledger }: ImportJob, roster: Roster):
 
   function entryIn(row: SheetRow): Entry {
     const text = (field: ImportField): string => {
-      const cell = table.text(row, field).replace(NO_VALUE, '');
+      const cell = valueIn(table, row, field);
       return cell && checked(label, cell, field);
     };
     const fields = extras.flatMap(([name, column]): Entry['fields'] => {
@@ -60,7 +64,11 @@ export async function readEntries({ table, ledger }: ImportJob, roster: Roster):
       throw new Rejection(table.column('asset') ?? 'tag', 'Give the asset a name or a tag.');
     }
     const [who, named] = [whoIn(table, row), whoField(table, row)];
-    const holder = named && roster.find(who);
+    let holder = named && roster.find(who);
+    // Someone who types another holder into an export is unlikely to mend the id beside it.
+    if (who.id && holder && nameKey(holder.name) !== nameKey(who.name)) {
+      holder = roster.byNameAlone(who) ?? holder;
+    }
     if (named && !holder) {
       const { name, email, employeeNumber } = who;
       fields.push([UNKNOWN_HOLDER, checked(label, name || email || employeeNumber, named)]);

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_ASSET_FIELDS } from '@safety/contract';
 import { assetContentOf, BLANK_ASSET, type AssetContent } from '@safety/domain';
 import { lockAssets, storeAssets } from '../../assets';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection, type Described } from '../ledger';
-import { newer } from '../lookup';
+import { idFor, newer, plain } from '../lookup';
 import { Roster } from '../roster';
 import { readEntries } from './entries';
 import { inLevels, type Node } from './levels';
@@ -15,9 +14,9 @@ import { Register } from './register';
 function contentOf(node: Node): AssetContent {
   const was = node.stored ? assetContentOf(node.stored) : BLANK_ASSET;
   const fields = new Map(Object.entries(was.fields));
-  const spelled = new Map([...fields.keys()].map((name) => [name.toLowerCase(), name]));
+  const spelled = new Map([...fields.keys()].map((name) => [plain(name), name]));
   for (const [heading, value] of node.fields) {
-    const name = fields.has(heading) ? heading : (spelled.get(heading.toLowerCase()) ?? heading);
+    const name = fields.has(heading) ? heading : (spelled.get(plain(heading)) ?? heading);
     const stored = String(fields.get(name) ?? '');
     if (newer(stored, value) !== stored) fields.set(name, value);
   }
@@ -69,7 +68,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
             'Several assets fit this row. Give each its tag under Assets.',
           );
         }
-        const asset = { ...contentOf(node), id: stored?.id ?? randomUUID() };
+        const asset = { ...contentOf(node), id: stored?.id ?? idFor(context.orgId, node.recordId) };
         if (asset.parentId) register.move(asset.id, asset.parentId);
         node.id = asset.id;
         if (ledger.record(row, asset.name, stored && describe(stored), describe(asset))) {

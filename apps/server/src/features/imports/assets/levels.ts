@@ -1,6 +1,7 @@
 import type { Asset } from '@safety/contract';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
+import { plain } from '../lookup';
 import type { Entry } from './entries';
 import { Names, type Register } from './register';
 
@@ -26,7 +27,7 @@ export async function inLevels(
     ledger.attempt(entry.row, () => {
       const node = { ...entry, stored: register.identify(entry), below: [] };
       const id = node.stored?.id ?? entry.recordId;
-      const twin = byId.get(id) ?? (node.stored ? undefined : names.find('tag', entry.tag)[0]);
+      const twin = id ? byId.get(id) : names.find('tag', entry.tag)[0];
       if (twin) throw new Rejection('tag', `Row ${twin.row.number} is this asset too.`);
       for (const key of [id, entry.recordId]) if (key) byId.set(key, node);
       names.add(node);
@@ -35,10 +36,11 @@ export async function inLevels(
   );
 
   function parentOf({ parent, parentRecordId, stored }: Node): Node | Asset {
-    const byRecord = byId.get(parentRecordId) ?? register.byId.get(parentRecordId);
+    const byRecord = byId.get(parentRecordId) ?? register.recorded(parentRecordId);
     const likely = byRecord ?? register.byId.get(stored?.parentId ?? '');
     // Someone who types another parent into an export is unlikely to mend the id beside it.
-    if (likely && ['', likely.tag, likely.name, likely.serial].includes(parent)) return likely;
+    if (likely && ['', likely.tag, likely.name, likely.serial].map(plain).includes(plain(parent)))
+      return likely;
     for (const by of ['tag', 'name', 'serial'] as const) {
       const inFile = names.find(by, parent);
       const [found, another] = inFile.length > 0 ? inFile : register.names.find(by, parent);

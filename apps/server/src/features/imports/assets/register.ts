@@ -3,7 +3,7 @@ import { assetPlaceProblem } from '@safety/domain';
 import { selectAssets } from '../../assets';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
-import { closest, codeKey, Lookup } from '../lookup';
+import { closest, codeKey, Lookup, withRecordId } from '../lookup';
 import type { Entry } from './entries';
 
 const ASSETS_AT_ONCE = 2500;
@@ -42,8 +42,10 @@ export class Register {
   private readonly parents = new Map<string, string>();
   private readonly children = new Lookup<string>();
 
+  private constructor(private readonly orgId: string) {}
+
   static async read({ context }: ImportJob): Promise<Register> {
-    const register = new Register();
+    const register = new Register(context.orgId);
     const query = selectAssets(context).orderBy('id').limit(ASSETS_AT_ONCE);
     for (let page = await query.execute(); page.length > 0;) {
       for (const asset of page) {
@@ -57,9 +59,13 @@ export class Register {
     return register;
   }
 
+  recorded(recordId: string): Asset | undefined {
+    return withRecordId(this.byId, this.orgId, recordId);
+  }
+
   /** By record id or tag. */
   identify({ recordId, tag }: Entry): Asset | undefined {
-    const known = this.byId.get(recordId);
+    const known = this.recorded(recordId);
     const tagged = known ? [known] : this.names.find('tag', tag);
     if (tagged.length > 1) throw new Rejection('tag', `${tagged.length} assets have this tag.`);
     return tagged[0];

@@ -46,7 +46,7 @@ export function givenIn(
   if (!dated) throw new Rejection(slot.issuedOn ?? 'expiresOn', 'Give an issue or expiry date.');
   const issuer = table.text(row, 'issuer');
   const issuedOn = issued && dateAt(row, issued);
-  if (issuedOn && issuedOn > today) {
+  if (issuedOn && issuedOn > today && !table.isExported(row)) {
     throw new Rejection(dated, 'This issue date is still to come. Import it once it is done.');
   }
   return {

@@ -91,15 +91,18 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     if (held.issuedOn) byIssue.add(lineage + held.issuedOn, held);
     byExpiry.add(lineage + held.expiresOn, held);
   }
-  function match(userId: string, { name, issuer, issuedOn, expiresOn }: Given): Held | undefined {
+  function match(row: SheetRow, userId: string, given: Given): Held | undefined {
+    const { name, issuer, issuedOn = null, expiresOn } = given;
     const lineage = lineageOf(userId, name);
-    const sameDay = byIssue.get(lineage + issuedOn);
-    const sameDates = sameDay.filter((held) => held.expiresOn === expiresOn);
+    const isFree = (held: Held): boolean => !held.row || !table.isExported(row);
+    const sameDay = byIssue.get(lineage + issuedOn).filter(isFree);
+    const sameExpiry = byExpiry.get(lineage + expiresOn).filter(isFree);
+    const sameDates = sameExpiry.filter((held) => held.issuedOn === issuedOn);
     return (
       sameDates.find((held) => held.issuer === issuer) ??
       sameDates[0] ??
       sameDay[0] ??
-      byExpiry.get(lineage + expiresOn).find((held) => !issuedOn || !held.issuedOn)
+      sameExpiry.find((held) => !issuedOn || !held.issuedOn)
     );
   }
 
@@ -112,7 +115,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   function enter(row: SheetRow, holder: User, slot: Slot): void {
     const given = givenIn(job, calendar, row, slot);
     if (!given) return;
-    const before = match(holder.id, given);
+    const before = match(row, holder.id, given);
     const { issuedOn = before?.issuedOn ?? null } = given;
     const { expiresOn = before ? before.expiresOn : usualExpiry(given, typeOf(given.name), slot) } =
       given;

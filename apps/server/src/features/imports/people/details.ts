@@ -3,7 +3,7 @@ import { spellingKey } from '@safety/domain';
 import type { PersonToStore } from '../../people';
 import { checked, Rejection, type Described } from '../ledger';
 import { newer } from '../lookup';
-import { inOrder, NAME_FIELDS, NO_VALUE, type Who } from '../roster';
+import { inOrder, NAME_FIELDS, valueIn, type Who } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
 import type { Table } from '../table';
 import type { Place } from './placement';
@@ -46,17 +46,14 @@ export function detailsIn(
 ): PersonToStore {
   const { shape } = personDetailsSchema;
   const free = (field: 'employeeNumber' | 'jobTitle' | 'phone'): string | null =>
-    newer(
-      was[field],
-      checked(shape[field], table.text(row, field).replace(NO_VALUE, ''), field) ?? '',
-    );
+    newer(was[field], checked(shape[field], valueIn(table, row, field), field) ?? '');
   function oneOf<T>(field: 'role' | 'active', read: (text: string) => T, advice: string): T {
     const value = read(table.text(row, field));
     if (value === undefined && table.text(row, field)) throw new Rejection(field, advice);
     return value;
   }
 
-  const sameName = newer(inOrder(was.name), who.name) === inOrder(was.name);
+  const sameName = newer(inOrder(was.name), inOrder(who.name)) === inOrder(was.name);
   const name = sameName ? was.name : who.name;
   return {
     ...was,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { ImportField, User } from '@safety/contract';
 import { sql } from 'kysely';
 import { takeTurn } from '../../../core/database/sql';
@@ -6,7 +5,7 @@ import { storePeople, type PersonToStore } from '../../people';
 import { assignRequired } from '../../qualifications';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection } from '../ledger';
-import { codeKey, Lookup } from '../lookup';
+import { codeKey, idFor, Lookup } from '../lookup';
 import { NAME_FIELDS, nameKey, Roster, whoIn, type Who } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
 import type { Column, Table } from '../table';
@@ -72,7 +71,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
 
   function byName({ row, who }: Entry): User | undefined {
     const found = roster.byNameAlone(who);
-    const anonymous = !who.email && !who.employeeNumber;
+    const anonymous = !who.id && !who.email && !who.employeeNumber;
     const [first, second] = strangers.get(nameKey(who.name));
     const namesake = first?.row === row ? second : first;
     // Of two rows that nothing tells apart, the first stands.
@@ -83,10 +82,16 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   }
 
   const rowWith = new Map<string, number>();
-  function claim({ number }: SheetRow, { id, email, employeeNumber }: PersonToStore): void {
+  function claim(row: SheetRow, { id, email, employeeNumber }: PersonToStore): void {
+    const { number } = row;
+    const [exact, loose] = [
+      employeeNumber && `=${employeeNumber.toLowerCase()}`,
+      codeKey(employeeNumber),
+    ];
     const keys = Object.entries({
       email,
-      employeeNumber: codeKey(employeeNumber),
+      // Their record ids show that 042 and 42 are two people.
+      employeeNumber: table.isExported(row) ? exact : loose,
       [nameField]: id,
     });
     for (const [field, key] of keys) {
@@ -94,13 +99,14 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       if (earlier) throw new Rejection(field as ImportField, `Row ${earlier} is this person too.`);
     }
     for (const [field, key] of keys) rowWith.set(`${field} ${key}`, number);
+    for (const key of [exact, loose]) rowWith.set(`employeeNumber ${key}`, number);
   }
 
   const changes: { before: User | undefined; after: PersonToStore }[] = [];
   await ledger.each(entries, ({ row, who, known }) =>
     ledger.attempt(row, () => {
       const before = known ?? byName({ row, who });
-      const was = before ?? { ...NOBODY, id: randomUUID() };
+      const was = before ?? { ...NOBODY, id: idFor(context.orgId, who.id) };
       const from = placement.of(was);
       // Nothing may put an erased person's details back.
       const to = before?.anonymous ? from : placement.wanted(row, from);

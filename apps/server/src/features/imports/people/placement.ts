@@ -18,6 +18,13 @@ export interface Place {
 
 const keyOf = (name: string): string => foldText(name).replace(/\s+/g, ' ');
 
+/** Names between semicolons. One that has a semicolon of its own is in quotation marks. */
+function namesIn(list: string): string[] {
+  return [...list.matchAll(/"((?:[^"]|""){1,400})"(?= ?(?:;|$))|[^; ][^;]*/g)].map(
+    ([bare, quoted]) => quoted?.replaceAll('""', '"') ?? bare.trim(),
+  );
+}
+
 /** The sites and teams that rows put people in. One that does not exist yet is added. */
 export class Placement {
   private readonly sitesByName = new Lookup<Site>();
@@ -60,11 +67,11 @@ export class Placement {
   /** Where a row puts someone who is now at `current`. */
   wanted(row: SheetRow, current: Place): Place {
     const [site, teams] = [this.job.table.text(row, 'site'), this.job.table.text(row, 'teams')];
-    const names = this.teamsByName.get(keyOf(teams))[0] ? [teams] : teams.split(/ ?; ?/);
+    const names = this.teamsByName.get(keyOf(teams))[0] ? [teams] : namesIn(teams);
     const listed = [...new Map(names.filter(Boolean).map((name) => [keyOf(name), name])).values()];
     return {
       site: site ? this.siteNamed(site) : current.site,
-      teams: teams ? listed.map((name) => this.teamNamed(name, current)) : current.teams,
+      teams: teams ? listed.flatMap((name) => this.teamsNamed(name, current)) : current.teams,
     };
   }
 
@@ -114,12 +121,13 @@ export class Placement {
     );
   }
 
-  private teamNamed(text: string, current: Place): Team {
+  private teamsNamed(text: string, current: Place): Team[] {
     const name = checked(label, text, 'teams');
     const found = this.teamsByName.get(keyOf(name));
-    const own = found.find((team) => current.teams.includes(team));
-    if (!own && found.length > 1) throw new Rejection('teams', 'More than one team has this name.');
+    const own = found.filter((team) => current.teams.includes(team));
+    if (own.length > 0) return own;
+    if (found.length > 1) throw new Rejection('teams', 'More than one team has this name.');
     const { orgId } = this.job.context;
-    return own ?? found[0] ?? { id: randomUUID(), orgId, name, supervisorId: null, memberIds: [] };
+    return [found[0] ?? { id: randomUUID(), orgId, name, supervisorId: null, memberIds: [] }];
   }
 }

@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import type { ImportKind } from '@safety/contract';
 import type { Sheet } from './header-row';
+import { tidy } from './tidy';
 import { overLimit, Unreadable } from './unreadable';
 
 export type ReaderMessage = { part: Sheet; last: boolean } | { refusal: string; tooLarge: boolean };
@@ -17,15 +18,6 @@ const send = (message: ReaderMessage): unknown => process.send?.(message);
 let part: Sheet = { name: '', rows: [] };
 let number = 0;
 const total = { rows: 0, cells: 0, characters: 0 };
-
-/** Drops what cannot be seen, and the apostrophe that keeps a spreadsheet from running a cell. */
-const tidy = (cell: string): string =>
-  cell &&
-  cell
-    .normalize()
-    .replace(/[\u200b\u200e\u200f\ufeff]|^'(?=[=+@-])|\r(?=\n)/g, '')
-    .replace(/[^\S\n]+/g, ' ')
-    .trim();
 
 function take(name: string, given: string[]): void {
   if (name !== part.name || part.rows.length === ROWS_AT_ONCE) {

@@ -1,0 +1,63 @@
+import {
+  COURSE_RESULTS,
+  courseResultFilters,
+  listCourseResults,
+  type CourseResultFilters,
+} from '@safety/contract';
+import type { ReactNode } from 'react';
+import { useApiList, useMe } from '../../../core';
+import { useAddressFilters } from '../../../core/address-filters';
+import { compareNames, DateField, List } from '../../../ui';
+import { useDirectory } from '../../people';
+import { TrainingBadges, useCourses, useDescribed, useTrainingListing } from '../../training';
+import { AnyOf, ReportFrame } from './report-frame';
+import { useStrings } from './strings';
+
+function Results({ query, empty }: { query: CourseResultFilters; empty: ReactNode }): ReactNode {
+  const t = useStrings();
+  const people = useMe().role === 'admin' ? '/people' : '/team';
+  const directory = useDirectory();
+  const { row, columns } = useTrainingListing();
+  const source = useApiList(listCourseResults, { query });
+  const data = useDescribed(directory && source.data);
+  return (
+    <List
+      key={JSON.stringify(query)}
+      label={t('courses')}
+      source={{ ...source, data }}
+      row={(one) => ({
+        ...row(one),
+        title: directory?.get(one.userId)?.name ?? '',
+        subtitle: one.course.title,
+        href: `${people}/${one.userId}`,
+      })}
+      columns={[
+        { title: t('person') },
+        { title: t('courseId'), cell: ({ course }) => course.title },
+        ...columns,
+        { title: t('result'), weight: 1.3, cell: (one) => <TrainingBadges training={one} /> },
+      ]}
+      empty={empty}
+    />
+  );
+}
+
+export function CourseReport(): ReactNode {
+  const t = useStrings();
+  const filters = useAddressFilters(courseResultFilters);
+  const courses = useCourses()
+    ?.map(({ id, title }) => ({ id, name: title }))
+    .sort((a, b) => compareNames(a.name, b.name));
+  const results = COURSE_RESULTS.map((id) => ({ id, name: t(`result_${id}`) }));
+  const inputs = [
+    <AnyOf key="course" label={t('courseId')} choices={courses} {...filters.input('courseId')} />,
+    <AnyOf key="result" label={t('result')} choices={results} {...filters.input('result')} />,
+    <DateField key="from" label={t('passedFrom')} {...filters.input('passedFrom')} />,
+    <DateField key="to" label={t('passedTo')} {...filters.input('passedTo')} />,
+  ];
+  return (
+    <ReportFrame kind="courses" filters={filters} inputs={inputs}>
+      {(query, empty) => <Results query={query} empty={empty} />}
+    </ReportFrame>
+  );
+}

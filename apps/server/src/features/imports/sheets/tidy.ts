@@ -1,0 +1,8 @@
+/** Drops what cannot be seen, and the apostrophe that keeps a spreadsheet from running a cell. */
+export const tidy = (cell: string): string =>
+  cell &&
+  cell
+    .normalize()
+    .replace(/[\u200b\u200e\u200f\ufeff]|^'(?='*[=+\-@＝＋－＠]|[\t\r])|\r(?=\n)/g, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();

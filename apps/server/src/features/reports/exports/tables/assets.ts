@@ -1,0 +1,105 @@
+import { exportAssets, type Asset } from '@safety/contract';
+import {
+  assetListing,
+  byAssetPlace,
+  isInAssetView,
+  matcherFor,
+  type AssetView,
+} from '@safety/domain';
+import { sql } from 'kysely';
+import { NOT_IMPORTED, OWN_FIELD, type Cell } from '../../../../core/cells';
+import type { CallerContext } from '../../../../core/context';
+import { isAnyOf } from '../../../../core/database/sql';
+import { selectAssets } from '../../../assets';
+import { BATCH, inPages } from '../batches';
+import { nameOf, type Column } from '../columns';
+import { exportRoute, table } from '../export-route';
+
+type Row = Asset & { parent: string | null; holder: string | null };
+
+const parent = sql<string | null>`(select coalesce(nullif(p.tag, ''), p.name) from assets p
+  where (p.org_id, p.id) = (assets.org_id, assets.parent_id))`;
+
+/** True for an asset that is out of service, and false for one that only has such a part. */
+async function readStopped({ db, orgId }: CallerContext): Promise<Map<string, boolean>> {
+  const { rows } = await sql<{ id: string; own: boolean }>`
+    with recursive stopped as (
+      select id, parent_id, true as own from assets
+      where org_id = ${orgId} and not retired
+        and id in (select asset_id from asset_stops where org_id = ${orgId} and returned_at is null)
+      union
+      select a.id, a.parent_id, false from stopped s
+      join assets a on a.org_id = ${orgId} and a.id = s.parent_id
+    )
+    select id, bool_or(own) as own from stopped group by id`.execute(db);
+  return new Map(rows.map(({ id, own }) => [id, own]));
+}
+
+/** The screen searches and sorts on the device, so the same rules run here rather than in SQL. */
+async function survey(
+  context: CallerContext,
+  { show, search = '' }: { show?: AssetView; search?: string },
+  stops: Map<string, boolean>,
+): Promise<{ ids: string[]; fieldNames: string[] }> {
+  const matches = matcherFor(search);
+  const found = [];
+  const names = new Set<string>();
+  for await (const batch of inPages(selectAssets(context), { by: sql`id`, id: 'id' })) {
+    for (const asset of batch) {
+      const { text, place } = assetListing(asset);
+      const standing = { stopped: stops.get(asset.id) ?? false, myId: context.caller.id };
+      if (!matches(text) || (show && !isInAssetView(show, asset, standing))) continue;
+      found.push({ id: asset.id, place });
+      for (const name of Object.keys(asset.fields)) names.add(name);
+    }
+  }
+  return { ids: found.sort(byAssetPlace).map(({ id }) => id), fieldNames: [...names].sort() };
+}
+
+async function* batchesOf(context: CallerContext, ids: string[]): AsyncIterable<Row[]> {
+  for (let at = 0; at < ids.length; at += BATCH) {
+    const some = ids.slice(at, at + BATCH);
+    yield await selectAssets(context)
+      .select([parent.as('parent'), nameOf(context, 'users', 'assignedUserId').as('holder')])
+      .where(isAnyOf('id', some))
+      .orderBy(sql`array_position(${some}::uuid[], id)`)
+      .execute();
+  }
+}
+
+function fieldOf({ fields }: Row, name: string): Cell {
+  const value = Object.hasOwn(fields, name) ? fields[name] : null;
+  // A spreadsheet keeps 15 digits of a number.
+  const fits = typeof value === 'number' && Number(value.toPrecision(15)) === value;
+  return fits ? value : value?.toString();
+}
+
+export const assets = exportRoute(exportAssets, 'Assets', async (context, filters) => {
+  const stops = await readStopped(context);
+  const { ids, fieldNames } = await survey(context, filters, stops);
+  function statusOf({ id, retired }: Row): string {
+    if (retired) return 'Retired';
+    if (stops.get(id)) return 'Out of service';
+    return stops.has(id) ? 'Sub-asset out of service' : 'In service';
+  }
+  const details: Column<Row>[] = [
+    ['Name', (row) => row.name],
+    ['Asset tag', (row) => row.tag],
+    ['Serial number', (row) => row.serial],
+    ['Parent', (row) => row.parent],
+    ['Assigned to', (row) => row.holder],
+    [`Status ${NOT_IMPORTED}`, statusOf],
+  ];
+  const recordIds: Column<Row>[] = [
+    ['Asset record ID', (row) => row.id],
+    ['Parent record ID', (row) => row.parentId],
+    ['Person record ID', (row) => row.assignedUserId],
+  ];
+  const fields = fieldNames.map((name): Column<Row> => {
+    const mistakable =
+      details.some(([heading]) => heading.toLowerCase() === name.toLowerCase()) ||
+      /record\W*id|\((not imported|field)\)$/i.test(name);
+    return [mistakable ? `${name} ${OWN_FIELD}` : name, (row) => fieldOf(row, name)];
+  });
+  return table(batchesOf(context, ids), [...details, ...fields, ...recordIds]);
+});

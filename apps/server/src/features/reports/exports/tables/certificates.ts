@@ -1,0 +1,81 @@
+import {
+  exportCertificates,
+  listCertificateReport,
+  type Certificate,
+  type CertificateFilters,
+} from '@safety/contract';
+import { addDays, certificateStatus, dateIn, EXPIRING_WITHIN_DAYS } from '@safety/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { NOT_IMPORTED } from '../../../../core/cells';
+import type { CallerContext } from '../../../../core/context';
+import { readPage } from '../../../../core/database/paging';
+import type { DB } from '../../../../core/database/tables';
+import { route } from '../../../../core/http/route';
+import { readableCertificates } from '../../../certificates';
+import { inBatches } from '../batches';
+import { day, nameOf, NO_EXPIRY, STATUS_WORDS } from '../columns';
+import { exportRoute, table } from '../export-route';
+import { holders, type Holder } from '../holders';
+
+const expiry = sql<string>`coalesce(expires_on, 'infinity')`;
+
+const VERDICT_WORDS = { verified: 'Verified', rejected: 'Rejected', selfReported: 'Self-reported' };
+const verdict = sql<keyof typeof VERDICT_WORDS>`case when verified_at is not null then 'verified'
+  when rejected_at is not null then 'rejected' else 'selfReported' end`;
+
+function filterCertificates(
+  context: CallerContext,
+  { typeId, status, verification, expiresFrom, expiresTo, ...whose }: CertificateFilters,
+): SelectQueryBuilder<DB & { holders: Holder }, 'certificates' | 'holders', Certificate & Holder> {
+  const today = dateIn(context.caller.timeZone, context.now);
+  const soon = addDays(today, EXPIRING_WITHIN_DAYS);
+  let chosen = readableCertificates(context)
+    .innerJoin(holders(context, whose), 'holderId', 'userId')
+    .clearSelect()
+    .selectAll(['certificates', 'holders'])
+    .where((eb) => eb.and({ typeId, deleted: false }));
+  // A certificate that has been renewed has no status by date.
+  if (status ?? !whose.include) chosen = chosen.where('supersededBy', 'is', null);
+  if (status) {
+    chosen = chosen
+      .where(expiry, status === 'expired' ? '<' : '>=', today)
+      .where(expiry, status === 'valid' ? '>' : '<=', soon);
+  }
+  if (verification) chosen = chosen.where(verdict, '=', verification);
+  if (expiresFrom) chosen = chosen.where('expiresOn', '>=', expiresFrom);
+  if (expiresTo) chosen = chosen.where('expiresOn', '<=', expiresTo);
+  return chosen;
+}
+
+export const certificateList = route(listCertificateReport, (context, { query }) =>
+  readPage(filterCertificates(context, query), { by: expiry, id: 'id' }, query.cursor),
+);
+
+export const certificates = exportRoute(exportCertificates, 'Certificates', (context, filters) => {
+  const { timeZone } = context.caller;
+  const today = dateIn(timeZone, context.now);
+  const statusOf = ({ supersededBy, expiresOn }: Certificate): string =>
+    supersededBy ? 'Renewed' : STATUS_WORDS[certificateStatus(expiresOn, today)];
+  const chosen = filterCertificates(context, filters)
+    .select([verdict.as('verdict'), nameOf(context, 'users', 'verifiedBy').as('verifier')])
+    .orderBy(expiry)
+    .orderBy('id');
+  return table(inBatches(context, chosen, 'id'), [
+    ['Name', (row) => row.holder],
+    ['E-mail', (row) => row.email],
+    ['Employee number', (row) => row.employeeNumber],
+    ['Certificate', (row) => row.name],
+    ['Issuer', (row) => row.issuer],
+    ['Issued', (row) => day(row.issuedOn)],
+    ['Expires', (row) => day(row.expiresOn) ?? NO_EXPIRY],
+    [`Status ${NOT_IMPORTED}`, (row) => statusOf(row)],
+    [`Verification ${NOT_IMPORTED}`, (row) => VERDICT_WORDS[row.verdict]],
+    [`Verified by ${NOT_IMPORTED}`, (row) => row.verifier],
+    [
+      `Verified on ${NOT_IMPORTED}`,
+      (row) => row.verifiedAt && day(dateIn(timeZone, row.verifiedAt)),
+    ],
+    [`Site ${NOT_IMPORTED}`, (row) => row.site],
+    ['Person record ID', (row) => row.userId],
+  ]);
+});

@@ -1,0 +1,103 @@
+import {
+  exportSubmissions,
+  type SubmissionFilters,
+  type SubmissionSummary,
+} from '@safety/contract';
+import { failedChecks, type FormValues } from '@safety/domain';
+import { sql } from 'kysely';
+import type { CallerContext } from '../../../../core/context';
+import { filterSubmissions } from '../../../submissions';
+import { publishedForm } from '../../../templates';
+import { inPages, mapBatches } from '../batches';
+import { nameOf, timeColumn } from '../columns';
+import { exportRoute, table } from '../export-route';
+import { answerColumns, notes, type Answered } from './answers';
+import { questionsOf } from './questions';
+
+/** Fewer than of other records, since one may hold a thousand answers. */
+const AT_ONCE = 250;
+
+type Row = Pick<SubmissionSummary, 'id' | 'templateId' | 'title' | 'submittedAt' | 'receivedAt'> &
+  Record<'person' | 'site' | 'asset', string | null> &
+  Answered;
+
+/** The form that was chosen, or else the only one that the other filters leave. */
+async function onlyForm(
+  context: CallerContext,
+  filters: SubmissionFilters,
+): Promise<{ id: string; version: number } | undefined> {
+  const used = filterSubmissions(context, filters).where(sql<boolean>`template_id = templates.id`);
+  const [form, another] = await context.db
+    .selectFrom('templates')
+    .select(['id', 'version'])
+    .where('orgId', '=', context.orgId)
+    .where((eb) => (filters.templateId ? eb('id', '=', filters.templateId) : eb.exists(used)))
+    .limit(2)
+    .execute();
+  return another ? undefined : form;
+}
+
+async function correctedFields(
+  context: CallerContext,
+  filters: SubmissionFilters,
+): Promise<Set<string | null>> {
+  const found = await context.db
+    .selectFrom('submissionNotes')
+    .select('field')
+    .distinct()
+    .where('orgId', '=', context.orgId)
+    .where('submissionId', 'in', filterSubmissions(context, filters).clearSelect().select('id'))
+    .execute();
+  return new Set(found.map(({ field }) => field));
+}
+
+async function withForms(context: CallerContext, batch: Omit<Row, 'form'>[]): Promise<Row[]> {
+  const rows = [];
+  for (const row of batch) {
+    const published = await publishedForm(context, row.templateId, row.templateVersion);
+    if (!published) throw new Error(`Submission ${row.id} has no template version.`);
+    rows.push({ ...row, form: published.form });
+  }
+  return rows;
+}
+
+export const submissions = exportRoute(
+  exportSubmissions,
+  'Submissions',
+  async (context, filters) => {
+    const form = await onlyForm(context, filters);
+    let chosen = filterSubmissions(context, filters)
+      .clearSelect()
+      .select(['id', 'templateId', 'templateVersion', 'title', 'submittedAt', 'receivedAt'])
+      .select([sql<FormValues>`answers`.as('values'), notes.as('notes')])
+      .select(nameOf(context, 'assets', 'submissions.assetId').as('asset'))
+      .select(nameOf(context, 'users', 'submissions.userId').as('person'))
+      .select(nameOf(context, 'sites', 'submissions.siteId').as('site'));
+    // What arrives during the export, of another form or a newer version, would have no columns.
+    if (form) {
+      chosen = chosen
+        .where('templateId', '=', form.id)
+        .where('templateVersion', '<=', form.version);
+    }
+    const layout = form && {
+      questions: await questionsOf(context, form),
+      corrected: await correctedFields(context, filters),
+    };
+    const pages = inPages(chosen, { by: sql`submitted_at`, id: 'id', direction: 'desc' }, AT_ONCE);
+    return table<Row>(
+      mapBatches(pages, (batch) => withForms(context, batch)),
+      [
+        ['Form', (row) => row.title],
+        ['Form version', (row) => row.templateVersion],
+        ['Submitted by', (row) => row.person],
+        timeColumn(context, 'Submitted', (row) => row.submittedAt),
+        timeColumn(context, 'Received', (row) => row.receivedAt),
+        ['For site', (row) => row.site],
+        ['For asset', (row) => row.asset],
+        ['Failed checks', (row) => failedChecks(row.form, row.values).length],
+        ...answerColumns(context.caller.timeZone, layout),
+        ['Submission record ID', (row) => row.id],
+      ],
+    );
+  },
+);
