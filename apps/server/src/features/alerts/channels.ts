@@ -2,6 +2,7 @@ import type { Delivery } from '@safety/contract';
 import type { Services } from '../../core/context';
 import type { Senders } from '../../ports/senders';
 import type { Message } from './message';
+import { keepTicket } from './receipts';
 
 export interface Channel {
   name: Delivery['channel'];
@@ -13,7 +14,7 @@ export interface Channel {
   send?: (
     services: Services,
     to: { name: string; address: string },
-    message: Message,
+    message: Message & { deliveryId: number },
     signal: AbortSignal,
   ) => Promise<'sent' | 'no_address'>;
 }
@@ -36,11 +37,19 @@ export function channelsOf({ push, sms }: Senders): Channel[] {
       atOnce: 100,
       send:
         push &&
-        (async ({ db }, { address: token }, { alert, headline, standing }, signal) => {
+        (async (
+          services,
+          { address: token },
+          { alert, headline, standing, deliveryId },
+          signal,
+        ) => {
           const { urgent, id: alertId } = alert;
           const message = { token, title: headline, body: standing, urgent, data: { alertId } };
-          if ((await push.send(message, signal)) === 'sent') return 'sent';
-          await db.deleteFrom('pushTokens').where('token', '=', token).execute();
+          const result = await push.send(message, signal);
+          if (typeof result === 'object')
+            await keepTicket(services, { ...result, deliveryId, token });
+          if (result !== 'dead_token') return 'sent';
+          await services.db.deleteFrom('pushTokens').where('token', '=', token).execute();
           return 'no_address';
         }),
     },

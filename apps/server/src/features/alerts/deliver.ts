@@ -1,4 +1,3 @@
-import { addAbortListener } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Delivery } from '@safety/contract';
 import { later, MINUTE, SECOND } from '@safety/domain';
@@ -6,6 +5,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Services } from '../../core/context';
 import type { AlertDeliveries } from '../../core/database/tables';
 import type { Timer } from '../../core/timers';
+import { codeOf, untilAborted, type Failure } from '../../ports/failures';
 import type { Channel } from './channels';
 import { composeMessage } from './message';
 
@@ -56,46 +56,46 @@ async function send(
   if (!channel.send) return 'not_set_up';
   if (!address) return 'no_address';
   const context = { ...services, orgId, actorId: null, now: services.clock() };
-  return channel.send(services, { name, address }, await composeMessage(context, eventId), signal);
+  const message = { ...(await composeMessage(context, eventId)), deliveryId: claimed.id };
+  return channel.send(services, { name, address }, message, signal);
 }
 
-/** A provider's own words may hold an address or a key, so only its code is shown to users. */
-function codeOf(error: unknown): string {
-  const { responseCode, code } = Object(error) as Record<string, string | number | undefined>;
-  return String(responseCode ?? code ?? 'error').slice(0, 40);
+/** Logs a failed try, and answers what becomes of its delivery. */
+export function afterFailure(
+  { clock, log }: Services,
+  { id, attempts, channel }: { id: number; attempts: number; channel: Channel['name'] },
+  error: unknown,
+): Updateable<AlertDeliveries> {
+  const code = codeOf(error);
+  const { permanent } = Object(error) as Partial<Failure>;
+  log.warn({ channel, deliveryId: id, code }, 'alert not delivered');
+  return {
+    result: attempts < MAX_ATTEMPTS && !permanent ? 'pending' : 'failed',
+    error: code,
+    tryAt: later(clock(), Math.min(2 ** attempts * SECOND, LONGEST_WAIT_MS)),
+  };
 }
 
-/** One try, and its result. A sender that ignores `abort` is left behind. */
+/** One try, and its result. */
 async function attempt(
   services: Services,
   channel: Channel,
   claimed: Claim,
   abort: AbortController,
 ): Promise<void> {
-  const { db, clock, log } = services;
   const { id, attempts } = claimed;
   const patience = setTimeout(() => abort.abort(), TIMEOUT_MS);
-  const givenUp = new Promise<never>((_, reject) => {
-    addAbortListener(abort.signal, () =>
-      reject(Object.assign(new Error('The sender did not answer.'), { code: 'ETIMEDOUT' })),
-    );
-  });
   let outcome: Updateable<AlertDeliveries>;
   try {
-    const result = await Promise.race([send(services, channel, claimed, abort.signal), givenUp]);
+    const result = await untilAborted(abort.signal, send(services, channel, claimed, abort.signal));
     outcome = { result, error: null };
   } catch (error) {
-    outcome = {
-      result: attempts < MAX_ATTEMPTS ? 'pending' : 'failed',
-      error: codeOf(error),
-      tryAt: later(clock(), Math.min(2 ** attempts * SECOND, LONGEST_WAIT_MS)),
-    };
-    log.warn({ channel: channel.name, deliveryId: id, code: outcome.error }, 'alert not delivered');
+    outcome = afterFailure(services, { id, attempts, channel: channel.name }, error);
   } finally {
     clearTimeout(patience);
   }
   // If the lease ran out and another server has claimed it since, the result is theirs to write.
-  await db
+  await services.db
     .updateTable('alertDeliveries')
     .set(outcome)
     .where((eb) => eb.and({ id, attempts }))

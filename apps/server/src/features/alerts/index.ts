@@ -2,6 +2,7 @@ import type { Feature } from '../../core/feature';
 import { startTimers } from '../../core/timers';
 import { channelsOf } from './channels';
 import { deliveryTimer } from './deliver';
+import { receiptTimers } from './receipts';
 import { reminderTimer } from './remind';
 import { routes } from './routes';
 
@@ -14,7 +15,11 @@ export const alerts: Feature = {
   routes,
   start: (services, senders) =>
     Promise.resolve(
-      startTimers(services, 2, [reminderTimer, ...channelsOf(senders).map(deliveryTimer)]),
+      startTimers(services, 2, [
+        reminderTimer,
+        ...channelsOf(senders).map(deliveryTimer),
+        ...receiptTimers(senders.push),
+      ]),
     ),
   erase: {
     alerts: ({ db, orgId }, { userId }) =>

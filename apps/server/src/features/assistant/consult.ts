@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { ApiError, ASSISTANT_TIMEOUT_MS } from '@safety/contract';
 import type { Logger } from 'pino';
-import { codeOf } from '../../ports/failures';
+import { codeOf, untilAborted } from '../../ports/failures';
 import type { AssistantRequest, FormAssistant } from '../../ports/form-assistant';
 
-/** The assistant's answer, unchecked. One that ignores the signal is left behind. */
+/** The assistant's answer, unchecked. */
 export async function consult(
   assistant: FormAssistant,
   request: AssistantRequest,
@@ -12,9 +11,7 @@ export async function consult(
 ): Promise<unknown> {
   const signal = AbortSignal.timeout(ASSISTANT_TIMEOUT_MS);
   try {
-    const answer = await Promise.race([assistant.suggest(request, signal), once(signal, 'abort')]);
-    signal.throwIfAborted();
-    return answer;
+    return await untilAborted(signal, assistant.suggest(request, signal));
   } catch (error) {
     log.warn({ code: signal.aborted ? 'ETIMEDOUT' : codeOf(error) }, 'the assistant failed');
     throw signal.aborted
