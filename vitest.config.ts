@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages/*/src,apps/*/src,dev}/**/*.test.ts'],
+    include: ['{packages/*/src,apps/*/src,integrations/src,dev}/**/*.test.ts'],
     globalSetup: 'testing/template-database.ts',
     // Each runs a server or two, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,

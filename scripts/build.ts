@@ -1,4 +1,4 @@
-// `npm run build`: the server, the course host and the web app, each into its own dist folder.
+// `npm run build`: the server, its integrations, the course host and the web app, each into its own dist folder.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -6,27 +6,37 @@ import { gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import serverPackage from '../apps/server/package.json';
+import integrationsPackage from '../integrations/package.json';
 import { buildCourseHost } from './course-host';
 import { CLIENT, runExpo } from './expo';
 import { copyVendorFiles } from './vendor-files';
 
 const WEB = join(CLIENT, 'dist');
 
-await build({
-  entryPoints: [
-    'apps/server/src/main.ts',
-    'apps/server/src/core/pdf/pdf-worker.ts',
-    'apps/server/src/features/imports/sheets/sheet-reader.ts',
-  ],
-  entryNames: '[name]',
-  outdir: 'apps/server/dist',
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  sourcemap: true,
-  external: Object.keys(serverPackage.dependencies).filter((name) => !name.startsWith('@safety/')),
-});
+function buildForNode(folder: string, dependencies: object, entries: string[]): Promise<unknown> {
+  return build({
+    entryPoints: entries.map((entry) => join(folder, 'src', entry)),
+    entryNames: '[name]',
+    outdir: join(folder, 'dist'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    sourcemap: true,
+    external: Object.keys(dependencies).filter((name) => !name.startsWith('@safety/')),
+  });
+}
+
+await buildForNode('apps/server', serverPackage.dependencies, [
+  'main.ts',
+  'core/pdf/pdf-worker.ts',
+  'features/imports/sheets/sheet-reader.ts',
+]);
+await buildForNode('integrations', integrationsPackage.dependencies, [
+  'expo-push.ts',
+  'twilio-sms.ts',
+  'openai-assistant.ts',
+]);
 
 await buildCourseHost();
 await copyVendorFiles();
