@@ -16,7 +16,7 @@ import {
 } from '../../ui';
 import { SUBMISSIONS } from './addresses';
 import { useSentForms, type SentSummary } from './data';
-import { SubmissionDetail } from './detail/submission-detail';
+import { SubmissionDetail, type PdfSlot } from './detail/submission-detail';
 import { NoteBadges } from './note-badges';
 import { DraftsToContinue, useSentRow } from './sections';
 import { StartFormButton } from './start-form';
@@ -44,7 +44,7 @@ function StateCell({ form }: { form: SentSummary }): ReactNode {
   );
 }
 
-export function SubmissionList(): ReactNode {
+export function SubmissionList({ pdf }: PdfSlot): ReactNode {
   const t = useStrings();
   const source = useSentForms();
   const rowOf = useSentRow();
@@ -76,7 +76,9 @@ export function SubmissionList(): ReactNode {
     <ListDetail
       list={list}
       detail={
-        selectedId && <SubmissionDetail key={selectedId} id={selectedId} parent={SUBMISSIONS} />
+        selectedId && (
+          <SubmissionDetail key={selectedId} id={selectedId} parent={SUBMISSIONS} pdf={pdf} />
+        )
       }
     />
   );

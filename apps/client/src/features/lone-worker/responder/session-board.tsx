@@ -80,10 +80,11 @@ function PersonFilter(field: Omit<InputProps<string | null>, 'label'>): ReactNod
 interface Props {
   /** A control that acts on what the filters show. */
   accessory: (filters: { status: Status; userId?: string }) => ReactNode;
+  pdf: (sessionId: string) => ReactNode;
 }
 
 /** The live board, and past sessions. A worker has only their own past ones. */
-export function SessionBoard({ accessory }: Props): ReactNode {
+export function SessionBoard({ accessory, pdf }: Props): ReactNode {
   const t = useStrings();
   const isWorker = useMe().role === 'worker';
   const { selectedId: id } = useSelection(PATH);
@@ -110,7 +111,7 @@ export function SessionBoard({ accessory }: Props): ReactNode {
     </Screen>
   );
   const detail = id && (
-    <Screen key={id} title={t('session')} parent={PATH}>
+    <Screen key={id} title={t('session')} parent={PATH} accessory={pdf(id)}>
       <SessionSummary id={id} linkToAlert />
       <SessionTimeline id={id} />
     </Screen>

@@ -18,13 +18,18 @@ import { NoteButtons } from './note-dialog';
 import { Notes } from './notes';
 import { SubmissionFacts } from './submission-facts';
 
-interface Props {
+export interface PdfSlot {
+  /** The button for the PDF of a form that the server has. */
+  pdf: (form: SentForm) => ReactNode;
+}
+
+interface Props extends PdfSlot {
   id: string;
   /** The list that it was opened from. */
   parent: string;
 }
 
-interface Found {
+interface Found extends PdfSlot {
   parent: string;
   form: SentForm;
   notes: Source<readonly SubmissionNote[]>;
@@ -35,6 +40,7 @@ function Detail({
   form,
   notes,
   template,
+  pdf,
 }: Found & { template: Source<FormTemplate> }): ReactNode {
   const { id, title, entry } = form;
   const fields = template.data?.fields;
@@ -42,7 +48,13 @@ function Detail({
   const hasActions =
     !entry && fields && failedChecks(compilePublished(fields), form.values).length > 0;
   return (
-    <Screen kind="form" title={title} parent={parent} actions={actions}>
+    <Screen
+      kind="form"
+      title={title}
+      parent={parent}
+      actions={actions}
+      accessory={!entry && pdf(form)}
+    >
       {entry && <Refusal entry={entry} fields={fields} />}
       <SubmissionFacts form={form} />
       {hasActions && <RelatedActions of={{ submissionId: id }} />}
@@ -78,20 +90,25 @@ function Awaited({ parent, ...source }: Partial<Source<unknown>> & { parent: str
   );
 }
 
-function Fetched({ id, parent }: Props): ReactNode {
+function Fetched({ id, parent, pdf }: Props): ReactNode {
   const form = useApiQuery(getSubmission, { params: { id } });
   const notes = useApiQuery(listSubmissionNotes, { params: { id } });
   if (!form.data) return <Awaited parent={parent} {...form} />;
   return (
-    <WithVersion parent={parent} form={form.data} notes={{ ...notes, data: notes.data?.items }} />
+    <WithVersion
+      parent={parent}
+      pdf={pdf}
+      form={form.data}
+      notes={{ ...notes, data: notes.data?.items }}
+    />
   );
 }
 
 /** A submitted form, with the labels of its own version. What the device lacks comes from the server. */
-export function SubmissionDetail({ id, parent }: Props): ReactNode {
+export function SubmissionDetail({ id, parent, pdf }: Props): ReactNode {
   const form = useSentForm(id);
   const notes = useOwnNotes(id);
-  if (form === null) return <Fetched id={id} parent={parent} />;
+  if (form === null) return <Fetched id={id} parent={parent} pdf={pdf} />;
   if (!form) return <Awaited parent={parent} />;
-  return <WithVersion parent={parent} form={form} notes={{ data: notes }} />;
+  return <WithVersion parent={parent} pdf={pdf} form={form} notes={{ data: notes }} />;
 }

@@ -23,7 +23,7 @@ import {
 } from '../../../ui';
 import { useSites } from '../../organization';
 import { useDirectory } from '../../people';
-import { SubmissionDetail } from '../detail/submission-detail';
+import { SubmissionDetail, type PdfSlot } from '../detail/submission-detail';
 import { SubmissionFilterBar } from './filters';
 import { useReviewStrings } from './strings';
 
@@ -63,12 +63,12 @@ function Results({ query, empty }: { query: SubmissionFilters; empty: ReactNode 
   );
 }
 
-interface Props {
+interface Props extends PdfSlot {
   /** A control that acts on what the filters show. */
   accessory: (filters: SubmissionFilters) => ReactNode;
 }
 
-export function ReviewScreen({ accessory }: Props): ReactNode {
+export function ReviewScreen({ accessory, pdf }: Props): ReactNode {
   const t = useReviewStrings();
   const filters = useAddressFilters(submissionFilters);
   const { selectedId } = useSelection(REVIEW);
@@ -98,7 +98,11 @@ export function ReviewScreen({ accessory }: Props): ReactNode {
           )}
         </Screen>
       }
-      detail={selectedId && <SubmissionDetail key={selectedId} id={selectedId} parent={REVIEW} />}
+      detail={
+        selectedId && (
+          <SubmissionDetail key={selectedId} id={selectedId} parent={REVIEW} pdf={pdf} />
+        )
+      }
     />
   );
 }

@@ -1,0 +1,113 @@
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import mime from 'mime';
+import type { Cell } from '../../../../core/cells';
+import type { Services } from '../../../../core/context';
+import { csvOf } from '../../../../core/csv';
+import type { Rendered } from '../../../../core/pdf/document';
+import { ERASED, type Dossier, type SourceFile } from '../dossier';
+import { counted } from '../layout';
+import type { Archive } from './archive';
+import { Paths } from './names';
+
+const HEADINGS = [
+  'File',
+  'Kind',
+  'Record',
+  'Person',
+  'Date',
+  'Reference',
+  'Bytes',
+  'SHA-256',
+  'Problem',
+];
+const ROWS_AT_ONCE = 500;
+
+export interface Printed {
+  dossier: Dossier;
+  sources: readonly SourceFile[];
+  /** Absent if it could not be made. */
+  pdf?: Rendered;
+}
+
+interface Digest {
+  size: number;
+  sha256: string;
+}
+
+type Outcome = Partial<Digest> & { problem?: string };
+
+async function digestOf(bytes: AsyncIterable<Buffer>): Promise<Digest> {
+  const hash = createHash('sha256');
+  let size = 0;
+  for await (const chunk of bytes) {
+    hash.update(chunk);
+    size += chunk.length;
+  }
+  return { size, sha256: hash.digest('hex') };
+}
+
+/** Puts records in an archive, and keeps the index of what went in and what could not. */
+export class Contents {
+  private readonly paths = new Paths();
+  private readonly rows: Cell[][] = [HEADINGS];
+  problems = 0;
+
+  constructor(
+    private readonly services: Pick<Services, 'files' | 'log'>,
+    private readonly archive: Archive,
+  ) {}
+
+  async add({ dossier, sources, pdf }: Printed): Promise<void> {
+    const { id, title, person, date } = dossier;
+    const list = (path: string, kind: string, { size, sha256, problem }: Outcome): void => {
+      this.rows.push([path, kind, title, person, { date }, id, size, sha256, problem]);
+      if (problem) this.problems++;
+    };
+    const base = this.paths.claim(dossier.path);
+    list(`${base}.pdf`, dossier.kind, await this.addPdf(`${base}.pdf`, pdf));
+    for (const source of sources) {
+      const extension = source.file ? `.${mime.getExtension(source.file.type) ?? 'bin'}` : '';
+      const path = this.paths.claim([source.name], base) + extension;
+      list(path, 'Source file', await this.addSource(path, source));
+    }
+  }
+
+  private async addPdf(path: string, pdf: Rendered | undefined): Promise<Outcome> {
+    if (!pdf) return { problem: 'Not in this pack. The PDF could not be made.' };
+    await this.archive.add(path, Readable.from(pdf.bytes));
+    const problem =
+      pdf.unreadable > 0
+        ? `It cannot show ${counted(pdf.unreadable, 'missing or damaged image')}.`
+        : undefined;
+    return { ...(await digestOf(Readable.from(pdf.bytes))), problem };
+  }
+
+  private async addSource(path: string, { file, withheld }: SourceFile): Promise<Outcome> {
+    const { files, log } = this.services;
+    if (withheld || !file) return { problem: `Not in this pack. ${withheld ?? ERASED}` };
+    // It is read through first, because a zip cannot take back a file that fails half-way.
+    const digest = await files
+      .read(file)
+      .then(digestOf)
+      .catch((err: unknown) => log.error({ err }, 'a stored file cannot be read'));
+    if (!digest) return { problem: 'Not in this pack. The server could not read the file.' };
+    await this.archive.add(path, await files.read(file));
+    return digest.sha256 === file.sha256
+      ? digest
+      : { ...digest, problem: 'Damaged: it differs from the file that was uploaded.' };
+  }
+
+  /** Answers the index's own SHA-256, which vouches for every other file. */
+  async addIndex(): Promise<string> {
+    const hash = createHash('sha256');
+    const batches = [];
+    while (this.rows.length > 0) batches.push(this.rows.splice(0, ROWS_AT_ONCE));
+    const hashed = csvOf(batches).stream.map((chunk: Buffer) => {
+      hash.update(chunk);
+      return chunk;
+    });
+    await this.archive.add('Index.csv', hashed);
+    return hash.digest('hex');
+  }
+}

@@ -1,0 +1,278 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { appendFile, rm } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import {
+  getAuditPackProgress,
+  getTrainingRecordPdf,
+  makeAuditPack,
+  MB,
+  PACK_LIMITS,
+  sizeAuditPack,
+} from '@safety/contract';
+import { openByHand, reportDone } from '@safety/testing/actions';
+import { saveCertificate } from '@safety/testing/certificates';
+import { ask, bytesOf, packOf, readPdf } from '@safety/testing/dossiers';
+import { makeImage, makePdf } from '@safety/testing/files';
+import { saveDocument, sign } from '@safety/testing/folders';
+import { field, publishTemplate, submit } from '@safety/testing/forms';
+import { loneSession } from '@safety/testing/lone-worker';
+import { saveSite } from '@safety/testing/people';
+import { refusal, test } from '@safety/testing/server-test';
+import { expect, onTestFinished, vi } from 'vitest';
+import { Paths } from './names';
+
+const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+const listed = ({ index }, kind, column = 'Reference') =>
+  index.filter(({ Kind }) => Kind === kind).map((row) => row[column]);
+const progressOf = (person, { id }) => person.call(getAuditPackProgress, { params: { id } });
+const on = (at) => ({ createdAt: at, submittedAt: at });
+
+/** Stores more submissions like this one. */
+const copy = (server, { id }, count) =>
+  server.sql(
+    `insert into submissions select copy.* from submissions s, generate_series(1, $2) n,
+     jsonb_populate_record(s, jsonb_build_object('id', md5(s.id::text || n)::uuid)) copy where s.id = $1`,
+    id,
+    count,
+  );
+
+async function talkWith(admin, leader, signer, changes) {
+  const template = await publishTemplate(admin, {
+    title: 'Toolbox talk',
+    fields: [field('crew', 'crew')],
+  });
+  const signature = await leader.upload(await makeImage('png'));
+  const crew = [
+    {
+      userId: signer.id,
+      name: signer.name,
+      signature,
+      collectedBy: leader.id,
+      signedAt: changes.createdAt,
+    },
+  ];
+  return submit(leader, template, { crew }, changes);
+}
+
+test('a pack holds each kind of record with its files, as counted, and the history vouches for its index', async ({
+  server,
+  org,
+}) => {
+  const { admin, supervisor, worker, team } = org;
+  const scan = await makePdf('Card');
+  await saveCertificate(worker, { name: 'H2S: Alive?', fileKey: await worker.upload(scan) });
+  await talkWith(admin, supervisor, worker, on('2024-05-01T18:00:00.000Z'));
+  await sign(worker, await saveDocument(admin));
+  await loneSession(server, worker).start();
+  await reportDone(worker, await openByHand(supervisor, worker), {
+    photoKey: await worker.upload(await makeImage()),
+  });
+  const body = { of: 'people', teamIds: [team.id] };
+
+  const pack = await packOf(server, supervisor, body);
+  const { files, index } = pack;
+  const today = index.at(-1).Date;
+  expect(
+    [...files.keys()].map((path) => path.replace(/(?<=(worker|actions)\/)\S+/, 'DAY')),
+  ).toEqual([
+    'Training records/Wren Worker.pdf',
+    'Training records/Wren Worker/2020-01-15 H2S- Alive-.pdf',
+    'Forms/Toolbox talk/2024-05-01 Sam Supervisor.pdf',
+    'Forms/Toolbox talk/2024-05-01 Sam Supervisor/Signature of Wren Worker.png',
+    'Procedures/Lockout/Revision 1 signatures.pdf',
+    'Procedures/Lockout/Revision 1 signatures/Lockout.pdf',
+    'Procedures/Lockout/Revision 1 signatures/Signature of Wren Worker.jpg',
+    'Lone worker/DAY Wren Worker.pdf',
+    'Corrective actions/DAY Repaint the walkway.pdf',
+    'Corrective actions/DAY Repaint the walkway/Reported done.jpg',
+    'About this pack.pdf',
+    'Index.csv',
+  ]);
+  expect(index.map((row) => [row.File, row['SHA-256'], row.Problem])).toEqual(
+    [...files].slice(0, -1).map(([path, bytes]) => [path, sha256(bytes), '']),
+  );
+  expect(index[1]['SHA-256']).toBe(sha256(scan));
+  const textOf = async (kind) => (await readPdf(files.get(listed(pack, kind, 'File')[0]))).text;
+  expect(await textOf('Corrective action')).toMatch(/Reported done By Wren Worker .*Painted/);
+  expect(await textOf('Signed procedure')).toContain('Wren Worker');
+  expect(await textOf('Audit pack')).toContain(
+    `TO ${today} Every file was read Whose records Team: North crew`,
+  );
+
+  expect(await supervisor.call(sizeAuditPack, { body })).toMatchObject({
+    records: 5,
+    files: 5,
+    over: null,
+  });
+  expect(await progressOf(supervisor, pack)).toEqual({
+    records: 5,
+    done: 5,
+    problems: 0,
+    finished: true,
+  });
+  expect(
+    await server.sql(
+      'select action, actor_id, data from history where record_id = $1 order by id',
+      pack.id,
+    ),
+  ).toMatchObject([
+    { action: 'started', actor_id: supervisor.id, data: { teamIds: [team.id], records: 5 } },
+    { action: 'finished', data: { indexSha256: sha256(files.get('Index.csv')) } },
+  ]);
+});
+
+test('a pack follows its period and site, and holds only what its maker may read', async ({
+  server,
+  org,
+}) => {
+  const { admin, supervisor, worker, colleague } = org;
+  const { id: siteId } = await saveSite(admin, { name: 'Quarry' });
+  // The evening of 31 May in Vancouver.
+  const outside = await talkWith(admin, colleague, worker, {
+    ...on('2024-06-01T06:59:00.000Z'),
+    siteId,
+  });
+  const within = await talkWith(admin, worker, supervisor, on('2024-06-01T07:00:00.000Z'));
+  await loneSession(server, worker).start();
+  const forms = async (person, body) =>
+    listed(await packOf(server, person, body), 'Submitted form');
+  const ofWorker = { of: 'people', userIds: [worker.id] };
+
+  expect(await forms(admin, ofWorker)).toEqual([outside.id, within.id]);
+  expect(await forms(supervisor, ofWorker)).toEqual([within.id]);
+  expect(await forms(admin, { of: 'all', from: '2024-06-01' })).toEqual([within.id]);
+  const may = await packOf(server, admin, { ...ofWorker, to: '2024-05-31' });
+  expect(may.index.map(({ Reference }) => Reference)).toEqual([
+    worker.id,
+    outside.id,
+    outside.id,
+    may.id,
+  ]);
+
+  const site = await packOf(server, admin, { of: 'site', siteId });
+  expect(listed(site, 'Submitted form')).toEqual([outside.id]);
+  expect(listed(site, 'Training record')).toEqual([colleague.id, worker.id]);
+
+  const own = await packOf(server, supervisor, { of: 'me' });
+  expect(own.index.map(({ Reference }) => Reference)).toEqual([supervisor.id, own.id]);
+  expect(listed(await packOf(server, worker, { of: 'all' }), 'Training record')).toEqual([
+    worker.id,
+  ]);
+  const prying = worker.call(sizeAuditPack, { body: { of: 'people', teamIds: [org.team.id] } });
+  expect((await refusal(prying)).fields).toHaveProperty('teamIds');
+});
+
+test('the index names each file that is lost, damaged or not for its maker', async ({
+  server,
+  org: { id: orgId, admin, worker },
+}) => {
+  const template = await publishTemplate(admin, {
+    fields: [field('lost', 'photo'), field('altered', 'photo')],
+  });
+  const values = {
+    lost: await worker.upload(await makeImage()),
+    altered: await worker.upload(await makeImage()),
+  };
+  await submit(worker, template, values);
+  await sign(worker, await saveDocument(admin));
+  await server.sql('update documents set archived = true where org_id = $1', orgId);
+  const pathOf = async (key) =>
+    server.services.files.pathOf({
+      orgId,
+      ...(await server.sql('select key, sha256 from files where key = $1', key))[0],
+    });
+  await rm(await pathOf(values.lost));
+  await appendFile(await pathOf(values.altered), 'x');
+
+  const pack = await packOf(server, worker, { of: 'me' });
+  const problems = pack.index.filter(({ Problem }) => Problem);
+  expect(problems.map(({ File, Problem }) => [pack.files.has(File), Problem])).toEqual([
+    [true, 'It cannot show 2 missing or damaged images.'],
+    [false, 'Not in this pack. The server could not read the file.'],
+    [true, 'Damaged: it differs from the file that was uploaded.'],
+    [false, expect.stringContaining('archived')],
+  ]);
+  expect((await readPdf(pack.files.get('About this pack.pdf'))).text).toContain(
+    '4 files missing or damaged',
+  );
+  expect(await progressOf(worker, pack)).toMatchObject({ problems: 4, finished: true });
+});
+
+test('a pack waits for its reader without a connection, lets other work by, and stops when they leave', async ({
+  server,
+  org: { admin, worker },
+}) => {
+  const attachments = [
+    await worker.upload(Buffer.concat([await makePdf('Plans'), randomBytes(16 * MB)])),
+  ];
+  await copy(server, await submit(worker, await publishTemplate(admin), {}, { attachments }), 100);
+  const leaving = new AbortController();
+  const start = (params, signal?) =>
+    ask(server, worker, makeAuditPack, { params, body: { of: 'me' } }, signal);
+  const packs = [{ id: randomUUID() }, { id: randomUUID() }];
+  const unread = await Promise.all(packs.map((pack) => start(pack, leaving.signal)));
+
+  await bytesOf(ask(server, worker, getTrainingRecordPdf, { params: { id: worker.id } }));
+  expect(await loneSession(server, worker).start()).toMatchObject({ state: 'active' });
+  const { pool } = server.services;
+  await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
+  expect((await start({ id: randomUUID() })).status).toBe(409);
+  expect(unread.map(({ status }) => status)).toEqual([200, 200]);
+
+  leaving.abort();
+  await vi.waitFor(() => packOf(server, worker, { of: 'me', to: '2000-01-01' }), 20_000);
+  for (const pack of packs) {
+    const { done, finished } = await progressOf(worker, pack);
+    expect(done).toBeLessThan(10);
+    expect(finished).toBe(false);
+  }
+});
+
+test('a pack that fails half-way breaks off, and is not recorded as finished', async ({
+  server,
+  org: { worker },
+}) => {
+  await saveCertificate(worker, { fileKey: await worker.upload(await makeImage()) });
+  const { files } = server.services;
+  const { read } = files;
+  const disk = new Readable({ read: () => undefined });
+  const spy = vi.spyOn(files, 'read').mockImplementationOnce(read).mockResolvedValueOnce(disk);
+  onTestFinished(() => spy.mockRestore());
+  const params = { id: randomUUID() };
+
+  const response = await ask(server, worker, makeAuditPack, { params, body: { of: 'me' } });
+  const arriving = refusal(response.arrayBuffer());
+  await expect.poll(() => disk.readableFlowing).toBe(true);
+  disk.destroy(new Error('The disk failed.'));
+  expect((await arriving).message).toBe('terminated');
+  expect(await progressOf(worker, params)).toMatchObject({ finished: false });
+});
+
+test('past the limit a pack is refused before anything is made', async ({
+  server,
+  org: { admin },
+}) => {
+  await copy(server, await submit(admin, await publishTemplate(admin)), PACK_LIMITS.records);
+  const input = { params: { id: randomUUID() }, body: { of: 'all' } };
+  expect(await admin.call(sizeAuditPack, input)).toMatchObject({ over: 'records' });
+  await expect(bytesOf(ask(server, admin, makeAuditPack, input))).rejects.toThrow(
+    'at most 25,000 records',
+  );
+  expect((await refusal(progressOf(admin, input.params))).status).toBe(404);
+});
+
+test('names are readable, safe on Windows, and never the same twice', () => {
+  const paths = new Paths();
+  const cases = [
+    ['Zoë Ørsted', 'Zoë Ørsted'],
+    ['zoe\u0308 ørsted. ', 'zoë ørsted (2)'],
+    ['Zoë Ørsted (2)', 'Zoë Ørsted (2) (2)'],
+    ['../..\\a:b*?"<>|', '-..-a-b------'],
+    ['nul.txt', '_nul.txt'],
+    ['..', 'Unnamed'],
+    ['a\nb\u202egpj.exe', 'a bgpj.exe'],
+    ['Unnamed.pdf', 'Unnamed pdf'],
+    [`x${'👷'.repeat(99)}`, `x${'👷'.repeat(23)}`],
+  ];
+  expect(cases.map(([name]) => [name, paths.claim([name])])).toEqual(cases);
+});
