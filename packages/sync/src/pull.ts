@@ -23,7 +23,7 @@ export function createPull(store: DeviceStore, call: Call): () => Promise<void> 
   // Kept between calls, so that a long pull goes on where a lost signal stopped it. Only a finished
   // pull's cursor is stored, since it is only then that the rows left unconfirmed are dropped.
   let nextPage: string | undefined;
-  let unconfirmed = new Map<string, RowKey>();
+  let unconfirmed = new Map<string, RowKey & { json: string }>();
 
   return async () => {
     for (;;) {
@@ -32,12 +32,14 @@ export function createPull(store: DeviceStore, call: Call): () => Promise<void> 
       const clockOffsetMs = Date.parse(page.serverTime) - Date.now();
       if (page.afresh) {
         const held = await store.scan(FEED);
-        unconfirmed = new Map(held.map(({ table, id }) => [nameOf({ table, id }), { table, id }]));
+        unconfirmed = new Map(held.map((row) => [nameOf(row), row]));
       }
 
       const changes = page.changes.map(({ feed, id, row }) => {
         const table = { table: FEED + feed };
-        return row ? putIfNewer(table, { ...row, id }) : remove(table, id);
+        // A restored database has earlier versions of its rows than the device, and they are the truth.
+        const outdated = unconfirmed.get(nameOf({ ...table, id }))?.json;
+        return row ? putIfNewer(table, { ...row, id }, outdated) : remove(table, id);
       });
       for (const change of changes) unconfirmed.delete(nameOf(change));
       if (page.more) {

@@ -64,10 +64,11 @@ export function parseJson(json: string): unknown {
 const versionOf = (row: unknown): number =>
   (row as { rowVersion?: number } | null)?.rowVersion ?? 0;
 
-/** Stores a row that the server sent, unless the device has the same or a later one. */
+/** Stores a row that the server sent, unless the device has the same, or a later one that is not `outdated`. */
 export function putIfNewer<Row extends Identified>(
   { table }: Collection<Row> | { table: string; schema?: undefined },
   row: NoInfer<Row>,
+  outdated?: string,
 ): Change {
   const json = JSON.stringify(row);
   return {
@@ -75,6 +76,7 @@ export function putIfNewer<Row extends Identified>(
     id: row.id,
     json,
     onlyIf: (stored) =>
-      !stored || (stored !== json && versionOf(row) >= versionOf(parseJson(stored))),
+      stored !== json &&
+      (!stored || stored === outdated || versionOf(row) >= versionOf(parseJson(stored))),
   };
 }
