@@ -3,6 +3,7 @@ export { foundOrganization } from './commands/create-org';
 export type { Services } from './core/context';
 export { createPool } from './core/database/connect';
 export { migrate } from './core/database/migrate';
+export { APP_LINK_PATHS } from './core/http/app-links';
 export { builtWebApp } from './core/http/web-app';
 export { createLog } from './core/log';
 export { parseSettings, readEnvironment, type Environment } from './core/settings';

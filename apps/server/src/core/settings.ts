@@ -9,6 +9,18 @@ const origin = z
   .refine((url) => new URL(url).pathname === '/')
   .transform((url) => new URL(url).origin);
 
+// A range of /0 would let anybody name their own address.
+const network = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith('/0'));
+
+const listOf = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((text) => text.split(',').map((part) => part.trim()))
+    .pipe(z.array(item))
+    .default([]);
+
 // Each description finishes the sentence "Set it to …".
 const schema = z.object({
   DATABASE_URL: z
@@ -40,6 +52,25 @@ const schema = z.object({
     .min(1)
     .default(6000)
     .describe('a whole number above 0'),
+  TRUSTED_PROXIES: listOf(network).describe(
+    "your proxies' addresses or ranges, separated by commas, such as 127.0.0.1,10.0.1.0/24",
+  ),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i)
+    .default('')
+    .describe("the phone app's identifier, such as com.example.safety"),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/)
+    .default('')
+    .describe("the ten capitals and digits of your Apple developer team's id"),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/),
+  ).describe("the signing certificates' fingerprints (AB:CD:…), separated by commas"),
 });
 
 export type Settings = Required<z.output<typeof schema>>;
@@ -52,12 +83,13 @@ export function readEnvironment(): Environment {
 }
 
 export function parseSettings(environment: Environment): Settings {
-  const { data, error } = schema.safeParse(environment);
-  if (error) {
-    const name = error.issues[0]?.path[0] as keyof Settings;
+  function refuse(name: keyof Settings): never {
     const fault = environment[name] === undefined ? 'missing' : 'not valid';
     throw new StartupError(`${name} is ${fault}: set it to ${schema.shape[name].description}.`);
   }
+  const { data, error } = schema.safeParse(environment);
+  if (error) refuse(error.issues[0]?.path[0] as keyof Settings);
+  if (!data.APP_ID && (data.APPLE_TEAM_ID || data.ANDROID_CERT_SHA256.length > 0)) refuse('APP_ID');
   return {
     ...data,
     PUBLIC_URL: data.PUBLIC_URL ?? `http://localhost:${data.PORT}`,

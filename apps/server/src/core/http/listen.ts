@@ -13,6 +13,7 @@ import { healthRoute } from '../health';
 import { StartupError } from '../program';
 import type { Settings } from '../settings';
 import type { Authenticate } from './admission';
+import { serveAppLinks } from './app-links';
 import { answerError } from './errors';
 import { apiPipeline } from './pipeline';
 
@@ -35,6 +36,7 @@ export function createApp(
     // An address may hold a secret. The pipeline writes one line for each request instead.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     // Silence, not length: a large upload over a weak signal may take as long as it needs.
     connectionTimeout: 2 * MINUTE,
     frameworkErrors: answerError,
@@ -81,6 +83,7 @@ export async function listen(
   const featureRoutes = services.features.flatMap((feature) => feature.routes ?? []);
   const routes = [healthRoute, changesRoute, ...fileRoutes, ...featureRoutes];
   await app.register(apiPipeline, { prefix: '/api', services, routes, authenticate });
+  serveAppLinks(app);
   if (webApp) {
     await app.register(async (web) => {
       // Some courses report only as they unload, and a frame may do only what the page around it may.
