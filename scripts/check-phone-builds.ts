@@ -1,10 +1,14 @@
 // Exports the iOS and Android bundles, which catches imports that only a browser accepts, and checks
-// that the builds ask for no permission beyond those listed here. It needs neither platform's SDK.
+// the permissions, links and backup rule that the configuration generates. It needs neither SDK.
 import { deepStrictEqual } from 'node:assert';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { APP_LINK_PATHS } from '@safety/server';
 import { runExpo } from './expo';
+
+const HOST = 'safety.example.com';
+const SETTINGS = { EXPO_PUBLIC_SERVER_URL: `https://${HOST}`, APP_ID: 'com.example.safety' };
 
 const ANDROID = [
   'ACCESS_COARSE_LOCATION',
@@ -23,17 +27,26 @@ const IOS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
+interface Tag {
+  $: Record<string, string>;
+}
+
+interface Manifest {
+  'uses-permission': Tag[];
+  application: [Tag & { activity: [{ 'intent-filter': (Partial<Tag> & { data?: Tag[] })[] }] }];
+}
+
 interface Introspected {
   _internal: {
     modResults: {
-      ios: { infoPlist: object };
-      android: { manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } } };
+      ios: { infoPlist: object; entitlements: Record<string, unknown> };
+      android: { manifest: { manifest: Manifest } };
     };
   };
 }
 
 const config = JSON.parse(
-  await runExpo(['config', '--type', 'introspect', '--json']),
+  await runExpo(['config', '--type', 'introspect', '--json'], SETTINGS),
 ) as Introspected;
 const { ios, android } = config._internal.modResults;
 deepStrictEqual(
@@ -49,12 +62,23 @@ deepStrictEqual(
   { android: ANDROID, ios: IOS },
 );
 
+const [application] = android.manifest.manifest.application;
+deepStrictEqual(application.$['android:allowBackup'], 'false');
+deepStrictEqual(ios.entitlements['com.apple.developer.associated-domains'], [`applinks:${HOST}`]);
+deepStrictEqual(
+  application.activity[0]['intent-filter']
+    .find(({ $ }) => $?.['android:autoVerify'])
+    ?.data?.map(({ $ }) => [$['android:host'], $['android:path'] ?? `${$['android:pathPrefix']}*`]),
+  APP_LINK_PATHS.map((path) => [HOST, path]),
+);
+
 const folder = await mkdtemp(join(tmpdir(), 'safety-bundles-'));
 try {
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await runExpo(['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', folder], {
-    EXPO_PUBLIC_SERVER_URL: 'https://safety.example.com',
-  });
+  await runExpo(
+    ['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', folder],
+    SETTINGS,
+  );
 } finally {
   await rm(folder, { recursive: true });
 }

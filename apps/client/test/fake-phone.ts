@@ -73,6 +73,11 @@ jest.mock('expo-file-system', () => {
   };
 });
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  mkdir: jest.fn(async () => undefined),
+}));
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -95,7 +100,7 @@ jest.mock('expo-notifications', () => {
   const listener = () => jest.fn(() => ({ remove: jest.fn() }));
   return {
     scheduled,
-    AndroidImportance: { MAX: 7 },
+    AndroidImportance: { DEFAULT: 5, MAX: 7 },
     AndroidAudioUsage: { ALARM: 4 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: jest.fn(),

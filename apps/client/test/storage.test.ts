@@ -1,5 +1,7 @@
+import { mkdir } from '@dr.pogodin/react-native-fs';
 import { NoConnection } from '@safety/contract';
 import { contents, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { openDisk } from '../src/platform/disk';
 import { lendFile, openShelf } from '../src/platform/shelf';
 
@@ -29,6 +31,16 @@ test('the disk writes all of a transaction or none, for each account apart', asy
   await disk.dropTable('other');
   expect(await disk.tables()).toEqual(['drafts']);
   expect(await (await openDisk('b')).read('drafts')).toEqual([]);
+});
+
+test('on iOS the store is kept out of backups, and opens even if that fails', async () => {
+  mkdir.mockClear().mockRejectedValueOnce(new Error('No space'));
+  await openDisk('a');
+  const marked = ['SQLite', 'files', 'courses'].map((name) => [
+    `/documents/${name}`,
+    { NSURLIsExcludedFromBackupKey: true },
+  ]);
+  expect(mkdir.mock.calls).toEqual(Platform.OS === 'ios' ? marked : []);
 });
 
 test("a picked file is copied out of the cache, into the account's own folder", async () => {

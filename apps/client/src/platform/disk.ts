@@ -1,7 +1,9 @@
 import type { Disk } from '@safety/sync';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { keepOutOfBackups } from './cloud-backup';
 
 export async function openDisk(userId: string): Promise<Disk> {
+  await keepOutOfBackups();
   const db = await openDatabaseAsync(`account-${userId}.db`);
   await db.execAsync(`
     pragma journal_mode = wal;

@@ -23,24 +23,31 @@ Notifications.setNotificationHandler({
 });
 
 /** Android offers neither permission nor a token until a channel exists. On iOS this does nothing. */
-function createChannel(): Promise<unknown> {
-  return Notifications.setNotificationChannelAsync(CHANNEL, {
+async function createChannels(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Alerts and check-in reminders',
     importance: Notifications.AndroidImportance.MAX,
     sound: SOUND,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
     vibrationPattern: [0, 500, 250, 500],
   });
+  // Apart, so that nobody silences the alarms to be rid of these.
+  await Notifications.setNotificationChannelAsync('notices', {
+    name: 'Other notices',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
 }
 
 export async function notificationPermission(): Promise<Permission> {
+  // Before Android 13 nobody is asked, so a responder's phone would otherwise have no channels.
+  await createChannels();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
   return canAskAgain ? 'unasked' : 'refused';
 }
 
 export async function askToNotify(): Promise<void> {
-  await createChannel();
+  await createChannels();
   await Notifications.requestPermissionsAsync();
 }
 
@@ -58,7 +65,7 @@ export function setReminders(reminders: readonly (Note & { inMs: number })[]): P
         await Notifications.cancelScheduledNotificationAsync(identifier);
       }
     }
-    if (reminders.length > 0) await createChannel();
+    if (reminders.length > 0) await createChannels();
     for (const [index, { inMs, ...note }] of reminders.entries()) {
       await Notifications.scheduleNotificationAsync({
         identifier: `${REMINDER}${index}`,
