@@ -9,7 +9,7 @@ const LAYERS = [
   ['actions', 'assistant'],
   ['submissions'],
   ['assignments'],
-  ['imports', 'reports', 'privacy', 'home'],
+  ['imports', 'reports', 'privacy', 'operations', 'home'],
 ];
 
 const FEATURES = '^(apps/[^/]+/src/features|packages/contract/src)/';

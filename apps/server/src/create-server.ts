@@ -15,6 +15,7 @@ import { documents } from './features/documents';
 import { folders } from './features/folders';
 import { imports } from './features/imports';
 import { loneWorker } from './features/lone-worker';
+import { operations } from './features/operations';
 import { organization } from './features/organization';
 import { people } from './features/people';
 import { privacy } from './features/privacy';
@@ -23,7 +24,6 @@ import { reports } from './features/reports';
 import { submissions } from './features/submissions';
 import { templates } from './features/templates';
 import { training } from './features/training';
-import type { Senders } from './ports/senders';
 
 export const features: readonly Feature[] = [
   organization,
@@ -45,13 +45,12 @@ export const features: readonly Feature[] = [
   imports,
   reports,
   privacy,
+  operations,
 ];
 
 export interface ServerOptions extends ServiceOptions {
   /** Answers every address outside `/api`. */
   webApp?: FastifyPluginAsync;
-  /** Without them, alerts go to the inbox and by e-mail. */
-  senders?: Senders;
 }
 
 export interface Server {
@@ -71,7 +70,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     stops.push(await listen(services, authenticate, options.webApp));
     stops.push(await startJobs(services));
     for (const { start } of features) {
-      if (start) stops.push(await start(services, options.senders ?? {}));
+      if (start) stops.push(await start(services, services.senders));
     }
   } catch (error) {
     await close();

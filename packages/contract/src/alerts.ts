@@ -52,7 +52,7 @@ export const getAlert = endpoint({
   response: alertSchema,
 });
 
-const deliverySchema = z.object({
+export const deliverySchema = z.object({
   id: z.int(),
   userId: id,
   name: z.string(),

@@ -18,6 +18,7 @@ export * from './documents';
 export * from './folders';
 export * from './imports';
 export * from './lone-worker';
+export * from './operations';
 export * from './organization';
 export * from './people';
 export * from './privacy';

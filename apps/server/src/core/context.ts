@@ -3,6 +3,7 @@ import type { Instant, Plan } from '@safety/domain';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { FormAssistant } from '../ports/form-assistant';
+import type { Senders } from '../ports/senders';
 import type { Database } from './database/connect';
 import type { Feature } from './feature';
 import type { FileStore } from './files/file-store';
@@ -25,6 +26,8 @@ export interface Services {
   features: readonly Feature[];
   /** Absent if none was handed in. */
   assistant?: FormAssistant;
+  /** Without any, alerts go to the inbox and by e-mail. */
+  senders: Senders;
 }
 
 export interface Caller extends Plan {

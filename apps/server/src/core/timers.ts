@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import type { Services } from './context';
 import { connect } from './database/connect';
 
-const STALLED_AFTER_MS = 30 * SECOND;
+export const STALLED_AFTER_MS = 30 * SECOND;
 
 export interface Timer {
   name: string;

@@ -58,10 +58,7 @@ export async function positionOf(
       sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('oldestOpen'),
       sql<string>`pg_snapshot_xmax(pg_current_snapshot())`.as('horizon'),
       'syncEpoch',
-      // Restoring a dump or a point in time changes at least one of these three.
-      sql<string>`(pg_control_system()).system_identifier::text`.as('cluster'),
-      sql<number>`(pg_control_checkpoint()).timeline_id`.as('timeline'),
-      sql<number>`tableoid`.as('table'),
+      sql<string>`database_identity()`.as('database'),
     ])
     .executeTakeFirstOrThrow();
   const epoch = sha256(JSON.stringify([identity, caller.id, caller.role, sources.map(shapeOf)]));

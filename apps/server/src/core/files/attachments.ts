@@ -44,6 +44,8 @@ export async function attachFiles(
     .where('orgId', '=', orgId)
     .where(isAnyOf('key', keys))
     .where((eb) => eb('uploaderId', '=', caller.id).or('key', 'in', alreadyAttached))
+    // Upkeep must not remove one between here and its link.
+    .forKeyShare()
     .execute();
   if (files.length < new Set(keys).size) {
     throw new ApiError(422, FILE_MISSING, 'A file that belongs to this has not been uploaded.');

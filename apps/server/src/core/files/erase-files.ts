@@ -15,6 +15,11 @@ export const removeBytesJob = job(
   },
 );
 
+/** No record has this row of `files`, and none has had it. */
+export const isLoose = sql<boolean>`not exists (
+  select from file_links l where (l.org_id, l.file_key) = (files.org_id, files.key)
+)`;
+
 /** Erases those of the chosen files that no record has. */
 export async function eraseLooseFiles(
   context: OrgContext,
@@ -24,14 +29,17 @@ export async function eraseLooseFiles(
     .deleteFrom('files')
     .where('orgId', '=', context.orgId)
     .where(chosen)
-    .where(
-      sql<boolean>`not exists (
-        select from file_links l where (l.org_id, l.file_key) = (files.org_id, files.key)
-      )`,
-    )
+    .where(isLoose)
     .returning(['orgId', 'key', 'sha256'])
     .execute();
-  if (erased.length > 0) await removeBytesJob.enqueue(context, { erased });
+  if (erased.length === 0) return;
+  const keys = erased.map(({ key }) => key);
+  await context.db
+    .deleteFrom('uploads')
+    .where('orgId', '=', context.orgId)
+    .where(isAnyOf('key', keys))
+    .execute();
+  await removeBytesJob.enqueue(context, { erased });
 }
 
 /**

@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { access, constants, mkdir, open, rename, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, opendir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { ApiError } from '@safety/contract';
+import type { Instant } from '@safety/domain';
 import { fileTypeFromFile } from 'file-type';
 import { tooLarge } from '../http/refusals';
 import type { Upload } from '../http/route';
@@ -30,6 +31,8 @@ export interface FileStore {
   /** For a reader that must jump about in the file. */
   pathOf(file: StoredFile): string;
   remove(file: StoredFile): Promise<void>;
+  /** Removes what a killed server left half written. */
+  removePartials(untouchedSince: Instant): Promise<void>;
 }
 
 async function receive(
@@ -70,7 +73,10 @@ async function flushFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-export async function openFileStore(root: string): Promise<FileStore> {
+export async function openFileStore(
+  root: string,
+  beforeNaming: (file: StoredFile) => Promise<void>,
+): Promise<FileStore> {
   const incoming = join(root, 'incoming');
   try {
     await mkdir(incoming, { recursive: true, mode: 0o700 });
@@ -91,6 +97,7 @@ export async function openFileStore(root: string): Promise<FileStore> {
         const type = (await fileTypeFromFile(partial))?.mime ?? 'application/octet-stream';
         const path = pathOf(file);
         if (await mkdir(dirname(path), { recursive: true })) await flushFolder(root);
+        await beforeNaming(file);
         await rename(partial, path);
         await flushFolder(dirname(path));
         return { ...file, type };
@@ -102,5 +109,15 @@ export async function openFileStore(root: string): Promise<FileStore> {
     read: async (file, range) => (await open(pathOf(file))).createReadStream(range),
     pathOf,
     remove: (file) => rm(pathOf(file), { force: true }),
+    async removePartials(untouchedSince) {
+      for await (const { name } of await opendir(incoming)) {
+        const path = join(incoming, name);
+        // It may have been finished since it was listed.
+        const found = await stat(path).catch(() => undefined);
+        if (found?.isFile() && found.mtimeMs < Date.parse(untouchedSince)) {
+          await rm(path, { force: true });
+        }
+      }
+    },
   };
 }

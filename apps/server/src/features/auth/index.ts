@@ -5,6 +5,7 @@ import { PERSONAL_TABLES, removeRows } from './accounts';
 import { noticeJob } from './events';
 import { invitationJob, resetJob } from './links';
 import { routes } from './routes';
+import { signInUpkeep } from './upkeep';
 
 export { sendInvitation } from './links';
 export { authenticate } from './authenticate';
@@ -13,7 +14,7 @@ export { take } from './throttles';
 
 export const auth: Feature = {
   routes,
-  jobs: [invitationJob, resetJob, noticeJob],
+  jobs: [invitationJob, resetJob, noticeJob, signInUpkeep],
   onPersonChanged: followPerson,
   erase: Object.fromEntries(
     PERSONAL_TABLES.map((table) => [

@@ -1,4 +1,4 @@
-import { ALERT_AFTER_MS, later, OVERDUE_AFTER_MS } from '@safety/domain';
+import { ALERT_AFTER_MS, later, OVERDUE_AFTER_MS, SECOND } from '@safety/domain';
 import { sql } from 'kysely';
 import { inTransaction, type OrgContext, type Services } from '../../core/context';
 import type { Timer } from '../../core/timers';
@@ -8,6 +8,8 @@ export const LONE_WORKER_ALERT = { name: 'lone_worker', urgent: true };
 
 /** So that after a long stop the first alerts go out while the rest are being raised. */
 const PER_TRANSACTION = 2500;
+/** Every server sweeps each second, and they need not all write that down. */
+const NOTE_EVERY_MS = 5 * SECOND;
 
 /**
  * Moves on the sessions whose time has come, everyone's or one person's, and answers how many.
@@ -53,4 +55,18 @@ export async function sweep(services: Services): Promise<void> {
   }
 }
 
-export const sweepTimer: Timer = { name: 'lone-worker sweep', vital: true, run: sweep };
+async function noteSweep({ db, clock }: Services): Promise<void> {
+  const at = clock();
+  const isFresh = sql`at between ${later(at, -NOTE_EVERY_MS)} and ${later(at, NOTE_EVERY_MS)}`;
+  await db
+    .updateTable('lastSweep')
+    .set({ at })
+    .where(sql<boolean>`(${isFresh}) is not true`)
+    .execute();
+}
+
+export const sweepTimer: Timer = {
+  name: 'lone-worker sweep',
+  vital: true,
+  run: (services) => sweep(services).then(() => noteSweep(services)),
+};

@@ -2,6 +2,7 @@ import { admins } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { onlyFor } from '../../../core/only-for';
 import { MfaPolicy } from '../../../features/auth/mfa-policy';
+import { useStatusLink } from '../../../features/operations/status-link';
 import { OrganizationScreen } from '../../../features/organization/organization-screen';
 import { useTeamsLink } from '../../../features/people/team-list';
 import { useRequestsLink } from '../../../features/privacy/request-state';
@@ -16,6 +17,7 @@ function Organization(): ReactNode {
     useCertificateTypesLink(),
     useRequirementsLink(),
     useRequestsLink(),
+    useStatusLink(),
   ];
   return (
     <OrganizationScreen links={links}>
