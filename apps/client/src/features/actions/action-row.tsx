@@ -12,7 +12,7 @@ import { actionHref } from './addresses';
 import type { ShownAction } from './data';
 import { useRowStrings } from './strings';
 
-export const LOOKS = {
+const LOOKS = {
   open: { icon: Wrench, tone: 'primary' },
   overdue: { icon: ClockAlert, tone: 'danger' },
   sentBack: { icon: Undo2, tone: 'warning' },
@@ -20,7 +20,7 @@ export const LOOKS = {
   closed: { icon: Lock, tone: 'muted' },
 } as const;
 
-export function statusOf(action: ShownAction, today: CalendarDate): keyof typeof LOOKS {
+function statusOf(action: ShownAction, today: CalendarDate): keyof typeof LOOKS {
   if (isActionOverdue(action, today)) return 'overdue';
   return action.state === 'open' && action.sentBackReason ? 'sentBack' : action.state;
 }

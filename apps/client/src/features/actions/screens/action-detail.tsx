@@ -1,55 +1,18 @@
-import { assetTitle, type Instant } from '@safety/domain';
+import { assetTitle } from '@safety/domain';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
-import { FileCard, useMe } from '../../../core';
-import {
-  Button,
-  Card,
-  Failed,
-  formatMoment,
-  Loading,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  Text,
-  type Source,
-} from '../../../ui';
+import { useMe } from '../../../core';
+import { Button, Failed, Loading, Notice, Row, Screen, type Source } from '../../../ui';
 import { useRegister } from '../../assets';
-import { useDirectory } from '../../people';
-import { assetOf } from '../action-row';
+import { ActionBadges, assetOf } from '../action-row';
 import { ACTIONS, completionHref, photoHref } from '../addresses';
 import { useAction, type ShownAction } from '../data';
 import { RefusedCompletion } from '../refused-completion';
 import { ActionFacts, Origins } from './action-facts';
+import { Statements } from './statements';
 import { useStrings } from './strings';
 import { AssignButton, VerdictButton } from './supervisor-buttons';
 import { Timeline } from './timeline';
-
-interface StatementProps {
-  title: string;
-  userId: string | null;
-  at: Instant | null;
-  note: string | null;
-  photoKey?: string | null;
-}
-
-function Statement({ title, userId, at, note, photoKey }: StatementProps): ReactNode {
-  const t = useStrings();
-  const name = useDirectory()?.get(userId)?.name ?? '';
-  if (!at) return null;
-  return (
-    <Section title={title}>
-      <Card>
-        {note ? <Text selectable>{note}</Text> : null}
-        <Text variant="small" color="muted">
-          {t('by', { name, time: formatMoment(at) })}
-        </Text>
-      </Card>
-      {photoKey ? <FileCard fileKey={photoKey} href={photoHref(photoKey)} /> : null}
-    </Section>
-  );
-}
 
 function StillStopped({ assetId }: { assetId: string }): ReactNode {
   const t = useStrings();
@@ -69,7 +32,10 @@ function Detail({ action }: { action: ShownAction }): ReactNode {
   const awaitsClosing = state === 'completed' && !entry;
   const buttons = isOpen
     ? (supervises || action.ownerId === me.id) && (
-        <Button grow variant="primary" label={t('complete')} href={completionHref(id)} />
+        <>
+          {supervises && <AssignButton action={action} />}
+          <Button grow variant="primary" label={t('complete')} href={completionHref(id)} />
+        </>
       )
     : awaitsClosing &&
       supervises && (
@@ -80,6 +46,9 @@ function Detail({ action }: { action: ShownAction }): ReactNode {
       );
   return (
     <Screen title={action.title} subtitle={assetOf(action)} parent={ACTIONS} actions={buttons}>
+      <Row gap="sm" wrap>
+        <ActionBadges action={action} />
+      </Row>
       <RefusedCompletion entry={entry} />
       {entry && !entry.failure && <Notice tone="primary" message={t('unsent')} />}
       {awaitsClosing && !supervises && <Notice tone="primary" message={t('awaitsClosing')} />}
@@ -87,34 +56,14 @@ function Detail({ action }: { action: ShownAction }): ReactNode {
         <Notice tone="warning" title={t('sentBack')} message={sentBackReason} />
       )}
       {state !== 'open' && assetId !== null && <StillStopped assetId={assetId} />}
+      <Statements action={action} />
       <ActionFacts action={action} />
+      <Origins action={action} />
       {isOpen && supervises && (
-        <Row gap="sm" wrap>
-          <AssignButton action={action} />
+        <Row>
           <VerdictButton action={action} verdict="closeUndone" />
         </Row>
       )}
-      <Statement
-        title={t('found')}
-        userId={action.openedBy}
-        at={action.openedAt}
-        note={action.note}
-        photoKey={action.photoKey}
-      />
-      <Origins action={action} />
-      <Statement
-        title={t('done')}
-        userId={action.completedBy}
-        at={action.completedAt}
-        note={action.completionNote}
-        photoKey={action.completionPhotoKey}
-      />
-      <Statement
-        title={t('closing')}
-        userId={action.closedBy}
-        at={action.closedAt}
-        note={action.closingNote}
-      />
       <Timeline id={id} />
     </Screen>
   );

@@ -2,17 +2,16 @@ import { assetHref } from '@safety/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Forklift from 'lucide-react-native/icons/forklift';
 import type { ReactNode } from 'react';
-import { useMe, useToday } from '../../../core';
+import { useMe } from '../../../core';
 import { Button, Card, Facts, formatDate, Row } from '../../../ui';
 import { useSites } from '../../organization';
 import { useDirectory, useMembers } from '../../people';
-import { ActionBadges, assetOf, LOOKS, statusOf } from '../action-row';
+import { assetOf } from '../action-row';
 import type { ShownAction } from '../data';
 import { useStrings } from './strings';
 
 export function ActionFacts({ action }: { action: ShownAction }): ReactNode {
   const t = useStrings();
-  const today = useToday();
   const people = useDirectory();
   const { ownerId, supervisorId } = action;
   const site = useSites()?.get(action.siteId);
@@ -25,10 +24,7 @@ export function ActionFacts({ action }: { action: ShownAction }): ReactNode {
     { label: t('form'), value: action.formTitle },
   ];
   return (
-    <Card tone={LOOKS[statusOf(action, today)].tone}>
-      <Row gap="sm" wrap>
-        <ActionBadges action={action} />
-      </Row>
+    <Card>
       <Facts facts={facts.filter(({ value }) => value)} />
     </Card>
   );

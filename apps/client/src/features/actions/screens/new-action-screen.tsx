@@ -41,7 +41,7 @@ export function NewActionScreen(): ReactNode {
       title={t('new')}
       parent={ACTIONS}
       notice={form.notice}
-      actions={<Button grow variant="primary" label={t('openIt')} onPress={form.submit} />}
+      actions={<Button grow variant="primary" label={t('create')} onPress={form.submit} />}
     >
       {offline && <Notice tone="warning" message={t('needsConnection')} />}
       <TextField label={t('whatToDo')} mark="required" {...form.field('title')} />

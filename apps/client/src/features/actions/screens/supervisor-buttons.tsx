@@ -28,7 +28,7 @@ function AssignDialog({ action: { id, ownerId, dueOn }, close }: DialogProps): R
     },
   });
   return (
-    <FormDialog title={t('assign')} form={form} close={close}>
+    <FormDialog title={t('assignTitle')} form={form} close={close}>
       <Select
         label={t('owner')}
         hint={t('ownerHint')}
@@ -50,7 +50,7 @@ export function AssignButton({ action }: { action: Action }): ReactNode {
 
 const VERDICTS = {
   close: { endpoint: closeAction, variant: 'primary', mark: undefined },
-  closeUndone: { endpoint: closeAction, variant: 'quiet', mark: 'required' },
+  closeUndone: { endpoint: closeAction, variant: 'secondary', mark: 'required' },
   sendBack: { endpoint: sendActionBack, variant: 'secondary', mark: 'required' },
 } as const;
 
