@@ -25,7 +25,7 @@ import {
 } from '../../ui';
 import { SideBySide } from '../../ui/side-by-side';
 import { useDirectory } from '../people';
-import { AssetDetail } from './asset-detail';
+import { AssetDetail, type AssetSlots } from './asset-detail';
 import { AssetBadges, useAssetRow } from './asset-status';
 import { LabelsButton } from './labels-button';
 import { listingOf } from './listing';
@@ -33,7 +33,7 @@ import type { Register } from './register';
 import { useStrings } from './strings';
 import { ASSETS, WithRegister } from './with-asset';
 
-interface Props {
+interface Props extends AssetSlots {
   /** A control that acts on what the filters show. */
   accessory: (filters: { show: AssetView; search: string }) => ReactNode;
 }
@@ -100,7 +100,7 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
   );
 });
 
-function Assets({ register, accessory }: Props & { register: Register }): ReactNode {
+function Assets({ register, accessory, ...slots }: Props & { register: Register }): ReactNode {
   const t = useStrings();
   const mayAdd = useMe().role !== 'worker';
   const { selectedId, linkTo } = useSelection(ASSETS);
@@ -142,7 +142,7 @@ function Assets({ register, accessory }: Props & { register: Register }): ReactN
     </Screen>
   );
   const detail = selectedId && (
-    <AssetDetail key={selectedId} id={selectedId} register={register} linkTo={linkTo} />
+    <AssetDetail key={selectedId} id={selectedId} register={register} linkTo={linkTo} {...slots} />
   );
   return <ListDetail list={list} detail={detail} />;
 }
