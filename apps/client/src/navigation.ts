@@ -62,7 +62,7 @@ export function useDestinations(): Destination[] {
   const { role } = useMe();
   const forEveryone: Destination[] = [
     { href: '/', label: t('home'), icon: House },
-    { href: '/folders', label: t('folders'), icon: Folder },
+    { href: '/folders', also: '/templates', label: t('folders'), icon: Folder },
     { href: '/submissions', label: t('submissions'), icon: ClipboardList },
     {
       href: '/certificates',

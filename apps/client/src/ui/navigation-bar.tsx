@@ -20,6 +20,8 @@ export interface Destination {
   icon: Glyph;
   /** The heading that it is listed under. */
   group?: string;
+  /** Another address whose screens belong to it. */
+  also?: string;
 }
 
 const TABS = 4;
@@ -59,9 +61,7 @@ const useStyles = makeStyles(({ colors, layout }) => ({
         paddingRight: 4,
       } as const,
       desk: {
-        flexGrow: 1,
-        minHeight: hasMouse ? 27 : 44,
-        maxHeight: hasMouse ? 44 : undefined,
+        ...(hasMouse ? { flexGrow: 1, minHeight: 27, maxHeight: 44 } : { minHeight: 44 }),
         flexDirection: 'row',
         gap: space.md,
         paddingHorizontal: space.lg,
@@ -117,8 +117,8 @@ function Item({ destination, current }: { destination: Destination; current: boo
 
 const leadsTo =
   (pathname: string) =>
-  ({ href }: Destination): boolean =>
-    pathname === href || pathname.startsWith(`${href}/`);
+  ({ href, also = href }: Destination): boolean =>
+    [href, also].some((root) => pathname === root || pathname.startsWith(`${root}/`));
 
 function inGroups(all: readonly Destination[]): [string | undefined, Destination[]][] {
   const headings = [...new Set(all.map(({ group }) => group))];
