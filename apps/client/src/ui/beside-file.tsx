@@ -8,9 +8,9 @@ interface Props {
   details: ReactNode;
   /** A viewer, which fills its frame. */
   file: ReactNode;
-  noFile: ReactNode;
+  noFile?: ReactNode;
   /** What comes after both. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Details to compare with a file: beside it at a desk, and right above it elsewhere. */

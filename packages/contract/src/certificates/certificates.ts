@@ -74,7 +74,7 @@ export const putCertificate = endpoint({
   method: 'PUT',
   path: '/certificates/:id',
   summary:
-    'Create, change or delete a certificate. The latest updatedAt wins. A supervisor or admin who writes one for someone else verifies it',
+    'Create, change or delete a certificate. The latest updatedAt wins. One that a supervisor or admin creates for someone else is verified; their change is only with verifies',
   access: everyone,
   params: idParams,
   body: detailsSchema.safeExtend({
@@ -82,6 +82,8 @@ export const putCertificate = endpoint({
     deleted: z.boolean().default(false),
     /** Whose a new one is. The caller's, if left out. */
     userId: id.optional(),
+    /** Vouches for a change to someone else's, by naming the revision that it was made from. */
+    verifies: z.int().optional(),
   }),
   response: certificateSchema,
 });

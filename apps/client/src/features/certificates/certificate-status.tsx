@@ -32,14 +32,16 @@ export function verdictOf({ verifiedAt, rejectedAt }: Standing): keyof typeof VE
   return rejectedAt ? 'rejected' : 'selfReported';
 }
 
-/** The colour of its stripe. */
+/** The colour of its stripe, which is green only once someone has checked it. */
 export function certificateTone({
   status,
+  verifiedAt,
   rejectedAt,
   supersededBy,
 }: Standing): RowContent['tone'] {
   if (supersededBy) return 'muted';
-  return rejectedAt ? 'danger' : STATUS_LOOKS[status].tone;
+  if (rejectedAt) return 'danger';
+  return status === 'valid' && !verifiedAt ? 'muted' : STATUS_LOOKS[status].tone;
 }
 
 /** Its status by date, whether anyone has checked it, and whether the server has it. */

@@ -63,10 +63,13 @@ export function useCertificates(holderId?: string): ShownCertificate[] | undefin
     for (const row of stored) if (isWanted(row.userId)) held.set(row.id, row);
     for (const entry of entries) {
       const { id } = entry.input.params;
-      const { userId = myId, ...body } = entry.input.body;
+      const { userId = myId, verifies, ...body } = entry.input.body;
       if (!isWanted(userId)) continue;
       const typeId = typeFinder(types)(body.name)?.id ?? null;
-      held.set(id, { ...BLANK, entry, ...held.get(id), ...UNCHECKED, ...body, id, userId, typeId });
+      const under = { ...BLANK, entry, ...held.get(id) };
+      // The change hides any later revision, so a further one must not claim to have seen it.
+      const revision = verifies ?? under.revision;
+      held.set(id, { ...under, ...UNCHECKED, ...body, id, userId, typeId, revision });
     }
     // A renewal that is being changed or deleted is no longer verified, so it supersedes nothing.
     const isBack = ({ supersededBy }: Held): boolean => {

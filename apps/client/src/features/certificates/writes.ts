@@ -16,6 +16,8 @@ export function useCertificateWrite(userId: string, existing?: ShownCertificate)
   const me = useMe();
   const members = useMembers();
   const [newId] = useState(() => uuid());
+  // A form goes on showing what it was opened with, whatever a pull brings.
+  const [verifies] = useState(userId === me.id ? undefined : existing?.revision);
 
   return async (
     { name, issuer, issuedOn, expiresOn, fileKey },
@@ -24,7 +26,7 @@ export function useCertificateWrite(userId: string, existing?: ShownCertificate)
     const updatedAt = editTime(sync.now(), existing?.updatedAt);
     const input = {
       params: { id: existing?.id ?? newId },
-      body: { name, issuer, issuedOn, expiresOn, fileKey, updatedAt, deleted, userId },
+      body: { name, issuer, issuedOn, expiresOn, fileKey, updatedAt, deleted, userId, verifies },
     };
     if (userId === me.id || members?.get(userId) || existing?.entry) {
       return sync.enqueue(saveCertificate, input);

@@ -8,7 +8,7 @@ import { dateIn, typeFinder } from '@safety/domain';
 import type { CallerContext } from '../../core/context';
 import { attachFiles } from '../../core/files/attachments';
 import { judgeWrite } from '../../core/history';
-import { forbidden, invalid } from '../../core/http/refusals';
+import { conflict, forbidden, invalid } from '../../core/http/refusals';
 import { isReadable } from '../people';
 import { certificateFiles } from './queries';
 import { settleRenewals } from './renewals';
@@ -37,7 +37,7 @@ async function checkMayWriteFor({ db, orgId, caller }: CallerContext, id: string
 export async function saveCertificate(
   context: CallerContext,
   id: string,
-  { userId: named, ...write }: CertificateWrite,
+  { userId: named, verifies, ...write }: CertificateWrite,
 ): Promise<Certificate> {
   const { db, orgId, caller, now } = context;
   const stored = db
@@ -57,6 +57,14 @@ export async function saveCertificate(
   const updatedAt = await judgeWrite(context, { ...subject, write, current });
   if (!updatedAt) return stored.executeTakeFirstOrThrow();
 
+  const vouches = userId !== caller.id && !write.deleted && (!current || verifies !== undefined);
+  // Of two queued changes, the second cannot name the revision that the first made and verified.
+  if (vouches && current && current.revision !== verifies && current.verifiedBy !== caller.id) {
+    throw conflict(
+      'This certificate was changed or rejected after you opened it. Discard your change, and check it again.',
+    );
+  }
+
   await lockHolder(context, userId);
   const today = dateIn(caller.timeZone, now);
   const isRevised = CONTENT.some((key) => write[key] !== current?.[key]);
@@ -73,10 +81,7 @@ export async function saveCertificate(
     .onConflict((row) => row.columns(['orgId', 'id']).doUpdateSet(values))
     .returningAll()
     .executeTakeFirstOrThrow();
-  // A write carries the whole content, so whoever makes it for someone else has seen all of it.
-  if (userId !== caller.id && !saved.deleted && !saved.verifiedAt) {
-    await recordVerdict(context, saved);
-  }
+  if (vouches && !saved.verifiedAt) await recordVerdict(context, saved);
   await settleRenewals(context, [saved, current ?? saved], today);
   return stored.executeTakeFirstOrThrow();
 }

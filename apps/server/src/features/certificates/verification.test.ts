@@ -106,6 +106,39 @@ describe('verdicts', () => {
     await edit(supervisor, entered, { deleted: true });
     expect(await edit(worker, entered)).toMatchObject({ deleted: false, verifiedAt: null });
   });
+
+  test('an edit verifies only if it says so, and is safe to repeat or follow up', async ({
+    org: { admin, supervisor, worker },
+  }) => {
+    const seen = await edit(supervisor, await saveCertificate(worker), { issuer: 'Plain' });
+    expect(seen.verifiedAt).toBeNull();
+    const verifies = seen.revision;
+    expect((await edit(worker, seen, { verifies })).verifiedAt).toBeNull();
+
+    await edit(supervisor, seen, { verifies, issuer: 'First' });
+    const second = { verifies, issuer: 'Second', updatedAt: new Date().toISOString() };
+    const saved = await edit(supervisor, seen, second);
+    expect(saved).toMatchObject({ issuer: 'Second', verifiedBy: supervisor.id });
+    await reject(admin, saved);
+    expect(await edit(supervisor, seen, second)).toMatchObject({ rejectedBy: admin.id });
+  });
+
+  test('an edit cannot verify over a rejection, change or deletion that it did not see', async ({
+    org,
+  }) => {
+    const { admin, supervisor, worker } = org;
+    for (const meanwhile of [
+      (seen) => reject(admin, seen),
+      (seen) => edit(worker, seen, { expiresOn: '2021-01-01' }),
+      (seen) => edit(admin, seen, { deleted: true }),
+    ]) {
+      const seen = await verify(supervisor, await saveCertificate(worker));
+      const stands = await meanwhile(seen);
+      const late = edit(supervisor, seen, { issuer: 'Late', verifies: seen.revision });
+      expect((await refusal(late)).status).toBe(409);
+      expect(await read(org, seen)).toEqual(stands);
+    }
+  });
 });
 
 describe('renewals', () => {

@@ -1,7 +1,7 @@
 import { calendarDate, certificateDetailsSchema, VIEWABLE_TYPES } from '@safety/contract';
 import { addMonths, typeFinder, type CalendarDate } from '@safety/domain';
 import { useState, type ReactNode } from 'react';
-import { FileField, useForm, useMe } from '../../../core';
+import { FileField, FileViewer, useForm, useMe } from '../../../core';
 import {
   Button,
   Column,
@@ -12,6 +12,7 @@ import {
   useLeave,
   useUnsavedGuard,
 } from '../../../ui';
+import { BesideFile } from '../../../ui/beside-file';
 import { useDirectory } from '../../people';
 import { useCertificateTypes, type ShownCertificate } from '../data';
 import { useStrings as useSharedStrings } from '../strings';
@@ -49,10 +50,14 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
     save: (details) => write(details).then(onSaved).then(leave),
   });
   useUnsavedGuard(form.unsaved);
+  const { name, issuedOn, expiresOn, fileKey } = form.values;
+
+  const [checksFile] = useState(!isMine && fileKey !== null);
+  const [shown, setShown] = useState(false);
+  const fileUnseen = checksFile && fileKey !== null && !shown;
 
   // An expiry that someone has typed, cleared or saved is never replaced by a suggestion.
   const [expiryIsTheirs, setExpiryIsTheirs] = useState(existing !== undefined);
-  const { name, issuedOn, expiresOn } = form.values;
   const type = typeOf(name);
 
   function suggestExpiry(forName: string, from: CalendarDate | null): void {
@@ -67,22 +72,8 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
     suggestExpiry(value, issuedOn);
   }
 
-  return (
-    <Screen
-      kind="form"
-      title={title}
-      subtitle={isMine ? undefined : holder?.name}
-      parent={parent}
-      notice={form.notice}
-      actions={
-        <Button
-          grow
-          variant="primary"
-          label={t(isMine ? 'save' : 'saveAndVerify')}
-          onPress={form.submit}
-        />
-      }
-    >
+  const fields = (
+    <>
       {existing?.rejectionReason ? (
         <Notice tone="danger" title={shared('rejectedTitle')} message={existing.rejectionReason} />
       ) : null}
@@ -128,6 +119,33 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
         types={VIEWABLE_TYPES}
         {...form.field('fileKey')}
       />
+    </>
+  );
+  return (
+    <Screen
+      kind={checksFile ? 'wide' : 'form'}
+      title={title}
+      subtitle={isMine ? undefined : holder?.name}
+      parent={parent}
+      notice={fileUnseen ? <Notice tone="muted" message={t('fileUnseen')} /> : form.notice}
+      actions={
+        <Button
+          grow
+          variant="primary"
+          label={t(isMine ? 'save' : 'saveAndVerify')}
+          disabled={fileUnseen}
+          onPress={form.submit}
+        />
+      }
+    >
+      {checksFile ? (
+        <BesideFile
+          details={fields}
+          file={fileKey && <FileViewer fileKey={fileKey} label={t('file')} onShown={setShown} />}
+        />
+      ) : (
+        fields
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ export const useStrings = defineStrings('certificate-editor', {
     save: 'Save',
     saveAndVerify: 'Save and verify',
     vouching: 'Saving records you as its verifier, so check the details against the certificate.',
+    fileUnseen: 'You can save once its file is shown, since saving verifies that too.',
     losesVerification: 'If you change anything, it is self-reported until it is verified again.',
     chooseType: 'Choose a type',
     countsAs: 'Counts as “{{name}}”.',

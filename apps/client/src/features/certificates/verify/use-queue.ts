@@ -1,9 +1,9 @@
 import { listCertificatesToVerify } from '@safety/contract';
 import { useEffect, useState } from 'react';
-import { useApiList, useRows, useToday } from '../../../core';
+import { useApiList, useEntries, useRows, useToday } from '../../../core';
 import type { ListSource } from '../../../ui';
 import { withStatus, type ShownCertificate } from '../data';
-import { certificates } from '../offline';
+import { certificates, saveCertificate } from '../offline';
 
 interface Queue {
   source: ListSource<ShownCertificate>;
@@ -15,7 +15,10 @@ interface Queue {
 export function useQueue(): Queue {
   const today = useToday();
   const source = useApiList(listCertificatesToVerify, { query: {} });
-  const data = source.data?.map((row) => withStatus(row, today));
+  const corrections = useEntries(saveCertificate).filter(({ failure }) => !failure);
+  const data = source.data
+    ?.filter(({ id }) => !corrections.some(({ input }) => input.params.id === id))
+    .map((row) => withStatus(row, today));
 
   // A correction that went through the outbox has changed the queue too.
   const stored = useRows(certificates);
