@@ -35,6 +35,7 @@ export function HomeScreen(): ReactNode {
             <FailedSubmissions />
             <AssetNotices />
             <MyReadiness />
+            <Reminders />
             <AssignedForms />
             <MyActions />
             <DraftsToContinue />
@@ -45,7 +46,6 @@ export function HomeScreen(): ReactNode {
         }
         second={
           <>
-            <Reminders />
             <FormsToFillIn />
             <WorkAloneLink />
             <Section title={t('sync')}>

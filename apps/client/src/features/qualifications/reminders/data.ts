@@ -1,6 +1,5 @@
 import type { Reminder } from '@safety/contract';
-import { certificateStatus } from '@safety/domain';
-import { useEntries, useMe, useRows, useToday } from '../../../core';
+import { useEntries, useMe, useRows } from '../../../core';
 import { useCertificates } from '../../certificates';
 import { useTrainingOf } from '../../training';
 import { dismissal, reminders } from './offline';
@@ -10,13 +9,9 @@ interface Subject {
   href: string;
 }
 
-/**
- * The reminders that are still true. Left out is what Home lists anyway: whatever is expiring,
- * expired or rejected, and a course that is being taken again.
- */
+/** The reminders that are still true: their record has not been renewed, changed or rejected. */
 export function useReminders(): (Reminder & Subject)[] {
   const me = useMe();
-  const today = useToday();
   const stored = useRows(reminders) ?? [];
   const dismissals = useEntries(dismissal);
   const certificates = useCertificates(me.id);
@@ -29,16 +24,14 @@ export function useReminders(): (Reminder & Subject)[] {
       return { title: held.name, href: `/certificates?id=${recordId}` };
     }
     const taken = training?.find(({ id }) => id === recordId);
-    if (taken?.pass?.goodThrough !== expiresOn || !taken.asked || taken.outcome === 'open') {
-      return undefined;
-    }
+    if (taken?.pass?.goodThrough !== expiresOn || !taken.asked) return undefined;
     return { title: taken.course.title, href: `/training?id=${recordId}` };
   }
 
   const isDismissed = ({ id, dueOn }: Reminder): boolean =>
     dismissals.some(({ input }) => input.params.id === id && input.body.dueOn === dueOn);
   return stored
-    .filter((one) => certificateStatus(one.expiresOn, today) === 'valid' && !isDismissed(one))
+    .filter((one) => !isDismissed(one))
     .sort((a, b) => a.expiresOn.localeCompare(b.expiresOn))
     .flatMap((reminder) => {
       const subject = subjectOf(reminder);

@@ -1,8 +1,8 @@
-import { daysBetween } from '@safety/domain';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useSync, useToday } from '../../../core';
-import { formatDate, IconButton, List, Section } from '../../../ui';
+import { IconButton, List, Section } from '../../../ui';
+import { useExpiryText } from '../../certificates';
 import { useReminders } from './data';
 import { dismissal } from './offline';
 import { useStrings } from './strings';
@@ -11,6 +11,7 @@ export function Reminders(): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const today = useToday();
+  const expiryText = useExpiryText();
   const data = useReminders();
   if (data.length === 0) return null;
   return (
@@ -22,7 +23,8 @@ export function Reminders(): ReactNode {
           title,
           href,
           subtitle: t(kind),
-          stamp: t('expiry', { date: formatDate(expiresOn), days: daysBetween(today, expiresOn) }),
+          stamp: expiryText({ expiresOn, status: expiresOn < today ? 'expired' : 'expiring' }),
+          tone: expiresOn < today ? 'danger' : 'warning',
           accessory: (
             <IconButton
               label={t('dismiss', { title })}

@@ -3,9 +3,8 @@ import { defineStrings } from '../../../ui';
 export const useStrings = defineStrings('reminders', {
   en: {
     title: 'Reminders',
-    certificate: 'Book its renewal in good time.',
-    course: 'Take the course again before your pass lapses.',
-    expiry: '{{date}} · {{days}} days left',
+    certificate: 'Renew it, and add the new certificate.',
+    course: 'Take the course again to renew your pass.',
     dismiss: 'Dismiss the reminder about {{title}}',
   },
 });
