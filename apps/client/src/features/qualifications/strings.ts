@@ -15,7 +15,7 @@ export const useStrings = defineStrings('qualifications', {
     asOf: 'From records of {{time}}',
     setRequirements: 'Set requirements',
     unconfirmed: 'A change on this device counts only once the server has confirmed it.',
-    unsent: 'What you have done is on this device, and not yet on the server.',
+    unsent: 'Saved on this device. It cannot count until it has synced.',
     outOfUse: 'It is no longer in use, but is still required. An admin can change that.',
 
     certificate: 'Required certificate',
