@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import {
   acceptInvitation,
+  approveDeletion,
   getQr,
   listScans,
   logUncheckedScan,
-  putSite,
   qrClaimsOf,
-  updateUser,
+  requestDeletion,
   verifyMfa,
   verifyQr,
 } from '@safety/contract';
 import { DAY, HOUR, later, SECOND } from '@safety/domain';
 import { saveCertificate, saveType, verify } from '@safety/testing/certificates';
+import { change, saveSite } from '@safety/testing/people';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -25,9 +26,7 @@ const UNRECOGNISED = {
 const codeOf = async (person) => (await person.call(getQr, {})).code;
 const scan = (scanner, code, siteId?) => scanner.call(verifyQr, { body: { code, siteId } });
 const logOf = async (person, query = {}) => (await person.call(listScans, { query })).items;
-const addSite = ({ admin }, name) =>
-  admin.call(putSite, { params: { id: randomUUID() }, body: { name } });
-const change = ({ admin }, { id }, body) => admin.call(updateUser, { params: { id }, body });
+const addSite = ({ admin }, name) => saveSite(admin, { name });
 
 test("a code shows any supervisor the person's current certificates, and no more", async ({
   server,
@@ -78,7 +77,7 @@ test('a code is short, names its holder, and lives 24 hours', async ({ server, o
   server.clock.advance(1);
   expect(await refusal(scan(org.supervisor, code))).toMatchObject({ status: 422, code: 'expired' });
   server.clock.advance(1);
-  await change(org, org.worker, { active: false });
+  await change(org.admin, org.worker, { active: false });
   expect(await refusal(scan(org.supervisor, code))).toMatchObject({ code: 'deactivated' });
   expect(await logOf(org.supervisor)).toMatchObject(
     ['deactivated', 'expired', 'unset'].map((outcome) => ({ outcome, userId: org.worker.id })),
@@ -118,7 +117,7 @@ test('a foreign code reveals nothing, also when it is expired or deactivated', a
   expect(await refusal(scan(org.admin, code))).toMatchObject(UNRECOGNISED);
   server.clock.advance(2 * DAY);
   expect(await refusal(scan(org.admin, code))).toMatchObject(UNRECOGNISED);
-  await change(rival, rival.worker, { active: false });
+  await change(rival.admin, rival.worker, { active: false });
   expect(await refusal(scan(org.admin, code))).toMatchObject(UNRECOGNISED);
   expect((await logOf(org.admin)).map(({ userId }) => userId)).toEqual([null, null, null]);
   expect(await logOf(rival.admin)).toEqual([]);
@@ -138,7 +137,7 @@ test('a code opens no other door', async ({ server, org }) => {
 
 test("readiness is for the site that is named, else the person's own", async ({ server, org }) => {
   const [yard, bridge] = [await addSite(org, 'Yard'), await addSite(org, 'Bridge')];
-  await change(org, org.worker, { siteId: yard.id });
+  await change(org.admin, org.worker, { siteId: yard.id });
   const code = await codeOf(org.worker);
   expect((await scan(org.supervisor, code)).readiness.siteId).toBe(yard.id);
   server.clock.advance(SECOND);
@@ -185,4 +184,26 @@ test('a scan made offline is logged once, at its own time, naming only a true ho
     { outcome: 'unanswered', at: later(now, -HOUR), userId: org.worker.id },
   ]);
   expect(await server.sql('select from history where record_id = $1', id)).toHaveLength(1);
+});
+
+test('an anonymous erasure takes the site off the scans of and by that person alone', async ({
+  org,
+}) => {
+  const { admin, worker, colleague } = org;
+  const { id: siteId } = await addSite(org, 'Yard');
+  const [theirs, other] = [await codeOf(worker), await codeOf(colleague)];
+  for (const code of [theirs, other]) await scan(admin, code, siteId);
+  await worker.call(logUncheckedScan, {
+    params: { id: randomUUID() },
+    body: { outcome: 'notAllowed', code: other, siteId, at: '2020-01-01T00:00:00.000Z' },
+  });
+  const { id } = await worker.call(requestDeletion, { body: {} });
+  await admin.call(approveDeletion, { params: { id }, body: { records: 'anonymous' } });
+
+  expect(await logOf(admin, { userId: worker.id })).toMatchObject([{ siteId: null }]);
+  expect(await logOf(admin, { userId: colleague.id })).toMatchObject([
+    { scannerId: admin.id, siteId },
+    { scannerId: worker.id, siteId: null },
+  ]);
+  expect(await refusal(scan(admin, theirs))).toMatchObject({ code: 'deactivated' });
 });
