@@ -3,7 +3,6 @@ import { useId, type KeyboardEvent, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -21,20 +20,30 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   activeStyle?: StyleProp<ViewStyle>;
 }
 
-/** What every control of the kit is pressed through. */
-export function Touchable({ href, onPress, style, activeStyle, ...props }: Props): ReactNode {
-  const { colors } = useTheme();
-  const id = useId();
-  const role = props.role ?? (href ? 'link' : 'button');
+interface Press extends Partial<Pick<MouseEvent, 'metaKey' | 'ctrlKey' | 'shiftKey'>> {
+  nativeEvent: Parameters<typeof isStrayTap>[1];
+  preventDefault: () => void;
+}
 
-  function press(event: GestureResponderEvent): void {
-    const { metaKey, ctrlKey, shiftKey } = event as unknown as Partial<MouseEvent>;
-    if (href && [metaKey, ctrlKey, shiftKey].includes(true)) return;
+export function usePress({
+  href,
+  onPress,
+}: Pick<Props, 'href' | 'onPress'>): (event: Press) => void {
+  const id = useId();
+  return (event) => {
+    if (href && [event.metaKey, event.ctrlKey, event.shiftKey].includes(true)) return;
     event.preventDefault();
     if (isStrayTap(id, event.nativeEvent)) return;
     if (onPress) onPress();
     else if (href) router.push(href);
-  }
+  };
+}
+
+/** What every control of the kit is pressed through. */
+export function Touchable({ href, onPress, style, activeStyle, ...props }: Props): ReactNode {
+  const { colors } = useTheme();
+  const press = usePress({ href, onPress });
+  const role = props.role ?? (href ? 'link' : 'button');
 
   // react-native-web answers the space bar on buttons only.
   function onKeyDown(event: KeyboardEvent): void {

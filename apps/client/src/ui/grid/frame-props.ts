@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import type { Glyph } from '../icon';
 
 export interface FrameProps {
   label: string;
+  /** Every icon that a cell can have. */
+  glyphs: readonly Glyph[];
   rowCount: number;
   /** Of all the rows, drawn or not. */
   size: { width: number; height: number };

@@ -1,9 +1,11 @@
 import type { FocusEvent, PropsWithChildren, ReactNode } from 'react';
+import { BoxLooks } from './box-looks.web';
 import type { FrameProps } from './frame-props';
 
 /** Scrolls both ways, under a head that stays in view. */
 export function Frame({
   label,
+  glyphs,
   rowCount,
   size,
   covered,
@@ -31,6 +33,7 @@ export function Frame({
         scrollPadding: `${covered.top}px 0 0 ${covered.left}px`,
       }}
     >
+      <BoxLooks glyphs={glyphs} />
       <div style={{ position: 'sticky', top: 0, zIndex: 2, width: size.width }}>{head}</div>
       <div style={{ position: 'relative', ...size }}>{children}</div>
     </div>

@@ -1,38 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Stripe } from '../card';
-import { Icon, type Glyph } from '../icon';
+import { Icon } from '../icon';
 import { Text } from '../text';
-import { makeStyles, space, STRIPE, useTheme, type Tone } from '../theme';
+import { makeStyles, space, STRIPE, useTheme } from '../theme';
 import { Touchable } from '../touchable';
-
-interface Pressed {
-  /** For a screen reader, where the words in the box would not be enough. */
-  label?: string;
-  href?: string;
-  onPress?: () => void;
-}
-
-export interface GridCell extends Pressed {
-  text: string;
-  icon: Glyph;
-  tone: Tone;
-}
-
-export interface GridHeading extends Pressed {
-  title: string;
-  /** A status or total, in the colour of `tone`. */
-  note?: string;
-  detail?: string;
-  tone?: Tone;
-  selected?: boolean;
-}
-
-export interface GridRow {
-  heading: GridHeading;
-  /** Undefined leaves the cell blank. */
-  cellAt: (column: number) => GridCell | undefined;
-}
+import type { CellProps, HeadingProps } from './box-props';
 
 const useStyles = makeStyles(({ colors }) => ({
   box: { borderRightWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
@@ -44,12 +17,6 @@ const useStyles = makeStyles(({ colors }) => ({
   inRow: { justifyContent: 'center', paddingLeft: space.md + STRIPE },
   inColumn: { justifyContent: 'space-between', paddingVertical: space.sm },
 }));
-
-interface CellProps {
-  cellAt: GridRow['cellAt'];
-  column: number;
-  width: number;
-}
 
 export function CellBox({ cellAt, column, width }: CellProps): ReactNode {
   const cell = cellAt(column);
@@ -72,12 +39,6 @@ export function CellBox({ cellAt, column, width }: CellProps): ReactNode {
       )}
     </View>
   );
-}
-
-interface HeadingProps {
-  role: 'rowheader' | 'columnheader';
-  heading: GridHeading;
-  width: number;
 }
 
 export function HeadingBox({ role, heading, width }: HeadingProps): ReactNode {

@@ -20,7 +20,7 @@ export function GridPage({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Controls of equal width, as many to a line as fit. */
-export function FilterBar({ children }: PropsWithChildren): ReactNode {
+export function GridFilters({ children }: PropsWithChildren): ReactNode {
   return (
     <Row gap="sm" align="flex-start" wrap>
       {Children.map(children, (control) => (

@@ -1,10 +1,12 @@
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, RADIUS, space, useTheme } from '../theme';
+import type { GridHeading, GridRow } from './box-props';
 import { Frame, Pinned } from './frame';
-import { CellBox, HeadingBox, type GridHeading, type GridRow } from './grid-box';
+import type { FrameProps } from './frame-props';
+import { CellBox, HeadingBox } from './grid-box';
 
-const SPARE = { rows: 5, columns: 1 };
+const SPARE = { rows: 4, columns: 1 };
 
 const KeptCell = memo(CellBox);
 const KeptHeading = memo(HeadingBox);
@@ -67,8 +69,8 @@ function BodyRow<Item>({ id, item, index, left, right, describe }: RowProps<Item
 
 const KeptRow = memo(BodyRow) as typeof BodyRow;
 
-interface Props<Item> extends Pick<RowProps<Item>, 'describe'> {
-  label: string;
+interface Props<Item>
+  extends Pick<RowProps<Item>, 'describe'>, Pick<FrameProps, 'label' | 'glyphs'> {
   corner: GridHeading;
   columns: readonly GridHeading[];
   ids: readonly string[];
@@ -90,9 +92,11 @@ export function Grid<Item>({ columns, ids, items, onRows, ...props }: Props<Item
 
   function look(change: Partial<typeof view.current>): void {
     const { x, y, width, height } = Object.assign(view.current, change);
+    // Both ends follow the first row, so that scrolling past a row draws once and not twice.
+    const first = Math.floor(y / sizes.row);
     const next = {
-      top: Math.max(0, Math.floor(y / sizes.row) - SPARE.rows),
-      bottom: Math.ceil((y + height - sizes.head) / sizes.row) + SPARE.rows,
+      top: Math.max(0, first - SPARE.rows),
+      bottom: first + Math.ceil((height - sizes.head) / sizes.row) + SPARE.rows,
       left: Math.max(0, Math.floor(x / sizes.column) - SPARE.columns),
       right: Math.ceil((x + width - sizes.pinned) / sizes.column) + SPARE.columns,
     };
@@ -119,6 +123,7 @@ export function Grid<Item>({ columns, ids, items, onRows, ...props }: Props<Item
     >
       <Frame
         label={props.label}
+        glyphs={props.glyphs}
         rowCount={ids.length + 1}
         size={{
           width: sizes.pinned + columns.length * sizes.column,

@@ -1,15 +1,15 @@
 import { calendarDate, MATRIX_STATUSES, type MatrixFilter } from '@safety/contract';
 import { jobTitleKey } from '@safety/domain';
-import Funnel from 'lucide-react-native/icons/funnel';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useMe, useToday } from '../../../core';
-import { Button, Column, DateField, Field, SearchField, Select } from '../../../ui';
-import { FilterBar } from '../../../ui/grid/grid-page';
+import { Column, DateField, Field, SearchField, Select } from '../../../ui';
+import { FilterBar } from '../../../ui/filter-bar';
+import { GridFilters } from '../../../ui/grid/grid-page';
 import type { Option } from '../../../ui/option-list';
 import { useSites } from '../../organization';
 import { useTeams } from '../../people';
 import { useJobTitles } from '../job-titles';
-import { setFilter, useFilter } from './address';
+import { clearFilter, setFilter, useFilter } from './address';
 import { useStrings } from './strings';
 
 const PAUSE_MS = 250;
@@ -59,7 +59,6 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
   const t = useStrings();
   const me = useMe();
   const filter = useFilter();
-  const [open, setOpen] = useState(false);
   const sites = useSites()?.all ?? [];
   const teams = useTeams()?.all.filter(
     (team) => me.role === 'admin' || team.supervisorId === me.id,
@@ -93,29 +92,22 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
   ));
   if (!folded) {
     return (
-      <FilterBar>
+      <GridFilters>
         <Field label={t('name')}>{() => <Search label={t('search')} />}</Field>
         {selects}
         <LapsedBy />
-      </FilterBar>
+      </GridFilters>
     );
   }
 
-  const count = [...names, 'date' as const].filter((name) => filter[name]).length;
+  const count = ([...names, 'date', 'lacking'] as const).filter((name) => filter[name]).length;
   return (
     <Column>
       <Search label={t('searchByName')} />
-      <Button
-        label={t(count > 0 ? 'filtersSet' : 'filters', { count })}
-        icon={Funnel}
-        onPress={() => setOpen(!open)}
-      />
-      {open && (
-        <FilterBar>
-          {selects}
-          <LapsedBy />
-        </FilterBar>
-      )}
+      <FilterBar active={count} onClear={clearFilter}>
+        {selects}
+        <LapsedBy />
+      </FilterBar>
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 import type { MatrixRow, MatrixTotals } from '@safety/contract';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { Failed, formatDate } from '../../../ui';
+import type { GridCell, GridHeading, GridRow } from '../../../ui/grid/box-props';
 import { Grid } from '../../../ui/grid/grid';
-import type { GridCell, GridRow } from '../../../ui/grid/grid-box';
 import { useDirectory } from '../../people';
 import { useEvidenceOpener } from '../evidence';
 import { STATE_LOOKS, STATUS_LOOKS, useStateText } from '../wording';
@@ -11,6 +11,7 @@ import { standingIn, usePeoplePath, useRowsInView } from './rows';
 import { useStrings } from './strings';
 
 const NO_BREAK_SPACE = '\u00a0';
+const GLYPHS = [...new Set(Object.values(STATE_LOOKS).map(({ icon }) => icon))];
 
 type Describe = (id: string, row: MatrixRow | undefined) => GridRow;
 
@@ -57,23 +58,29 @@ export function MatrixGrid({ columns, people, date, userIds = [] }: MatrixTotals
   const t = useStrings();
   const { lacking } = useFilter();
   const { rows, failure, show } = useRowsInView(userIds, date);
+  const headings = useMemo<GridHeading[]>(
+    () =>
+      columns.map(({ targetId, name, met, required }) => {
+        const selected = targetId === lacking;
+        return {
+          label: t(selected ? 'columnChosen' : 'column', { name, met, required }),
+          title: name,
+          note: t('total', { met, required }),
+          tone: met === required ? 'valid' : 'danger',
+          selected,
+          onPress: () => setFilter({ lacking: selected ? undefined : targetId }),
+        };
+      }),
+    [t, columns, lacking],
+  );
   return (
     <>
       {failure && <Failed {...failure} />}
       <Grid
         label={t('title')}
+        glyphs={GLYPHS}
         corner={{ title: t('people', { count: people }), detail: t('blank') }}
-        columns={columns.map(({ targetId, name, met, required }) => {
-          const selected = targetId === lacking;
-          return {
-            label: t(selected ? 'columnChosen' : 'column', { name, met, required }),
-            title: name,
-            note: t('total', { met, required }),
-            tone: met === required ? 'valid' : 'danger',
-            selected,
-            onPress: () => setFilter({ lacking: selected ? undefined : targetId }),
-          };
-        })}
+        columns={headings}
         ids={userIds}
         items={rows}
         describe={useDescribe(columns)}

@@ -74,6 +74,7 @@ function Matrix({ accessory }: Props): ReactNode {
       subtitle={date > today ? t('later', { date: formatDate(date) }) : t('today')}
       accessory={accessory(filter)}
       actions={
+        !asList &&
         Object.values(filter).some(Boolean) && (
           <Button grow label={t('clear')} icon={X} onPress={clearFilter} />
         )

@@ -8,8 +8,6 @@ export const useStrings = defineStrings('matrix', {
     search: 'Search',
     searchByName: 'Search by name',
     name: 'Name',
-    filters: 'Filters',
-    filtersSet: 'Filters ({{count}})',
     clear: 'Clear filters',
     all: 'All',
     teamId: 'Team',
