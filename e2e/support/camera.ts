@@ -1,4 +1,4 @@
-import { mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
@@ -6,7 +6,14 @@ import { launchOptions } from '@safety/testing/chromium';
 import sharp from 'sharp';
 import { test as base } from './test';
 
-const FRAME = { width: 1280, height: 960, channels: 3, background: '#6b7580' };
+const FRAME = { width: 640, height: 480, channels: 3, background: '#6b7580' };
+
+/** A grey film of one frame. Y4M needs no decoding and sets its own rate, which spares the CPU. */
+const filmOf = (grey: Buffer) => [
+  `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F4:1 Ip A1:1 C420jpeg\nFRAME\n`,
+  grey,
+  Buffer.alloc(grey.length / 2, 128),
+];
 
 /** For `openAs` and `newDevice`. */
 export const CAMERA_ALLOWED = { permissions: ['camera'] };
@@ -24,7 +31,7 @@ export const test = base.extend<{ camera: Camera }, { cameraFile: string }>({
   cameraFile: [
     async ({}, use) => {
       const folder = await mkdtemp(join(tmpdir(), 'safety-camera-'));
-      await use(join(folder, 'view.mjpeg'));
+      await use(join(folder, 'view.y4m'));
       await rm(folder, { recursive: true });
     },
     { scope: 'worker' },
@@ -47,11 +54,13 @@ export const test = base.extend<{ camera: Camera }, { cameraFile: string }>({
       async function show(picture?: Buffer) {
         const held =
           picture &&
-          (await sharp(picture).resize(520, 520, { fit: 'inside' }).rotate(7, FRAME).toBuffer());
-        await sharp({ create: FRAME })
+          (await sharp(picture).resize(340, 340, { fit: 'inside' }).rotate(7, FRAME).toBuffer());
+        const grey = await sharp({ create: FRAME })
           .composite(held ? [{ input: held }] : [])
-          .jpeg()
-          .toFile(`${cameraFile}.next`);
+          .extractChannel('green')
+          .raw()
+          .toBuffer();
+        await writeFile(`${cameraFile}.next`, filmOf(grey));
         await rename(`${cameraFile}.next`, cameraFile);
       }
       await show();
