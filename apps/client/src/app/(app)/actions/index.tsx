@@ -1,1 +1,7 @@
-export { ActionList as default } from '../../../features/actions/screens/action-list';
+import type { ReactNode } from 'react';
+import { ActionList } from '../../../features/actions/screens/action-list';
+import { exportAction } from '../../../features/reports/exports/export-action';
+
+export default function Actions(): ReactNode {
+  return <ActionList accessory={exportAction('actions')} />;
+}
