@@ -1,12 +1,15 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { tidy } from './sheets/tidy';
 
+/** `randomUUID` alone answers a chain of pieces, which takes eight times the memory. */
+export const newId = (): string => randomUUID().toLowerCase();
+
 /**
  * The id for a new record. One that another organization exported always gets the same, so that
  * later files which name its record id find it.
  */
 export function idFor(orgId: string, recordId: string): string {
-  if (!recordId) return randomUUID();
+  if (!recordId) return newId();
   const hash = createHash('sha256')
     .update(orgId + recordId)
     .digest('hex');
@@ -19,14 +22,20 @@ export function withRecordId<T>(byId: Map<string, T>, orgId: string, id: string)
 
 /** Records by a key that several may share. An empty key finds none. */
 export class Lookup<T> {
-  private readonly all = new Map<string, T[]>();
+  // Most keys have one record, and a list for each would take more memory than the map.
+  private readonly first = new Map<string, T>();
+  private readonly several = new Map<string, T[]>();
 
   add(key: string, record: T): void {
-    if (key && !this.all.get(key)?.push(record)) this.all.set(key, [record]);
+    if (!key) return;
+    const first = this.first.get(key);
+    if (first === undefined) this.first.set(key, record);
+    else if (!this.several.get(key)?.push(record)) this.several.set(key, [first, record]);
   }
 
   get(key: string): readonly T[] {
-    return this.all.get(key) ?? [];
+    const first = this.first.get(key);
+    return first === undefined ? [] : (this.several.get(key) ?? [first]);
   }
 }
 

@@ -18,6 +18,7 @@ export interface Who {
   employeeNumber: string;
 }
 
+const PEOPLE_AT_ONCE = 5000;
 const SUFFIX = /^(jr|sr|ii|iii|iv|phd|md|p\.? ?eng|crsp|csp)\.?$/i;
 export const NO_VALUE = /^(n\/a|na|null|none|\p{Pd}+)$/iu;
 
@@ -77,12 +78,17 @@ export class Roster {
 
   static async read({ context, table, ledger }: ImportJob): Promise<Roster> {
     const roster = new Roster(context.orgId, table.column(...NAME_FIELDS)?.field ?? 'person');
-    await ledger.each(await selectUsers(context).execute(), (user) => {
-      roster.byId.set(user.id, user);
-      roster.byEmail.add(user.email ?? '', user);
-      roster.byNumber.add(codeKey(user.employeeNumber), user);
-      if (!user.anonymous) roster.byName.add(nameKey(user.name), user);
-    });
+    const [emails, names] = [table.column('email'), table.column(...NAME_FIELDS)];
+    const query = selectUsers(context).orderBy('id').limit(PEOPLE_AT_ONCE);
+    for (let page = await query.execute(); page.length > 0;) {
+      await ledger.each(page, (user) => {
+        roster.byId.set(user.id, user);
+        roster.byNumber.add(codeKey(user.employeeNumber), user);
+        if (emails) roster.byEmail.add(user.email ?? '', user);
+        if (names && !user.anonymous) roster.byName.add(nameKey(user.name), user);
+      });
+      page = await query.where('id', '>', page.at(-1)?.id ?? '').execute();
+    }
     return roster;
   }
 

@@ -44,12 +44,12 @@ export async function readEntries({ table, ledger }: ImportJob, roster: Roster):
       const cell = valueIn(table, row, field);
       return cell && checked(label, cell, field);
     };
-    const fields = extras.flatMap(([name, column]): Entry['fields'] => {
-      const cell = row.cells[column.index];
-      return cell
-        ? [[checked(label, name, column), checked(assetFieldSchema.shape.value, cell, column)]]
-        : [];
-    });
+    const fields = extras
+      .filter(([, { index }]) => row.cells[index])
+      .map(([name, column]): [string, string] => [
+        checked(label, name, column),
+        checked(assetFieldSchema.shape.value, row.cells[column.index] ?? '', column),
+      ]);
     const entry = {
       row,
       recordId: text('assetId').toLowerCase(),
@@ -74,7 +74,7 @@ export async function readEntries({ table, ledger }: ImportJob, roster: Roster):
       fields.push([UNKNOWN_HOLDER, checked(label, name || email || employeeNumber, named)]);
       ledger.note(row, named, 'There is no such person, so this is kept as a field of the asset.');
     }
-    return { ...entry, assignedUserId: holder?.id };
+    return { assignedUserId: holder?.id, ...entry };
   }
 
   const entries: Entry[] = [];

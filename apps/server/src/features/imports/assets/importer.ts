@@ -5,7 +5,7 @@ import type { Importer, ImportJob } from '../importer';
 import { Rejection, type Described } from '../ledger';
 import { idFor, newer, plain } from '../lookup';
 import { Roster } from '../roster';
-import { readEntries } from './entries';
+import { readEntries, type Entry } from './entries';
 import { inLevels, type Node } from './levels';
 import { matchLookAlikes } from './look-alikes';
 import { Register } from './register';
@@ -34,10 +34,18 @@ function contentOf(node: Node): AssetContent {
   };
 }
 
+/** Keeps only the people's names, so that roster and register are never in memory together. */
+async function readRows(job: ImportJob): Promise<{ entries: Entry[]; names: Map<string, string> }> {
+  const roster = await Roster.read(job);
+  const names = new Map([...roster.byId].map(([id, { name }]) => [id, name]));
+  return { names, entries: await readEntries(job, roster) };
+}
+
 async function plan(job: ImportJob): Promise<() => Promise<void>> {
   const { context, ledger } = job;
-  const [roster, register] = [await Roster.read(job), await Register.read(job)];
-  const levels = await inLevels(job, register, await readEntries(job, roster));
+  const { entries, names } = await readRows(job);
+  const register = await Register.read(job);
+  const levels = await inLevels(job, register, entries.splice(0));
   const claimed = new Set(levels.flat().map(({ stored }) => stored));
   const changed = new Map<string, AssetContent & { id: string }>();
 
@@ -48,7 +56,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       Tag: asset.tag,
       'Serial number': asset.serial,
       'Part of': parent ? `${parent.name} ${parent.tag || parent.serial}`.trim() : '',
-      'Assigned to': roster.byId.get(asset.assignedUserId ?? '')?.name ?? '',
+      'Assigned to': names.get(asset.assignedUserId ?? '') ?? '',
     };
     for (const [name, value] of Object.entries(asset.fields)) {
       described[name in described ? `${name} (field)` : name] = String(value ?? '');
@@ -68,7 +76,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
             'Several assets fit this row. Give each its tag under Assets.',
           );
         }
-        const asset = { ...contentOf(node), id: stored?.id ?? idFor(context.orgId, node.recordId) };
+        const asset = { id: stored?.id ?? idFor(context.orgId, node.recordId), ...contentOf(node) };
         if (asset.parentId) register.move(asset.id, asset.parentId);
         node.id = asset.id;
         if (ledger.record(row, asset.name, stored && describe(stored), describe(asset))) {

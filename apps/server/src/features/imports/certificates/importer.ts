@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { User } from '@safety/contract';
 import { spellingKey, typeFinder } from '@safety/domain';
 import { sql } from 'kysely';
@@ -11,7 +10,7 @@ import {
 } from '../../certificates';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection, type Described } from '../ledger';
-import { Lookup, newer } from '../lookup';
+import { Lookup, newer, newId } from '../lookup';
 import { askWhatDatesAre, Unclear } from '../question';
 import { Roster, WHO_FIELDS, whoField, whoIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
@@ -51,14 +50,16 @@ async function* readHeld({ context }: ImportJob, userIds: string[]): AsyncIterab
   }
 }
 
-async function findHolders(job: ImportJob): Promise<{ row: SheetRow; holder: User }[]> {
+type Holder = Pick<User, 'id' | 'name'>;
+
+async function findHolders(job: ImportJob): Promise<{ row: SheetRow; holder: Holder }[]> {
   const { table, ledger } = job;
   const roster = await Roster.read(job);
-  const found: { row: SheetRow; holder: User }[] = [];
+  const found: { row: SheetRow; holder: Holder }[] = [];
   await ledger.each(table.grid.rows, (row) =>
     ledger.attempt(row, () => {
       const holder = roster.find(whoIn(table, row));
-      if (holder) return found.push({ row, holder });
+      if (holder) return found.push({ row, holder: { id: holder.id, name: holder.name } });
       const field = whoField(table, row);
       if (field) throw new Rejection(field, 'There is no such person. Add or import them first.');
       throw new Rejection(table.column(...WHO_FIELDS) ?? 'person', 'Say whose certificate it is.');
@@ -112,7 +113,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   }
 
   const changed: Held[] = [];
-  function enter(row: SheetRow, holder: User, slot: Slot): void {
+  function enter(row: SheetRow, holder: Holder, slot: Slot): void {
     const given = givenIn(job, calendar, row, slot);
     if (!given) return;
     const before = match(row, holder.id, given);
@@ -133,7 +134,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     const vouched = choices.verified && holder.id !== context.actorId;
     const stands = same && before.verdict !== 'Self-reported';
     const verdict = stands ? before.verdict : vouched ? 'Verified' : 'Self-reported';
-    const { id, name } = before ?? { id: randomUUID(), name: given.name };
+    const { id, name } = before ?? { id: newId(), name: given.name };
     const after = {
       id,
       userId: holder.id,

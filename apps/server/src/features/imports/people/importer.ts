@@ -81,32 +81,29 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     throw new Rejection(nameField, reason);
   }
 
-  const rowWith = new Map<string, number>();
+  const [emails, numbers, ids] = [new Lookup<number>(), new Lookup<number>(), new Lookup<number>()];
   function claim(row: SheetRow, { id, email, employeeNumber }: PersonToStore): void {
-    const { number } = row;
-    const [exact, loose] = [
-      employeeNumber && `=${employeeNumber.toLowerCase()}`,
-      codeKey(employeeNumber),
-    ];
-    const keys = Object.entries({
-      email,
+    const exact = employeeNumber ? `=${employeeNumber.toLowerCase()}` : '';
+    const loose = codeKey(employeeNumber);
+    const earlier: [ImportField, readonly number[]][] = [
+      ['email', emails.get(email ?? '')],
       // Their record ids show that 042 and 42 are two people.
-      employeeNumber: table.isExported(row) ? exact : loose,
-      [nameField]: id,
-    });
-    for (const [field, key] of keys) {
-      const earlier = key && rowWith.get(`${field} ${key}`);
-      if (earlier) throw new Rejection(field as ImportField, `Row ${earlier} is this person too.`);
+      ['employeeNumber', numbers.get(table.isExported(row) ? exact : loose)],
+      [nameField, ids.get(id)],
+    ];
+    for (const [field, [number]] of earlier) {
+      if (number) throw new Rejection(field, `Row ${number} is this person too.`);
     }
-    for (const [field, key] of keys) rowWith.set(`${field} ${key}`, number);
-    for (const key of [exact, loose]) rowWith.set(`employeeNumber ${key}`, number);
+    emails.add(email ?? '', row.number);
+    for (const key of [exact, loose]) numbers.add(key, row.number);
+    ids.add(id, row.number);
   }
 
   const changes: { before: User | undefined; after: PersonToStore }[] = [];
   await ledger.each(entries, ({ row, who, known }) =>
     ledger.attempt(row, () => {
       const before = known ?? byName({ row, who });
-      const was = before ?? { ...NOBODY, id: idFor(context.orgId, who.id) };
+      const was = before ?? { id: idFor(context.orgId, who.id), ...NOBODY };
       const from = placement.of(was);
       // Nothing may put an erased person's details back.
       const to = before?.anonymous ? from : placement.wanted(row, from);

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { ImportKind } from '@safety/contract';
 import { detect } from 'chardet';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
@@ -31,7 +32,9 @@ function separatorOf(kind: ImportKind, text: string): string | undefined {
 }
 
 export function readCsv(kind: ImportKind, bytes: Buffer, onRow: (cells: string[]) => void): void {
-  const text = iconv.decode(bytes, detect(bytes) ?? 'utf8');
+  // Guessing takes longer than all the rest of the reading. A NUL may be half of a UTF-16 character.
+  const encoding = isUtf8(bytes) && !bytes.includes(0) ? 'utf8' : detect(bytes);
+  const text = iconv.decode(bytes, encoding ?? 'utf8');
   if (text.slice(0, 100).includes('\0') || /^\s*[<{]|^\s*\[\s*[{["]/.test(text.slice(0, 100))) {
     throw new Unreadable(OTHER_FORMAT);
   }
