@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { getHealth, getPlan } from '@safety/contract';
 import { refusal, test } from '@safety/testing/server-test';
 import { startTestServer } from '@safety/testing/test-server';
@@ -44,4 +45,21 @@ test('the server carries on after its database connections are cut', async ({ se
   );
   await expect.poll(() => server.stranger(getHealth, {})).toEqual({ ok: true });
   await expect.poll(() => org.worker.call(getPlan, {})).toHaveProperty('plan');
+});
+
+test('a connection is not closed for silence while its answer is being worked out', async ({
+  server,
+  org,
+}) => {
+  const holder = await server.services.pool.connect();
+  await holder.query('begin; lock imports');
+  const hurry = ({ socket }) => socket.setTimeout(1000, () => holder.query('rollback'));
+  subscribe('http.server.request.start', hurry);
+  const answer = await fetch(`${server.url}/api/imports`, {
+    headers: { authorization: `Bearer ${org.admin.token}`, connection: 'close' },
+  }).finally(() => {
+    unsubscribe('http.server.request.start', hurry);
+    holder.release();
+  });
+  expect(answer.status).toBe(200);
 });

@@ -24,6 +24,9 @@ const SECURITY_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+/** Node closes a silent connection only if nothing listens for its time-out. */
+const stayOpen = (): void => undefined;
+
 function uploadOf(request: FastifyRequest): Upload {
   return { stream: request.raw, declaredSize: Number(request.headers['content-length']) };
 }
@@ -93,8 +96,14 @@ export async function apiPipeline(
           actorId: caller?.id,
         };
         const body = endpoint.body === 'bytes' ? uploadOf(request) : request.body;
-        const answer = await route.handle(context, { params, query, body });
-        return endpoint.response === 'bytes' ? sendDownload(reply, answer as Download) : answer;
+        // While a long import or course is worked on, the silence is ours and not a dead connection's.
+        if (endpoint.body !== 'bytes') reply.raw.on('timeout', stayOpen);
+        try {
+          const answer = await route.handle(context, { params, query, body });
+          return endpoint.response === 'bytes' ? sendDownload(reply, answer as Download) : answer;
+        } finally {
+          reply.raw.off('timeout', stayOpen);
+        }
       },
     });
   }
