@@ -2,7 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import type { Services } from './core/context';
 import type { Feature } from './core/feature';
 import { listen } from './core/http/listen';
-import { startJobs } from './core/jobs';
+import { startJobs } from './core/job-runner';
 import { closeServices, openServices, type ServiceOptions } from './core/services';
 import { actions } from './features/actions';
 import { alerts } from './features/alerts';
@@ -68,7 +68,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   }
   try {
     stops.push(await listen(services, authenticate, options.webApp));
-    stops.push(await startJobs(services));
+    stops.push(startJobs(services));
     for (const { start } of features) {
       if (start) stops.push(await start(services, services.senders));
     }

@@ -1,12 +1,6 @@
-import { MINUTE } from '@safety/domain';
-import { Logger as JobLogger, run } from 'graphile-worker';
 import { sql } from 'kysely';
-import type { Logger } from 'pino';
 import type { z } from 'zod';
 import type { Services } from './context';
-import { createPool } from './database/connect';
-
-const RECUR_EVERY_MS = 10 * MINUTE;
 
 export interface JobHandler {
   name: string;
@@ -52,38 +46,4 @@ export function recurring(
   work: (services: Services) => Promise<void>,
 ): JobHandler & { run: typeof work } {
   return { name, recurs: true, run: work };
-}
-
-export function jobLogger(log: Logger): JobLogger {
-  const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
-  return new JobLogger(() => (level, message) => log[levels[level]](message));
-}
-
-/** Works through the queue until the returned function is called. */
-export async function startJobs(services: Services): Promise<() => Promise<void>> {
-  const { settings, log, features } = services;
-  const pgPool = createPool(settings.DATABASE_URL, log, { max: 4 });
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const runner = await run({
-    pgPool,
-    concurrency: 4,
-    noHandleSignals: true,
-    logger: jobLogger(log),
-    parsedCronItems: [],
-    taskList: Object.fromEntries(
-      jobs.map((handler) => [handler.name, (payload: unknown) => handler.run(services, payload)]),
-    ),
-  });
-  const timer = setInterval(() => {
-    for (const { name } of jobs.filter(({ recurs }) => recurs)) {
-      runner
-        .addJob(name, {}, { jobKey: name, maxAttempts: 1 })
-        .catch((err: unknown) => log.error({ err }, `${name} could not be queued`));
-    }
-  }, RECUR_EVERY_MS);
-  return async () => {
-    clearInterval(timer);
-    await runner.stop();
-    await pgPool.end();
-  };
 }

@@ -5,7 +5,7 @@ import { runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import { jobLogger } from '../jobs';
+import { jobLogger } from '../job-runner';
 import { StartupError } from '../program';
 import { createPool } from './connect';
 
