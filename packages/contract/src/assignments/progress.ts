@@ -81,17 +81,47 @@ export const listDutiesOfPerson = endpoint({
   response: pageOf(dutySchema),
 });
 
+const days = z
+  .object({ from: calendarDate, to: calendarDate })
+  .refine(({ from, to }) => from <= to && daysBetween(from, to) < 366, {
+    path: ['to'],
+    error: 'Give a range of 1 to 366 days.',
+  });
+
+const totalsSchema = tallySchema.extend({
+  /** Latest first. The first and the last are cut to the range. */
+  weeks: z.array(tallySchema.extend({ period: periodSchema })).optional(),
+});
+export type AssignmentTotals = z.infer<typeof totalsSchema>;
+
 export const getAssignmentTotals = endpoint({
   method: 'GET',
   path: '/assignment-totals',
   summary:
-    'Done against due over all assignments, for the periods that end in a range of days. One that is still running counts as ending today',
+    'Done against due over all assignments, for the periods that end in a range of days, and with include=weeks for each week. One that is still running counts as ending today',
   access: supervisors,
-  query: z
-    .object({ from: calendarDate, to: calendarDate })
-    .refine(({ from, to }) => from <= to && daysBetween(from, to) < 366, {
-      path: ['to'],
-      error: 'Give a range of 1 to 366 days.',
-    }),
-  response: tallySchema,
+  query: days.safeExtend({ include: z.literal('weeks').optional() }),
+  response: totalsSchema,
+});
+
+/** Also the parameters of the app's /assignments/due address. */
+export const dutyFilters = z
+  .object({ ...days.shape, state: z.enum(DUTY_STATES).optional() })
+  .refine(({ from, to }) => from <= to && daysBetween(from, to) < 31, {
+    path: ['to'],
+    error: 'Give a range of 1 to 31 days.',
+  });
+
+const dueFormSchema = dutySchema
+  .omit({ submission: true })
+  .extend({ assignmentId: id, title: z.string() });
+export type DueForm = z.infer<typeof dueFormSchema>;
+
+export const listDuties = endpoint({
+  method: 'GET',
+  path: '/assignment-duties',
+  summary: 'The forms that /assignment-totals counts, one for each person and period, latest first',
+  access: supervisors,
+  query: dutyFilters.safeExtend(pageQuery.shape),
+  response: pageOf(dueFormSchema),
 });

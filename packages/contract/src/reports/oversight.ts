@@ -1,1 +1,2 @@
-export {};
+export * from './history';
+export * from './overview';

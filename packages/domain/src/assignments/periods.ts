@@ -22,6 +22,7 @@ export interface Period {
 }
 
 const weekdayOf = (day: CalendarDate): number => new Date(day).getUTCDay() || 7;
+export const mondayOf = (day: CalendarDate): CalendarDate => addDays(day, 1 - weekdayOf(day));
 const firstOfMonth = (day: CalendarDate): CalendarDate => `${day.slice(0, 8)}01`;
 
 /** The period that is running on `day`, if any. That of a form due once runs on when it is late. */
@@ -33,7 +34,7 @@ export function periodOn(schedule: Schedule, day: CalendarDate): Period | null {
     case 'daily':
       return schedule.weekdays.includes(weekdayOf(day)) ? { start: day, end: day } : null;
     case 'weekly': {
-      const start = addDays(day, 1 - weekdayOf(day));
+      const start = mondayOf(day);
       return { start, end: addDays(start, 6) };
     }
     case 'monthly': {
@@ -66,4 +67,13 @@ export function periodsDueIn(schedule: Schedule, range: Period, today: CalendarD
   const since = range.start;
   if (range.end >= today) return periodsUpTo(schedule, today, { since });
   return periodsUpTo(schedule, range.end, { since }).filter(({ end }) => end <= range.end);
+}
+
+/** The weeks that touch `range`, latest first, cut to it. */
+export function weeksIn({ start, end }: Period): Period[] {
+  const weekly = { repeat: 'weekly', weekdays: [], startsOn: start, dueOn: null } as const;
+  return periodsUpTo(weekly, end).map((week) => ({
+    start: week.start < start ? start : week.start,
+    end: week.end > end ? end : week.end,
+  }));
 }

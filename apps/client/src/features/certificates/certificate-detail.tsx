@@ -15,10 +15,12 @@ import { useCertificateWrite } from './writes';
 interface Props {
   certificate: ShownCertificate;
   kind?: 'form';
+  /** What later features add. */
+  children?: ReactNode;
 }
 
 /** Whoever can read a certificate may change it, and anyone but its holder may judge it. */
-export function CertificateDetail({ certificate, kind }: Props): ReactNode {
+export function CertificateDetail({ certificate, kind, children }: Props): ReactNode {
   const t = useStrings();
   const confirm = useConfirm();
   const { id, userId, name, fileKey, expiresOn, rejectedAt, supersededBy, entry } = certificate;
@@ -87,6 +89,7 @@ export function CertificateDetail({ certificate, kind }: Props): ReactNode {
       {expiresOn !== null && !supersededBy && !rejectedAt && (
         <Button label={t('renew')} icon={CalendarPlus} href={`/certificates/new?renews=${id}`} />
       )}
+      {children}
     </Screen>
   );
 }

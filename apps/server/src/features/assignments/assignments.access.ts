@@ -5,6 +5,7 @@ import {
   listAssignees,
   listAssignmentPeriods,
   listAssignments,
+  listDuties,
   listDutiesInPeriod,
   listDutiesOfPerson,
   putAssignment,
@@ -41,6 +42,7 @@ export const cases: AccessCase[] = [
     listDutiesOfPerson,
   ].map((endpoint) => ({ endpoint, arrange: read, ...refused })),
   { endpoint: listAssignments, arrange: read, ...unaware },
+  { endpoint: listDuties, arrange: read, ...unaware },
   {
     endpoint: getAssignmentTotals,
     arrange: async (org) => ({ ...(await read(org)), secret: '"due":1' }),

@@ -4,9 +4,10 @@ import {
   daysBetween,
   dutiesOf,
   startOfDay,
-  type Assignee,
+  type CalendarDate,
   type Duty,
   type Period,
+  type Stint,
 } from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../core/context';
@@ -25,7 +26,7 @@ interface Person {
   name: string;
 }
 
-interface Owed extends Person {
+export interface Owed extends Person {
   assignmentId: string;
   duties: Duty[];
 }
@@ -43,19 +44,21 @@ export async function readDuties(
     return first ? { place, id, first, last: repeat === 'once' ? today : last } : [];
   });
   const [dayOne = today] = ranges.map(({ first }) => first).sort();
-  const dayStarts = Array.from({ length: daysBetween(dayOne, today) + 1 }, (_, n) =>
-    startOfDay(caller.timeZone, addDays(dayOne, n)),
+  const dates = Array.from({ length: daysBetween(dayOne, today) + 1 }, (_, n) =>
+    addDays(dayOne, n),
   );
+  const dayStarts = dates.map((date) => startOfDay(caller.timeZone, date));
   const [starts, dayZero] = [sql`(${dayStarts}::timestamptz[])`, sql`${addDays(dayOne, -1)}::date`];
 
-  const { rows } = await sql<Assignee & Person & { place: number }>`
+  // Days come as places in `dates`, unsorted: sorting and spelling them took 40% of the query.
+  const { rows } = await sql<Person & { place: number; stints: Stint[]; days: number[] }>`
     select asked.place, s.user_id, s.stints, (select name from users where id = s.user_id),
       to_json(array(
-        select distinct ${dayZero} + width_bucket(c.submitted_at, ${starts})
+        select width_bucket(c.submitted_at, ${starts}) - 1
         from ${creditsOfStint}
           and c.submitted_at >= ${starts}[asked.first - ${dayZero}]
           and c.submitted_at < coalesce(${starts}[asked.last + 1 - ${dayZero}], 'infinity')
-        order by 1
+
       )) as days
     from jsonb_to_recordset(${jsonb(ranges)}) as asked (place int, id uuid, first date, last date)
     join assignments a on (a.org_id, a.id) = (${orgId}, asked.id)
@@ -69,9 +72,10 @@ export async function readDuties(
       group by s.user_id
     ) s`.execute(db);
 
-  return rows.map(({ place, userId, name, ...assignee }) => {
+  return rows.map(({ place, userId, name, stints, days }) => {
     const { assignment, periods } = asked[place] as Asked;
-    const duties = dutiesOf(assignment, periods, assignee, today);
+    const doneOn = days.sort((a, b) => a - b).map((n) => dates[n] as CalendarDate);
+    const duties = dutiesOf(assignment, periods, { stints, days: doneOn }, today);
     return { assignmentId: assignment.id, userId, name, duties };
   });
 }

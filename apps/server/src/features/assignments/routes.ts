@@ -5,6 +5,7 @@ import {
   listAssignees,
   listAssignmentPeriods,
   listAssignments,
+  listDuties,
   listDutiesInPeriod,
   listDutiesOfPerson,
   putAssignment,
@@ -18,7 +19,7 @@ import { assignForm, end } from './assigning';
 import { dutiesInPeriod, talliesByPeriod } from './by-period';
 import { dutiesOfPerson, talliesByPerson } from './by-person';
 import { isCurrent, readAssignment, visibleAssignments } from './queries';
-import { totalsIn, withLatestPeriod } from './totals';
+import { dutiesIn, totalsIn, withLatestPeriod } from './totals';
 
 export const routes = [
   route(putAssignment, (context, { params, body }) =>
@@ -56,7 +57,10 @@ export const routes = [
     dutiesOfPerson(context, await readAssignment(context, id), userId, query.cursor),
   ),
 
-  route(getAssignmentTotals, (context, { query: { from, to } }) =>
-    totalsIn(context, { start: from, end: to }),
-  ),
+  route(getAssignmentTotals, async (context, { query: { from, to, include } }) => {
+    const { weeks, ...total } = await totalsIn(context, { start: from, end: to });
+    return include ? { ...total, weeks } : total;
+  }),
+
+  route(listDuties, (context, { query }) => dutiesIn(context, query)),
 ];

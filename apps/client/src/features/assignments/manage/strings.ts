@@ -69,6 +69,17 @@ export const useManageStrings = defineStrings('manage-assignments', {
     signedOn: "Signed on to {{name}}'s form",
     unreadable: "Only an admin or {{name}}'s supervisor can open it",
 
+    formsDue: 'Forms due',
+    due: 'Due',
+    person: 'Person',
+    status: 'Status',
+    from: 'From',
+    to: 'To',
+    done: 'Done',
+    noneDue: 'No forms match',
+    noneDueMessage: 'Choose other days or another status.',
+    chooseDays: 'Choose the first and the last day.',
+
     end: 'End assignment',
     endQuestion: 'End this assignment?',
     endMessage: 'The form stops being due. What was done and missed until now is kept.',

@@ -1,5 +1,6 @@
 import { matrixFilterSchema, type MatrixFilter } from '@safety/contract';
 import { router, useLocalSearchParams } from 'expo-router';
+import { hrefOf } from '../../../core/href';
 
 const FIELDS = Object.entries(matrixFilterSchema.shape);
 
@@ -7,10 +8,7 @@ const FIELDS = Object.entries(matrixFilterSchema.shape);
 export function matrixHref(filter: {
   [Name in keyof MatrixFilter]: MatrixFilter[Name] | null;
 }): string {
-  const pairs = Object.entries(filter).flatMap(([name, value]) =>
-    value ? `${name}=${encodeURIComponent(value)}` : [],
-  );
-  return `/matrix?${pairs.join('&')}`;
+  return hrefOf('/matrix', filter);
 }
 
 /** The filter in the address. A part that makes no sense is left out, and shows as not set. */

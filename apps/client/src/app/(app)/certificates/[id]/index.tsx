@@ -1,1 +1,7 @@
-export { CertificateRecord as default } from '../../../../features/certificates/certificate-record';
+import type { ReactNode } from 'react';
+import { CertificateRecord } from '../../../../features/certificates/certificate-record';
+import { RecordHistory } from '../../../../features/reports/history/links';
+
+export default function Certificate(): ReactNode {
+  return <CertificateRecord more={(id) => <RecordHistory recordId={id} />} />;
+}

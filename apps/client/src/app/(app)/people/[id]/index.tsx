@@ -5,6 +5,8 @@ import { PersonCertificates } from '../../../../features/certificates/certificat
 import { PersonScreen } from '../../../../features/people/person-screen';
 import { PersonalData } from '../../../../features/privacy/personal-data';
 import { WithFetchedReadiness } from '../../../../features/qualifications/required-items';
+import { TrainingRecordPdf } from '../../../../features/reports/dossiers/pdf-buttons';
+import { PersonHistory } from '../../../../features/reports/history/links';
 import { PersonTopics } from '../../../../features/training/topics';
 
 export default onlyFor(admins, () => (
@@ -16,6 +18,8 @@ export default onlyFor(admins, () => (
           {(required) => <PersonTopics userId={person.id} required={required} />}
         </WithFetchedReadiness>
         <PersonCertificates userId={person.id} />
+        <TrainingRecordPdf person={person} />
+        <PersonHistory userId={person.id} />
         <PersonalData person={person} />
       </>
     )}
