@@ -32,7 +32,7 @@ async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
  */
 export async function readSheets(kind: ImportKind, path: string): Promise<Sheet[]> {
   const args = [kind, await formatOf(path), path, String(MAX_ROWS)];
-  const reader = forkModule('sheet-reader', import.meta.url, { args, timeout: 1.5 * MINUTE });
+  const reader = forkModule('sheet-reader', import.meta.url, { args, timeout: 5 * MINUTE });
   const sheets = new Map<string, SheetRow[]>();
   await new Promise<void>((resolve, reject) => {
     reader.on('message', (message: ReaderMessage) => {
