@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Button, Row } from '../../../../ui';
 import { usePick } from '../../../../ui/select';
 import type { Editor } from '../model/editor';
+import { peersOf } from '../model/outline';
 import { AddFieldButton } from './field-types';
 import { useFieldStrings } from './strings';
 
@@ -21,20 +22,30 @@ export function FieldActions({ editor, field, siblings, groupId }: FieldInPlace)
   const t = useFieldStrings();
   const pick = usePick();
 
-  async function move(): Promise<void> {
-    const places = siblings
+  const isSection = field.type === 'section';
+  const peers = peersOf(field, siblings);
+
+  async function move(how: 'moveTo' | 'moveHeading' | 'moveSection'): Promise<void> {
+    const whole = how === 'moveSection';
+    const among = whole ? peers : siblings;
+    const places = among
       .filter((other) => other !== field)
       .map(({ label }) => t('after', { label: label || t('unlabelled') }));
-    const options = [t('toTop'), ...places].map((label, index) => ({
+    const options = [t(whole ? 'firstSection' : 'toTop'), ...places].map((label, index) => ({
       value: String(index),
       label,
     }));
-    const from = siblings.indexOf(field);
-    const to = await pick({ label: t('moveTo'), options, value: String(from) });
+    const from = among.indexOf(field);
+    const to = await pick({ label: t(how), options, value: String(from) });
     if (to === undefined) return;
-    editor.move(field.id, Number(to) - from);
+    if (whole) editor.move(field, Number(to) - from);
+    else editor.moveAlone(field.id, Number(to) - from);
     editor.pointAt(field.id);
   }
+
+  const moveButton = (how: Parameters<typeof move>[0]): ReactNode => (
+    <Button grow label={t(how)} icon={ArrowUpDown} onPress={() => void move(how)} />
+  );
 
   return (
     <Row gap="sm" wrap>
@@ -45,7 +56,8 @@ export function FieldActions({ editor, field, siblings, groupId }: FieldInPlace)
         icon={Copy}
         onPress={() => editor.duplicate(field, t('copyOf', { label: field.label }))}
       />
-      <Button grow label={t('moveTo')} icon={ArrowUpDown} onPress={() => void move()} />
+      {isSection && peers.length > 1 && moveButton('moveSection')}
+      {moveButton(isSection ? 'moveHeading' : 'moveTo')}
       <Button
         grow
         variant="caution"

@@ -6,7 +6,7 @@ import { IconButton, Text, useProblemText } from '../../../../ui';
 import { Revealed } from '../../../../ui/field';
 import { Fold } from '../../../../ui/fold';
 import type { Editor, EditorState } from '../model/editor';
-import { everyField, takesAnswer } from '../model/outline';
+import { everyField, peersOf, takesAnswer } from '../model/outline';
 import { fieldsOn } from '../model/pages';
 import { mistakesIn, type Verdict } from '../model/verdict';
 import { ConditionSentence } from './condition-words';
@@ -73,13 +73,13 @@ const FieldCard = memo(function FieldCard({
               label={t('moveUp', { label })}
               icon={ArrowUp}
               disabled={props.first}
-              onPress={() => editor.move(id, -1)}
+              onPress={() => editor.move(field, -1)}
             />
             <IconButton
               label={t('moveDown', { label })}
               icon={ArrowDown}
               disabled={props.last}
-              onPress={() => editor.move(id, 1)}
+              onPress={() => editor.move(field, 1)}
             />
           </>
         }
@@ -111,6 +111,7 @@ export function FieldList({ editor, state, fields, page, verdict }: Props): Reac
       const found = verdict.ofFields.get(field.id) ?? {};
       const faults = open && state.fresh ? mistakesIn(found) : found;
       const [fault] = Object.values(faults);
+      const peers = peersOf(field, siblings);
       return (
         <FieldCard
           key={field.id}
@@ -118,8 +119,8 @@ export function FieldList({ editor, state, fields, page, verdict }: Props): Reac
           field={field}
           source={byId.get(field.showIf?.fieldId ?? '')}
           fault={fault && problemText(fault)}
-          first={field === siblings[0]}
-          last={field === siblings.at(-1)}
+          first={field === peers[0]}
+          last={field === peers.at(-1)}
           reveal={NEAR_THE_TOP.includes(pointer?.property) ? pointer?.count : undefined}
           settings={
             open && (

@@ -125,9 +125,24 @@ test('a duplicated group refers to its own columns', () => {
   expect(faults()).toEqual([]);
 });
 
+test('a section moves with its fields, and takes in none from above the first heading', () => {
+  const { editor } = open(
+    [...'xAabBc'].map((key) => field(key, /[A-Z]/.test(key) ? 'section' : 'text')),
+  );
+  const order = () => editor.fields.map(({ key }) => key).join('');
+  editor.move(editor.fields[4], -1);
+  expect(order()).toBe('xBcAab');
+  editor.move(editor.fields[1], -1);
+  expect(order()).toBe('xBcAab');
+  editor.move(editor.fields[2], 1);
+  expect(order()).toBe('xBAcab');
+  editor.moveAlone('A', 2);
+  expect(order()).toBe('xBcaAb');
+});
+
 test('a move or a deletion that breaks a field points at it, and can be undone and redone', () => {
   const { editor, faults, published } = open([LOADS]);
-  editor.move('why', -1);
+  editor.moveAlone('why', -1);
   expect(faults()).toEqual([{ id: 'why', property: 'showIf' }]);
   editor.travel('past');
   editor.remove(editor.fields[0].fields[0]);
@@ -174,7 +189,7 @@ test('a long form turns to the field in hand, and previews it with all that it d
     total,
     field('z', 'text'),
   ]);
-  editor.move('total', 1);
+  editor.moveAlone('total', 1);
   expect(editor.state).toMatchObject({ page: 1, openId: 'total' });
   expect(selfContained(editor.fields, 1).map(({ key }) => key)).toEqual([
     'lift',

@@ -1,7 +1,15 @@
 import type { DraftContent, DraftField } from '@safety/contract';
 import type { FieldType } from '@safety/domain';
 import type { DraftSaver } from './draft-saver';
-import { changeField, copyOf, insertField, moveField, removeField, type Place } from './edits';
+import {
+  changeField,
+  copyOf,
+  insertField,
+  moveField,
+  moveSection,
+  removeField,
+  type Place,
+} from './edits';
 import { blankField, groupOf } from './outline';
 import { pageOfField } from './pages';
 import { Watched } from './watched';
@@ -92,7 +100,14 @@ export class Editor extends Watched<EditorState> {
     this.addCopy({ ...field, label }, { groupId, afterId: field.id });
   }
 
-  move(id: string, by: number): void {
+  /** Moves a field `by` places among its peers. A section takes its fields along. */
+  move({ id, type }: DraftField, by: number): void {
+    if (type !== 'section') return this.moveAlone(id, by);
+    this.edit({ fields: moveSection(this.fields, id, by) });
+    this.pointAt(id);
+  }
+
+  moveAlone(id: string, by: number): void {
     this.edit({ fields: moveField(this.fields, id, by) });
     if (pageOfField(this.fields, id) !== this.state.page) this.pointAt(id);
   }

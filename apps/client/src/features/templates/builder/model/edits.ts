@@ -39,6 +39,17 @@ export function shifted<T extends { id: string }>(list: T[], id: string, by: num
 export const moveField = (fields: Fields, id: string, by: number): Fields =>
   changeList(fields, groupOf(fields, id)?.id, (list) => shifted(list, id, by));
 
+/** Moves a heading with its fields past other sections. What is above the first heading stays. */
+export function moveSection(fields: Fields, id: string, by: number): Fields {
+  const above: Fields = [];
+  const sections: { id: string; parts: Fields }[] = [];
+  for (const field of fields) {
+    if (field.type === 'section') sections.push({ id: field.id, parts: [] });
+    (sections.at(-1)?.parts ?? above).push(field);
+  }
+  return [...above, ...shifted(sections, id, by).flatMap(({ parts }) => parts)];
+}
+
 export const removeField = (fields: Fields, id: string): Fields =>
   changeList(fields, groupOf(fields, id)?.id, (list) => list.filter((field) => field.id !== id));
 

@@ -22,6 +22,10 @@ export const everyField = (fields: readonly DraftField[]): DraftField[] =>
 export const groupOf = (fields: readonly DraftField[], id: string): DraftField | undefined =>
   fields.find((field) => field.fields?.some((column) => column.id === id));
 
+/** What a field changes places with: a section does so only with other sections. */
+export const peersOf = ({ type }: DraftField, siblings: DraftField[]): DraftField[] =>
+  type === 'section' ? siblings.filter((other) => other.type === type) : siblings;
+
 export const hasOptions = (type: FieldType): boolean => type === 'select' || type === 'multiselect';
 export const takesAnswer = (type: FieldType): boolean => type !== 'section' && type !== 'calc';
 
