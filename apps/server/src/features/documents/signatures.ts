@@ -5,7 +5,7 @@ import {
   type SignatureWrite,
   type SignOff,
 } from '@safety/contract';
-import { capAt } from '@safety/domain';
+import { capAt, later, SESSION_LIFETIME_MS, type Instant } from '@safety/domain';
 import { sql } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
 import type { CallerContext, OrgContext } from '../../core/context';
@@ -13,7 +13,7 @@ import { attachFiles, type FileRule } from '../../core/files/attachments';
 import { eraseAttachments } from '../../core/files/erase-files';
 import { recordHistory } from '../../core/history';
 import { forbidden, invalid } from '../../core/http/refusals';
-import { inWorkingSet, isReadable } from '../people';
+import { inWorkingSet, isReadable, wasOnTheirTeams } from '../people';
 import { readDocument } from './queries';
 
 export const signOffSource = feedSource(signOffsFeed, ({ db, orgId, caller }) =>
@@ -50,6 +50,24 @@ export async function eraseDrawings(context: OrgContext, userId: string): Promis
   await eraseAttachments(context, signatureFiles, ids);
 }
 
+/** A device may have been offline for a whole sign-in, and so still list someone who has moved on. */
+function readSigner(
+  { db, orgId, caller }: CallerContext,
+  userId: string,
+  signedAt: Instant,
+): Promise<{ anonymous: boolean }> {
+  const since = later(signedAt, -SESSION_LIFETIME_MS);
+  return db
+    .selectFrom('users')
+    .select('anonymous')
+    .where((eb) => eb.and({ orgId, id: userId }))
+    .where((eb) => eb.or([isReadable(caller, 'id'), wasOnTheirTeams(caller, userId, since)]))
+    .forShare()
+    .executeTakeFirstOrThrow(() =>
+      forbidden('You can collect signatures only from people whom you look after.'),
+    );
+}
+
 /**
  * Keeps a signature with the revision that it names, whatever has been published, withdrawn or
  * archived since it was drawn. Of two by one person on one revision, the first to arrive stands.
@@ -64,18 +82,10 @@ export async function saveSignature(
   const { revisions } = await readDocument(context, documentId);
   const read = revisions.find((one) => one.revision === revision);
   if (!read) throw invalid({ revision: 'This document has no such revision.' });
-  const { anonymous } = await db
-    .selectFrom('users')
-    .select('anonymous')
-    .where((eb) => eb.and({ orgId, id: userId }))
-    .where(isReadable(caller, 'id'))
-    .forShare()
-    .executeTakeFirstOrThrow(() =>
-      forbidden('You can collect signatures only from people whom you look after.'),
-    );
 
   const claimed = capAt(write.signedAt, now);
   const signedAt = claimed < read.publishedAt ? read.publishedAt : claimed;
+  const { anonymous } = await readSigner(context, userId, signedAt);
   const whose = { orgId, documentId, userId };
   const data = { revision, signedAt, collectedBy: userId === caller.id ? null : caller.id };
   const isFirst = await db

@@ -168,6 +168,25 @@ test('a supervisor collects from and sees only their teams, and so with the draw
   expect(await readers()).toEqual([true, false, true, false]);
 });
 
+test('a collected signature is kept if the signer left the team while it could be on its way', async ({
+  server,
+  org,
+}) => {
+  const { admin, supervisor, worker } = org;
+  server.clock.set('2020-03-01T12:00:00.000Z');
+  const document = await saveDocument(admin);
+  await setTeam(org);
+  server.clock.set('2020-04-01T12:00:00.000Z');
+  await sign(supervisor, document, { userId: worker.id });
+  expect(await signatures(admin, document)).toMatchObject([
+    { id: worker.id, collectedBy: supervisor.id },
+  ]);
+  expect(await signatures(supervisor, document)).toEqual([]);
+
+  const tooLate = sign(supervisor, await revise(admin, document), { userId: worker.id });
+  expect((await refusal(tooLate)).status).toBe(403);
+});
+
 test('those who owe come by name, in pages, searched, and without the deactivated', async ({
   org,
 }) => {

@@ -8,7 +8,7 @@ import { vacateTeams } from './teams';
 export { addPerson, changePerson } from './changes';
 export { ANONYMOUS_NAME } from './erase';
 export { peopleMeant } from './people-meant';
-export { inWorkingSet, isReadable } from './scope';
+export { inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
 export { storePeople, type PersonToStore } from './store-many';
 export { selectTeams, writeTeam } from './teams';
 export { filterUsers, readUser, selectUsers } from './users';

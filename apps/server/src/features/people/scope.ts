@@ -1,6 +1,7 @@
+import type { Instant } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller, OrgContext } from '../../core/context';
-import { isAnyOf } from '../../core/database/sql';
+import { isAnyOf, jsonb } from '../../core/database/sql';
 
 /** `column` names a person whose records the caller's devices hold: the caller, or one of their teams. */
 export function inWorkingSet(caller: Caller, column: string): RawBuilder<boolean> {
@@ -17,6 +18,22 @@ export function inWorkingSet(caller: Caller, column: string): RawBuilder<boolean
 /** `column` names a person whose records the caller may read. The query must also filter by organization. */
 export function isReadable(caller: Caller, column: string): RawBuilder<boolean> {
   return caller.role === 'admin' ? sql`true` : inWorkingSet(caller, column);
+}
+
+/** At some time after `since`, the person was on a team that the caller then supervised. */
+export function wasOnTheirTeams(
+  caller: Caller,
+  userId: string,
+  since: Instant,
+): RawBuilder<boolean> {
+  return sql`exists (
+    select from teams t cross join lateral (
+      select h.data, lead(h.at) over (order by h.id) as until from history h
+      where (h.org_id, h.record_id, h.kind) = (t.org_id, t.id, 'team')
+    ) roster
+    where t.org_id = ${caller.orgId} and coalesce(roster.until, 'infinity') > ${since}
+      and roster.data @> ${jsonb({ supervisorId: caller.id, memberIds: [userId] })}
+  )`;
 }
 
 /** Makes these people's devices pull afresh, because what they should hold has changed. */
