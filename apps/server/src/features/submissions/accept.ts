@@ -13,6 +13,7 @@ import { attachFiles } from '../../core/files/attachments';
 import { conflict, invalid } from '../../core/http/refusals';
 import { sha256 } from '../../core/tokens';
 import { publishedForm } from '../templates';
+import { eraseAnonymousSigners } from './erase';
 import { followUp } from './follow-up';
 import { insertSubmission, type NewSubmission } from './insert';
 import { readableSubmissions, submissionFiles } from './queries';
@@ -84,6 +85,7 @@ export async function acceptSubmission(
     const stored = isNew ? submission : await readRepeat(tx, submission.id, fingerprint);
     await attachAll(tx, submission, images);
     if (isNew) await followUp(tx, submission, failures);
+    await eraseAnonymousSigners(tx, submission);
     return stored;
   }
   const isOneStatement = images.size + write.attachments.length + failures.length === 0;

@@ -68,6 +68,8 @@ test("an anonymous erasure takes a person's name and signature off anyone's crew
 
   const { id } = await worker.call(requestDeletion, { body: {} });
   await admin.call(approveDeletion, { params: { id }, body: { records: 'anonymous' } });
+  // This one was waiting on a device.
+  forms.push(await collect(colleague));
 
   for (const form of forms) {
     const [erased, ...others] = form.values.crew;
@@ -82,7 +84,7 @@ test("an anonymous erasure takes a person's name and signature off anyone's crew
     values.crew.slice(1).map(({ signature }) => signature),
   );
   expect(new Set(files.map(({ key }) => key))).toEqual(
-    new Set([...cosigned, forms[1].values.rows[0].initials]),
+    new Set([...cosigned, ...forms.slice(1).map(({ values }) => values.rows[0].initials)]),
   );
   // Devices pull a row again only if it has a new stamp.
   for (const stamp of await stamps()) expect(before).not.toContainEqual(stamp);

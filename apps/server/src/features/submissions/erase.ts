@@ -7,11 +7,12 @@ import {
 } from '@safety/domain';
 import { sql } from 'kysely';
 import type { OrgContext } from '../../core/context';
-import { jsonb } from '../../core/database/sql';
+import { isAnyOf, jsonb } from '../../core/database/sql';
 import type { Feature } from '../../core/feature';
 import { eraseAttachments } from '../../core/files/erase-files';
 import { ANONYMOUS_NAME } from '../people';
 import { publishedForm } from '../templates';
+import type { NewSubmission } from './insert';
 import { submissionFiles } from './queries';
 
 /** A signature field does not say whose it is, so it is taken for the submitter's. */
@@ -28,7 +29,11 @@ function signaturesOf(
 }
 
 // A signature spells out a name. Its key stays among the answers, to show that the form was signed.
-async function eraseSignatures(context: OrgContext, userId: string): Promise<void> {
+async function eraseSignatures(
+  context: OrgContext,
+  userId: string,
+  only?: { id: string },
+): Promise<void> {
   const { db, orgId } = context;
   const rows = await db
     .selectFrom('submissions')
@@ -39,7 +44,7 @@ async function eraseSignatures(context: OrgContext, userId: string): Promise<voi
       'templateVersion',
       sql<FormValues>`answers`.as('values'),
     ])
-    .where('orgId', '=', orgId)
+    .where((eb) => eb.and({ orgId, ...only }))
     .where(sql<boolean>`(user_id = ${userId} or signer_ids @> array[${userId}::uuid])`)
     // Two people on one crew may be erased at the same time.
     .orderBy('id')
@@ -52,7 +57,8 @@ async function eraseSignatures(context: OrgContext, userId: string): Promise<voi
     const { form } = (await publishedForm(context, templateId, templateVersion)) ?? {};
     if (!form) throw new Error(`Submission ${id} has no template version.`);
     keys.push(...signaturesOf(userId, form, values, submitter));
-    if (!signersIn(form, values).some((signer) => signer.userId === userId)) continue;
+    const named = signersIn(form, values).filter(({ name }) => name !== ANONYMOUS_NAME);
+    if (!named.some((signer) => signer.userId === userId)) continue;
     const answers = mapSigners(form, values, (signer) =>
       signer.userId === userId ? { ...signer, name: ANONYMOUS_NAME } : signer,
     );
@@ -69,6 +75,25 @@ async function eraseSignatures(context: OrgContext, userId: string): Promise<voi
     update submissions s set answers = given.answers, xid = pg_current_xact_id()
     from jsonb_to_recordset(${jsonb(renamed)}) as given(id uuid, answers jsonb)
     where s.org_id = ${orgId} and s.id = given.id`.execute(db);
+}
+
+/** A form may arrive after a signer was made anonymous. Call it in the transaction that stores it. */
+export async function eraseAnonymousSigners(
+  context: OrgContext,
+  { id, signerIds }: NewSubmission,
+): Promise<void> {
+  if (signerIds.length === 0) return;
+  const signers = await context.db
+    .selectFrom('users')
+    .select(['id', 'anonymous'])
+    .where('orgId', '=', context.orgId)
+    .where(isAnyOf('id', signerIds))
+    // An erasure at this moment either is seen here, or waits and then finds the form.
+    .forShare()
+    .execute();
+  for (const signer of signers) {
+    if (signer.anonymous) await eraseSignatures(context, signer.id, { id });
+  }
 }
 
 export const erase: Feature['erase'] = {
