@@ -7,5 +7,6 @@ export const rows = ({ ID, NOW }) => ({
     dueOn: '2199-03-02',
     assignedAt: new Date(Date.parse(NOW) + 1).toISOString(),
     lastSubmittedAt: null,
+    doneAsOf: null,
   },
 });

@@ -17,6 +17,8 @@ const scheduledForm = z.object({
 const assignedFormSchema = scheduledForm.extend({
   /** Of the latest such form that the person submitted or signed on to. */
   lastSubmittedAt: instant.nullable(),
+  /** The server's date when it sent this, if that form counted for the period then running. */
+  doneAsOf: calendarDate.nullable(),
 });
 export type AssignedForm = z.infer<typeof assignedFormSchema>;
 

@@ -92,13 +92,19 @@ test.each([
 ])('on a device, a %s form submitted at %s counts: %s', (repeat, submittedAt, counts) => {
   const form = { templateId: 'a', submittedAt };
   const left = counts ? 0 : 1;
-  expect(owed({ assigned: [assigned(repeat, { lastSubmittedAt: submittedAt })] })).toHaveLength(
-    left,
-  );
   expect(owed({ assigned: [assigned(repeat)], synced: [form] })).toHaveLength(left);
   expect(owed({ assigned: [assigned(repeat)], queued: [form] })[0].queued).toBe(
     counts ? form : undefined,
   );
+});
+
+test('the server says which day a form of around midnight counts for', () => {
+  const lastSubmittedAt = '2027-03-04T08:30:00.000Z';
+  const synced = [{ templateId: 'a', submittedAt: lastSubmittedAt }];
+  const left = (repeat, doneAsOf) =>
+    owed({ assigned: [assigned(repeat, { lastSubmittedAt, doneAsOf })], synced }).length;
+  expect([null, march(3), march(4)].map((day) => left('daily', day))).toEqual([1, 1, 0]);
+  expect(left('weekly', march(3))).toBe(0);
 });
 
 test('a form assigned twice is listed once, and is owed again the next day with no pull', () => {

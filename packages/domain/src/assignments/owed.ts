@@ -6,6 +6,7 @@ interface Assigned extends Schedule {
   templateId: string;
   assignedAt: Instant;
   lastSubmittedAt: Instant | null;
+  doneAsOf: CalendarDate | null;
 }
 
 interface Submitted {
@@ -36,14 +37,15 @@ export function owedForms<Queued extends Submitted>(
 ): OwedForm<Queued>[] {
   return assigned
     .flatMap((assignment) => {
-      const { templateId, repeat, assignedAt, lastSubmittedAt } = assignment;
+      const { templateId, repeat, assignedAt, lastSubmittedAt, doneAsOf } = assignment;
       const period = periodOn(assignment, today);
-      if (!period) return [];
+      if (!period || (doneAsOf && doneAsOf >= period.start)) return [];
       const counts = (at: Instant): boolean =>
         repeat === 'once' ? at >= assignedAt : dateIn(timeZone, at) >= period.start;
       const isThisForm = (form: Submitted): boolean => form.templateId === templateId;
-      const onServer = [lastSubmittedAt, synced.find(isThisForm)?.submittedAt];
-      if (onServer.some((at) => at && counts(at))) return [];
+      // A device's zone data may differ, so it dates only a form that the server has yet to report.
+      const sentAt = synced.find(isThisForm)?.submittedAt ?? '';
+      if (sentAt > (lastSubmittedAt ?? '') && counts(sentAt)) return [];
       const waiting = queued.find((form) => isThisForm(form) && counts(form.submittedAt));
       return { templateId, repeat, dueOn: period.end, queued: waiting };
     })

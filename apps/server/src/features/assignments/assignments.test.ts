@@ -116,6 +116,25 @@ test('it follows the team and deactivations, and past figures stay as they were'
   expect(await figures(admin, assignment)).toBe(`7: 0/0, ${past}`);
 });
 
+test("a device is told that yesterday's form counts for the week, and not for the day", async ({
+  server,
+  org,
+  form,
+}) => {
+  const { admin, worker } = org;
+  for (const repeat of ['daily', 'weekly', 'monthly'])
+    await assign(admin, form, { userIds: [worker.id], repeat });
+  server.clock.set(noon(3));
+  const workerHas = await openPuller(server, worker);
+  await submit(worker, form, {}, on(2));
+  const rows = await workerHas(assignedFormsFeed);
+  expect(Object.fromEntries(rows.map((row) => [row.repeat, row.doneAsOf]))).toEqual({
+    daily: null,
+    weekly: march(3),
+    monthly: march(3),
+  });
+});
+
 test('it counts for everyone who signed on, and their devices hear of it', async ({
   server,
   org,
@@ -128,8 +147,8 @@ test('it counts for everyone who signed on, and their devices hear of it', async
   });
   const workerHas = await openPuller(server, worker);
   expect(await workerHas(assignedFormsFeed)).toMatchObject([
-    { lastSubmittedAt: null },
-    { lastSubmittedAt: null },
+    { lastSubmittedAt: null, doneAsOf: null },
+    { lastSubmittedAt: null, doneAsOf: null },
   ]);
 
   const signer = async (userId) => ({
@@ -139,10 +158,8 @@ test('it counts for everyone who signed on, and their devices hear of it', async
   });
   const crew = await Promise.all([worker.id, colleague.id, null].map(signer));
   const { id } = await submit(colleague, form, { crew }, on(2));
-  expect((await workerHas(assignedFormsFeed)).map((row) => row.lastSubmittedAt)).toEqual([
-    noon(2),
-    noon(2),
-  ]);
+  const done = { lastSubmittedAt: noon(2), doneAsOf: march(2) };
+  expect(await workerHas(assignedFormsFeed)).toMatchObject([done, done]);
   const today = { ...assignment, start: march(2) };
   expect(await list(admin, listDutiesInPeriod, today)).toMatchObject([
     { name: admin.name, state: 'open' },
