@@ -52,7 +52,8 @@ export const useFieldStrings = defineStrings('builder-fields', {
     remember: 'Start with the person’s last answer',
     rememberHint: 'Turn this off for anything that must be looked at afresh each time.',
     critical: 'Critical',
-    criticalHint: 'A Fail means that the thing is unsafe to use.',
+    criticalHint:
+      'A Fail means that it is unsafe to use, and takes the form’s asset out of service.',
     min: 'Minimum',
     max: 'Maximum',
     fewest: 'At least (how many)',
