@@ -2,7 +2,7 @@ import { assetHref, assetTitle } from '@safety/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useEntries, useMe, useSync } from '../../core';
 import { Button, Column, Notice, Row, Screen, useConfirm } from '../../ui';
 import { Breadcrumbs } from '../../ui/breadcrumbs';
@@ -77,10 +77,7 @@ interface Props extends AssetSlots {
 
 export function AssetDetail({ id, register, linkTo, Related }: Props): ReactNode {
   const t = useStrings();
-  const sync = useSync();
   const mayRetire = useMe().role !== 'worker';
-  // Whoever opens an asset may be about to use it, so its status should not wait for the next pull.
-  useEffect(() => void sync.pull(), [sync, id]);
   const [stopsMade, setStopsMade] = useState(0);
   const [asset, ...above] = register.lineOf(id);
   if (!asset) return <AbsentAsset />;
@@ -138,7 +135,7 @@ export function AssetDetail({ id, register, linkTo, Related }: Props): ReactNode
 export function AssetScreen(slots: AssetSlots): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <WithRegister parent={ASSETS}>
+    <WithRegister parent={ASSETS} assetId={id}>
       {(register) => <AssetDetail key={id} id={id} register={register} {...slots} />}
     </WithRegister>
   );

@@ -148,5 +148,10 @@ function Assets({ register, accessory, ...slots }: Props & { register: Register 
 }
 
 export function AssetList(props: Props): ReactNode {
-  return <WithRegister>{(register) => <Assets {...props} register={register} />}</WithRegister>;
+  const { selectedId } = useSelection(ASSETS);
+  return (
+    <WithRegister assetId={selectedId}>
+      {(register) => <Assets {...props} register={register} />}
+    </WithRegister>
+  );
 }

@@ -13,6 +13,7 @@ import { useStrings } from './strings';
 export const STATUS_LOOKS = {
   inService: { icon: CircleCheck, tone: 'valid' },
   subStopped: { icon: TriangleAlert, tone: 'warning' },
+  parentStopped: { icon: TriangleAlert, tone: 'warning' },
   outOfService: { icon: OctagonX, tone: 'danger' },
   retired: { icon: Archive, tone: 'muted' },
 } as const;
@@ -20,6 +21,7 @@ export const STATUS_LOOKS = {
 export function statusOf({ asset, register }: AssetProps): keyof typeof STATUS_LOOKS {
   if (asset.retired) return 'retired';
   if (register.stopsOf(asset.id).length > 0) return 'outOfService';
+  if (register.stoppedAbove(asset.id)) return 'parentStopped';
   return register.stoppedBelow(asset.id).length > 0 ? 'subStopped' : 'inService';
 }
 

@@ -1,5 +1,6 @@
 export { assetHrefOf } from '@safety/domain';
 export { useRegister } from './data';
+export { assetOptions } from './listing';
 export { AssetBanner } from './notices/asset-banner';
 export { AssetNotices } from './notices/asset-notices';
 export { stopAsset } from './offline';

@@ -1,4 +1,5 @@
-import { assetListing, byAssetPlace, type AssetListing } from '@safety/domain';
+import { assetListing, assetTitle, byAssetPlace, type AssetListing } from '@safety/domain';
+import type { Option } from '../../ui/option-list';
 import type { ShownAsset } from './register';
 
 interface Listed extends AssetListing {
@@ -17,4 +18,13 @@ function listed(asset: ShownAsset): Listed {
 /** By name and then tag. */
 export function listingOf(assets: readonly ShownAsset[]): Listed[] {
   return assets.map(listed).sort(byAssetPlace);
+}
+
+/** For a picker. The serial number tells apart those that share a name and have no tag. */
+export function assetOptions(assets: readonly ShownAsset[]): Option<string>[] {
+  return listingOf(assets).map(({ asset }) => ({
+    value: asset.id,
+    label: assetTitle(asset),
+    detail: asset.serial,
+  }));
 }

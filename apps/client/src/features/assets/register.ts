@@ -31,6 +31,8 @@ export interface Register {
   stopsOf: (id: string) => readonly ShownStop[];
   /** Its sub-assets, at any depth, that are out of service and not retired. */
   stoppedBelow: (id: string) => readonly ShownAsset[];
+  /** The nearest of those that it is part of that is out of service. */
+  stoppedAbove: (id: string) => ShownAsset | undefined;
 }
 
 export interface AssetProps {
@@ -111,5 +113,6 @@ export function buildRegister(
     lineOf,
     stopsOf: (id) => stops.get(id) ?? [],
     stoppedBelow: (id) => below.get(id) ?? [],
+    stoppedAbove: (id) => lineOf(id).find((one) => one.id !== id && stops.has(one.id)),
   };
 }

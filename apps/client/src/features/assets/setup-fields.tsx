@@ -1,10 +1,9 @@
-import { assetTitle } from '@safety/domain';
 import { useMemo, type ReactNode } from 'react';
 import { compareNames, Select, type InputProps } from '../../ui';
 import { MultiSelect } from '../../ui/multi-select';
 import { useCertificateTypes } from '../certificates';
 import { useTemplates } from '../templates';
-import { listingOf } from './listing';
+import { assetOptions } from './listing';
 import type { Register } from './register';
 import { useStrings } from './strings';
 
@@ -25,11 +24,11 @@ export function SetupFields({ register, assetId, parent, forms, requiredType }: 
   const types = useCertificateTypes()?.all ?? [];
   const parents = useMemo(
     () =>
-      listingOf(
+      assetOptions(
         register.all.filter(
           ({ id, retired }) => id !== assetId && (!retired || id === parent.value),
         ),
-      ).map(({ asset }) => ({ value: asset.id, label: assetTitle(asset), detail: asset.serial })),
+      ),
     [register, assetId, parent.value],
   );
   return (

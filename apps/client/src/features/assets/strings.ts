@@ -25,6 +25,7 @@ export const useStrings = defineStrings('assets', {
     inService: 'In service',
     outOfService: 'Out of service',
     subStopped: 'Sub-asset out of service',
+    parentStopped: 'Parent out of service',
     retired: 'Retired',
     asOf: 'Last synced {{time}}',
 

@@ -1,8 +1,6 @@
-import { assetTitle } from '@safety/domain';
 import { useMemo } from 'react';
-import { compareNames } from '../../../ui';
 import type { Option } from '../../../ui/option-list';
-import { useRegister } from '../../assets';
+import { assetOptions, useRegister } from '../../assets';
 import { useSites } from '../../organization';
 import { useDirectory } from '../../people';
 import { useStrings } from './strings';
@@ -29,11 +27,7 @@ export function usePersonOptions(among: Among): Option<string>[] {
 export function useAssetOptions(among: Among): Option<string>[] {
   const assets = useRegister()?.all;
   return useMemo(
-    () =>
-      (assets ?? [])
-        .filter(({ retired }) => among === 'all' || !retired)
-        .map((asset) => ({ value: asset.id, label: assetTitle(asset) }))
-        .sort((a, b) => compareNames(a.label, b.label)),
+    () => assetOptions((assets ?? []).filter(({ retired }) => among === 'all' || !retired)),
     [assets, among],
   );
 }

@@ -26,7 +26,7 @@ export function ServiceNotices({
   const directory = useDirectory();
   const stops = register.stopsOf(asset.id);
   const below = register.stoppedBelow(asset.id);
-  const above = register.lineOf(asset.parentId).find(({ id }) => register.stopsOf(id).length > 0);
+  const above = register.stoppedAbove(asset.id);
   const lines = stops.map(({ reason, userId, at }) =>
     t('stopLine', { reason, name: directory?.get(userId)?.name ?? '', time: formatMoment(at) }),
   );

@@ -1,8 +1,8 @@
-import { assetTitle, type FieldDef } from '@safety/domain';
+import type { FieldDef } from '@safety/domain';
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
-import { compareNames, Select } from '../../../ui';
+import { Select } from '../../../ui';
 import type { Option } from '../../../ui/option-list';
-import { AssetBanner, useRegister } from '../../assets';
+import { AssetBanner, assetOptions, useRegister } from '../../assets';
 import type { DraftForm } from '../drafts/draft-form';
 import { useLinkStrings } from './strings';
 
@@ -14,23 +14,17 @@ export const useAssetId = (form: DraftForm): string | null =>
 
 /** The assets that have this form attached, and the one that is chosen even if it no longer has. */
 export function useCandidates(form: DraftForm): Option<string>[] {
-  const t = useLinkStrings();
   const assets = useRegister()?.all;
   const chosenId = useAssetId(form);
   const formId = form.keeper.template.id;
   return useMemo(
     () =>
-      (assets ?? [])
-        .filter(
+      assetOptions(
+        (assets ?? []).filter(
           (one) => one.id === chosenId || (!one.retired && one.formTemplateIds.includes(formId)),
-        )
-        .map(({ id, serial, ...names }) => ({
-          value: id,
-          label: assetTitle(names),
-          detail: serial ? t('serialIs', { serial }) : undefined,
-        }))
-        .sort((a, b) => compareNames(a.label, b.label)),
-    [assets, chosenId, formId, t],
+        ),
+      ),
+    [assets, chosenId, formId],
   );
 }
 

@@ -4,7 +4,6 @@ export const useLinkStrings = defineStrings('asset-link', {
   en: {
     asset: 'Which asset is this for?',
     assetHint: 'A failed critical check takes the asset that you choose out of service.',
-    serialIs: 'Serial {{serial}}',
     choose: 'Choose the asset',
     theAsset: 'this asset',
     tagNow: 'Stop using {{name}} and tag it now',
