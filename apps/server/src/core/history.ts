@@ -45,22 +45,32 @@ export async function scrubHistory(
     .execute();
 }
 
+/** The fingerprint of a device's write, and its `action` if the history has that write already. */
+export async function findWrite(
+  { db, orgId, actorId }: OrgContext,
+  recordId: string,
+  write: object,
+): Promise<{ fingerprint: string; recordedAs: string | undefined }> {
+  const fingerprint = sha256(JSON.stringify([actorId, write]));
+  const repeat = await db
+    .selectFrom('history')
+    .select('action')
+    .where((eb) => eb.and({ orgId, recordId, fingerprint }))
+    .executeTakeFirst();
+  return { fingerprint, recordedAs: repeat?.action };
+}
+
 /**
  * The fingerprint to record with a device's write, or null if the history has that write already.
  * A time from a fast clock is capped anew on each arrival, so a repeat could otherwise win twice.
  */
 export async function newFingerprint(
-  { db, orgId, actorId }: OrgContext,
+  context: OrgContext,
   recordId: string,
   write: object,
 ): Promise<string | null> {
-  const fingerprint = sha256(JSON.stringify([actorId, write]));
-  const repeat = await db
-    .selectFrom('history')
-    .select('id')
-    .where((eb) => eb.and({ orgId, recordId, fingerprint }))
-    .executeTakeFirst();
-  return repeat ? null : fingerprint;
+  const { fingerprint, recordedAs } = await findWrite(context, recordId, write);
+  return recordedAs ? null : fingerprint;
 }
 
 interface DeviceWrite extends Subject {

@@ -45,8 +45,12 @@ export const completeAction = endpoint({
   access: everyone,
   params: idParams,
   body: z.object({ note: note.min(1), photoKey: id.nullable().default(null), at: instant, round }),
-  /** `action` is null for someone who may no longer read it. */
-  response: z.object({ action: actionSchema.nullable() }),
+  response: z.object({
+    /** Null for someone who may no longer read it. */
+    action: actionSchema.nullable(),
+    /** False if the action had moved on when this report first arrived. */
+    counted: z.boolean(),
+  }),
 });
 export type ActionCompletion = z.output<typeof completeAction.body>;
 

@@ -4,6 +4,7 @@ import { Button, List, Section } from '../../ui';
 import { useActionRow } from './action-row';
 import { ACTIONS } from './addresses';
 import { useHeldActions, type ShownAction } from './data';
+import { LateCompletions } from './late-completions';
 import { RefusedCompletion } from './refused-completion';
 import { useRowStrings } from './strings';
 
@@ -36,10 +37,13 @@ export function MyActions(): ReactNode {
   const { id } = useMe();
   const { held = [] } = useHeldActions();
   const toDo = held.filter(({ state, entry }) => entry ?? state === 'open');
-  const toClose = held.filter((action) => action.supervisorId === id && !toDo.includes(action));
+  const toClose = held.filter(
+    ({ state, entry, supervisorId }) => state === 'completed' && !entry && supervisorId === id,
+  );
   return (
     <>
       {toDo.map(({ entry }) => entry && <RefusedCompletion key={entry.id} entry={entry} />)}
+      <LateCompletions />
       <MostUrgent title={t('mine')} actions={toDo} filter={`?state=open&ownerId=${id}`} />
       <MostUrgent title={t('toClose')} actions={toClose} filter="?state=completed" />
     </>

@@ -1,11 +1,33 @@
-import { actionsFeed, completeAction, type Action, type Input } from '@safety/contract';
-import { command, feedCollection, putIfNewer, type OfflineFeature } from '@safety/sync';
+import { actionsFeed, completeAction, id, type Action, type Input } from '@safety/contract';
+import {
+  command,
+  feedCollection,
+  ownCollection,
+  put,
+  putIfNewer,
+  remove,
+  type Change,
+  type OfflineFeature,
+} from '@safety/sync';
+import { z } from 'zod';
 
 export const actions = feedCollection(actionsFeed);
+
+/** By action: a completion that arrived too late to count, until its author has read that. */
+export const lateCompletions = ownCollection(
+  'lateCompletions',
+  z.object({ id, title: z.string(), note: z.string() }),
+);
 
 /** The action is kept with it but not sent, so that it can be shown after it has left the device. */
 export interface QueuedCompletion extends Input<typeof completeAction> {
   action: Action;
+}
+
+/** Only a pull adds a row, so that a late answer cannot bring back one that has left. */
+function updateIfHeld(action: Action): Change {
+  const change = putIfNewer(actions, action);
+  return { ...change, onlyIf: (stored) => Boolean(stored && change.onlyIf?.(stored)) };
 }
 
 export const reportDone = command({
@@ -14,11 +36,12 @@ export const reportDone = command({
   endpoint: completeAction,
   record: ({ params }) => params.id,
   files: ({ body }) => (body.photoKey ? [body.photoKey] : []),
-  settle({ action }) {
-    if (!action) return [];
-    const change = putIfNewer(actions, action);
-    // Only a pull adds a row, so that a late answer cannot bring back one that has left.
-    return [{ ...change, onlyIf: (stored) => Boolean(stored && change.onlyIf?.(stored)) }];
+  settle({ action, counted }, input) {
+    const { id, title } = (input as QueuedCompletion).action;
+    const news = counted
+      ? remove(lateCompletions, id)
+      : put(lateCompletions, { id, title, note: input.body.note });
+    return action ? [news, updateIfHeld(action)] : [news];
   },
 });
 

@@ -18,6 +18,10 @@ export const useRowStrings = defineStrings('action-rows', {
     closedAt: 'Closed {{time}}',
     refused: 'The server did not accept your completion of “{{title}}”',
     youWrote: 'You wrote: {{note}}',
+    late: 'Your completion of “{{title}}” did not count',
+    lateMessage:
+      'Before it arrived, the action was reassigned, sent back, completed or closed. Your report is kept in its timeline.',
+    understood: 'Got it',
     retry: 'Retry',
     withoutPhoto: 'Send without photo',
     discard: 'Discard',

@@ -23,11 +23,16 @@ import { expect } from 'vitest';
 import {
   actions,
   actionsOffline,
+  lateCompletions,
   reportDone,
 } from '../../../../client/src/features/actions/offline';
 import { assetsOffline } from '../../../../client/src/features/assets/offline';
 import { createAsset } from '../../../../client/src/features/assets/writes';
 import { queueForm } from '../../../../client/src/features/submissions/drafts/queue-form';
+import {
+  drafts,
+  reopenAsDraft,
+} from '../../../../client/src/features/submissions/drafts/stored-drafts';
 import { submissionsOffline } from '../../../../client/src/features/submissions/offline';
 
 const addPhoto = async (sync) => (await sync.files.add(await makeImage(), 'image/jpeg', MB)).key;
@@ -50,9 +55,15 @@ const test = base.extend({
     }),
   async failBrakes({ org }, use) {
     const template = await publishTemplate(org.admin, { fields: CHECKS });
-    await use(async (sync, assetId, photo) => {
+    await use(async (sync, assetId, photo, refusedId) => {
       const body = submissionOf(template, { brakes: fail('Soft', photo) }, { assetId });
-      await queueForm(sync, template, { body, title: '', images: photo ? [photo] : [] }, []);
+      await queueForm(
+        sync,
+        template,
+        { body, title: '', images: photo ? [photo] : [] },
+        [],
+        refusedId,
+      );
       return body;
     });
   },
@@ -115,10 +126,36 @@ test('a form and its stop arrive although a lapsed plan refuses the asset that w
 });
 
 test.for([
+  ['makes no second stop while its first stands', false, 1],
+  ['stops the asset again if its first stop was cleared', true, 2],
+])(
+  'a refused form that is reopened %s',
+  async ([, cleared, count], { org: { supervisor, worker }, server, open, failBrakes }) => {
+    const params = await saveAsset(supervisor);
+    const { sync, storage, reconnect } = await open(worker);
+    const photo = await addPhoto(sync);
+    const first = await failBrakes(sync, params.id, photo);
+    storage.files.delete(photo);
+    const waiting = () => reconnect().then(() => sync.store.rows(outbox));
+    await expect.poll(waiting).toMatchObject([{ failure: { code: 'file_lost' } }]);
+    if (cleared) await supervisor.call(returnAssetToService, returnInput(first));
+
+    await reopenAsDraft(sync, (await waiting())[0], '.');
+    const [{ refusedId }] = await sync.store.read(drafts);
+    await failBrakes(sync, params.id, undefined, refusedId);
+    await expect.poll(waiting).toEqual([]);
+    expect(await actionsOf(supervisor)).toHaveLength(1);
+    expect(await supervisor.call(getAsset, { params })).toMatchObject({ outOfService: true });
+    const stops = await server.sql('select id from asset_stops where asset_id = $1', params.id);
+    expect(stops).toHaveLength(count);
+  },
+);
+
+test.for([
   ['reassigned', assignAction, 'open'],
   ['closed', closeAction, 'closed'],
 ])(
-  'a completion that arrives after the action was %s is kept, and the action leaves the device',
+  'a completion that arrives after the action was %s is kept, its author is told, and the action leaves the device',
   async ([, endpoint, state], { org: { supervisor, worker, colleague }, open }) => {
     const found = await supervisor.upload(await makeImage());
     const params = await openByHand(supervisor, colleague, { photoKey: found });
@@ -127,10 +164,13 @@ test.for([
     expect(sync.store.get(deviceFiles, found)).toBeDefined();
 
     const key = await addPhoto(sync);
-    await sync.enqueue(reportDone, completionOf(params, { photoKey: key }));
+    await sync.enqueue(reportDone, { ...completionOf(params, { photoKey: key }), action: params });
     await supervisor.call(endpoint, { params, body: { ownerId: worker.id, note: 'Not needed' } });
     await reconnect();
     expect([queued(sync), await sync.store.read(actions)]).toEqual([[], []]);
+    expect(await sync.store.read(lateCompletions)).toEqual([
+      { id: params.id, title: params.title, note: 'Painted' },
+    ]);
     expect(await supervisor.call(getAction, { params })).toMatchObject({
       state,
       completedBy: null,
@@ -140,3 +180,17 @@ test.for([
     await supervisor.call(getFileInfo, { params: { key } });
   },
 );
+
+test('a completion whose answer was lost still counts when it is sent again', async ({
+  org: { supervisor, colleague },
+  open,
+}) => {
+  const action = await openByHand(supervisor, colleague);
+  const device = await open(colleague);
+  const { sync } = device;
+  device.network = networks.losesAnswers;
+  await sync.enqueue(reportDone, { ...completionOf(action), action });
+  await expect.poll(() => actionsOf(supervisor)).toMatchObject([{ state: 'completed' }]);
+  await expect.poll(() => device.reconnect().then(() => queued(sync))).toEqual([]);
+  expect(await sync.store.read(lateCompletions)).toEqual([]);
+});

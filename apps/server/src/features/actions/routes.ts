@@ -52,8 +52,8 @@ export const routes = [
   ),
 
   route(completeAction, async (context, { params: { id }, body }) => {
-    await inTransaction(context, (tx) => complete(tx, id, body));
-    return { action: (await readableAction(context, id).executeTakeFirst()) ?? null };
+    const counted = await inTransaction(context, (tx) => complete(tx, id, body));
+    return { counted, action: (await readableAction(context, id).executeTakeFirst()) ?? null };
   }),
 
   route(closeAction, (context, { params: { id }, body }) =>

@@ -5,7 +5,7 @@ import { sql, type UpdateObject } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
 import type { DB } from '../../core/database/tables';
 import { attachFiles } from '../../core/files/attachments';
-import { newFingerprint } from '../../core/history';
+import { findWrite } from '../../core/history';
 import { conflict, forbidden, invalid, notFound } from '../../core/http/refusals';
 import { chaseAfresh, checkDueOn } from './chase';
 import { recordEvents } from './events';
@@ -60,12 +60,15 @@ export async function assign(
   await tell(context, kind, [[ownerId, id]]);
 }
 
-/** Every report is kept. It completes the action only if that still stands as its author saw it. */
+/**
+ * Every report is kept. It completes the action only if that still stands as its author saw it.
+ * Answers whether it did, and gives a repeat the first answer.
+ */
 export async function complete(
   context: CallerContext,
   id: string,
   report: ActionCompletion,
-): Promise<void> {
+): Promise<boolean> {
   const { caller, now } = context;
   const action = await selectActions(context)
     .select([mayRead(caller).as('readable'), hasOwned(caller).as('owned')])
@@ -76,8 +79,8 @@ export async function complete(
   if (!action.owned && !supervises) {
     throw action.readable ? forbidden('Only its owner or a supervisor completes it.') : notFound();
   }
-  const fingerprint = await newFingerprint(context, id, report);
-  if (!fingerprint) return;
+  const { fingerprint, recordedAs } = await findWrite(context, id, report);
+  if (recordedAs) return recordedAs === 'completed';
 
   const { note, photoKey, round = action.round } = report;
   const doneAt = capAt(report.at, now);
@@ -103,6 +106,7 @@ export async function complete(
     kind,
     readers.map((userId) => [userId, id]),
   );
+  return counts;
 }
 
 export async function close(

@@ -7,6 +7,7 @@ import { useRegister } from '../../assets';
 import { ActionBadges, assetOf } from '../action-row';
 import { ACTIONS, completionHref, photoHref } from '../addresses';
 import { useAction, type ShownAction } from '../data';
+import { LateCompletions } from '../late-completions';
 import { RefusedCompletion } from '../refused-completion';
 import { ActionFacts, Origins } from './action-facts';
 import { Statements } from './statements';
@@ -50,6 +51,7 @@ function Detail({ action }: { action: ShownAction }): ReactNode {
         <ActionBadges action={action} />
       </Row>
       <RefusedCompletion entry={entry} />
+      <LateCompletions actionId={id} />
       {entry && !entry.failure && <Notice tone="primary" message={t('unsent')} />}
       {awaitsClosing && !supervises && <Notice tone="primary" message={t('awaitsClosing')} />}
       {state === 'open' && sentBackReason !== null && (
@@ -69,10 +71,11 @@ function Detail({ action }: { action: ShownAction }): ReactNode {
   );
 }
 
-export function AwaitedAction({ error, refetch }: Source<unknown>): ReactNode {
+export function AwaitedAction({ id, error, refetch }: Source<unknown> & { id: string }): ReactNode {
   const t = useStrings();
   return (
     <Screen kind="form" title={t('action')} parent={ACTIONS}>
+      <LateCompletions actionId={id} />
       {error ? <Failed error={error} refetch={refetch} /> : <Loading />}
     </Screen>
   );
@@ -80,5 +83,5 @@ export function AwaitedAction({ error, refetch }: Source<unknown>): ReactNode {
 
 export function ActionDetail({ id }: { id: string }): ReactNode {
   const source = useAction(id);
-  return source.data ? <Detail action={source.data} /> : <AwaitedAction {...source} />;
+  return source.data ? <Detail action={source.data} /> : <AwaitedAction id={id} {...source} />;
 }

@@ -33,11 +33,12 @@ export function ActionFacts({ action }: { action: ShownAction }): ReactNode {
 /** The form is offered only to those who may read it. An owner may have just its note and photo. */
 export function Origins({ action }: { action: ShownAction }): ReactNode {
   const t = useStrings();
-  const { role } = useMe();
+  const { id: myId, role } = useMe();
   const { assetId, submissionId, openedBy } = action;
   const submitter = useMembers()?.get(openedBy);
   const asset = assetId && assetOf(action) && assetHref(assetId);
-  const form = submissionId && (role === 'admin' || submitter) && `/submissions?id=${submissionId}`;
+  const list = openedBy === myId ? '/submissions' : '/review';
+  const form = submissionId && (role === 'admin' || submitter) && `${list}?id=${submissionId}`;
   if (!asset && !form) return null;
   return (
     <Row gap="sm" wrap>

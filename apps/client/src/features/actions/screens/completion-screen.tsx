@@ -78,6 +78,6 @@ export function CompletionScreen(): ReactNode {
   return opened ? (
     <CompletionForm key={opened.id} action={opened} />
   ) : (
-    <AwaitedAction {...source} />
+    <AwaitedAction id={id} {...source} />
   );
 }

@@ -51,7 +51,7 @@ export function Statements({ action }: { action: Action }): ReactNode {
         photoKey={action.completionPhotoKey}
       />
       <Statement
-        title={t('found')}
+        title={t(action.note || action.photoKey ? 'found' : 'raised')}
         userId={action.openedBy}
         at={action.openedAt}
         note={action.note}

@@ -68,11 +68,11 @@ export class DraftKeeper {
 
   /** Queues what `prepare` makes of the latest draft, if anything, and removes the draft with it. */
   async submit(prepare: () => QueuedForm | undefined): Promise<boolean> {
-    const { id } = this.draft;
+    const { id, refusedId } = this.draft;
     await this.inTurn(async () => {
       const form = prepare();
       const along = [remove(drafts, id), ...this.version()];
-      if (form) await this.close(() => queueForm(this.sync, this.template, form, along));
+      if (form) await this.close(() => queueForm(this.sync, this.template, form, along, refusedId));
     });
     return this.standing === 'closed';
   }

@@ -1,9 +1,16 @@
-import { assetsFeed, createAssetStop, stopCausedBy, type FormTemplate } from '@safety/contract';
+import {
+  assetsFeed,
+  assetStopsFeed,
+  createAssetStop,
+  stopCausedBy,
+  type FormTemplate,
+} from '@safety/contract';
 import { compilePublished, failedChecks } from '@safety/domain';
 import { feedCollection, type Change, type Sync } from '@safety/sync';
 import { submitForm, type QueuedForm } from '../offline';
 
 const serverAssets = feedCollection(assetsFeed);
+const serverStops = feedCollection(assetStopsFeed);
 
 async function isUnsent({ store }: Sync, assetId: string): Promise<boolean> {
   await store.load(serverAssets);
@@ -16,13 +23,19 @@ export async function queueForm(
   { fields }: FormTemplate,
   form: QueuedForm,
   along: readonly Change[],
+  refusedId?: string,
 ): Promise<void> {
-  const { id, assetId, values } = form.body;
+  const { assetId, values } = form.body;
   const assetUnsent = assetId ? await isUnsent(sync, assetId) : undefined;
-  const stop = assetId && stopCausedBy(form.body, failedChecks(compilePublished(fields), values));
+  const stop = stopCausedBy(form.body, failedChecks(compilePublished(fields), values));
+  const made = (await sync.store.read(serverStops)).find((one) => one.submissionId === refusedId);
+  // While a reopened form's stop stands for the same fault, it goes under its old id and makes no second.
+  const stands =
+    made?.returnedAt === null && made.assetId === assetId && made.reason === stop?.body.reason;
+  const id = stands ? made.id : form.body.id;
   await sync.enqueue(
     submitForm,
-    { ...form, body: { ...form.body, assetUnsent } },
-    { id, along, ahead: stop ? { endpoint: createAssetStop, input: stop } : undefined },
+    { ...form, body: { ...form.body, id, assetUnsent } },
+    { id, along, ahead: stop && !stands ? { endpoint: createAssetStop, input: stop } : undefined },
   );
 }

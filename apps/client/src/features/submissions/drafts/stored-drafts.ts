@@ -35,6 +35,8 @@ const draftSchema = z.object({
   assetId: id.nullable(),
   /** It was chosen in the form, and so can be changed there. */
   assetPicked: z.boolean().optional(),
+  /** The id under which it was refused, if that is still free. Any stop that it made names this. */
+  refusedId: id.optional(),
   /** A draft that names none is at the person's own site. Null is no site. */
   siteId: id.nullish(),
   /** As they were typed. */
@@ -125,7 +127,15 @@ export async function reopenAsDraft(
   const { body, title } = entry.input;
   const fresh = { id: uuid(), remembered: [], awaitingPhoto: null, updatedAt: sync.now() };
   const assetPicked = entry.failure?.fields?.assetId !== undefined;
-  const draft = draftSchema.parse({ ...body, ...fresh, assetPicked, title, decimalMark });
+  const refusedId = entry.failure?.code === 'conflict' ? undefined : body.id;
+  const draft = draftSchema.parse({
+    ...body,
+    ...fresh,
+    assetPicked,
+    refusedId,
+    title,
+    decimalMark,
+  });
   await sync.discard(entry.id, [put(drafts, draft)]);
   return draft.id;
 }
