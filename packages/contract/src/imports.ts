@@ -16,12 +16,26 @@ const WHO = ['person', 'firstName', 'lastName', 'email', 'employeeNumber', 'pers
 /** What a column can hold. */
 export const IMPORT_FIELDS = {
   people: [...WHO, 'jobTitle', 'phone', 'site', 'teams', 'role', 'active', 'ignored'],
-  certificates: [...WHO, 'certificate', 'issuer', 'issuedOn', 'expiresOn', 'matrix', 'ignored'],
+  certificates: [
+    ...WHO,
+    'certificate',
+    'issuer',
+    'issuedOn',
+    'expiresOn',
+    'earned',
+    'matrix',
+    'ignored',
+  ],
   assets: ['asset', 'tag', 'serial', 'parent', ...WHO, 'assetId', 'parentId', 'extra', 'ignored'],
 } as const;
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
 /** Any other field belongs to one column at most. */
-export const REPEATABLE_IMPORT_FIELDS: readonly ImportField[] = ['matrix', 'extra', 'ignored'];
+export const REPEATABLE_IMPORT_FIELDS: readonly ImportField[] = [
+  'earned',
+  'matrix',
+  'extra',
+  'ignored',
+];
 const field = z.enum(Object.values(IMPORT_FIELDS).flat(), 'This is not a field of an import.');
 
 /** The answers to the questions that a file may raise, and the admin's choices. */

@@ -67,6 +67,7 @@ export const useStrings = defineStrings('imports', {
     issuer: 'Issuer',
     issuedOn: 'Issue date',
     expiresOn: 'Expiry date',
+    earned: 'Passed or not',
     matrix: 'Dates of this certificate',
     asset: 'Asset’s name',
     tag: 'Unit number or tag',

@@ -1,9 +1,11 @@
 import type { ImportKind } from '@safety/contract';
 import { Unclear } from './question';
+import { isAside } from './sheets/asides';
 import { findHeaderRow, type Sheet, type SheetRow } from './sheets/header-row';
-import { dateFieldOf, recognise } from './sheets/headings';
+import { dateFieldOf, isResultHeading, matrixHeading, recognise } from './sheets/headings';
 import { MAX_ROWS } from './sheets/read-sheets';
 import { overLimit, Unreadable } from './sheets/unreadable';
+import { isDate } from './sheets/words';
 
 export interface Grid {
   headings: string[];
@@ -28,20 +30,33 @@ function chooseSheet(kind: ImportKind, sheets: Sheet[], chosen: string | undefin
 
 /** A matrix may name each certificate once, above a pair of columns such as Issued and Expires. */
 function stacked(upper: string[] = [], lower: string[] = []): string[] | undefined {
-  const dated = lower.flatMap((cell, index) => (dateFieldOf(cell) ? [index] : []));
+  const isDated = (cell = ''): boolean => /^date$/i.test(cell) || dateFieldOf(cell) !== undefined;
+  const isPart = (cell = ''): boolean => isDated(cell) || isResultHeading(cell);
+  const first = lower.findIndex((cell, index) => upper[index] && isPart(cell));
   const named = lower.some((cell) => recognise('certificates', cell)?.field === 'certificate');
-  if (named || !upper[dated[0] ?? -1]) return undefined;
+  // A row of records may say "Completed" too.
+  if (named || first < 0 || !lower.some(isDated) || lower.some(isDate)) return undefined;
   let above = '';
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
     above = upper[index] || above;
-    return dated.includes(index) ? `${above} ${lower[index]}` : lower[index] || upper[index] || '';
+    const part = index >= first && isPart(lower[index]);
+    return part ? `${above} ${lower[index]}` : lower[index] || upper[index] || '';
+  });
+}
+
+/** Or it may repeat "Expiry" after each certificate's name. */
+function paired(cells: string[]): string[] {
+  let name = '';
+  return cells.map((cell) => {
+    if (dateFieldOf(cell) && cells.indexOf(cell) < cells.lastIndexOf(cell))
+      return `${name} ${cell}`;
+    name = matrixHeading(cell).name;
+    return cell;
   });
 }
 
 const isComment = ({ cells }: SheetRow): boolean =>
   cells.length === 1 && /^#\s/.test(cells[0] ?? '');
-const isTotal = ({ cells }: SheetRow): boolean =>
-  /^(grand |sub-?)?totals?:?$/i.test(cells.find(Boolean) ?? '');
 
 /** The headings and the rows of records, without what people write around them. */
 export function findTable(kind: ImportKind, sheets: Sheet[], chosen: string | undefined): Grid {
@@ -57,8 +72,9 @@ export function findTable(kind: ImportKind, sheets: Sheet[], chosen: string | un
 
   const rows = all
     .slice(index + (stack(index) ? 2 : 1))
-    .filter((row) => (row.cells[idAt] || !isTotal(row)) && !repeatsHeadings(row));
+    .filter((row) => (row.cells[idAt] || !isAside(kind, row)) && !repeatsHeadings(row));
   if (rows.length === 0) throw new Unreadable('The file has no rows under its headings.');
   if (rows.length > MAX_ROWS) throw overLimit(MAX_ROWS, 'rows');
-  return { headings: stack(index) ?? stack(index - 1) ?? cells, span, rows };
+  const single = kind === 'certificates' ? paired(cells) : cells;
+  return { headings: stack(index) ?? stack(index - 1) ?? single, span, rows };
 }

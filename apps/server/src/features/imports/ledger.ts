@@ -8,6 +8,7 @@ import {
   type ImportRemark,
 } from '@safety/contract';
 import type { z } from 'zod';
+import { isLone } from './sheets/asides';
 import type { SheetRow } from './sheets/header-row';
 import { letterOf } from '../../core/cells';
 import type { Column, Table } from './table';
@@ -90,6 +91,10 @@ export class Ledger {
   record(row: SheetRow, title: string, before: Described | undefined, after: Described): boolean {
     const labels = Object.keys(after).filter((label) => after[label] !== (before?.[label] ?? ''));
     const outcome = !before ? 'created' : labels.length > 0 ? 'updated' : 'unchanged';
+    if (!before && this.table.columns.length > 2 && isLone(row)) {
+      const reason = 'The row has nothing else. Check that this is not a heading or a note.';
+      this.note(row, { index: row.cells.length - 1 }, reason);
+    }
     if (this.counts[outcome]++ < MAX_IMPORT_LISTED) {
       const values = labels.map((label) => ({
         label,

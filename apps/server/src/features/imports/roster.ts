@@ -43,7 +43,9 @@ export function whoIn(table: Table, row: SheetRow): Who {
   const code = (field: ImportField): string => valueIn(table, row, field);
   const [whole, first, last] = [code('person'), text('firstName'), text('lastName')];
   // Beside a first name or a surname alone, "Name" may be the other half.
-  const isWhole = whole && !(first && last) && whole.includes(first || last);
+  const half = first || last;
+  const hasHalf = whole !== half && ` ${whole.replaceAll(',', ' ')} `.includes(` ${half} `);
+  const isWhole = whole && !(first && last) && (!half || hasHalf);
   const spelled = table.isExported(row) ? whole : inOrder(whole);
   const halves = first ? [first, last || whole] : [whole, last];
   return {
@@ -59,9 +61,28 @@ export function whoField(table: Table, row: SheetRow): ImportField | undefined {
   return WHO_FIELDS.find((field) => table.text(row, field).replace(NO_VALUE, ''));
 }
 
-function shareAWord(a: string, b: string): boolean {
-  const words = (name: string): string[] => name.split(/[\s,-]+/).map(spellingKey);
-  return a === b || nameKey(a) === nameKey(b) || words(a).some((word) => words(b).includes(word));
+const wordsOf = (name: string): string[] =>
+  inOrder(name)
+    .split(/[\s,-]+/, 20)
+    .map(spellingKey)
+    .filter(Boolean);
+
+/**
+ * Whether a row's name may be that of the person whom its address or number finds. "Mike Brown" is
+ * Michael J. Brown, but not Susan Brown. With `renames`, a surname may be new.
+ */
+function mayBe({ name, email, employeeNumber }: Who, user: User, renames: boolean): boolean {
+  if (!name || name === user.name || nameKey(name) === nameKey(user.name)) return true;
+  const [given, stored] = [wordsOf(name), wordsOf(user.name)];
+  if (!given.some((word) => stored.includes(word))) return false;
+  const within = (some: string[], all: string[]): boolean =>
+    some.every((a) => all.some((b) => a.startsWith(b.slice(0, 2)) || b.startsWith(a)));
+  if (within(given, stored) || within(stored, given)) return true;
+  const agreeing = [
+    [email, user.email],
+    [codeKey(employeeNumber), codeKey(user.employeeNumber)],
+  ].flatMap(([a, b]) => (a && b ? a === b : []));
+  return agreeing.every(Boolean) && (agreeing.length === 2 || (renames && given[0] === stored[0]));
 }
 
 /** The organization's people, by each thing that a spreadsheet knows them by. */
@@ -93,7 +114,8 @@ export class Roster {
   }
 
   /** By record id, e-mail address or employee number. */
-  identify({ id, name, email, employeeNumber }: Who): User | undefined {
+  identify(who: Who, renames = true): User | undefined {
+    const { id, email, employeeNumber } = who;
     const numbered = this.byNumber.get(codeKey(employeeNumber));
     const [byNumber, second] = closest(numbered, employeeNumber, (user) => user.employeeNumber);
     const [byEmail] = this.byEmail.get(email);
@@ -101,7 +123,7 @@ export class Roster {
     const found = byId ?? byEmail ?? byNumber;
     // A shared address or a slip of one digit must not put one person's records under another's name.
     const isOther = (user: User): boolean =>
-      user !== found || (!byId && name !== '' && !shareAWord(name, user.name));
+      user !== found || (!byId && !mayBe(who, user, renames || user === byEmail));
     if (byEmail && isOther(byEmail)) {
       throw new Rejection('email', `This is the address of ${byEmail.name}.`);
     }
@@ -123,6 +145,6 @@ export class Roster {
   }
 
   find(who: Who): User | undefined {
-    return this.identify(who) ?? this.byNameAlone(who);
+    return this.identify(who, false) ?? this.byNameAlone(who);
   }
 }

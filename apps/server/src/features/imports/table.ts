@@ -12,6 +12,7 @@ import { Unclear } from './question';
 import type { SheetRow } from './sheets/header-row';
 import { recognise } from './sheets/headings';
 import { Unreadable } from './sheets/unreadable';
+import { belies } from './sheets/words';
 
 export interface Column {
   index: number;
@@ -22,12 +23,13 @@ export interface Column {
   fixed: boolean;
 }
 
-const SAMPLED_ROWS = 500;
+const SAMPLED_CELLS = 500;
 const HOLDER_DETAILS: ImportField[] = ['email', 'employeeNumber', 'firstName', 'lastName'];
 
 /** A sheet's rows, with what each column holds. */
 export class Table {
   readonly columns: Column[];
+  private readonly samples = new Map<number, string[]>();
 
   constructor(
     kind: ImportKind,
@@ -65,7 +67,8 @@ export class Table {
       if (numbers && !assetExport && !/name|nom/i.test(column.heading)) {
         return { column, field: 'employeeNumber' as const, rank: Infinity };
       }
-      return found ? { column, ...found } : [];
+      const holds = found && !belies(found.field, column.heading, this.sample(column));
+      return holds ? { column, ...found } : [];
     });
     // An export's own columns come first. A later "Serial" or "E-mail" is a field of the assets.
     const bestFirst = assetExport
@@ -103,7 +106,14 @@ export class Table {
 
   /** Some of a column's cells that are not empty. */
   sample({ index }: Column): string[] {
-    return this.grid.rows.slice(0, SAMPLED_ROWS).flatMap(({ cells }) => cells[index] || []);
+    let sample = this.samples.get(index);
+    if (sample) return sample;
+    this.samples.set(index, (sample = []));
+    // A report that is sorted by status may have no date in its first thousands of rows.
+    for (const { cells } of this.grid.rows) {
+      if (cells[index] && sample.push(cells[index]) === SAMPLED_CELLS) break;
+    }
+    return sample;
   }
 
   /** Asks which column holds a field that no heading names. */

@@ -3,7 +3,7 @@ import { assetPlaceProblem } from '@safety/domain';
 import { selectAssets } from '../../assets';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
-import { closest, codeKey, Lookup, withRecordId } from '../lookup';
+import { closest, codeKey, Lookup, newer, withRecordId } from '../lookup';
 import type { Entry } from './entries';
 
 const ASSETS_AT_ONCE = 2500;
@@ -64,11 +64,21 @@ export class Register {
   }
 
   /** By record id or tag. */
-  identify({ recordId, tag }: Entry): Asset | undefined {
+  identify({ recordId, tag, name, serial }: Entry): Asset | undefined {
     const known = this.recorded(recordId);
     const tagged = known ? [known] : this.names.find('tag', tag);
     if (tagged.length > 1) throw new Rejection('tag', `${tagged.length} assets have this tag.`);
-    return tagged[0];
+    const [found] = tagged;
+    // Two lists that each count from 1 must not turn a ladder, with its inspections, into a harness.
+    const differs = (stored = '', given = ''): boolean =>
+      stored !== '' && newer(stored, given) !== stored;
+    if (!known && differs(found?.name, name) && differs(found?.serial, serial)) {
+      throw new Rejection(
+        'tag',
+        `This is the tag of ${found?.name}, which has another serial number.`,
+      );
+    }
+    return found;
   }
 
   move(id: string, parentId: string): void {

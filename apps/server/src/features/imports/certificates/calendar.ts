@@ -20,6 +20,23 @@ function askOrder(cell: string, text: string, readings: DateReadings): ImportQue
   };
 }
 
+/**
+ * A spreadsheet that expects the other order swaps day and month where it can, and leaves the rest as
+ * text. Its real dates are then all before the 13th, and its texts all after the 12th.
+ */
+function likelySwapped(known: Map<string, DateReadings | string>): string[] {
+  const real: string[] = [];
+  let texts = 0;
+  for (const [text, readings] of known) {
+    if (typeof readings === 'string') continue;
+    const [, month, day] = /^\d{4}-(\d\d)-(\d\d)/.exec(text) ?? [];
+    if (day ? day > '12' : ORDERS.every((order) => readings[order])) return [];
+    if (!day) texts++;
+    else if (day !== month) real.push(text);
+  }
+  return texts >= 2 && real.length >= 4 ? real : [];
+}
+
 export interface Calendar {
   question?: ImportQuestion;
   dateAt: (row: SheetRow, column: Column) => CalendarDate;
@@ -50,6 +67,10 @@ export async function readCalendar(
       }
     }
   });
+
+  for (const text of likelySwapped(known)) {
+    known.set(text, 'The spreadsheet may have swapped day and month. Write it like 14 March 2027.');
+  }
 
   const order = choices.dateOrder ?? (proven.size === 1 ? [...proven][0] : undefined);
   return {

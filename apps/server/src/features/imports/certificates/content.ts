@@ -7,10 +7,11 @@ import type { SheetRow } from '../sheets/header-row';
 import type { Column } from '../table';
 import type { Calendar } from './calendar';
 import type { Slot } from './layout';
+import { checkEarned } from './results';
 
 const NEVER_EXPIRES =
-  /^(never( expires)?|no expir(y|ation)( date)?|does not expire|non.?expiring|lifetime|permanent)$/i;
-const NOT_NEEDED = /^(n\/r|not (required|applicable|needed))$/i;
+  /^(never( expires)?|no expir(y|ation)( date)?|does not expire|non.?expiring|lifetime|permanente?|jamais|[àa] vie|(sans|aucune) expiration)$/i;
+const NOT_NEEDED = /^(n\/r|not (required|applicable|needed)|s[./] ?o\.?|sans objet|non requise?)$/i;
 
 /** What a row says of one certificate. What it leaves open is undefined. */
 export interface Given {
@@ -37,6 +38,7 @@ export function givenIn(
   const [issued, expires] = [filled(slot.issuedOn), filled(slot.expiresOn)];
   const dated = issued ?? expires;
   if (slot.name && !dated) return undefined;
+  checkEarned(row, slot);
 
   const name = checked(
     label,
@@ -64,8 +66,8 @@ export function usualExpiry(
   slot: Slot,
 ): CalendarDate | null {
   if (issuedOn && type?.validMonths) return addMonths(issuedOn, type.validMonths);
-  // An empty cell under "Expires" says that there is none. A matrix of completion dates says nothing.
-  if (type || slot.expiresOn || !slot.name) return null;
+  // An empty cell under "Expires" says that there is none. A file of completion dates says nothing.
+  if (type || slot.expiresOn) return null;
   const reason = `It is not known how long ${name} lasts. Add it under Organization, Certificate types.`;
   throw new Rejection(slot.issuedOn ?? 'issuedOn', reason);
 }

@@ -2,27 +2,33 @@ import type { ImportChoices } from '@safety/contract';
 import { spellingKey } from '@safety/domain';
 import { askWhatDatesAre, Unclear } from '../question';
 import { WHO_FIELDS } from '../roster';
-import { readDate } from '../sheets/dates';
-import { isAboutThePerson, matrixHeading } from '../sheets/headings';
+import { isAboutThePerson, isResultHeading, matrixHeading } from '../sheets/headings';
 import { Unreadable } from '../sheets/unreadable';
+import { isDate } from '../sheets/words';
 import type { Column, Table } from '../table';
+import { doubtEnrolmentDates, isCourseReport, markResults, type Evidence } from './results';
 
 /** Where a row has one certificate. A list has one such slot, and a matrix one for each heading. */
-export interface Slot {
+export interface Slot extends Evidence {
   /** In a matrix. */
   name?: string;
-  issuedOn?: Column;
   expiresOn?: Column;
 }
 
 const FIELD_OF = { completion: 'issuedOn', expiry: 'expiresOn' } as const;
 
+/** The key of the certificate that a heading such as "First aid status" is about. */
+const subjectOf = ({ heading }: Column): string =>
+  spellingKey(isResultHeading(heading) ? heading.replace(/[\p{L}/]+\)?$/u, '') : heading);
+
 function arrangeMatrix(table: Table): void {
-  const hasDates = (column: Column): boolean =>
-    table.sample(column).some((cell) => typeof readDate(cell) !== 'string');
+  const hasDates = (column: Column): boolean => table.sample(column).some(isDate);
   const listed = table.column('certificate');
   // In a matrix, "Licence" is a certificate's name.
   if (listed && (listed.fixed || !hasDates(listed) || table.column('expiresOn'))) return;
+  // One "Completion date" for the whole row makes it a list, whatever other dates it has.
+  const issued = table.column('issuedOn');
+  if (issued && !isAboutThePerson(issued.heading) && !table.column('matrix')) return;
   const across = [...table.open(), ...(listed ? [listed] : [])].filter(
     ({ heading }) => spellingKey(heading) && !isAboutThePerson(heading),
   );
@@ -30,6 +36,13 @@ function arrangeMatrix(table: Table): void {
   for (const column of table.columns) {
     if (across.includes(column)) column.field = 'matrix';
     else if (!column.fixed && !WHO_FIELDS.includes(column.field)) column.field = 'ignored';
+  }
+  const dated = across
+    .filter(hasDates)
+    .map(({ heading }) => spellingKey(matrixHeading(heading).name));
+  for (const column of across) {
+    const worded = table.sample(column).length > 0 && !hasDates(column);
+    if (worded && dated.includes(subjectOf(column))) column.field = 'earned';
   }
 }
 
@@ -40,6 +53,9 @@ export function arrange(table: Table, { datesAre }: ImportChoices): void {
   if (plain?.field === 'ignored' && !table.column('certificate')) plain.field = 'certificate';
   arrangeMatrix(table);
   if (table.column('matrix')) return;
+  markResults(table);
+  const isReport = isCourseReport(table);
+  if (isReport) doubtEnrolmentDates(table);
   if (!table.column('certificate')) {
     if (plain && table.column('email', 'employeeNumber', 'lastName')) plain.field = 'ignored';
     table.askFor('certificate', "the certificates' names");
@@ -50,6 +66,10 @@ export function arrange(table: Table, { datesAre }: ImportChoices): void {
     const meaning = table.column('expiresOn') ? 'completion' : datesAre;
     if (!meaning) throw new Unclear(askWhatDatesAre(bare.heading));
     bare.field = FIELD_OF[meaning];
+  }
+  const others = table.open().some((column) => table.sample(column).some(isDate));
+  if (isReport && others && !table.column('issuedOn', 'expiresOn')) {
+    table.askFor('issuedOn', 'the completion dates');
   }
   // An expiry under a heading that is not known must not be taken for no expiry.
   const mayBeExpiry = (column: Column): boolean =>
@@ -65,12 +85,16 @@ export function slotsOf(
   { datesAre }: ImportChoices,
 ): { slots: Slot[]; unclear?: string } {
   const slots = new Map<string, Slot>();
+  const results = table.columns.filter(({ field }) => field === 'earned');
   let unclear: string | undefined;
   for (const column of table.columns.filter(({ field }) => field === 'matrix')) {
     const { name, holds } = matrixHeading(column.heading);
     if (!holds && !datesAre) unclear ??= column.heading;
     const field = holds ?? FIELD_OF[datesAre ?? 'completion'];
-    const slot = slots.get(spellingKey(name)) ?? { name };
+    const slot = slots.get(spellingKey(name)) ?? {
+      name,
+      results: results.filter((result) => subjectOf(result) === spellingKey(name)),
+    };
     if (slot[field]) {
       throw new Unreadable(
         `Columns ${slot[field].letter} and ${column.letter} are both for ${name}.`,
@@ -78,6 +102,11 @@ export function slotsOf(
     }
     slots.set(spellingKey(name), { ...slot, [field]: column });
   }
-  const listed = { issuedOn: table.column('issuedOn'), expiresOn: table.column('expiresOn') };
+  const listed = {
+    issuedOn: table.column('issuedOn'),
+    expiresOn: table.column('expiresOn'),
+    results,
+    inReport: isCourseReport(table),
+  };
   return { slots: [...(table.column('certificate') ? [listed] : []), ...slots.values()], unclear };
 }

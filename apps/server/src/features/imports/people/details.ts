@@ -5,26 +5,21 @@ import { checked, Rejection, type Described } from '../ledger';
 import { newer } from '../lookup';
 import { inOrder, NAME_FIELDS, valueIn, type Who } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
+import { activeIn } from '../sheets/words';
 import type { Table } from '../table';
 import type { Place } from './placement';
 
 const ROLE_WORDS = new Map<string, Role>([
   ['worker', 'worker'],
-  ['employee', 'worker'],
-  ['user', 'worker'],
+  ['travailleur', 'worker'],
   ['supervisor', 'supervisor'],
+  ['superviseur', 'supervisor'],
   ['admin', 'admin'],
   ['administrator', 'admin'],
 ]);
-export const roleIn = (text: string): Role | undefined => ROLE_WORDS.get(spellingKey(text));
-
-const ACTIVE = /^(y|yes|true|1|active|current|employed|enabled|oui|actif|si|activo)$/;
-const INACTIVE =
-  /^(n|no|false|0|inactive|deactivated|disabled|terminated|left|former|non|inactif)$/;
-export function activeIn(text: string): boolean | undefined {
-  const word = spellingKey(text);
-  return ACTIVE.test(word) || (INACTIVE.test(word) ? false : undefined);
-}
+/** A supervisor is an employee and a user too, so those words demote nobody. */
+export const roleIn = (text: string, was: Role = 'worker'): Role | undefined =>
+  /^(employee?|user)$/.test(spellingKey(text)) ? was : ROLE_WORDS.get(spellingKey(text));
 
 export const NOBODY: Omit<PersonToStore, 'id'> = {
   name: '',
@@ -47,10 +42,20 @@ export function detailsIn(
   const { shape } = personDetailsSchema;
   const free = (field: 'employeeNumber' | 'jobTitle' | 'phone'): string | null =>
     newer(was[field], checked(shape[field], valueIn(table, row, field), field) ?? '');
-  function oneOf<T>(field: 'role' | 'active', read: (text: string) => T, advice: string): T {
-    const value = read(table.text(row, field));
-    if (value === undefined && table.text(row, field)) throw new Rejection(field, advice);
+  function oneOf<Field extends 'role' | 'active'>(
+    field: Field,
+    read: (text: string, was: PersonToStore[Field]) => PersonToStore[Field] | undefined,
+    advice: string,
+  ): PersonToStore[Field] {
+    const value = table.text(row, field) ? read(table.text(row, field), was[field]) : was[field];
+    if (value === undefined) throw new Rejection(field, advice);
     return value;
+  }
+
+  const role = oneOf('role', roleIn, 'Write worker or supervisor.');
+  // In another system's file, "Admin" is an office job or a right in that system.
+  if (role === 'admin' && was.role !== 'admin' && !table.isExported(row)) {
+    throw new Rejection('role', 'Write worker or supervisor. Admins are made under People.');
   }
 
   const sameName = newer(inOrder(was.name), inOrder(who.name)) === inOrder(was.name);
@@ -62,8 +67,8 @@ export function detailsIn(
     employeeNumber: free('employeeNumber'),
     jobTitle: free('jobTitle'),
     phone: free('phone'),
-    role: oneOf('role', roleIn, 'Write worker, supervisor or admin.') ?? was.role,
-    active: oneOf('active', activeIn, 'Write active or inactive.') ?? was.active,
+    role,
+    active: oneOf('active', activeIn, 'Write active or inactive.'),
   };
 }
 

@@ -8,8 +8,9 @@ import { Rejection } from '../ledger';
 import { codeKey, idFor, Lookup } from '../lookup';
 import { NAME_FIELDS, nameKey, Roster, whoIn, type Who } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
-import type { Column, Table } from '../table';
-import { activeIn, describePerson, detailsIn, NOBODY, roleIn } from './details';
+import { activeIn } from '../sheets/words';
+import type { Table } from '../table';
+import { describePerson, detailsIn, NOBODY, roleIn } from './details';
 import { Placement } from './placement';
 
 interface Entry {
@@ -18,16 +19,12 @@ interface Entry {
 }
 
 function arrange(table: Table): void {
-  const mostlyOther = (column: Column, read: (text: string) => unknown): boolean => {
-    const cells = table.sample(column);
-    return cells.filter((cell) => read(cell) === undefined).length > cells.length / 2;
-  };
-  // "Role" often holds trades, and "Status" things like "Full time".
-  const [role, active] = [table.column('role'), table.column('active')];
-  if (role && !role.fixed && mostlyOther(role, roleIn)) {
+  // "Role" often holds trades.
+  const role = table.column('role');
+  const cells = role ? table.sample(role) : [];
+  if (role && !role.fixed && cells.filter((cell) => !roleIn(cell)).length > cells.length / 2) {
     role.field = table.column('jobTitle') ? 'ignored' : 'jobTitle';
   }
-  if (active && !active.fixed && mostlyOther(active, activeIn)) active.field = 'ignored';
   if (!table.column(...NAME_FIELDS)) table.askFor('person', 'the names');
 }
 
@@ -59,7 +56,12 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
 
   const entries: (Entry & { known: User | undefined })[] = [];
   const strangers = new Lookup<Entry>();
+  // Payroll lists someone who was hired again twice, and the row on which they left must not win.
+  const [staying, leaving]: [SheetRow[], SheetRow[]] = [[], []];
   await ledger.each(table.grid.rows, (row) =>
+    (activeIn(table.text(row, 'active')) === false ? leaving : staying).push(row),
+  );
+  await ledger.each(staying.concat(leaving), (row) =>
     ledger.attempt(row, () => {
       const who = whoIn(table, row);
       const entry = { row, who, known: roster.identify(who) };

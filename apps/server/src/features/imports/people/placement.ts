@@ -6,6 +6,7 @@ import { selectTeams, writeTeam } from '../../people';
 import type { ImportJob } from '../importer';
 import { checked, Rejection } from '../ledger';
 import { Lookup } from '../lookup';
+import { valueIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
 import { Unreadable } from '../sheets/unreadable';
 
@@ -66,7 +67,8 @@ export class Placement {
 
   /** Where a row puts someone who is now at `current`. */
   wanted(row: SheetRow, current: Place): Place {
-    const [site, teams] = [this.job.table.text(row, 'site'), this.job.table.text(row, 'teams')];
+    const { table } = this.job;
+    const [site, teams] = [valueIn(table, row, 'site'), valueIn(table, row, 'teams')];
     const names = this.teamsByName.get(keyOf(teams))[0] ? [teams] : namesIn(teams);
     const listed = [...new Map(names.filter(Boolean).map((name) => [keyOf(name), name])).values()];
     return {

@@ -14,8 +14,9 @@ const MONTHS = Array.from({ length: 12 }, (_, month) =>
   namesOf({ month: 'long' }, new Date(Date.UTC(2000, month))),
 );
 
-const TIME = /[t, ]+\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|[+-]\d\d(:?\d\d)?)?$/;
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
+const TIME =
+  /( at| a)?[t, ]+\d\d?(:| ?h ?)\d\d(:\d\d(\.\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|[a-z]{2,3}t|[a-z]+\/[a-z_]+|[+-]\d\d(:?\d\d)?)?$/;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim)[a-z]*\W+/;
 const FILLERS = /(?<=\d)(st|nd|rd|th|er)\b|\b(of|de)\b/g;
 
 const NOT_A_DATE = 'This is not a date. Write it like 2027-03-14.';
@@ -66,6 +67,9 @@ export function readDate(cell: string): DateReadings | string {
   if (!date) return NO_SUCH_DAY;
   if (date < '1904') {
     return 'A date before 1904 is what a spreadsheet makes of an empty cell or a small number.';
+  }
+  if (date === '1970-01-01' || date === '1969-12-31') {
+    return 'This is the date that other systems write where there is none.';
   }
   return date < '2200' ? readings : 'This date is after the year 2199.';
 }

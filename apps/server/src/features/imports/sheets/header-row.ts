@@ -27,6 +27,12 @@ export interface HeaderRow {
 export const bestFirst = (a: HeaderRow, b: HeaderRow): number =>
   b.known - a.known || b.filled - a.filled;
 
+/** "Completed" and "Due" by themselves are a legend, or the lower of two rows of headings. */
+function fieldsNamed(kind: ImportKind, cells: string[]): number {
+  const fields = new Set(cells.flatMap((cell) => recognise(kind, cell)?.field ?? []));
+  return [...fields].every((field) => field.endsWith('On')) ? 0 : fields.size;
+}
+
 /** The row that names the most fields. If none names any, the first that is no mere title. */
 export function findHeaderRow(
   kind: ImportKind,
@@ -34,7 +40,7 @@ export function findHeaderRow(
 ): HeaderRow {
   const candidates = rows.slice(0, HEADER_WITHIN_ROWS).map(({ cells }, index) => ({
     index,
-    known: new Set(cells.flatMap((cell) => recognise(kind, cell)?.field ?? [])).size,
+    known: fieldsNamed(kind, cells),
     filled: cells.filter(Boolean).length,
   }));
   const widest = Math.max(...candidates.map(({ filled }) => filled));

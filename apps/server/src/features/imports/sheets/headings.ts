@@ -5,6 +5,7 @@ const headingKey = (heading: string): string =>
   spellingKey(
     heading
       .replace(/(?<=[a-z])(?=[A-Z])|_/g, ' ')
+      .replace(/^transcript /i, '')
       .replace(/#|\bn[°º]|\b(no|nr|num|nbr)\b/gi, 'number'),
   );
 
@@ -19,22 +20,26 @@ function spellings(list: string): string[] {
     );
 }
 
-const STAFF = 'employee|emp|staff|worker|person|personnel|learner|trainee|student|participant';
+const STAFF =
+  'employee|emp|staff|worker|person|personnel|associate|learner|trainee|student|participant';
 const FIRST = 'firstname|givenname|forename|first|fname|prenom|vorname';
 const LAST = 'lastname|surname|familyname|last|lname|nomdefamille|apellido|apellidos|nachname';
-const EMAIL = 'email|emailaddress|mail|courriel|correo|correoelectronico';
-const HOLDER = 'assignedto|assigneduser|assignee|checkedoutto|issuedto|custodian|operator|holder';
+const EMAIL =
+  'email|emailaddress|mail|courriel|adressecourriel|adressedecourriel|adresseemail|adressemail|correo|correoelectronico';
+const HOLDER =
+  'assignedto|assigneduser|assignee|checkedoutto|issuedto|custodian|operator|holder|assignea|attribuea';
 
 type Headings = Partial<Record<ImportField, string>>;
 
 const PERSON: Headings = {
   person: `${STAFF}|full|legal name, employee|worker|person|learner|trainee|holder,
-    staff|team|crew member, name, last first, lastname firstname, nom complet|, nombre completo|`,
-  firstName: `|${STAFF}|legal ${FIRST}`,
-  lastName: `|${STAFF}|legal ${LAST}`,
-  email: `|work|business|company|primary|user|${STAFF} ${EMAIL}`,
+    staff|team|crew member, name, last first, lastname firstname, nom complet|, nombre completo|,
+    payroll name, user|${STAFF} fullname, |nomdel employe|apprenant, |nomdu salarie|travailleur`,
+  firstName: `|${STAFF}|legal|user ${FIRST}`,
+  lastName: `|${STAFF}|legal|user ${LAST}`,
+  email: `|work|workcontactwork|business|company|primary|user|${STAFF} ${EMAIL}`,
   employeeNumber: `${STAFF}|payroll|badge|clock number|id|code|idnumber, matricule, personalnummer,
-    numero|number demploye|deempleado, id number|`,
+    numero|number demploye|employe|deempleado, file number, id number|`,
   personId: 'person record id',
 };
 
@@ -43,33 +48,37 @@ const HEADINGS: Record<ImportKind, Headings> = {
   people: {
     ...PERSON,
     jobTitle: `job|position title|, job role|name, title, trade, occupation, designation, craft,
-      poste, fonction, puesto, cargo`,
+      job title description, |titredu poste, titre demploi, metier, fonction, puesto, cargo`,
     phone: `mobile|cell|work|contact| phone|telephone|tel number|, mobile|cell|contact number,
-      mobile, cell, telefono, telefon`,
-    site: '|work|job|home site|location name|, branch, depot, chantier, sitio, obra',
+      mobile, cell, cellulaire, telefono, telefon`,
+    site: `|work|job|home site|location name|, location description, branch, depot, chantier,
+      lieu de travail, sitio, obra`,
     teams: 'teams, team|crew name|, equipe, equipo, cuadrilla',
     role: '|user|app role, access level',
-    active: 'active, is active, |employment|employee status',
+    active:
+      'active, is active, |employment|employee|position|active status, actif, statut |demploi',
   },
   certificates: {
     ...PERSON,
     certificate: `certificate|certification|cert|qualification|course|training|ticket|licence|license|competency|credential |name|title|type,
-      certificat, formation, certificado, curso`,
+      |nomdu|titredu certificat|cours, |nomdela|titredela formation, certificado, curso`,
     issuer: `issuer, issued by, issuing|awarding body|authority|organization|organisation|agency,
       |training|course provider, trainer, instructor, emetteur, organisme, emisor`,
-    issuedOn: `issued|issue|completed|completion|obtained|awarded|achieved|passed|taken|attended|trained |on|date,
+    issuedOn: `issued|issue|completed|completion|obtained|awarded|achieved|passed|taken|attended|trained |on|date|at,
       date |of issue|issued|completion|completed|obtained|awarded|achieved|taken|training,
-      valid from, training|course|start|effective|certification date, date demission|dobtention,
-      fecha de emision`,
-    expiresOn: `expires|expiry|expiration|expire|exp|renewal|recertification |on|date|due,
+      time|last completed, valid from, training|course|certification|effective|start date,
+      date demission|dobtention|dereussite|dachevement|dedelivrance|deformation,
+      obtenu|termine|delivre|reussi le, fecha de emision`,
+    expiresOn: `expires|expiry|expiration|expire|exp|renewal|recertification |on|date|due|at,
       date |of expiry|expiration|expires|renewal, valid|good until|to|through|thru|till, renew by,
-      |next|refresher due |date, end date, |dated expiration|echeance, |fechade vencimiento|caducidad`,
+      expire le, valide|valable jusquau, |datede findevalidite, dated expiration,
+      next|refresher| due |date, end date, |dated echeance, |fechade vencimiento|caducidad`,
   },
   assets: {
     asset: `|asset|equipment|item|unit name, asset, equipment, item, |asset|equipment|item description,
-      nom, nombre, designation, model name|`,
+      nom, equipement, nombre, designation, model name|`,
     tag: `asset tag, unit|asset|equipment|fleet|tag|inventory|plant number|id|code, tag, unit, barcode,
-      numero|number dunite, id`,
+      numero|number dunite|dinventaire|dequipement, id`,
     serial: 'serial |number, sn, vin, serial vin, vin serial, numero|number de serie, seriennummer',
     parent: 'parent |asset|unit|equipment |tag|number|id|name, part of, belongs to',
     person: `${HOLDER} |name|fullname, employee|worker|full name, employee`,
@@ -110,7 +119,10 @@ export function recognise(kind: ImportKind, heading: string): Recognised | undef
 }
 
 const ABOUT_THE_PERSON = new Set(
-  spellings(`|dateof birth|hire|hired|start|started|joined|termination|review|leaving |date, dob, birthday,
+  spellings(`|dateof|date birth|hire|hired|rehire|seniority|start|started|joined|termination|review|leaving|enrolled|enrolment|enrollment|assigned |date|on,
+    dob, birthday, last login|access, |datede|dated naissance|embauche|anciennete|inscription,
+    departement, superviseur, contremaitre, commentaires, remarques, gender, age, compliant, complete,
+    cert|certificate|card number, provider, score, days left|remaining,
     |last updated|reviewed|modified, department, dept, division, company, employer, shift, supervisor,
     |line manager, foreman, notes, note, comments, comment, remarks, address, total, compliance, number`),
 );
@@ -118,6 +130,19 @@ const ABOUT_THE_PERSON = new Set(
 /** Whether a heading in a matrix is about the person, and so names no certificate. */
 export function isAboutThePerson(heading: string): boolean {
   return ABOUT_THE_PERSON.has(headingKey(heading)) || recognise('people', heading) !== undefined;
+}
+
+/** Whether a heading says how a course went or how a certificate stands, and not how a person does. */
+export function isResultHeading(heading: string): boolean {
+  const key = headingKey(heading);
+  return (
+    /(status|statut|result|resultat|outcome|passfail|progress|progression)$|^(statut|etat)(d|$)/.test(
+      key,
+    ) &&
+    !new RegExp(`^(${STAFF}|employment|user|account|marital|position|job)status|employ?[ei]$`).test(
+      key,
+    )
+  );
 }
 
 export type DateField = 'issuedOn' | 'expiresOn';

@@ -1,0 +1,127 @@
+import { createUser } from '@safety/contract';
+import { saveType } from '@safety/testing/certificates';
+import { importFile } from '@safety/testing/imports';
+import { test } from '@safety/testing/server-test';
+import iconv from 'iconv-lite';
+import { expect } from 'vitest';
+import { codePageOf } from './sheets/code-page';
+
+const cellsOf = (remarks) => remarks.map(({ cell }) => cell);
+const changesOf = ({ changes }) =>
+  Object.fromEntries(
+    changes.map(({ title, values }) => [title, values.map(({ to }) => to).join()]),
+  );
+
+test("a learning system's report gives certificates only to those who passed, and none for ever", async ({
+  org: { admin },
+}) => {
+  await saveType(admin, { name: 'WHMIS', validMonths: 12 });
+  const file = [
+    'Learner,Course,Status,Completed,Start date,Completed at,Due date',
+    'Wren Worker,WHMIS,Passed,Yes,2020-01-02,2020-01-20 14:05 EST,2040-01-01',
+    'Cole Colleague,WHMIS,Failed,Yes,2020-01-02,2020-01-20,2040-01-01',
+    'Cole Colleague,WHMIS,In progress,No,2020-01-03,,2040-01-01',
+    'Cole Colleague,WHMIS,,No,2020-01-04,2020-01-21,2040-01-01',
+    'Wren Worker,Ladders,Completed,Yes,2020-01-02,2020-01-20,2040-01-01',
+  ];
+  const [{ options }] = (await importFile(admin, 'certificates', file)).questions;
+  const result = await importFile(admin, 'certificates', file, options.at(-1).answer);
+  expect(changesOf(result)).toEqual({
+    'Wren Worker: WHMIS': '2020-01-20,2021-01-20,Self-reported',
+  });
+  expect(cellsOf(result.rejected)).toEqual(['C3', 'C4', 'D5', 'F6']);
+
+  const unfinished = await importFile(admin, 'certificates', [
+    'Learner,Course,Enrolled on,Completion date,Expiration date',
+    'Cole Colleague,WHMIS,2020-01-02,,2040-01-01',
+  ]);
+  expect(cellsOf(unfinished.rejected)).toEqual(['D2']);
+});
+
+test('a matrix is read between its legend and its notes, with its results', async ({
+  org: { admin },
+}) => {
+  const result = await importFile(admin, 'certificates', [
+    'Colours,Completed,Due,Expired',
+    'Nom,Date de naissance,SIMDUT,,,Nacelle,,',
+    ',,Date,Expiration,Statut,Date,Expiration,Statut',
+    'Validité (mois),,36,,,60,,',
+    'Wren Worker,1980-05-06,1er mars 2020,À vie,Réussi,2020-04-15,2025-04-15,Échoué',
+    'Cole Colleague,1981-05-06,s.o.,,,,,',
+    'Note : voir le registre',
+  ]);
+  expect(changesOf(result)).toEqual({
+    'Wren Worker: SIMDUT': '2020-03-01,No expiry,Self-reported',
+  });
+  expect(cellsOf(result.rejected)).toEqual(['H5']);
+
+  const pairs = ['Name,CPR,Expiry,H2S,Expiry', 'Wren Worker,2020-03-14,2023-03-14,,2024-01-20'];
+  expect(
+    changesOf(await importFile(admin, 'certificates', pairs, { datesAre: 'completion' })),
+  ).toEqual({
+    'Wren Worker: CPR': '2020-03-14,2023-03-14,Self-reported',
+    'Wren Worker: H2S': '2024-01-20,Self-reported',
+  });
+});
+
+test('dates that a spreadsheet has half converted are rejected', async ({ org: { admin } }) => {
+  const dates = '25/03/2027 14/06/2027 2027-03-04 2027-11-02 2028-01-12 2028-07-09'.split(' ');
+  const file = ['Name,Ticket,Expiry', ...dates.map((date, n) => `Wren Worker,T${n},${date}`)];
+  const { rejected } = await importFile(admin, 'certificates', file);
+  expect(cellsOf(rejected)).toEqual(['C4', 'C5', 'C6', 'C7']);
+});
+
+test("payroll's file makes no admin, demotes and drops nobody, and confuses no relatives", async ({
+  org: { admin },
+}) => {
+  const add = (name, employeeNumber, role = 'worker') =>
+    admin.call(createUser, { body: { name, employeeNumber, role } });
+  await Promise.all([
+    add('Luc Roy', '1', 'supervisor'),
+    add('Michael Brown', '2'),
+    add('Al Bell', '3'),
+  ]);
+  const result = await importFile(admin, 'people', [
+    'Matricule;Title;Prénom;Nom;Role;Status;Position Status;Site',
+    '1;Mr;Luc;Roy;Employee;0;Terminated;N/A',
+    '1;Mr;Luc;Roy;Employee;0;Active;N/A',
+    '2;Ms;Susan;Brown;Employee;0;Active;',
+    '3;Mr;Al;Bell;Employee;1;Voluntarily Terminated;',
+    '4;Mr;Marc;Marcotte;Employee;0;Leave;',
+    '5;Ms;Di;Desk;Admin;0;Active;',
+    'Total employees: 6',
+    'Generated on 2027-01-05',
+  ]);
+  expect(changesOf(result)).toEqual({
+    'Luc Roy': '',
+    'Al Bell': 'deactivated',
+    'Marc Marcotte': 'Marc Marcotte,4,worker,active',
+  });
+  expect(cellsOf(result.rejected)).toEqual(['A2', 'A4', 'E7']);
+
+  const tickets = await importFile(admin, 'certificates', [
+    'ID,Name,Ticket,Expiry',
+    '2,Mike Brown,H2S,2030-01-20',
+    '2,Michael Stone,Rigging,2030-01-20',
+  ]);
+  expect([tickets.created, cellsOf(tickets.rejected)]).toEqual([1, ['A3']]);
+});
+
+test('a second list that counts from 1 overwrites no asset, and a lone cell is pointed out', async ({
+  org: { admin },
+}) => {
+  await importFile(admin, 'assets', ['ID,Item,Serial', '1,Ladder,L77']);
+  const result = await importFile(admin, 'assets', [
+    'ID,Item,Serial',
+    ',FALL GEAR',
+    '1,Harness,H5',
+  ]);
+  expect([cellsOf(result.notes), cellsOf(result.rejected)]).toEqual([['B2'], ['A3']]);
+});
+
+test.for(['windows-1252', 'macintosh', 'cp850'])('a few names keep their accents in %s', (page) => {
+  for (const text of ['Nom\nHélène Lefèvre', 'Name\nJosé Muñoz', 'Nom\nÉric Côté']) {
+    const bytes = iconv.encode(text, page);
+    expect(iconv.decode(bytes, codePageOf(bytes))).toBe(text);
+  }
+});
