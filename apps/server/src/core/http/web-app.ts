@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 import { StartupError } from '../program';
+import { notFound } from './refusals';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\./;
 
@@ -40,10 +41,12 @@ export function builtWebApp(folder: string): FastifyPluginAsync {
       );
     });
     // Every screen has an address of its own, and the one page draws them all.
-    web.setNotFoundHandler((request, reply) =>
-      request.method === 'GET' && !/^[^?]*\./.test(request.url)
+    web.setNotFoundHandler((request, reply) => {
+      // The files' wildcard also takes a GET that the API does not know.
+      if (request.url.startsWith('/api/')) throw notFound();
+      return request.method === 'GET' && !/^[^?]*\./.test(request.url)
         ? reply.code(200).sendFile('index.html')
-        : reply.code(404).send('Not found'),
-    );
+        : reply.code(404).send('Not found');
+    });
   };
 }
