@@ -41,15 +41,20 @@ test("a learning system's report gives certificates only to those who passed, an
 test('a matrix is read between its legend and its notes, with its results', async ({
   org: { admin },
 }) => {
-  const result = await importFile(admin, 'certificates', [
-    'Colours,Completed,Due,Expired',
-    'Nom,Date de naissance,SIMDUT,,,Nacelle,,',
-    ',,Date,Expiration,Statut,Date,Expiration,Statut',
-    'Validité (mois),,36,,,60,,',
-    'Wren Worker,1980-05-06,1er mars 2020,À vie,Réussi,2020-04-15,2025-04-15,Échoué',
-    'Cole Colleague,1981-05-06,s.o.,,,,,',
-    'Note : voir le registre',
-  ]);
+  const result = await importFile(
+    admin,
+    'certificates',
+    [
+      'Colours,Completed,Due,Expired',
+      'Nom,Date de naissance,SIMDUT,,,Nacelle,,',
+      ',,Date,Expiration,Statut,Date,Expiration,Statut',
+      'Validité (mois),,36,,,60,,',
+      'Wren Worker,1980-05-06,1er mars 2020,À vie,Réussi,2020-04-15,2025-04-15,Échoué',
+      'Cole Colleague,1981-05-06,s.o.,,,,,',
+      'Note : voir le registre',
+    ],
+    { datesAre: 'completion' },
+  );
   expect(changesOf(result)).toEqual({
     'Wren Worker: SIMDUT': '2020-03-01,No expiry,Self-reported',
   });
