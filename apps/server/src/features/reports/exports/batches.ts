@@ -1,4 +1,5 @@
 // Each batch is a query of its own, so a slow reader holds no connection.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { OrgContext } from '../../../core/context';
 import { readPage } from '../../../core/database/paging';
@@ -13,15 +14,16 @@ export async function* inPages<DB, Table extends keyof DB, Row extends { id: str
   order: Parameters<typeof readPage>[1],
   size = BATCH,
 ): AsyncIterable<Row[]> {
-  for (let cursor: string | null = ''; cursor !== null;) {
-    const page: { items: Row[]; nextCursor: string | null } = await readPage(
-      query,
-      order,
-      cursor,
-      size,
-    );
-    yield page.items;
-    cursor = page.nextCursor;
+  for (let coming = readPage(query, order, undefined, size); ;) {
+    const { items, nextCursor } = await coming;
+    if (nextCursor) {
+      // The database reads one page ahead while this one is written. A failure waits for its turn.
+      coming = readPage(query, order, nextCursor, size);
+      coming.catch(() => undefined);
+      await nextTurn();
+    }
+    yield items;
+    if (!nextCursor) return;
   }
 }
 

@@ -13,12 +13,17 @@ interface Note {
   at: Instant;
 }
 
-export const notes = sql<Note[] | null>`(
+const ofThisOne = sql`(n.org_id, n.submission_id) = (submissions.org_id, submissions.id)`;
+
+// Few submissions have any, and looking is cheaper than gathering none.
+export const notes = sql<
+  Note[] | null
+>`case when exists (select from submission_notes n where ${ofThisOne}) then (
   select json_agg(
     json_build_object('field', field, 'value', value, 'text', text, 'author', u.name, 'at', n.created_at)
     order by n.created_at, n.xid)
   from submission_notes n join users u on u.id = n.author_id
-  where (n.org_id, n.submission_id) = (submissions.org_id, submissions.id))`;
+  where ${ofThisOne}) end`;
 
 export interface Answered {
   templateVersion: number;

@@ -17,7 +17,8 @@ import { questionsOf } from './questions';
 /** Fewer than of other records, since one may hold a thousand answers. */
 const AT_ONCE = 250;
 
-type Row = Pick<SubmissionSummary, 'id' | 'templateId' | 'title' | 'submittedAt' | 'receivedAt'> &
+type Row = Pick<SubmissionSummary, 'id' | 'templateId' | 'title'> &
+  Record<'sent' | 'received', string> &
   Record<'person' | 'site' | 'asset', string | null> &
   Answered;
 
@@ -56,7 +57,7 @@ async function withForms(context: CallerContext, batch: Omit<Row, 'form'>[]): Pr
   for (const row of batch) {
     const published = await publishedForm(context, row.templateId, row.templateVersion);
     if (!published) throw new Error(`Submission ${row.id} has no template version.`);
-    rows.push({ ...row, form: published.form });
+    rows.push(Object.assign(row, { form: published.form }));
   }
   return rows;
 }
@@ -68,7 +69,10 @@ export const submissions = exportRoute(
     const form = await onlyForm(context, filters);
     let chosen = filterSubmissions(context, filters)
       .clearSelect()
-      .select(['id', 'templateId', 'templateVersion', 'title', 'submittedAt', 'receivedAt'])
+      .select(['id', 'templateId', 'templateVersion', 'title'])
+      // As JSON they arrive in ISO form, which spares parsing each twice.
+      .select(sql<string>`to_json(submitted_at)`.as('sent'))
+      .select(sql<string>`to_json(received_at)`.as('received'))
       .select([sql<FormValues>`answers`.as('values'), notes.as('notes')])
       .select(nameOf(context, 'assets', 'submissions.assetId').as('asset'))
       .select(nameOf(context, 'users', 'submissions.userId').as('person'))
@@ -90,8 +94,8 @@ export const submissions = exportRoute(
         ['Form', (row) => row.title],
         ['Form version', (row) => row.templateVersion],
         ['Submitted by', (row) => row.person],
-        timeColumn(context, 'Submitted', (row) => row.submittedAt),
-        timeColumn(context, 'Received', (row) => row.receivedAt),
+        timeColumn(context, 'Submitted', (row) => row.sent),
+        timeColumn(context, 'Received', (row) => row.received),
         ['For site', (row) => row.site],
         ['For asset', (row) => row.asset],
         ['Failed checks', (row) => failedChecks(row.form, row.values).length],
