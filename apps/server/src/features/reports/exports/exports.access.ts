@@ -21,8 +21,13 @@ const aboutTheWorker = (endpoint, make?, known = 'name'): AccessCase => ({
 const certificate = ({ worker }) => saveCertificate(worker);
 
 export const cases: AccessCase[] = [
-  aboutTheWorker(contract.exportPeople),
-  aboutTheWorker(contract.exportMatrix),
+  // The other organization has a worker of the same name.
+  aboutTheWorker(contract.exportPeople, undefined, 'id'),
+  aboutTheWorker(
+    contract.exportMatrix,
+    ({ worker }, server) => server.sql('update users set name = id::text where id = $1', worker.id),
+    'id',
+  ),
   aboutTheWorker(contract.exportCertificates, certificate),
   aboutTheWorker(contract.listCertificateReport, certificate),
   aboutTheWorker(contract.exportCourseResults, (org) => assignedCourse(org)),
