@@ -9,7 +9,7 @@ export { readableCertificates } from './queries';
 export { renewalOf } from './renewals';
 export { storeCertificates, type CertificateToStore } from './store-many';
 export { lockAll as lockAllCertificates } from './turns';
-export { saveCertificateType, selectTypes } from './types';
+export { selectTypes } from './types';
 export { awaitsVerdict } from './verdicts';
 
 export const certificates: Feature = {

@@ -31,6 +31,9 @@ const ROUNDED_CODE = /^\d[.,]\d+E\+\d\d$/i;
 /** A cell as the app's own forms would take it. */
 export function checked<T>(schema: z.ZodType<T>, text: string, place: Place): T {
   if (SPREADSHEET_ERROR.test(text)) throw new Rejection(place, 'This is a spreadsheet error.');
+  if (text.includes('\ufffd')) {
+    throw new Rejection(place, 'A letter here cannot be read. Save the file as CSV UTF-8 or XLSX.');
+  }
   if (ROUNDED_CODE.test(text)) {
     throw new Rejection(place, 'The spreadsheet has rounded this. Enter it again as text.');
   }

@@ -20,7 +20,7 @@ export interface Entry {
 }
 
 /** The field that keeps the name of a holder who is not one of the organization's people. */
-export const UNKNOWN_HOLDER = 'Last known holder';
+const UNKNOWN_HOLDER = 'Last known holder';
 
 /** Two columns of one heading become two fields. */
 function namedFields(columns: Column[]): [string, Column][] {

@@ -1,8 +1,7 @@
-import { isUtf8 } from 'node:buffer';
 import type { ImportKind } from '@safety/contract';
+import { detect } from 'chardet';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
-import { codePageOf } from './code-page';
 import { bestFirst, findHeaderRow, HEADER_WITHIN_ROWS } from './header-row';
 import { OTHER_FORMAT, Unreadable } from './unreadable';
 
@@ -32,9 +31,7 @@ function separatorOf(kind: ImportKind, text: string): string | undefined {
 }
 
 export function readCsv(kind: ImportKind, bytes: Buffer, onRow: (cells: string[]) => void): void {
-  // Guessing takes longer than all the rest of the reading. A NUL may be half of a UTF-16 character.
-  const encoding = isUtf8(bytes) && !bytes.includes(0) ? 'utf8' : codePageOf(bytes);
-  const text = iconv.decode(bytes, encoding ?? 'utf8');
+  const text = iconv.decode(bytes, detect(bytes) ?? 'utf8');
   if (text.slice(0, 100).includes('\0') || /^\s*[<{]|^\s*\[\s*[{["]/.test(text.slice(0, 100))) {
     throw new Unreadable(OTHER_FORMAT);
   }
