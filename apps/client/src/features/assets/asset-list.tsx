@@ -8,7 +8,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import Forklift from 'lucide-react-native/icons/forklift';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useMe } from '../../core';
 import {
   Button,
@@ -17,7 +17,6 @@ import {
   List,
   ListDetail,
   Screen,
-  SearchField,
   Section,
   Select,
   Text,
@@ -26,6 +25,7 @@ import {
 import { SideBySide } from '../../ui/side-by-side';
 import { useDirectory } from '../people';
 import { AssetDetail, type AssetSlots } from './asset-detail';
+import { AssetSearch } from './asset-search';
 import { AssetBadges, useAssetRow } from './asset-status';
 import { LabelsButton } from './labels-button';
 import { listingOf } from './listing';
@@ -107,7 +107,6 @@ function Assets({ register, accessory, ...slots }: Props & { register: Register 
   const { show } = useLocalSearchParams<{ show?: string }>();
   const filter = ASSET_VIEW_NAMES.find((name) => name === show) ?? 'all';
   const [search, setSearch] = useState('');
-  const settledSearch = useDeferredValue(search);
 
   const list = (
     <Screen
@@ -123,7 +122,7 @@ function Assets({ register, accessory, ...slots }: Props & { register: Register 
         <SideBySide
           gap="sm"
           weight={1.5}
-          first={<SearchField label={t('search')} value={search} onChange={setSearch} />}
+          first={<AssetSearch onSearch={setSearch} />}
           second={
             <Select
               unlabelled
@@ -137,7 +136,7 @@ function Assets({ register, accessory, ...slots }: Props & { register: Register 
             />
           }
         />
-        <Results register={register} filter={filter} search={settledSearch} />
+        <Results register={register} filter={filter} search={search} />
       </Column>
     </Screen>
   );
