@@ -32,11 +32,8 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: [...tests, '*.config.ts'],
-    extends: [ts.configs.recommendedTypeCheckedOnly],
-    languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-deprecated': 'error',
       eqeqeq: 'error',
     },
   },

@@ -22,6 +22,8 @@ function createClock() {
   };
 }
 
+const ZONE = 'America/Vancouver';
+
 const uniqueAddress = (role: string) => `${role}-${randomBytes(4).toString('hex')}@example.com`;
 
 /** The real server on a free port, with a database, a file store and a mailbox of its own. */
@@ -57,17 +59,15 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
   const url = settings.PUBLIC_URL;
   const stranger = createClient({ serverUrl: url });
 
-  /** An admin, and a supervisor whose team has a worker. The colleague is a worker on no team. */
-  async function createOrg({
-    name = 'Ridgeline',
-    timeZone = 'America/Vancouver',
-    plan = 'pro',
-  } = {}) {
+  /** The admin of a new organization that has nobody else. */
+  async function createAdmin({ name = 'Ridgeline', timeZone = ZONE, plan = 'pro' } = {}) {
     const first = { name: 'Ada Admin', email: uniqueAddress('admin') };
-    const admin = await actAs(
-      services,
-      await foundOrganization(services, { name, timeZone, plan }, first),
-    );
+    return actAs(services, await foundOrganization(services, { name, timeZone, plan }, first));
+  }
+
+  /** An admin, and a supervisor whose team has a worker. The colleague is a worker on no team. */
+  async function createOrg({ timeZone = ZONE, ...rest } = {}) {
+    const admin = await createAdmin({ timeZone, ...rest });
     const addPerson = async (role, name, email = uniqueAddress(role)) =>
       actAs(services, await admin.call(createUser, { body: { name, role, email } }));
     const [supervisor, worker, colleague] = await Promise.all([
@@ -98,6 +98,7 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
     mailbox,
     logLines,
     stranger,
+    createAdmin,
     createOrg,
     choosePassword,
     /** A typed client for any token. */

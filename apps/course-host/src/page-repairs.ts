@@ -10,7 +10,7 @@ function repairPage(): void {
   // offline. The same markup as the frame's srcdoc loads through it.
   function divertWrites(frame: HTMLIFrameElement, page: Document | null): void {
     if (page?.URL !== 'about:blank' || Object.hasOwn(page, 'write')) return;
-    const write = Reflect.get(page, 'write') as (text: string) => void;
+    const write: (text: string) => void = Reflect.get(page, 'write');
     let markup = '';
     const divert = (...parts: string[]): void => {
       markup += parts.join('');

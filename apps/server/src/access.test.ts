@@ -3,9 +3,11 @@ import { test } from '@safety/testing/server-test';
 import { describe, expect } from 'vitest';
 import { cases, endpoints, nameOf } from './endpoints.test-support';
 
+let tables;
+
 /** A digest of every row that the organization has. */
 async function rowsOf(server, orgId) {
-  const tables = await server.sql(
+  tables ??= await server.sql(
     `select table_name as name, 'org_id' as key from information_schema.columns
      where table_schema = 'public' and column_name = 'org_id'
      union all select 'organizations', 'id' order by 1`,
@@ -14,7 +16,8 @@ async function rowsOf(server, orgId) {
     ({ name, key }) =>
       `(select md5(string_agg(t::text, '' order by t::text)) from ${name} t where ${key} = $1) as ${name}`,
   );
-  return server.sql(`select ${digests.join(', ')}`, orgId);
+  const query = { name: 'digests', text: `select ${digests.join(', ')}`, values: [orgId] };
+  return (await server.services.pool.query(query)).rows;
 }
 
 test('the server has exactly the endpoints of the contract, and describes each', async ({
@@ -51,7 +54,7 @@ describe('turns away a stranger, a wrong role, a colleague, another organization
     test(nameOf(endpoint), async ({ server, org }) => {
       const found = cases.find((candidate) => candidate.endpoint === endpoint);
       expect(found, "a case in the feature's .access.ts").toBeDefined();
-      const outsider = (await server.createOrg({ name: 'Rival' })).admin;
+      const outsider = await server.createAdmin({ name: 'Rival' });
       const colleague = await org.addPerson(found.by, 'Another Person');
       const { secret = org[found.by].id, ...parts } = (await found.arrange?.(org, server)) ?? {};
 

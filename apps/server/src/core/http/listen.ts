@@ -87,10 +87,10 @@ export async function listen(
   if (webApp) {
     await app.register(async (web) => {
       // Some courses report only as they unload, and a frame may do only what the page around it may.
-      web.addHook(
-        'onRequest',
-        async (_, reply) => void reply.header('permissions-policy', 'unload=*'),
-      );
+      web.addHook('onRequest', (_, reply, done) => {
+        void reply.header('permissions-policy', 'unload=*');
+        done();
+      });
       await web.register(webApp);
     });
   }

@@ -33,12 +33,13 @@ export function builtWebApp(folder: string): FastifyPluginAsync {
       },
     });
     await web.register(fastifyStatic, { root: folder, preCompressed: true, cacheControl: false });
-    web.addHook('onSend', async (request, reply) => {
+    web.addHook('onSend', (request, reply, _, done) => {
       const lasting = reply.statusCode === 200 && HASHED_NAME.test(request.url);
       void reply.header(
         'cache-control',
         lasting ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
+      done();
     });
     // Every screen has an address of its own, and the one page draws them all.
     web.setNotFoundHandler((request, reply) => {

@@ -1,5 +1,4 @@
 // The app's own drafts and outbox, without its screens, against the real server.
-import { randomUUID } from 'node:crypto';
 import {
   assignAction,
   closeAction,

@@ -39,7 +39,7 @@ export async function serveCourses(services: Services): Promise<() => Promise<vo
     );
   }
   const app = createApp(services, { maxParamLength: 500 });
-  app.addHook('onRequest', async (_, reply) => {
+  app.addHook('onRequest', (_, reply, done) => {
     void reply.headers({
       'content-security-policy': `frame-ancestors 'self' ${settings.PUBLIC_URL}`,
       'permissions-policy': 'unload=*',
@@ -47,6 +47,7 @@ export async function serveCourses(services: Services): Promise<() => Promise<vo
       'referrer-policy': 'strict-origin-when-cross-origin',
       'cache-control': 'no-cache',
     });
+    done();
   });
   // Fastify's own answer would log the address, and with it a ticket.
   app.setNotFoundHandler(() => Promise.reject(notFound()));

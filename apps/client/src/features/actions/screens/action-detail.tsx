@@ -5,7 +5,7 @@ import { useMe } from '../../../core';
 import { Button, Failed, Loading, Notice, Row, Screen, type Source } from '../../../ui';
 import { useRegister } from '../../assets';
 import { ActionBadges, assetOf } from '../action-row';
-import { ACTIONS, completionHref, photoHref } from '../addresses';
+import { ACTIONS, completionHref } from '../addresses';
 import { useAction, type ShownAction } from '../data';
 import { LateCompletions } from '../late-completions';
 import { RefusedCompletion } from '../refused-completion';

@@ -43,7 +43,7 @@ export async function* inBatches<DB, Table extends keyof DB, Row>(
     .executeTakeFirstOrThrow();
   for (let at = 0; at < ids.length; at += size * ID_LENGTH) {
     const some = ids.slice(at, at + size * ID_LENGTH).match(/.{36}/g) ?? [];
-    yield (await query.where(isAnyOf(id, some)).execute()) as Row[];
+    yield await query.where(isAnyOf(id, some)).execute();
   }
 }
 
