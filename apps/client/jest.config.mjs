@@ -5,6 +5,11 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/fake-phone.ts', '<rootDir>/test/fake-player.ts'],
   transform: {
+    // Our own source needs none of Babel's plugins, and is most of the work.
+    '^(?!.*node_modules).*[/\\\\]src[/\\\\].*\\.tsx?$': [
+      '@swc/jest',
+      { jsc: { transform: { react: { runtime: 'automatic' } } } },
+    ],
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
