@@ -46,7 +46,7 @@ test('from create-org to an invited worker on a team, by the screens and the mai
   await promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'apps/server/src/admin.ts', 'create-org', ...options.split(' ')],
-    { env: { ...process.env, ...server.env } },
+    { env: { ...process.env, ...server.env, PUBLIC_URL: server.url } },
   );
   const desk = await join(
     await newDevice({ device: 'desk' }),

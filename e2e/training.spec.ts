@@ -158,7 +158,7 @@ test('an admin uploads, previews, assigns, replaces and retires a course', async
   await link(page, 'Preview').click();
   await button(inCourse(page), 'Answer well').click();
   await button(page, 'Done').click();
-  await link(page, 'Assign').click();
+  await link(page.getByRole('main'), 'Assign').click();
   await button(page, 'Choose teams').click();
   await page.getByRole('checkbox', { name: 'North crew' }).click();
   await answer(page, 'Done');

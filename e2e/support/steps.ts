@@ -1,4 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
 export const button = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true });
@@ -46,7 +47,11 @@ export async function attach(
   file: { name: string; mimeType: string; buffer: Buffer },
 ) {
   const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
-  await chooser.setFiles(file);
+  // A buffer travels as base64 through the page, which takes many seconds for a large one.
+  if (file.buffer.length < 5_000_000) return chooser.setFiles(file);
+  const path = test.info().outputPath(file.name);
+  await writeFile(path, file.buffer);
+  await chooser.setFiles(path);
 }
 
 /** Waits until the app is installed for offline use, then cuts the network. */
