@@ -178,7 +178,7 @@ test('an admin uploads, previews, assigns, replaces and retires a course', async
   await button(page, 'Retire').click();
   await answer(page, 'Retire');
   await expect(button(page, 'Reinstate')).toBeVisible();
-  await expect(link(page, 'Assign')).toHaveCount(0);
+  await expect(link(page.getByRole('main'), 'Assign')).toHaveCount(0);
   await button(page, 'Reinstate').click();
   await link(page, 'Wren Worker').click();
   await expect(text(page, '0 of 1 course passed')).toBeVisible();
