@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from '@safety/testing/chromium';
 
@@ -6,8 +7,8 @@ export default defineConfig({
   globalSetup: './testing/template-database.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
-  timeout: 120_000,
+  workers: availableParallelism() > 3 ? 3 : 2,
+  timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },

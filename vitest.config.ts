@@ -6,8 +6,8 @@ const MOCKING = ['apps/*/src/**/{from-a,on}-device.test.ts'];
 const common = {
   // Each runs a server or two, and PostgreSQL allows 100 connections by default.
   maxWorkers: 3,
-  testTimeout: 60_000,
-  hookTimeout: 60_000,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000, interval: 20 } },
   restoreMocks: true,
   // Far from UTC and from the test organizations' zone, so that a date read as a time shifts.

@@ -3,4 +3,3 @@ export { useRegister } from './data';
 export { assetOptions } from './listing';
 export { AssetBanner } from './notices/asset-banner';
 export { AssetNotices } from './notices/asset-notices';
-export { stopAsset } from './offline';
