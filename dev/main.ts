@@ -1,4 +1,5 @@
 // The dev entry: the real server, with a mail server that prints and the app served by Metro.
+import { setTimeout as sleep } from 'node:timers/promises';
 import proxy from '@fastify/http-proxy';
 import {
   createLog,
@@ -25,7 +26,9 @@ const RETIRE_WORKER = `
   });`;
 
 await runProgram(async () => {
+  const links = new Map<string, string>();
   const mail = await startMailServer(({ to, subject, text }) => {
+    for (const link of text.match(/\S+\/invitation#\S+/) ?? []) links.set(to, link);
     console.log(`\n── Mail to ${to}: ${subject}\n${text.trim().replaceAll('\n\n', '\n')}`);
   });
   const settings = parseSettings({ ...devEnvironment(), SMTP_URL: mail.url });
@@ -52,4 +55,7 @@ await runProgram(async () => {
   console.log(`The app is at ${settings.PUBLIC_URL}`);
   if (occasion === 'start') await prepareSample(server.services);
   process.send?.('ready');
+  // The sample's alerts and actions send mail too, which would push the invitations out of sight.
+  await sleep(3000);
+  for (const [to, link] of [...links].sort()) console.log(`\nTo sign in as ${to}, open\n${link}`);
 });
