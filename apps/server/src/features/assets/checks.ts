@@ -1,7 +1,7 @@
 import { assetPlaceProblem, type AssetContent } from '@safety/domain';
-import { sql } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { placeInTree } from '../../core/database/tree';
 import { invalid } from '../../core/http/refusals';
 
 /** One turn for the whole tree: two moves that are each sound can make a cycle together. */
@@ -9,24 +9,8 @@ export function lockAssets(context: OrgContext): Promise<void> {
   return takeTurn(context, 'assets');
 }
 
-export async function checkPlace(
-  { db, orgId }: OrgContext,
-  id: string,
-  parentId: string,
-): Promise<void> {
-  const { rows } = await sql<{ above: string[]; height: number }>`
-    with recursive above as (
-      select id, parent_id from assets where org_id = ${orgId} and id = ${parentId}
-      union all
-      select a.id, a.parent_id from assets a join above on a.org_id = ${orgId} and a.id = above.parent_id
-    ), below as (
-      select ${id}::uuid as id, 1 as level
-      union all
-      select a.id, level + 1 from assets a join below on a.org_id = ${orgId} and a.parent_id = below.id
-    )
-    select array(select id from above) as above, (select max(level) from below) as height
-  `.execute(db);
-  const problem = rows[0] && assetPlaceProblem(id, rows[0]);
+export async function checkPlace(context: OrgContext, id: string, parentId: string): Promise<void> {
+  const problem = assetPlaceProblem(id, await placeInTree(context, 'assets', id, parentId));
   if (problem) throw invalid({ parentId: problem });
 }
 

@@ -1,7 +1,7 @@
 import { MAX_FOLDER_DEPTH, type Folder, type FolderFiling } from '@safety/contract';
-import { sql } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
+import { placeInTree } from '../../core/database/tree';
 import { recordHistory } from '../../core/history';
 import { invalid, notFound } from '../../core/http/refusals';
 import { setFolderArchived } from './archive';
@@ -34,24 +34,11 @@ export async function checkFolderId(
   }
 }
 
-async function checkPlace({ db, orgId }: OrgContext, id: string, parentId: string): Promise<void> {
-  const { rows } = await sql<{ above: string[]; height: number }>`
-    with recursive above as (
-      select id, parent_id from folders where org_id = ${orgId} and id = ${parentId}
-      union all
-      select f.id, f.parent_id from folders f join above on f.org_id = ${orgId} and f.id = above.parent_id
-    ), below as (
-      select ${id}::uuid as id, 1 as level
-      union all
-      select f.id, level + 1 from folders f join below on f.org_id = ${orgId} and f.parent_id = below.id
-    )
-    select array(select id from above) as above, (select max(level) from below) as height
-  `.execute(db);
-  for (const { above, height } of rows) {
-    if (above.includes(id)) throw invalid({ parentId: 'A folder cannot be inside itself.' });
-    if (above.length + height > MAX_FOLDER_DEPTH) {
-      throw invalid({ parentId: `Folders can be at most ${MAX_FOLDER_DEPTH} deep.` });
-    }
+async function checkPlace(context: OrgContext, id: string, parentId: string): Promise<void> {
+  const { above, height } = await placeInTree(context, 'folders', id, parentId);
+  if (above.includes(id)) throw invalid({ parentId: 'A folder cannot be inside itself.' });
+  if (above.length + height > MAX_FOLDER_DEPTH) {
+    throw invalid({ parentId: `Folders can be at most ${MAX_FOLDER_DEPTH} deep.` });
   }
 }
 
