@@ -64,6 +64,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['packages/contract/src/**/*.ts'],
+    ignores: [...tests, '**/core/{errors,problems}.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(CallExpression[callee.property], Property[key.name=error]) > Literal[value=/^[A-Z].* .*\\.$/]',
+          message: 'Wrap it in saying(), which checks that it has been translated.',
+        },
+      ],
+    },
+  },
   // Fixtures of Vitest and Playwright name what they need in an object pattern, even if that is nothing.
   {
     files: tests,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  authHeaders,
+  headersOf,
   createClient,
   putFile,
   readAnswer,
@@ -28,7 +28,7 @@ export function actorAt(serverUrl: string, { token, user }: SignedIn): Actor {
     async upload(bytes, key = randomUUID()) {
       const response = await fetch(urlOf(connection, putFile, { params: { key } }), {
         method: putFile.method,
-        headers: authHeaders(connection),
+        headers: headersOf(connection),
         body: bytes instanceof Blob ? bytes : new Uint8Array(bytes),
         // Otherwise fetch keeps a copy of all that it has sent.
         redirect: 'error',

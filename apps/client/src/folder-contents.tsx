@@ -17,7 +17,10 @@ import { useTemplateLook } from './template-look';
 import { Button, defineStrings, Row } from './ui';
 
 const useStrings = defineStrings('folderContents', {
-  en: { upload: 'Upload document', newForm: 'New form', allForms: 'All forms', archive: 'Archive' },
+  upload: 'Upload document',
+  newForm: 'New form',
+  allForms: 'All forms',
+  archive: 'Archive',
 });
 
 type Item = { archived: boolean } & (

@@ -1,3 +1,4 @@
+import { languageOffline } from './core/language-choice';
 import { actionsOffline } from './features/actions/offline';
 import { assetsOffline } from './features/assets/offline';
 import { Sessions } from './features/auth';
@@ -12,6 +13,7 @@ import { runInBackground } from './platform/background-task';
 
 /** Shared by the screens and the background task, so that one store and one outbox serve both. */
 export const sessions = new Sessions([
+  languageOffline,
   documentsOffline,
   submissionsOffline,
   certificatesOffline,

@@ -7,14 +7,12 @@ import type { ItemLook } from './features/folders';
 import { defineStrings } from './ui';
 
 const useStrings = defineStrings('template-look', {
-  en: {
-    form: 'Form',
-    version: 'Version {{version}}',
-    edit: 'Edit',
-    renameHint: 'A new name is published as the form’s next version.',
-    archiveMessage:
-      'The form is retired, so nobody can start it. Drafts can still be submitted, and its submissions stay. You can restore it.',
-  },
+  form: 'Form',
+  version: 'Version {{version}}',
+  edit: 'Edit',
+  renameHint: 'A new name is published as the form’s next version.',
+  archiveMessage:
+    'The form is retired, so nobody can start it. Drafts can still be submitted, and its submissions stay. You can restore it.',
 });
 
 /** How a form shows in a folder. */

@@ -85,7 +85,7 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
+  getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB', decimalSeparator: '.' }],
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('react-native-pdf', () => 'Pdf');

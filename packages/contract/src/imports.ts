@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { admins, endpoint } from './core/endpoint';
 import { MB } from './core/files';
+import { saying } from './core/problems';
 import { id, idParams, instant, pageOf, pageQuery, text } from './core/schemas';
 
 export const MAX_IMPORT_BYTES = 20 * MB;
@@ -9,7 +10,7 @@ export const MAX_IMPORT_LISTED = 1000;
 
 export const IMPORT_KINDS = ['people', 'certificates', 'assets'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
-const kind = z.enum(IMPORT_KINDS, 'Choose people, certificates or assets.');
+const kind = z.enum(IMPORT_KINDS, saying('Choose people, certificates or assets.'));
 
 const WHO = ['person', 'firstName', 'lastName', 'email', 'employeeNumber', 'personId'] as const;
 
@@ -36,13 +37,18 @@ export const REPEATABLE_IMPORT_FIELDS: readonly ImportField[] = [
   'extra',
   'ignored',
 ];
-const field = z.enum(Object.values(IMPORT_FIELDS).flat(), 'This is not a field of an import.');
+const field = z.enum(
+  Object.values(IMPORT_FIELDS).flat(),
+  saying('This is not a field of an import.'),
+);
 
 /** The answers to the questions that a file may raise, and the admin's choices. */
 export const importChoicesSchema = z.object({
   sheet: text(200).optional(),
-  dateOrder: z.enum(['day-first', 'month-first'], 'Choose day-first or month-first.').optional(),
-  datesAre: z.enum(['completion', 'expiry'], 'Choose completion or expiry.').optional(),
+  dateOrder: z
+    .enum(['day-first', 'month-first'], saying('Choose day-first or month-first.'))
+    .optional(),
+  datesAre: z.enum(['completion', 'expiry'], saying('Choose completion or expiry.')).optional(),
   /** By the column's letter. A column that is not named goes by its heading. */
   columns: z.record(z.string().regex(/^[A-Z]{1,3}$/), field).optional(),
   /** The admin vouches for the certificates. */

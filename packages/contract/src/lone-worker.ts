@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { lifeline } from './alerts';
 import { endpoint, everyone } from './core/endpoint';
 import { feed, rowVersion } from './core/feed';
+import { saying } from './core/problems';
 import { id, idParams, instant, pageOf, pageQuery, text } from './core/schemas';
 
 const contactSchema = z.object({ id, name: z.string(), phone: z.string().nullable() });
@@ -67,7 +68,10 @@ export const startLoneSession = endpoint({
       .refine(
         (minutes) =>
           Number.isInteger(minutes) && minutes >= MIN_INTERVAL_MIN && minutes <= MAX_INTERVAL_MIN,
-        `Enter a whole number of minutes from ${MIN_INTERVAL_MIN} to ${MAX_INTERVAL_MIN}.`,
+        {
+          error: saying('Enter a whole number of minutes from {{min}} to {{max}}.'),
+          params: { min: MIN_INTERVAL_MIN, max: MAX_INTERVAL_MIN },
+        },
       ),
     endsAt: instant.nullable().default(null),
     note: text(500).trim().default(''),

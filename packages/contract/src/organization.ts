@@ -2,6 +2,7 @@ import { canonicalTimeZone } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from './core/endpoint';
 import { feed, rowVersion } from './core/feed';
+import { saying } from './core/problems';
 import { id, idParams, label, pageOf } from './core/schemas';
 
 const timeZone = z
@@ -9,7 +10,7 @@ const timeZone = z
   .overwrite((name) => canonicalTimeZone(name) ?? name)
   .refine(
     (name) => canonicalTimeZone(name) !== null,
-    'Name a time zone, such as America/Vancouver.',
+    saying('Name a time zone, such as America/Vancouver.'),
   );
 
 const planSchema = z.object({ plan: z.enum(['free', 'pro']), planActive: z.boolean() });

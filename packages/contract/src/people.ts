@@ -1,13 +1,15 @@
+import { LANGUAGES } from '@safety/language';
 import { z } from 'zod';
 import { admins, endpoint, everyone, ROLES } from './core/endpoint';
 import { feed } from './core/feed';
+import { saying } from './core/problems';
 import { done, id, idParams, label, pageOf, pageQuery, text } from './core/schemas';
 
 export const emailAddress = z.string().trim().toLowerCase().max(254).check(z.email());
 
 const phoneNumber = text(40).refine(
   (number) => /^\+?[\d ().-]+$/.test(number) && /^\d{5,15}$/.test(number.replace(/\D/g, '')),
-  'Enter a phone number, such as +1 604 555 0100.',
+  saying('Enter a phone number, such as +1 604 555 0100.'),
 );
 
 /** A field that is left blank has no value. */
@@ -36,6 +38,10 @@ export const userSchema = z.object({
   jobTitle: z.string().nullable(),
   employeeNumber: z.string().nullable(),
   siteId: id.nullable(),
+  /** That of their mails. Unless it is chosen, it follows the device that they last used. */
+  language: z.enum(LANGUAGES),
+  /** The app too is in `language`, on each of their devices. */
+  languageChosen: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -50,7 +56,7 @@ export type DirectoryEntry = z.infer<typeof directoryEntrySchema>;
 /** Everyone in the organization. Those who are deactivated stay, since records name them. */
 export const directoryFeed = feed('directory', directoryEntrySchema);
 
-const memberSchema = userSchema.omit({ mfaEnabled: true });
+const memberSchema = userSchema.omit({ mfaEnabled: true, language: true, languageChosen: true });
 export type Member = z.infer<typeof memberSchema>;
 
 /** The people whose records a device holds: its user, and the teams that they supervise. */
@@ -65,6 +71,7 @@ export const personDetailsSchema = z.object({
   employeeNumber: orBlank(text(50)).optional(),
   siteId: id.nullable().optional(),
   photoKey: id.nullable().optional(),
+  language: z.enum(LANGUAGES).optional(),
 });
 export type NewUser = z.output<typeof personDetailsSchema>;
 
@@ -77,7 +84,9 @@ export const createUser = endpoint({
   response: userSchema,
 });
 
-const userChangesSchema = personDetailsSchema.extend({ active: z.boolean() }).partial();
+const userChangesSchema = personDetailsSchema
+  .extend({ active: z.boolean(), languageChosen: z.boolean() })
+  .partial();
 export type UserChanges = z.output<typeof userChangesSchema>;
 
 export const updateUser = endpoint({
@@ -93,9 +102,14 @@ export const updateUser = endpoint({
 export const updateProfile = endpoint({
   method: 'PUT',
   path: '/profile',
-  summary: "Change the caller's own phone number or photo",
+  summary: "Change the caller's own phone number, photo or language",
   access: everyone,
-  body: userChangesSchema.pick({ phone: true, photoKey: true }),
+  body: userChangesSchema.pick({
+    phone: true,
+    photoKey: true,
+    language: true,
+    languageChosen: true,
+  }),
   response: userSchema,
 });
 

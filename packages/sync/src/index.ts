@@ -1,5 +1,11 @@
 export { coalesce } from './coalesce';
-export { deviceFiles, FileTooLarge, type FileShelf, type Transfer } from './files/device-files';
+export {
+  deviceFiles,
+  FILE_LOST,
+  FileTooLarge,
+  type FileShelf,
+  type Transfer,
+} from './files/device-files';
 export { command, type Command, type Lane } from './outbox/command';
 export { entriesOf, outbox, type Entry, type Failure } from './outbox/entries';
 export { pullState } from './pull';

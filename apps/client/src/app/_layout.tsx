@@ -2,13 +2,15 @@ import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SessionsProvider } from '../features/auth';
 import { sessions } from '../runtime';
-import { ThemeProvider } from '../ui';
+import { LanguageProvider, ThemeProvider } from '../ui';
 
 export default function RootLayout(): ReactNode {
   return (
     <ThemeProvider>
       <SessionsProvider sessions={sessions}>
-        <Slot />
+        <LanguageProvider>
+          <Slot />
+        </LanguageProvider>
       </SessionsProvider>
     </ThemeProvider>
   );

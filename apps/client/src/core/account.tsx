@@ -11,7 +11,10 @@ import {
 } from 'react';
 import { onWake } from '../platform/wake';
 import { Button, EntryScreen, Loading, Notice } from '../ui';
+import { deviceLanguage } from '../ui/language/current';
+import { useAppLanguage } from '../ui/language/provider';
 import { useKeptPlan } from './known-plan';
+import { useLanguageChoice } from './language-choice';
 import { useRow, useRows } from './rows';
 import { useStrings } from './strings';
 import { useSync, useSyncStatus } from './sync-context';
@@ -67,6 +70,7 @@ export function AccountGate({
   const me = useRows(accounts)?.[0];
   const organization = useRows(organizations)?.[0];
   useKeptPlan(organization?.rowVersion);
+  useAppLanguage(useLanguageChoice(me) ?? deviceLanguage);
   const today = useSyncExternalStore(
     everyMinute,
     () => organization && dateIn(organization.timeZone, sync.now()),

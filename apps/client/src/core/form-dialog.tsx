@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, defineStrings, Dialog } from '../ui';
 import { useDialogCancel } from '../ui/unsaved-guard';
 
-const useStrings = defineStrings('form-dialog', { en: { cancel: 'Cancel', save: 'Save' } });
+const useStrings = defineStrings('form-dialog', { cancel: 'Cancel', save: 'Save' });
 
 interface Props {
   title: string;

@@ -82,7 +82,7 @@ export function useForm<Values extends FieldValues, Output>({
       if (!pointAtFirst(fields))
         return setError('root', { message: explain?.(error) ?? errorText(error) });
       for (const [name, message] of Object.entries(fields))
-        setError(name as Path<Values>, { message: problemText({ message }) });
+        setError(name as Path<Values>, { message });
     }
   }, pointAtFirst);
 

@@ -5,12 +5,10 @@ import { Button, defineStrings, Empty, Screen } from '../ui';
 import { useMe } from './account';
 
 const useStrings = defineStrings('only-for', {
-  en: {
-    title: 'Not available',
-    heading: 'Your role does not include this screen',
-    message: 'Ask an admin if you need it.',
-    home: 'Go to Home',
-  },
+  title: 'Not available',
+  heading: 'Your role does not include this screen',
+  message: 'Ask an admin if you need it.',
+  home: 'Go to Home',
 });
 
 /** For a route file: the screen for these roles, and an explanation for anyone else. */

@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { defineStrings } from './i18n';
+import { defineStrings } from './language/define-strings';
 import { Icon } from './icon';
 import { Text } from './text';
 import { makeStyles, RADIUS, space } from './theme';
 import { Touchable } from './touchable';
 
-const useStrings = defineStrings('breadcrumbs', { en: { label: 'Where you are' } });
+const useStrings = defineStrings('breadcrumbs', { label: 'Where you are' });
 
 const useStyles = makeStyles(({ target }) => ({
   // The links' padding hangs outside, so that their words line up with the screen's content.

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from './button';
+import { LanguageContext } from './language/provider';
 import { Row } from './layout';
 import { PaneContext } from './list-detail';
 import { OverlayContext, type Overlays } from './overlay-context';
@@ -35,18 +36,17 @@ export function Dialog({
   title,
   actions,
   notice,
-  language,
   children,
 }: {
   title: string;
   actions: ReactNode;
   /** A message that must be seen from the actions, such as why saving failed. */
   notice?: ReactNode;
-  /** Tells a screen reader how to speak it, where that is not the app's language. */
-  language?: string;
   children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  // A screen reader must be told, since `InLanguage` can give a dialog another than the app's.
+  const language = use(LanguageContext);
   const spoken = { lang: language, accessibilityLanguage: language };
   return (
     <View {...spoken} role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>

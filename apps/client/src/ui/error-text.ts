@@ -1,15 +1,14 @@
 import { ApiError, NoConnection } from '@safety/contract';
-import { NotSaved, type Failure } from '@safety/sync';
-import { useProblemText } from './i18n';
+import { FILE_LOST, NotSaved, type Failure } from '@safety/sync';
 import { useStrings } from './strings';
 
 /** Puts the server's refusal into words, with what it said of each field. */
 export function useFailureText(): (failure: Failure) => string {
-  const problemText = useProblemText();
-  return ({ message, fields = {} }) =>
-    [...new Set([message, ...Object.values(fields)])]
-      .map((sentence) => problemText({ message: sentence }))
-      .join(' ');
+  const t = useStrings();
+  return ({ code, message, fields = {} }) =>
+    code === FILE_LOST
+      ? t('fileLost')
+      : [...new Set([message, ...Object.values(fields)])].join(' ');
 }
 
 /** Puts anything that was thrown into words that say what to do. */

@@ -3,18 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import { Children, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
-import { defineStrings } from './i18n';
+import { defineStrings } from './language/define-strings';
 import { Column, Row } from './layout';
 import { PaneContext } from './list-detail';
 import { makeStyles, useTheme } from './theme';
 
 const useStrings = defineStrings('filter-bar', {
-  en: {
-    show: 'Filters',
-    showActive: 'Filters ({{count}})',
-    hide: 'Hide filters',
-    clear: 'Clear filters',
-  },
+  show: 'Filters',
+  showActive: 'Filters ({{count}})',
+  hide: 'Hide filters',
+  clear: 'Clear filters',
 });
 
 const useStyles = makeStyles(() => ({ filter: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' } }));

@@ -1,35 +1,51 @@
 import { MB } from '@safety/contract';
 import type { CalendarDate, Instant } from '@safety/domain';
-import { locale } from './i18n';
+import { currentLanguage, perLocale } from './language/current';
 
-const DAY_PARTS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-// A calendar date parses as midnight in UTC, so only UTC gives the same day back.
-const dates = new Intl.DateTimeFormat(locale, { ...DAY_PARTS, timeZone: 'UTC' });
-const moments = new Intl.DateTimeFormat(locale, {
-  ...DAY_PARTS,
-  hour: 'numeric',
-  minute: '2-digit',
-});
-const sizes = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-
-export function formatDate(date: CalendarDate): string {
-  return dates.format(new Date(date));
+/** Writes an instant in the app's language and the device's time zone. */
+export function momentFormat(parts: Intl.DateTimeFormatOptions): (instant: Instant) => string {
+  const format = perLocale((locale) => new Intl.DateTimeFormat(locale, parts));
+  return (instant) => format().format(new Date(instant));
 }
 
-/** In the device's time zone. */
-export function formatMoment(instant: Instant): string {
-  return moments.format(new Date(instant));
+/** A calendar date parses as midnight in UTC, so only UTC gives the same day back. */
+export function dateFormat(parts: Intl.DateTimeFormatOptions): (date: CalendarDate) => string {
+  return momentFormat({ ...parts, timeZone: 'UTC' });
 }
 
-export function formatCount(count: number): string {
-  return sizes.format(count);
+const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+
+export const formatDate = dateFormat(DAY);
+export const formatMonth = dateFormat({ month: 'long', year: 'numeric' });
+export const formatMoment = momentFormat({ ...DAY, ...CLOCK });
+export const formatTime = momentFormat(CLOCK);
+export const formatDayAndTime = momentFormat({ ...CLOCK, weekday: 'long' });
+
+/** The time between two instants: "4m 59s", "1h 04m". With a colon it would pass for a time of day. */
+export function formatSpan(from: Instant, to: Instant): string {
+  const seconds = Math.floor(Math.abs(Date.parse(to) - Date.parse(from)) / 1000);
+  const minutes = Math.floor(seconds / 60);
+  const rest = (count: number): string => String(count % 60).padStart(2, '0');
+  const m = currentLanguage() === 'en' ? 'm' : 'min';
+  return minutes < 60
+    ? `${minutes}${m} ${rest(seconds)}s`
+    : `${Math.floor(minutes / 60)}h ${rest(minutes)}${m}`;
 }
+
+const numbers = perLocale((locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }));
+
+export const formatCount = (count: number): string => numbers().format(count);
 
 export function formatSize(bytes: number): string {
+  // Hermes on iOS has no units in Intl.NumberFormat.
+  const unit = currentLanguage() === 'fr' ? 'o' : 'B';
   return bytes < MB
-    ? `${sizes.format(Math.ceil(bytes / 1024))} KB`
-    : `${sizes.format(bytes / MB)} MB`;
+    ? `${formatCount(Math.ceil(bytes / 1024))} K${unit}`
+    : `${formatCount(bytes / MB)} M${unit}`;
 }
 
+const names = perLocale((locale) => new Intl.Collator(locale, { numeric: true }));
+
 /** Orders names as a reader would: "Bay 2" before "Bay 10". */
-export const compareNames = new Intl.Collator(locale, { numeric: true }).compare;
+export const compareNames = (a: string, b: string): number => names().compare(a, b);

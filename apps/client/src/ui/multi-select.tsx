@@ -4,13 +4,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Button, IconButton } from './button';
 import { Dialog, useOverlays } from './dialog';
 import { Field, type InputProps } from './field';
-import { defineStrings } from './i18n';
+import { defineStrings } from './language/define-strings';
 import { Column } from './layout';
 import { OptionList, type Option } from './option-list';
 
-const useStrings = defineStrings('multi-select', {
-  en: { done: 'Done', remove: 'Remove {{label}}' },
-});
+const useStrings = defineStrings('multi-select', { done: 'Done', remove: 'Remove {{label}}' });
 
 interface Props<Value> extends InputProps<Value[]> {
   options: readonly Option<Value>[];

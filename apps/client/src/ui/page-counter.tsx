@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from './button';
 import { Dialog, useOverlays } from './dialog';
-import { defineStrings } from './i18n';
+import { defineStrings } from './language/define-strings';
 import { useStrings as useKitStrings } from './strings';
 import { Text } from './text';
 import { TextField } from './text-field';
@@ -9,12 +9,10 @@ import { makeStyles, RADIUS, space } from './theme';
 import { Touchable } from './touchable';
 
 const useStrings = defineStrings('pageCounter', {
-  en: {
-    title: 'Go to page',
-    number: 'Page number',
-    go: 'Go',
-    range: 'Enter a number from 1 to {{pages}}.',
-  },
+  title: 'Go to page',
+  number: 'Page number',
+  go: 'Go',
+  range: 'Enter a number from 1 to {{pages}}.',
 });
 
 const useStyles = makeStyles(({ colors, target }) => ({

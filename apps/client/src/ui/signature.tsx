@@ -9,18 +9,16 @@ import {
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Button } from './button';
 import { Dialog } from './dialog';
-import { defineStrings } from './i18n';
+import { defineStrings } from './language/define-strings';
 import { Text } from './text';
 import { makeStyles, RADIUS, space, useTheme } from './theme';
 
 const useStrings = defineStrings('signature', {
-  en: {
-    pad: 'Signature pad',
-    how: 'Sign on the line with a finger, pen or mouse.',
-    cancel: 'Cancel',
-    clear: 'Clear',
-    done: 'Done',
-  },
+  pad: 'Signature pad',
+  how: 'Sign on the line with a finger, pen or mouse.',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  done: 'Done',
 });
 
 // A signature is dark ink on white in either scheme, as it is in the stored image.

@@ -4,7 +4,6 @@ import {
   check,
   createUser,
   emailAddress,
-  inEnglish,
   label,
   newOrganizationSchema,
   type NewOrganization,
@@ -12,6 +11,7 @@ import {
 } from '@safety/contract';
 import { z } from 'zod';
 import { inTransaction, type Services } from '../core/context';
+import { inLanguage } from '../core/language';
 import { StartupError } from '../core/program';
 import { auth, sendInvitation } from '../features/auth';
 import { createOrganization } from '../features/organization';
@@ -38,7 +38,7 @@ function readOptions(args: string[]): z.output<typeof optionsSchema> {
   );
   if (!problems) return value;
   const lines = Object.entries(problems).map(
-    ([name, problem]) => `${name && `--${name}: `}${inEnglish(problem)}`,
+    ([name, problem]) => `${name && `--${name}: `}${inLanguage.en(problem)}`,
   );
   throw new StartupError([...lines, USAGE].join('\n'));
 }

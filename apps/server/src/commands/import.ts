@@ -2,16 +2,16 @@ import { access } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import {
-  ApiError,
   check,
   createImport,
-  inEnglish,
   type ImportChoices,
   type ImportRemark,
   type ImportResult,
 } from '@safety/contract';
 import { sql } from 'kysely';
 import type { Services } from '../core/context';
+import { Refusal } from '../core/http/refusals';
+import { inLanguage } from '../core/language';
 import { StartupError } from '../core/program';
 import { runImport } from '../features/imports';
 
@@ -46,7 +46,12 @@ function readArguments(args: string[]): Parameters<typeof runImport>[1] & { org?
       datesAre: values['dates-are'],
       columns: Object.fromEntries(values.column?.map((pair) => pair.split('=')) ?? []) as unknown,
     });
-    if (problems) throw new Error(Object.values(problems).map(inEnglish).join('\n'));
+    if (problems)
+      throw new Error(
+        Object.values(problems)
+          .map((problem) => inLanguage.en(problem))
+          .join('\n'),
+      );
     // npm runs a script in the project's folder, wherever it was called from.
     return { ...value, org: values.org, path: resolve(process.env.INIT_CWD ?? '', file) };
   } catch (error) {
@@ -113,7 +118,7 @@ export function importCommand(args: string[]): (services: Services) => Promise<s
     const orgId = await findOrganization(services, org);
     const context = { ...services, orgId, actorId: null, now: services.clock() };
     const result = await runImport(context, request).catch((error: unknown) => {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof Refusal)) throw error;
       const fields = Object.entries(error.fields ?? {}).map((entry) => entry.join(': '));
       throw new StartupError([`Nothing was imported. ${error.message}`, ...fields].join('\n'));
     });

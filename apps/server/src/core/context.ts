@@ -7,6 +7,7 @@ import type { Senders } from '../ports/senders';
 import type { Database } from './database/connect';
 import type { Feature } from './feature';
 import type { FileStore } from './files/file-store';
+import type { Translate } from './language';
 import type { Mailer } from './mailer';
 import type { Settings } from './settings';
 import type { Tokens } from './tokens';
@@ -50,6 +51,8 @@ export interface OrgContext extends Services {
 
 export interface CallerContext extends OrgContext {
   caller: Caller;
+  /** In the language that the request asks for. */
+  t: Translate;
 }
 
 /** Runs `work` with a context whose `db` is one transaction, joining the caller's if it has one. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, everyone } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
+import { saying } from '../core/problems';
 import { id, idParams, instant, label, pageOf, pageQuery, text } from '../core/schemas';
 
 export const MAX_ASSET_FIELDS = 100;
@@ -49,10 +50,10 @@ export const assetContentSchema = z.object({
       assetFieldSchema.shape.name,
       z.union([assetFieldSchema.shape.value, z.number(), z.boolean(), z.null()]),
     )
-    .refine(
-      (fields) => Object.keys(fields).length <= MAX_ASSET_FIELDS,
-      `An asset has at most ${MAX_ASSET_FIELDS} fields.`,
-    )
+    .refine((fields) => Object.keys(fields).length <= MAX_ASSET_FIELDS, {
+      error: saying('An asset has at most {{max}} fields.'),
+      params: { max: MAX_ASSET_FIELDS },
+    })
     .default({}),
   parentId: id.nullable().default(null),
   formTemplateIds: z

@@ -2,6 +2,7 @@ import { REPEATS, WEEKDAYS } from '@safety/domain';
 import { z } from 'zod';
 import { endpoint, supervisors } from '../core/endpoint';
 import { feed } from '../core/feed';
+import { saying } from '../core/problems';
 import { calendarDate, id, idParams, instant } from '../core/schemas';
 
 const scheduledForm = z.object({
@@ -68,15 +69,15 @@ export const putAssignment = endpoint({
     })
     .refine(({ userIds, teamIds }) => userIds.length + teamIds.length > 0, {
       path: ['userIds'],
-      error: 'Choose at least one person or team.',
+      error: saying('Choose at least one person or team.'),
     })
     .refine(({ repeat, weekdays }) => repeat !== 'daily' || weekdays.length > 0, {
       path: ['weekdays'],
-      error: 'Choose at least one day.',
+      error: saying('Choose at least one day.'),
     })
     .refine(({ repeat, dueOn }) => repeat !== 'once' || dueOn, {
       path: ['dueOn'],
-      error: 'This is required.',
+      error: saying('This is required.'),
     }),
   response: assignmentSchema,
 });

@@ -2,6 +2,7 @@
 import { daysBetween, DUTY_STATES } from '@safety/domain';
 import { z } from 'zod';
 import { endpoint, supervisors } from '../core/endpoint';
+import { saying } from '../core/problems';
 import { calendarDate, id, idParams, instant, pageOf, pageQuery } from '../core/schemas';
 import { assignmentSchema } from './assigning';
 
@@ -85,7 +86,7 @@ const days = z
   .object({ from: calendarDate, to: calendarDate })
   .refine(({ from, to }) => from <= to && daysBetween(from, to) < 366, {
     path: ['to'],
-    error: 'Give a range of 1 to 366 days.',
+    error: saying('Give a range of 1 to 366 days.'),
   });
 
 const totalsSchema = tallySchema.extend({
@@ -109,7 +110,7 @@ export const dutyFilters = z
   .object({ ...days.shape, state: z.enum(DUTY_STATES).optional() })
   .refine(({ from, to }) => from <= to && daysBetween(from, to) < 31, {
     path: ['to'],
-    error: 'Give a range of 1 to 31 days.',
+    error: saying('Give a range of 1 to 31 days.'),
   });
 
 const dueFormSchema = dutySchema

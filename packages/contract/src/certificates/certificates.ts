@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, everyone } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
+import { saying } from '../core/problems';
 import {
   calendarDate,
   id,
@@ -52,7 +53,7 @@ const detailsSchema = z
   })
   .refine(({ issuedOn, expiresOn }) => !issuedOn || !expiresOn || expiresOn >= issuedOn, {
     path: ['expiresOn'],
-    error: 'The expiry date cannot be before the issue date.',
+    error: saying('The expiry date cannot be before the issue date.'),
   });
 export type CertificateDetails = z.output<typeof detailsSchema>;
 

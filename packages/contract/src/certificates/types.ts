@@ -2,6 +2,7 @@ import { spellingKey } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from '../core/endpoint';
 import { feed } from '../core/feed';
+import { saying } from '../core/problems';
 import { id, idParams, label, pageOf, pageQuery } from '../core/schemas';
 
 const certificateTypeSchema = z.object({
@@ -19,7 +20,10 @@ export type CertificateType = z.infer<typeof certificateTypeSchema>;
 
 export const certificateTypesFeed = feed('certificateTypes', certificateTypeSchema);
 
-const spelling = label.refine((name) => spellingKey(name) !== '', 'Use a letter or a digit.');
+const spelling = label.refine(
+  (name) => spellingKey(name) !== '',
+  saying('Use a letter or a digit.'),
+);
 
 export const putCertificateType = endpoint({
   method: 'PUT',
@@ -31,7 +35,7 @@ export const putCertificateType = endpoint({
     name: spelling,
     spellings: z.array(spelling).max(100).default([]),
     topic: label.nullable().default(null),
-    validMonths: z.int('Enter a whole number.').min(1).max(600).nullable().default(null),
+    validMonths: z.int(saying('Enter a whole number.')).min(1).max(600).nullable().default(null),
     retired: z.boolean().default(false),
   }),
   response: certificateTypeSchema,

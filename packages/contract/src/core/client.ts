@@ -7,6 +7,8 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 export interface Connection {
   serverUrl: string;
   token?: () => string;
+  /** The language in which the server is to answer. */
+  language?: () => string;
   fetch?: typeof fetch;
 }
 
@@ -36,8 +38,11 @@ export function urlOf({ serverUrl }: Connection, { path }: Endpoint, parts: Part
   return `${serverUrl}/api${filled}${search && `?${search}`}`;
 }
 
-export function authHeaders({ token }: Connection): Record<string, string> {
-  return token ? { authorization: `Bearer ${token()}` } : {};
+export function headersOf({ token, language }: Connection): Record<string, string> {
+  return {
+    ...(token && { authorization: `Bearer ${token()}` }),
+    ...(language && { 'accept-language': language() }),
+  };
 }
 
 export interface RawAnswer {
@@ -69,7 +74,7 @@ export function createClient(connection: Connection): Call {
       const response = await (connection.fetch ?? fetch)(urlOf(connection, endpoint, parts), {
         method: endpoint.method,
         headers: {
-          ...authHeaders(connection),
+          ...headersOf(connection),
           ...(parts.body !== undefined && { 'content-type': 'application/json' }),
         },
         body: JSON.stringify(parts.body),

@@ -1,13 +1,11 @@
+import type { Problem } from '@safety/domain';
+import type { RuleSentence } from '@safety/language';
 import type { z } from 'zod';
 
-/** What is wrong with one input: an English sentence, which is also its key for translation. */
-export interface Problem {
-  message: string;
-  /** Fills the sentence's `{{placeholders}}`. */
-  values?: Record<string, string | number>;
-}
+/** zod takes any text as a check's message. This takes only one that has been translated. */
+export const saying = (sentence: RuleSentence): string => sentence;
 
-const FORMAT_MESSAGES: Record<string, string> = {
+const FORMAT_MESSAGES: Record<string, RuleSentence> = {
   email: 'Enter an e-mail address, such as name@example.com.',
   date: 'Enter a date that exists.',
   datetime: 'Give a time in ISO 8601, such as 2027-03-01T09:30:00Z.',
@@ -15,7 +13,8 @@ const FORMAT_MESSAGES: Record<string, string> = {
 };
 
 function problemOf(issue: z.core.$ZodIssue): Problem {
-  if (issue.code === 'custom') return { message: issue.message, values: issue.params };
+  if (issue.code === 'custom')
+    return { message: issue.message as RuleSentence, values: issue.params };
   if (issue.input === undefined || issue.input === null || issue.input === '') {
     return { message: 'This is required.' };
   }
@@ -33,9 +32,10 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
       return { message: 'Enter {{max}} or less.', values };
     }
     case 'invalid_format':
-      return { message: FORMAT_MESSAGES[issue.format] ?? issue.message };
+      return { message: FORMAT_MESSAGES[issue.format] ?? (issue.message as RuleSentence) };
     default:
-      return { message: issue.message };
+      // Only a program can send a wrong type, and its author is best served by zod's own words.
+      return { message: issue.message as RuleSentence };
   }
 }
 
@@ -52,8 +52,4 @@ export function check<S extends z.ZodType>(schema: S, input: unknown): Checked<z
       lastFirst.map((issue) => [issue.path.join('.'), problemOf(issue)]),
     ),
   };
-}
-
-export function inEnglish({ message, values }: Problem): string {
-  return message.replace(/{{(\w+)}}/g, (_, name: string) => String(values?.[name]));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { saying } from './problems';
 
 export const PAGE_SIZE = 25;
 
@@ -7,7 +8,7 @@ export const id = z.guid().toLowerCase();
 export const instant = z.iso.datetime({ offset: true });
 export const calendarDate = z.iso
   .date({ abort: true })
-  .refine((date) => date >= '1900' && date < '2200', 'Enter a year from 1900 to 2199.');
+  .refine((date) => date >= '1900' && date < '2200', saying('Enter a year from 1900 to 2199.'));
 
 /** Text that PostgreSQL can store: no NUL, and no half of an emoji. */
 export function text(max: number): z.ZodString {
@@ -16,7 +17,7 @@ export function text(max: number): z.ZodString {
     .max(max)
     .refine(
       (value) => !/[\0\ud800-\udfff]/u.test(value),
-      'This contains a character that cannot be stored.',
+      saying('This contains a character that cannot be stored.'),
     );
 }
 

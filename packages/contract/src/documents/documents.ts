@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { admins, endpoint } from '../core/endpoint';
 import { feed } from '../core/feed';
+import { saying } from '../core/problems';
 import { id, idParams, instant, label, text } from '../core/schemas';
 
-const kind = z.enum(['sop', 'pdf', 'image'], 'Choose sop, pdf or image.');
+const kind = z.enum(['sop', 'pdf', 'image'], saying('Choose sop, pdf or image.'));
 const changeNote = text(1000).trim();
 export const revisionNumber = z.int32().min(1);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { admins, endpoint, everyone, supervisors } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
+import { saying } from '../core/problems';
 import { done, id, idParams, instant, pageOf, pageQuery, text } from '../core/schemas';
 import { revisionNumber } from './documents';
 
@@ -32,7 +33,7 @@ export const requestSignatures = endpoint({
   params: idParams,
   body: signersSchema.refine(({ userIds, teamIds }) => userIds.length + teamIds.length > 0, {
     path: ['userIds'],
-    error: 'Choose at least one person or team.',
+    error: saying('Choose at least one person or team.'),
   }),
   response: done,
 });

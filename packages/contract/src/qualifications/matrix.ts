@@ -1,6 +1,7 @@
 import { READINESS_STATUSES } from '@safety/domain';
 import { z } from 'zod';
 import { endpoint, supervisors } from '../core/endpoint';
+import { saying } from '../core/problems';
 import { calendarDate, id, PAGE_SIZE, pageOf, pageQuery, text } from '../core/schemas';
 import { qualificationSchema, standingSchema } from './readiness';
 
@@ -48,7 +49,7 @@ export const listMatrix = endpoint({
       .string()
       .refine(
         (list) => z.array(id).max(PAGE_SIZE).safeParse(list.split(',')).success,
-        'Give up to 25 ids, separated by commas.',
+        saying('Give up to 25 ids, separated by commas.'),
       )
       .optional(),
   }),

@@ -2,6 +2,7 @@ import { jobTitleKey, QUALIFICATION_KINDS } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint } from '../core/endpoint';
 import { feed } from '../core/feed';
+import { saying } from '../core/problems';
 import { done, id, idParams, label } from '../core/schemas';
 import { qualificationSchema } from './readiness';
 
@@ -21,7 +22,7 @@ export const requirementsFeed = feed('requirements', requirementSchema);
 
 export const requiredJobTitle = label.refine(
   (title) => jobTitleKey(title) !== '',
-  'Enter a job title.',
+  saying('Enter a job title.'),
 );
 
 export const putRequirement = endpoint({
@@ -40,7 +41,7 @@ export const putRequirement = endpoint({
     })
     .refine(({ jobTitle, siteId }) => jobTitle === null || siteId === null, {
       path: ['siteId'],
-      error: 'Give a job title or a site, not both.',
+      error: saying('Give a job title or a site, not both.'),
     }),
   response: requirementSchema,
 });

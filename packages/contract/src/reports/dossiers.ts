@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, everyone, type SignedInAccess } from '../core/endpoint';
 import { MB } from '../core/files';
+import { saying } from '../core/problems';
 import { calendarDate, id, idParams } from '../core/schemas';
 
 const pdf = { method: 'GET', access: everyone, params: idParams, response: 'bytes' } as const;
@@ -41,15 +42,15 @@ export const packScope = z
   })
   .refine(({ of, userIds, teamIds }) => of !== 'people' || userIds.length + teamIds.length > 0, {
     path: ['userIds'],
-    error: 'Choose at least one person or team.',
+    error: saying('Choose at least one person or team.'),
   })
   .refine(({ of, siteId }) => of !== 'site' || siteId, {
     path: ['siteId'],
-    error: 'Choose a site.',
+    error: saying('Choose a site.'),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
-    error: 'Choose a day that is not before the first.',
+    error: saying('Choose a day that is not before the first.'),
   });
 export type PackScope = z.output<typeof packScope>;
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { actionFilters } from '../actions';
 import { certificateSchema } from '../certificates';
 import { endpoint, supervisors, type Endpoint, type SignedInAccess } from '../core/endpoint';
+import { saying } from '../core/problems';
 import { calendarDate, id, pageOf, pageQuery, text } from '../core/schemas';
 import { listUsers } from '../people';
 import { matrixFilterSchema } from '../qualifications';
@@ -53,7 +54,7 @@ const holderFilters = z
 export type HolderFilters = z.output<typeof holderFilters>;
 
 const inOrder = (from?: string, to?: string): boolean => !from || !to || from <= to;
-const error = 'Choose a day that is not before the first.';
+const error = saying('Choose a day that is not before the first.');
 
 export const CERTIFICATE_STATUSES = ['valid', 'expiring', 'expired'] as const;
 export const VERIFICATIONS = ['verified', 'selfReported', 'rejected'] as const;

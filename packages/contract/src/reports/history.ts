@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { admins, endpoint } from '../core/endpoint';
+import { saying } from '../core/problems';
 import { calendarDate, id, instant, pageOf, pageQuery, text } from '../core/schemas';
 
 /** `from` and `to` are days on the organization's calendar, both included. */
@@ -17,7 +18,7 @@ export const historyFilters = z
   .partial()
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
-    error: 'Choose a day that is not before the first.',
+    error: saying('Choose a day that is not before the first.'),
   });
 export type HistoryFilters = z.output<typeof historyFilters>;
 
@@ -74,6 +75,6 @@ export const getHistoryEntry = endpoint({
   path: '/history/:id',
   summary: 'One entry of the history, with the values before and after it',
   access: admins,
-  params: z.object({ id: z.string().regex(/^\d{1,15}$/, 'Give the id of an entry.') }),
+  params: z.object({ id: z.string().regex(/^\d{1,15}$/, saying('Give the id of an entry.')) }),
   response: detailSchema,
 });

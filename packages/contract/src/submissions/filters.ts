@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { saying } from '../core/problems';
 import { calendarDate, id } from '../core/schemas';
 
 /** `from` and `to` are days of submitting on the organization's calendar, both included. */
@@ -12,6 +13,6 @@ export const submissionFilters = z
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
-    error: 'Choose a day that is not before the first.',
+    error: saying('Choose a day that is not before the first.'),
   });
 export type SubmissionFilters = z.output<typeof submissionFilters>;

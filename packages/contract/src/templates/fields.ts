@@ -7,6 +7,7 @@ import {
   type FormValues,
 } from '@safety/domain';
 import { z } from 'zod';
+import { saying } from '../core/problems';
 import { label, text } from '../core/schemas';
 
 const MAX_OPTIONS = 1000;
@@ -47,7 +48,7 @@ const checkValue = z.object({
   photo: z.string().nullish(),
 });
 const cellKinds = [plain, z.array(z.string()), checkValue] as const;
-const NO_KIND = 'No field takes an answer of this kind.';
+const NO_KIND = saying('No field takes an answer of this kind.');
 
 const rows = z
   .array(z.record(z.string(), z.union(cellKinds, NO_KIND)))

@@ -2,6 +2,7 @@ import { MAX_FIELDS } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from '../core/endpoint';
 import { feed } from '../core/feed';
+import { saying } from '../core/problems';
 import { id, idParams, label } from '../core/schemas';
 import { fieldSchema } from './fields';
 
@@ -13,7 +14,7 @@ export const templateWriteSchema = z.object({
   language: z
     .string()
     .max(35)
-    .regex(/^[a-z]{2,3}(-[a-z\d]{1,8})*$/i, 'Give a language code, such as en or fr-CA.'),
+    .regex(/^[a-z]{2,3}(-[a-z\d]{1,8})*$/i, saying('Give a language code, such as en or fr-CA.')),
   fields: z.array(fieldSchema).min(1).max(MAX_FIELDS),
 });
 export type TemplateWrite = z.output<typeof templateWriteSchema>;

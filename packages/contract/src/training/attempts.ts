@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint, everyone } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
 import { MAX_JSON_BYTES } from '../core/files';
+import { saying } from '../core/problems';
 import { id, idParams, instant } from '../core/schemas';
 import { enrollmentSchema } from './enrollments';
 
@@ -14,7 +15,7 @@ export const scormDataSchema = z
   .record(z.string().regex(/^cmi\.[\w.]{1,100}$/), z.string())
   .refine(
     (data) => new TextEncoder().encode(JSON.stringify(data)).length <= MAX_DATA_BYTES,
-    'The course reported more than the limit of 1 MB.',
+    saying('The course reported more than the limit of 1 MB.'),
   );
 
 const progressSchema = z.object({

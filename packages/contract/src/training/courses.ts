@@ -2,6 +2,7 @@ import { SCORM_STANDARDS, type CourseItem } from '@safety/domain';
 import { z } from 'zod';
 import { admins, endpoint, everyone } from '../core/endpoint';
 import { feed } from '../core/feed';
+import { saying } from '../core/problems';
 import { id, idParams, instant, label } from '../core/schemas';
 
 const courseSchema = z.object({
@@ -54,7 +55,7 @@ export const coursePackagesFeed = feed('coursePackages', packageSchema);
 export const courseDetailsSchema = z.object({
   title: label.nullish(),
   topic: label,
-  validMonths: z.int('Enter a whole number of months.').min(1).max(600).nullish(),
+  validMonths: z.int(saying('Enter a whole number of months.')).min(1).max(600).nullish(),
 });
 
 export const putCourse = endpoint({

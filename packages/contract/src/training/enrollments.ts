@@ -2,6 +2,7 @@ import { ATTEMPT_OUTCOMES, ENROLLMENT_STATES } from '@safety/domain';
 import { z } from 'zod';
 import { endpoint, everyone, supervisors } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
+import { saying } from '../core/problems';
 import { calendarDate, done, id, idParams, instant, pageOf, pageQuery } from '../core/schemas';
 
 export const enrollmentSchema = z.object({
@@ -47,7 +48,7 @@ export const assignCourse = endpoint({
     .object({ userIds: ids, teamIds: ids, dueOn: calendarDate.nullable().default(null) })
     .refine(({ userIds, teamIds }) => userIds.length + teamIds.length > 0, {
       path: ['userIds'],
-      error: 'Choose at least one person or team.',
+      error: saying('Choose at least one person or team.'),
     }),
   response: z.object({ people: z.int() }),
 });

@@ -1,3 +1,5 @@
+import type { Problem } from '../forms';
+
 export const MAX_ASSET_DEPTH = 20;
 
 interface Place {
@@ -8,11 +10,13 @@ interface Place {
 }
 
 /** Why an asset cannot go in this place, if it cannot. */
-export function assetPlaceProblem(id: string, { above, height }: Place): string | undefined {
-  if (above.length === 0) return 'Choose an asset of this organization.';
-  if (above.includes(id)) return 'An asset cannot be part of itself, or of one of its sub-assets.';
+export function assetPlaceProblem(id: string, { above, height }: Place): Problem | undefined {
+  if (above.length === 0) return { message: 'Choose an asset of this organization.' };
+  if (above.includes(id)) {
+    return { message: 'An asset cannot be part of itself, or of one of its sub-assets.' };
+  }
   if (above.length + height > MAX_ASSET_DEPTH) {
-    return `Assets can be at most ${MAX_ASSET_DEPTH} deep.`;
+    return { message: 'Assets can be at most {{max}} deep.', values: { max: MAX_ASSET_DEPTH } };
   }
   return undefined;
 }

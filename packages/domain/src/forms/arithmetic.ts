@@ -1,3 +1,4 @@
+import type { RuleSentence } from '@safety/language';
 import Big from 'big.js';
 import { MAX_DIGITS } from './numbers';
 
@@ -6,7 +7,7 @@ const TOO_LARGE = 'The result is too large.';
 export const BAD_PLACES = 'Round to a whole number of places, from -15 to 15.';
 
 /** What a formula gives: a number, null for a blank, or the sentence that says why it has none. */
-export type Outcome = Big | null | string;
+export type Outcome = Big | null | RuleSentence;
 
 const ZERO = new Big(0);
 const MAX_PLACES = 20;
@@ -61,7 +62,7 @@ export const round = onNumbers((x, n) => {
 });
 
 /** An outcome as a calculated field shows and stores it. */
-export function resultOf(outcome: Outcome): { value: number | null; warning?: string } {
+export function resultOf(outcome: Outcome): { value: number | null; warning?: RuleSentence } {
   if (!isNumber(outcome)) return { value: null, warning: outcome ?? undefined };
   const kept = outcome.c.length > MAX_DIGITS ? outcome.prec(MAX_DIGITS) : outcome;
   return kept.e < MAX_DIGITS ? { value: kept.toNumber() + 0 } : { value: null, warning: TOO_LARGE };

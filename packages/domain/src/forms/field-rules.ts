@@ -1,3 +1,4 @@
+import type { RuleSentence } from '@safety/language';
 import {
   refuse,
   type ConditionTest,
@@ -20,9 +21,9 @@ interface FieldRule {
   /** What is wrong with the field's definition, by the name of the property. */
   checkDefinition?(field: FieldDef): Record<string, Problem> | undefined;
   /** What a required field says while it has no answer. */
-  whenMissing?: string;
+  whenMissing?: RuleSentence;
   /** What `min` and `max` bound, and what an answer beyond each is told. */
-  limits?: { of: 'value' | 'count'; min: string; max: string };
+  limits?: { of: 'value' | 'count'; min: RuleSentence; max: RuleSentence };
   /** What a later field's condition may ask of it. */
   tests?: readonly ConditionTest[];
   /** Formulas may use it. */

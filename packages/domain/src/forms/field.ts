@@ -1,3 +1,5 @@
+import type { Phrase, RuleSentence, Values } from '@safety/language';
+
 export const COLUMN_TYPES = [
   'text',
   'number',
@@ -82,12 +84,8 @@ export type FormValue =
 /** By field key: a whole form, or one row of a group. */
 export type FormValues = Record<string, FormValue>;
 
-/** What is wrong with one input: an English sentence, which is also its key for translation. */
-export interface Problem {
-  message: string;
-  /** Fills the sentence's `{{placeholders}}`. */
-  values?: Record<string, string | number>;
-}
+/** What is wrong with one input. */
+export type Problem = Phrase<RuleSentence>;
 
 /**
  * An answer's value, which is null if it is blank or cannot be read. One that is only unfinished or
@@ -98,6 +96,6 @@ export interface Reading {
   problem?: Problem;
 }
 
-export function refuse(message: string, values?: Problem['values']): Reading {
+export function refuse(message: RuleSentence, values?: Values): Reading {
   return { value: null, problem: { message, values } };
 }

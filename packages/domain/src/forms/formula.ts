@@ -1,3 +1,4 @@
+import type { RuleSentence } from '@safety/language';
 import Big from 'big.js';
 import jsep from 'jsep';
 import {
@@ -34,7 +35,11 @@ interface Uses {
   operations: number;
 }
 
-class NotAFormula extends Error {}
+class NotAFormula extends Error {
+  constructor(readonly reason: RuleSentence) {
+    super(reason);
+  }
+}
 
 function depthOf(text: string): number {
   let depth = 0;
@@ -106,7 +111,7 @@ export function compileFormula(text: string): Formula | Problem {
     const evaluate = compileNode(jsep(plain), uses);
     return { keys: [...uses.keys], bareKeys: uses.bareKeys, operations: uses.operations, evaluate };
   } catch (error) {
-    if (error instanceof NotAFormula) return { message: error.message };
+    if (error instanceof NotAFormula) return { message: error.reason };
     const position = Math.min(((error as { index?: number }).index ?? 0) + 1, text.length);
     return {
       message: 'The formula cannot be read at character {{position}}.',

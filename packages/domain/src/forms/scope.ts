@@ -1,3 +1,4 @@
+import type { RuleSentence } from '@safety/language';
 import type { Outcome } from './arithmetic';
 import type { FormValue, FormValues, Reading } from './field';
 import { sameValue } from './values';
@@ -7,7 +8,7 @@ export interface Cell extends Reading {
   /** What the person entered, which may not be a valid value. A hidden field keeps it. */
   answer: FormValue;
   /** Why a calculated field is blank. It does not stop the form from being submitted. */
-  warning?: string;
+  warning?: RuleSentence;
   hidden?: true;
   /** All that a group's own cell holds, so that typing in a row leaves it as it is. */
   rowCount?: number;

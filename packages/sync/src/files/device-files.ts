@@ -1,6 +1,6 @@
 import {
   ApiError,
-  authHeaders,
+  headersOf,
   getFile,
   getFileInfo,
   putFile,
@@ -18,6 +18,9 @@ import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { OWN, ownCollection, put, remove } from '../store/collection';
 import { NotSaved, type DeviceStore } from '../store/device-store';
+
+/** The code of the one refusal that comes from the device itself. */
+export const FILE_LOST = 'file_lost';
 
 export interface Transfer {
   url: string;
@@ -128,7 +131,7 @@ export class DeviceFiles {
     if (!(await this.held(key))) {
       throw new ApiError(
         422,
-        'file_lost',
+        FILE_LOST,
         'A file that belongs to this is no longer on this device.',
       );
     }
@@ -181,7 +184,7 @@ export class DeviceFiles {
     try {
       return await move({
         url: urlOf(this.connection, endpoint, input),
-        headers: authHeaders(this.connection),
+        headers: headersOf(this.connection),
         signal: abort.signal,
         onProgress(bytes) {
           clearTimeout(stall);

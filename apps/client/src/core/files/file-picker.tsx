@@ -1,4 +1,5 @@
-import { MAX_ATTACHMENT_BYTES, type Problem } from '@safety/contract';
+import { MAX_ATTACHMENT_BYTES } from '@safety/contract';
+import type { Problem } from '@safety/domain';
 import { FileTooLarge } from '@safety/sync';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';

@@ -15,7 +15,7 @@ import {
 } from '../../ui';
 import type { Glyph } from '../../ui/icon';
 
-const useStrings = defineStrings('upload-field', { en: { chooseAnother: 'Choose another' } });
+const useStrings = defineStrings('upload-field', { chooseAnother: 'Choose another' });
 
 /** The field's value, in a form's schema. A file over the limit is refused before any of it is sent. */
 export function uploadSchema(maxBytes: number, tooLarge: string): z.ZodType<PickedUpload> {

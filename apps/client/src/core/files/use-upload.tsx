@@ -7,11 +7,9 @@ import { Button, defineStrings, formatSize, Progress } from '../../ui';
 import { useSync } from '../sync-context';
 
 const useStrings = defineStrings('upload', {
-  en: {
-    uploading: 'Uploading: {{done}} of {{size}}',
-    cancel: 'Cancel upload',
-    broke: 'The upload did not finish. What you entered is kept, so you can try again.',
-  },
+  uploading: 'Uploading: {{done}} of {{size}}',
+  cancel: 'Cancel upload',
+  broke: 'The upload did not finish. What you entered is kept, so you can try again.',
 });
 
 interface Upload {

@@ -1,4 +1,5 @@
 import { acknowledgeAlert, getAlert, type Alert } from '@safety/contract';
+import type { RuleSentence } from '@safety/language';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite } from '../../core';
@@ -96,7 +97,7 @@ export function AlertDetail({
 
   return (
     <Screen
-      title={alert ? translate({ message: alert.title }) : t('alert')}
+      title={alert ? translate({ message: alert.title as RuleSentence }) : t('alert')}
       subtitle={alert?.subjectName ?? undefined}
       parent="/alerts"
       actions={

@@ -1,4 +1,5 @@
 import { listAlertEvents, type Delivery } from '@safety/contract';
+import type { RuleSentence } from '@safety/language';
 import Check from 'lucide-react-native/icons/check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -57,7 +58,10 @@ export function AlertTimeline({ id }: { id: string }): ReactNode {
         label={t('timeline')}
         source={source}
         row={({ kind, message, at, actorName, deliveries }) => ({
-          title: kind === 'raised' || kind === 'updated' ? translate({ message }) : t(kind),
+          title:
+            kind === 'raised' || kind === 'updated'
+              ? translate({ message: message as RuleSentence })
+              : t(kind),
           subtitle: actorName === null ? undefined : t('by', { name: actorName }),
           stamp: formatMoment(at),
           badges: deliveries.length > 0 && <Deliveries deliveries={deliveries} />,

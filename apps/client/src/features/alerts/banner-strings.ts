@@ -2,19 +2,17 @@ import { defineStrings } from '../../ui';
 
 /** What is drawn on every screen. The rest loads with the inbox. */
 export const useBannerStrings = defineStrings('alert-banner', {
-  en: {
-    alarm: 'Alarm',
-    about: '{{name}}: {{title}}',
-    since: 'Since {{time}}',
-    takenBy: '{{name}} is on it',
-    more: '+{{count}} more',
-    open: 'Open',
-    allowSound: 'Turn on sound',
-    unanswered: 'Nobody has acknowledged this alert yet.',
-    deaf: 'Alerts cannot be checked right now. Still trying.',
-    notificationsOff: 'Notifications are off',
-    allow: 'Allow notifications',
-    openSettings: 'Open settings',
-    inBrowserSettings: 'Allow them for this site in the browser’s settings.',
-  },
+  alarm: 'Alarm',
+  about: '{{name}}: {{title}}',
+  since: 'Since {{time}}',
+  takenBy: '{{name}} is on it',
+  more: '+{{count}} more',
+  open: 'Open',
+  allowSound: 'Turn on sound',
+  unanswered: 'Nobody has acknowledged this alert yet.',
+  deaf: 'Alerts cannot be checked right now. Still trying.',
+  notificationsOff: 'Notifications are off',
+  allow: 'Allow notifications',
+  openSettings: 'Open settings',
+  inBrowserSettings: 'Allow them for this site in the browser’s settings.',
 });

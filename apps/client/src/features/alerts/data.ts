@@ -1,5 +1,6 @@
 import { listAlerts, putPushToken, type Alert } from '@safety/contract';
 import { MINUTE, SECOND } from '@safety/domain';
+import type { RuleSentence } from '@safety/language';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -29,7 +30,7 @@ export function useHeadline(): (alert: Alert) => string {
   const t = useBannerStrings();
   const translate = useProblemText();
   return ({ subjectName: name, title: message }) => {
-    const title = translate({ message });
+    const title = translate({ message: message as RuleSentence });
     return name === null ? title : t('about', { name, title });
   };
 }

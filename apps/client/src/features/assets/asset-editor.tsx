@@ -47,10 +47,15 @@ function Editor({ register, existing, parent }: Props): ReactNode {
   const form = useForm({
     schema: schema.superRefine(({ parentId }, context) => {
       if (!parentId || parentId === opened?.parentId) return;
-      const message = placeProblem(register, opened?.id ?? '', parentId);
+      const { message, values: params } = placeProblem(register, opened?.id ?? '', parentId) ?? {};
       // A worker is not shown the parent's field.
       if (message)
-        context.addIssue({ code: 'custom', path: [maySetUp ? 'parentId' : 'name'], message });
+        context.addIssue({
+          code: 'custom',
+          path: [maySetUp ? 'parentId' : 'name'],
+          message,
+          params,
+        });
     }),
     initial: {
       name: start.name,

@@ -1,4 +1,5 @@
 import { assetFieldSchema, check, MAX_ASSET_FIELDS } from '@safety/contract';
+import type { RuleSentence } from '@safety/language';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -21,7 +22,10 @@ import { useStrings } from './strings';
 const rowSchema = z.object({ key: z.string(), name: z.string().trim(), value: z.string() });
 export type FieldRow = z.infer<typeof rowSchema>;
 
-function nameProblem({ key, name }: FieldRow, earlier: readonly FieldRow[]): string | undefined {
+function nameProblem(
+  { key, name }: FieldRow,
+  earlier: readonly FieldRow[],
+): RuleSentence | undefined {
   if (earlier.some((row) => row.name === name)) return 'Another field has this name.';
   if (name === '__proto__') return 'Choose another name.';
   // A JSON object puts keys that are whole numbers first, so such a field would not keep its place.

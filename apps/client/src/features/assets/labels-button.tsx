@@ -10,11 +10,13 @@ import { useForm } from '../../core';
 import { useDownload } from '../../core/files/use-download';
 import { FormDialog } from '../../core/form-dialog';
 import { Button, Choice, Text, useOverlays } from '../../ui';
-import { locale } from '../../ui/i18n';
+import { currentLocale } from '../../ui/language/current';
 import { useStrings } from './strings';
 
 const schema = printAssetLabels.body.pick({ paper: true });
-const initial: { paper: LabelPaper } = { paper: /-(US|CA|MX)\b/.test(locale) ? 'LETTER' : 'A4' };
+const initial: { paper: LabelPaper } = {
+  paper: /-(US|CA|MX)\b/.test(currentLocale()) ? 'LETTER' : 'A4',
+};
 
 function LabelsDialog({ assetIds, close }: { assetIds: string[]; close: () => void }): ReactNode {
   const t = useStrings();

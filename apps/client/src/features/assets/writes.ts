@@ -5,6 +5,7 @@ import {
   BLANK_ASSET,
   editTime,
   type AssetContent,
+  type Problem,
 } from '@safety/domain';
 import type { Sync } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
@@ -54,7 +55,11 @@ export async function editAsset(
 }
 
 /** Why the asset cannot be part of this parent, as far as the device can tell. */
-export function placeProblem(register: Register, id: string, parentId: string): string | undefined {
+export function placeProblem(
+  register: Register,
+  id: string,
+  parentId: string,
+): Problem | undefined {
   const above = register.lineOf(parentId).map((asset) => asset.id);
   const height = register.all.reduce(
     (most, asset) =>

@@ -1,13 +1,14 @@
 import type { FormTemplate } from '@safety/contract';
+import { languageOf } from '@safety/language';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useSync } from '../../core';
-import { Button, Row, useOverlays } from '../../ui';
+import { Button, InLanguage, Row, useOverlays } from '../../ui';
 import type { FormState } from '../templates';
 import { AssistantPanel } from './assistant-panel';
 import { Consultation } from './consultation';
 import type { DescriptionKeeper } from './question';
-import { LanguageContext, panelLanguage, useStrings } from './strings';
+import { useStrings } from './strings';
 
 interface Props {
   state: FormState;
@@ -22,9 +23,9 @@ export function AssistantButton({ state, keeper }: Props): ReactNode {
 
   function open(): void {
     void ask((close) => (
-      <LanguageContext value={panelLanguage(keeper.template.language)}>
+      <InLanguage language={languageOf(keeper.template.language) ?? 'en'}>
         <AssistantPanel consultation={consultation} keeper={keeper} close={() => close()} />
-      </LanguageContext>
+      </InLanguage>
     ));
   }
 

@@ -1,11 +1,11 @@
-import { use, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useSyncStatus } from '../../core';
 import { Button, Dialog, Loading, Notice } from '../../ui';
 import { Paid } from '../organization';
 import type { Consultation } from './consultation';
 import { OfferList } from './offer-list';
 import { Question, type DescriptionKeeper } from './question';
-import { LanguageContext, useStrings } from './strings';
+import { useStrings } from './strings';
 
 interface Props {
   consultation: Consultation;
@@ -50,14 +50,9 @@ function Consulting({ consultation, keeper }: Props): ReactNode {
 
 export function AssistantPanel({ close, ...props }: Props & { close: () => void }): ReactNode {
   const t = useStrings();
-  const language = use(LanguageContext);
   return (
-    <Dialog
-      title={t('assistant')}
-      language={language}
-      actions={<Button grow label={t('close')} onPress={close} />}
-    >
-      <Paid feature={t('feature')} language={language}>
+    <Dialog title={t('assistant')} actions={<Button grow label={t('close')} onPress={close} />}>
+      <Paid feature={t('feature')}>
         <Consulting {...props} />
       </Paid>
     </Dialog>

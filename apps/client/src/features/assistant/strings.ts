@@ -1,18 +1,48 @@
-import { createContext, use } from 'react';
 import { defineStrings } from '../../ui';
-import { en } from './languages/en';
-import { es } from './languages/es';
-import { fr } from './languages/fr';
 
-const LANGUAGES = { en, fr, es };
-const useStringsIn = defineStrings('assistant', LANGUAGES);
+export const useStrings = defineStrings('assistant', {
+  assistant: 'Assistant',
+  feature: 'Form assistant',
+  close: 'Back to the form',
+  describe: 'Describe the situation',
+  describeHint: 'Say what, where and when. Nothing in the form changes until you accept it.',
+  describeFirst: 'Write a sentence or two first.',
+  tooLong: 'Use at most {{max}} characters.',
+  edit: 'Edit the description',
+  ask: 'Suggest answers',
+  asking: 'Looking for answers…',
 
-/** Inside the panel, the form's language. Outside it, the device's. */
-export const LanguageContext = createContext<string | undefined>(undefined);
+  suggestions: 'Suggestions to check: {{offers}}',
+  now: 'Now',
+  suggested: 'Suggested',
+  newEntry: 'Entry to add',
+  entries: 'Entries: {{rows}}',
+  noRoom: 'This list is full. Remove an entry to make room.',
+  accept: 'Accept',
+  dismiss: 'Dismiss',
+  blank: 'Blank',
+  ticked: 'Ticked',
+  unticked: 'Not ticked',
+  pass: 'Pass',
+  fail: 'Fail',
+  na: 'N/A',
+  labelled: '{{label}} – {{text}}',
+  allSeen: 'No more suggestions',
+  allSeenMessage: 'Read the form through, and fill in the rest yourself.',
+  nothingFound: 'Nothing new to suggest',
+  nothingFoundMessage: 'Add some detail, or use the words of the form’s questions.',
 
-export function panelLanguage(formLanguage: string): string {
-  const [primary] = formLanguage.toLowerCase().split('-');
-  return Object.keys(LANGUAGES).find((language) => language === primary) ?? 'en';
-}
-
-export const useStrings = (): ReturnType<typeof useStringsIn> => useStringsIn(use(LanguageContext));
+  offline: 'Assistant needs a connection',
+  offlineMessage: 'You can fill in and submit the form without one.',
+  tryAgain: 'Try again',
+  locked: 'The assistant is locked',
+  lockedMessage: 'It needs an active Pro plan.',
+  notSetUp: 'The assistant is not set up',
+  notSetUpMessage: 'Whoever runs your server can add one. The form works without it.',
+  tooOften: 'Too many questions in a row',
+  tooOftenMessage: 'Try again in a few minutes. Your text is kept.',
+  slow: 'The assistant took too long',
+  slowMessage: 'The form is unchanged and your text is kept. Try again, or shorten it.',
+  failed: 'The assistant could not answer',
+  failedMessage: 'The form is unchanged and your text is kept. Try again.',
+});

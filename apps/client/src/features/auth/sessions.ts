@@ -18,6 +18,7 @@ import { openPeers } from '../../platform/peers';
 import { dropPushToken } from '../../platform/push';
 import { serverUrl } from '../../platform/server-url';
 import { openShelf } from '../../platform/shelf';
+import { currentLanguage } from '../../ui/language/current';
 import { storedSession, unsentCounts, type StoredSession } from './stored-session';
 
 type SignOutReason = 'asked' | 'refused' | 'tooLongOffline';
@@ -40,13 +41,14 @@ export type SessionState =
 const RENEW_AFTER_MS = HOUR;
 const RENEW_TIMEOUT_MS = 10 * SECOND;
 
-const callWith = (token: string): Call => createClient({ serverUrl, token: () => token });
+const server = { serverUrl, language: currentLanguage };
+const callWith = (token: string): Call => createClient({ ...server, token: () => token });
 
 /** Who is signed in on this device, with their open store. Every tab follows the one stored session. */
 export class Sessions {
   state: SessionState = { status: 'opening' };
   /** For the endpoints that need no sign-in. */
-  readonly call = createClient({ serverUrl });
+  readonly call = createClient(server);
 
   private readonly listeners = new Set<() => void>();
   private readonly tabs = openPeers('session');
@@ -202,7 +204,7 @@ export class Sessions {
       disk: await openDisk(userId),
       shelf: openShelf(userId),
       peers: openPeers(`account-${userId}`),
-      connection: { serverUrl, token: () => credential.token },
+      connection: { ...server, token: () => credential.token },
       onTokenRefused: () => this.refused(id),
     });
     return { status: 'signedIn', id, userId, sync, credential };

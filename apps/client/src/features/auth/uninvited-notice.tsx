@@ -5,21 +5,18 @@ import { useApiQuery, useApiWrite } from '../../core';
 import { Button, defineStrings, Notice, useConfirm } from '../../ui';
 
 const useStrings = defineStrings('uninvited', {
-  en: {
-    message_one: '{{count}} person has an e-mail address, but no password and no open invitation.',
-    message_other:
-      '{{count}} people have an e-mail address, but no password and no open invitation.',
-    invite: 'Invite them',
-    question_one: 'Send {{count}} invitation?',
-    question_other: 'Send {{count}} invitations?',
-    explanation:
-      'Each gets a mail with a link that works for 7 days. To invite only some, open each under People.',
-    send: 'Send',
-    queued_one:
-      '{{count}} invitation is waiting to be mailed. The person’s page shows when it has gone.',
-    queued_other:
-      '{{count}} invitations are waiting to be mailed. Each person’s page shows when theirs has gone.',
-  },
+  message_one: '{{count}} person has an e-mail address, but no password and no open invitation.',
+  message_other: '{{count}} people have an e-mail address, but no password and no open invitation.',
+  invite: 'Invite them',
+  question_one: 'Send {{count}} invitation?',
+  question_other: 'Send {{count}} invitations?',
+  explanation:
+    'Each gets a mail with a link that works for 7 days. To invite only some, open each under People.',
+  send: 'Send',
+  queued_one:
+    '{{count}} invitation is waiting to be mailed. The person’s page shows when it has gone.',
+  queued_other:
+    '{{count}} invitations are waiting to be mailed. Each person’s page shows when theirs has gone.',
 });
 
 /** An import invites nobody, so this is the step that does. */

@@ -1,8 +1,6 @@
 import { defineStrings } from '../../ui';
 
 export const useStrings = defineStrings('home', {
-  en: {
-    title: 'Home',
-    sync: 'This device',
-  },
+  title: 'Home',
+  sync: 'This device',
 });

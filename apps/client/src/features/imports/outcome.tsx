@@ -9,7 +9,7 @@ import {
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useDownload } from '../../core/files/use-download';
-import { Button, formatDate, List, Notice, Section, Text, useProblemText } from '../../ui';
+import { Button, formatDate, List, Notice, Section, Text } from '../../ui';
 import { CountTabs } from '../../ui/count-tabs';
 import { formatCount } from '../../ui/format';
 import { useStrings } from './strings';
@@ -41,14 +41,13 @@ function Remarks({
   tone?: 'danger';
 }): ReactNode {
   const t = useStrings();
-  const problemText = useProblemText();
   return (
     <List
       label={label}
       source={numbered(remarks)}
       row={({ value, reason, ...place }) => ({
         title: value || t('emptyCell'),
-        subtitle: problemText({ message: reason }),
+        subtitle: reason,
         stamp: t('cell', place),
         tone,
       })}

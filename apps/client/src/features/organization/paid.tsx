@@ -8,12 +8,8 @@ import { usePaidStrings } from './paid-strings';
 import { PlanButton } from './plan-button';
 
 /** Draws its children on an active Pro plan, and otherwise the locked card, headed `feature`. */
-export function Paid({
-  feature,
-  language,
-  children,
-}: PropsWithChildren<{ feature: string; language?: string }>): ReactNode {
-  const t = usePaidStrings(language);
+export function Paid({ feature, children }: PropsWithChildren<{ feature: string }>): ReactNode {
+  const t = usePaidStrings();
   const sync = useSync();
   const plan = usePlan();
   const offline = useSyncStatus(({ connection }) => connection === 'offline');
@@ -37,7 +33,7 @@ export function Paid({
           {t(plan.plan === 'pro' ? 'lockedLapsed' : 'lockedFree')} {!isAdmin && t('askAdmin')}
         </Text>
       </Column>
-      <PlanButton language={language} />
+      <PlanButton />
     </Card>
   );
 }

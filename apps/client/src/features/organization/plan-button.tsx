@@ -34,8 +34,8 @@ function PlanDialog({ current, close }: { current: Plan; close: () => void }): R
 }
 
 /** The plan is set by an admin on the web. The phone app only reads it. */
-export function PlanButton({ language }: { language?: string }): ReactNode {
-  const t = usePaidStrings(language);
+export function PlanButton(): ReactNode {
+  const t = usePaidStrings();
   const { ask } = useOverlays();
   const { role } = useMe();
   const plan = usePlan();

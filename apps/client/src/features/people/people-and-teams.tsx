@@ -6,12 +6,10 @@ import type { Option } from '../../ui/option-list';
 import { useDirectory, useMembers, useTeams } from './data';
 
 const useStrings = defineStrings('people-and-teams', {
-  en: {
-    teams: 'Teams',
-    chooseTeams: 'Choose teams',
-    people: 'People',
-    choosePeople: 'Choose people',
-  },
+  teams: 'Teams',
+  chooseTeams: 'Choose teams',
+  people: 'People',
+  choosePeople: 'Choose people',
 });
 
 function useChoices(

@@ -22,8 +22,10 @@ import {
   useLeave,
   useUnsavedGuard,
 } from '../../ui';
+import { currentLanguage } from '../../ui/language/current';
 import { useSites } from '../organization';
 import { editedFields, namesOf, useTeamsLedBy } from './data';
+import { LANGUAGE_OPTIONS } from './language-choice';
 import { useStrings } from './strings';
 
 function useSave(existing: User | undefined, parent: string): (details: NewUser) => Promise<void> {
@@ -59,6 +61,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
       employeeNumber: existing?.employeeNumber ?? '',
       siteId: existing?.siteId ?? null,
       phone: existing?.phone ?? '',
+      language: existing?.language ?? currentLanguage(),
       photoKey: existing?.photoKey ?? null,
     },
     save: useSave(existing, parent),
@@ -119,6 +122,12 @@ function Editor({ existing }: { existing?: User }): ReactNode {
         {...form.field('siteId')}
       />
       <TextField kind="phone" label={t('phone')} mark="optional" {...form.field('phone')} />
+      <Choice
+        label={t('language')}
+        hint={t(existing?.languageChosen ? 'languageChosenHint' : 'languageForMails')}
+        options={LANGUAGE_OPTIONS}
+        {...form.field('language')}
+      />
       <FileField
         label={t('photo')}
         mark="optional"

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useMe, useOrganization } from '../../core';
 import { Button, List, Screen } from '../../ui';
 import { Subscription } from '../organization';
+import { LanguageChoice } from './language-choice';
 import { PersonCard } from './person-card';
 import { useStrings } from './strings';
 
@@ -27,6 +28,7 @@ export function ProfileScreen({
         <Button label={t('editProfile')} icon={Pencil} href="/profile/edit" />
       </PersonCard>
       <List label={t('security')} source={{ data: [security] }} row={(link) => link} empty={null} />
+      <LanguageChoice />
       <Subscription />
       {children}
     </Screen>

@@ -5,11 +5,9 @@ import { Badge, defineStrings } from '../../ui';
 import { useOwnNotes } from './data';
 
 const useStrings = defineStrings('note-badges', {
-  en: {
-    corrected: 'Corrected',
-    comments_one: '{{count}} comment',
-    comments_other: '{{count}} comments',
-  },
+  corrected: 'Corrected',
+  comments_one: '{{count}} comment',
+  comments_other: '{{count}} comments',
 });
 
 /** Tells a person, in their list, that something has been added beside one of their forms. */

@@ -3,8 +3,8 @@ import type { Entry } from '@safety/sync';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSync } from '../../core';
-import { Button, Notice, useProblemText } from '../../ui';
-import { decimalMark } from '../../ui/i18n';
+import { Button, Notice, useFailureText } from '../../ui';
+import { decimalMark } from '../../ui/language/current';
 import { draftHref } from './addresses';
 import { reopenAsDraft } from './drafts/stored-drafts';
 import type { QueuedForm } from './offline';
@@ -19,21 +19,23 @@ interface Props {
 export function Refusal({ entry, fields }: Props): ReactNode {
   const t = useStrings();
   const sync = useSync();
-  const problemText = useProblemText();
+  const failureText = useFailureText();
   if (!entry.failure) return null;
 
   const details = Object.entries(entry.failure.fields ?? {}).map(([path, message]) => {
     const field = fields?.find(({ key }) => `${path}.`.startsWith(`values.${key}.`));
-    return [field?.label, problemText({ message })].filter(Boolean).join(': ');
+    return [field?.label, message].filter(Boolean).join(': ');
   });
   const reopen = async (): Promise<void> =>
-    router.replace(draftHref(await reopenAsDraft(sync, entry, decimalMark)));
+    router.replace(draftHref(await reopenAsDraft(sync, entry, decimalMark())));
 
   return (
     <Notice
       tone="danger"
       title={t('refused')}
-      message={[problemText(entry.failure), ...details, t('answersKept')].join('\n')}
+      message={[failureText({ ...entry.failure, fields: {} }), ...details, t('answersKept')].join(
+        '\n',
+      )}
     >
       <Button grow label={t('retry')} onPress={() => sync.retry(entry.id)} />
       <Button grow label={t('reopen')} onPress={reopen} />

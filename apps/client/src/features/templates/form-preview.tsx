@@ -1,6 +1,6 @@
 import { compileForm, type CompiledForm, type FieldDef, type FormValues } from '@safety/domain';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { decimalMark } from '../../ui/i18n';
+import { decimalMark } from '../../ui/language/current';
 import type { FormFiles } from './fields/field-view';
 import { FormFields } from './form-fields';
 import { FormState } from './form-state';
@@ -58,7 +58,7 @@ interface Props {
 /** A form that can be tried out while it is being written. Its answers are saved nowhere. */
 export function FormPreview({ fields, reveal }: Props): ReactNode {
   const [kept] = useState(() => keptInMemory({}));
-  const [state] = useState(() => new FormState(NO_FIELDS, decimalMark, kept));
+  const [state] = useState(() => new FormState(NO_FIELDS, decimalMark(), kept));
   useLayoutEffect(() => {
     const form = compileSoundFields(fields);
     kept.edit((draft) => ({ ...draft, values: carriedOver(draft.values, state.form, form) }));

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../button';
-import { defineStrings } from '../i18n';
+import { defineStrings } from '../language/define-strings';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -11,7 +11,8 @@ import { BarRow, totalOf, type Bar, type Series } from './bar-row';
 const FIRST_ROWS = 5;
 
 const useStrings = defineStrings('bar-chart', {
-  en: { more: 'Show more ({{left, number}} left)', fewer: 'Show fewer' },
+  more: 'Show more ({{left, number}} left)',
+  fewer: 'Show fewer',
 });
 
 interface Props<Key extends string> {

@@ -1,7 +1,8 @@
-import { ApiError, FILE_MISSING, type FileInfo } from '@safety/contract';
+import { FILE_MISSING, type FileInfo } from '@safety/contract';
+import { phrase } from '@safety/language';
 import type { CallerContext } from '../context';
 import { isAnyOf } from '../database/sql';
-import { notFound, tooLarge } from '../http/refusals';
+import { fileTooLarge, notFound, Refusal } from '../http/refusals';
 
 /** Which files a kind of record takes, and who may read them. */
 export interface FileRule {
@@ -13,11 +14,11 @@ export interface FileRule {
 }
 
 function checkFile(file: FileInfo, { maxBytes, types }: FileRule): void {
-  if (file.size > maxBytes) throw tooLarge('The file', maxBytes);
+  if (file.size > maxBytes) throw fileTooLarge(maxBytes);
   if (types && !types.includes(file.type)) {
     const names = types.map((type) => type.replace(/.*\//, '').toUpperCase());
-    const choice = new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(names);
-    throw new ApiError(422, 'file_type', `The file must be a ${choice}.`);
+    const words = phrase('The file must be a {{names, list(type: disjunction)}}.', { names });
+    throw new Refusal(422, 'file_type', words);
   }
 }
 
@@ -48,7 +49,7 @@ export async function attachFiles(
     .forKeyShare()
     .execute();
   if (files.length < new Set(keys).size) {
-    throw new ApiError(422, FILE_MISSING, 'A file that belongs to this has not been uploaded.');
+    throw new Refusal(422, FILE_MISSING, 'A file that belongs to this has not been uploaded.');
   }
   for (const file of files) checkFile(file, rule);
   await db

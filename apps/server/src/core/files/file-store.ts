@@ -2,10 +2,9 @@ import { createHash, randomUUID } from 'node:crypto';
 import { access, constants, mkdir, open, opendir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { ApiError } from '@safety/contract';
 import type { Instant } from '@safety/domain';
 import { fileTypeFromFile } from 'file-type';
-import { tooLarge } from '../http/refusals';
+import { fileTooLarge, Refusal } from '../http/refusals';
 import type { Upload } from '../http/route';
 import { StartupError } from '../program';
 
@@ -40,7 +39,7 @@ async function receive(
   path: string,
   maxBytes: number,
 ): Promise<{ sha256: string; size: number }> {
-  if (declaredSize > maxBytes) throw tooLarge('The file', maxBytes);
+  if (declaredSize > maxBytes) throw fileTooLarge(maxBytes);
   const hash = createHash('sha256');
   let size = 0;
   const file = await open(path, 'wx', 0o600);
@@ -49,19 +48,19 @@ async function receive(
     const chunks = stream.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
     for await (const chunk of chunks) {
       size += chunk.length;
-      if (size > maxBytes) throw tooLarge('The file', maxBytes);
+      if (size > maxBytes) throw fileTooLarge(maxBytes);
       hash.update(chunk);
       await file.appendFile(chunk);
     }
     await file.sync();
   } catch (error) {
-    if (stream.errored) throw new ApiError(408, 'interrupted', 'The upload was interrupted.');
+    if (stream.errored) throw new Refusal(408, 'interrupted', 'The upload was interrupted.');
     stream.resume();
     throw error;
   } finally {
     await file.close();
   }
-  if (size === 0) throw new ApiError(422, 'empty_file', 'The file is empty.');
+  if (size === 0) throw new Refusal(422, 'empty_file', 'The file is empty.');
   return { sha256: hash.digest('hex'), size };
 }
 

@@ -1,7 +1,8 @@
-import { accessRefusal, ApiError, worksWithoutMfa, type Endpoint } from '@safety/contract';
+import { accessRefusal, worksWithoutMfa, type Endpoint } from '@safety/contract';
+import { phrase } from '@safety/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Services } from '../context';
-import { forbidden, planRequired } from './refusals';
+import { forbidden, planRequired, Refusal } from './refusals';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -40,20 +41,20 @@ export function createAdmission(
     const limit = unlimited ? undefined : await (caller ? countUser : countStranger)(request);
     if (limit && !limit.isAllowed && limit.isExceeded) {
       void reply.header('retry-after', limit.ttlInSeconds);
-      throw new ApiError(
+      throw new Refusal(
         429,
         'rate_limited',
-        `The limit is ${limit.max} requests a minute. Try again shortly.`,
+        phrase('The limit is {{max}} requests a minute. Try again shortly.', { max: limit.max }),
       );
     }
 
     if (endpoint.access === 'public') return;
-    if (!caller) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+    if (!caller) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
     const refusal = accessRefusal(endpoint, caller);
     if (refusal === 'role') throw forbidden('Your role does not allow this.');
     if (refusal === 'plan') throw planRequired();
     if (caller.owesMfa && !worksWithoutMfa(endpoint)) {
-      throw new ApiError(
+      throw new Refusal(
         403,
         'mfa_required',
         'Your organization requires multi-factor sign-in. Set it up under Profile, Security.',

@@ -3,6 +3,7 @@ import { check, VIEWABLE_TYPES } from '@safety/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Services } from '../context';
+import { askedLanguage } from './accept-language';
 import { createAdmission, type Authenticate } from './admission';
 import { answerError } from './errors';
 import { routeSchema, serveOpenApi } from './openapi';
@@ -91,6 +92,7 @@ export async function apiPipeline(
         const context = {
           ...services,
           now: services.clock(),
+          t: askedLanguage(request),
           caller,
           orgId: caller?.orgId,
           actorId: caller?.id,

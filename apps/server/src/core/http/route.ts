@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint } from '@safety/contract';
-import type { Instant } from '@safety/domain';
 import type { z } from 'zod';
 import type { CallerContext, Services } from '../context';
 
@@ -18,7 +17,7 @@ export interface Download {
   size?: number;
 }
 
-export type PublicContext = Services & { now: Instant };
+export type PublicContext = Services & Pick<CallerContext, 'now' | 't'>;
 
 type Request<E extends Endpoint> = {
   [Part in ('params' | 'query' | 'body') & keyof E]: E[Part] extends 'bytes'

@@ -1,4 +1,4 @@
-import { ApiError, type AssetWrite } from '@safety/contract';
+import { type AssetWrite } from '@safety/contract';
 import {
   ASSET_PARTS,
   assetChanges,
@@ -16,7 +16,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { CallerContext } from '../../core/context';
 import { newFingerprint, recordHistory } from '../../core/history';
-import { forbidden } from '../../core/http/refusals';
+import { forbidden, Refusal } from '../../core/http/refusals';
 import { checkPlace, checkReferences, lockAssets } from './checks';
 import { settleRivals } from './lost-edits';
 import { findAsset, type StoredAsset } from './queries';
@@ -29,7 +29,7 @@ async function lockOrPutOff(context: CallerContext): Promise<void> {
   await sql`set local lock_timeout = '3s'`.execute(context.db);
   await lockAssets(context).catch((error: unknown) => {
     if (!(error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE)) throw error;
-    throw new ApiError(503, 'busy', 'Many assets are being changed. Try again shortly.');
+    throw new Refusal(503, 'busy', 'Many assets are being changed. Try again shortly.');
   });
 }
 

@@ -1,5 +1,6 @@
-import { ApiError, ASSISTANT_TIMEOUT_MS } from '@safety/contract';
+import { ASSISTANT_TIMEOUT_MS } from '@safety/contract';
 import type { Logger } from 'pino';
+import { Refusal } from '../../core/http/refusals';
 import { codeOf, untilAborted } from '../../ports/failures';
 import type { AssistantRequest, FormAssistant } from '../../ports/form-assistant';
 
@@ -15,7 +16,7 @@ export async function consult(
   } catch (error) {
     log.warn({ code: signal.aborted ? 'ETIMEDOUT' : codeOf(error) }, 'the assistant failed');
     throw signal.aborted
-      ? new ApiError(503, 'assistant_slow', 'The assistant took too long. Try again.')
-      : new ApiError(503, 'assistant_failed', 'The assistant could not answer. Try again.');
+      ? new Refusal(503, 'assistant_slow', 'The assistant took too long. Try again.')
+      : new Refusal(503, 'assistant_failed', 'The assistant could not answer. Try again.');
   }
 }

@@ -1,7 +1,8 @@
-import { ApiError, getAssistant, suggestAnswers } from '@safety/contract';
+import { getAssistant, suggestAnswers } from '@safety/contract';
 import { checkSuggestions, dateIn, MINUTE, type FieldDef } from '@safety/domain';
+import { phrase } from '@safety/language';
 import type { CallerContext } from '../../core/context';
-import { notFound } from '../../core/http/refusals';
+import { notFound, Refusal } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
 import { take } from '../auth';
 import { consult } from './consult';
@@ -13,8 +14,8 @@ const REST_MIN = 5;
 async function countQuestion(context: CallerContext): Promise<void> {
   const key = `assistant ${context.caller.id}`;
   if (await take(context, { key, limit: QUESTIONS, restMs: REST_MIN * MINUTE })) return;
-  const message = `The limit is ${QUESTIONS} questions in a row. Try again in ${REST_MIN} minutes.`;
-  throw new ApiError(429, 'rate_limited', message);
+  const message = 'The limit is {{max}} questions in a row. Try again in {{minutes}} minutes.';
+  throw new Refusal(429, 'rate_limited', phrase(message, { max: QUESTIONS, minutes: REST_MIN }));
 }
 
 export const routes = [
@@ -25,7 +26,7 @@ export const routes = [
     const { db, orgId, caller, now, assistant, log } = context;
     const { templateId, templateVersion: version, description } = body;
     if (!assistant) {
-      throw new ApiError(503, 'assistant_not_set_up', 'This server has no form assistant.');
+      throw new Refusal(503, 'assistant_not_set_up', 'This server has no form assistant.');
     }
     const { language, fields } = await db
       .selectFrom('templateVersions')

@@ -1,4 +1,5 @@
 import type { Answer, getAccountAccess } from '@safety/contract';
+import type { Sentence } from '@safety/language';
 import { inTransaction, type CallerContext, type OrgContext } from '../../core/context';
 import type { PersonChange } from '../../core/feature';
 import { conflict } from '../../core/http/refusals';
@@ -30,7 +31,7 @@ export async function readAccess(context: OrgContext, userId: string): Promise<A
   return { state: state(), invitationExpiresAt: expiresAt, mfaMethod: account?.mfaMethod ?? null };
 }
 
-const NOT_INVITABLE: Partial<Record<Access['state'], string>> = {
+const NOT_INVITABLE: Partial<Record<Access['state'], Sentence>> = {
   joined: 'This person already has a password. They can reset it from Sign in.',
   noAddress: 'Give this person an e-mail address first.',
   deactivated: 'Reactivate this person first.',

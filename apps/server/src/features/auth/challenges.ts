@@ -1,6 +1,7 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import type { MfaMethod } from '@safety/contract';
 import { later, MINUTE } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import type { Services } from '../../core/context';
 import { deriveKey } from '../../core/tokens';
 import type { Account } from './accounts';
@@ -85,7 +86,7 @@ export async function mailCode(services: Services, account: Account, id: string)
 }
 
 /** The time step to count as spent, or what to tell the person. */
-export type Verdict = { step: number; problem?: undefined } | { problem: string };
+export type Verdict = { step: number; problem?: undefined } | { problem: Sentence };
 
 /** Judges a code against the authenticator's `secret`, or without one against the code last mailed. */
 export function judgeCode(

@@ -1,6 +1,5 @@
-import type { ApiError } from '@safety/contract';
 import { inTransaction, type CallerContext, type Services } from '../../core/context';
-import { invalid } from '../../core/http/refusals';
+import { invalid, Refusal } from '../../core/http/refusals';
 import { findAccount, holdAccount, removeRows, type Account } from './accounts';
 import { recordEvent } from './events';
 import { deviceLock, settleAttempt } from './lock';
@@ -28,7 +27,7 @@ export async function storePassword(
 }
 
 // Not a 401, which would sign the app out.
-const wrongPassword = (): ApiError => invalid({ password: 'Wrong password.' });
+const wrongPassword = (): Refusal => invalid({ password: 'Wrong password.' });
 
 /** Runs `work` on the caller's held account, if they have given its password. */
 export async function withPassword<T>(

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { ApiError, id } from '@safety/contract';
+import { id } from '@safety/contract';
 import { DAY, HOUR, later } from '@safety/domain';
 import { z } from 'zod';
 import { inTransaction, type Services } from '../../core/context';
+import { Refusal } from '../../core/http/refusals';
 import { job } from '../../core/jobs';
 import { sha256 } from '../../core/tokens';
 import { findAccount, holdAccount } from './accounts';
@@ -21,7 +22,8 @@ const LINKS = {
     opening: (organization: string) =>
       `${organization} keeps its certificates and safety forms in Training Safety Compliance. Choose a password to open your account:`,
     closing: 'The link works once, for 7 days.',
-    remedy: 'Sign in, or ask your admin for a new invitation.',
+    whenSpent:
+      'This link has been used or has expired. Sign in, or ask your admin for a new invitation.',
     event: 'joined',
   },
   reset: {
@@ -30,7 +32,7 @@ const LINKS = {
     subject: () => 'Reset your password',
     opening: (organization: string) => `Choose a new password for your account at ${organization}:`,
     closing: 'The link works once, for an hour. If you did not ask for it, you need do nothing.',
-    remedy: 'Ask for a new one from Sign in.',
+    whenSpent: 'This link has been used or has expired. Ask for a new one from Sign in.',
     event: 'password reset',
   },
 } as const;
@@ -98,9 +100,8 @@ export async function redeemLink(
   purpose: Purpose,
   { token, password }: { token: string; password: string },
 ): Promise<{ email: string }> {
-  const { remedy, event } = LINKS[purpose];
-  const spent = (): ApiError =>
-    new ApiError(410, 'link_spent', `This link has been used or has expired. ${remedy}`);
+  const { whenSpent, event } = LINKS[purpose];
+  const spent = (): Refusal => new Refusal(410, 'link_spent', whenSpent);
   const readLink = ({ db, clock }: Services): Promise<{ userId: string }> =>
     db
       .selectFrom('passwordLinks')

@@ -1,10 +1,11 @@
-import { ApiError } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import type { Caller, Services } from '../../core/context';
+import { Refusal } from '../../core/http/refusals';
 import { take, type Throttle } from './throttles';
 
 export interface Lock extends Throttle {
-  message: string;
+  message: Sentence;
 }
 
 const TEN_TRIES = { limit: 10, restMs: 15 * MINUTE };
@@ -28,5 +29,5 @@ export const deviceLock = ({ sessionId }: Caller): Lock => ({
  * queue for the same row, so guesses sent all at once get no more answers than guesses sent in turn.
  */
 export async function settleAttempt(services: Services, lock: Lock, right: boolean): Promise<void> {
-  if (!(await take(services, lock, right ? 0 : 1))) throw new ApiError(423, 'locked', lock.message);
+  if (!(await take(services, lock, right ? 0 : 1))) throw new Refusal(423, 'locked', lock.message);
 }

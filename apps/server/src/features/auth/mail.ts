@@ -1,6 +1,7 @@
-import { ApiError } from '@safety/contract';
 import { HOUR, MINUTE } from '@safety/domain';
+import { phrase } from '@safety/language';
 import type { Services } from '../../core/context';
+import { Refusal } from '../../core/http/refusals';
 import type { Account } from './accounts';
 import { take, type Throttle } from './throttles';
 
@@ -28,14 +29,14 @@ export function mailTo(
 /** Counts a mail that someone has asked for, or tells them how long to wait. */
 export async function allowMail(services: Services, throttle: Throttle): Promise<void> {
   if (await take(services, throttle)) return;
-  const wait = `Try again in ${throttle.restMs / MINUTE} minutes.`;
-  throw new ApiError(429, 'mail_throttled', `Too many mails were asked for. ${wait}`);
+  const message = 'Too many mails were asked for. Try again in {{minutes}} minutes.';
+  throw new Refusal(429, 'mail_throttled', phrase(message, { minutes: throttle.restMs / MINUTE }));
 }
 
 /** For a mail that someone is waiting for, and that is therefore sent before the answer. */
 export function reportUnsent({ log }: Services): (err: unknown) => never {
   return (err) => {
     log.error({ err }, 'mail not sent');
-    throw new ApiError(503, 'mail_not_sent', 'The mail could not be sent. Try again shortly.');
+    throw new Refusal(503, 'mail_not_sent', 'The mail could not be sent. Try again shortly.');
   };
 }

@@ -1,6 +1,6 @@
-import { ApiError, MFA_STEP_ENDED, type Answer, type getMfa } from '@safety/contract';
+import { MFA_STEP_ENDED, type Answer, type getMfa } from '@safety/contract';
 import { inTransaction, type CallerContext } from '../../core/context';
-import { conflict } from '../../core/http/refusals';
+import { conflict, Refusal } from '../../core/http/refusals';
 import { findAccount, holdAccount, removeRows } from './accounts';
 import { newAuthenticator, sealSecret } from './authenticator';
 import { closeChallenge, findChallenge, judgeCode, mailCode, openChallenge } from './challenges';
@@ -57,7 +57,7 @@ export async function confirmSetup(
     const account = await holdAccount(tx, caller.id);
     const challenge = await findChallenge(tx, 'sessionId', caller.sessionId);
     if (!account || !challenge) {
-      throw new ApiError(409, MFA_STEP_ENDED, 'This setup has expired. Start again.');
+      throw new Refusal(409, MFA_STEP_ENDED, 'This setup has expired. Start again.');
     }
     const verdict = judgeCode(tx, account, challenge, code);
     await settleAttempt(tx, deviceLock(caller), !verdict.problem);
@@ -73,8 +73,7 @@ export async function confirmSetup(
     await recordEvent(tx, account, 'mfa enabled');
     return replaceRecoveryCodes(tx, account);
   });
-  if (typeof outcome === 'string')
-    throw new ApiError(422, 'wrong_code', outcome, { code: outcome });
+  if (typeof outcome === 'string') throw new Refusal(422, 'wrong_code', outcome, { code: outcome });
   return outcome;
 }
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type Page, type SignedIn, type SignIn } from '@safety/contract';
+import { type Page, type SignedIn, type SignIn } from '@safety/contract';
 import { later, SESSION_LIFETIME_MS, type Instant } from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext, Services } from '../../core/context';
 import { readPage } from '../../core/database/paging';
-import { readUser } from '../people';
+import { Refusal } from '../../core/http/refusals';
+import { followLanguage, readUser } from '../people';
 
 interface Session {
   id: string;
@@ -52,6 +53,7 @@ export async function extendSession(context: CallerContext): Promise<SignedIn> {
   const { db, orgId, caller, now } = context;
   const expiresAt = later(now, SESSION_LIFETIME_MS);
   await db.updateTable('sessions').set({ expiresAt }).where('id', '=', caller.sessionId).execute();
+  await followLanguage(context, caller.id, context.t.language);
   return signedIn(context, { id: caller.sessionId, orgId, userId: caller.id, expiresAt });
 }
 
@@ -62,7 +64,7 @@ export async function holdSession({ db, caller }: CallerContext): Promise<void> 
     .select('id')
     .where('id', '=', caller.sessionId)
     .forKeyShare()
-    .executeTakeFirstOrThrow(() => new ApiError(401, 'signed_out', 'Sign in to continue.'));
+    .executeTakeFirstOrThrow(() => new Refusal(401, 'signed_out', 'Sign in to continue.'));
 }
 
 /** Ends one of the caller's own sign-ins, if it has not ended yet. */

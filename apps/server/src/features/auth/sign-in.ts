@@ -1,6 +1,10 @@
-import { ApiError, MFA_STEP_ENDED, type MfaStep, type SignedIn } from '@safety/contract';
+import { MFA_STEP_ENDED, type MfaStep, type SignedIn } from '@safety/contract';
 import { HOUR, later } from '@safety/domain';
-import { inTransaction, type Services } from '../../core/context';
+import type { Sentence } from '@safety/language';
+import { inTransaction } from '../../core/context';
+import { Refusal } from '../../core/http/refusals';
+import type { PublicContext } from '../../core/http/route';
+import { followLanguage } from '../people';
 import { findAccount, holdAccount, type Account } from './accounts';
 import {
   closeChallenge,
@@ -18,22 +22,27 @@ import { spendRecoveryCode } from './recovery-codes';
 import { startSession } from './sessions';
 import { forget, sweepThrottles } from './throttles';
 
-const wrongCredentials = (): ApiError =>
-  new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password.');
+const wrongCredentials = (): Refusal =>
+  new Refusal(401, 'wrong_credentials', 'Wrong e-mail or password.');
 
 /** Only a whole sign-in clears the count. A right password alone must not buy more guesses at the code. */
-async function admit(tx: Services, account: Account, device?: string): Promise<SignedIn> {
+async function admit(tx: PublicContext, account: Account, device?: string): Promise<SignedIn> {
   await forget(tx, signInLock(account.email));
+  await followLanguage({ db: tx.db, orgId: account.orgId }, account.id, tx.t.language);
   return startSession(tx, account, device);
 }
 
-async function sendCode(services: Services, account: Account, challengeId: string): Promise<void> {
+async function sendCode(
+  services: PublicContext,
+  account: Account,
+  challengeId: string,
+): Promise<void> {
   await allowMail(services, mailThrottle('code', account.email));
   await mailCode(services, account, challengeId);
 }
 
 export async function signIn(
-  services: Services,
+  services: PublicContext,
   { email, password, device }: { email: string; password: string; device?: string },
 ): Promise<SignedIn | MfaStep> {
   await sweepThrottles(services);
@@ -61,21 +70,21 @@ export async function signIn(
   return { mfaToken, codeMailed: mail.status === 'fulfilled' };
 }
 
-async function holdStep(tx: Services, mfaToken: string): Promise<[Account, Challenge]> {
+async function holdStep(tx: PublicContext, mfaToken: string): Promise<[Account, Challenge]> {
   const { sub, cid } = tx.tokens.verify('mfa', mfaToken) ?? {};
   const account = sub && (await holdAccount(tx, sub));
   const challenge = cid && (await findChallenge(tx, 'id', cid));
   if (account && challenge) return [account, challenge];
-  throw new ApiError(401, MFA_STEP_ENDED, 'This sign-in has expired. Enter your password again.');
+  throw new Refusal(401, MFA_STEP_ENDED, 'This sign-in has expired. Enter your password again.');
 }
 
 /** Uses the code up, or answers what is wrong with it. */
 async function spendCode(
-  tx: Services,
+  tx: PublicContext,
   account: Account,
   challenge: Challenge,
   code: string,
-): Promise<string | undefined> {
+): Promise<Sentence | undefined> {
   if (await spendRecoveryCode(tx, account, code)) {
     await recordEvent(tx, account, 'recovery code used');
     return undefined;
@@ -99,7 +108,7 @@ async function spendCode(
 }
 
 export async function finishSignIn(
-  services: Services,
+  services: PublicContext,
   { mfaToken, code, device }: { mfaToken: string; code: string; device?: string },
 ): Promise<SignedIn> {
   // A wrong code is returned, not thrown, so that its count commits. The lock throws, which unspends a right one.
@@ -111,15 +120,14 @@ export async function finishSignIn(
     await closeChallenge(tx, account, challenge.id);
     return admit(tx, account, device);
   });
-  if (typeof outcome === 'string')
-    throw new ApiError(401, 'wrong_code', outcome, { code: outcome });
+  if (typeof outcome === 'string') throw new Refusal(401, 'wrong_code', outcome, { code: outcome });
   return outcome;
 }
 
-export async function resendCode(services: Services, mfaToken: string): Promise<void> {
+export async function resendCode(services: PublicContext, mfaToken: string): Promise<void> {
   const [account, challenge] = await inTransaction(services, (tx) => holdStep(tx, mfaToken));
   if (challenge.method !== 'mail') {
-    throw new ApiError(409, 'conflict', 'Your codes come from your authenticator app.');
+    throw new Refusal(409, 'conflict', 'Your codes come from your authenticator app.');
   }
   await sendCode(services, account, challenge.id);
 }

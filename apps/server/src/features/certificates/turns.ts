@@ -1,10 +1,10 @@
 // Which certificate has a type, and which supersedes which, is worked out from other rows. These
 // locks keep those rows still meanwhile.
-import { ApiError } from '@safety/contract';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { OrgContext } from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
+import { Refusal } from '../../core/http/refusals';
 
 const ALL = 'certificates';
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -20,7 +20,7 @@ export async function lockOne(context: OrgContext, id: string): Promise<void> {
     .execute(db)
     .catch((error: unknown) => {
       if (!(error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE)) throw error;
-      throw new ApiError(503, 'busy', 'Many certificates are being updated. Try again shortly.');
+      throw new Refusal(503, 'busy', 'Many certificates are being updated. Try again shortly.');
     });
   await sql`set local lock_timeout to default`.execute(db);
   await takeTurn(context, id);

@@ -1,5 +1,6 @@
 import { certificateTypesFeed, type CertificateType } from '@safety/contract';
 import { dateIn, spellingKey, spellingsOf, typeFinder } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
 import type { CallerContext, OrgContext } from '../../core/context';
@@ -29,7 +30,8 @@ function refuseTakenSpellings(type: CertificateType, others: CertificateType[]):
     const owner = ownerOf(spelling);
     if (!owner) continue;
     const field = index === 0 ? 'name' : 'spellings';
-    throw invalid({ [field]: `“${spelling}” already belongs to the type “${owner.name}”.` });
+    const message = '“{{spelling}}” already belongs to the type “{{name}}”.';
+    throw invalid({ [field]: phrase(message, { spelling, name: owner.name }) });
   }
 }
 

@@ -4,6 +4,7 @@ import {
   type DocumentWrite,
   type RevisionWrite,
 } from '@safety/contract';
+import { phrase } from '@safety/language';
 import type { CallerContext } from '../../core/context';
 import { attachFiles, readableFile } from '../../core/files/attachments';
 import { recordHistory } from '../../core/history';
@@ -65,7 +66,7 @@ export async function saveDocument(
   const before = await findDocument(context, id);
   const file = await takeFile(context, id, fileKey);
   if (kind !== 'sop' && kind !== file.kind) {
-    throw invalid({ kind: `Choose sop or ${file.kind} for this file.` });
+    throw invalid({ kind: phrase('Choose sop or {{kind}} for this file.', { kind: file.kind }) });
   }
   if (before?.fileKey === fileKey) return saveFiling(context, id, { folderId, title, kind });
   return addRevision(context, id, before, write, file.size);
@@ -82,7 +83,9 @@ export async function saveRevision(
   if ([taken?.fileKey, before.fileKey].includes(fileKey)) return before;
   if (taken) throw conflict('Another revision was published meanwhile. Check it before you go on.');
   if (revision !== before.revision + 1) {
-    throw invalid({ revision: `The next revision is ${before.revision + 1}.` });
+    throw invalid({
+      revision: phrase('The next revision is {{next}}.', { next: before.revision + 1 }),
+    });
   }
   const file = await takeFile(context, id, fileKey);
   const kind = before.kind === 'sop' ? 'sop' : file.kind;

@@ -1,4 +1,5 @@
 import { MAX_FOLDER_DEPTH, type Folder, type FolderFiling } from '@safety/contract';
+import { phrase } from '@safety/language';
 import type { OrgContext } from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
 import { placeInTree } from '../../core/database/tree';
@@ -38,7 +39,9 @@ async function checkPlace(context: OrgContext, id: string, parentId: string): Pr
   const { above, height } = await placeInTree(context, 'folders', id, parentId);
   if (above.includes(id)) throw invalid({ parentId: 'A folder cannot be inside itself.' });
   if (above.length + height > MAX_FOLDER_DEPTH) {
-    throw invalid({ parentId: `Folders can be at most ${MAX_FOLDER_DEPTH} deep.` });
+    throw invalid({
+      parentId: phrase('Folders can be at most {{max}} deep.', { max: MAX_FOLDER_DEPTH }),
+    });
   }
 }
 

@@ -1,13 +1,13 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   check,
-  inEnglish,
   MAX_IMPORT_LISTED,
   type ImportChange,
   type ImportField,
   type ImportRemark,
 } from '@safety/contract';
 import type { z } from 'zod';
+import { inLanguage } from '../../core/language';
 import { isLone } from './sheets/asides';
 import type { SheetRow } from './sheets/header-row';
 import { letterOf } from '../../core/cells';
@@ -39,7 +39,12 @@ export function checked<T>(schema: z.ZodType<T>, text: string, place: Place): T 
   }
   const { value, problems } = check(schema, text);
   if (!problems) return value;
-  throw new Rejection(place, Object.values(problems).map(inEnglish).join(' '));
+  throw new Rejection(
+    place,
+    Object.values(problems)
+      .map((problem) => inLanguage.en(problem))
+      .join(' '),
+  );
 }
 
 /** A record's values in words, by their label. */

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type ImportChoices, type ImportKind, type ImportResult } from '@safety/contract';
+import { type ImportChoices, type ImportKind, type ImportResult } from '@safety/contract';
 import { dateIn, hasPaidFeatures } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import { inTransaction, type OrgContext } from '../../core/context';
-import { planRequired } from '../../core/http/refusals';
+import { planRequired, Refusal } from '../../core/http/refusals';
 import { assetImporter } from './assets/importer';
 import { certificateImporter } from './certificates/importer';
 import { findTable } from './find-table';
@@ -77,7 +78,7 @@ async function importFile(
     }
     if (!(error instanceof Unreadable)) throw error;
     const [status, code] = error.tooLarge ? [413, 'too_large'] : [422, 'unreadable_file'];
-    throw new ApiError(status, code, error.message);
+    throw new Refusal(status, code, error.message as Sentence);
   }
 }
 

@@ -5,6 +5,7 @@ import {
   type ImportField,
   type ImportKind,
 } from '@safety/contract';
+import type { Sentence } from '@safety/language';
 import { letterOf, NOT_IMPORTED, OWN_FIELD } from '../../core/cells';
 import { invalid } from '../../core/http/refusals';
 import type { Grid } from './find-table';
@@ -49,7 +50,8 @@ export class Table {
 
     for (const [letter, field] of Object.entries(chosen)) {
       const column = this.columns.find((candidate) => candidate.letter === letter);
-      const refuse = (problem: string): Error => invalid({ [`columns.${letter}`]: problem });
+      const refuse = (problem: string): Error =>
+        invalid({ [`columns.${letter}`]: problem as Sentence });
       if (!column) throw refuse('The file has no such column.');
       if (!IMPORT_FIELDS[kind].some((known) => known === field)) {
         throw refuse(`This is not a field of ${kind}.`);

@@ -1,7 +1,7 @@
-import { ApiError, END_TIME_PASSED, type LoneSession, type LoneStart } from '@safety/contract';
+import { END_TIME_PASSED, type LoneSession, type LoneStart } from '@safety/contract';
 import { dueAfter, toInstant } from '@safety/domain';
 import type { CallerContext } from '../../core/context';
-import { conflict, invalid } from '../../core/http/refusals';
+import { conflict, invalid, Refusal } from '../../core/http/refusals';
 import { readResponders, readSession } from './queries';
 import {
   changeSession,
@@ -12,7 +12,7 @@ import {
   logEvent,
 } from './writes';
 
-function secondSession({ state }: LoneSession): ApiError {
+function secondSession({ state }: LoneSession): Refusal {
   return conflict(
     state === 'alert'
       ? 'Your last session has an open alert. A responder has to close it first.'
@@ -39,7 +39,7 @@ export async function startSession(context: CallerContext, start: LoneStart): Pr
     if (running) throw secondSession(running);
     if (endHasPassed) throw invalid({ endsAt: END_TIME_PASSED });
     if ((await readResponders(context)).length === 0) {
-      throw new ApiError(
+      throw new Refusal(
         409,
         'no_responder',
         'Nobody could be alerted: your organization has no other supervisor or admin with an e-mail address.',

@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type NewUser, type User, type UserChanges } from '@safety/contract';
+import { type NewUser, type User, type UserChanges } from '@safety/contract';
 import type { OrgContext } from '../../core/context';
 import { takeTurn, violates } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
-import { conflict, invalid } from '../../core/http/refusals';
+import { conflict, invalid, Refusal } from '../../core/http/refusals';
 import { keepAnAdmin } from './last-admin';
 import { readUser, searchTextOf } from './users';
 
 function explainViolation(error: unknown): never {
   if (violates(error, 'users_email_key')) {
     const email = 'Someone already has this e-mail address.';
-    throw new ApiError(409, 'email_taken', email, { email });
+    throw new Refusal(409, 'email_taken', email, { email });
   }
   if (violates(error, 'users_employee_number_key')) {
     const employeeNumber = 'Someone already has this employee number.';
-    throw new ApiError(409, 'employee_number_taken', employeeNumber, { employeeNumber });
+    throw new Refusal(409, 'employee_number_taken', employeeNumber, { employeeNumber });
   }
   if (violates(error, 'users_site_fkey')) {
     throw invalid({ siteId: 'Choose a site of this organization.' });

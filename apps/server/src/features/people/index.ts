@@ -11,7 +11,7 @@ export { peopleMeant } from './people-meant';
 export { inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
 export { storePeople, type PersonToStore } from './store-many';
 export { selectTeams, writeTeam } from './teams';
-export { filterUsers, readUser, selectUsers } from './users';
+export { filterUsers, followLanguage, readUser, selectUsers } from './users';
 
 export const people: Feature = {
   routes,

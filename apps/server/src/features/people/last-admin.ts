@@ -1,5 +1,6 @@
-import { ApiError, type User } from '@safety/contract';
+import { type User } from '@safety/contract';
 import type { OrgContext } from '../../core/context';
+import { Refusal } from '../../core/http/refusals';
 
 const canAdminister = ({ role, active, email }: User): boolean =>
   role === 'admin' && active && email !== null;
@@ -23,7 +24,7 @@ export async function keepAnAdmin(
   // An invitation may never arrive, so it cannot take the place of an admin who has a password.
   const joined = admins.filter((admin) => admin.joined);
   if ((joined.length > 0 ? joined : admins).some(({ id }) => id !== before.id)) return;
-  throw new ApiError(
+  throw new Refusal(
     409,
     'last_admin',
     admins.length > 1

@@ -36,7 +36,7 @@ export const routes = [
     inTransaction(context, async (tx) => {
       const id = randomUUID();
       await attachPhoto(tx, id, body);
-      return addPerson(tx, body, id);
+      return addPerson(tx, { language: context.t.language, ...body }, id);
     }),
   ),
 

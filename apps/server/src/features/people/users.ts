@@ -25,6 +25,8 @@ export function selectSupervisors(context: InOrg): Selection<DirectoryEntry> {
 export function selectUsers(context: InOrg): Selection<User> {
   return selectDirectory(context)
     .select(['orgId', 'email', 'role', 'anonymous', 'phone', 'employeeNumber', 'siteId'])
+    .select(['language', 'languageChosen'])
+    .$narrowType<Pick<User, 'language'>>()
     .select([
       sql<string | null>`'/api/files/' || photo_key`.as('photoUrl'),
       sql<boolean>`exists (
@@ -35,6 +37,20 @@ export function selectUsers(context: InOrg): Selection<User> {
 
 export function readUser(context: InOrg, id: string): Promise<User> {
   return selectUsers(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+}
+
+/** Mails follow the language of the app, unless the person has chosen one. */
+export async function followLanguage(
+  { db, orgId }: InOrg,
+  id: string,
+  language: User['language'],
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ language })
+    .where((eb) => eb.and({ orgId, id, languageChosen: false }))
+    .where('language', '!=', language)
+    .execute();
 }
 
 export function searchTextOf({ name, email, jobTitle, employeeNumber }: Partial<User>): string {

@@ -6,6 +6,7 @@ import {
   type SubmissionNoteWrite,
   type SubmissionSummary,
 } from '@safety/contract';
+import { phrase } from '@safety/language';
 import type { SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
 import type { CallerContext, OrgContext } from '../../core/context';
@@ -71,7 +72,11 @@ export async function addNote(
   );
   if (repeated) return repeated;
   if (notes.length >= MAX_SUBMISSION_NOTES) {
-    throw conflict(`A submission takes at most ${MAX_SUBMISSION_NOTES} comments and corrections.`);
+    throw conflict(
+      phrase('A submission takes at most {{max}} comments and corrections.', {
+        max: MAX_SUBMISSION_NOTES,
+      }),
+    );
   }
   if (content.field !== null) await checkField(context, submission, content.field);
 

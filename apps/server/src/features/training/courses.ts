@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  coursesFeed,
-  FILE_MISSING,
-  type Course,
-  type CourseWrite,
-} from '@safety/contract';
+import { coursesFeed, FILE_MISSING, type Course, type CourseWrite } from '@safety/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { feedSource, type Stamped } from '../../core/changes/feed-source';
 import { inTransaction, type CallerContext, type OrgContext } from '../../core/context';
@@ -13,6 +7,7 @@ import type { DB } from '../../core/database/tables';
 import { readableFile } from '../../core/files/attachments';
 import { eraseLooseFiles } from '../../core/files/erase-files';
 import { recordHistory } from '../../core/history';
+import { Refusal } from '../../core/http/refusals';
 import { addPackage } from './packages';
 import { BadPackage } from './scorm/bad-package';
 import { unpack } from './scorm/unpack';
@@ -83,8 +78,8 @@ async function publishVersion(
   write: CourseWrite,
 ): Promise<Course> {
   const zip = await readableFile(context, write.packageKey).catch((error: unknown) => {
-    if (!(error instanceof ApiError)) throw error;
-    throw new ApiError(422, FILE_MISSING, 'The package has not been uploaded.');
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(422, FILE_MISSING, 'The package has not been uploaded.');
   });
   const unpacked = await unpack(context.files, zip).catch(async (error: unknown) => {
     if (error instanceof BadPackage) {

@@ -2,16 +2,15 @@ import type { Assignment } from '@safety/contract';
 import { WEEKDAYS, type Period } from '@safety/domain';
 import { useToday } from '../../../core';
 import { compareNames, formatDate } from '../../../ui';
-import { locale } from '../../../ui/i18n';
+import { dateFormat, formatMonth } from '../../../ui/format';
 import { useDirectory } from '../../people';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';
 
-const months = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' });
-const weekdays = new Intl.DateTimeFormat(locale, { weekday: 'short', timeZone: 'UTC' });
+const weekdayOf = dateFormat({ weekday: 'short' });
 
 // 2024 began on a Monday.
-export const weekdayName = (day: number): string => weekdays.format(Date.UTC(2024, 0, day));
+export const weekdayName = (day: number): string => weekdayOf(`2024-01-0${day}`);
 
 interface Wording {
   schedule: (assignment: Assignment) => string;
@@ -38,11 +37,11 @@ export function useWording(): Wording {
         case 'once':
           return words('dueBy', { date: formatDate(end) });
         case 'daily':
-          return running ? t('today') : `${weekdays.format(new Date(start))} ${formatDate(start)}`;
+          return running ? t('today') : `${weekdayOf(start)} ${formatDate(start)}`;
         case 'weekly':
           return running ? t('thisWeek') : t('weekOf', { date: formatDate(start) });
         case 'monthly':
-          return running ? t('thisMonth') : months.format(new Date(start));
+          return running ? t('thisMonth') : formatMonth(start);
       }
     },
 

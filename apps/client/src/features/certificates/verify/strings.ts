@@ -1,24 +1,22 @@
 import { defineStrings } from '../../../ui';
 
 export const useStrings = defineStrings('certificate-verification', {
-  en: {
-    title: 'To verify',
-    waiting: '{{count}} waiting',
-    moreWaiting: 'More than {{count}} waiting',
+  title: 'To verify',
+  waiting: '{{count}} waiting',
+  moreWaiting: 'More than {{count}} waiting',
 
-    entered: 'Entered {{time}}',
-    emptyTitle: 'Nothing to verify',
-    emptyMessage:
-      'Certificates that your people enter for themselves wait here. Your own go to someone else.',
-    noFileTitle: 'No photo or PDF',
-    noFileMessage: 'Ask to see the certificate itself before you verify it.',
-    correct: 'Correct the details',
-    verify: 'Verify',
-    reject: 'Reject',
-    rejectTitle: 'Reject “{{name}}”',
-    reason: 'Reason',
-    reasonHint: 'Its holder reads this, so say what to correct.',
-    verifiedToast: '“{{name}}” is verified.',
-    rejectedToast: '“{{name}}” is rejected.',
-  },
+  entered: 'Entered {{time}}',
+  emptyTitle: 'Nothing to verify',
+  emptyMessage:
+    'Certificates that your people enter for themselves wait here. Your own go to someone else.',
+  noFileTitle: 'No photo or PDF',
+  noFileMessage: 'Ask to see the certificate itself before you verify it.',
+  correct: 'Correct the details',
+  verify: 'Verify',
+  reject: 'Reject',
+  rejectTitle: 'Reject “{{name}}”',
+  reason: 'Reason',
+  reasonHint: 'Its holder reads this, so say what to correct.',
+  verifiedToast: '“{{name}}” is verified.',
+  rejectedToast: '“{{name}}” is rejected.',
 });

@@ -17,7 +17,7 @@ import {
   useSelection,
   type InputProps,
 } from '../../../ui';
-import { formatTime } from '../../../ui/format-time';
+import { formatTime } from '../../../ui/format';
 import { useDirectory } from '../../people';
 import { useStrings } from '../strings';
 import { useSessionStatus } from './session-status';

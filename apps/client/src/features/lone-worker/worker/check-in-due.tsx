@@ -2,7 +2,7 @@ import { hasPaidFeatures } from '@safety/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Button, List, Section } from '../../../ui';
-import { formatTime } from '../../../ui/format-time';
+import { formatTime } from '../../../ui/format';
 import { usePlan } from '../../organization';
 import { useWatchStrings } from '../watch-strings';
 import { useMonitor } from './monitor';

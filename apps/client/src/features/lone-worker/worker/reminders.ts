@@ -4,7 +4,7 @@ import { pullState } from '@safety/sync';
 import { useEffect } from 'react';
 import { useRow, useSync } from '../../../core';
 import { setReminders } from '../../../platform/notifications';
-import { formatTime } from '../../../ui/format-time';
+import { formatTime } from '../../../ui/format';
 import { useNotifications } from '../../alerts';
 import { useWatchStrings } from '../watch-strings';
 

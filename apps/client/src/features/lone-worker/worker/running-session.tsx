@@ -5,7 +5,7 @@ import { isWebBuild } from '../../../platform/build';
 import { openSettings } from '../../../platform/notifications';
 import { Button, Card, Column, Icon, Notice, Row, Screen, Section, Text } from '../../../ui';
 import { Revealed } from '../../../ui/field';
-import { formatSpan, formatTime } from '../../../ui/format-time';
+import { formatSpan, formatTime } from '../../../ui/format';
 import { NotificationsNotice } from '../../alerts';
 import { SessionFacts } from '../session-facts';
 import { useStrings } from '../strings';

@@ -1,7 +1,7 @@
 import { alertTime } from '@safety/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, formatMoment, Notice } from '../../../ui';
-import { formatTime } from '../../../ui/format-time';
+import { formatTime } from '../../../ui/format';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
 import { dropPartingNote, readPartingNote, type PartingNote } from './parting-note';

@@ -8,7 +8,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
 import { useNow } from '../../../core/live';
-import { formatSpan, formatTime } from '../../../ui/format-time';
+import { formatSpan, formatTime } from '../../../ui/format';
 import type { Glyph } from '../../../ui/icon';
 import type { Tone } from '../../../ui/theme';
 import { useWatchStrings } from '../watch-strings';

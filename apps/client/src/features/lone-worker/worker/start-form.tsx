@@ -24,7 +24,7 @@ import {
   TextField,
   type InputProps,
 } from '../../../ui';
-import { formatDayAndTime, formatTime } from '../../../ui/format-time';
+import { formatDayAndTime, formatTime } from '../../../ui/format';
 import { useNotifications } from '../../alerts';
 import { useStrings } from '../strings';
 import { useWatchStrings } from '../watch-strings';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useRow } from '../../../core';
 import { useNow } from '../../../core/live';
 import { Column, formatMoment, Section, Text } from '../../../ui';
-import { formatSpan } from '../../../ui/format-time';
+import { formatSpan } from '../../../ui/format';
 import { useCertificates, useExpiryText, type ShownCertificate } from '../../certificates';
 import { useMembers } from '../../people';
 import { useReadiness } from '../data';

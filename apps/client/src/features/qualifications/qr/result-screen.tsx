@@ -5,7 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useNow } from '../../../core/live';
 import { Button, Empty, formatMoment, Loading, Screen, useErrorText } from '../../../ui';
-import { formatSpan, formatTime } from '../../../ui/format-time';
+import { formatSpan, formatTime } from '../../../ui/format';
 import type { GateSite } from './gate-site';
 import { LastRecord } from './last-record';
 import { NotVerified } from './not-verified';

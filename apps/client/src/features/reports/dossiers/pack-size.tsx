@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../core';
 import { Card, Facts, formatSize, Loaded, Notice, Section, Text } from '../../../ui';
-import { locale } from '../../../ui/i18n';
+import { formatCount } from '../../../ui/format';
 import { useStrings } from './strings';
 
 function Counts({ counts, records, files, bytes, over }: PackSize): ReactNode {
@@ -17,7 +17,7 @@ function Counts({ counts, records, files, bytes, over }: PackSize): ReactNode {
     const limits = { ...PACK_LIMITS, size: formatSize(PACK_LIMITS.bytes) };
     return <Notice tone="warning" title={t('tooLarge')} message={t(`over_${over}`, limits)} />;
   }
-  const sources = files.toLocaleString(locale) + (files > 0 ? ` (${formatSize(bytes)})` : '');
+  const sources = formatCount(files) + (files > 0 ? ` (${formatSize(bytes)})` : '');
   return (
     <Card>
       <Text variant="heading" aria-live="polite">
@@ -27,7 +27,7 @@ function Counts({ counts, records, files, bytes, over }: PackSize): ReactNode {
         facts={[
           ...PACK_KINDS.map((kind) => ({
             label: t(kind),
-            value: counts[kind].toLocaleString(locale),
+            value: formatCount(counts[kind]),
           })),
           { label: t('sourceFiles'), value: sources },
         ]}

@@ -6,15 +6,14 @@ import { hrefOf } from '../../../core/href';
 import { Button, Empty, Loaded } from '../../../ui';
 import { ChartCard } from '../../../ui/charts/chart-card';
 import { ColumnChart } from '../../../ui/charts/column-chart';
-import { locale } from '../../../ui/i18n';
+import { dateFormat, formatMonth } from '../../../ui/format';
 import { Attention } from './attention';
 import { useStrings } from './strings';
 
 const LIST = '/reports/certificates';
 const EXPIRED = hrefOf(LIST, { status: 'expired' });
 
-const short = new Intl.DateTimeFormat(locale, { month: 'short', timeZone: 'UTC' });
-const long = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' });
+const shortMonth = dateFormat({ month: 'short' });
 
 export function Expired(): ReactNode {
   const t = useStrings();
@@ -55,9 +54,9 @@ export function ExpiryChart(): ReactNode {
         columns={[
           { label: t('expired'), description, count: expired, tone: 'danger', href: EXPIRED },
           ...months.map(({ from, to, count }, index) => ({
-            label: short.format(new Date(from)),
+            label: shortMonth(from),
             detail: index === 0 || from.endsWith('-01-01') ? from.slice(0, 4) : undefined,
-            description: t('monthColumn', { month: long.format(new Date(from)), count }),
+            description: t('monthColumn', { month: formatMonth(from), count }),
             count,
             tone: 'primary' as const,
             href: hrefOf(LIST, { expiresFrom: from, expiresTo: to }),

@@ -7,14 +7,14 @@ import { hrefOf } from '../../../core/href';
 import { Button, Empty, Loaded } from '../../../ui';
 import { BarChart } from '../../../ui/charts/bar-chart';
 import { ChartCard } from '../../../ui/charts/chart-card';
-import { locale } from '../../../ui/i18n';
+import { dateFormat } from '../../../ui/format';
 import { Attention } from './attention';
 import { LOOKS } from './looks';
 import { useStrings } from './strings';
 
 const LIST = '/assignments/due';
 
-const days = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' });
+const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 
 /** This week so far, and the three before it. */
 function useFourWeeks(): { from: CalendarDate; to: CalendarDate } {
@@ -63,8 +63,7 @@ export function FormsChart(): ReactNode {
           .filter((week) => week.due > 0)
           .map(({ period: { start: from, end: to }, ...counts }) => ({
             id: from,
-            label:
-              to === range.to ? t('thisWeek') : t('weekOf', { date: days.format(new Date(from)) }),
+            label: to === range.to ? t('thisWeek') : t('weekOf', { date: dayAndMonth(from) }),
             note: t('due', { count: counts.due }),
             counts,
             href: (state) => hrefOf(LIST, { from, to, state }),

@@ -2,7 +2,7 @@ import { id as idSchema } from '@safety/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useMe, useSync } from '../../../core';
 import { openPeers } from '../../../platform/peers';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { useTemplates } from '../../templates';
 import { DraftForm } from './draft-form';
 import { DraftKeeper } from './draft-keeper';
@@ -29,7 +29,7 @@ export function useDraftForm({ id, start }: FormToOpen): DraftForm | null | unde
     if (start) {
       const template = templates?.find((candidate) => candidate.id === start.templateId);
       const assetId = idSchema.safeParse(start.assetId).data ?? null;
-      const given = { id, assetId, siteId, decimalMark };
+      const given = { id, assetId, siteId, decimalMark: decimalMark() };
       return (
         template && new DraftKeeper(sync, tabs, template, await blankDraft(sync, template, given))
       );

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactNode } from 'react';
 import { useSync } from '../../../core';
 import { Loaded, Notice, Screen } from '../../../ui';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { Builder } from './builder';
 import { DraftSaver, RETRY_MS } from './model/draft-saver';
 import { unsentWork, type Unsent } from './model/unsent';
@@ -21,7 +21,7 @@ function OpenBuilder({
   unsent?: Unsent;
 }): ReactNode {
   const sync = useSync();
-  const [saver] = useState(() => new DraftSaver(sync, id, decimalMark, start));
+  const [saver] = useState(() => new DraftSaver(sync, id, decimalMark(), start));
   const saved = useSaving(saver);
   return <Builder key={saved.loads} saver={saver} saved={saved} />;
 }

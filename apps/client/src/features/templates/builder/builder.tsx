@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Button, Empty, IconButton, Row, Screen } from '../../../ui';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { Panes } from '../../../ui/panes';
 import { useFolderOptions } from '../../folders';
 import { BuildPane } from './build-pane';
@@ -42,7 +42,7 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   if (refused && judged === content && faults.length === 0) setRefused(false);
 
   function publish(): Promise<void> | void {
-    const now = judge(content, decimalMark);
+    const now = judge(content, decimalMark());
     if (now.write) return actions.publish(now.write);
     setRefused(true);
     pointAtFault(now);

@@ -2,7 +2,7 @@ import type { DraftField } from '@safety/contract';
 import type { FieldDef } from '@safety/domain';
 import { memo, useMemo, type ReactNode } from 'react';
 import { Notice, Text } from '../../../ui';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { FormPreview } from '../form-preview';
 import { useFieldStrings } from './fields/strings';
 import { definitionsOf } from './model/convert';
@@ -16,7 +16,7 @@ const drawn = new WeakMap<object, FieldDef>();
 /** A field that has not changed gets the same object as before, and so is not drawn again. */
 function previewOf(fields: DraftField[], label: string): FieldDef[] {
   const named = mapFields(fields, (field) => (field.label.trim() ? field : { ...field, label }));
-  return definitionsOf(named, decimalMark).map((definition, index) => {
+  return definitionsOf(named, decimalMark()).map((definition, index) => {
     const field = fields[index] ?? definition;
     const before = drawn.get(field);
     if (before && JSON.stringify(before) === JSON.stringify(definition)) return before;

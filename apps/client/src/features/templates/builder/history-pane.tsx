@@ -12,7 +12,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type ReactNode } from 'react';
 import { useApiList, useSync } from '../../../core';
 import { Button, Column, List, Loaded, Row, Text, useConfirm } from '../../../ui';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { useAuthorship } from './data';
 import { DraftPreview } from './draft-preview';
 import { draftOf } from './model/convert';
@@ -46,7 +46,7 @@ function EarlierForm({
     queryKey: ['earlier-work', id, work.id],
     queryFn: async () =>
       version
-        ? draftOf(await call(getTemplate, { params: { id }, query: { version } }), decimalMark)
+        ? draftOf(await call(getTemplate, { params: { id }, query: { version } }), decimalMark())
         : (await call(getTemplateDraft, { params: { id, draftId: work.id } })).content,
   });
 

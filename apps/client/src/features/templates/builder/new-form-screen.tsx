@@ -15,7 +15,7 @@ import {
   Text,
   useSelection,
 } from '../../../ui';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { FormPreview } from '../form-preview';
 import { STARTERS } from '../starters';
 import { openBuilder, useStartForm } from './data';
@@ -29,7 +29,7 @@ export function NewFormScreen(): ReactNode {
   const startForm = useStartForm();
   const starter = STARTERS.find(({ id }) => id === selectedId);
   const start = (form: Definition): Promise<void> =>
-    startForm({ ...draftOf(form, decimalMark), folderId }).then(openBuilder);
+    startForm({ ...draftOf(form, decimalMark()), folderId }).then(openBuilder);
 
   const list = (
     <Screen kind="form" title={t('newForm')} parent="/templates">

@@ -1,6 +1,6 @@
 import type { DraftContent } from '@safety/contract';
 import { useEffect, useMemo, useState } from 'react';
-import { decimalMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { judge, type Verdict } from './model/verdict';
 
 const PAUSE_MS = 200;
@@ -12,5 +12,5 @@ export function useVerdict(content: DraftContent): [judged: DraftContent, verdic
     const timer = setTimeout(() => setJudged(content), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [content]);
-  return [judged, useMemo(() => judge(judged, decimalMark), [judged])];
+  return [judged, useMemo(() => judge(judged, decimalMark()), [judged])];
 }

@@ -1,7 +1,7 @@
 import { formatNumber } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { DateField, formatDate, Text, TextField, useProblemText } from '../../../ui';
-import { decimalMark as localMark } from '../../../ui/i18n';
+import { decimalMark } from '../../../ui/language/current';
 import { Readout } from '../../../ui/readout';
 import { textIn, textOf, type FieldInputProps, type FieldView } from './field-view';
 import { useLimitsHint } from './limits-hint';
@@ -20,7 +20,7 @@ function NumberInput(props: FieldInputProps): ReactNode {
 
 export const number: FieldView = {
   Input: NumberInput,
-  Answer: ({ value }) => <Text selectable>{formatNumber(Number(value), localMark)}</Text>,
+  Answer: ({ value }) => <Text selectable>{formatNumber(Number(value), decimalMark())}</Text>,
   short: true,
   failsEarly({ answer, value }, { min, max }) {
     if (typeof value !== 'number') return !/^\s*[-−]?[.,]?$/.test(textOf(answer));

@@ -2,6 +2,7 @@ import type { Asset } from '@safety/contract';
 import { assetPlaceProblem } from '@safety/domain';
 import { selectAssets } from '../../assets';
 import type { ImportJob } from '../importer';
+import { inLanguage } from '../../../core/language';
 import { Rejection } from '../ledger';
 import { closest, codeKey, Lookup, newer, withRecordId } from '../lookup';
 import type { Entry } from './entries';
@@ -86,7 +87,7 @@ export class Register {
     const above = [];
     for (let at: string | undefined = parentId; at; at = this.parents.get(at)) above.push(at);
     const problem = assetPlaceProblem(id, { above, height: this.heightOf(id) });
-    if (problem) throw new Rejection('parent', problem);
+    if (problem) throw new Rejection('parent', inLanguage.en(problem));
     this.link(id, parentId);
   }
 

@@ -29,6 +29,7 @@ export const NOBODY: Omit<PersonToStore, 'id'> = {
   phone: null,
   siteId: null,
   role: 'worker',
+  language: 'en',
   active: true,
 };
 

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type QrRefusal, type QrVerification } from '@safety/contract';
+import { type QrRefusal, type QrVerification } from '@safety/contract';
 import { certificateStatus, SECOND, type CalendarDate } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../../core/context';
-import { invalid } from '../../../core/http/refusals';
+import { invalid, Refusal } from '../../../core/http/refusals';
 import { readUser } from '../../people';
 import { readinessOf } from '../readiness';
 import { trustedClaims } from './codes';
 import { logScan } from './scan-log';
 
-const MESSAGES: Record<QrRefusal, string> = {
+const MESSAGES: Record<QrRefusal, Sentence> = {
   unrecognised: 'Not a recognised qualification code',
   expired: 'This code has expired',
   deactivated: 'This person has been deactivated',
@@ -62,7 +63,7 @@ export async function verifyCode(
 
   async function refuse(outcome: QrRefusal): Promise<never> {
     await logScan(context, { ...scan, outcome });
-    throw new ApiError(422, outcome, MESSAGES[outcome]);
+    throw new Refusal(422, outcome, MESSAGES[outcome]);
   }
 
   if (!claims || !userId) return refuse('unrecognised');

@@ -1,9 +1,10 @@
-import { ApiError } from '@safety/contract';
+import type { Sentence } from '@safety/language';
+import { Refusal } from '../../../core/http/refusals';
 
 /** Why a file cannot be played as a course, in words for whoever uploaded it. */
-export class BadPackage extends ApiError {
+export class BadPackage extends Refusal {
   constructor(reason: string) {
-    super(422, 'bad_package', reason, { packageKey: reason });
+    super(422, 'bad_package', reason as Sentence, { packageKey: reason as Sentence });
   }
 }
 

@@ -1,7 +1,8 @@
-import { ApiError, MB, PACK_LIMITS, type PackScope } from '@safety/contract';
+import { MB, PACK_LIMITS, type PackScope } from '@safety/contract';
+import { phrase } from '@safety/language';
 import { inTransaction, type CallerContext } from '../../../../core/context';
 import { recordHistory } from '../../../../core/history';
-import { conflict } from '../../../../core/http/refusals';
+import { conflict, Refusal } from '../../../../core/http/refusals';
 import type { Download } from '../../../../core/http/route';
 import { startPrinting } from '../printing';
 import { Archive } from './archive';
@@ -14,9 +15,18 @@ const MAX_AT_ONCE = 8;
 const MAX_FOR_ONE_PERSON = 2;
 
 const LIMITS = {
-  records: `${PACK_LIMITS.records.toLocaleString('en')} records`,
-  files: `${PACK_LIMITS.files.toLocaleString('en')} source files`,
-  bytes: `${PACK_LIMITS.bytes / MB / 1024} GB of source files`,
+  records: phrase(
+    'A pack holds at most {{max, number}} records. Choose a shorter period or fewer people.',
+    { max: PACK_LIMITS.records },
+  ),
+  files: phrase(
+    'A pack holds at most {{max, number}} source files. Choose a shorter period or fewer people.',
+    { max: PACK_LIMITS.files },
+  ),
+  bytes: phrase(
+    'A pack holds at most {{max}} GB of source files. Choose a shorter period or fewer people.',
+    { max: PACK_LIMITS.bytes / MB / 1024 },
+  ),
 };
 
 /** Who asked for each pack that this process is making. */
@@ -25,10 +35,14 @@ const makers: string[] = [];
 /** Takes one of the places, and answers a function that gives it back. */
 function takePlace(userId: string): () => void {
   if (makers.filter((id) => id === userId).length >= MAX_FOR_ONE_PERSON) {
-    throw conflict(`You are making ${MAX_FOR_ONE_PERSON} packs already. Wait for one to finish.`);
+    throw conflict(
+      phrase('You are making {{max}} packs already. Wait for one to finish.', {
+        max: MAX_FOR_ONE_PERSON,
+      }),
+    );
   }
   if (makers.length >= MAX_AT_ONCE) {
-    throw new ApiError(503, 'busy', 'Many packs are being made. Try again in a few minutes.');
+    throw new Refusal(503, 'busy', 'Many packs are being made. Try again in a few minutes.');
   }
   makers.push(userId);
   return () => void makers.splice(makers.indexOf(userId), 1);
@@ -39,11 +53,7 @@ async function register(context: CallerContext, id: string, scope: PackScope): P
   const choice = await choose(context, scope);
   const { records, over } = await sizeOf(context, scope, choice);
   if (over) {
-    throw new ApiError(
-      413,
-      'too_large',
-      `A pack holds at most ${LIMITS[over]}. Choose a shorter period or fewer people.`,
-    );
+    throw new Refusal(413, 'too_large', LIMITS[over]);
   }
   // Records leave with the first byte, so the history has a pack that was never finished too.
   await inTransaction(context, async (tx) => {

@@ -1,0 +1,3 @@
+export function declarePageLanguage(locale: string): void {
+  document.documentElement.lang = locale;
+}

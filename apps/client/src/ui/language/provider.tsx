@@ -1,0 +1,64 @@
+import type { Language } from '@safety/language';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { currentLocale, deviceLanguage, loadLanguage, setCurrentLanguage } from './current';
+import { declarePageLanguage } from './page-language';
+
+export const LanguageContext = createContext<Language>('en');
+const AskContext = createContext<(language: Language) => void>(() => undefined);
+
+/** The last language asked for whose words have arrived. */
+function useLoaded(wanted: Language, onLoad?: (language: Language) => void): Language | undefined {
+  const [loaded, setLoaded] = useState<Language>();
+  useEffect(() => {
+    let stillWanted = true;
+    void loadLanguage(wanted).then(() => {
+      if (!stillWanted) return;
+      onLoad?.(wanted);
+      setLoaded(wanted);
+    });
+    return () => void (stillWanted = false);
+  }, [wanted, onLoad]);
+  return loaded;
+}
+
+function adopt(language: Language): void {
+  setCurrentLanguage(language);
+  declarePageLanguage(currentLocale());
+}
+
+/** Shows the app in the device's language, until `useAppLanguage` asks for another. */
+export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
+  const [wanted, ask] = useState(deviceLanguage);
+  const language = useLoaded(wanted, adopt);
+  if (!language) return null;
+  return (
+    <AskContext value={ask}>
+      <LanguageContext value={language}>{children}</LanguageContext>
+    </AskContext>
+  );
+}
+
+/** Keeps the whole app in this language while the caller is mounted. */
+export function useAppLanguage(language: Language): void {
+  const ask = use(AskContext);
+  useEffect(() => {
+    ask(language);
+    return () => ask(deviceLanguage);
+  }, [ask, language]);
+}
+
+/** Shows one part of the app in a language of its own. */
+export function InLanguage({
+  language,
+  children,
+}: PropsWithChildren<{ language: Language }>): ReactNode {
+  const loaded = useLoaded(language);
+  return loaded ? <LanguageContext value={loaded}>{children}</LanguageContext> : null;
+}
