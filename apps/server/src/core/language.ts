@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@safety/domain';
+import { decimalMarkOf, type CalendarDate, type DecimalMark } from '@safety/domain';
 import {
   createTranslator,
   type Language,
@@ -22,6 +22,10 @@ export interface Translate {
   locale: string;
   /** With the month in words, so that no reader can take it for the day. */
   date: (date: CalendarDate) => string;
+  /** Whichever of the two sentences goes with this `{{count}}`. */
+  plural: (count: number, one: Sentence, other: Sentence, values?: Values) => string;
+  /** That of the reader's region, where a request names one: Mexico has a dot, and Chile a comma. */
+  decimalMark: () => DecimalMark;
 }
 
 const translator = createTranslator({
@@ -37,7 +41,11 @@ function speaking(language: Language, locale: string): Translate {
       ? translator.t(words, { lng: locale, replace: values })
       : say(words.message, words.values);
   const date = (day: CalendarDate): string => dates.format(new Date(day));
-  return Object.assign(say, { language, locale, date });
+  const plurals = new Intl.PluralRules(locale);
+  const plural: Translate['plural'] = (count, one, other, values) =>
+    say(plurals.select(count) === 'one' ? one : other, { ...values, count });
+  const decimalMark = (): DecimalMark => decimalMarkOf(locale);
+  return Object.assign(say, { language, locale, date, plural, decimalMark });
 }
 
 /** A request's context has the caller's as `t`. A mail takes its recipient's from here. */

@@ -7,7 +7,7 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 export interface Connection {
   serverUrl: string;
   token?: () => string;
-  /** The language in which the server is to answer. */
+  /** The language in which the server is to answer, as `fr` or `fr-CA`. */
   language?: () => string;
   fetch?: typeof fetch;
 }

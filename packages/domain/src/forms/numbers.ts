@@ -3,6 +3,9 @@ import { refuse, type Reading } from './field';
 
 export type DecimalMark = '.' | ',';
 
+export const decimalMarkOf = (locale: string): DecimalMark =>
+  (0.5).toLocaleString(locale).includes(',') ? ',' : '.';
+
 /** A JSON number holds any decimal of this many digits exactly. */
 export const MAX_DIGITS = 15;
 

@@ -18,7 +18,7 @@ import { openPeers } from '../../platform/peers';
 import { dropPushToken } from '../../platform/push';
 import { serverUrl } from '../../platform/server-url';
 import { openShelf } from '../../platform/shelf';
-import { currentLanguage } from '../../ui/language/current';
+import { currentLocale } from '../../ui/language/current';
 import { storedSession, unsentCounts, type StoredSession } from './stored-session';
 
 type SignOutReason = 'asked' | 'refused' | 'tooLongOffline';
@@ -41,7 +41,7 @@ export type SessionState =
 const RENEW_AFTER_MS = HOUR;
 const RENEW_TIMEOUT_MS = 10 * SECOND;
 
-const server = { serverUrl, language: currentLanguage };
+const server = { serverUrl, language: currentLocale };
 const callWith = (token: string): Call => createClient({ ...server, token: () => token });
 
 /** Who is signed in on this device, with their open store. Every tab follows the one stored session. */

@@ -1,4 +1,4 @@
-import type { DecimalMark } from '@safety/domain';
+import { decimalMarkOf, type DecimalMark } from '@safety/domain';
 import { createTranslator, languageOf, type Language } from '@safety/language';
 import { getLocales } from 'expo-localization';
 
@@ -61,5 +61,5 @@ export function perLocale<T>(make: (locale: string) => T): () => T {
 
 /** A comma if the language or the device's keypad has one. A dot is then understood as well. */
 export const decimalMark = perLocale<DecimalMark>((locale) =>
-  device.decimalSeparator === ',' || (0.5).toLocaleString(locale).includes(',') ? ',' : '.',
+  device.decimalSeparator === ',' ? ',' : decimalMarkOf(locale),
 );
