@@ -13,7 +13,7 @@ export * from './defaults';
 export { isReservedKey, MAX_COLUMNS } from './definitions';
 export * from './field';
 export { conditionTests, isNumeric, isRemembered, limitsOf } from './field-rules';
-export { formatNumber, readNumber, type DecimalMark } from './numbers';
+export { decimalMarkOf, formatNumber, readNumber, type DecimalMark } from './numbers';
 export { optionsOf } from './options';
 export { signerIdentity } from './read-crew';
 export { MAX_ROWS } from './readers';
