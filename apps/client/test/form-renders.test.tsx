@@ -2,7 +2,6 @@ import { compilePublished } from '@safety/domain';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FormFields, FormPreview, FormState } from '../src/features/templates';
 import { fieldViews } from '../src/features/templates/fields';
-import { keptInMemory } from '../src/features/templates/form-memory';
 
 const field = (key, type, more = {}) => ({ key, label: key, type, required: false, ...more });
 const inputs = Object.values(fieldViews).map((view) => jest.spyOn(view, 'Input'));
@@ -15,7 +14,7 @@ function drawnBy(change) {
 }
 
 function open(fields, values = {}) {
-  const state = new FormState(compilePublished(fields), '.', keptInMemory(values));
+  const state = new FormState(compilePublished(fields), '.', new MemoryKeeper(values));
   render(<FormFields state={state} files={{}} />);
 }
 

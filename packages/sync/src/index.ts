@@ -17,6 +17,7 @@ export {
   put,
   putIfNewer,
   remove,
+  updateIfHeld,
   type Change,
   type Collection,
 } from './store/collection';

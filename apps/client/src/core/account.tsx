@@ -1,5 +1,5 @@
 import { accountFeed, organizationFeed, type Organization, type User } from '@safety/contract';
-import { dateIn, MINUTE, type CalendarDate } from '@safety/domain';
+import { dateIn, MINUTE, type CalendarDate, type Instant } from '@safety/domain';
 import { feedCollection, pullState } from '@safety/sync';
 import {
   createContext,
@@ -9,12 +9,12 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { onWake } from '../platform/wake';
-import { Button, EntryScreen, Loading, Notice } from '../ui';
+import { Button, EntryScreen, formatDate, Loading, Notice } from '../ui';
 import { deviceLanguage } from '../ui/language/current';
 import { useAppLanguage } from '../ui/language/provider';
 import { useKeptPlan } from './known-plan';
 import { useLanguageChoice } from './language-choice';
+import { every } from './live';
 import { useRow, useRows } from './rows';
 import { useStrings } from './strings';
 import { useSync, useSyncStatus } from './sync-context';
@@ -30,14 +30,7 @@ interface Account {
 
 const AccountContext = createContext<Account | null>(null);
 
-function everyMinute(onTick: () => void): () => void {
-  const timer = setInterval(onTick, MINUTE);
-  const stopWaking = onWake(onTick);
-  return () => {
-    clearInterval(timer);
-    stopWaking();
-  };
-}
+const everyMinute = (onTick: () => void): (() => void) => every(MINUTE, onTick);
 
 function FirstPull({ children }: PropsWithChildren): ReactNode {
   const t = useStrings();
@@ -59,12 +52,12 @@ function FirstPull({ children }: PropsWithChildren): ReactNode {
 
 /**
  * Holds the app back until the device has had one whole pull, so that no list is wrongly empty.
- * `wayOut` is offered if that pull fails.
+ * `signOutButton` is offered if that pull fails.
  */
 export function AccountGate({
-  wayOut,
+  signOutButton,
   children,
-}: PropsWithChildren<{ wayOut: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ signOutButton: ReactNode }>): ReactNode {
   const sync = useSync();
   const pulled = useRow(pullState, 'pull');
   const me = useRows(accounts)?.[0];
@@ -82,7 +75,7 @@ export function AccountGate({
 
   if (pulled && account) return <AccountContext value={account}>{children}</AccountContext>;
   const reading = !sync.store.isLoaded(accounts) || !sync.store.isLoaded(organizations);
-  return reading ? null : <FirstPull>{wayOut}</FirstPull>;
+  return reading ? null : <FirstPull>{signOutButton}</FirstPull>;
 }
 
 function useAccount(): Account {
@@ -95,3 +88,9 @@ export const useMe = (): User => useAccount().me;
 export const useOrganization = (): Organization => useAccount().organization;
 /** The date in the organization's time zone. */
 export const useToday = (): CalendarDate => useAccount().today;
+
+/** Returns a function that gives the day of an instant, in the organization's time zone. */
+export function useDayText(): (instant: Instant) => string {
+  const { timeZone } = useOrganization();
+  return (instant) => formatDate(dateIn(timeZone, instant));
+}

@@ -1,11 +1,11 @@
-export { AccountGate, useMe, useOrganization, useToday } from './account';
+export { AccountGate, useDayText, useMe, useOrganization, useToday } from './account';
 export { useApiList, useApiQuery, useApiWrite } from './api';
 export { FileCard } from './files/file-card';
 export { FileField } from './files/file-field';
 export { FileViewer } from './files/file-viewer';
 export { useForm } from './form';
-export { useEntries, useRow, useRows } from './rows';
+export { useEntries, usePulledAt, useRow, useRows } from './rows';
 export { SyncBadge } from './sync-badge';
-export { SyncProvider, useSync, useSyncStatus } from './sync-context';
+export { SyncProvider, useIsBehind, useIsOffline, useSync, useSyncStatus } from './sync-context';
 export { OfflineBanner, SyncSummary } from './sync-summary';
 export { CrashScreen, NotFoundScreen, UpdateBanner } from './system-screens';

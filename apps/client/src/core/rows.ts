@@ -1,7 +1,9 @@
 import type { Input, JsonEndpoint } from '@safety/contract';
+import type { Instant } from '@safety/domain';
 import {
   entriesOf,
   outbox,
+  pullState,
   type Collection,
   type Command,
   type DeviceStore,
@@ -48,3 +50,6 @@ export function useEntries<E extends JsonEndpoint>(command: Command<E>): Entry<I
   const entries = useRows(outbox);
   return useMemo(() => entriesOf(command, entries ?? []), [command, entries]);
 }
+
+/** When the device last heard from the server. */
+export const usePulledAt = (): Instant | undefined => useRow(pullState, 'pull')?.pulledAt;

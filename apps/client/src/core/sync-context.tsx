@@ -40,3 +40,10 @@ export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
   const sync = useSync();
   return useSyncExternalStore(sync.subscribe, () => select(sync.status));
 }
+
+export const useIsOffline = (): boolean =>
+  useSyncStatus(({ connection }) => connection === 'offline');
+
+/** Whether the device cannot bring its records up to date at present. */
+export const useIsBehind = (): boolean =>
+  useSyncStatus(({ connection, pullFailed }) => connection === 'offline' || pullFailed);

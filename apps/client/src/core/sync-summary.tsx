@@ -1,17 +1,17 @@
-import { outbox, pullState, put, setAside } from '@safety/sync';
+import { outbox, put, setAside } from '@safety/sync';
 import { useQuery } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { protectStorage } from '../platform/storage-protection';
 import { Banner, Button, Card, Column, formatMoment, Notice, Row, Text } from '../ui';
-import { useRow, useRows } from './rows';
+import { usePulledAt, useRows } from './rows';
 import { useStrings } from './strings';
-import { useSync, useSyncStatus } from './sync-context';
+import { useIsOffline, useSync, useSyncStatus } from './sync-context';
 
 export function OfflineBanner(): ReactNode {
   const t = useStrings();
-  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const offline = useIsOffline();
   return offline && <Banner tone="warning" icon={WifiOff} message={t('offline')} />;
 }
 
@@ -46,7 +46,7 @@ export function SyncSummary(): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const entries = useRows(outbox) ?? [];
-  const pulled = useRow(pullState, 'pull');
+  const pulledAt = usePulledAt();
   const pullFailed = useSyncStatus(
     (status) => status.pullFailed && status.connection !== 'offline',
   );
@@ -61,9 +61,9 @@ export function SyncSummary(): ReactNode {
             <Text variant="heading">
               {waiting ? t('unsynced', { count: entries.length }) : t('allSent')}
             </Text>
-            {pulled && (
+            {pulledAt && (
               <Text variant="small" color="muted">
-                {t('updatedAt', { time: formatMoment(pulled.pulledAt) })}
+                {t('updatedAt', { time: formatMoment(pulledAt) })}
               </Text>
             )}
           </Column>

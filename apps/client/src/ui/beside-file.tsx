@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from './card';
-import { SideBySide } from './side-by-side';
+import { SideBySide } from './layout';
 import { useTheme } from './theme';
 
 interface Props {

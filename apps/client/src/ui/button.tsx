@@ -53,7 +53,9 @@ interface Action {
   disabled?: boolean;
 }
 
-function usePress(onPress: Action['onPress']): [press: (() => void) | undefined, busy: boolean] {
+function useBusyPress(
+  onPress: Action['onPress'],
+): [press: (() => void) | undefined, busy: boolean] {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const { toast } = use(OverlayContext);
@@ -98,7 +100,7 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [press, pressing] = usePress(onPress);
+  const [press, pressing] = useBusyPress(onPress);
   const busy = pressing || props.busy;
   const color = TEXT_COLORS[variant];
   return (
@@ -136,7 +138,7 @@ export function IconButton({
   disabled,
 }: Action & { icon: Glyph }): ReactNode {
   const styles = useStyles();
-  const [press] = usePress(onPress);
+  const [press] = useBusyPress(onPress);
   return (
     <Touchable
       aria-label={label}

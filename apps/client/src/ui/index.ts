@@ -12,7 +12,7 @@ export { compareNames, formatDate, formatMoment, formatSize } from './format';
 export { Icon } from './icon';
 export { defineStrings, useProblemText } from './language/define-strings';
 export { InLanguage, LanguageProvider } from './language/provider';
-export { Column, Row } from './layout';
+export { Column, Row, SideBySide } from './layout';
 export { List, type ListSource } from './list';
 export { ListDetail, useSelection } from './list-detail';
 export type { RowContent } from './list-row';

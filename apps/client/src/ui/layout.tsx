@@ -32,17 +32,22 @@ export function Row({ children, wrap, ...props }: Props & { wrap?: boolean }): R
   );
 }
 
-/** Side by side at a desk, and one under the other elsewhere. */
-export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
+interface SideBySideProps {
+  first: ReactNode;
+  second: ReactNode;
+  /** The first one's width, as a multiple of the second's. */
+  weight?: number;
+  gap?: keyof typeof space;
+}
+
+/** Two columns at a desk, and one after the other elsewhere. */
+export function SideBySide({ first, second, weight = 1, gap = 'xl' }: SideBySideProps): ReactNode {
   const atDesk = useTheme().layout === 'desk';
+  const spaced = { gap: space[gap] };
   return (
-    <View style={{ flexDirection: atDesk ? 'row' : 'column', gap: space.xl }}>
-      <Column gap="xl" grow={atDesk}>
-        {first}
-      </Column>
-      <Column gap="xl" grow={atDesk}>
-        {second}
-      </Column>
+    <View style={[spaced, atDesk && { flexDirection: 'row' }]}>
+      <View style={[spaced, atDesk && { flex: weight }]}>{first}</View>
+      <View style={[spaced, atDesk && { flex: 1 }]}>{second}</View>
     </View>
   );
 }

@@ -17,7 +17,7 @@ interface Props<Value> extends InputProps<Value[]> {
 }
 
 /** Each tick counts at once, so no way of closing the dialog loses one. */
-function Ticker<Value extends string>({
+function TickDialog<Value extends string>({
   chooseLabel,
   options,
   value,
@@ -76,7 +76,7 @@ export function MultiSelect<Value extends string>(props: Props<Value>): ReactNod
           <Button
             label={chooseLabel}
             icon={Plus}
-            onPress={() => void ask((close) => <Ticker {...props} close={close} />)}
+            onPress={() => void ask((close) => <TickDialog {...props} close={close} />)}
           />
           {chosen.length > 0 && (
             <OptionList

@@ -126,7 +126,7 @@ function inGroups(all: readonly Destination[]): [string | undefined, Destination
 }
 
 /** A phone's bottom tabs. */
-export function Tabs({ destinations }: { destinations: readonly Destination[] }): ReactNode {
+export function TabBar({ destinations }: { destinations: readonly Destination[] }): ReactNode {
   const t = useStrings();
   const styles = useStyles();
   const more = { href: MORE, label: t('more'), icon: Menu };

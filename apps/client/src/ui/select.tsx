@@ -32,7 +32,7 @@ interface PickerProps<Value> {
 }
 
 /** A dialog for choosing one of many. */
-export function Picker<Value extends string>({
+function Picker<Value extends string>({
   label,
   options,
   value,

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { SideBar, Tabs, type Destination } from './navigation-bar';
+import { SideBar, TabBar, type Destination } from './navigation-bar';
 import { OverlayHost } from './overlay-host';
 import { makeStyles, useTheme } from './theme';
 
@@ -46,7 +46,7 @@ export function Shell({ title, destinations, banners, children }: Props): ReactN
             <View role="main" style={styles.main}>
               {children}
             </View>
-            {onPhone && !typing && <Tabs destinations={destinations} />}
+            {onPhone && !typing && <TabBar destinations={destinations} />}
           </View>
         </OverlayHost>
       </SafeAreaView>

@@ -80,3 +80,12 @@ export function putIfNewer<Row extends Identified>(
       (!stored || stored === outdated || versionOf(row) >= versionOf(parseJson(stored))),
   };
 }
+
+/** As `putIfNewer`, but never adds a row: one that is outside the feed would not be kept current. */
+export function updateIfHeld<Row extends Identified>(
+  collection: Collection<Row>,
+  row: NoInfer<Row>,
+): Change {
+  const change = putIfNewer(collection, row);
+  return { ...change, onlyIf: (stored) => Boolean(stored && change.onlyIf?.(stored)) };
+}

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { lendFile } from '../../platform/shelf';
 import type { Source } from '../../ui';
 import { useMe } from '../account';
-import { useSync, useSyncStatus } from '../sync-context';
+import { useIsOffline, useSync } from '../sync-context';
 
 interface OpenFile extends Source<FileInfo & { uri: string }> {
   /** From 0 to 1 while the file is being downloaded. */
@@ -19,7 +19,7 @@ export function useFile(key: string): OpenFile {
   const request = `${key} ${attempt}`;
 
   // What failed is tried again when the connection returns.
-  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const offline = useIsOffline();
   const [wasOffline, setWasOffline] = useState(offline);
   if (offline !== wasOffline) {
     setWasOffline(offline);

@@ -14,11 +14,11 @@ import {
   useApiList,
   useApiQuery,
   useEntries,
+  useIsOffline,
   useMe,
   useOrganization,
   useRows,
   useSync,
-  useSyncStatus,
   useToday,
 } from '../../core';
 import { useLive } from '../../core/live';
@@ -73,9 +73,6 @@ export function useFollowed(endpoint: Endpoint): void {
     return () => stops.forEach((stop) => stop());
   }, [store, queries, endpoint]);
 }
-
-export const useIsOffline = (): boolean =>
-  useSyncStatus(({ connection }) => connection === 'offline');
 
 /** From the server. Offline, those of the device's own that pass the filters. */
 export function useActions(filters: ActionFilters): ListSource<ShownAction> {

@@ -4,9 +4,8 @@ import {
   feedCollection,
   ownCollection,
   put,
-  putIfNewer,
   remove,
-  type Change,
+  updateIfHeld,
   type OfflineFeature,
 } from '@safety/sync';
 import { z } from 'zod';
@@ -24,12 +23,6 @@ export interface QueuedCompletion extends Input<typeof completeAction> {
   action: Action;
 }
 
-/** Only a pull adds a row, so that a late answer cannot bring back one that has left. */
-function updateIfHeld(action: Action): Change {
-  const change = putIfNewer(actions, action);
-  return { ...change, onlyIf: (stored) => Boolean(stored && change.onlyIf?.(stored)) };
-}
-
 export const reportDone = command({
   name: 'completeAction',
   version: 1,
@@ -41,7 +34,7 @@ export const reportDone = command({
     const news = counted
       ? remove(lateCompletions, id)
       : put(lateCompletions, { id, title, note: input.body.note });
-    return action ? [news, updateIfHeld(action)] : [news];
+    return action ? [news, updateIfHeld(actions, action)] : [news];
   },
 });
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useIsOffline } from '../../core';
 import { List, Section, Text } from '../../ui';
 import { useDirectory } from '../people';
 import { useActionRow } from './action-row';
-import { useActions, useIsOffline } from './data';
+import { useActions } from './data';
 import { useRowStrings } from './strings';
 
 interface Props {

@@ -2,7 +2,7 @@ import { SECOND } from '@safety/domain';
 import { useGlobalSearchParams } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useSyncStatus } from '../../core';
+import { useIsOffline } from '../../core';
 import { every } from '../../core/live';
 import { playAlarm } from '../../platform/alarm-sound';
 import { notifyIfHidden } from '../../platform/notifications';
@@ -29,7 +29,7 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
   const t = useBannerStrings();
   const headlineOf = useHeadline();
   const { alarms, failing } = useAlarms();
-  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const offline = useIsOffline();
   const { id: idOnScreen } = useGlobalSearchParams<{ id?: string }>();
   usePushRegistration();
   useNotificationTaps(reminderHref);

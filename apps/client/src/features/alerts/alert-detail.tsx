@@ -41,7 +41,7 @@ function Standing({ alert }: { alert: Alert }): ReactNode {
   return (
     <Card tone={ALERT_LOOKS[alert.state].tone}>
       <AlertBadge state={alert.state} />
-      <Facts facts={facts.filter(({ value }) => value)} />
+      <Facts facts={facts} />
     </Card>
   );
 }

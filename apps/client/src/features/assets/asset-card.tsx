@@ -1,6 +1,5 @@
-import { pullState } from '@safety/sync';
 import type { ReactNode } from 'react';
-import { useRow, useSyncStatus } from '../../core';
+import { useIsBehind, usePulledAt } from '../../core';
 import { Card, Facts, formatMoment, Row, Text } from '../../ui';
 import { useCertificateTypes } from '../certificates';
 import { useDirectory } from '../people';
@@ -15,14 +14,12 @@ import { useStrings } from './strings';
 /** "In service" may have stopped being true since the device last heard. */
 function StatusAge(): ReactNode {
   const t = useStrings();
-  const behind = useSyncStatus(
-    ({ connection, pullFailed }) => connection === 'offline' || pullFailed,
-  );
-  const pulled = useRow(pullState, 'pull');
-  if (!behind || !pulled) return null;
+  const behind = useIsBehind();
+  const pulledAt = usePulledAt();
+  if (!behind || !pulledAt) return null;
   return (
     <Text variant="small" color="muted">
-      {t('asOf', { time: formatMoment(pulled.pulledAt) })}
+      {t('asOf', { time: formatMoment(pulledAt) })}
     </Text>
   );
 }

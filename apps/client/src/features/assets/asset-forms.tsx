@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useMe } from '../../core';
-import { Button, List, Section, Text, useOverlays } from '../../ui';
-import { Picker } from '../../ui/select';
+import { Button, List, Section, Text } from '../../ui';
+import { usePick } from '../../ui/select';
 import { useTemplates } from '../templates';
 import type { ShownAsset } from './register';
 import { useStrings } from './strings';
@@ -19,17 +19,13 @@ function useFormsOf({ formTemplateIds }: ShownAsset): FormTemplate[] | undefined
 
 export function StartFormButton({ asset }: { asset: ShownAsset }): ReactNode {
   const t = useStrings();
-  const { ask } = useOverlays();
+  const pick = usePick();
   const options = useFormsOf(asset)?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
   if (options.length === 0) return null;
 
   async function start(): Promise<void> {
     const id =
-      options.length === 1
-        ? options[0]?.value
-        : await ask<string>((close) => (
-            <Picker label={t('startForm')} options={options} close={close} />
-          ));
+      options.length === 1 ? options[0]?.value : await pick({ label: t('startForm'), options });
     if (id) router.push(formHref(asset, id));
   }
   return (

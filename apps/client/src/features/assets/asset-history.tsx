@@ -1,6 +1,5 @@
 import { listAssetHistory, type AssetEvent } from '@safety/contract';
 import type { AssetChange } from '@safety/domain';
-import { pullState } from '@safety/sync';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +7,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
-import { useApiList, useMe, useRow, useSyncStatus } from '../../core';
+import { useApiList, useIsOffline, useMe, usePulledAt } from '../../core';
 import { Badge, formatMoment, List, Section, Text, type RowContent } from '../../ui';
 import { useDirectory } from '../people';
 import { STATUS_LOOKS } from './asset-status';
@@ -82,9 +81,9 @@ function Events({ asset: { id }, register }: AssetProps): ReactNode {
   const source = useApiList(listAssetHistory, { params: { id }, query: {} });
   const { refetch } = source;
   // A pull follows each delivery, so what was just done here shows without being asked for.
-  const pulledAt = useRow(pullState, 'pull')?.pulledAt;
+  const pulledAt = usePulledAt();
   useEffect(() => void refetch?.(), [refetch, pulledAt]);
-  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const offline = useIsOffline();
   return (
     <>
       {offline && <Text color="muted">{t(source.data ? 'historyBehind' : 'historyOffline')}</Text>}

@@ -19,10 +19,10 @@ import {
   Screen,
   Section,
   Select,
+  SideBySide,
   Text,
   useSelection,
 } from '../../ui';
-import { SideBySide } from '../../ui/side-by-side';
 import { useDirectory } from '../people';
 import { AssetDetail, type AssetSlots } from './asset-detail';
 import { AssetSearch } from './asset-search';

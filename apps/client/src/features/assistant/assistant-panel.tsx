@@ -1,5 +1,5 @@
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { useSyncStatus } from '../../core';
+import { useIsOffline } from '../../core';
 import { Button, Dialog, Loading, Notice } from '../../ui';
 import { Paid } from '../organization';
 import type { Consultation } from './consultation';
@@ -15,7 +15,7 @@ interface Props {
 function Consulting({ consultation, keeper }: Props): ReactNode {
   const t = useStrings();
   const standing = useSyncExternalStore(consultation.subscribe, () => consultation.standing);
-  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const offline = useIsOffline();
   useEffect(() => void consultation.check(), [consultation, offline]);
 
   const trouble = offline ? 'offline' : standing.trouble;

@@ -8,6 +8,7 @@ import {
   type FormTemplate,
 } from '@safety/contract';
 import { offersOf, SECOND, suggestionsIn, type Offer, type Suggestion } from '@safety/domain';
+import { Observable } from '../../core/observable';
 import type { FormState } from '../templates';
 
 export type Trouble = 'offline' | 'locked' | 'notSetUp' | 'tooOften' | 'slow' | 'failed';
@@ -36,20 +37,16 @@ export interface Standing {
 }
 
 /** One open form's dealings with the assistant. It outlives the panel, and only `accept` changes the form. */
-export class Consultation {
+export class Consultation extends Observable {
   standing: Standing = { checked: false, asking: false, open: [] };
-  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly call: Call,
     private readonly template: Pick<FormTemplate, 'id' | 'version'>,
     readonly state: FormState,
-  ) {}
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  ) {
+    super();
+  }
 
   get offers(): Offer[] {
     return offersOf(this.state, this.standing.open);
@@ -95,6 +92,6 @@ export class Consultation {
 
   private update(changes: Partial<Standing>): void {
     this.standing = { ...this.standing, ...changes };
-    for (const listener of this.listeners) listener();
+    this.notify();
   }
 }

@@ -1,10 +1,9 @@
 import { getMfa } from '@safety/contract';
 import { SECOND } from '@safety/domain';
-import { pullState } from '@safety/sync';
 import { useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { lazy, Suspense, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useRow, useSync, useSyncStatus } from '../../core';
+import { usePulledAt, useSync, useSyncStatus } from '../../core';
 
 const FirstSetup = lazy(async () => ({
   default: (await import('./security/first-setup')).FirstSetup,
@@ -29,9 +28,12 @@ function useOwesMfa(): boolean {
  * that is in use only Home leads there, and only online: nobody is pulled out of a form, or kept
  * from a call for help or from their offline work.
  */
-export function MfaGate({ wayOut, children }: PropsWithChildren<{ wayOut: ReactNode }>): ReactNode {
+export function MfaGate({
+  signOutButton,
+  children,
+}: PropsWithChildren<{ signOutButton: ReactNode }>): ReactNode {
   const owesMfa = useOwesMfa();
-  const inUse = Boolean(useRow(pullState, 'pull'));
+  const inUse = usePulledAt() !== undefined;
   const atHome = usePathname() === '/';
   // Outlasts `owesMfa`, since the recovery codes are shown after the factor is on.
   const [settingUp, setSettingUp] = useState(false);
@@ -45,7 +47,7 @@ export function MfaGate({ wayOut, children }: PropsWithChildren<{ wayOut: ReactN
   if (!settingUp || finished) return children;
   return (
     <Suspense>
-      <FirstSetup wayOut={wayOut} onDone={() => setFinished(true)} />
+      <FirstSetup signOutButton={signOutButton} onDone={() => setFinished(true)} />
     </Suspense>
   );
 }

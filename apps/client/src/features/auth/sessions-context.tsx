@@ -59,13 +59,13 @@ export function SignedIn({ children }: PropsWithChildren): ReactNode {
       return <Redirect href={{ pathname: '/sign-in', params }} />;
     }
     case 'signedIn': {
-      const wayOut = (
+      const signOutButton = (
         <Button variant="quiet" label={t('signOut')} onPress={() => sessions.signOut()} />
       );
       return (
         <SyncProvider key={state.id} sync={state.sync}>
-          <MfaGate wayOut={wayOut}>
-            <AccountGate wayOut={wayOut}>{children}</AccountGate>
+          <MfaGate signOutButton={signOutButton}>
+            <AccountGate signOutButton={signOutButton}>{children}</AccountGate>
           </MfaGate>
         </SyncProvider>
       );

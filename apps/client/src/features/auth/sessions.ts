@@ -12,6 +12,7 @@ import {
 import { advanceAge, freshAge, HOUR, SECOND, SESSION_LIFETIME_MS } from '@safety/domain';
 import { outbox, Sync, type OfflineFeature } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
+import { Observable } from '../../core/observable';
 import { deviceName } from '../../platform/device-name';
 import { openDisk } from '../../platform/disk';
 import { openPeers } from '../../platform/peers';
@@ -45,23 +46,18 @@ const server = { serverUrl, language: currentLocale };
 const callWith = (token: string): Call => createClient({ ...server, token: () => token });
 
 /** Who is signed in on this device, with their open store. Every tab follows the one stored session. */
-export class Sessions {
+export class Sessions extends Observable {
   state: SessionState = { status: 'opening' };
   /** For the endpoints that need no sign-in. */
   readonly call = createClient(server);
 
-  private readonly listeners = new Set<() => void>();
   private readonly tabs = openPeers('session');
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly features: readonly OfflineFeature[]) {
+    super();
     this.tabs.listen(() => void this.syncNow());
   }
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
 
   /** Opens the stored session if need be, and sends and pulls what there is. Never rejects. */
   async syncNow(): Promise<void> {
@@ -220,7 +216,7 @@ export class Sessions {
 
   private publish(state: SessionState): void {
     this.state = state;
-    for (const listener of this.listeners) listener();
+    this.notify();
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {

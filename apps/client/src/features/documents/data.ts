@@ -1,9 +1,7 @@
 import type { Document } from '@safety/contract';
-import { dateIn, type Instant } from '@safety/domain';
 import { deviceFiles } from '@safety/sync';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { useOrganization, useRow, useRows, useSync } from '../../core';
-import { formatDate } from '../../ui';
+import { useRow, useRows, useSync } from '../../core';
 import { folders, pathFinder } from '../folders';
 import { keepOffline, type DownloadProgress } from './keeping';
 import { keepChoices, keepRule, newestCopy } from './offline';
@@ -70,10 +68,4 @@ export function useKeeper(): { keeper: Keeper; progress: DownloadProgress | unde
     keeper,
     progress: jobs.length > 0 ? { done: sum('done'), total: sum('total') } : undefined,
   };
-}
-
-/** Returns a function that gives the day of an instant, in the organization's time zone. */
-export function useDayText(): (instant: Instant) => string {
-  const { timeZone } = useOrganization();
-  return (instant) => formatDate(dateIn(timeZone, instant));
 }

@@ -11,6 +11,7 @@ import {
   feedCollection,
   ownCollection,
   putIfNewer,
+  updateIfHeld,
   type DeviceStore,
   type OfflineFeature,
 } from '@safety/sync';
@@ -27,12 +28,8 @@ export const sendSignature = command({
   // Each signature is a record of its own, so one that is refused holds back no other.
   record: ({ body }) => body.fileKey,
   files: ({ body }) => [body.fileKey],
-  settle(signOff, { body }) {
-    const change = putIfNewer(signOffs, signOff);
-    if (!body.userId) return [change];
-    // An admin collects from anyone, and no pull would keep the row of someone off their teams current.
-    return [{ ...change, onlyIf: (stored) => Boolean(stored && change.onlyIf?.(stored)) }];
-  },
+  // An admin collects from anyone, also from people whose rows no pull brings to this device.
+  settle: (signOff, { body }) => [(body.userId ? updateIfHeld : putIfNewer)(signOffs, signOff)],
 });
 
 const choiceSchema = z.object({ id: z.string(), keep: z.boolean() });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
 import { formatDate, Screen, Section } from '../../ui';
-import { TwoColumns } from '../../ui/layout';
+import { SideBySide } from '../../ui/layout';
 import { MyActions } from '../actions';
 import { AssetNotices } from '../assets';
 import { AssignedForms } from '../assignments';
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
       subtitle={`${name} · ${formatDate(today)}`}
       actions={<StartFormButton />}
     >
-      <TwoColumns
+      <SideBySide
         first={
           <>
             <CheckInDue />

@@ -2,7 +2,6 @@ import {
   IMPORT_FIELDS,
   REPEATABLE_IMPORT_FIELDS,
   type ImportChoices,
-  type ImportField,
   type ImportKind,
   type ImportQuestion,
   type ImportResult,
@@ -10,8 +9,8 @@ import {
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
-import { Badge, Button, Choice, List, Section, Text, useOverlays } from '../../ui';
-import { Picker } from '../../ui/select';
+import { Badge, Button, Choice, List, Section, Text } from '../../ui';
+import { usePick } from '../../ui/select';
 import { useStrings } from './strings';
 
 interface Props {
@@ -51,7 +50,7 @@ export function Columns({
   onChange,
 }: Props & { kind: ImportKind; columns: Column[] }): ReactNode {
   const t = useStrings();
-  const { ask } = useOverlays();
+  const pick = usePick();
   const [open, setOpen] = useState(false);
   const nameOf = ({ heading, letter }: Column): string => heading || t('column', { letter });
   const filled = columns.filter(({ heading, example }) => heading || example);
@@ -60,9 +59,7 @@ export function Columns({
   async function remap(column: Column): Promise<void> {
     const options = IMPORT_FIELDS[kind].map((value) => ({ value, label: t(value) }));
     const label = t('holds', { heading: nameOf(column) });
-    const field = await ask<ImportField>((close) => (
-      <Picker label={label} options={options} value={column.field} close={close} />
-    ));
+    const field = await pick({ label, options, value: column.field });
     if (!field) return;
     const others = Object.entries(choices.columns ?? {}).filter(
       ([, taken]) => taken !== field || REPEATABLE_IMPORT_FIELDS.includes(field),

@@ -16,5 +16,5 @@ export function SessionFacts({ session }: { session: LoneSession }): ReactNode {
     { label: t('endsAt'), value: moment(endsAt) },
     { label: t('interval'), value: t('minutes', { count: intervalMin }) },
   ];
-  return <Facts facts={facts.filter(({ value }) => value)} />;
+  return <Facts facts={facts} />;
 }

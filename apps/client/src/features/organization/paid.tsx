@@ -1,7 +1,7 @@
 import { hasPaidFeatures } from '@safety/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useMe, useSync, useSyncStatus } from '../../core';
+import { useIsOffline, useMe, useSync } from '../../core';
 import { Badge, Button, Card, Column, Loading, Notice, Text } from '../../ui';
 import { usePlan } from './data';
 import { usePaidStrings } from './paid-strings';
@@ -12,7 +12,7 @@ export function Paid({ feature, children }: PropsWithChildren<{ feature: string 
   const t = usePaidStrings();
   const sync = useSync();
   const plan = usePlan();
-  const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const offline = useIsOffline();
   const isAdmin = useMe().role === 'admin';
 
   if (plan === null && offline) {

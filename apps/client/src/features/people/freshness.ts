@@ -1,11 +1,10 @@
-import { pullState } from '@safety/sync';
-import { useRow } from '../../core';
+import { usePulledAt } from '../../core';
 import { formatMoment } from '../../ui';
 import { useStrings } from './strings';
 
 /** When the device last heard from the server. Other people's records may have changed since. */
 export function useFreshness(): string | undefined {
   const t = useStrings();
-  const pulledAt = useRow(pullState, 'pull')?.pulledAt;
+  const pulledAt = usePulledAt();
   return pulledAt && t('updatedAt', { time: formatMoment(pulledAt) });
 }

@@ -3,9 +3,18 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useApiList } from '../../core';
-import { Button, Column, Empty, List, Screen, SearchField, Select, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  Empty,
+  List,
+  Screen,
+  SearchField,
+  Select,
+  SideBySide,
+  Text,
+} from '../../ui';
 import type { Option } from '../../ui/option-list';
-import { SideBySide } from '../../ui/side-by-side';
 import { useSites } from '../organization';
 import { PersonStatus } from './person-card';
 import { useStrings } from './strings';

@@ -1,24 +1,20 @@
-import { pullState } from '@safety/sync';
 import type { ReactNode } from 'react';
-import { useRow, useSyncStatus } from '../../core';
+import { useIsBehind, usePulledAt } from '../../core';
 import { formatMoment, Text } from '../../ui';
 import { useStrings } from './strings';
 
 export function RecordsAge(): ReactNode {
   const t = useStrings();
-  const pulled = useRow(pullState, 'pull');
-  if (!pulled) return null;
+  const pulledAt = usePulledAt();
+  if (!pulledAt) return null;
   return (
     <Text variant="small" color="muted">
-      {t('asOf', { time: formatMoment(pulled.pulledAt) })}
+      {t('asOf', { time: formatMoment(pulledAt) })}
     </Text>
   );
 }
 
 /** Only while the device cannot bring its records up to date. */
 export function StaleRecordsAge(): ReactNode {
-  const stale = useSyncStatus(
-    ({ connection, pullFailed }) => pullFailed || connection === 'offline',
-  );
-  return stale && <RecordsAge />;
+  return useIsBehind() && <RecordsAge />;
 }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Button, Empty, List, Section, useOverlays } from '../../ui';
-import { Picker } from '../../ui/select';
+import { Button, Empty, List, Section } from '../../ui';
+import { usePick } from '../../ui/select';
 import { newFormHref } from './addresses';
 import { useTemplatesByUse } from './data';
 import { useStrings } from './strings';
@@ -13,14 +13,12 @@ const FORMS_ON_HOME = 4;
 /** Offers every form, whichever folder it is in. */
 export function StartFormButton(): ReactNode {
   const t = useStrings();
-  const { ask } = useOverlays();
+  const pick = usePick();
   const templates = useTemplatesByUse() ?? [];
 
   async function choose(): Promise<void> {
     const options = templates.map(({ id, title }) => ({ value: id, label: title }));
-    const id = await ask<string>((close) => (
-      <Picker label={t('start')} options={options} close={close} />
-    ));
+    const id = await pick({ label: t('start'), options });
     if (id) router.push(newFormHref(id));
   }
 

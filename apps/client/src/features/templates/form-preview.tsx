@@ -4,7 +4,7 @@ import { decimalMark } from '../../ui/language/current';
 import type { FormFiles } from './fields/field-view';
 import { FormFields } from './form-fields';
 import { FormState } from './form-state';
-import { keptInMemory } from './form-memory';
+import { MemoryKeeper } from './memory-keeper';
 
 const NO_FIELDS: CompiledForm = { fields: new Map(), steps: new Map() };
 const files: FormFiles = {};
@@ -57,7 +57,7 @@ interface Props {
 
 /** A form that can be tried out while it is being written. Its answers are saved nowhere. */
 export function FormPreview({ fields, reveal }: Props): ReactNode {
-  const [kept] = useState(() => keptInMemory({}));
+  const [kept] = useState(() => new MemoryKeeper({}));
   const [state] = useState(() => new FormState(NO_FIELDS, decimalMark(), kept));
   useLayoutEffect(() => {
     const form = compileSoundFields(fields);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { compilePublished, unsigned } from '@safety/domain';
 import { field } from '@safety/testing/forms';
 import { expect, test, vi } from 'vitest';
-import { keptInMemory } from './form-memory';
+import { MemoryKeeper } from './memory-keeper';
 import { FormState } from './form-state';
 
 const form = compilePublished([
@@ -32,7 +32,7 @@ const SIGNED = {
 };
 
 function signedForm(agrees) {
-  const state = new FormState(form, '.', keptInMemory(SIGNED));
+  const state = new FormState(form, '.', new MemoryKeeper(SIGNED));
   const warn = vi.fn(async () => agrees);
   state.warnWith(warn);
   return { state, warn };

@@ -12,6 +12,7 @@ import {
   type FormValue,
   type FormValues,
 } from '@safety/domain';
+import { Observable } from '../../core/observable';
 
 export interface FieldState extends Cell {
   /** The answer is from the person's last form, and they have not touched it. */
@@ -39,10 +40,9 @@ export interface AnswerKeeper<Draft extends Answers> {
 type Warning = (signatures: number) => Promise<boolean>;
 
 /** What the renderer draws and changes. A path is a field's key, or as `tasks.2.hazard`. */
-export class FormState<Draft extends Answers = Answers> {
+export class FormState<Draft extends Answers = Answers> extends Observable {
   protected sheet: Sheet;
   private readonly states = new Map<string, FieldState>();
-  private readonly listeners = new Set<() => void>();
   /** How often the form has been found wanting, and the path of the first problem the last time. */
   private refusals = { count: 0, path: '' };
   private warn?: Warning;
@@ -53,6 +53,7 @@ export class FormState<Draft extends Answers = Answers> {
     readonly decimalMark: DecimalMark,
     private readonly kept: AnswerKeeper<Draft>,
   ) {
+    super();
     this.sheet = new Sheet(form, kept.draft.values, decimalMark);
     kept.subscribe(() => {
       const remembered = [...this.states.keys()].filter((path) => this.field(path).remembered);
@@ -68,11 +69,6 @@ export class FormState<Draft extends Answers = Answers> {
   get answers(): FormValues {
     return this.kept.draft.values;
   }
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
 
   /** The same object until something in it changes. */
   field(path: string): FieldState {
@@ -166,6 +162,6 @@ export class FormState<Draft extends Answers = Answers> {
 
   private announce(paths: Iterable<string>): void {
     for (const path of paths) this.refresh(path);
-    for (const listener of this.listeners) listener();
+    this.notify();
   }
 }

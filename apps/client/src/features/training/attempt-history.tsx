@@ -1,14 +1,13 @@
-import { dateIn } from '@safety/domain';
 import type { ReactNode } from 'react';
-import { useOrganization } from '../../core';
-import { Badge, formatDate, List, Text } from '../../ui';
+import { useDayText } from '../../core';
+import { Badge, List, Text } from '../../ui';
 import type { Training } from './data';
 import { useStrings } from './strings';
 import { OUTCOME_LOOKS } from './training-status';
 
 export function AttemptHistory({ attempts }: Pick<Training, 'attempts'>): ReactNode {
   const t = useStrings();
-  const { timeZone } = useOrganization();
+  const dayText = useDayText();
   const words = {
     notStarted: t('notFinished'),
     open: t('open'),
@@ -21,7 +20,7 @@ export function AttemptHistory({ attempts }: Pick<Training, 'attempts'>): ReactN
       source={{ data: [...attempts].reverse() }}
       row={({ id, number, outcome, score, startedAt, completedAt }) => {
         const look = outcome === 'open' && id !== attempts.at(-1)?.id ? 'notStarted' : outcome;
-        const date = formatDate(dateIn(timeZone, completedAt ?? startedAt));
+        const date = dayText(completedAt ?? startedAt);
         const result = score === null ? date : `${t('percent', { score })} · ${date}`;
         return {
           title: t('attemptNumber', { number }),

@@ -4,6 +4,7 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useRow } from '../../core';
+import { useStateOf } from '../../core/observable';
 import {
   Badge,
   Button,
@@ -19,7 +20,6 @@ import {
 } from '../../ui';
 import { downloaded, useDownloads } from './downloads';
 import { useStrings } from './strings';
-import { useWatched } from './watched';
 
 export function ReadyOffline(): ReactNode {
   const t = useStrings();
@@ -31,7 +31,7 @@ export function DownloadCard({ version }: { version: CoursePackage }): ReactNode
   const confirm = useConfirm();
   const errorText = useErrorText();
   const downloads = useDownloads();
-  const download = useWatched(downloads)[version.courseId];
+  const download = useStateOf(downloads)[version.courseId];
   const held = useRow(downloaded, version.courseId);
   const ready = held?.packageId === version.id;
   const size = formatSize(version.contentBytes);

@@ -8,8 +8,8 @@ import {
 import { cachedCollection, NotSaved, put, remove, type Sync } from '@safety/sync';
 import { z } from 'zod';
 import { useMe, useSync } from '../../core';
+import { ObservableState } from '../../core/observable';
 import { dropCourses, keepCourse } from '../../platform/course-shelf';
-import { Watched } from './watched';
 
 /** The version of each course that is on the device, by course. A row is written only after all its files. */
 export const downloaded = cachedCollection(
@@ -20,7 +20,7 @@ export const downloaded = cachedCollection(
 type Download = { fraction: number; cancel: () => void } | { error: unknown } | undefined;
 
 /** One account's downloads under way, by course. They go on when their screen is left. */
-class Downloads extends Watched<Record<string, Download>> {
+class Downloads extends ObservableState<Record<string, Download>> {
   constructor(
     private readonly sync: Sync,
     private readonly userId: string,

@@ -25,7 +25,7 @@ export function ActionFacts({ action }: { action: ShownAction }): ReactNode {
   ];
   return (
     <Card>
-      <Facts facts={facts.filter(({ value }) => value)} />
+      <Facts facts={facts} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { actionFilters, type ActionFilters } from '@safety/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import { useMe } from '../../../core';
+import { useIsOffline, useMe } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';
 import {
   Button,
@@ -20,7 +20,7 @@ import { useSites } from '../../organization';
 import { useDirectory } from '../../people';
 import { ActionBadges, assetOf, useActionRow } from '../action-row';
 import { ACTIONS, NEW_ACTION } from '../addresses';
-import { useActions, useIsOffline, type ShownAction } from '../data';
+import { useActions, type ShownAction } from '../data';
 import { useRowStrings } from '../strings';
 import { ActionDetail } from './action-detail';
 import { Filters } from './filters';

@@ -3,10 +3,17 @@ import { defaultDueOn } from '@safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
-import { FileField, useApiWrite, useForm, useMe, useSync, useToday } from '../../../core';
+import {
+  FileField,
+  useApiWrite,
+  useForm,
+  useIsOffline,
+  useMe,
+  useSync,
+  useToday,
+} from '../../../core';
 import { Button, DateField, Notice, Screen, Select, TextField, useUnsavedGuard } from '../../../ui';
 import { actionHref, ACTIONS, photoHref } from '../addresses';
-import { useIsOffline } from '../data';
 import { useAssetOptions, usePersonOptions, useSiteOptions } from './choices';
 import { useStrings } from './strings';
 

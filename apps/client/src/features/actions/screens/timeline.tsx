@@ -1,7 +1,7 @@
 import { listActionEvents, type ActionEvent } from '@safety/contract';
 import Image from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
-import { useApiList } from '../../../core';
+import { useApiList, useIsOffline } from '../../../core';
 import {
   formatDate,
   formatMoment,
@@ -13,7 +13,7 @@ import {
 } from '../../../ui';
 import { useDirectory } from '../../people';
 import { photoHref } from '../addresses';
-import { useFollowed, useIsOffline } from '../data';
+import { useFollowed } from '../data';
 import { useStrings } from './strings';
 
 const WORDS = {

@@ -4,10 +4,10 @@ import { MfaSetup } from './mfa-setup';
 
 /** The setup for someone who has just signed in, and is given no records until it is done. */
 export function FirstSetup({
-  wayOut,
+  signOutButton,
   onDone,
 }: {
-  wayOut: ReactNode;
+  signOutButton: ReactNode;
   onDone: () => void;
 }): ReactNode {
   return (
@@ -19,7 +19,7 @@ export function FirstSetup({
           {notice}
           <Column>
             <Row wrap>{actions}</Row>
-            {!last && wayOut}
+            {!last && signOutButton}
           </Column>
         </EntryScreen>
       )}

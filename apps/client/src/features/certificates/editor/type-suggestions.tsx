@@ -2,8 +2,8 @@ import { suggestTypes } from '@safety/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { Button, Row, useOverlays } from '../../../ui';
-import { Picker } from '../../../ui/select';
+import { Button, Row } from '../../../ui';
+import { usePick } from '../../../ui/select';
 import { useCertificateTypes } from '../data';
 import { useStrings } from './strings';
 
@@ -17,7 +17,7 @@ interface Props {
 /** The types that the name typed so far may mean, or else a way to look through them all. */
 export function TypeSuggestions({ typed, onChoose }: Props): ReactNode {
   const t = useStrings();
-  const { ask } = useOverlays();
+  const pick = usePick();
   const offered = useCertificateTypes()?.all.filter(({ retired }) => !retired) ?? [];
   if (offered.length === 0) return null;
   const likely = typed.trim() ? suggestTypes(offered, typed).slice(0, MOST_SUGGESTIONS) : [];
@@ -28,9 +28,7 @@ export function TypeSuggestions({ typed, onChoose }: Props): ReactNode {
       label: name,
       detail: topic ?? undefined,
     }));
-    const name = await ask<string>((close) => (
-      <Picker label={t('chooseType')} options={options} close={close} />
-    ));
+    const name = await pick({ label: t('chooseType'), options });
     if (name) onChoose(name);
   }
 

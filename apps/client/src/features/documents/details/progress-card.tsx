@@ -1,8 +1,8 @@
 import type { Document, SigningProgress } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../core';
-import { Button, Card, Column, Progress, Row, Text, useOverlays } from '../../../ui';
-import { Picker } from '../../../ui/select';
+import { Button, Card, Column, Progress, Row, Text } from '../../../ui';
+import { usePick } from '../../../ui/select';
 import { useTeams } from '../../people';
 import { documentHref } from '../addresses';
 import { useDetailStrings } from './strings';
@@ -16,7 +16,7 @@ interface Props {
 export function ProgressCard({ document: { id, revision }, progress }: Props): ReactNode {
   const t = useDetailStrings();
   const isAdmin = useMe().role === 'admin';
-  const { ask } = useOverlays();
+  const pick = usePick();
   const { withdraw } = useWithdraw(id);
   const { asked, owing, teamIds } = progress;
   const teams = useTeams()?.all.filter((team) => teamIds.includes(team.id)) ?? [];
@@ -28,9 +28,7 @@ export function ProgressCard({ document: { id, revision }, progress }: Props): R
       { value: 'everyone', label: t('everyone') },
       ...teams.map((team) => ({ value: team.id, label: team.name })),
     ];
-    const chosen = await ask<string>((close) => (
-      <Picker label={t('withdraw')} options={options} close={close} />
-    ));
+    const chosen = await pick({ label: t('withdraw'), options });
     const team = teams.find((one) => one.id === chosen);
     if (chosen) await withdraw(team ? { teamIds: [team.id] } : { everyone: true }, team?.name);
   }

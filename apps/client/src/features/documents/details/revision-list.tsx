@@ -2,10 +2,10 @@ import type { Document, DocumentRevision, SigningProgress } from '@safety/contra
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
+import { useDayText } from '../../../core';
 import { Badge, List } from '../../../ui';
 import { useDirectory } from '../../people';
 import { documentHref } from '../addresses';
-import { useDayText } from '../data';
 import { useDetailStrings } from './strings';
 
 interface Props {

@@ -1,10 +1,9 @@
 import type { Document } from '@safety/contract';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import { SyncBadge } from '../../../core';
+import { SyncBadge, useDayText } from '../../../core';
 import { Banner, Button, Column } from '../../../ui';
 import { detailsHref } from '../addresses';
-import { useDayText } from '../data';
 import { changesSince } from './changes';
 import { useSigningStrings } from './strings';
 import { useSigner } from './use-signer';

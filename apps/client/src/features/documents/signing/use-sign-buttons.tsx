@@ -3,7 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useMe, useSync } from '../../../core';
 import { Button, useLeave, useOverlays } from '../../../ui';
-import { Picker } from '../../../ui/select';
+import { usePick } from '../../../ui/select';
 import { SignatureDialog } from '../../../ui/signature';
 import { detailsHref } from '../addresses';
 import { sendSignature } from '../offline';
@@ -17,6 +17,7 @@ export function useSignButtons(document: Document, isShown: boolean): ReactNode 
   const me = useMe();
   const sync = useSync();
   const { ask, toast } = useOverlays();
+  const pick = usePick();
   const signer = useSigner(document);
   const { id, title, revision } = document;
   const members = useOwed()?.find((owed) => owed.id === id)?.byMembers ?? [];
@@ -52,9 +53,7 @@ export function useSignButtons(document: Document, isShown: boolean): ReactNode 
       label: member.name,
       detail: member.jobTitle ?? undefined,
     }));
-    const chosen = await ask<string>((close) => (
-      <Picker label={t('whoSigns')} options={options} close={close} />
-    ));
+    const chosen = await pick({ label: t('whoSigns'), options });
     const member = members.find((one) => one.id === chosen);
     if (member) sign(member);
   }

@@ -6,7 +6,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useApiWrite, useSync } from '../../../core';
 import { useConfirm, useOverlays } from '../../../ui';
 import { useMenu } from '../../../ui/menu';
-import { Picker } from '../../../ui/select';
+import { usePick } from '../../../ui/select';
 import { folders, pathFinder } from '../data';
 import { pathText, placesIn } from '../places';
 import type { Filing } from './filing';
@@ -38,6 +38,7 @@ export function useManageMenu(): (subject: Managed) => Promise<void> {
   const t = useManageStrings();
   const { store } = useSync();
   const { ask, toast } = useOverlays();
+  const pick = usePick();
   const confirm = useConfirm();
   const menu = useMenu();
 
@@ -53,9 +54,7 @@ export function useManageMenu(): (subject: Managed) => Promise<void> {
         ({ value }) => value !== parentId,
       );
       if (options.length === 0) return void toast(t('nowhere'), 'warning');
-      const chosen = await ask<string>((close) => (
-        <Picker label={label} options={options} close={close} />
-      ));
+      const chosen = await pick({ label, options });
       return chosen === TOP ? null : chosen;
     }
 

@@ -1,8 +1,7 @@
 import { qrClaimsOf, type Member } from '@safety/contract';
 import { isMet } from '@safety/domain';
-import { pullState } from '@safety/sync';
 import type { ReactNode } from 'react';
-import { useRow } from '../../../core';
+import { usePulledAt } from '../../../core';
 import { useNow } from '../../../core/live';
 import { Column, formatMoment, Section, Text } from '../../../ui';
 import { formatSpan } from '../../../ui/format';
@@ -31,7 +30,7 @@ function RecordOf({ person, siteId }: { person: Member; siteId: string | null })
   const expiryText = useExpiryText();
   const stateText = useStateText();
   const now = useNow();
-  const pulledAt = useRow(pullState, 'pull')?.pulledAt;
+  const pulledAt = usePulledAt();
   const certificates = useCertificates(person.id)?.filter(({ supersededBy }) => !supersededBy);
   const lacking = useReadiness(person.id, siteId)?.standings.filter((one) => !isMet(one));
   if (!pulledAt || !certificates || !lacking) return null;

@@ -1,7 +1,6 @@
 import type { QrVerification } from '@safety/contract';
 import type { ReactNode } from 'react';
-import { Card, Column, List, Section, Text } from '../../../ui';
-import { SideBySide } from '../../../ui/side-by-side';
+import { Card, Column, List, Section, SideBySide, Text } from '../../../ui';
 import { CertificateBadges, certificateTone, useExpiryText } from '../../certificates';
 import { ReadinessCard } from '../readiness-card';
 import { GateSiteSelect, type GateSite } from './gate-site';

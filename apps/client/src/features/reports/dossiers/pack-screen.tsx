@@ -4,7 +4,7 @@ import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import type { ReactNode } from 'react';
 import { useForm, useMe, useToday } from '../../../core';
 import { Button, Choice, DateField, Screen, Select, Text } from '../../../ui';
-import { TwoColumns } from '../../../ui/layout';
+import { SideBySide } from '../../../ui/layout';
 import { useSites } from '../../organization';
 import { PeopleAndTeams } from '../../people';
 import { WhatItHolds } from './pack-size';
@@ -71,7 +71,7 @@ export function PackScreen({ own }: { own?: boolean }): ReactNode {
           {...form.field('siteId')}
         />
       )}
-      <TwoColumns
+      <SideBySide
         first={<DateField label={t('from')} mark="optional" {...form.field('from')} />}
         second={<DateField label={t('to')} mark="optional" {...form.field('to')} />}
       />

@@ -1,6 +1,7 @@
 import type { FormTemplate } from '@safety/contract';
 import { NotSaved, put, remove, type Change, type Peers, type Sync } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
+import { Observable } from '../../../core/observable';
 import type { QueuedForm } from '../offline';
 import { queueForm } from './queue-form';
 import { drafts, keptVersions, versionId, type Draft } from './stored-drafts';
@@ -15,7 +16,7 @@ type Standing = 'new' | 'stored' | 'gone' | 'closed';
  * Keeps one open draft on the disk. What it shows is the stored draft with the unsaved edits laid
  * over it, so two tabs that have it open keep each other's answers.
  */
-export class DraftKeeper {
+export class DraftKeeper extends Observable {
   draft: Draft;
   standing: Standing = 'new';
   /** The last attempt to write failed. */
@@ -23,7 +24,6 @@ export class DraftKeeper {
 
   private edits: Edit[] = [];
   private lastTurn: Promise<unknown> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
 
   constructor(
     readonly sync: Sync,
@@ -31,6 +31,7 @@ export class DraftKeeper {
     readonly template: FormTemplate,
     private base: Draft,
   ) {
+    super();
     this.draft = base;
     this.follow();
   }
@@ -38,11 +39,6 @@ export class DraftKeeper {
   get hasUnsavedEdits(): boolean {
     return this.edits.length > 0;
   }
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
 
   /** Shows what other tabs and screens do to the draft, until the returned function is called. */
   watch(): () => void {
@@ -55,7 +51,7 @@ export class DraftKeeper {
     if (this.standing === 'closed') return;
     this.edits.push(edit);
     this.draft = edit(this.draft);
-    this.announce();
+    this.notify();
     this.lastTurn = this.lastTurn
       .then(() => this.hasUnsavedEdits && this.withLatest(() => this.write()))
       .catch(() => undefined);
@@ -110,7 +106,7 @@ export class DraftKeeper {
       this.failed = true;
       throw error instanceof NotSaved ? error : new NotSaved(error);
     } finally {
-      this.announce();
+      this.notify();
     }
   }
 
@@ -136,7 +132,7 @@ export class DraftKeeper {
       this.standing = standing;
       throw error;
     } finally {
-      this.announce();
+      this.notify();
     }
   }
 
@@ -154,10 +150,6 @@ export class DraftKeeper {
     }
     if (stored) this.standing = 'stored';
     else if (this.standing === 'stored') this.standing = 'gone';
-    this.announce();
-  }
-
-  private announce(): void {
-    for (const listener of this.listeners) listener();
+    this.notify();
   }
 }

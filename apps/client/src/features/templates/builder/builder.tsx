@@ -1,7 +1,8 @@
 import { NoConnection } from '@safety/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useStateOf } from '../../../core/observable';
 import { Button, Empty, IconButton, Row, Screen } from '../../../ui';
 import { decimalMark } from '../../../ui/language/current';
 import { Panes } from '../../../ui/panes';
@@ -25,7 +26,7 @@ import { useVerdict } from './use-verdict';
 export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState }): ReactNode {
   const t = useStrings();
   const [editor] = useState(() => new Editor(saver));
-  const state = useSyncExternalStore(editor.subscribe, editor.read);
+  const state = useStateOf(editor);
   const { published } = saved.bench;
   const hasDraft = saved.draftId !== null || saved.edited;
   const exists = hasDraft || published !== null;

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
+import { useStateOf } from '../../../core/observable';
 import { onWake } from '../../../platform/wake';
 import { useConfirm } from '../../../ui';
 import { useBeforeLeaving } from '../../../ui/before-leaving';
@@ -12,7 +13,7 @@ import { useStrings } from './strings';
 export function useSaving(saver: DraftSaver): SaveState {
   const t = useStrings();
   const confirm = useConfirm();
-  const state = useSyncExternalStore(saver.subscribe, saver.read);
+  const state = useStateOf(saver);
   const focused = useIsFocused();
   const unsaved = state.status !== 'saved';
 

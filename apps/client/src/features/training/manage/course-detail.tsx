@@ -1,18 +1,16 @@
 import { putCourse, type Course, type CoursePackage } from '@safety/contract';
-import { dateIn } from '@safety/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { useApiWrite, useMe, useOrganization } from '../../../core';
+import { useApiWrite, useDayText, useMe } from '../../../core';
 import {
   Badge,
   Button,
   Card,
   Facts,
-  formatDate,
   formatSize,
   Notice,
   Row,
@@ -94,7 +92,7 @@ export function CourseDetail({ id }: { id: string }): ReactNode {
   const words = useStrings();
   const validityText = useValidityText();
   const isAdmin = useMe().role === 'admin';
-  const { timeZone } = useOrganization();
+  const dayText = useDayText();
   const course = useCourse(id);
   const current = usePackage(course?.packageId ?? '');
   if (!course || !current) return <NoCourse loading={course !== null} parent="/training/courses" />;
@@ -127,7 +125,7 @@ export function CourseDetail({ id }: { id: string }): ReactNode {
             { label: t('format'), value: t('formatOf', { standard, count: items.length }) },
             {
               label: t('version'),
-              value: t('versionOf', { version, date: formatDate(dateIn(timeZone, uploadedAt)) }),
+              value: t('versionOf', { version, date: dayText(uploadedAt) }),
             },
             { label: words('passLasts'), value: validityText(course) },
             { label: t('size'), value: formatSize(contentBytes) },

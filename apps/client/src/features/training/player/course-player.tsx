@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useMe } from '../../../core';
+import { useStateOf } from '../../../core/observable';
 import { Button, Notice, Screen, useConfirm, useLeave } from '../../../ui';
 import { useBeforeLeaving } from '../../../ui/before-leaving';
-import { useWatched } from '../watched';
 import { ContentsBar } from './contents-bar';
 import { Playback, type PlaybackOptions } from './playback';
 import { Stage } from './stage';
@@ -20,7 +20,7 @@ function useOrderlyExit(playback: Playback): void {
   const t = usePlayerStrings();
   const confirm = useConfirm();
   const focused = useIsFocused();
-  const { phase, notSaved } = useWatched(playback);
+  const { phase, notSaved } = useStateOf(playback);
 
   useBeforeLeaving(phase === 'playing' || notSaved, async () => {
     await playback.close();
@@ -43,7 +43,7 @@ export function CoursePlayer({ title, subtitle, parent, ...options }: Props): Re
   const leave = useLeave(parent);
   const [playback] = useState(() => new Playback({ ...options, learner: { id, name } }));
   const [tries, setTries] = useState(0);
-  const { item, finished, exited, notSaved } = useWatched(playback);
+  const { item, finished, exited, notSaved } = useStateOf(playback);
   useOrderlyExit(playback);
   useEffect(() => {
     if (exited) leave();

@@ -8,8 +8,8 @@ import {
 import { SECOND, type ItemProgress, type ScormData } from '@safety/domain';
 import { coalesce } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
+import { ObservableState } from '../../../core/observable';
 import type { LaunchReport } from '../attempts';
-import { Watched } from '../watched';
 
 /** A course that hangs must not keep the learner on its screen. */
 const CLOSE_PATIENCE_MS = 4 * SECOND;
@@ -32,7 +32,7 @@ interface PlaybackState {
 }
 
 /** The app's side of the talk with the host page. It decides what plays, and what a report is about. */
-export class Playback extends Watched<PlaybackState> {
+export class Playback extends ObservableState<PlaybackState> {
   private readonly latestData = new Map<number, ScormData>();
   private readonly unsaved = new Map<string, LaunchReport>();
   private host?: { source: CourseSource; send: (message: MessageToHost) => void };

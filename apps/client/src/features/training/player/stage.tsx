@@ -1,9 +1,9 @@
 import { NoConnection, type CoursePackage } from '@safety/contract';
 import { SECOND } from '@safety/domain';
 import { useEffect, type ReactNode } from 'react';
+import { useStateOf } from '../../../core/observable';
 import { Button, Inset, Loading, Notice } from '../../../ui';
 import { CourseFrame } from '../../../ui/course-frame';
-import { useWatched } from '../watched';
 import type { Playback } from './playback';
 import { usePlayerStrings } from './strings';
 import { useCourseSource } from './use-course-source';
@@ -21,7 +21,7 @@ interface Props {
 export function Stage({ contents, playback, onRetry }: Props): ReactNode {
   const t = usePlayerStrings();
   const { source, error } = useCourseSource(contents);
-  const { phase } = useWatched(playback);
+  const { phase } = useStateOf(playback);
   const starting = phase === 'starting' && !error;
   useEffect(() => {
     const timer = starting ? setTimeout(playback.fail, START_PATIENCE_MS) : undefined;

@@ -9,15 +9,15 @@ import {
 import type { DecimalMark } from '@safety/domain';
 import { coalesce, put, remove, type Sync } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
+import { ObservableState } from '../../../../core/observable';
 import { stateOf, type SaveState } from './save-state';
 import { unsentWork, type Unsent } from './unsent';
-import { Watched } from './watched';
 
 const PAUSE_MS = 800;
 export const RETRY_MS = 3000;
 
 /** Keeps one template's draft on the server as it is edited. */
-export class DraftSaver extends Watched<SaveState> {
+export class DraftSaver extends ObservableState<SaveState> {
   /** Sent again as it is until it is answered, so that a lost answer never looks like a clash. */
   private request?: DraftSave;
   /** For the next request. */
@@ -40,12 +40,12 @@ export class DraftSaver extends Watched<SaveState> {
     // A choice made back then says nothing about what others have saved since.
     this.request = { ...request, mode: 'continue' };
     const { after: draftId, baseVersion } = request;
-    this.set({ content, draftId, baseVersion, status: 'saving', edited: true });
+    this.update({ content, draftId, baseVersion, status: 'saving', edited: true });
   }
 
   change(content: DraftContent): void {
     const { status } = this.state;
-    this.set({ content, edited: true, status: status === 'saved' ? 'saving' : status });
+    this.update({ content, edited: true, status: status === 'saved' ? 'saving' : status });
     clearTimeout(this.timer);
     this.timer = setTimeout(() => void this.flush(), PAUSE_MS);
   }
@@ -53,14 +53,14 @@ export class DraftSaver extends Watched<SaveState> {
   /** Ends a clash. The draft that is not kept is set aside. */
   resolve(keep: 'mine' | 'theirs'): Promise<void> {
     this.mode = keep === 'mine' ? 'replace' : 'aside';
-    this.set({ status: 'saving', edited: keep === 'mine' });
+    this.update({ status: 'saving', edited: keep === 'mine' });
     return this.refresh();
   }
 
   /** Makes earlier work the draft, and sets the present one aside. */
   restore(content: DraftContent): Promise<void> {
     const { bench, loads } = this.state;
-    this.set({ content, baseVersion: bench.published?.version ?? 0, loads: loads + 1 });
+    this.update({ content, baseVersion: bench.published?.version ?? 0, loads: loads + 1 });
     return this.resolve('mine');
   }
 
@@ -90,7 +90,8 @@ export class DraftSaver extends Watched<SaveState> {
       if (this.state.status !== 'saved') await this.send();
       if (this.mustCompare) await this.compare();
     } catch (error) {
-      if (['saving', 'failed'].includes(this.state.status)) this.set({ status: 'failed', error });
+      if (['saving', 'failed'].includes(this.state.status))
+        this.update({ status: 'failed', error });
     }
   });
 
@@ -110,7 +111,7 @@ export class DraftSaver extends Watched<SaveState> {
     const copy = put(unsentWork, { id: rowId, templateId: id, request, content });
     // A full disk must not keep the work from the server.
     const [written] = await Promise.allSettled([sync.store.write([copy])]);
-    if (written.status === 'fulfilled') this.set({ kept: content });
+    if (written.status === 'fulfilled') this.update({ kept: content });
     if (status === 'clash') return;
     try {
       this.request = request;
@@ -123,7 +124,7 @@ export class DraftSaver extends Watched<SaveState> {
     this.request = undefined;
     if (this.mode === request.mode) this.mode = 'continue';
     const behind = request.content !== this.state.content || this.mode !== 'continue';
-    this.set({ draftId: request.draftId, status: behind ? 'saving' : 'saved', kept: undefined });
+    this.update({ draftId: request.draftId, status: behind ? 'saving' : 'saved', kept: undefined });
     await (behind ? this.send() : sync.store.write([remove(unsentWork, rowId)]));
   }
 
@@ -136,10 +137,10 @@ export class DraftSaver extends Watched<SaveState> {
       !bench.draft && (draftId !== null || baseVersion !== (bench.published?.version ?? 0));
     if (status === 'saved' && (closed || (rival && !edited))) {
       const closedElsewhere = closed && draftId !== null && draftId !== this.closedId;
-      return this.set({ ...stateOf(bench, this.mark, loads + 1), closedElsewhere });
+      return this.update({ ...stateOf(bench, this.mark, loads + 1), closedElsewhere });
     }
     if (rival) this.request = undefined;
-    this.set({ bench, status: rival ? 'clash' : status === 'clash' ? 'saving' : status });
+    this.update({ bench, status: rival ? 'clash' : status === 'clash' ? 'saving' : status });
     if (this.state.status !== 'saved') await this.send();
   }
 }

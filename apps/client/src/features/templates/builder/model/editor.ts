@@ -1,5 +1,6 @@
 import type { DraftContent, DraftField } from '@safety/contract';
 import type { FieldType } from '@safety/domain';
+import { ObservableState } from '../../../../core/observable';
 import type { DraftSaver } from './draft-saver';
 import {
   changeField,
@@ -12,7 +13,6 @@ import {
 } from './edits';
 import { blankField, groupOf } from './outline';
 import { pageOfField } from './pages';
-import { Watched } from './watched';
 
 const MAX_UNDO = 200;
 
@@ -31,7 +31,7 @@ export interface EditorState {
 }
 
 /** What the person does to a draft, with the way back. */
-export class Editor extends Watched<EditorState> {
+export class Editor extends ObservableState<EditorState> {
   private lastInput?: string;
   private pointings = 0;
 
@@ -50,7 +50,7 @@ export class Editor extends Watched<EditorState> {
     const continues = input !== undefined && input === this.lastInput;
     this.lastInput = input;
     this.saver.change({ ...content, ...changes });
-    this.set({
+    this.update({
       past: continues ? past : [...past, content].slice(-MAX_UNDO),
       future: [],
       deleted: undefined,
@@ -63,7 +63,7 @@ export class Editor extends Watched<EditorState> {
     const content = this.state[toward].at(-1);
     if (!content) return;
     this.lastInput = undefined;
-    this.set({
+    this.update({
       [toward]: this.state[toward].slice(0, -1),
       [away]: [...this.state[away], this.saver.state.content],
       deleted: undefined,
@@ -72,17 +72,17 @@ export class Editor extends Watched<EditorState> {
   }
 
   toggle(id: string): void {
-    if (this.state.openId === id) this.set({ openId: undefined });
+    if (this.state.openId === id) this.update({ openId: undefined });
     else this.pointAt(id);
   }
 
   pointAt(id: string | undefined, property?: string, fresh = false): void {
     const page = id ? pageOfField(this.fields, id) : this.state.page;
-    this.set({ openId: id, fresh, page, pointer: { id, property, count: ++this.pointings } });
+    this.update({ openId: id, fresh, page, pointer: { id, property, count: ++this.pointings } });
   }
 
   readonly turnTo = (page: number): void => {
-    this.set({ page });
+    this.update({ page });
     this.pointAt(undefined, 'fields');
   };
 
@@ -114,7 +114,7 @@ export class Editor extends Watched<EditorState> {
 
   remove(field: DraftField): void {
     this.edit({ fields: removeField(this.fields, field.id) });
-    this.set({ deleted: field });
+    this.update({ deleted: field });
   }
 
   private addCopy(original: DraftField, place: Place): void {
