@@ -1,7 +1,7 @@
 import { check } from '@safety/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { z } from 'zod';
-import { useProblemText, type InputProps } from '../ui';
+import { useProblemText, type InputBinding } from '../ui';
 
 export interface AddressFilters<Filters> {
   /** Undefined while one of them is wrong. */
@@ -9,7 +9,7 @@ export interface AddressFilters<Filters> {
   /** Those that are set, right or wrong. */
   typed: Record<string, string | undefined>;
   /** The props that tie an input of the kit to one filter. */
-  input: (name: keyof Filters & string) => Omit<InputProps<string | null>, 'label'>;
+  input: (name: keyof Filters & string) => InputBinding<string | null>;
   clear: () => void;
 }
 

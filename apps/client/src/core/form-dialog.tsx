@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Button, defineStrings, Dialog } from '../ui';
 import { useDialogCancel } from '../ui/unsaved-guard';
+import type { FormStatus } from './form';
 
 const useStrings = defineStrings('form-dialog', { cancel: 'Cancel', save: 'Save' });
 
 interface Props {
   title: string;
   /** From `useForm`. Its `save` closes the dialog. */
-  form: { submit: () => Promise<void>; notice: ReactNode; unsaved: boolean };
+  form: FormStatus;
   submitLabel?: string;
   destructive?: boolean;
   close: () => void;
@@ -36,6 +37,7 @@ export function FormDialog({
             grow
             variant={destructive ? 'danger' : 'primary'}
             label={submitLabel ?? t('save')}
+            busy={form.submitting}
             onPress={form.submit}
           />
         </>

@@ -10,7 +10,7 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { Notice, useErrorText, useProblemText, type InputProps } from '../ui';
+import { Notice, useErrorText, useProblemText, type InputBinding } from '../ui';
 import { IncomingFiles } from './files/incoming-files';
 
 interface FormOptions<Values, Output> {
@@ -23,20 +23,23 @@ interface FormOptions<Values, Output> {
   explain?: (error: unknown) => string | undefined;
 }
 
-interface Form<Values> {
-  values: Values;
-  /** The props that tie an input of the kit to one value. */
-  field: <Name extends keyof Values & string>(
-    name: Name,
-  ) => Omit<InputProps<Values[Name]>, 'label'> & { host: IncomingFiles };
+/** What the screen or dialog around a form's fields needs. */
+export interface FormStatus {
   submit: () => Promise<void>;
-  /** Goes back to the initial values, with no errors. */
-  reset: () => void;
   submitting: boolean;
   /** Leaving now would lose something. */
   unsaved: boolean;
   /** Why saving failed, if no field is to blame. */
   notice: ReactNode;
+}
+
+interface Form<Values> extends FormStatus {
+  values: Values;
+  field: <Name extends keyof Values & string>(
+    name: Name,
+  ) => InputBinding<Values[Name]> & { host: IncomingFiles };
+  /** Goes back to the initial values, with no errors. */
+  reset: () => void;
 }
 
 export function useForm<Values extends FieldValues, Output>({

@@ -13,6 +13,12 @@ export interface NamedRows<Row> {
   get: (id: string | null | undefined) => Row | undefined;
 }
 
+/** Which of those that are out of use a picker still offers: all for a filter, or those that a record has. */
+export type StillOffered = 'all' | readonly (string | null | undefined)[];
+
+export const isStillOffered = (id: string, also: StillOffered = []): boolean =>
+  also === 'all' || also.includes(id);
+
 // A table may have 10,000 rows and a reader in every row of a list, so they share one index.
 const indexes = new WeakMap<readonly Named[], NamedRows<Named>>();
 

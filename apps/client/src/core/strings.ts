@@ -21,6 +21,11 @@ export const useStrings = defineStrings('core', {
   setAside_other:
     '{{count}} saved items could not be read and were set aside. Your other work is safe.',
   understood: 'Understood',
+  retry: 'Retry',
+  discard: 'Discard change',
+  discardQuestion: 'Discard this change?',
+  discardMessage:
+    'What the server has stays as it is, and what you entered on this device is lost.',
   firstPull: 'Getting your records',
   firstPullFailed:
     'Your records could not be fetched or stored. Check the connection and the free space on this device.',

@@ -54,6 +54,9 @@ export interface InputProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
+/** What ties an input to a value. The screen adds the label. */
+export type InputBinding<Value> = Omit<InputProps<Value>, 'label'>;
+
 /** What ties a control to its label, hint and error for a screen reader. */
 interface ControlProps {
   'aria-label': string;

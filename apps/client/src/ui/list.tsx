@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@safety/contract';
 import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
-import { Card } from './card';
+import { Card, Section } from './card';
 import { Column } from './layout';
 import { PaneContext } from './list-detail';
 import { ListRow, type RowContent } from './list-row';
@@ -69,5 +69,22 @@ export function List<Item extends { id: string }>({
     <Column>
       <Loaded source={source}>{draw}</Loaded>
     </Column>
+  );
+}
+
+interface SectionProps<Item> extends Pick<Props<Item>, 'source' | 'row' | 'columns'> {
+  title: string;
+}
+
+/** A list under its heading. While it has no items, nothing is drawn. */
+export function ListSection<Item extends { id: string }>({
+  title,
+  ...list
+}: SectionProps<Item>): ReactNode {
+  if (!list.source.data?.length) return null;
+  return (
+    <Section title={title}>
+      <List {...list} label={title} empty={null} />
+    </Section>
   );
 }

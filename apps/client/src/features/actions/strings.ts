@@ -21,7 +21,6 @@ export const useRowStrings = defineStrings('action-rows', {
   lateMessage:
     'Before it arrived, the action was reassigned, sent back, completed or closed. Your report is kept in its timeline.',
   understood: 'Got it',
-  retry: 'Retry',
   withoutPhoto: 'Send without photo',
   discard: 'Discard',
   discardQuestion: 'Discard this completion?',

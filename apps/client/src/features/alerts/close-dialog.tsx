@@ -1,8 +1,8 @@
 import { ALERT_OUTCOMES, closeAlert, type Alert, type AlertOutcome } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../core';
-import { Button, Choice, Dialog, TextField } from '../../ui';
-import { useDialogCancel } from '../../ui/unsaved-guard';
+import { FormDialog } from '../../core/form-dialog';
+import { Choice, TextField } from '../../ui';
 import { useStrings } from './strings';
 
 /** For a kind whose closing either resumes or stops the watch over its record. */
@@ -38,18 +38,8 @@ export function CloseDialog({ alert, resumeQuestion, close }: Props): ReactNode 
   const resume = form.field('resume');
   const chosen = resume.value ? 'resume' : 'stop';
 
-  const cancel = useDialogCancel(form.unsaved, close);
   return (
-    <Dialog
-      title={t('close')}
-      actions={
-        <>
-          <Button grow label={t('cancel')} onPress={cancel} />
-          <Button grow variant="primary" label={t('close')} onPress={form.submit} />
-        </>
-      }
-    >
-      {form.notice}
+    <FormDialog title={t('close')} submitLabel={t('close')} form={form} close={close}>
       {resumeQuestion && (
         <Choice
           {...resume}
@@ -73,6 +63,6 @@ export function CloseDialog({ alert, resumeQuestion, close }: Props): ReactNode 
         />
       )}
       <TextField label={t('note')} mark="optional" kind="paragraph" {...form.field('note')} />
-    </Dialog>
+    </FormDialog>
   );
 }

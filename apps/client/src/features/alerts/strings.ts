@@ -22,7 +22,6 @@ export const useStrings = defineStrings('alerts', {
   byAt: '{{name}}, {{time}}',
   acknowledge: 'Acknowledge',
   close: 'Close alert',
-  cancel: 'Cancel',
   outcome: 'Outcome',
   safe: 'Reached them, and they are safe',
   assisted: 'Someone went to help',

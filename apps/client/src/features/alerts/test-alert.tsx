@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite, useForm } from '../../core';
-import { Button, Dialog, Loaded, Select, Text, useOverlays } from '../../ui';
+import { FormDialog } from '../../core/form-dialog';
+import { Button, Loaded, Select, Text, useOverlays } from '../../ui';
 import { useStrings } from './strings';
 
 function TestDialog({ close }: { close: () => void }): ReactNode {
@@ -20,15 +21,7 @@ function TestDialog({ close }: { close: () => void }): ReactNode {
     },
   });
   return (
-    <Dialog
-      title={t('sendTest')}
-      actions={
-        <>
-          <Button grow label={t('cancel')} onPress={close} />
-          <Button grow variant="primary" label={t('send')} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormDialog title={t('sendTest')} submitLabel={t('send')} form={form} close={close}>
       <Text>{t('testMessage')}</Text>
       <Loaded source={responders}>
         {({ items }) => (
@@ -41,8 +34,7 @@ function TestDialog({ close }: { close: () => void }): ReactNode {
           />
         )}
       </Loaded>
-      {form.notice}
-    </Dialog>
+    </FormDialog>
   );
 }
 

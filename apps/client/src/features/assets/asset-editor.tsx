@@ -3,8 +3,9 @@ import { assetHref, assetTitle, BLANK_ASSET, type AssetContent } from '@safety/d
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useMe, useSync } from '../../core';
+import { FormScreen } from '../../core/form-screen';
 import { onlyFor } from '../../core/only-for';
-import { Button, Screen, TextField, useLeave, useUnsavedGuard } from '../../ui';
+import { TextField, useLeave } from '../../ui';
 import { fieldRowsSchema, FieldsEditor, type FieldRow } from './fields-editor';
 import { useFieldText } from './notices/change-text';
 import type { Register, ShownAsset } from './register';
@@ -77,19 +78,17 @@ function Editor({ register, existing, parent }: Props): ReactNode {
       return parent ? leave() : router.replace(assetHref(id));
     },
   });
-  useUnsavedGuard(form.unsaved);
   const tag = form.values.tag.trim();
   const twin = tag && register.all.find((one) => one.tag === tag && one.id !== opened?.id);
   const newTitle = t(parent ? 'addSubAsset' : 'add');
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={opened ? t('editTitle') : newTitle}
       subtitle={parent && t('partOfName', { name: assetTitle(parent) })}
       parent={back}
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('save')} onPress={form.submit} />}
+      form={form}
+      submitLabel={t('save')}
     >
       <TextField label={t('name')} mark="required" {...form.field('name')} />
       <TextField
@@ -109,7 +108,7 @@ function Editor({ register, existing, parent }: Props): ReactNode {
           parent={form.field('parentId')}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,11 +1,11 @@
 import { assetContentSchema } from '@safety/contract';
 import { assetTitle } from '@safety/domain';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useMe, useSync } from '../../core';
 import { FormDialog } from '../../core/form-dialog';
 import { Button, Select, useOverlays } from '../../ui';
-import { useDirectory } from '../people';
+import { useDirectory, usePersonOptions } from '../people';
 import { useRegister } from './data';
 import { OperatorNotice } from './notices/operator-notice';
 import type { ShownAsset } from './register';
@@ -19,18 +19,7 @@ function AssignDialog({ opened, close }: { opened: ShownAsset; close: () => void
   const sync = useSync();
   const me = useMe();
   const asset = useRegister()?.get(opened.id) ?? opened;
-  const people = useDirectory()?.all;
-  const options = useMemo(
-    () =>
-      (people ?? [])
-        .filter(({ id, active }) => active || id === opened.assignedUserId)
-        .map(({ id, name, jobTitle }) => ({
-          value: id,
-          label: name,
-          detail: jobTitle ?? undefined,
-        })),
-    [people, opened],
-  );
+  const options = usePersonOptions(useDirectory()?.all, [opened.assignedUserId]);
   const form = useForm({
     schema,
     initial: { assignedUserId: opened.assignedUserId },

@@ -1,6 +1,9 @@
 import { outbox } from '@safety/sync';
 import { useMemo } from 'react';
 import { useMe, useRows } from '../../core';
+import { isStillOffered, type StillOffered } from '../../core/named-rows';
+import type { Option } from '../../ui/option-list';
+import { assetOptions } from './listing';
 import { assets, stops } from './offline';
 import { buildRegister, type Register } from './register';
 
@@ -13,5 +16,15 @@ export function useRegister(): Register | undefined {
   return useMemo(
     () => stored && storedStops && entries && buildRegister(stored, storedStops, entries, myId),
     [stored, storedStops, entries, myId],
+  );
+}
+
+/** For a picker: the assets in use, and `also` some that are retired. */
+export function useAssetOptions(also?: StillOffered): Option<string>[] {
+  const all = useRegister()?.all;
+  return useMemo(
+    () =>
+      assetOptions((all ?? []).filter(({ id, retired }) => !retired || isStillOffered(id, also))),
+    [all, also],
   );
 }

@@ -1,5 +1,5 @@
 export { assetHrefOf } from '@safety/domain';
-export { useRegister } from './data';
+export { useAssetOptions, useRegister } from './data';
 export { assetOptions } from './listing';
 export { AssetBanner } from './notices/asset-banner';
 export { AssetNotices } from './notices/asset-notices';

@@ -1,26 +1,24 @@
 import { useMemo, type ReactNode } from 'react';
-import { compareNames, Select, type InputProps } from '../../ui';
+import { Select, type InputBinding } from '../../ui';
 import { MultiSelect } from '../../ui/multi-select';
 import { useCertificateTypes } from '../certificates';
-import { useTemplates } from '../templates';
+import { useTemplateOptions } from '../templates';
 import { assetOptions } from './listing';
 import type { Register } from './register';
 import { useStrings } from './strings';
 
-type Bound<Value> = Omit<InputProps<Value>, 'label'>;
-
 interface Props {
   register: Register;
   assetId: string | undefined;
-  parent: Bound<string | null>;
-  forms: Bound<string[]>;
-  requiredType: Bound<string | null>;
+  parent: InputBinding<string | null>;
+  forms: InputBinding<string[]>;
+  requiredType: InputBinding<string | null>;
 }
 
 /** What only supervisors and admins set. */
 export function SetupFields({ register, assetId, parent, forms, requiredType }: Props): ReactNode {
   const t = useStrings();
-  const templates = useTemplates() ?? [];
+  const templates = useTemplateOptions() ?? [];
   const types = useCertificateTypes()?.all ?? [];
   const parents = useMemo(
     () =>
@@ -36,9 +34,7 @@ export function SetupFields({ register, assetId, parent, forms, requiredType }: 
       <MultiSelect
         label={t('forms')}
         chooseLabel={t('attachForms')}
-        options={templates
-          .map(({ id, title }) => ({ value: id, label: title }))
-          .sort((a, b) => compareNames(a.label, b.label))}
+        options={templates}
         {...forms}
       />
       <Select

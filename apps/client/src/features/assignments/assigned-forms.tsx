@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ComponentProps, ReactNode } from 'react';
 import { SyncBadge, useToday } from '../../core';
-import { Badge, formatDate, List, Section, type RowContent } from '../../ui';
+import { Badge, formatDate, ListSection, type RowContent } from '../../ui';
 import { newFormHref, submissionHref } from '../submissions';
 import { useFormsToDo, type FormToDo } from './data';
 import { useStrings } from './strings';
@@ -13,7 +13,6 @@ export function AssignedForms(): ReactNode {
   const t = useStrings();
   const today = useToday();
   const data = useFormsToDo();
-  if (!data?.length) return null;
 
   function statusOf({ dueOn, queued }: FormToDo): ComponentProps<typeof Badge> {
     const date = formatDate(dueOn);
@@ -40,9 +39,5 @@ export function AssignedForms(): ReactNode {
     };
   }
 
-  return (
-    <Section title={t('assignedForms')}>
-      <List label={t('assignedForms')} source={{ data }} row={rowOf} empty={null} />
-    </Section>
-  );
+  return <ListSection title={t('assignedForms')} source={{ data }} row={rowOf} />;
 }

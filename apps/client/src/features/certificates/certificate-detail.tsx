@@ -3,11 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { FileCard, useMe } from '../../core';
+import { DiscardButton, RefusalNotice } from '../../core/refusal-notice';
 import { Button, Notice, Row, Screen, useConfirm, useLeave } from '../../ui';
 import { useDirectory } from '../people';
 import { CertificateCard } from './certificate-card';
 import type { ShownCertificate } from './data';
-import { RefusedChange } from './refused-change';
 import { useStrings } from './strings';
 import { VerdictButtons } from './verify/verdict-buttons';
 import { useCertificateWrite } from './writes';
@@ -63,7 +63,11 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
         </>
       }
     >
-      <RefusedChange certificate={certificate} />
+      {entry && (
+        <RefusalNotice entry={entry} title={t(certificate.deleted ? 'deletionRefused' : 'refused')}>
+          <DiscardButton entries={[entry]} />
+        </RefusalNotice>
+      )}
       {rejectedAt !== null && (
         <Notice
           tone="danger"

@@ -4,7 +4,16 @@ import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useApiList, useToday } from '../../core';
-import { Badge, Button, Empty, List, Section, type ListSource, type RowContent } from '../../ui';
+import {
+  Badge,
+  Button,
+  Empty,
+  List,
+  ListSection,
+  Section,
+  type ListSource,
+  type RowContent,
+} from '../../ui';
 import { useMembers } from '../people';
 import { STATUS_LOOKS, useCertificateRow, VERDICT_LOOKS, verdictOf } from './certificate-status';
 import { isCurrent, useCertificates, withStatus, type ShownCertificate } from './data';
@@ -34,11 +43,7 @@ function Certificates({ userId, current, superseded }: Props & Lists): ReactNode
         />
         <Button label={t('add')} icon={Plus} href={`/certificates/new?userId=${userId}`} />
       </Section>
-      {superseded.data?.length ? (
-        <Section title={t('history')}>
-          <List label={t('history')} source={superseded} row={row} empty={null} />
-        </Section>
-      ) : null}
+      <ListSection title={t('history')} source={superseded} row={row} />
     </>
   );
 }

@@ -61,11 +61,6 @@ export const useStrings = defineStrings('certificates', {
     '{{holder}} will no longer hold “{{name}}”. Your company’s history keeps a record of it.',
   refused: 'The server did not accept this change',
   deletionRefused: 'The server did not accept the deletion',
-  retry: 'Retry',
-  discard: 'Discard change',
-  discardQuestion: 'Discard this change?',
-  discardMessage:
-    'What the server has stays as it is, and what you entered on this device is lost.',
   attention: 'Certificates to look at',
   nothingExpiring: 'Nothing expires in the next {{days}} days',
   nothingExpiringMessage: 'A certificate shows here from {{days}} days before its expiry.',

@@ -7,6 +7,7 @@ import {
   type Team,
 } from '@safety/contract';
 import { feedCollection } from '@safety/sync';
+import { useMe } from '../../core';
 import { useNamedRows, type NamedRows } from '../../core/named-rows';
 
 const directory = feedCollection(directoryFeed);
@@ -21,6 +22,20 @@ export const useMembers = (): NamedRows<Member> | undefined => useNamedRows(memb
 
 /** The teams that the signed-in person supervises or is on. An admin has them all. */
 export const useTeams = (): NamedRows<Team> | undefined => useNamedRows(teams);
+
+/** Whose records the signed-in person looks after: everyone's for an admin, else those of `useMembers`. */
+export function useManagedPeople(): NamedRows<DirectoryEntry> | undefined {
+  return useNamedRows<DirectoryEntry>(useMe().role === 'admin' ? directory : members);
+}
+
+/** Every team for an admin, and otherwise those that the signed-in person supervises. */
+export function useManagedTeams(): Team[] | undefined {
+  const { id, role } = useMe();
+  return useTeams()?.all.filter(({ supervisorId }) => role === 'admin' || supervisorId === id);
+}
+
+/** Where the pages about people are, for the signed-in person's role. */
+export const usePeoplePath = (): string => (useMe().role === 'admin' ? '/people' : '/team');
 
 export function useTeamsLedBy(userId: string | undefined): Team[] | undefined {
   return useTeams()?.all.filter(({ supervisorId }) => supervisorId === userId);

@@ -11,19 +11,10 @@ import {
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FileField, useApiQuery, useApiWrite, useForm, useMe, useSync } from '../../core';
-import {
-  Button,
-  Choice,
-  Loaded,
-  Notice,
-  Screen,
-  Select,
-  TextField,
-  useLeave,
-  useUnsavedGuard,
-} from '../../ui';
+import { FormScreen } from '../../core/form-screen';
+import { Choice, Loaded, Notice, Screen, Select, TextField, useLeave } from '../../ui';
 import { currentLanguage } from '../../ui/language/current';
-import { useSites } from '../organization';
+import { useSiteOptions } from '../organization';
 import { editedFields, namesOf, useTeamsLedBy } from './data';
 import { LANGUAGE_OPTIONS } from './language-choice';
 import { useStrings } from './strings';
@@ -48,9 +39,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
   const t = useStrings();
   const parent = existing ? `/people/${existing.id}` : '/people';
   const teams = namesOf(useTeamsLedBy(existing?.id));
-  const sites = (useSites()?.all ?? [])
-    .filter(({ id, closed }) => !closed || id === existing?.siteId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const sites = useSiteOptions([existing?.siteId]);
   const form = useForm({
     schema: personDetailsSchema,
     initial: {
@@ -66,25 +55,16 @@ function Editor({ existing }: { existing?: User }): ReactNode {
     },
     save: useSave(existing, parent),
   });
-  useUnsavedGuard(form.unsaved);
   const { role } = form.values;
   const address = form.values.email.trim().toLowerCase();
   const isMe = useMe().id === existing?.id;
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t(existing ? 'editPerson' : 'addPerson')}
       parent={parent}
-      notice={form.notice}
-      actions={
-        <Button
-          grow
-          variant="primary"
-          label={t(!existing && address ? 'addAndInvite' : 'save')}
-          onPress={form.submit}
-        />
-      }
+      form={form}
+      submitLabel={t(!existing && address ? 'addAndInvite' : 'save')}
     >
       <TextField label={t('name')} {...form.field('name')} />
       <TextField
@@ -134,7 +114,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
         types={IMAGE_TYPES}
         {...form.field('photoKey')}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

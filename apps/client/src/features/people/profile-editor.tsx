@@ -1,7 +1,8 @@
 import { IMAGE_TYPES, updateProfile } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { FileField, useApiWrite, useForm, useMe, useSync } from '../../core';
-import { Button, Screen, TextField, useLeave, useUnsavedGuard } from '../../ui';
+import { FormScreen } from '../../core/form-screen';
+import { TextField, useLeave } from '../../ui';
 import { editedFields } from './data';
 import { useStrings } from './strings';
 
@@ -20,16 +21,9 @@ export function ProfileEditor(): ReactNode {
       leave();
     },
   });
-  useUnsavedGuard(form.unsaved);
 
   return (
-    <Screen
-      kind="form"
-      title={t('editProfile')}
-      parent="/profile"
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('save')} onPress={form.submit} />}
-    >
+    <FormScreen title={t('editProfile')} parent="/profile" form={form} submitLabel={t('save')}>
       <FileField
         label={t('photo')}
         hint={t('photoHint')}
@@ -43,6 +37,6 @@ export function ProfileEditor(): ReactNode {
         onSubmit={form.submit}
         {...form.field('phone')}
       />
-    </Screen>
+    </FormScreen>
   );
 }

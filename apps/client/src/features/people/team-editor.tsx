@@ -1,15 +1,10 @@
-import {
-  deleteTeam,
-  listSupervisors,
-  putTeam,
-  type DirectoryEntry,
-  type Team,
-} from '@safety/contract';
+import { deleteTeam, listSupervisors, putTeam, type Team } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite, useForm } from '../../core';
+import { FormScreen } from '../../core/form-screen';
 import {
   Button,
   Empty,
@@ -20,34 +15,14 @@ import {
   TextField,
   useConfirm,
   useLeave,
-  useUnsavedGuard,
 } from '../../ui';
 import { MultiSelect } from '../../ui/multi-select';
-import type { Option } from '../../ui/option-list';
 import { useDirectory, useTeams } from './data';
+import { usePersonOptions } from './person-options';
 import { useSaveTeam } from './save-team';
 import { useStrings } from './strings';
 
 const TEAMS = '/organization/teams';
-
-function optionOf({ id, name, jobTitle }: DirectoryEntry): Option<string> {
-  return { value: id, label: name, detail: jobTitle ?? undefined };
-}
-
-/** Those who are active, and any deactivated person who is still on the team. */
-function useMemberOptions(team: Team | undefined): Option<string>[] {
-  const t = useStrings();
-  const directory = useDirectory();
-  return useMemo(() => {
-    const members = new Set(team?.memberIds);
-    return (directory?.all ?? [])
-      .filter(({ id, active }) => active || members.has(id))
-      .map((person) => ({
-        ...optionOf(person),
-        ...(!person.active && { detail: t('deactivated') }),
-      }));
-  }, [directory, team, t]);
-}
 
 function DeleteButton({ team: { id, name } }: { team: Team }): ReactNode {
   const t = useStrings();
@@ -73,7 +48,8 @@ function Editor({ team }: { team?: Team }): ReactNode {
   const saveTeam = useSaveTeam(team);
   const leave = useLeave(TEAMS);
   const supervisors = useApiQuery(listSupervisors, {});
-  const people = useMemberOptions(team);
+  const supervisorOptions = usePersonOptions(supervisors.data?.items);
+  const people = usePersonOptions(useDirectory()?.all, team?.memberIds);
   const form = useForm({
     schema: putTeam.body,
     initial: {
@@ -83,29 +59,23 @@ function Editor({ team }: { team?: Team }): ReactNode {
     },
     save: (details) => saveTeam(details).then(leave),
   });
-  useUnsavedGuard(form.unsaved);
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t(team ? 'editTeam' : 'addTeam')}
       parent={TEAMS}
-      notice={form.notice}
-      actions={
-        <>
-          {team && <DeleteButton team={team} />}
-          <Button grow variant="primary" label={t('save')} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={t('save')}
+      actions={team && <DeleteButton team={team} />}
     >
       <TextField label={t('name')} {...form.field('name')} />
       <Loaded source={supervisors}>
-        {({ items }) => (
+        {() => (
           <Select
             label={t('supervisor')}
             hint={t('teamSupervisorHint')}
             clearable={false}
-            options={items.map(optionOf)}
+            options={supervisorOptions}
             {...form.field('supervisorId')}
           />
         )}
@@ -116,7 +86,7 @@ function Editor({ team }: { team?: Team }): ReactNode {
         options={people}
         {...form.field('memberIds')}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

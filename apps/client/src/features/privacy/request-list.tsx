@@ -7,8 +7,8 @@ import {
   formatMoment,
   List,
   ListDetail,
+  ListSection,
   Screen,
-  Section,
   useSelection,
   type RowContent,
 } from '../../ui';
@@ -37,11 +37,7 @@ export function RequestList(): ReactNode {
         row={row}
         empty={<Empty icon={Eraser} title={t('noneWaiting')} message={t('noneWaitingMessage')} />}
       />
-      {Boolean(earlier.data?.length) && (
-        <Section title={t('earlier')}>
-          <List label={t('earlier')} source={earlier} row={row} empty={null} />
-        </Section>
-      )}
+      <ListSection title={t('earlier')} source={earlier} row={row} />
     </Screen>
   );
   return <ListDetail list={list} detail={selectedId && <RequestDetail id={selectedId} />} />;

@@ -2,9 +2,8 @@ import { listUserEnrollments, listUserSignatures } from '@safety/contract';
 import { isMet, type RequirementStanding } from '@safety/domain';
 import { useCallback, type ReactNode } from 'react';
 import { useApiQuery } from '../../core';
-import { useFile } from '../../core/files/use-file';
+import { StoredSignature } from '../../core/files/stored-signature';
 import { Button, Column, Dialog, formatMoment, Loaded, Notice, Text, useOverlays } from '../../ui';
-import { SignatureImage } from '../../ui/signature';
 import { signingHref } from '../documents';
 import { AttemptHistory } from '../training';
 import { useEvidenceStrings } from './evidence-strings';
@@ -36,14 +35,6 @@ function Attempts({ person, standing }: Props): ReactNode {
   );
 }
 
-function Signature({ fileKey, label }: { fileKey: string; label: string }): ReactNode {
-  return (
-    <Loaded source={useFile(fileKey)}>
-      {({ uri }) => <SignatureImage uri={uri} label={label} />}
-    </Loaded>
-  );
-}
-
 function Signatures({ person, standing }: Props): ReactNode {
   const t = useEvidenceStrings();
   const source = useApiQuery(listUserSignatures, {
@@ -59,7 +50,7 @@ function Signatures({ person, standing }: Props): ReactNode {
           return (
             <Column key={id} gap="sm">
               <Text>{caption}</Text>
-              {fileKey && <Signature fileKey={fileKey} label={caption} />}
+              {fileKey && <StoredSignature fileKey={fileKey} label={caption} />}
             </Column>
           );
         });

@@ -1,13 +1,11 @@
 import { jobTitlesInUse, type JobTitleInUse } from '@safety/domain';
 import { useMemo } from 'react';
-import { useMe } from '../../core';
 import { compareNames } from '../../ui';
-import { useDirectory, useMembers } from '../people';
+import { useManagedPeople } from '../people';
 
 /** Of the active people whom the signed-in person looks after, in order and by `jobTitleKey`. */
 export function useJobTitles(): Map<string, JobTitleInUse> | undefined {
-  const [directory, members] = [useDirectory(), useMembers()];
-  const people = useMe().role === 'admin' ? directory : members;
+  const people = useManagedPeople();
   return useMemo(() => {
     if (!people) return undefined;
     const titles = [...jobTitlesInUse(people.all.filter(({ active }) => active))];

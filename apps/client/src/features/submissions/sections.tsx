@@ -1,7 +1,7 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { SyncBadge } from '../../core';
-import { Badge, formatMoment, List, Section, useFailureText, type RowContent } from '../../ui';
+import { Badge, formatMoment, ListSection, useFailureText, type RowContent } from '../../ui';
 import { draftHref, submissionHref } from './addresses';
 import { useDrafts, useUnsentForms, type SentSummary } from './data';
 import { useStrings } from './strings';
@@ -23,27 +23,12 @@ export function useSentRow(): (form: SentSummary) => RowContent {
   });
 }
 
-interface Props<Item> {
-  title: string;
-  data: readonly Item[] | undefined;
-  row: (item: Item) => RowContent;
-}
-
-function SectionIfAny<Item extends { id: string }>({ title, data, row }: Props<Item>): ReactNode {
-  if (!data?.length) return null;
-  return (
-    <Section title={title}>
-      <List label={title} source={{ data }} row={row} empty={null} />
-    </Section>
-  );
-}
-
 export function DraftsToContinue(): ReactNode {
   const t = useStrings();
   return (
-    <SectionIfAny
+    <ListSection
       title={t('drafts')}
-      data={useDrafts()}
+      source={{ data: useDrafts() }}
       row={({ id, title, updatedAt }) => ({
         title,
         stamp: t('savedAt', { time: formatMoment(updatedAt) }),
@@ -58,5 +43,5 @@ export function DraftsToContinue(): ReactNode {
 export function FailedSubmissions(): ReactNode {
   const t = useStrings();
   const failed = useUnsentForms().filter(({ entry }) => entry?.failure);
-  return <SectionIfAny title={t('failedForms')} data={failed} row={useSentRow()} />;
+  return <ListSection title={t('failedForms')} source={{ data: failed }} row={useSentRow()} />;
 }

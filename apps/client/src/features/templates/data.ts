@@ -2,6 +2,8 @@ import { templatesFeed, type FormTemplate } from '@safety/contract';
 import { feedCollection } from '@safety/sync';
 import { useMemo } from 'react';
 import { useRows } from '../../core';
+import { compareNames } from '../../ui';
+import type { Option } from '../../ui/option-list';
 
 const templates = feedCollection(templatesFeed);
 
@@ -14,4 +16,11 @@ export function useAllTemplates(): readonly FormTemplate[] | undefined {
 export function useTemplates(): readonly FormTemplate[] | undefined {
   const all = useAllTemplates();
   return useMemo(() => all?.filter(({ retired }) => !retired), [all]);
+}
+
+/** For a picker, by title. */
+export function useTemplateOptions(): Option<string>[] | undefined {
+  return useTemplates()
+    ?.map(({ id, title }) => ({ value: id, label: title }))
+    .sort((a, b) => compareNames(a.label, b.label));
 }

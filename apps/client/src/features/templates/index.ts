@@ -1,4 +1,4 @@
-export { useAllTemplates, useTemplates } from './data';
+export { useAllTemplates, useTemplateOptions, useTemplates } from './data';
 export { FormAnswers } from './form-answers';
 export { FormFields } from './form-fields';
 export { FormPreview } from './form-preview';

@@ -59,7 +59,6 @@ export const useStrings = defineStrings('training', {
   attemptNumber: 'Attempt {{number}}',
   noAttempts: 'They have not started this course.',
   refused: 'The server did not accept this progress. It is kept on this device.',
-  retry: 'Retry',
 
   offline: 'Offline use',
   download: 'Download for offline',

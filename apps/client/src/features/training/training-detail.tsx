@@ -3,18 +3,17 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useSync } from '../../core';
+import { RefusalNotice } from '../../core/refusal-notice';
 import {
   Button,
   Card,
   Facts,
   formatDate,
-  Notice,
   Progress,
   Row,
   Screen,
   Section,
   useConfirm,
-  useFailureText,
 } from '../../ui';
 import { AttemptHistory } from './attempt-history';
 import { beginRetake } from './attempts';
@@ -85,8 +84,6 @@ function Actions({ training }: { training: Training }): ReactNode {
 
 function Detail({ training }: { training: Training }): ReactNode {
   const t = useStrings();
-  const sync = useSync();
-  const failureText = useFailureText();
   const version = usePackage(training.packageId);
   const { course, dueOn, score, attempt, attempts, pass, entry } = training;
   const parts = { done: attempts.at(-1)?.itemsDone ?? 0, total: version?.items.length ?? 0 };
@@ -99,11 +96,7 @@ function Detail({ training }: { training: Training }): ReactNode {
       parent="/training"
       actions={<Actions training={training} />}
     >
-      {entry?.failure && (
-        <Notice tone="danger" title={t('refused')} message={failureText(entry.failure)}>
-          <Button label={t('retry')} onPress={() => sync.retry(entry.id)} />
-        </Notice>
-      )}
+      <RefusalNotice entry={entry} title={t('refused')} />
       <Card tone={toneOf(training)}>
         <Row gap="sm" wrap>
           <TrainingBadges training={training} />

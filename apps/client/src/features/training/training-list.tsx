@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useMe } from '../../core';
-import { List, Section, type RowContent } from '../../ui';
+import { ListSection, type RowContent } from '../../ui';
 import { useTrainingOf, type Training } from './data';
 import { useStrings } from './strings';
 import { TrainingBadges, useTrainingListing } from './training-status';
@@ -22,7 +22,6 @@ export function TrainingList({
 }: Extras & { title: string; data: Training[] | undefined }): ReactNode {
   const t = useStrings();
   const listing = useTrainingListing();
-  if (!data?.length) return null;
 
   const badges = (training: Training): ReactNode => (
     <>
@@ -37,22 +36,19 @@ export function TrainingList({
     { title: t('status'), weight: 1.3, cell: badges },
   ];
   return (
-    <Section title={title}>
-      <List
-        label={title}
-        source={{ data }}
-        row={(training) => ({
-          ...listing.row(training),
-          subtitle: training.course.topic,
-          badges: badges(training),
-          href: `/training?id=${training.id}`,
-          ...linkTo?.(training.id),
-        })}
-        // Only the Training screen is wide enough for a table.
-        columns={linkTo && columns}
-        empty={null}
-      />
-    </Section>
+    <ListSection
+      title={title}
+      source={{ data }}
+      row={(training) => ({
+        ...listing.row(training),
+        subtitle: training.course.topic,
+        badges: badges(training),
+        href: `/training?id=${training.id}`,
+        ...linkTo?.(training.id),
+      })}
+      // Only the Training screen is wide enough for a table.
+      columns={linkTo && columns}
+    />
   );
 }
 

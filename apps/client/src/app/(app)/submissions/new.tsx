@@ -1,1 +1,1 @@
-export { FormScreen as default } from '../../../features/submissions/form-screen';
+export { FormFillScreen as default } from '../../../features/submissions/form-fill-screen';

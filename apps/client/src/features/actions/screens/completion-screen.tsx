@@ -2,16 +2,8 @@ import { completeAction, IMAGE_TYPES, type Action } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FileField, useForm, useSync } from '../../../core';
-import {
-  Button,
-  Card,
-  Screen,
-  Text,
-  TextField,
-  useLeave,
-  useOverlays,
-  useUnsavedGuard,
-} from '../../../ui';
+import { FormScreen } from '../../../core/form-screen';
+import { Card, Text, TextField, useLeave, useOverlays } from '../../../ui';
 import { assetOf } from '../action-row';
 import { actionHref, photoHref } from '../addresses';
 import { useAction } from '../data';
@@ -38,16 +30,14 @@ function CompletionForm({ action }: { action: Action }): ReactNode {
       leave();
     },
   });
-  useUnsavedGuard(form.unsaved);
   const task = sentBackReason ?? note;
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t('completeTitle')}
       subtitle={assetOf(action)}
       parent={actionHref(id)}
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('completeTitle')} onPress={form.submit} />}
+      form={form}
+      submitLabel={t('completeTitle')}
     >
       <Card>
         <Text variant="strong">{title}</Text>
@@ -65,7 +55,7 @@ function CompletionForm({ action }: { action: Action }): ReactNode {
         hrefOf={photoHref}
         {...form.field('photoKey')}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

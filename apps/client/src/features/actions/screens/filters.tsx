@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import type { AddressFilters } from '../../../core/address-filters';
 import { Select } from '../../../ui';
 import { FilterBar } from '../../../ui/filter-bar';
-import { useAssetOptions, usePersonOptions, useSiteOptions } from './choices';
+import { useAssetOptions } from '../../assets';
+import { useSiteOptions } from '../../organization';
+import { useDirectory, usePersonOptions } from '../../people';
 import { useStrings } from './strings';
 
 export function Filters({ typed, clear, input }: AddressFilters<ActionFilters>): ReactNode {
   const t = useStrings();
-  const people = usePersonOptions('all');
+  const people = usePersonOptions(useDirectory()?.all, 'all');
   const assets = useAssetOptions('all');
   const sites = useSiteOptions('all');
   const states = ACTION_STATES.map((value) => ({ value, label: t(value) }));

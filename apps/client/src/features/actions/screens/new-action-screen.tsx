@@ -12,9 +12,12 @@ import {
   useSync,
   useToday,
 } from '../../../core';
-import { Button, DateField, Notice, Screen, Select, TextField, useUnsavedGuard } from '../../../ui';
+import { FormScreen } from '../../../core/form-screen';
+import { DateField, Notice, Select, TextField } from '../../../ui';
+import { useAssetOptions } from '../../assets';
+import { useSiteOptions } from '../../organization';
+import { useDirectory, usePersonOptions } from '../../people';
 import { actionHref, ACTIONS, photoHref } from '../addresses';
-import { useAssetOptions, usePersonOptions, useSiteOptions } from './choices';
 import { useStrings } from './strings';
 
 type Chosen = Record<'photoKey' | 'ownerId' | 'dueOn' | 'assetId' | 'siteId', string | null>;
@@ -25,9 +28,9 @@ export function NewActionScreen(): ReactNode {
   const { files } = useSync();
   const write = useApiWrite();
   const offline = useIsOffline();
-  const people = usePersonOptions('current');
-  const assets = useAssetOptions('current');
-  const sites = useSiteOptions('current');
+  const people = usePersonOptions(useDirectory()?.all);
+  const assets = useAssetOptions();
+  const sites = useSiteOptions();
   const { assetId = null } = useLocalSearchParams<{ assetId?: string }>();
   const dueOn = defaultDueOn(useToday(), false);
   const chosen: Chosen = { photoKey: null, ownerId, dueOn, assetId, siteId };
@@ -41,15 +44,8 @@ export function NewActionScreen(): ReactNode {
       router.replace(actionHref(id));
     },
   });
-  useUnsavedGuard(form.unsaved);
   return (
-    <Screen
-      kind="form"
-      title={t('new')}
-      parent={ACTIONS}
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('create')} onPress={form.submit} />}
-    >
+    <FormScreen title={t('new')} parent={ACTIONS} form={form} submitLabel={t('create')}>
       {offline && <Notice tone="warning" message={t('needsConnection')} />}
       <TextField label={t('whatToDo')} mark="required" {...form.field('title')} />
       <TextField kind="paragraph" label={t('details')} {...form.field('note')} />
@@ -71,6 +67,6 @@ export function NewActionScreen(): ReactNode {
         <Select label={t('asset')} options={assets} {...form.field('assetId')} />
       )}
       {sites.length > 0 && <Select label={t('site')} options={sites} {...form.field('siteId')} />}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -27,7 +27,6 @@ export const useStrings = defineStrings('actions', {
   form: 'Form',
   raised: 'Raised',
   by: '{{name}}, {{time}}',
-  deactivated: 'Deactivated',
   openAsset: 'Open asset',
   openForm: 'Open form',
   found: 'What was found',

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../../core';
 import { FormDialog } from '../../../core/form-dialog';
 import { Button, DateField, Select, TextField, useOverlays } from '../../../ui';
-import { editedFields } from '../../people';
-import { usePersonOptions } from './choices';
+import { editedFields, useDirectory, usePersonOptions } from '../../people';
 import { useStrings } from './strings';
 
 interface DialogProps {
@@ -16,7 +15,7 @@ interface DialogProps {
 function AssignDialog({ action: { id, ownerId, dueOn }, close }: DialogProps): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
-  const people = usePersonOptions('current');
+  const people = usePersonOptions(useDirectory()?.all);
   const initial: Record<'ownerId' | 'dueOn', string | null> = { ownerId, dueOn };
   const form = useForm({
     schema: assignAction.body,

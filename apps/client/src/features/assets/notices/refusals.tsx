@@ -1,8 +1,9 @@
 import { assetHref } from '@safety/domain';
 import type { Entry } from '@safety/sync';
 import type { ReactNode } from 'react';
-import { useEntries, useSync } from '../../../core';
-import { Button, Notice, useConfirm, useFailureText } from '../../../ui';
+import { useEntries } from '../../../core';
+import { DiscardButton, RefusalNotice } from '../../../core/refusal-notice';
+import { Button } from '../../../ui';
 import { returnAsset, saveAsset, stopAsset } from '../offline';
 import { useNoticeStrings } from './strings';
 
@@ -42,22 +43,10 @@ export function Refusal({
   linked,
 }: Props): ReactNode {
   const t = useNoticeStrings();
-  const sync = useSync();
-  const confirm = useConfirm();
-  const failureText = useFailureText();
-
-  async function discard(): Promise<void> {
-    const question = { title: t('discardQuestion'), message: t('discardMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('discard'), destructive: true }))) return;
-    await Promise.all(chain.map(({ id }) => sync.discard(id)));
-  }
   return (
-    entry.failure && (
-      <Notice tone="danger" title={t(kind, { name })} message={failureText(entry.failure)}>
-        {linked && <Button label={t('open')} href={assetHref(assetId)} />}
-        <Button label={t('retry')} onPress={() => sync.retry(entry.id)} />
-        <Button variant="caution" label={t('discard')} onPress={discard} />
-      </Notice>
-    )
+    <RefusalNotice entry={entry} title={t(kind, { name })}>
+      <DiscardButton entries={chain} />
+      {linked && <Button variant="quiet" label={t('open')} href={assetHref(assetId)} />}
+    </RefusalNotice>
   );
 }

@@ -38,11 +38,6 @@ export const useNoticeStrings = defineStrings('asset-notices', {
   editRefused: 'The server did not accept your change to {{name}}',
   stopRefused: 'The server did not take {{name}} out of service',
   returnRefused: 'The server did not return {{name}} to service',
-  retry: 'Retry',
-  discard: 'Discard change',
-  discardQuestion: 'Discard this change?',
-  discardMessage:
-    'What the server has stays as it is, and what you entered on this device is lost.',
 
   name: 'Name',
   tag: 'Tag',

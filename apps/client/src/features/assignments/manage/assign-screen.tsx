@@ -4,22 +4,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useApiWrite, useForm } from '../../../core';
+import { FormScreen } from '../../../core/form-screen';
 import {
-  Button,
   Choice,
-  compareNames,
   DateField,
   Notice,
-  Screen,
   Select,
   useLeave,
   useOverlays,
-  useUnsavedGuard,
   type InputProps,
 } from '../../../ui';
 import { Checkboxes } from '../../../ui/choices';
 import { PeopleAndTeams } from '../../people';
-import { useTemplates } from '../../templates';
+import { useTemplateOptions } from '../../templates';
 import { useStrings } from '../strings';
 import { ASSIGNMENTS, useManageStrings } from './strings';
 import { weekdayName } from './wording';
@@ -54,9 +51,7 @@ export function AssignScreen(): ReactNode {
   const leave = useLeave(ASSIGNMENTS);
   const { toast } = useOverlays();
   const { templateId = null } = useLocalSearchParams<{ templateId?: string }>();
-  const forms = useTemplates()
-    ?.map(({ id, title }) => ({ value: id, label: title }))
-    .sort((a, b) => compareNames(a.label, b.label));
+  const forms = useTemplateOptions();
   const [id] = useState(() => uuid());
   const form = useForm({
     schema: putAssignment.body,
@@ -67,7 +62,6 @@ export function AssignScreen(): ReactNode {
       leave();
     },
   });
-  useUnsavedGuard(form.unsaved);
   const { repeat } = form.values;
 
   function chooseRepeat(chosen: Repeat): void {
@@ -77,13 +71,7 @@ export function AssignScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      kind="form"
-      title={t('assignForm')}
-      parent={ASSIGNMENTS}
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('assign')} onPress={form.submit} />}
-    >
+    <FormScreen title={t('assignForm')} parent={ASSIGNMENTS} form={form} submitLabel={t('assign')}>
       {forms?.length === 0 && <Notice tone="primary" message={t('noForms')} />}
       <Select
         label={t('form')}
@@ -114,6 +102,6 @@ export function AssignScreen(): ReactNode {
           {...form.field('startsOn')}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -31,9 +31,8 @@ export function MfaCard({ method, required, recoveryCodesLeft }: Answer<typeof g
       <PasswordDialog
         title={t('renewQuestion')}
         message={t('renewMessage')}
-        confirmLabel={t('renew')}
-        variant="primary"
-        onCancel={close}
+        submitLabel={t('renew')}
+        close={close}
         save={async (body) => {
           const { recoveryCodes } = await write(renewRecoveryCodes, { body });
           close();
@@ -48,9 +47,9 @@ export function MfaCard({ method, required, recoveryCodesLeft }: Answer<typeof g
       <PasswordDialog
         title={t('turnOffQuestion')}
         message={t('turnOffMessage')}
-        confirmLabel={t('turnOff')}
-        variant="danger"
-        onCancel={close}
+        submitLabel={t('turnOff')}
+        destructive
+        close={close}
         save={async (body) => {
           await write(disableMfa, { body });
           close();

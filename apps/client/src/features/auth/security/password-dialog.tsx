@@ -1,45 +1,26 @@
 import { disableMfa } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { useForm } from '../../../core';
-import { Button, Dialog, Text, TextField } from '../../../ui';
+import { FormDialog } from '../../../core/form-dialog';
+import { Text, TextField } from '../../../ui';
 import { useStrings } from './strings';
 
 interface Props {
   title: string;
   message: string;
-  confirmLabel: string;
-  variant: 'primary' | 'danger';
+  submitLabel: string;
+  destructive?: boolean;
   save: (body: { password: string }) => Promise<unknown>;
-  onCancel: () => void;
+  close: () => void;
 }
 
 /** A question that is answered with the password. */
-export function PasswordDialog({
-  title,
-  message,
-  confirmLabel,
-  variant,
-  save,
-  onCancel,
-}: Props): ReactNode {
+export function PasswordDialog({ message, save, ...dialog }: Props): ReactNode {
   const t = useStrings();
   const form = useForm({ schema: disableMfa.body, initial: { password: '' }, save });
   return (
-    <Dialog
-      title={title}
-      actions={
-        <>
-          <Button grow label={t('cancel')} onPress={onCancel} />
-          <Button
-            grow
-            variant={variant}
-            label={confirmLabel}
-            busy={form.submitting}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    // A password is not work to be lost, so Cancel asks nothing.
+    <FormDialog {...dialog} form={{ ...form, unsaved: false }}>
       <Text>{message}</Text>
       <TextField
         label={t('password')}
@@ -47,7 +28,6 @@ export function PasswordDialog({
         onSubmit={form.submit}
         {...form.field('password')}
       />
-      {form.notice}
-    </Dialog>
+    </FormDialog>
   );
 }

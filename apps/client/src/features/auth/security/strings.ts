@@ -2,7 +2,6 @@ import { defineStrings } from '../../../ui';
 
 export const useStrings = defineStrings('security', {
   security: 'Security',
-  cancel: 'Cancel',
   mfa: 'Multi-factor sign-in',
   on: 'On',
   onRequired: 'On, and required',

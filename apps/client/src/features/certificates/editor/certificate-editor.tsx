@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../core';
 import { Empty, Loading, Screen, useOverlays } from '../../../ui';
-import { useDirectory, useMembers } from '../../people';
+import { useManagedPeople } from '../../people';
 import { useCertificateTypes } from '../data';
 import { useStrings as useSharedStrings } from '../strings';
 import { WithCertificate } from '../with-certificate';
@@ -37,9 +37,7 @@ export function NewCertificate(): ReactNode {
   const params = useLocalSearchParams<{ userId?: string; typeId?: string; renews?: string }>();
   const { userId = me.id, typeId, renews } = params;
   const types = useCertificateTypes();
-  const directory = useDirectory();
-  const members = useMembers();
-  const people = me.role === 'admin' ? directory : members;
+  const people = useManagedPeople();
 
   if (renews) return <Renewal id={renews} />;
   if (types && (userId === me.id || people?.get(userId))) {

@@ -1,16 +1,10 @@
 import type { DocumentSignature } from '@safety/contract';
 import type { ReactNode } from 'react';
-import { useFile } from '../../../core/files/use-file';
-import { Button, Dialog, Facts, formatMoment, Loaded, Text } from '../../../ui';
-import { SignatureImage } from '../../../ui/signature';
+import { StoredSignature } from '../../../core/files/stored-signature';
+import { Button, Dialog, Facts, formatMoment, Text } from '../../../ui';
 import { useDirectory } from '../../people';
 import { useDetailStrings } from './strings';
 import { useWithdraw } from './use-withdraw';
-
-function Drawing({ fileKey, label }: { fileKey: string; label: string }): ReactNode {
-  const file = useFile(fileKey);
-  return <Loaded source={file}>{({ uri }) => <SignatureImage uri={uri} label={label} />}</Loaded>;
-}
 
 interface Props {
   documentId: string;
@@ -41,7 +35,7 @@ export function SignatureRecord({ documentId, signature, close }: Props): ReactN
       }
     >
       {fileKey ? (
-        <Drawing fileKey={fileKey} label={t('signatureOf', { name })} />
+        <StoredSignature fileKey={fileKey} label={t('signatureOf', { name })} />
       ) : (
         <Text color="muted">{t('drawingErased')}</Text>
       )}

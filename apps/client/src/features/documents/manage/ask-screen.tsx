@@ -1,6 +1,7 @@
 import { requestSignatures } from '@safety/contract';
 import { useApiWrite, useForm } from '../../../core';
-import { Button, Screen, Text, useLeave, useOverlays, useUnsavedGuard } from '../../../ui';
+import { FormScreen } from '../../../core/form-screen';
+import { Text, useLeave, useOverlays } from '../../../ui';
 import { PeopleAndTeams } from '../../people';
 import { detailsHref } from '../addresses';
 import { withDocument } from '../with-document';
@@ -20,16 +21,14 @@ export const AskScreen = withDocument(function Ask({ document: { id, title, revi
       leave();
     },
   });
-  useUnsavedGuard(form.unsaved);
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t('askTitle')}
       subtitle={t('askSubtitle', { title, revision })}
       parent={detailsHref(id)}
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('ask')} onPress={form.submit} />}
+      form={form}
+      submitLabel={t('ask')}
     >
       <Text color="muted">{t('askMessage')}</Text>
       <PeopleAndTeams
@@ -37,6 +36,6 @@ export const AskScreen = withDocument(function Ask({ document: { id, title, revi
         teams={form.field('teamIds')}
         teamsHint={t('teamsHint')}
       />
-    </Screen>
+    </FormScreen>
   );
 });

@@ -3,22 +3,16 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { UploadField } from '../../../core/files/upload-field';
+import type { FormStatus } from '../../../core/form';
 import type { PickedUpload } from '../../../platform/choose-upload';
-import { Button, Screen, useOverlays, useUnsavedGuard, type InputProps } from '../../../ui';
+import { Button, Screen, useOverlays, useUnsavedGuard, type InputBinding } from '../../../ui';
 import { detailsHref } from '../addresses';
 import { useManageStrings } from './strings';
 import type { Publishing } from './use-publishing';
 
 interface Props extends ComponentProps<typeof Screen> {
   publishing: Publishing;
-  /** From `useForm`. */
-  form: {
-    field: (name: 'file') => Omit<InputProps<PickedUpload | null>, 'label'>;
-    submit: () => Promise<void>;
-    submitting: boolean;
-    unsaved: boolean;
-    notice: ReactNode;
-  };
+  form: FormStatus & { field: (name: 'file') => InputBinding<PickedUpload | null> };
 }
 
 /** The form for a document's first file or its next, with the other fields as children. */

@@ -1,7 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../core';
-import { List, Section } from '../../../ui';
+import { ListSection } from '../../../ui';
 import { documentHref } from '../addresses';
 import { signOffs } from '../offline';
 import { OfflineBadge } from '../offline-status';
@@ -17,22 +17,18 @@ interface Props {
 }
 
 function OwedSection({ title, data, describe }: Props): ReactNode {
-  if (data.length === 0) return null;
   return (
-    <Section title={title}>
-      <List
-        label={title}
-        source={{ data }}
-        row={(owed) => ({
-          title: owed.title,
-          subtitle: describe(owed),
-          icon: PenLine,
-          href: documentHref(owed.id),
-          badges: <OfflineBadge document={owed} />,
-        })}
-        empty={null}
-      />
-    </Section>
+    <ListSection
+      title={title}
+      source={{ data }}
+      row={(owed) => ({
+        title: owed.title,
+        subtitle: describe(owed),
+        icon: PenLine,
+        href: documentHref(owed.id),
+        badges: <OfflineBadge document={owed} />,
+      })}
+    />
   );
 }
 

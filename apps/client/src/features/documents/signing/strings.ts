@@ -23,7 +23,6 @@ export const useSigningStrings = defineStrings('document-signing', {
   collected: 'The signature of {{name}} is saved.',
   refused: 'The signature of {{name}} on “{{title}}” was not accepted',
   aDocument: 'a document',
-  retry: 'Retry',
   discard: 'Discard',
   discardQuestion: 'Discard this signature?',
   discardMessage: 'It is only on this device, and will have to be drawn again.',

@@ -5,6 +5,7 @@ import { useMe, useSync } from '../../../core';
 import { Button, useLeave, useOverlays } from '../../../ui';
 import { usePick } from '../../../ui/select';
 import { SignatureDialog } from '../../../ui/signature';
+import { usePersonOptions } from '../../people';
 import { detailsHref } from '../addresses';
 import { sendSignature } from '../offline';
 import { useOwed } from '../sign-offs';
@@ -21,6 +22,7 @@ export function useSignButtons(document: Document, isShown: boolean): ReactNode 
   const signer = useSigner(document);
   const { id, title, revision } = document;
   const members = useOwed()?.find((owed) => owed.id === id)?.byMembers ?? [];
+  const options = usePersonOptions(members);
   const leave = useLeave(detailsHref(id));
   const isDue = signer && !signer.hasSigned;
   const isHandedOver = isDue && !signer.isMe;
@@ -48,11 +50,6 @@ export function useSignButtons(document: Document, isShown: boolean): ReactNode 
   }
 
   async function collect(): Promise<void> {
-    const options = members.map((member) => ({
-      value: member.id,
-      label: member.name,
-      detail: member.jobTitle ?? undefined,
-    }));
     const chosen = await pick({ label: t('whoSigns'), options });
     const member = members.find((one) => one.id === chosen);
     if (member) sign(member);

@@ -1,7 +1,7 @@
 import type { Document } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useMe } from '../../../core';
-import { useDirectory, useMembers } from '../../people';
+import { useManagedPeople } from '../../people';
 import { useSignOffs, type ShownSignOff } from '../sign-offs';
 
 interface Signer {
@@ -19,9 +19,9 @@ interface Signer {
 export function useSigner({ id, revision }: Document): Signer | undefined {
   const me = useMe();
   const { signer: named } = useLocalSearchParams<{ signer?: string }>();
-  const [directory, members] = [useDirectory(), useMembers()];
+  const people = useManagedPeople();
   const signOffs = useSignOffs();
-  const person = named ? (me.role === 'admin' ? directory : members)?.get(named) : me;
+  const person = named ? people?.get(named) : me;
   if (!person || !signOffs) return undefined;
 
   const signOff = signOffs.find((one) => one.documentId === id && one.userId === person.id);

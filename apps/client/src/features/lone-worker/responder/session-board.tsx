@@ -15,10 +15,10 @@ import {
   Select,
   Text,
   useSelection,
-  type InputProps,
+  type InputBinding,
 } from '../../../ui';
 import { formatTime } from '../../../ui/format';
-import { useDirectory } from '../../people';
+import { useDirectory, usePersonOptions } from '../../people';
 import { useStrings } from '../strings';
 import { useSessionStatus } from './session-status';
 import { SessionSummary } from './session-summary';
@@ -71,9 +71,9 @@ function Sessions({ status, userId }: { status: Status; userId?: string }): Reac
   );
 }
 
-function PersonFilter(field: Omit<InputProps<string | null>, 'label'>): ReactNode {
+function PersonFilter(field: InputBinding<string | null>): ReactNode {
   const t = useStrings();
-  const options = useDirectory()?.all.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  const options = usePersonOptions(useDirectory()?.all, 'all');
   return <Select {...field} label={t('person')} mark="optional" options={options} />;
 }
 

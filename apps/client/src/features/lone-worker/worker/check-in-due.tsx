@@ -1,7 +1,7 @@
 import { hasPaidFeatures } from '@safety/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { Button, List, Section } from '../../../ui';
+import { Button, ListSection } from '../../../ui';
 import { formatTime } from '../../../ui/format';
 import { usePlan } from '../../organization';
 import { useWatchStrings } from '../watch-strings';
@@ -23,18 +23,15 @@ export function CheckInDue(): ReactNode {
   const view = useStanding();
   if (!view) return null;
   return (
-    <Section title={t('title')}>
-      <List
-        label={t('title')}
-        source={{ data: [{ ...view, id: 'session' }] }}
-        row={({ dueAt, title, message, tone }) => ({
-          title: dueAt ? t('dueAt', { due: formatTime(dueAt) }) : title,
-          subtitle: message,
-          tone,
-          href: '/lone-worker',
-        })}
-        empty={null}
-      />
-    </Section>
+    <ListSection
+      title={t('title')}
+      source={{ data: [{ ...view, id: 'session' }] }}
+      row={({ dueAt, title, message, tone }) => ({
+        title: dueAt ? t('dueAt', { due: formatTime(dueAt) }) : title,
+        subtitle: message,
+        tone,
+        href: '/lone-worker',
+      })}
+    />
   );
 }

@@ -22,7 +22,7 @@ import {
   Select,
   Text,
   TextField,
-  type InputProps,
+  type InputBinding,
 } from '../../../ui';
 import { formatDayAndTime, formatTime } from '../../../ui/format';
 import { useNotifications } from '../../alerts';
@@ -44,7 +44,7 @@ const minutes = z
 const fields = z.object({ intervalMin: minutes, endsAt, note });
 export type StartValues = Required<z.input<typeof fields>>;
 
-function IntervalField(field: Omit<InputProps<string>, 'label'>): ReactNode {
+function IntervalField(field: InputBinding<string>): ReactNode {
   const t = useStrings();
   const [typing, setTyping] = useState(!USUAL_MINUTES.includes(Number(field.value)));
   const usual = USUAL_MINUTES.map((count) => ({
@@ -76,7 +76,7 @@ function IntervalField(field: Omit<InputProps<string>, 'label'>): ReactNode {
 }
 
 /** Each half hour of the next 24, named with its day, so that a night shift cannot pick the wrong one. */
-function EndTimeField(field: Omit<InputProps<Instant | null>, 'label'>): ReactNode {
+function EndTimeField(field: InputBinding<Instant | null>): ReactNode {
   const t = useStrings();
   const from = useNow(END_STEP_MS);
   const ahead = Array.from({ length: 48 }, (_, step) => later(from, (step + 1) * END_STEP_MS));

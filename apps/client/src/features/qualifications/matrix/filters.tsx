@@ -1,13 +1,13 @@
 import { calendarDate, MATRIX_STATUSES, type MatrixFilter } from '@safety/contract';
 import { jobTitleKey } from '@safety/domain';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useMe, useToday } from '../../../core';
+import { useToday } from '../../../core';
 import { Column, DateField, Field, SearchField, Select } from '../../../ui';
 import { FilterBar } from '../../../ui/filter-bar';
 import { GridFilters } from '../../../ui/grid/grid-page';
 import type { Option } from '../../../ui/option-list';
-import { useSites } from '../../organization';
-import { useTeams } from '../../people';
+import { useSiteOptions } from '../../organization';
+import { useManagedTeams } from '../../people';
 import { useJobTitles } from '../job-titles';
 import { clearFilter, setFilter, useFilter } from './address';
 import { useStrings } from './strings';
@@ -57,12 +57,8 @@ type Chosen = Extract<keyof MatrixFilter, 'teamId' | 'siteId' | 'jobTitle' | 'st
 /** On a phone, all but the search are behind a button. */
 export function Filters({ folded }: { folded: boolean }): ReactNode {
   const t = useStrings();
-  const me = useMe();
   const filter = useFilter();
-  const sites = useSites()?.all ?? [];
-  const teams = useTeams()?.all.filter(
-    (team) => me.role === 'admin' || team.supervisorId === me.id,
-  );
+  const teams = useManagedTeams();
   const titles = new Map(useJobTitles());
   if (filter.jobTitle) {
     const key = jobTitleKey(filter.jobTitle);
@@ -71,7 +67,7 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
 
   const options: Record<Chosen, Option<string>[]> = {
     teamId: teams?.map(({ id, name }) => ({ value: id, label: name })) ?? [],
-    siteId: sites.map(({ id, name }) => ({ value: id, label: name })),
+    siteId: useSiteOptions('all'),
     jobTitle: [...titles.values()].map(({ title, people }) => ({
       value: title,
       label: title,

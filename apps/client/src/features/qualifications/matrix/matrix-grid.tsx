@@ -3,11 +3,11 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { Failed, formatDate } from '../../../ui';
 import type { GridCell, GridHeading, GridRow } from '../../../ui/grid/box-props';
 import { Grid } from '../../../ui/grid/grid';
-import { useDirectory } from '../../people';
+import { useDirectory, usePeoplePath } from '../../people';
 import { useEvidenceOpener } from '../evidence';
 import { STATE_LOOKS, STATUS_LOOKS, useStateText } from '../wording';
 import { setFilter, useFilter } from './address';
-import { standingIn, usePeoplePath, useRowsInView } from './rows';
+import { standingIn, useRowsInView } from './rows';
 import { useStrings } from './strings';
 
 const NO_BREAK_SPACE = '\u00a0';

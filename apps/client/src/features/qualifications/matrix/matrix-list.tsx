@@ -3,10 +3,11 @@ import { isMet, type RequirementStanding } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { useApiList } from '../../../core';
 import { Badge, Button, Dialog, List, useOverlays } from '../../../ui';
+import { usePeoplePath } from '../../people';
 import { useEvidenceOpener } from '../evidence';
 import { ReadinessBadge, STATE_LOOKS, StateBadge, STATUS_LOOKS } from '../wording';
 import { useFilter } from './address';
-import { standingIn, usePeoplePath } from './rows';
+import { standingIn } from './rows';
 import { useStrings } from './strings';
 
 interface Props {

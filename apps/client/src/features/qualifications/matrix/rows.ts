@@ -1,8 +1,9 @@
 import { listMatrix, PAGE_SIZE, type MatrixRow } from '@safety/contract';
 import type { CalendarDate, NamedQualification, RequirementStanding } from '@safety/domain';
 import { useQueries } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
-import { useMe, useSync } from '../../../core';
+import { useCallback, useMemo, useState } from 'react';
+import { useSync } from '../../../core';
+import { useDebounced } from '../../../core/debounce';
 import type { Source } from '../../../ui';
 
 /** Pages that are in view for less than this are being scrolled past, and are not fetched. */
@@ -17,9 +18,6 @@ export function standingIn(
   return cell && { ...column, ...cell };
 }
 
-/** Where the pages about people are, for the signed-in person's role. */
-export const usePeoplePath = (): string => (useMe().role === 'admin' ? '/people' : '/team');
-
 interface RowsInView {
   rows: Map<string, MatrixRow>;
   failure?: Omit<Source<unknown>, 'data'>;
@@ -31,11 +29,8 @@ export function useRowsInView(userIds: readonly string[], date: CalendarDate): R
   const { call } = useSync();
   const [first, setFirst] = useState(0);
   const [last, setLast] = useState(1);
-  const [settled, setSettled] = useState({ first, last });
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled({ first, last }), DWELL_MS);
-    return () => clearTimeout(timer);
-  }, [first, last]);
+  const inView = useMemo(() => ({ first, last }), [first, last]);
+  const settled = useDebounced(inView, DWELL_MS);
   const show = useCallback((top: number, bottom: number) => {
     setFirst(Math.max(0, Math.round(top / PAGE_SIZE) - 1));
     setLast(Math.round(bottom / PAGE_SIZE));

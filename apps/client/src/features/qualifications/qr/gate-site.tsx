@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useMe, useRow, useSync } from '../../../core';
 import { Select } from '../../../ui';
-import { useSites } from '../../organization';
+import { useSiteOptions, useSites } from '../../organization';
 import { useStrings } from './strings';
 
 const OWN_SITE = 'own';
@@ -41,16 +41,13 @@ export function useGateSite(): GateSite | undefined {
 
 export function GateSiteSelect({ siteId, onChange }: GateSite): ReactNode {
   const t = useStrings();
-  const open = useSites()?.all.filter(({ closed }) => !closed) ?? [];
+  const open = useSiteOptions();
   if (open.length === 0) return null;
   return (
     <Select
       label={t('checkFor')}
       clearable={false}
-      options={[
-        { value: OWN_SITE, label: t('ownSite') },
-        ...open.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
+      options={[{ value: OWN_SITE, label: t('ownSite') }, ...open]}
       value={siteId ?? OWN_SITE}
       onChange={(value) => onChange(value === OWN_SITE ? null : value)}
     />

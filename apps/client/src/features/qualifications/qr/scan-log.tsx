@@ -5,7 +5,7 @@ import { useApiList, useEntries, useMe } from '../../../core';
 import { useLive } from '../../../core/live';
 import { Badge, Empty, formatMoment, List, Notice, Screen, Select, Text } from '../../../ui';
 import { useSites } from '../../organization';
-import { useDirectory } from '../../people';
+import { useDirectory, usePersonOptions } from '../../people';
 import { STATUS_LOOKS } from '../wording';
 import { REASON_LOOKS } from './looks';
 import { logScan } from './offline';
@@ -18,6 +18,7 @@ export function ScanLog(): ReactNode {
   const t = useStrings();
   const isAdmin = useMe().role === 'admin';
   const directory = useDirectory();
+  const people = usePersonOptions(directory?.all, 'all');
   const sites = useSites();
   const unsent = useEntries(logScan).length;
   const [userId, setUserId] = useState<string>();
@@ -38,10 +39,7 @@ export function ScanLog(): ReactNode {
         unlabelled
         label={t('person')}
         clearable={userId !== undefined}
-        options={[
-          { value: ANYONE, label: t('anyone') },
-          ...(directory?.all ?? []).map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        options={[{ value: ANYONE, label: t('anyone') }, ...people]}
         value={userId ?? ANYONE}
         onChange={(value) => setUserId(directory?.get(value)?.id)}
       />

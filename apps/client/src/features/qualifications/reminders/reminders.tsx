@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useSync, useToday } from '../../../core';
-import { IconButton, List, Section } from '../../../ui';
+import { IconButton, ListSection } from '../../../ui';
 import { useExpiryText } from '../../certificates';
 import { useReminders } from './data';
 import { dismissal } from './offline';
@@ -13,28 +13,24 @@ export function Reminders(): ReactNode {
   const today = useToday();
   const expiryText = useExpiryText();
   const data = useReminders();
-  if (data.length === 0) return null;
   return (
-    <Section title={t('title')}>
-      <List
-        label={t('title')}
-        source={{ data }}
-        row={({ id, kind, title, href, expiresOn, dueOn }) => ({
-          title,
-          href,
-          subtitle: t(kind),
-          stamp: expiryText({ expiresOn, status: expiresOn < today ? 'expired' : 'expiring' }),
-          tone: expiresOn < today ? 'danger' : 'warning',
-          accessory: (
-            <IconButton
-              label={t('dismiss', { title })}
-              icon={X}
-              onPress={() => sync.enqueue(dismissal, { params: { id }, body: { dueOn } })}
-            />
-          ),
-        })}
-        empty={null}
-      />
-    </Section>
+    <ListSection
+      title={t('title')}
+      source={{ data }}
+      row={({ id, kind, title, href, expiresOn, dueOn }) => ({
+        title,
+        href,
+        subtitle: t(kind),
+        stamp: expiryText({ expiresOn, status: expiresOn < today ? 'expired' : 'expiring' }),
+        tone: expiresOn < today ? 'danger' : 'warning',
+        accessory: (
+          <IconButton
+            label={t('dismiss', { title })}
+            icon={X}
+            onPress={() => sync.enqueue(dismissal, { params: { id }, body: { dueOn } })}
+          />
+        ),
+      })}
+    />
   );
 }

@@ -5,8 +5,8 @@ import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { useApiWrite, useForm } from '../../../core';
 import { FormDialog } from '../../../core/form-dialog';
-import { Choice, Select, TextField, useOverlays, type InputProps } from '../../../ui';
-import { useSites } from '../../organization';
+import { Choice, Select, TextField, useOverlays, type InputBinding } from '../../../ui';
+import { useSiteOptions } from '../../organization';
 import { useJobTitles } from '../job-titles';
 import { useStrings } from './strings';
 import { useTargets } from './targets';
@@ -29,11 +29,7 @@ const BLANK = {
 };
 
 /** One that is in use, or one that nobody has yet. */
-function JobTitleField({
-  value,
-  onChange,
-  ...field
-}: Omit<InputProps<string>, 'label'>): ReactNode {
+function JobTitleField({ value, onChange, ...field }: InputBinding<string>): ReactNode {
   const t = useStrings();
   const [typing, setTyping] = useState(false);
   const inUse = [...(useJobTitles()?.values() ?? [])].map(({ title, people }) => ({
@@ -75,7 +71,7 @@ export function RequirementDialog({ close }: { close: () => void }): ReactNode {
     },
   });
   const { values } = form;
-  const sites = useSites()?.all.filter(({ closed }) => !closed);
+  const sites = useSiteOptions();
   const targets = useTargets(values.kind);
 
   return (
@@ -89,9 +85,9 @@ export function RequirementDialog({ close }: { close: () => void }): ReactNode {
       {values.audience === 'aSite' && (
         <Select
           label={t('site')}
-          hint={t(sites?.length === 0 ? 'noSites' : 'siteHint')}
+          hint={t(sites.length === 0 ? 'noSites' : 'siteHint')}
           clearable={false}
-          options={sites?.map((site) => ({ value: site.id, label: site.name })) ?? []}
+          options={sites}
           {...form.field('siteId')}
         />
       )}

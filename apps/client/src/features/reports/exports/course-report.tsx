@@ -5,17 +5,17 @@ import {
   type CourseResultFilters,
 } from '@safety/contract';
 import type { ReactNode } from 'react';
-import { useApiList, useMe } from '../../../core';
+import { useApiList } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';
 import { compareNames, DateField, List } from '../../../ui';
-import { useDirectory } from '../../people';
+import { useDirectory, usePeoplePath } from '../../people';
 import { TrainingBadges, useCourses, useDescribed, useTrainingListing } from '../../training';
 import { AnyOf, ReportFrame } from './report-frame';
 import { useStrings } from './strings';
 
 function Results({ query, empty }: { query: CourseResultFilters; empty: ReactNode }): ReactNode {
   const t = useStrings();
-  const people = useMe().role === 'admin' ? '/people' : '/team';
+  const people = usePeoplePath();
   const directory = useDirectory();
   const { row, columns } = useTrainingListing();
   const source = useApiList(listCourseResults, { query });

@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useMe } from '../../../core';
 import { Select } from '../../../ui';
-import { useSites } from '../../organization';
+import { useSiteOptions } from '../../organization';
 import { PersonReadiness } from '../../qualifications';
 import { useStrings } from '../strings';
 import type { DraftForm } from './draft-form';
@@ -20,14 +20,9 @@ export function SignerReadiness({ form, userId }: { form: DraftForm; userId: str
 export function SiteField({ form }: { form: DraftForm }): ReactNode {
   const t = useStrings();
   const siteId = useSiteId(form);
-  const sites = useSites()?.all.filter(({ id, closed }) => !closed || id === siteId) ?? [];
+  const sites = useSiteOptions([siteId]);
   if (sites.length === 0) return null;
   return (
-    <Select
-      label={t('site')}
-      options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-      value={siteId}
-      onChange={(id) => form.setSite(id)}
-    />
+    <Select label={t('site')} options={sites} value={siteId} onChange={(id) => form.setSite(id)} />
   );
 }

@@ -1,11 +1,10 @@
 import type { SubmissionFilters } from '@safety/contract';
-import { useMemo, type ReactNode } from 'react';
-import { useMe } from '../../../core';
+import type { ReactNode } from 'react';
 import type { AddressFilters } from '../../../core/address-filters';
 import { compareNames, DateField, Select } from '../../../ui';
 import { FilterBar } from '../../../ui/filter-bar';
-import { useSites } from '../../organization';
-import { useDirectory, useMembers } from '../../people';
+import { useSiteOptions } from '../../organization';
+import { useManagedPeople, usePersonOptions } from '../../people';
 import { useAllTemplates } from '../../templates';
 import { useReviewStrings } from './strings';
 
@@ -16,9 +15,8 @@ export function SubmissionFilterBar({
 }: AddressFilters<SubmissionFilters>): ReactNode {
   const t = useReviewStrings();
   const templates = useAllTemplates() ?? [];
-  const sites = useSites()?.all ?? [];
-  const [everyone, members] = [useDirectory(), useMembers()];
-  const people = (useMe().role === 'admin' ? everyone : members)?.all;
+  const sites = useSiteOptions('all');
+  const people = usePersonOptions(useManagedPeople()?.all, 'all');
 
   const forms = templates
     .map(({ id, title, retired }) => ({
@@ -27,26 +25,12 @@ export function SubmissionFilterBar({
       detail: retired ? t('retired') : undefined,
     }))
     .sort((a, b) => compareNames(a.label, b.label));
-  const submitters = useMemo(
-    () =>
-      people?.map(({ id, name, jobTitle, active }) => ({
-        value: id,
-        label: name,
-        detail: active ? (jobTitle ?? undefined) : t('deactivated'),
-      })),
-    [people, t],
-  );
-  const places = sites.map(({ id, name, closed }) => ({
-    value: id,
-    label: name,
-    detail: closed ? t('closed') : undefined,
-  }));
 
   return (
     <FilterBar active={Object.keys(typed).length} onClear={clear}>
       <Select label={t('form')} options={forms} {...input('templateId')} />
-      <Select label={t('person')} options={submitters ?? []} {...input('userId')} />
-      {places.length > 0 && <Select label={t('site')} options={places} {...input('siteId')} />}
+      <Select label={t('person')} options={people} {...input('userId')} />
+      {sites.length > 0 && <Select label={t('site')} options={sites} {...input('siteId')} />}
       <DateField label={t('from')} {...input('from')} />
       <DateField label={t('to')} {...input('to')} />
     </FilterBar>

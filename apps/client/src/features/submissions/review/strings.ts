@@ -10,8 +10,6 @@ export const useReviewStrings = defineStrings('review', {
   to: 'To',
   submitted: 'Submitted',
   retired: 'Retired',
-  deactivated: 'Deactivated',
-  closed: 'Closed',
   emptyTitle: 'Nothing has come in yet',
   emptyMessage: 'Forms show here once they have synced. Assign one to get started.',
   assign: 'Assign a form',

@@ -2,6 +2,7 @@ import { NoConnection } from '@safety/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useDebounced } from '../../../core/debounce';
 import { useStateOf } from '../../../core/observable';
 import { Button, Empty, IconButton, Row, Screen } from '../../../ui';
 import { decimalMark } from '../../../ui/language/current';
@@ -21,7 +22,8 @@ import { SaveStatus } from './save-status';
 import { useStrings } from './strings';
 import { UndoButtons } from './undo-buttons';
 import { useFormActions } from './use-form-actions';
-import { useVerdict } from './use-verdict';
+
+const PAUSE_MS = 200;
 
 export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState }): ReactNode {
   const t = useStrings();
@@ -36,7 +38,9 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
   const filedIn = saved.content.folderId ?? published?.folderId;
   const folderId = useFolderOptions()?.find(({ value }) => value === filedIn)?.value ?? null;
   const content = useMemo(() => ({ ...saved.content, folderId }), [saved.content, folderId]);
-  const [judged, verdict] = useVerdict(content);
+  // Judged at a pause in typing, so that no keystroke waits for it.
+  const judged = useDebounced(content, PAUSE_MS);
+  const verdict = useMemo(() => judge(judged, decimalMark()), [judged]);
   const faults = placesOfFaults(verdict);
   const actions = useFormActions(saver, content);
   const page = Math.min(state.page, lastPage(content.fields));

@@ -2,7 +2,8 @@ import { assignCourse, type Course } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../../core';
-import { Button, DateField, Screen, useLeave, useOverlays, useUnsavedGuard } from '../../../ui';
+import { FormScreen } from '../../../core/form-screen';
+import { DateField, useLeave, useOverlays } from '../../../ui';
 import { PeopleAndTeams } from '../../people';
 import { useCourse } from '../data';
 import { NoCourse } from '../no-course';
@@ -24,16 +25,14 @@ function Assign({ course, parent }: { course: Course; parent: string }): ReactNo
       leave();
     },
   });
-  useUnsavedGuard(form.unsaved);
 
   return (
-    <Screen
-      kind="form"
+    <FormScreen
       title={t('assignTitle')}
       subtitle={course.title}
       parent={parent}
-      notice={form.notice}
-      actions={<Button grow variant="primary" label={t('assign')} onPress={form.submit} />}
+      form={form}
+      submitLabel={t('assign')}
     >
       <PeopleAndTeams
         people={form.field('userIds')}
@@ -46,7 +45,7 @@ function Assign({ course, parent }: { course: Course; parent: string }): ReactNo
         hint={t('dueOnHint')}
         {...form.field('dueOn')}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

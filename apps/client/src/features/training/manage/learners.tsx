@@ -2,9 +2,9 @@ import { listCourseEnrollments, withdrawEnrollment } from '@safety/contract';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useApiList, useApiWrite, useMe } from '../../../core';
+import { useApiList, useApiWrite } from '../../../core';
 import { Empty, IconButton, List, Section, useConfirm } from '../../../ui';
-import { useDirectory } from '../../people';
+import { useDirectory, usePeoplePath } from '../../people';
 import { useDescribed } from '../data';
 import { useTrainingListing } from '../training-status';
 import { useManageStrings } from './strings';
@@ -15,7 +15,7 @@ export function Learners({ courseId }: { courseId: string }): ReactNode {
   const write = useApiWrite();
   const directory = useDirectory();
   const { row } = useTrainingListing();
-  const people = useMe().role === 'admin' ? '/people' : '/team';
+  const people = usePeoplePath();
   const source = useApiList(listCourseEnrollments, { params: { id: courseId }, query: {} });
   const data = useDescribed(directory && source.data);
 

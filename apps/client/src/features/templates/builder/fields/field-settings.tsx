@@ -9,7 +9,7 @@ import {
   Select,
   TextField,
   useProblemText,
-  type InputProps,
+  type InputBinding,
 } from '../../../../ui';
 import { Revealed } from '../../../../ui/field';
 import type { EditorState } from '../model/editor';
@@ -37,9 +37,7 @@ export function FieldSettings({ fields, faults, pointer, ...placed }: Props): Re
   const types = useTypeOptions(groupId !== undefined).filter(({ value }) => value !== 'group');
   const limits = limitsOf(type);
 
-  function input<Name extends keyof DraftField>(
-    name: Name,
-  ): Omit<InputProps<DraftField[Name]>, 'label'> {
+  function input<Name extends keyof DraftField>(name: Name): InputBinding<DraftField[Name]> {
     const fault = faults[name];
     return {
       value: field[name],

@@ -52,7 +52,7 @@ function Opening(props: FormToOpen): ReactNode {
 }
 
 /** `?templateId=` starts a form, for the asset `assetId` if that is given. `?draft=` goes on with one. */
-export function FormScreen(): ReactNode {
+export function FormFillScreen(): ReactNode {
   const { draft, ...start } = useLocalSearchParams<{
     draft?: string;
     templateId?: string;

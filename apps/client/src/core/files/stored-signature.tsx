@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Loaded } from '../../ui';
+import { SignatureImage } from '../../ui/signature';
+import { useFile } from './use-file';
+
+export function StoredSignature({ fileKey, label }: { fileKey: string; label: string }): ReactNode {
+  return (
+    <Loaded source={useFile(fileKey)}>
+      {({ uri }) => <SignatureImage uri={uri} label={label} />}
+    </Loaded>
+  );
+}
