@@ -6,7 +6,7 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useMe, useRows } from './core';
-import { useKeeper } from './features/documents/data';
+import { useOfflineCopies } from './features/documents/data';
 import { useDocumentLook } from './features/documents/document-look';
 import { KeepFolderButton } from './features/documents/keep-buttons';
 import { documents } from './features/documents/offline';
@@ -56,8 +56,8 @@ export function FolderContents({ isArchive = false }: { isArchive?: boolean }): 
   const t = useStrings();
   const isAdmin = useMe().role === 'admin';
   const { id = null } = useLocalSearchParams<{ id?: string }>();
-  const { keeper, progress } = useKeeper();
-  const documentLook = useDocumentLook(keeper);
+  const { copies, progress } = useOfflineCopies();
+  const documentLook = useDocumentLook(copies);
   const templateLook = useTemplateLook();
 
   const describe = useCallback(
@@ -65,8 +65,8 @@ export function FolderContents({ isArchive = false }: { isArchive?: boolean }): 
     [documentLook, templateLook],
   );
   const action = useMemo(
-    () => (id ? <KeepFolderButton id={id} keeper={keeper} /> : isAdmin && <AdminLinks />),
-    [id, keeper, isAdmin],
+    () => (id ? <KeepFolderButton id={id} copies={copies} /> : isAdmin && <AdminLinks />),
+    [id, copies, isAdmin],
   );
 
   return (

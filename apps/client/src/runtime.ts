@@ -5,8 +5,8 @@ import { Sessions } from './features/auth';
 import { certificatesOffline } from './features/certificates/offline';
 import { documentsOffline } from './features/documents/offline';
 import { loneWorkerOffline } from './features/lone-worker/offline';
-import { qualificationsOffline } from './features/qualifications/offline';
 import { qrOffline } from './features/qualifications/qr/offline';
+import { remindersOffline } from './features/qualifications/reminders/offline';
 import { submissionsOffline } from './features/submissions/offline';
 import { trainingOffline } from './features/training/offline';
 import { runInBackground } from './platform/background-task';
@@ -19,7 +19,7 @@ export const sessions = new Sessions([
   certificatesOffline,
   trainingOffline,
   loneWorkerOffline,
-  qualificationsOffline,
+  remindersOffline,
   qrOffline,
   assetsOffline,
   actionsOffline,

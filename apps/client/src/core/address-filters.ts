@@ -10,6 +10,8 @@ export interface AddressFilters<Filters> {
   typed: Record<string, string | undefined>;
   /** The props that tie an input of the kit to one filter. */
   input: (name: keyof Filters & string) => InputBinding<string | null>;
+  /** How many are set. */
+  active: number;
   clear: () => void;
 }
 
@@ -25,6 +27,7 @@ export function useAddressFilters<Filters>(
   return {
     value,
     typed,
+    active: given.length,
     input: (name) => ({
       value: typed[name] ?? null,
       onChange: (chosen) => router.setParams({ [name]: chosen || undefined }),

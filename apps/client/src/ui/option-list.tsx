@@ -2,11 +2,9 @@ import { foldText, matcherFor } from '@safety/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { List } from './list';
 import type { RowContent } from './list-row';
-import { SearchField } from './search-field';
+import { SEARCH_FROM, SearchField } from './search-field';
 import { useStrings } from './strings';
 import { Text } from './text';
-
-const SEARCH_FROM = 8;
 
 export interface Option<Value> {
   value: Value;

@@ -8,6 +8,9 @@ import { Icon } from './icon';
 import { useStrings } from './strings';
 import { space, useTheme } from './theme';
 
+/** A shorter list than this is quicker to read than to search. */
+export const SEARCH_FROM = 8;
+
 export function SearchField({
   label,
   value,

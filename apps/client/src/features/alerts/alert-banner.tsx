@@ -42,8 +42,8 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
   }, [title, unanswered?.round, t]);
 
   const [first, ...others] = alarms.filter(({ id }) => id !== idOnScreen);
-  const deaf = failing && !offline && <Banner tone="warning" message={t('deaf')} />;
-  if (!first) return deaf;
+  const cannotCheck = failing && !offline && <Banner tone="warning" message={t('deaf')} />;
+  if (!first) return cannotCheck;
   const { id, state, raisedAt, acknowledgedByName: name } = first;
   const href = `/alerts?id=${id}`;
   const standing = name ? t('takenBy', { name }) : t('since', { time: formatTime(raisedAt) });
@@ -63,7 +63,7 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
         {allowSound && <Button grow label={t('allowSound')} onPress={allowSound} />}
         <Button grow label={t('open')} href={href} />
       </AlarmBar>
-      {deaf}
+      {cannotCheck}
     </>
   );
 }

@@ -18,7 +18,7 @@ import type { AssetProps, Register, ShownAsset } from './register';
 import { ReturnButton } from './service-buttons';
 import { useStrings } from './strings';
 import { SubAssets, type LinkTo } from './sub-assets';
-import { AbsentAsset, ASSETS, WithRegister } from './with-asset';
+import { AbsentAsset, ASSETS, WithRegister } from './with-register';
 import { editAsset } from './writes';
 
 function Warnings({ asset, register }: AssetProps): ReactNode {

@@ -11,7 +11,7 @@ import { useFieldText } from './notices/change-text';
 import type { Register, ShownAsset } from './register';
 import { SetupFields } from './setup-fields';
 import { useStrings } from './strings';
-import { AbsentAsset, ASSETS, WithRegister } from './with-asset';
+import { AbsentAsset, ASSETS, WithRegister } from './with-register';
 import { createAsset, editAsset, placeProblem } from './writes';
 
 const schema = assetContentSchema

@@ -31,7 +31,7 @@ import { LabelsButton } from './labels-button';
 import { listingOf } from './listing';
 import type { Register } from './register';
 import { useStrings } from './strings';
-import { ASSETS, WithRegister } from './with-asset';
+import { ASSETS, WithRegister } from './with-register';
 
 interface Props extends AssetSlots {
   /** A control that acts on what the filters show. */

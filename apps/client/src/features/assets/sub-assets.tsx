@@ -6,7 +6,7 @@ import { useAssetRow } from './asset-status';
 import { listingOf } from './listing';
 import type { AssetProps } from './register';
 import { useStrings } from './strings';
-import { ASSETS } from './with-asset';
+import { ASSETS } from './with-register';
 
 export type LinkTo = (id: string) => Partial<RowContent>;
 

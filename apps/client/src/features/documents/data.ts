@@ -34,14 +34,17 @@ export function useHasBytes(key: string | undefined): boolean | undefined {
   return checked?.file === file ? checked.found : undefined;
 }
 
-export interface Keeper {
+export interface OfflineCopies {
   isKept: ReturnType<typeof keepRule>;
   /** Takes the id of a document or a folder. */
   keep: (id: string) => Promise<void>;
 }
 
-/** `progress` is that of all the downloads that this keeper has under way. */
-export function useKeeper(): { keeper: Keeper; progress: DownloadProgress | undefined } {
+/** `progress` is that of all the downloads that `copies.keep` has under way. */
+export function useOfflineCopies(): {
+  copies: OfflineCopies;
+  progress: DownloadProgress | undefined;
+} {
   const sync = useSync();
   const choices = useRows(keepChoices);
   const allFolders = useRows(folders);
@@ -57,7 +60,7 @@ export function useKeeper(): { keeper: Keeper; progress: DownloadProgress | unde
     },
     [sync],
   );
-  const keeper = useMemo(
+  const copies = useMemo(
     () => ({ keep, isKept: keepRule(choices ?? [], pathFinder(allFolders ?? [])) }),
     [keep, choices, allFolders],
   );
@@ -65,7 +68,7 @@ export function useKeeper(): { keeper: Keeper; progress: DownloadProgress | unde
   const sum = (part: keyof DownloadProgress): number =>
     jobs.reduce((bytes, job) => bytes + job[part], 0);
   return {
-    keeper,
+    copies,
     progress: jobs.length > 0 ? { done: sum('done'), total: sum('total') } : undefined,
   };
 }

@@ -10,7 +10,7 @@ import { useApiWrite } from '../../core';
 import { Badge, formatSize } from '../../ui';
 import type { ItemLook } from '../folders';
 import { askHref, detailsHref, documentHref, reviseHref } from './addresses';
-import type { Keeper } from './data';
+import type { OfflineCopies } from './data';
 import { KeepDocumentButton } from './keep-buttons';
 import { useManageStrings } from './manage/strings';
 import { OfflineBadge } from './offline-status';
@@ -41,7 +41,7 @@ function useFiling(): (document: Document) => ItemLook['filing'] {
 }
 
 /** How a document shows in a folder. */
-export function useDocumentLook(keeper: Keeper): (document: Document) => ItemLook {
+export function useDocumentLook(copies: OfflineCopies): (document: Document) => ItemLook {
   const t = useStrings();
   const filing = useFiling();
   const allOwed = useOwed();
@@ -57,16 +57,16 @@ export function useDocumentLook(keeper: Keeper): (document: Document) => ItemLoo
         href: documentHref(id),
         kind: t(kind),
         detail: revision > 1 ? t('revisionAndSize', { revision, size }) : size,
-        badges: (owed ?? keeper.isKept(document)) && (
+        badges: (owed ?? copies.isKept(document)) && (
           <>
             {owed?.byMe && <Badge label={t('toSign')} icon={PenLine} tone="warning" />}
             <OfflineBadge document={document} />
           </>
         ),
-        accessory: !archived && !owed && <KeepDocumentButton document={document} keeper={keeper} />,
+        accessory: !archived && !owed && <KeepDocumentButton document={document} copies={copies} />,
         filing: filing(document),
       };
     },
-    [keeper, owedById, filing, t],
+    [copies, owedById, filing, t],
   );
 }

@@ -6,7 +6,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { FileViewer, useDayText } from '../../core';
 import { Banner, Button, Empty, Failed, Inset, Loading, Screen } from '../../ui';
 import { detailsHref } from './addresses';
-import { useKeeper, useNewestCopy } from './data';
+import { useOfflineCopies, useNewestCopy } from './data';
 import { Downloading } from './offline-status';
 import { SigningBanner } from './signing/signing-banner';
 import { useSignButtons } from './signing/use-sign-buttons';
@@ -27,9 +27,9 @@ function Current({ document }: { document: Document }): ReactNode {
   const onShown = useCallback((shown: boolean) => setShownKey(shown ? copy : undefined), [copy]);
   const signButtons = useSignButtons(document, shownKey === fileKey);
   const {
-    keeper: { keep },
+    copies: { keep },
     progress,
-  } = useKeeper();
+  } = useOfflineCopies();
   const [error, setError] = useState<unknown>();
   const download = useCallback(
     () => keep(id).then(() => setError(undefined), setError),

@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useSync } from '../../core';
 import { Button, formatSize, IconButton, useConfirm, useErrorText, useOverlays } from '../../ui';
-import type { Keeper } from './data';
+import type { OfflineCopies } from './data';
 import { coveredBy, sizeOf, stopKeeping } from './keeping';
 import { useStrings } from './strings';
 
@@ -14,7 +14,7 @@ interface KeepActions {
   askToRemove: (title: string, message: string) => Promise<void>;
 }
 
-function useKeepActions(id: string, keeper: Keeper): KeepActions {
+function useKeepActions(id: string, copies: OfflineCopies): KeepActions {
   const t = useStrings();
   const sync = useSync();
   const confirm = useConfirm();
@@ -22,7 +22,7 @@ function useKeepActions(id: string, keeper: Keeper): KeepActions {
   const { toast } = useOverlays();
   return {
     keep() {
-      keeper.keep(id).catch((error: unknown) => {
+      copies.keep(id).catch((error: unknown) => {
         if (error instanceof NoConnection) toast(t('later'), 'warning');
         else toast(errorText(error), 'danger');
       });
@@ -36,15 +36,15 @@ function useKeepActions(id: string, keeper: Keeper): KeepActions {
 
 export function KeepDocumentButton({
   document,
-  keeper,
+  copies,
 }: {
   document: Document;
-  keeper: Keeper;
+  copies: OfflineCopies;
 }): ReactNode {
   const t = useStrings();
   const { id, title } = document;
-  const { keep, askToRemove } = useKeepActions(id, keeper);
-  return keeper.isKept(document) ? (
+  const { keep, askToRemove } = useKeepActions(id, copies);
+  return copies.isKept(document) ? (
     <IconButton
       label={t('removeDocument', { title })}
       icon={CircleMinus}
@@ -55,11 +55,11 @@ export function KeepDocumentButton({
   );
 }
 
-export function KeepFolderButton({ id, keeper }: { id: string; keeper: Keeper }): ReactNode {
+export function KeepFolderButton({ id, copies }: { id: string; copies: OfflineCopies }): ReactNode {
   const t = useStrings();
   const { store } = useSync();
   const confirm = useConfirm();
-  const { keep, askToRemove } = useKeepActions(id, keeper);
+  const { keep, askToRemove } = useKeepActions(id, copies);
 
   async function askToKeep(): Promise<void> {
     const { documents } = await coveredBy(store, id);
@@ -68,7 +68,7 @@ export function KeepFolderButton({ id, keeper }: { id: string; keeper: Keeper })
     if (await confirm({ title: t('keepFolderQuestion'), message, confirmLabel: t('keep') })) keep();
   }
 
-  return keeper.isKept({ id, folderId: id }) ? (
+  return copies.isKept({ id, folderId: id }) ? (
     <Button
       variant="quiet"
       label={t('removeFolder')}

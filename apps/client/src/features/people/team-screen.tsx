@@ -4,12 +4,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../core';
 import { Empty, List, Loading, Screen, SearchField, Section, Text } from '../../ui';
+import { SEARCH_FROM } from '../../ui/search-field';
 import { useMembers, useTeamsLedBy } from './data';
 import { useFreshness } from './freshness';
 import { PersonAvatar } from './person-avatar';
 import { useStrings } from './strings';
-
-const SEARCH_FROM = 8;
 
 interface Props {
   /** What later features have to say about a member, at a glance. */

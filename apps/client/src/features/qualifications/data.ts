@@ -1,9 +1,8 @@
 import type { Requirement } from '@safety/contract';
 import { readiness, type Readiness } from '@safety/domain';
-import { useRows } from '../../core';
+import { useOrganization, useRows, useToday } from '../../core';
 import { useMembers } from '../people';
-import { requirements } from './on-device';
-import { useEvidence } from './stored-evidence';
+import { certificates, enrollments, evidenceIn, requirements, signOffs } from './on-device';
 
 export const useRequirements = (): readonly Requirement[] | undefined => useRows(requirements);
 
@@ -11,7 +10,13 @@ export const useRequirements = (): readonly Requirement[] | undefined => useRows
 export function useReadiness(userId: string, siteId?: string | null): Readiness | undefined {
   const person = useMembers()?.get(userId);
   const required = useRequirements();
-  const evidence = useEvidence(userId);
+  const asOf = { date: useToday(), timeZone: useOrganization().timeZone };
+  const tables = {
+    certificates: useRows(certificates),
+    enrollments: useRows(enrollments),
+    signOffs: useRows(signOffs),
+  };
+  const evidence = evidenceIn(tables, userId);
   if (!person?.active || !required || !evidence) return undefined;
-  return readiness(required, { ...person, siteId: siteId ?? person.siteId }, ...evidence);
+  return readiness(required, { ...person, siteId: siteId ?? person.siteId }, evidence, asOf);
 }

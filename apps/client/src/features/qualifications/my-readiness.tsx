@@ -6,12 +6,12 @@ import { useCertificates } from '../certificates';
 import { useSignOffs } from '../documents';
 import { useTrainingOf } from '../training';
 import { useReadiness } from './data';
-import { ownHref, stepFor } from './mending';
-import { Verdict } from './readiness-card';
+import { ownHref, stepFor } from './next-step';
+import { ReadinessSummary } from './readiness-card';
 import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
-import { unsentMends } from './unsent-mends';
-import { StateBadge } from './wording';
+import { unsentEvidence } from './unsent-evidence';
+import { StateBadge } from './badges';
 
 /** The signed-in person's, with each reason leading to what mends it. */
 export function MyReadiness(): ReactNode {
@@ -19,7 +19,7 @@ export function MyReadiness(): ReactNode {
   const me = useMe();
   const readiness = useReadiness(me.id);
   const certificates = useCertificates(me.id);
-  const unsent = unsentMends({
+  const unsent = unsentEvidence({
     certificates,
     training: useTrainingOf(me.id),
     signOffs: useSignOffs()?.filter(({ userId }) => userId === me.id),
@@ -32,14 +32,14 @@ export function MyReadiness(): ReactNode {
   );
   return (
     <Section title={t('readiness')}>
-      <Verdict readiness={readiness}>
+      <ReadinessSummary readiness={readiness}>
         {readiness.status === 'unset' && me.role === 'admin' && (
           <Row>
             <Button label={t('setRequirements')} href="/organization/requirements" />
           </Row>
         )}
         <StaleRecordsAge />
-      </Verdict>
+      </ReadinessSummary>
       {restsOnChanged && <Notice tone="primary" message={t('unconfirmed')} />}
       {reasons.length > 0 && (
         <List

@@ -4,7 +4,7 @@ import { Column, Text } from '../../ui';
 import { useReadiness } from './data';
 import { RecordsAge } from './records-age';
 import { useStrings } from './strings';
-import { ReadinessBadge, useStateText } from './wording';
+import { ReadinessBadge, useStateText } from './badges';
 
 interface Props {
   userId: string;

@@ -3,14 +3,14 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Card, Column, Icon, Row, Text } from '../../ui';
 import { useSites } from '../organization';
 import { useStrings } from './strings';
-import { StateBadge, STATUS_LOOKS } from './wording';
+import { StateBadge, STATUS_LOOKS } from './badges';
 
 interface Props {
   readiness: Readiness;
 }
 
 /** Ready or not, and where. */
-export function Verdict({ readiness, children }: PropsWithChildren<Props>): ReactNode {
+export function ReadinessSummary({ readiness, children }: PropsWithChildren<Props>): ReactNode {
   const t = useStrings();
   const { status, standings, siteId } = readiness;
   const { icon, tone } = STATUS_LOOKS[status];
@@ -45,13 +45,13 @@ export function ReadinessCard({ readiness }: Props): ReactNode {
     ...standings.filter(({ state }) => state === 'expiring'),
   ];
   return (
-    <Verdict readiness={readiness}>
+    <ReadinessSummary readiness={readiness}>
       {notable.map((standing) => (
         <Row key={standing.targetId} justify="space-between" gap="xs" wrap>
           <Text variant="strong">{standing.name}</Text>
           <StateBadge standing={standing} />
         </Row>
       ))}
-    </Verdict>
+    </ReadinessSummary>
   );
 }

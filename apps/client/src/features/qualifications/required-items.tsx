@@ -5,13 +5,13 @@ import { useApiQuery, useMe } from '../../core';
 import { Loaded, Section, type Source } from '../../ui';
 import type { RequiredItem } from '../training';
 import { useReadiness } from './data';
-import { useEvidenceOpener } from './evidence';
+import { useEvidenceOpener } from './evidence-dialog';
 import { useEvidenceStrings } from './evidence-strings';
-import { ownHref } from './mending';
+import { ownHref } from './next-step';
 import { ReadinessCard } from './readiness-card';
 import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
-import { STATE_LOOKS, StateBadge } from './wording';
+import { STATE_LOOKS, StateBadge } from './badges';
 
 interface Props {
   person: Pick<User, 'id' | 'name' | 'active'>;
@@ -19,7 +19,11 @@ interface Props {
   children: (required: RequiredItem[]) => ReactNode;
 }
 
-function Headed({ person, source, children }: Props & { source: Source<Readiness> }): ReactNode {
+function WithReadiness({
+  person,
+  source,
+  children,
+}: Props & { source: Source<Readiness> }): ReactNode {
   const t = useStrings();
   const topics = useEvidenceStrings();
   const isMe = useMe().id === person.id;
@@ -51,11 +55,11 @@ function Headed({ person, source, children }: Props & { source: Source<Readiness
 
 /** One's own readiness or a team member's, from the device. */
 export function WithStoredReadiness(props: Props): ReactNode {
-  return <Headed {...props} source={{ data: useReadiness(props.person.id) }} />;
+  return <WithReadiness {...props} source={{ data: useReadiness(props.person.id) }} />;
 }
 
 /** Anyone's, from the server, for an admin. */
 export function WithFetchedReadiness(props: Props): ReactNode {
   const source = useApiQuery(getReadiness, { params: { id: props.person.id }, query: {} });
-  return <Headed {...props} source={source} />;
+  return <WithReadiness {...props} source={source} />;
 }

@@ -81,9 +81,7 @@ export function ActionList({ accessory }: Props): ReactNode {
   const offline = useIsOffline();
   const supervises = useMe().role !== 'worker';
   const { selectedId } = useSelection(ACTIONS);
-  const showAll = Object.keys(filters.typed).length > 0 && (
-    <Button label={t('showAll')} onPress={filters.clear} />
-  );
+  const showAll = filters.active > 0 && <Button label={t('showAll')} onPress={filters.clear} />;
   const why = offline ? 'noneHeld' : showAll ? 'noMatch' : 'empty';
   const empty = (
     <Empty icon={Wrench} title={t(`${why}Title`)} message={t(`${why}Message`)}>

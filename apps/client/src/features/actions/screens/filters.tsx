@@ -8,7 +8,7 @@ import { useSiteOptions } from '../../organization';
 import { useDirectory, usePersonOptions } from '../../people';
 import { useStrings } from './strings';
 
-export function Filters({ typed, clear, input }: AddressFilters<ActionFilters>): ReactNode {
+export function Filters({ active, clear, input }: AddressFilters<ActionFilters>): ReactNode {
   const t = useStrings();
   const people = usePersonOptions(useDirectory()?.all, 'all');
   const assets = useAssetOptions('all');
@@ -19,7 +19,7 @@ export function Filters({ typed, clear, input }: AddressFilters<ActionFilters>):
     { value: 'false', label: t('notOverdue') },
   ];
   return (
-    <FilterBar active={Object.keys(typed).length} onClear={clear}>
+    <FilterBar active={active} onClear={clear}>
       <Select label={t('state')} options={states} {...input('state')} />
       <Select label={t('due')} options={lateness} {...input('overdue')} />
       <Select label={t('owner')} options={people} {...input('ownerId')} />

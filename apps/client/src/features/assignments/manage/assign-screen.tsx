@@ -17,8 +17,9 @@ import {
 import { Checkboxes } from '../../../ui/choices';
 import { PeopleAndTeams } from '../../people';
 import { useTemplateOptions } from '../../templates';
+import { ASSIGNMENTS } from '../addresses';
 import { useStrings } from '../strings';
-import { ASSIGNMENTS, useManageStrings } from './strings';
+import { useManageStrings } from './strings';
 import { weekdayName } from './wording';
 
 const BLANK: Required<Omit<AssignmentWrite, 'templateId'>> = {

@@ -16,8 +16,9 @@ import {
   useOverlays,
 } from '../../../ui';
 import { useDirectory } from '../../people';
+import { ASSIGNMENTS } from '../addresses';
 import { Breakdown } from './breakdown';
-import { ASSIGNMENTS, useManageStrings } from './strings';
+import { useManageStrings } from './strings';
 import { lookOf } from './tally';
 import { useWording } from './wording';
 

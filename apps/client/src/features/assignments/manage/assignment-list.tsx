@@ -6,8 +6,9 @@ import { useApiList } from '../../../core';
 import { useLive } from '../../../core/live';
 import { Button, Column, Empty, List, ListDetail, Screen, Text, useSelection } from '../../../ui';
 import { Tabs } from '../../../ui/tabs';
+import { ASSIGNMENTS } from '../addresses';
 import { AssignmentDetail } from './assignment-detail';
-import { ASSIGNMENTS, useManageStrings } from './strings';
+import { useManageStrings } from './strings';
 import { AssignmentStatus, lookOf } from './tally';
 import { useWording } from './wording';
 

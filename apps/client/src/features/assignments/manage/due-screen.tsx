@@ -19,8 +19,9 @@ import {
   Text,
 } from '../../../ui';
 import { CountTabs } from '../../../ui/count-tabs';
+import { ASSIGNMENTS } from '../addresses';
 import { useStrings } from '../strings';
-import { ASSIGNMENTS, useManageStrings } from './strings';
+import { useManageStrings } from './strings';
 import { LOOKS } from './tally';
 
 function DueForms({ query }: { query: z.output<typeof dutyFilters> }): ReactNode {

@@ -1,7 +1,5 @@
 import { defineStrings } from '../../../ui';
 
-export const ASSIGNMENTS = '/assignments';
-
 export const useManageStrings = defineStrings('manage-assignments', {
   title: 'Assignments',
   assignment: 'Assignment',

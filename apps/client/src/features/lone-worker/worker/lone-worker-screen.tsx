@@ -11,7 +11,7 @@ import { RunningSession } from './running-session';
 import { useStanding } from './standing';
 import { StartForm, type StartValues } from './start-form';
 
-function BadNews(): ReactNode {
+function NotMonitoredNotice(): ReactNode {
   const t = useWatchStrings();
   const failureText = useFailureText();
   const { refusal, endedElsewhere, unsent, dismiss } = useMonitor();
@@ -39,21 +39,21 @@ export function LoneWorkerScreen(): ReactNode {
   if (view && view.standing !== 'refused' && view.standing !== 'stopped') {
     return (
       <RunningSession view={view} footer={<BoardLink />}>
-        <BadNews />
+        <NotMonitoredNotice />
       </RunningSession>
     );
   }
   if (plan && hasPaidFeatures(plan)) {
     return (
       <StartForm initial={typed} onStart={setTyped} footer={isWorker && <BoardLink />}>
-        <BadNews />
+        <NotMonitoredNotice />
         {!isWorker && <BoardLink />}
       </StartForm>
     );
   }
   return (
     <Screen kind="form" title={t('title')} subtitle={t('notMonitored')}>
-      <BadNews />
+      <NotMonitoredNotice />
       <Paid feature={t('title')} />
       <BoardLink />
     </Screen>

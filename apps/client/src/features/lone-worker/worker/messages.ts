@@ -2,7 +2,7 @@ import type { Input, LoneSession } from '@safety/contract';
 import { outbox, remove, type Change, type Command, type Failure } from '@safety/sync';
 import { useRows, useSync } from '../../../core';
 import { commands, type MessageKind } from '../offline';
-import { useFromMemory, type Message } from './from-memory';
+import { useMemoryQueue, type Message } from './memory-queue';
 
 type BodyOf<Kind extends MessageKind> = Input<(typeof commands)[Kind]['endpoint']>['body'];
 
@@ -32,7 +32,7 @@ function unconfirmedOf({ kind, body, failure }: Message): Unconfirmed {
 
 export function useMessages(): Messages {
   const sync = useSync();
-  const fromMemory = useFromMemory();
+  const memoryQueue = useMemoryQueue();
   const queued = (useRows(outbox) ?? []).flatMap(({ id, command, input, failure }) => {
     const kind = KINDS.find((candidate) => commands[candidate].name === command);
     return kind ? [{ id, ...unconfirmedOf({ ...(input as Message), kind, failure }) }] : [];
@@ -48,16 +48,16 @@ export function useMessages(): Messages {
     .map(({ id }) => remove(outbox, id));
 
   return {
-    unconfirmed: [...queued, ...fromMemory.waiting.map(unconfirmedOf)],
-    unstored: fromMemory.answer,
+    unconfirmed: [...queued, ...memoryQueue.waiting.map(unconfirmedOf)],
+    unstored: memoryQueue.answer,
     async send(kind, body, along) {
-      fromMemory.dropRefused();
+      memoryQueue.dropRefused();
       await sync
         .enqueue(commands[kind] as Command, { body }, { along: [...refused, along] })
-        .catch(() => fromMemory.send({ kind, body, failure: null }));
+        .catch(() => memoryQueue.send({ kind, body, failure: null }));
     },
     async dropRefused() {
-      fromMemory.dropRefused();
+      memoryQueue.dropRefused();
       await sync.store.write(refused).catch(() => undefined);
     },
   };

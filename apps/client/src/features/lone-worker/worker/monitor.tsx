@@ -7,7 +7,7 @@ import { useSync } from '../../../core';
 import type { MessageKind } from '../offline';
 import { useResponders, useRunningSession } from './confirmed';
 import { useMessages } from './messages';
-import { useKeptPartingNote, type PartingNote } from './parting-note';
+import { useKeptSignInNote, type SignInNote } from './sign-in-note';
 import { tappedHere, usePosition } from './position';
 import { useReliance } from './reliance';
 import { useReminders } from './reminders';
@@ -33,7 +33,7 @@ export interface Monitor {
 
 const MonitorContext = createContext<Monitor | null>(null);
 
-function partingNoteOf({ session, unsent, refusal, contacts }: Monitor): PartingNote | null {
+function signInNoteOf({ session, unsent, refusal, contacts }: Monitor): SignInNote | null {
   const note = {
     dueAt: session?.dueAt ?? null,
     contact: contacts?.find(({ phone }) => phone) ?? null,
@@ -94,7 +94,7 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
       return dropRefused();
     },
   };
-  useKeptPartingNote(session === undefined ? undefined : partingNoteOf(monitor));
+  useKeptSignInNote(session === undefined ? undefined : signInNoteOf(monitor));
   return <MonitorContext value={monitor}>{children}</MonitorContext>;
 }
 

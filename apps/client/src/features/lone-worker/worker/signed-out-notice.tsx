@@ -4,7 +4,7 @@ import { Button, formatMoment, Notice } from '../../../ui';
 import { formatTime } from '../../../ui/format';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
-import { dropPartingNote, readPartingNote, type PartingNote } from './parting-note';
+import { dropSignInNote, readSignInNote, type SignInNote } from './sign-in-note';
 
 const WORDS = {
   helpUnsent: ['helpUnsent', 'signedOutHelp'],
@@ -16,8 +16,8 @@ const WORDS = {
 /** For Sign in: the deadline that is still running, and someone to call. */
 export function SignedOutNotice(): ReactNode {
   const t = useWatchStrings();
-  const [note, setNote] = useState<PartingNote | null>(null);
-  useEffect(() => void readPartingNote().then(setNote, () => undefined), []);
+  const [note, setNote] = useState<SignInNote | null>(null);
+  useEffect(() => void readSignInNote().then(setNote, () => undefined), []);
   if (!note) return null;
 
   const { state, dueAt, contact } = note;
@@ -33,7 +33,7 @@ export function SignedOutNotice(): ReactNode {
       <Button
         variant="quiet"
         label={t('dismiss')}
-        onPress={() => dropPartingNote().then(() => setNote(null))}
+        onPress={() => dropSignInNote().then(() => setNote(null))}
       />
     </Notice>
   );

@@ -3,7 +3,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import type { ReactNode } from 'react';
 import { Badge, Row } from '../../../ui';
 import { useRequirements } from '../data';
-import { STATE_LOOKS, STATUS_LOOKS } from '../wording';
+import { STATE_LOOKS, STATUS_LOOKS } from '../badges';
 import { useFilter } from './address';
 import { useStrings } from './strings';
 

@@ -8,7 +8,7 @@ import { formatSpan } from '../../../ui/format';
 import { useCertificates, useExpiryText, type ShownCertificate } from '../../certificates';
 import { useMembers } from '../../people';
 import { useReadiness } from '../data';
-import { useStateText } from '../wording';
+import { useStateText } from '../badges';
 import { useStrings } from './strings';
 
 function Lines({ title, lines }: { title: string; lines: readonly string[] }): ReactNode {

@@ -6,7 +6,7 @@ import { useLive } from '../../../core/live';
 import { Badge, Empty, formatMoment, List, Notice, Screen, Select, Text } from '../../../ui';
 import { useSites } from '../../organization';
 import { useDirectory, usePersonOptions } from '../../people';
-import { STATUS_LOOKS } from '../wording';
+import { STATUS_LOOKS } from '../badges';
 import { REASON_LOOKS } from './looks';
 import { logScan } from './offline';
 import { useStrings } from './strings';

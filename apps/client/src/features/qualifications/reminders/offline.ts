@@ -1,5 +1,5 @@
 import { dismissReminder, remindersFeed, type Reminder } from '@safety/contract';
-import { command, feedCollection, remove } from '@safety/sync';
+import { command, feedCollection, remove, type OfflineFeature } from '@safety/sync';
 
 export const reminders = feedCollection(remindersFeed);
 
@@ -15,3 +15,5 @@ export const dismissal = command({
     },
   ],
 });
+
+export const remindersOffline: OfflineFeature = { commands: [dismissal] };

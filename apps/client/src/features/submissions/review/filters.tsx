@@ -9,7 +9,7 @@ import { useAllTemplates } from '../../templates';
 import { useReviewStrings } from './strings';
 
 export function SubmissionFilterBar({
-  typed,
+  active,
   input,
   clear,
 }: AddressFilters<SubmissionFilters>): ReactNode {
@@ -27,7 +27,7 @@ export function SubmissionFilterBar({
     .sort((a, b) => compareNames(a.label, b.label));
 
   return (
-    <FilterBar active={Object.keys(typed).length} onClear={clear}>
+    <FilterBar active={active} onClear={clear}>
       <Select label={t('form')} options={forms} {...input('templateId')} />
       <Select label={t('person')} options={people} {...input('userId')} />
       {sites.length > 0 && <Select label={t('site')} options={sites} {...input('siteId')} />}

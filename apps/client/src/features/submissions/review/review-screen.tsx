@@ -74,7 +74,7 @@ export function ReviewScreen({ accessory, pdf }: Props): ReactNode {
   const { selectedId } = useSelection(REVIEW);
   const showAll = <Button label={t('showAll')} onPress={filters.clear} />;
   const empty =
-    Object.keys(filters.typed).length > 0 ? (
+    filters.active > 0 ? (
       <Empty icon={SearchX} title={t('noMatchTitle')} message={t('noMatchMessage')}>
         {showAll}
       </Empty>

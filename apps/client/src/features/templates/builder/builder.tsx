@@ -1,6 +1,8 @@
 import { NoConnection } from '@safety/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import FileX from 'lucide-react-native/icons/file-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useDebounced } from '../../../core/debounce';
 import { useStateOf } from '../../../core/observable';
@@ -20,7 +22,6 @@ import { judge, placesOfFaults, type Verdict } from './model/verdict';
 import { Deleted, Refused, SaveTrouble, VersionNotices } from './notices';
 import { SaveStatus } from './save-status';
 import { useStrings } from './strings';
-import { UndoButtons } from './undo-buttons';
 import { useFormActions } from './use-form-actions';
 
 const PAUSE_MS = 200;
@@ -64,7 +65,7 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
     if (status === 'clash' || (status === 'failed' && !(error instanceof NoConnection))) {
       return <SaveTrouble saver={saver} state={saved} actions={actions} />;
     }
-    if (state.deleted) return <Deleted field={state.deleted} undo={() => editor.travel('past')} />;
+    if (state.deleted) return <Deleted field={state.deleted} undo={editor.undo} />;
     if (!refused || faults.length === 0) return null;
     const first = everyField(content.fields).find(({ id }) => id === faults[0]?.id);
     return <Refused field={first} count={faults.length} show={() => pointAtFault(verdict)} />;
@@ -102,7 +103,18 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
       actions={
         <>
           <Row gap="none">
-            <UndoButtons editor={editor} state={state} />
+            <IconButton
+              label={t('undo')}
+              icon={Undo2}
+              disabled={state.past.length === 0}
+              onPress={editor.undo}
+            />
+            <IconButton
+              label={t('redo')}
+              icon={Redo2}
+              disabled={state.future.length === 0}
+              onPress={editor.redo}
+            />
             <IconButton
               label={t('more')}
               icon={Ellipsis}

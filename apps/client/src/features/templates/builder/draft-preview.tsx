@@ -25,19 +25,23 @@ function previewOf(fields: DraftField[], label: string): FieldDef[] {
   });
 }
 
-interface TrialProps extends Omit<Paged, 'onTurn'> {
+interface PagePreviewProps extends Omit<Paged, 'onTurn'> {
   /** The field to keep in view. */
   openId?: string;
 }
 
-const Trial = memo(function Trial({ fields, page, openId }: TrialProps): ReactNode {
+const PagePreview = memo(function PagePreview({
+  fields,
+  page,
+  openId,
+}: PagePreviewProps): ReactNode {
   const label = useFieldStrings()('unlabelled');
   const shown = useMemo(() => previewOf(selfContained(fields, page), label), [fields, page, label]);
   const open = groupOf(fields, openId ?? '') ?? fields.find(({ id }) => id === openId);
   return <FormPreview fields={shown} reveal={open?.key} />;
 });
 
-interface Props extends Paged, TrialProps {
+interface Props extends Paged, PagePreviewProps {
   unfinished?: number;
 }
 
@@ -50,7 +54,7 @@ export function DraftPreview({ openId, unfinished = 0, ...paged }: Props): React
         {t(fields.length > 0 ? 'previewHint' : 'previewEmpty')}
       </Text>
       <Pager {...paged} />
-      <Trial fields={fields} page={page} openId={openId} />
+      <PagePreview fields={fields} page={page} openId={openId} />
       {unfinished > 0 && <Notice tone="muted" message={t('previewLacks', { count: unfinished })} />}
     </>
   );

@@ -14,7 +14,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useApiList, useRows } from '../../../core';
 import { Badge, Button, Empty, List, Screen, SearchField, Text } from '../../../ui';
 import { Tabs } from '../../../ui/tabs';
-import { folders, pathFinder } from '../../folders';
+import { folders, pathFinder, pathText } from '../../folders';
 import { useListStrings } from './list-strings';
 
 const LOOKS = {
@@ -44,10 +44,7 @@ export function TemplateList(): ReactNode {
   // Drafts are saved while this screen waits under the builder.
   useFocusEffect(useCallback(() => void refetch?.(), [refetch]));
   const pathTo = pathFinder(useRows(folders) ?? []);
-  const folderOf = ({ folderId }: TemplateSummary): string =>
-    pathTo(folderId)
-      .map(({ name }) => name)
-      .join(' / ');
+  const folderOf = ({ folderId }: TemplateSummary): string => pathText(pathTo(folderId));
 
   return (
     <Screen

@@ -14,13 +14,12 @@ import {
   Text,
   useSelection,
 } from '../../../ui';
+import { SEARCH_FROM } from '../../../ui/search-field';
 import { useCourses } from '../data';
 import { useStrings } from '../strings';
 import { useValidityText } from '../training-status';
 import { CourseBadge, CourseDetail } from './course-detail';
 import { useManageStrings } from './strings';
-
-const SEARCH_FROM = 8;
 
 export function CourseList(): ReactNode {
   const t = useManageStrings();

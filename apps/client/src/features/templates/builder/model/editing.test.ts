@@ -144,7 +144,7 @@ test('a move or a deletion that breaks a field points at it, and can be undone a
   const { editor, faults, published } = open([LOADS]);
   editor.moveAlone('why', -1);
   expect(faults()).toEqual([{ id: 'why', property: 'showIf' }]);
-  editor.travel('past');
+  editor.undo();
   editor.remove(editor.fields[0].fields[0]);
   expect(faults()).toEqual([{ id: 'double', property: 'formula' }]);
   editor.remove(editor.fields[0].fields[0]);

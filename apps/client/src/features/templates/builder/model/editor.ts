@@ -57,8 +57,10 @@ export class Editor extends ObservableState<EditorState> {
     });
   }
 
-  /** Undoes toward the `past`, and redoes toward the `future`. */
-  travel(toward: 'past' | 'future'): void {
+  readonly undo = (): void => this.step('past');
+  readonly redo = (): void => this.step('future');
+
+  private step(toward: 'past' | 'future'): void {
     const away = toward === 'past' ? 'future' : 'past';
     const content = this.state[toward].at(-1);
     if (!content) return;

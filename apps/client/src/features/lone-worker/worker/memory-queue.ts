@@ -10,7 +10,7 @@ export interface Message {
   failure: Failure | null;
 }
 
-interface FromMemory {
+interface MemoryQueue {
   waiting: readonly Message[];
   /** The server's latest answer. */
   answer?: LoneSession;
@@ -19,7 +19,7 @@ interface FromMemory {
 }
 
 /** A full disk must not stop a check-in or a call for help, so what cannot be queued is sent from here. */
-export function useFromMemory(): FromMemory {
+export function useMemoryQueue(): MemoryQueue {
   const { call } = useSync();
   const [waiting, setWaiting] = useState<readonly Message[]>([]);
   const [answer, setAnswer] = useState<LoneSession>();

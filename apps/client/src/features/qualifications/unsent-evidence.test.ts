@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { unsentMends } from './unsent-mends';
+import { unsentEvidence } from './unsent-evidence';
 
 test('work that is refused, unfinished or out of date mends nothing', () => {
   const entry = {};
   const refused = { failure: { status: 422 } };
-  const mended = unsentMends({
+  const mended = unsentEvidence({
     certificates: [
       { typeId: 'entered', status: 'valid', entry },
       { typeId: 'synced', status: 'valid' },

@@ -11,14 +11,14 @@ interface Held {
 }
 
 /** By certificate type, course or procedure: the queued work with which they have done their part. */
-export function unsentMends({
+export function unsentEvidence({
   certificates = [],
   training = [],
   signOffs = [],
 }: Held): Map<string, Entry> {
-  const mends = new Map<string, Entry>();
+  const unsent = new Map<string, Entry>();
   function add(targetId: string | null, entry: Entry | undefined): void {
-    if (targetId && entry && !entry.failure) mends.set(targetId, entry);
+    if (targetId && entry && !entry.failure) unsent.set(targetId, entry);
   }
   for (const { typeId, status, entry } of certificates)
     if (status !== 'expired') add(typeId, entry);
@@ -26,5 +26,5 @@ export function unsentMends({
     if (pass && pass.status !== 'expired') add(courseId, entry);
   }
   for (const { documentId, entry } of signOffs) add(documentId, entry);
-  return mends;
+  return unsent;
 }

@@ -7,9 +7,9 @@ import { Button, Column, Dialog, formatMoment, Loaded, Notice, Text, useOverlays
 import { signingHref } from '../documents';
 import { AttemptHistory } from '../training';
 import { useEvidenceStrings } from './evidence-strings';
-import { isStuck } from './mending';
+import { isStuck } from './next-step';
 import { useStrings } from './strings';
-import { StateBadge } from './wording';
+import { StateBadge } from './badges';
 
 export interface Holder {
   id: string;
