@@ -37,6 +37,7 @@ async function listenTo(page) {
     window.Notification = Object.assign(
       function (title) {
         window.heard.notes.push(title);
+        this.close = () => undefined;
       },
       { permission: 'granted', requestPermission: async () => 'granted' },
     );

@@ -1,9 +1,10 @@
 // Exports the iOS and Android bundles, which catches imports that only a browser accepts, and checks
-// the permissions, links and backup rule that the configuration generates. It needs neither SDK.
+// the generated permissions, languages, links and backup rule. It needs neither SDK.
 import { deepStrictEqual } from 'node:assert';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGES } from '@safety/language';
 import { APP_LINK_PATHS } from '@safety/server';
 import { runExpo } from './expo';
 
@@ -24,6 +25,8 @@ const IOS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Never asked for. App Store Connect refuses a build with expo-location that lacks it.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -39,7 +42,7 @@ interface Manifest {
 interface Introspected {
   _internal: {
     modResults: {
-      ios: { infoPlist: object; entitlements: Record<string, unknown> };
+      ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
       android: { manifest: { manifest: Manifest } };
     };
   };
@@ -61,6 +64,8 @@ deepStrictEqual(
   },
   { android: ANDROID, ios: IOS },
 );
+
+deepStrictEqual(ios.infoPlist.CFBundleLocalizations, LANGUAGES);
 
 const [application] = android.manifest.manifest.application;
 deepStrictEqual(application.$['android:allowBackup'], 'false');

@@ -2,7 +2,7 @@ import StaticServer from '@dr.pogodin/react-native-static-server';
 import { NoConnection } from '@safety/contract';
 import { outbox } from '@safety/sync';
 import { contents, File } from 'expo-file-system';
-import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { serveCourse } from '../src/platform/course-server';
@@ -99,6 +99,13 @@ test('the web view has no file access, heeds only the host page, and many saves 
   await say({ ...save('100'), launchId: ID });
   await screen.findByText('Attempt 1 · Completed · 90%');
   expect(sessions.state.sync.store.rows(outbox)).toHaveLength(1);
+
+  // A tab leads where it says, though the course takes a moment to close.
+  fireEvent.press(screen.getByText('Folders'), { preventDefault: jest.fn(), nativeEvent: {} });
+  await waitFor(() => expect(postMessage).toHaveBeenLastCalledWith('{"type":"close"}'));
+  await say({ type: 'closed' });
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen).toHavePathname('/folders');
   screen.unmount();
   await sessions.signOut();
   expect(sessions.state.unsent).toBe(1);

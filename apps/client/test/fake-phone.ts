@@ -100,7 +100,7 @@ jest.mock('expo-notifications', () => {
   const listener = () => jest.fn(() => ({ remove: jest.fn() }));
   return {
     scheduled,
-    AndroidImportance: { DEFAULT: 5, MAX: 7 },
+    AndroidImportance: { NONE: 2, DEFAULT: 5, MAX: 7 },
     AndroidAudioUsage: { ALARM: 4 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: jest.fn(),
@@ -110,6 +110,8 @@ jest.mock('expo-notifications', () => {
     getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
     scheduleNotificationAsync: async (request) => void scheduled.set(request.identifier, request),
     cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
+    getPresentedNotificationsAsync: jest.fn(async () => []),
+    dismissNotificationAsync: jest.fn(),
     getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[first]' })),
     unregisterForNotificationsAsync: jest.fn(async () => undefined),
     addPushTokenListener: listener(),

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { DateField, FileView } from '../src/ui';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { DateField, FileView, Notice, Text, TextField } from '../src/ui';
 
 test("the system's date picker opens on the field's day and gives back the day picked", async () => {
   const onChange = jest.fn();
@@ -10,6 +10,9 @@ test("the system's date picker opens on the field's day and gives back the day p
   const [picker] = (Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open).mock
     .lastCall;
   expect(picker.value.getDate()).toBe(1);
+  expect(picker).toMatchObject(
+    Platform.OS === 'ios' ? { locale: 'en-GB' } : { positiveButton: { label: 'Done' } },
+  );
   act(() => picker.onValueChange({}, new Date(2027, 2, 31, 23, 59)));
   expect(onChange).toHaveBeenCalledWith('2027-03-31');
 });
@@ -20,4 +23,18 @@ test('the PDF view gets a local file and trusts no stray certificate', () => {
     source: { uri: 'file:///documents/k' },
     trustAllCerts: false,
   });
+});
+
+test('a screen reader is told of errors, notices and live text, once each', () => {
+  const drawn = (standing) => (
+    <>
+      <TextField label="Name" value="" error="Required" onChange={jest.fn()} />
+      <Notice tone="danger" title="Not saved" message="The disk is full." />
+      <Text aria-live="assertive">{standing}</Text>
+    </>
+  );
+  render(drawn('Monitored')).rerender(drawn('Help NOT sent'));
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words),
+  ).toEqual(['Name. Required', 'Not saved. The disk is full.', 'Monitored', 'Help NOT sent']);
 });

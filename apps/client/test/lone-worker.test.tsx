@@ -41,6 +41,16 @@ test('reminders are scheduled from the due time, and outlast a sign-out', async 
   expect(Notifications.scheduled.size).toBe(6);
 });
 
+test('once the deadline is ahead, reminders leave the tray and alerts stay', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce(
+    ['an alert', 'reminder-0'].map((identifier) => ({ request: { identifier } })),
+  );
+  await open();
+  await waitFor(() =>
+    expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['reminder-0']]),
+  );
+});
+
 test('a sign-out that cannot reach the server drops the push token', async () => {
   await open();
   Notifications.unregisterForNotificationsAsync.mockClear();

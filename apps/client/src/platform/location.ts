@@ -23,6 +23,7 @@ export function watchLocation(
   onProblem: (problem: LocationProblem) => void,
 ): () => void {
   let stopped = false;
+  let broken = false;
   async function begin(mayAsk: boolean): Promise<LocationSubscription | undefined> {
     try {
       const permission = mayAsk ? requestForegroundPermissionsAsync : getForegroundPermissionsAsync;
@@ -30,7 +31,12 @@ export function watchLocation(
       if (stopped) return undefined;
       if (!granted) return void onProblem('refused');
       const options = { ...PACE, mayShowUserSettingsDialog: mayAsk };
-      return await watchPositionAsync(options, onFix, () => onProblem('unavailable'));
+      broken = false;
+      return await watchPositionAsync(options, onFix, () => {
+        // iOS ends a watch at its first error, such as location being switched off.
+        broken = true;
+        onProblem('unavailable');
+      });
     } catch {
       return void onProblem('unavailable');
     }
@@ -39,7 +45,11 @@ export function watchLocation(
   let watching = begin(true);
   // The worker may be coming back from the settings, having allowed it there.
   const stopWaking = onWake(() => {
-    watching = watching.then((subscription) => subscription ?? begin(false));
+    watching = watching.then((subscription) => {
+      if (subscription && !broken) return subscription;
+      subscription?.remove();
+      return begin(false);
+    });
   });
   return () => {
     stopped = true;

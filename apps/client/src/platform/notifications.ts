@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 export type Permission = 'granted' | 'unasked' | 'refused';
 
@@ -8,9 +8,14 @@ export interface Note {
   body: string;
 }
 
+/** What Android's settings call the two kinds of notification. */
+export type ChannelNames = Record<'alarms' | 'notices', string>;
+
 const CHANNEL = 'alarms';
 const SOUND = 'alarm.wav';
 const REMINDER = 'reminder-';
+/** iOS rounds a time down to its second, and refuses one that has passed. */
+const SOONEST_MS = 2000;
 
 Notifications.setNotificationHandler({
   handleNotification: () =>
@@ -23,9 +28,9 @@ Notifications.setNotificationHandler({
 });
 
 /** Android offers neither permission nor a token until a channel exists. On iOS this does nothing. */
-async function createChannels(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Alerts and check-in reminders',
+async function createChannels(names: ChannelNames): Promise<{ alarmsBlocked: boolean }> {
+  const alarms = await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: names.alarms,
     importance: Notifications.AndroidImportance.MAX,
     sound: SOUND,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
@@ -33,26 +38,33 @@ async function createChannels(): Promise<void> {
   });
   // Apart, so that nobody silences the alarms to be rid of these.
   await Notifications.setNotificationChannelAsync('notices', {
-    name: 'Other notices',
+    name: names.notices,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
+  return { alarmsBlocked: alarms?.importance === Notifications.AndroidImportance.NONE };
 }
 
-export async function notificationPermission(): Promise<Permission> {
+export async function notificationPermission(names: ChannelNames): Promise<Permission> {
   // Before Android 13 nobody is asked, so a responder's phone would otherwise have no channels.
-  await createChannels();
+  const { alarmsBlocked } = await createChannels(names);
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
+  if (granted) return alarmsBlocked ? 'refused' : 'granted';
   return canAskAgain ? 'unasked' : 'refused';
 }
 
-export async function askToNotify(): Promise<void> {
-  await createChannels();
+export async function askToNotify(names: ChannelNames): Promise<void> {
+  await createChannels(names);
   await Notifications.requestPermissionsAsync();
 }
 
 /** Where a refused permission can be changed. A browser has no such link. */
 export const openSettings: (() => Promise<void>) | undefined = () => Linking.openSettings();
+
+/** From Android 14, reminders may be up to an hour late unless this is allowed. The app cannot tell if it is. */
+export const openAlarmSettings: (() => Promise<void>) | undefined =
+  Platform.OS === 'android' && Platform.Version >= 34
+    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : undefined;
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -65,14 +77,13 @@ export function setReminders(reminders: readonly (Note & { inMs: number })[]): P
         await Notifications.cancelScheduledNotificationAsync(identifier);
       }
     }
-    if (reminders.length > 0) await createChannels();
     for (const [index, { inMs, ...note }] of reminders.entries()) {
       await Notifications.scheduleNotificationAsync({
         identifier: `${REMINDER}${index}`,
         content: { ...note, sound: SOUND, interruptionLevel: 'timeSensitive' },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: from + inMs,
+          date: Math.max(from + inMs, Date.now() + SOONEST_MS),
           channelId: CHANNEL,
         },
       });
@@ -80,6 +91,15 @@ export function setReminders(reminders: readonly (Note & { inMs: number })[]): P
   });
   lastTurn = turn.catch(() => undefined);
   return turn;
+}
+
+/** Takes away the reminders that have been shown. */
+export async function dismissReminders(): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.identifier.startsWith(REMINDER)) {
+      await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  }
 }
 
 /** For a browser tab that is out of sight. On a phone, push does that. */

@@ -15,34 +15,44 @@ export async function askToNotify(): Promise<void> {
 }
 
 export const openSettings = undefined;
+export const openAlarmSettings = undefined;
 
-function show({ title, body }: Note): void {
-  if (!supported || Notification.permission !== 'granted') return;
+/** Answers what it has put on the screen. Never rejects. */
+async function show({ title, body }: Note): Promise<Notification[]> {
+  if (!supported || Notification.permission !== 'granted') return [];
   const options = { body, tag: title + body, requireInteraction: true, icon: '/icon-192.png' };
   try {
-    new Notification(title, options).onclick = () => window.focus();
+    return [Object.assign(new Notification(title, options), { onclick: () => window.focus() })];
   } catch {
     // A phone's browser shows them only through the service worker.
-    navigator.serviceWorker.ready
-      .then((worker) => worker.showNotification(title, options))
-      .catch(() => undefined);
+    return navigator.serviceWorker.ready
+      .then(async (worker) => {
+        await worker.showNotification(title, options);
+        return worker.getNotifications(options);
+      })
+      .catch(() => []);
   }
 }
 
 let timers: ReturnType<typeof setTimeout>[] = [];
+const shownReminders: Promise<Notification[]>[] = [];
 
 /** They last only as long as the tab. */
 export function setReminders(reminders: readonly (Note & { inMs: number })[]): Promise<void> {
   timers.forEach(clearTimeout);
   timers = reminders.map((reminder) =>
     setTimeout(() => {
-      show(reminder);
+      shownReminders.push(show(reminder));
       void playAlarm();
     }, reminder.inMs),
   );
   return Promise.resolve();
 }
 
+export async function dismissReminders(): Promise<void> {
+  for (const shown of (await Promise.all(shownReminders.splice(0))).flat()) shown.close();
+}
+
 export function notifyIfHidden(note: Note): void {
-  if (!document.hasFocus()) show(note);
+  if (!document.hasFocus()) void show(note);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Stripe } from './card';
 import { Icon, type Glyph } from './icon';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { makeStyles, space, STRIPE, useTheme, type Tone } from './theme';
 import { Touchable } from './touchable';
@@ -68,11 +69,15 @@ export function AlarmBar(props: Props): ReactNode {
       <Touchable href={href} style={styles.summary} activeStyle={styles.pressed}>
         <Icon glyph={icon} color={color} size={26} />
         <View style={styles.words}>
-          <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="assertive">
+          <LiveRegion
+            role={tone === 'danger' ? 'alert' : 'status'}
+            words={title}
+            urgency="assertive"
+          >
             <Text variant="strong" color={color} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
-          </View>
+          </LiveRegion>
           {detail ? (
             <Text variant="stamp" color={color} maxFontSizeMultiplier={1.5}>
               {detail}

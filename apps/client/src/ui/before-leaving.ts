@@ -8,7 +8,12 @@ export function useBeforeLeaving(active: boolean, mayLeave: () => Promise<boolea
   const navigation = useNavigation();
   const guarded = useIsFocused() && active;
   usePreventRemove(active, ({ data }) => {
-    void mayLeave().then((leave) => leave && navigation.dispatch(data.action));
+    // A phone's tab goes back and then on. If it has gone on meanwhile, going back now would undo that.
+    const topKey = (): string | undefined => navigation.getState()?.routes.at(-1)?.key;
+    const askedUnder = topKey();
+    void mayLeave().then(
+      (leave) => leave && topKey() === askedUnder && navigation.dispatch(data.action),
+    );
   });
   const onBrowserBack = useEffectEvent(mayLeave);
   useEffect(() => (guarded ? guardBrowserBack(() => onBrowserBack()) : undefined), [guarded]);

@@ -8,6 +8,7 @@ import { Button, IconButton } from './button';
 import { Field, useInputStyles, type InputProps } from './field';
 import { formatDate } from './format';
 import { Icon } from './icon';
+import { currentLocale } from './language/current';
 import { useStrings } from './strings';
 import { Text } from './text';
 import { makeStyles, space } from './theme';
@@ -53,6 +54,9 @@ export function DateField({
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toPicker(value),
+      // Android's calendar takes no locale, so only its buttons follow a choice made in the app.
+      positiveButton: { label: t('done') },
+      negativeButton: { label: t('cancel') },
       onValueChange: (_, picked) => choose(picked),
     });
   }
@@ -80,6 +84,7 @@ export function DateField({
               <DateTimePicker
                 mode="date"
                 display="spinner"
+                locale={currentLocale()}
                 value={turnedTo}
                 onValueChange={(_, picked) => choose(picked, picked)}
               />

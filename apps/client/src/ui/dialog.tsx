@@ -4,6 +4,7 @@ import { Button } from './button';
 import { LanguageContext } from './language/provider';
 import { Row } from './layout';
 import { PaneContext } from './list-detail';
+import { Announced } from './live-region';
 import { OverlayContext, type Overlays } from './overlay-context';
 import { useStrings } from './strings';
 import { Text } from './text';
@@ -50,6 +51,7 @@ export function Dialog({
   const spoken = { lang: language, accessibilityLanguage: language };
   return (
     <View {...spoken} role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>
+      <Announced words={title} />
       <Text variant="title" level={1}>
         {title}
       </Text>

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { useStrings } from './strings';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { fonts, makeStyles, RADIUS, space } from './theme';
 
@@ -116,14 +117,14 @@ export function Field({
   const notes = hasNotes && (
     <View id={notesId} style={{ gap: space.xs }}>
       {error ? (
-        <View role="alert" aria-live="polite">
+        <LiveRegion role="alert" words={`${label}. ${error}`}>
           <Row gap="sm" align="flex-start">
             <Icon glyph={CircleAlert} color="danger" size={18} />
             <Text variant="label" color="danger">
               {error}
             </Text>
           </Row>
-        </View>
+        </LiveRegion>
       ) : null}
       {hint ? (
         <Text variant="small" color="muted">

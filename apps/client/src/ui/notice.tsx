@@ -3,9 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { makeStyles, RADIUS, space, useTheme, type Tone } from './theme';
 
@@ -47,9 +47,9 @@ export function Notice({
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View
+    <LiveRegion
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      words={title ? `${title}. ${message}` : message}
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Row align="flex-start">
@@ -64,7 +64,7 @@ export function Notice({
         </Column>
       </Row>
       {children ? <Row wrap>{children}</Row> : null}
-    </View>
+    </LiveRegion>
   );
 }
 
@@ -73,9 +73,9 @@ export function Banner({ tone, message, icon, children }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View
+    <LiveRegion
       role="status"
-      aria-live="polite"
+      words={message}
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon glyph={icon ?? GLYPHS[tone]} color={tone} size={18} />
@@ -85,6 +85,6 @@ export function Banner({ tone, message, icon, children }: Props): ReactNode {
         </Text>
       </Column>
       {children}
-    </View>
+    </LiveRegion>
   );
 }

@@ -87,11 +87,17 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   return (
     <OverlayContext value={overlays}>
       <View style={styles.fill}>
-        <View style={styles.fill} {...(dialogs.length > 0 && covered)}>
+        {/* A phone would otherwise make this view only when covered, and move every screen into it. */}
+        <View collapsable={false} style={styles.fill} {...(dialogs.length > 0 && covered)}>
           {children}
         </View>
         {dialogs.map(({ id, element }, index) => (
-          <View key={id} style={styles.scrim} {...(index < dialogs.length - 1 && covered)}>
+          <View
+            key={id}
+            collapsable={false}
+            style={styles.scrim}
+            {...(index < dialogs.length - 1 && covered)}
+          >
             {element}
           </View>
         ))}

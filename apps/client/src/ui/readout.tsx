@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from './badge';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { makeStyles, RADIUS, space } from './theme';
 
@@ -45,9 +46,9 @@ export function Readout({ value, warning, ...field }: Props): ReactNode {
             </Text>
           </View>
           {warning !== undefined && (
-            <View role="alert">
+            <LiveRegion role="alert" words={`${field.label}. ${warning}`}>
               <Badge label={warning} icon={TriangleAlert} tone="warning" />
-            </View>
+            </LiveRegion>
           )}
         </>
       )}

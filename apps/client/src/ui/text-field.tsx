@@ -8,13 +8,15 @@ import { useStrings } from './strings';
 import { fonts, space } from './theme';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+/** iOS lifts an input above the keyboard only if the input does not scroll itself. */
+const lines = { multiline: true, scrollEnabled: false };
 
 /** The keyboard and autofill for each kind of text. */
 const KINDS = {
   text: {},
-  paragraph: { multiline: true, textAlignVertical: 'top' },
-  growing: { multiline: true, ...(Platform.OS === 'web' && { rows: 1 }) },
-  formula: { ...verbatim, autoComplete: 'off', multiline: true, textAlignVertical: 'top' },
+  paragraph: { ...lines, textAlignVertical: 'top' },
+  growing: { ...lines, ...(Platform.OS === 'web' && { rows: 1 }) },
+  formula: { ...verbatim, ...lines, autoComplete: 'off', textAlignVertical: 'top' },
   // iOS's decimal pad has no minus sign, and a browser cannot ask it for one.
   number: {
     ...verbatim,

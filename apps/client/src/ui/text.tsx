@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { Announced } from './live-region';
 import { fonts, makeStyles, useTheme, type Colors } from './theme';
 
 const useStyles = makeStyles(({ fontSize }) => {
@@ -45,11 +46,18 @@ export function Text({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  return (
+  const text = (
     <NativeText
       {...props}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[styles[variant], { color: colors[color] }, centered && { textAlign: 'center' }]}
     />
+  );
+  if (!props['aria-live'] || typeof props.children !== 'string') return text;
+  return (
+    <>
+      <Announced words={props.children} />
+      {text}
+    </>
   );
 }

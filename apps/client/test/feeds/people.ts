@@ -8,6 +8,8 @@ export function rows({ ID }) {
     photoUrl: null,
     photoKey: null,
     mfaEnabled: false,
+    language: 'en',
+    languageChosen: false,
     active: true,
     anonymous: false,
     phone: '604 555 0100',

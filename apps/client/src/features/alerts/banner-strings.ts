@@ -11,6 +11,8 @@ export const useBannerStrings = defineStrings('alert-banner', {
   allowSound: 'Turn on sound',
   unanswered: 'Nobody has acknowledged this alert yet.',
   deaf: 'Alerts cannot be checked right now. Still trying.',
+  alarmsChannel: 'Alerts and check-in reminders',
+  noticesChannel: 'Other notices',
   notificationsOff: 'Notifications are off',
   allow: 'Allow notifications',
   openSettings: 'Open settings',

@@ -11,6 +11,7 @@ import { askToNotify } from '../../platform/notifications';
 import { onDeviceToken, onNotificationTap, readPushToken } from '../../platform/push';
 import { useProblemText } from '../../ui';
 import { useBannerStrings } from './banner-strings';
+import { useChannelNames } from './notifications';
 
 /** The urgent alerts that are not closed, unanswered ones first. It also keeps the inbox current. */
 export function useAlarms(): { alarms: Alert[]; failing: boolean } {
@@ -39,12 +40,13 @@ export function useHeadline(): (alert: Alert) => string {
 export function usePushRegistration(): boolean {
   const { call } = useSync();
   const isResponder = useMe().role !== 'worker';
+  const channelNames = useChannelNames();
   const [deviceToken, setDeviceToken] = useState('');
   useEffect(() => onDeviceToken(setDeviceToken), []);
   return useQuery({
     queryKey: [putPushToken.path, deviceToken, isResponder],
     async queryFn() {
-      if (isResponder && !isWebBuild) await askToNotify();
+      if (isResponder && !isWebBuild) await askToNotify(channelNames);
       const token = await readPushToken();
       return token === null ? null : call(putPushToken, { body: { token } });
     },

@@ -4,21 +4,28 @@ import {
   askToNotify,
   notificationPermission,
   openSettings,
+  type ChannelNames,
   type Permission,
 } from '../../platform/notifications';
 import { onWake } from '../../platform/wake';
 import { Button, Notice } from '../../ui';
 import { useBannerStrings } from './banner-strings';
 
+export function useChannelNames(): ChannelNames {
+  const t = useBannerStrings();
+  return { alarms: t('alarmsChannel'), notices: t('noticesChannel') };
+}
+
 /** Whether this device may show notifications, and a way to ask that never rejects. */
 export function useNotifications(): { permission?: Permission; ask: () => Promise<unknown> } {
+  const names = useChannelNames();
   const { data, refetch } = useQuery({
-    queryKey: ['notification permission'],
-    queryFn: notificationPermission,
+    queryKey: ['notification permission', names],
+    queryFn: () => notificationPermission(names),
   });
   useEffect(() => onWake(() => void refetch()), [refetch]);
   const reread = (): Promise<unknown> => refetch();
-  return { permission: data, ask: () => askToNotify().then(reread, reread) };
+  return { permission: data, ask: () => askToNotify(names).then(reread, reread) };
 }
 
 /** Shown while notifications are not allowed. `message` says what that costs. */

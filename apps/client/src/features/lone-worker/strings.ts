@@ -33,6 +33,7 @@ export const useStrings = defineStrings('lone-worker', {
   responders: 'Your responders',
   device: 'This device',
   withoutNotifications: 'You will not be reminded of a check-in unless the app is in front of you.',
+  exactAlarms: 'Reminders can come too late unless this app is allowed “Alarms & reminders”.',
   browserOnly: 'Keep this page open. A browser cannot remind you once it is closed or asleep.',
   location_elsewhere:
     'This device is not sharing its position. Only the one on which you last checked in does.',

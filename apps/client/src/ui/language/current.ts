@@ -4,6 +4,8 @@ import { getLocales } from 'expo-localization';
 
 const preferred = getLocales();
 const [device] = preferred;
+/** A Xiaomi phone gives its maker's own setting, unchecked, and `Intl` throws on what is no region. */
+const [region] = /^([A-Z]{2}|\d{3})$/i.exec(device.regionCode ?? '') ?? [];
 
 /** The first of the device's languages that the app has. */
 export const deviceLanguage: Language =
@@ -47,8 +49,7 @@ export function setCurrentLanguage(language: Language): void {
 }
 
 /** The app's language in the device's region, which decides how dates and numbers are written. */
-export const currentLocale = (): string =>
-  device.regionCode ? `${shown}-${device.regionCode}` : shown;
+export const currentLocale = (): string => (region ? `${shown}-${region}` : shown);
 
 /** Keeps what is costly to make, such as an `Intl` format, until the locale changes. */
 export function perLocale<T>(make: (locale: string) => T): () => T {

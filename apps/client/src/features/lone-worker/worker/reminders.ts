@@ -3,7 +3,7 @@ import { alertTime, reminderTimes, SECOND } from '@safety/domain';
 import { pullState } from '@safety/sync';
 import { useEffect } from 'react';
 import { useRow, useSync } from '../../../core';
-import { setReminders } from '../../../platform/notifications';
+import { dismissReminders, setReminders } from '../../../platform/notifications';
 import { formatTime } from '../../../ui/format';
 import { useNotifications } from '../../alerts';
 import { useWatchStrings } from '../watch-strings';
@@ -37,4 +37,9 @@ export function useReminders(session: LoneSession | null | undefined): void {
     // It fails without permission, which the screen shows, and is tried again when that changes.
     setReminders(all.filter(({ inMs }) => inMs > 0)).catch(() => undefined);
   }, [dueAt, isEndTime, clockShift, permission, sync, t]);
+
+  const isOver = session === null;
+  useEffect(() => {
+    if (isOver || (dueAt && dueAt > sync.now())) dismissReminders().catch(() => undefined);
+  }, [isOver, dueAt, sync]);
 }

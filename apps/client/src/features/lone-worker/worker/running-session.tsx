@@ -2,7 +2,7 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { isWebBuild } from '../../../platform/build';
-import { openSettings } from '../../../platform/notifications';
+import { openAlarmSettings, openSettings } from '../../../platform/notifications';
 import { Button, Card, Column, Icon, Notice, Row, Screen, Section, Text } from '../../../ui';
 import { Revealed } from '../../../ui/field';
 import { formatSpan, formatTime } from '../../../ui/format';
@@ -137,6 +137,11 @@ export function RunningSession({
       <Ending />
       <Section title={t('device')}>
         <NotificationsNotice message={t('withoutNotifications')} />
+        {openAlarmSettings && (
+          <Notice tone="muted" message={t('exactAlarms')}>
+            <Button label={t('openSettings')} onPress={openAlarmSettings} />
+          </Notice>
+        )}
         {session && <LocationNotice />}
         {isWebBuild && <Notice tone="muted" message={t('browserOnly')} />}
       </Section>
