@@ -1,3 +1,4 @@
+import type { RuleSentence } from '@safety/language';
 import { z } from 'zod';
 import { admins, endpoint, everyone, type SignedInAccess } from './core/endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery, text } from './core/schemas';
@@ -12,8 +13,10 @@ const alertSchema = z.object({
   id,
   /** `lone_worker` or `test`. Not an enum, so that an older app still shows a newer kind. */
   kind: z.string(),
-  /** What has happened, without names. */
-  title: z.string(),
+  /** What has happened, in English and without people's names. The app translates it. */
+  title: z.string<RuleSentence>(),
+  /** For the `{{placeholders}}` of the title, which the alert's events repeat. */
+  titleValues: z.record(z.string(), z.string()),
   /** Shown as a banner with sound, and also sent by SMS. */
   urgent: z.boolean(),
   state: z.enum(['open', 'acknowledged', 'closed']),
@@ -68,7 +71,7 @@ const alertEventSchema = z.object({
   id: z.string(),
   kind: z.enum(['raised', 'updated', 'escalated', 'reminded', 'acknowledged', 'closed']),
   at: instant,
-  message: z.string(),
+  message: z.string<RuleSentence>(),
   actorName: z.string().nullable(),
   deliveries: z.array(deliverySchema),
 });

@@ -9,6 +9,7 @@ import {
   type NewOrganization,
   type User,
 } from '@safety/contract';
+import { LANGUAGES, type Language } from '@safety/language';
 import { z } from 'zod';
 import { inTransaction, type Services } from '../core/context';
 import { inLanguage } from '../core/language';
@@ -17,8 +18,8 @@ import { auth, sendInvitation } from '../features/auth';
 import { createOrganization } from '../features/organization';
 import { addPerson } from '../features/people';
 
-const USAGE =
-  'Usage: npm run admin -- create-org --name N --admin-name N --admin-email E --time-zone Z --plan free|pro';
+const USAGE = `Usage: npm run admin -- create-org --name N --admin-name N --admin-email E --time-zone Z --plan free|pro
+  [--language ${LANGUAGES.join('|')}]`;
 
 const optionsSchema = z.object({
   name: newOrganizationSchema.shape.name,
@@ -26,6 +27,7 @@ const optionsSchema = z.object({
   'admin-email': emailAddress,
   'time-zone': newOrganizationSchema.shape.timeZone,
   plan: newOrganizationSchema.shape.plan.default('free'),
+  language: createUser.body.shape.language,
 });
 
 function readOptions(args: string[]): z.output<typeof optionsSchema> {
@@ -47,7 +49,7 @@ function readOptions(args: string[]): z.output<typeof optionsSchema> {
 export function foundOrganization(
   services: Services,
   organization: NewOrganization,
-  person: { name: string; email: string },
+  person: { name: string; email: string; language?: Language },
 ): Promise<User> {
   // No server may be running yet to work off a queued mail, so the invitation is sent from here.
   const features = services.features.filter((feature) => feature !== auth);
@@ -69,8 +71,8 @@ export function foundOrganization(
 }
 
 export function createOrg(args: string[]): (services: Services) => Promise<string> {
-  const { name, plan, ...options } = readOptions(args);
-  const admin = { name: options['admin-name'], email: options['admin-email'] };
+  const { name, plan, language, ...options } = readOptions(args);
+  const admin = { name: options['admin-name'], email: options['admin-email'], language };
   return async (services) => {
     await foundOrganization(services, { name, plan, timeZone: options['time-zone'] }, admin).catch(
       (error: Error) => {

@@ -6,6 +6,7 @@ import type { DB } from './database/tables';
 import type { FileRule } from './files/attachments';
 import type { Route } from './http/route';
 import type { JobHandler } from './jobs';
+import type { Translate } from './language';
 
 export interface PersonChange {
   /** Null for a new person. */
@@ -19,6 +20,8 @@ export interface Erasure {
   userId: string;
   /** Whether training and signed safety records stay under the person's name. */
   records: 'named' | 'anonymous';
+  /** What anonymous records show in place of the name. */
+  anonymousName: string;
 }
 
 /** `kept` is for a table that holds nothing of a person beyond their id and the record itself. */
@@ -36,7 +39,7 @@ export interface AlertKind {
   /** An urgent alert sounds, goes by SMS too, escalates, and is repeated until it is closed. */
   urgent: boolean;
   /** The paragraphs about the record that go in a mail. */
-  describe(context: OrgContext, recordId: string): Promise<string[]>;
+  describe(context: OrgContext, recordId: string, t: Translate): Promise<string[]>;
   onAcknowledged?(context: OrgContext, recordId: string): Promise<void>;
   onClosed?(context: OrgContext, recordId: string, choice: { resume: boolean }): Promise<void>;
 }

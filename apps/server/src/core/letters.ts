@@ -1,47 +1,53 @@
 import type { Role } from '@safety/contract';
 import { dateIn, type CalendarDate, type Instant } from '@safety/domain';
+import type { Language } from '@safety/language';
 import type { Services } from './context';
+import { inLanguage, type Translate } from './language';
+import type { Mail } from './mailer';
 
-export interface Recipient {
+export interface Addressee {
+  name: string;
+  email: string;
+  language: Language;
+  organization: string;
+}
+
+/** A mail to one person. It is written in their language, whoever caused it. */
+export function letterTo(
+  { name, email, language, organization }: Addressee,
+  write: (t: Translate) => { subject: string; paragraphs: string[] },
+): Mail {
+  const t = inLanguage[language];
+  const { subject, paragraphs } = write(t);
+  const text = [t('Hello {{name}},', { name }), ...paragraphs, organization].join('\n\n');
+  return { to: { name, address: email }, subject, text };
+}
+
+export interface Recipient extends Addressee {
   id: string;
   orgId: string;
   role: Role;
   timeZone: string;
   today: CalendarDate;
-  mail: (subject: string, paragraphs: string[]) => Promise<void>;
 }
 
 /** Undefined for a person who has since been deactivated, or has no address. */
 export async function findRecipient(
-  { db, mailer, clock }: Services,
+  { db, clock }: Services,
   id: string,
 ): Promise<Recipient | undefined> {
   const person = await db
-    .selectFrom('users')
-    .innerJoin('organizations', 'organizations.id', 'orgId')
-    .select(['orgId', 'role', 'timeZone', 'email', 'users.name', 'organizations.name as company'])
-    .where('users.id', '=', id)
+    .selectFrom('users as u')
+    .innerJoin('organizations as o', 'o.id', 'orgId')
+    .select(['u.id', 'orgId', 'role', 'timeZone'])
+    .select(['u.name', 'email', 'language', 'o.name as organization'])
+    .where('u.id', '=', id)
     .where('active', '=', true)
+    .where('email', 'is not', null)
+    .$narrowType<Addressee>()
     .executeTakeFirst();
-  if (!person?.email) return undefined;
-  const { name, email: address, company, ...rest } = person;
-  return {
-    ...rest,
-    id,
-    today: dateIn(person.timeZone, clock()),
-    mail: (subject, paragraphs) =>
-      mailer.send({
-        to: { name, address },
-        subject,
-        text: [`Hello ${name},`, ...paragraphs, company].join('\n\n'),
-      }),
-  };
+  return person && { ...person, today: dateIn(person.timeZone, clock()) };
 }
-
-// A calendar date parses as midnight in UTC, so only UTC gives the same day back.
-const dates = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
-
-export const longDate = (date: CalendarDate): string => dates.format(new Date(date));
 
 const CIVIL_HOURS = { from: 8, until: 20 };
 

@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 import type { Settings } from './settings';
 
 /** Plain text only, so that nothing a user typed can become markup. */
-interface Mail {
+export interface Mail {
   /** One recipient: with several, a refusal of only some would pass for success. */
   to: { name: string; address: string };
   subject: string;

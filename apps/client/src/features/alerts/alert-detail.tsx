@@ -1,5 +1,4 @@
 import { acknowledgeAlert, getAlert, type Alert } from '@safety/contract';
-import type { RuleSentence } from '@safety/language';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite } from '../../core';
@@ -97,7 +96,7 @@ export function AlertDetail({
 
   return (
     <Screen
-      title={alert ? translate({ message: alert.title as RuleSentence }) : t('alert')}
+      title={alert ? translate({ message: alert.title, values: alert.titleValues }) : t('alert')}
       subtitle={alert?.subjectName ?? undefined}
       parent="/alerts"
       actions={
@@ -112,7 +111,7 @@ export function AlertDetail({
           <>
             <Standing alert={loaded} />
             {parts?.details(loaded.recordId)}
-            <AlertTimeline id={id} />
+            <AlertTimeline alert={loaded} />
             {parts?.history?.(loaded.recordId)}
           </>
         )}

@@ -1,5 +1,4 @@
-import { listAlertEvents, type Delivery } from '@safety/contract';
-import type { RuleSentence } from '@safety/language';
+import { listAlertEvents, type Alert, type Delivery } from '@safety/contract';
 import Check from 'lucide-react-native/icons/check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -47,7 +46,7 @@ function Deliveries({ deliveries }: { deliveries: readonly Delivery[] }): ReactN
   );
 }
 
-export function AlertTimeline({ id }: { id: string }): ReactNode {
+export function AlertTimeline({ alert: { id, titleValues } }: { alert: Alert }): ReactNode {
   const t = useStrings();
   const translate = useProblemText();
   const source = useApiList(listAlertEvents, { params: { id }, query: {} });
@@ -60,7 +59,7 @@ export function AlertTimeline({ id }: { id: string }): ReactNode {
         row={({ kind, message, at, actorName, deliveries }) => ({
           title:
             kind === 'raised' || kind === 'updated'
-              ? translate({ message: message as RuleSentence })
+              ? translate({ message, values: titleValues })
               : t(kind),
           subtitle: actorName === null ? undefined : t('by', { name: actorName }),
           stamp: formatMoment(at),

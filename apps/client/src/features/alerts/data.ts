@@ -1,6 +1,5 @@
 import { listAlerts, putPushToken, type Alert } from '@safety/contract';
 import { MINUTE, SECOND } from '@safety/domain';
-import type { RuleSentence } from '@safety/language';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -30,8 +29,8 @@ export function useAlarms(): { alarms: Alert[]; failing: boolean } {
 export function useHeadline(): (alert: Alert) => string {
   const t = useBannerStrings();
   const translate = useProblemText();
-  return ({ subjectName: name, title: message }) => {
-    const title = translate({ message: message as RuleSentence });
+  return ({ subjectName: name, title: message, titleValues: values }) => {
+    const title = translate({ message, values });
     return name === null ? title : t('about', { name, title });
   };
 }

@@ -1,17 +1,19 @@
 import { id, type Action } from '@safety/contract';
 import { assetTitle, isActionOverdue } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import { z } from 'zod';
 import type { OrgContext, Services } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { job } from '../../core/jobs';
-import { findRecipient, longDate, type Recipient } from '../../core/letters';
+import type { Translate } from '../../core/language';
+import { findRecipient, letterTo, type Recipient } from '../../core/letters';
 import { selectActions } from './queries';
 
 const NAMED_IN_A_MAIL = 20;
 
 interface Letter {
-  subject: string;
-  opening: string;
+  subject: Sentence;
+  opening: Sentence;
   /** While mail was down, the action may have moved on. */
   holds: (action: Action, reader: Recipient) => boolean;
 }
@@ -22,38 +24,38 @@ const isLate: Letter['holds'] = (action, { today }) => isActionOverdue(action, t
 
 const LETTERS = {
   assigned: {
-    subject: 'Action for you',
+    subject: 'Action for you: {{action}}',
     opening: 'You have been asked to put this right, and then to complete it in the app.',
     holds: isTheirs,
   },
   rescheduled: {
-    subject: 'New due date',
+    subject: 'New due date: {{action}}',
     opening: 'A supervisor has changed when this is due.',
     holds: isTheirs,
   },
   reopened: {
-    subject: 'Sent back',
+    subject: 'Sent back: {{action}}',
     opening: 'A supervisor has sent this back for more work.',
     holds: isTheirs,
   },
   completed: {
-    subject: 'Ready to close',
+    subject: 'Ready to close: {{action}}',
     opening: 'This has been completed. Check the work, then close it or send it back.',
     holds: ({ state }) => state === 'completed',
   },
   overtaken: {
-    subject: 'Late report',
+    subject: 'Late report: {{action}}',
     opening:
       'A report of work done on this arrived after it had been reassigned, sent back, completed or closed. The report changed nothing, and is in the timeline.',
     holds: () => true,
   },
   chased: {
-    subject: 'Overdue',
+    subject: 'Overdue: {{action}}',
     opening: 'This is past its due date. Complete it, or ask a supervisor for more time.',
     holds: (action, reader) => isTheirs(action, reader) && isLate(action, reader),
   },
   escalated: {
-    subject: 'Still overdue',
+    subject: 'Still overdue: {{action}}',
     opening: 'This is still not done after a reminder. You can change its owner or its due date.',
     holds: isLate,
   },
@@ -66,6 +68,21 @@ const payloadSchema = z.object({
   news: z.enum(Object.keys(LETTERS) as News[]),
   actionIds: z.array(id),
 });
+
+function describe(t: Translate, action: Action & { owner: string }): string {
+  const { title, assetLabel, sentBackReason: reason, completionNote: note } = action;
+  return [
+    action.critical ? t('{{title}} (critical)', { title }) : title,
+    action.note,
+    assetLabel && t('Asset: {{asset}}', { asset: assetTitle(assetLabel) }),
+    t('Owner: {{name}}', { name: action.owner }),
+    t('Due: {{date}}', { date: t.date(action.dueOn) }),
+    action.state === 'open' && reason && t('Sent back: {{reason}}', { reason }),
+    note && t('What was done: {{note}}', { note }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
 
 async function send(
   services: Services,
@@ -86,26 +103,20 @@ async function send(
   if (!first) return;
 
   const list = `${services.settings.PUBLIC_URL}/actions`;
-  const paragraphs = actions
-    .slice(0, NAMED_IN_A_MAIL)
-    .map(({ assetLabel, state, sentBackReason, completionNote, ...action }) =>
-      [
-        action.critical ? `${action.title} (critical)` : action.title,
-        action.note,
-        assetLabel && `Asset: ${assetTitle(assetLabel)}`,
-        `Owner: ${action.owner}`,
-        `Due: ${longDate(action.dueOn)}`,
-        state === 'open' && sentBackReason && `Sent back: ${sentBackReason}`,
-        completionNote && `What was done: ${completionNote}`,
-        `${list}?id=${action.id}`,
-      ]
-        .filter(Boolean)
-        .join('\n'),
-    );
-  const unnamed = actions.length - paragraphs.length;
-  if (unnamed > 0) paragraphs.push(`And ${unnamed} more:\n${list}`);
-  const more = others.length > 0 ? ` and ${others.length} more` : '';
-  await reader.mail(`${subject}: ${first.title}${more}`, [opening, ...paragraphs]);
+  const letter = letterTo(reader, (t) => {
+    const paragraphs = actions
+      .slice(0, NAMED_IN_A_MAIL)
+      .map((action) => `${describe(t, action)}\n${list}?id=${action.id}`);
+    const count = actions.length - paragraphs.length;
+    if (count > 0) paragraphs.push(`${t('And {{count, number}} more:', { count })}\n${list}`);
+    const { title } = first;
+    const all = t('{{title}} and {{count, number}} more', { title, count: others.length });
+    return {
+      subject: t(subject, { action: others.length > 0 ? all : title }),
+      paragraphs: [t(opening), ...paragraphs],
+    };
+  });
+  await services.mailer.send(letter);
 }
 
 export const actionMail = job('mail-actions', payloadSchema, send);

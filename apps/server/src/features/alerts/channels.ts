@@ -19,14 +19,18 @@ export interface Channel {
   ) => Promise<'sent' | 'no_address'>;
 }
 
+/** One character outside the SMS alphabet would cut every segment from 160 characters to 70. */
+const plainPunctuation = (text: string): string =>
+  text.replaceAll('’', "'").replaceAll('\u00a0', ' ');
+
 export function channelsOf({ push, sms }: Senders): Channel[] {
   return [
     {
       name: 'email',
       address: 'email',
       atOnce: 10,
-      async send({ mailer }, to, { headline, standing, details, link }) {
-        const text = [headline, standing, ...details, `Open the alert:\n${link}`].join('\n\n');
+      async send({ mailer }, to, { headline, standing, details }) {
+        const text = [headline, standing, ...details].join('\n\n');
         await mailer.send({ to, subject: headline, text });
         return 'sent';
       },
@@ -60,7 +64,8 @@ export function channelsOf({ push, sms }: Senders): Channel[] {
       send:
         sms &&
         (async (_, { address }, { headline, standing, link }, signal) => {
-          await sms.send({ to: address, text: `${headline}. ${standing} ${link}` }, signal);
+          const text = plainPunctuation(`${headline}. ${standing} ${link}`);
+          await sms.send({ to: address, text }, signal);
           return 'sent';
         }),
     },

@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Delivery } from '@safety/contract';
 import { later, MINUTE, SECOND } from '@safety/domain';
+import type { Language } from '@safety/language';
 import { sql, type Updateable } from 'kysely';
 import type { Services } from '../../core/context';
 import type { AlertDeliveries } from '../../core/database/tables';
+import { inLanguage } from '../../core/language';
 import type { Timer } from '../../core/timers';
 import { codeOf, untilAborted, type Failure } from '../../ports/failures';
 import type { Channel } from './channels';
@@ -24,6 +26,7 @@ interface Claim extends Record<Channel['address'], string | null> {
   eventId: number;
   attempts: number;
   name: string;
+  language: Language;
 }
 
 async function claim({ db, clock }: Services, channel: Channel, limit: number): Promise<Claim[]> {
@@ -37,7 +40,7 @@ async function claim({ db, clock }: Services, channel: Channel, limit: number): 
       update alert_deliveries d set attempts = attempts + 1, try_at = ${later(now, LEASE_MS)}
       from due where d.id = due.id returning d.*
     )
-    select d.id, d.org_id, d.event_id, d.attempts, u.name, u.email, u.phone, p.token
+    select d.id, d.org_id, d.event_id, d.attempts, u.name, u.language, u.email, u.phone, p.token
     from claimed d
     left join users u on u.id = d.user_id and u.active
     left join sessions s on s.id = d.session_id and s.user_id = u.id and s.expires_at > ${now}
@@ -52,12 +55,12 @@ async function send(
   claimed: Claim,
   signal: AbortSignal,
 ): Promise<Delivery['result']> {
-  const { orgId, eventId, name, [channel.address]: address } = claimed;
+  const { orgId, eventId, name, language, [channel.address]: address } = claimed;
   if (!channel.send) return 'not_set_up';
   if (!address) return 'no_address';
   const context = { ...services, orgId, actorId: null, now: services.clock() };
-  const message = { ...(await composeMessage(context, eventId)), deliveryId: claimed.id };
-  return channel.send(services, { name, address }, message, signal);
+  const message = await composeMessage(context, eventId, inLanguage[language]);
+  return channel.send(services, { name, address }, { ...message, deliveryId: claimed.id }, signal);
 }
 
 /** Logs a failed try, and answers what becomes of its delivery. */

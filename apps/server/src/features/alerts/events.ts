@@ -39,7 +39,7 @@ export async function addRecipients(
 interface NewEvent {
   kind: AlertEvent['kind'];
   /** The default is the alert's title. */
-  message?: string;
+  message?: AlertEvent['message'];
   /** Only for the timeline. */
   silent?: boolean;
 }

@@ -1,5 +1,7 @@
 import type { Alert, AlertEvent } from '@safety/contract';
+import { phrase, type Sentence } from '@safety/language';
 import type { OrgContext } from '../../core/context';
+import type { Translate, Words } from '../../core/language';
 import { kindOf, selectAlerts } from './queries';
 
 export interface Message {
@@ -7,42 +9,52 @@ export interface Message {
   headline: string;
   /** Where the alert stands at the time of sending, which may be long after the event. */
   standing: string;
+  /** The paragraphs that a mail adds. */
   details: string[];
   link: string;
 }
 
-const PREFIXES: Record<AlertEvent['kind'], string> = {
-  raised: '',
-  updated: 'Update: ',
-  escalated: 'Unanswered: ',
-  reminded: 'Still open: ',
-  acknowledged: 'Acknowledged: ',
-  closed: 'Closed: ',
+const HEADLINES: Record<Exclude<AlertEvent['kind'], 'raised'>, Sentence> = {
+  updated: 'Update: {{news}}',
+  escalated: 'Unanswered: {{news}}',
+  reminded: 'Still open: {{news}}',
+  acknowledged: 'Acknowledged: {{news}}',
+  closed: 'Closed: {{news}}',
 };
 
-function standingOf({ kind, state, acknowledgedByName, closedByName }: Alert): string {
+function standingOf({ kind, acknowledgedByName, closedByName }: Alert): Words {
   if (kind === 'test') return 'This is only a test. Nobody is in danger.';
-  if (state === 'closed') return `${closedByName} has closed this alert.`;
-  if (state === 'open') return 'Nobody has acknowledged this alert yet.';
-  return `${acknowledgedByName} has acknowledged this alert. It stays open until someone closes it.`;
+  if (closedByName) return phrase('{{name}} has closed this alert.', { name: closedByName });
+  if (!acknowledgedByName) return 'Nobody has acknowledged this alert yet.';
+  return phrase('{{name}} has acknowledged this alert. It stays open until someone closes it.', {
+    name: acknowledgedByName,
+  });
 }
 
-export async function composeMessage(context: OrgContext, eventId: number): Promise<Message> {
+export async function composeMessage(
+  context: OrgContext,
+  eventId: number,
+  t: Translate,
+): Promise<Message> {
   const { db, orgId, settings } = context;
   const event = await db
     .selectFrom('alertEvents')
     .select(['alertId', 'kind', 'message'])
     .where((eb) => eb.and({ orgId, id: eventId }))
+    .$narrowType<Pick<AlertEvent, 'message'>>()
     .executeTakeFirstOrThrow();
   const alert = await selectAlerts(context)
     .where('id', '=', event.alertId)
     .executeTakeFirstOrThrow();
-  const about = alert.subjectName === null ? '' : `Alert for ${alert.subjectName}: `;
+  const [name, title] = [alert.subjectName, t(event.message, alert.titleValues)];
+  const news = name === null ? title : t('Alert for {{name}}: {{title}}', { name, title });
+  const details = (await kindOf(context, alert.kind)?.describe(context, alert.recordId, t)) ?? [];
+  const link = `${settings.PUBLIC_URL}/alerts?id=${alert.id}`;
   return {
     alert,
-    headline: PREFIXES[event.kind] + about + event.message,
-    standing: standingOf(alert),
-    details: (await kindOf(context, alert.kind)?.describe(context, alert.recordId)) ?? [],
-    link: `${settings.PUBLIC_URL}/alerts?id=${alert.id}`,
+    headline: event.kind === 'raised' ? news : t(HEADLINES[event.kind], { news }),
+    standing: t(standingOf(alert)),
+    details: [...details, `${t('Open the alert:')}\n${link}`],
+    link,
   };
 }

@@ -31,7 +31,8 @@ export function selectAlerts({ db, orgId }: Pick<OrgContext, 'db' | 'orgId'>): S
         else 'open'
       end`.as('state'),
     ])
-    .where('orgId', '=', orgId);
+    .where('orgId', '=', orgId)
+    .$narrowType<Pick<Alert, 'title' | 'titleValues'>>();
 }
 
 const inInbox = (caller: Caller): RawBuilder<boolean> =>
@@ -91,6 +92,7 @@ export function readEvents(
         where d.event_id = e.id order by u.name, u.id, d.channel, d.id
       ))`.as('deliveries'),
     ])
-    .where((eb) => eb.and({ orgId, alertId }));
+    .where((eb) => eb.and({ orgId, alertId }))
+    .$narrowType<Pick<AlertEvent, 'message'>>();
   return readPage(events, { by: sql`e.id`, id: 'e.id', direction: 'desc' }, cursor);
 }

@@ -1,9 +1,10 @@
 // Call these in the transaction that makes the change, so that the alert exists exactly if it does.
 import { randomUUID } from 'node:crypto';
 import { later, MINUTE } from '@safety/domain';
+import type { RuleSentence } from '@safety/language';
 import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
+import { jsonb, takeTurn } from '../../core/database/sql';
 import type { AlertKind } from '../../core/feature';
 import { invalid } from '../../core/http/refusals';
 import { addRecipients, announce, type AlertContext } from './events';
@@ -22,20 +23,25 @@ interface Cause {
   subjectId: string;
 }
 
-/** Alerts each subject's responders. A record that has an open alert of this kind gets no second. */
+/**
+ * Alerts each subject's responders. A record that has an open alert of this kind gets no second.
+ * No erasure reaches `titleValues`, so they must name nobody.
+ */
 export async function raiseAlerts(
   context: AlertContext,
   { name, urgent }: Pick<AlertKind, 'name' | 'urgent'>,
-  title: string,
+  title: RuleSentence,
   causes: readonly Cause[],
+  titleValues: Record<string, string> = {},
 ): Promise<void> {
   if (causes.length === 0) return;
   const { db, now } = context;
   const column = (key: keyof Cause): unknown => sql`${causes.map((cause) => cause[key])}::uuid[]`;
   const remindAt = urgent ? later(now, REMIND_AFTER_MS) : null;
   const { rows: raised } = await sql<{ orgId: string; id: string }>`
-    insert into alerts (org_id, record_id, subject_id, kind, title, urgent, raised_at, remind_at)
-    select *, ${name}, ${title}, ${urgent}, ${now}, ${remindAt}
+    insert into alerts
+      (org_id, record_id, subject_id, kind, title, title_values, urgent, raised_at, remind_at)
+    select *, ${name}, ${title}, ${jsonb(titleValues)}, ${urgent}, ${now}, ${remindAt}
     from unnest(${column('orgId')}, ${column('recordId')}, ${column('subjectId')})
     on conflict (org_id, record_id, kind) where closed_at is null do nothing
     returning org_id, id`.execute(db);
@@ -44,7 +50,11 @@ export async function raiseAlerts(
 }
 
 /** Sounds an open alert anew. It has to be acknowledged again, and its escalation is never put off. */
-export async function raiseAgain(context: OrgContext, id: string, title: string): Promise<void> {
+export async function raiseAgain(
+  context: OrgContext,
+  id: string,
+  title: RuleSentence,
+): Promise<void> {
   const { db, orgId } = context;
   await db
     .updateTable('alerts')
@@ -62,7 +72,7 @@ export async function raiseAgain(context: OrgContext, id: string, title: string)
 }
 
 /** Gives an open alert's recipients news that does not change the alert. */
-export function passOn(context: OrgContext, id: string, message: string): Promise<void> {
+export function passOn(context: OrgContext, id: string, message: RuleSentence): Promise<void> {
   return announce(context, [{ orgId: context.orgId, id }], { kind: 'updated', message });
 }
 
@@ -89,7 +99,7 @@ export async function raiseTestAlert(
       ...alert,
       recordId: alert.id,
       kind: 'test',
-      title: 'Test alert',
+      title: 'Test alert' satisfies RuleSentence,
       urgent: true,
       raisedAt: now,
     })

@@ -22,9 +22,10 @@ export function readStop(context: OrgContext, id: string): Promise<AssetStop> {
 export const stopAlert: AlertKind = {
   name: 'asset_stop',
   urgent: false,
-  async describe(context, id) {
+  async describe(context, id, t) {
     const { assetId, reason } = await readStop(context, id);
-    return [`Reason: ${reason}`, `The asset: ${context.settings.PUBLIC_URL}${assetHref(assetId)}`];
+    const link = context.settings.PUBLIC_URL + assetHref(assetId);
+    return [t('Reason: {{reason}}', { reason }), t('The asset: {{link}}', { link })];
   },
 };
 
@@ -61,8 +62,9 @@ export async function stopAsset(
   const data = { stopId: id, reason, submissionId };
   await recordHistory(context, { kind: 'asset', recordId: assetId, action: 'stopped', data });
   const asset = await findAsset(context, assetId);
-  const title = `${asset ? assetTitle(asset) : 'A new asset'} taken out of service`;
-  await raiseAlerts(context, stopAlert, title, [{ orgId, recordId: id, subjectId: caller.id }]);
+  const title = asset ? '{{asset}} taken out of service' : 'A new asset taken out of service';
+  const cause = { orgId, recordId: id, subjectId: caller.id };
+  await raiseAlerts(context, stopAlert, title, [cause], asset && { asset: assetTitle(asset) });
   return stop;
 }
 

@@ -1,13 +1,11 @@
 import type { MfaMethod } from '@safety/contract';
 import type { Services } from '../../core/context';
+import type { Addressee } from '../../core/letters';
 
 /** A person who may sign in: they are active, and have an address. */
-export interface Account {
+export interface Account extends Addressee {
   id: string;
   orgId: string;
-  name: string;
-  email: string;
-  organization: string;
   passwordHash: string | null;
   mfaMethod: MfaMethod | null;
 }
@@ -28,12 +26,12 @@ export function findAccount(
     .leftJoin('mfaFactors as f', (join) =>
       join.onRef('f.orgId', '=', 'u.orgId').onRef('f.userId', '=', 'u.id'),
     )
-    .select(['u.id', 'u.orgId', 'u.name', 'u.email', 'o.name as organization'])
+    .select(['u.id', 'u.orgId', 'u.name', 'u.email', 'u.language', 'o.name as organization'])
     .select(['c.passwordHash', 'f.method as mfaMethod'])
     .where(`u.${by}`, '=', value)
     .where('u.active', '=', true)
     .where('u.email', 'is not', null)
-    .$narrowType<{ email: string }>()
+    .$narrowType<Addressee>()
     .executeTakeFirst();
 }
 

@@ -3,10 +3,11 @@ import type { MfaMethod } from '@safety/contract';
 import { later, MINUTE } from '@safety/domain';
 import type { Sentence } from '@safety/language';
 import type { Services } from '../../core/context';
+import { letterTo } from '../../core/letters';
 import { deriveKey } from '../../core/tokens';
 import type { Account } from './accounts';
 import { openSecret, stepOf } from './authenticator';
-import { mailThrottle, mailTo, reportUnsent } from './mail';
+import { mailThrottle, reportUnsent } from './mail';
 import { plainCode } from './recovery-codes';
 import { forget } from './throttles';
 
@@ -78,11 +79,18 @@ export async function mailCode(services: Services, account: Account, id: string)
     .set({ codeHash: hashOf(services, id, code), expiresAt })
     .where('id', '=', id)
     .execute();
-  await mailTo(services, account, 'Your sign-in code', [
-    'Enter this code in Training Safety Compliance:',
-    code,
-    `It works once, for ${CODE_MINUTES} minutes. If you did not ask for it, someone knows your password: change it now.`,
-  ]).catch(reportUnsent(services));
+  const letter = letterTo(account, (t) => ({
+    subject: t('Your sign-in code'),
+    paragraphs: [
+      t('Enter this code in Training Safety Compliance:'),
+      code,
+      t(
+        'It works once, for {{minutes}} minutes. If you did not ask for it, someone knows your password: change it now.',
+        { minutes: CODE_MINUTES },
+      ),
+    ],
+  }));
+  await services.mailer.send(letter).catch(reportUnsent(services));
 }
 
 /** The time step to count as spent, or what to tell the person. */

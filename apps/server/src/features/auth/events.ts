@@ -1,10 +1,11 @@
 import { id } from '@safety/contract';
+import type { Sentence } from '@safety/language';
 import { z } from 'zod';
 import type { Services } from '../../core/context';
 import { recordHistory } from '../../core/history';
 import { job } from '../../core/jobs';
+import { letterTo } from '../../core/letters';
 import { findAccount, type Person } from './accounts';
-import { mailTo } from './mail';
 
 const NOTICES = {
   joined: null,
@@ -15,18 +16,24 @@ const NOTICES = {
   'mfa reset': 'An admin removed multi-factor sign-in from your account',
   'recovery codes renewed': 'New recovery codes were made for your account',
   'recovery code used': 'A recovery code was used to sign in to your account',
-};
+} satisfies Record<string, Sentence | null>;
 
 export const noticeJob = job(
   'send-security-notice',
-  z.object({ userId: id, notice: z.string() }),
+  z.object({ userId: id, notice: z.string<Sentence>() }),
   async (services, { userId, notice }) => {
     const account = await findAccount(services, 'id', userId);
     if (!account) return;
-    await mailTo(services, account, notice, [
-      `${notice} in Training Safety Compliance.`,
-      `If you did not expect this, tell your admin at ${account.organization} at once.`,
-    ]);
+    const letter = letterTo(account, (t) => ({
+      subject: t(notice),
+      paragraphs: [
+        t('{{notice}} in Training Safety Compliance.', { notice: t(notice) }),
+        t('If you did not expect this, tell your admin at {{organization}} at once.', {
+          organization: account.organization,
+        }),
+      ],
+    }));
+    await services.mailer.send(letter);
   },
 );
 

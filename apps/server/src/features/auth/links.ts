@@ -5,12 +5,13 @@ import { z } from 'zod';
 import { inTransaction, type Services } from '../../core/context';
 import { Refusal } from '../../core/http/refusals';
 import { job } from '../../core/jobs';
+import { letterTo } from '../../core/letters';
 import { sha256 } from '../../core/tokens';
 import { findAccount, holdAccount } from './accounts';
 import { storePassword } from './credentials';
 import { recordEvent } from './events';
 import { signInLock } from './lock';
-import { mailThrottle, mailTo } from './mail';
+import { mailThrottle } from './mail';
 import { hashNewPassword } from './passwords';
 import { forget, sweepThrottles, take } from './throttles';
 
@@ -18,9 +19,9 @@ const LINKS = {
   invitation: {
     path: 'invitation',
     lifeMs: 7 * DAY,
-    subject: (organization: string) => `Your invitation to ${organization}`,
-    opening: (organization: string) =>
-      `${organization} keeps its certificates and safety forms in Training Safety Compliance. Choose a password to open your account:`,
+    subject: 'Your invitation to {{organization}}',
+    opening:
+      '{{organization}} keeps its certificates and safety forms in Training Safety Compliance. Choose a password to open your account:',
     closing: 'The link works once, for 7 days.',
     whenSpent:
       'This link has been used or has expired. Sign in, or ask your admin for a new invitation.',
@@ -29,8 +30,8 @@ const LINKS = {
   reset: {
     path: 'reset-password',
     lifeMs: HOUR,
-    subject: () => 'Reset your password',
-    opening: (organization: string) => `Choose a new password for your account at ${organization}:`,
+    subject: 'Reset your password',
+    opening: 'Choose a new password for your account at {{organization}}:',
     closing: 'The link works once, for an hour. If you did not ask for it, you need do nothing.',
     whenSpent: 'This link has been used or has expired. Ask for a new one from Sign in.',
     event: 'password reset',
@@ -59,12 +60,14 @@ async function sendLink(services: Services, userId: string, purpose: Purpose): P
     return held;
   });
   if (!account) return;
+  const { organization } = account;
+  const link = `${services.settings.PUBLIC_URL}/${path}#token=${token}`;
+  const letter = letterTo(account, (t) => ({
+    subject: t(subject, { organization }),
+    paragraphs: [t(opening, { organization }), link, t(closing)],
+  }));
   try {
-    await mailTo(services, account, subject(account.organization), [
-      opening(account.organization),
-      `${services.settings.PUBLIC_URL}/${path}#token=${token}`,
-      closing,
-    ]);
+    await services.mailer.send(letter);
   } catch (error) {
     // Otherwise an admin would be told of an invitation that never left.
     await services.db.deleteFrom('passwordLinks').where('tokenHash', '=', tokenHash).execute();

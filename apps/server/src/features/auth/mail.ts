@@ -2,7 +2,6 @@ import { HOUR, MINUTE } from '@safety/domain';
 import { phrase } from '@safety/language';
 import type { Services } from '../../core/context';
 import { Refusal } from '../../core/http/refusals';
-import type { Account } from './accounts';
 import { take, type Throttle } from './throttles';
 
 // Counted apart, so that a stranger who asks for reset links cannot hold up anyone's sign-in codes.
@@ -14,16 +13,6 @@ const LIMITS = {
 
 export function mailThrottle(kind: keyof typeof LIMITS, email: string): Throttle {
   return { ...LIMITS[kind], key: `${kind} mail ${email}` };
-}
-
-export function mailTo(
-  { mailer }: Services,
-  { name, email }: Account,
-  subject: string,
-  paragraphs: string[],
-): Promise<void> {
-  const text = [`Hello ${name},`, ...paragraphs].join('\n\n');
-  return mailer.send({ to: { name, address: email }, subject, text });
 }
 
 /** Counts a mail that someone has asked for, or tells them how long to wait. */

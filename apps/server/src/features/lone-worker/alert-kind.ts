@@ -1,39 +1,49 @@
 import type { Position } from '@safety/contract';
 import { afterAlertClosed, ageText, coordinatesText, mapUrl, type Instant } from '@safety/domain';
+import type { Values } from '@safety/language';
 import type { AlertKind } from '../../core/feature';
+import type { Translate } from '../../core/language';
 import { readSession } from './queries';
 import { LONE_WORKER_ALERT } from './sweep';
 import { changeSession, logEvent } from './writes';
 
-function describePosition(position: Position | null, now: Instant): string {
-  if (!position) return 'No position was shared.';
-  const within = position.accuracy ? `, within ${Math.ceil(position.accuracy)} m` : '';
-  const age = ageText(position.at, now);
-  return `Last position, ${age} old${within}: ${coordinatesText(position)}\n${mapUrl(position)}`;
+function describePosition(t: Translate, position: Position | null, now: Instant): string {
+  if (!position) return t('No position was shared.');
+  const metres = Math.ceil(position.accuracy ?? 0);
+  const values = { age: ageText(position.at, now), metres, point: coordinatesText(position) };
+  const line = metres
+    ? t('Last position, {{age}} old, within {{metres, number}} m: {{point}}', values)
+    : t('Last position, {{age}} old: {{point}}', values);
+  return `${line}\n${mapUrl(position)}`;
 }
 
 export const loneWorkerAlert: AlertKind = {
   ...LONE_WORKER_ALERT,
 
-  async describe(context, id) {
+  async describe(context, id, t) {
     const { db, orgId, now } = context;
     const session = await readSession(context, id);
     const { note, userPhone, startedAt, lastCheckIn, lastLocation, alarmAt } = session;
-    const heard = lastCheckIn === startedAt ? 'No check-in since the start' : 'Last check-in';
+    const heard =
+      lastCheckIn === startedAt
+        ? 'No check-in since the start: {{time}}, {{age}} ago'
+        : 'Last check-in: {{time}}, {{age}} ago';
     const { timeZone } = await db
       .selectFrom('organizations')
       .select('timeZone')
       .where('id', '=', orgId)
       .executeTakeFirstOrThrow();
     const format = { timeZone, dateStyle: 'medium', timeStyle: 'short' } as const;
-    const when = (at: Instant): string =>
-      `${new Date(at).toLocaleString('en-GB', format)} (${timeZone}), ${ageText(at, now)} ago`;
+    const when = (at: Instant): Values => ({
+      time: `${new Date(at).toLocaleString(t.locale, format)} (${timeZone})`,
+      age: ageText(at, now),
+    });
     return [
-      userPhone && `Phone: ${userPhone}`,
-      note && `Task and place: ${note}`,
-      alarmAt && `Alarm: ${when(alarmAt)}`,
-      `${heard}: ${when(lastCheckIn)}`,
-      describePosition(lastLocation, now),
+      userPhone && t('Phone: {{phone}}', { phone: userPhone }),
+      note && t('Task and place: {{note}}', { note }),
+      alarmAt && t('Alarm: {{time}}, {{age}} ago', when(alarmAt)),
+      t(heard, when(lastCheckIn)),
+      describePosition(t, lastLocation, now),
     ].filter((line): line is string => Boolean(line));
   },
 

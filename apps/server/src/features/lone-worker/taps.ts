@@ -10,6 +10,7 @@ import {
   type Instant,
   type Watch,
 } from '@safety/domain';
+import type { RuleSentence } from '@safety/language';
 import type { CallerContext } from '../../core/context';
 import { notFound } from '../../core/http/refusals';
 import { passOn, raiseAgain, raiseAlerts } from '../alerts';
@@ -63,7 +64,11 @@ async function takeTap(context: CallerContext, tap: LoneTap, rule: TapRule): Pro
   return readSession(context, session.id);
 }
 
-function passingOn(context: CallerContext, news: string, oldNews: string): TapRule['tell'] {
+function passingOn(
+  context: CallerContext,
+  news: RuleSentence,
+  oldNews: RuleSentence,
+): TapRule['tell'] {
   return async (session, tappedAt) => {
     if (!session.alertId) return;
     await passOn(context, session.alertId, predatesAlarm(session, tappedAt) ? oldNews : news);

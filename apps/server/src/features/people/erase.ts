@@ -5,17 +5,16 @@ import { changePerson } from './changes';
 import { photoFiles } from './photos';
 import { leaveTeams } from './teams';
 
-export const ANONYMOUS_NAME = 'Former employee';
-
 const NO_CONTACT = { email: null, phone: null, photoKey: null };
 
-/** In a small company a job title or a site is enough to tell who is meant. */
+/** In a small company a job title, a site or a language is enough to tell who is meant. */
 const NO_IDENTITY = {
   ...NO_CONTACT,
-  name: ANONYMOUS_NAME,
   employeeNumber: null,
   jobTitle: null,
   siteId: null,
+  language: 'en',
+  languageChosen: false,
   anonymous: true,
 } as const;
 
@@ -23,8 +22,8 @@ export const erase: Feature['erase'] = {
   // Deactivation, which comes first, has already taken away the teams that they supervised.
   teams: 'kept',
   teamMembers: (context, { userId }) => leaveTeams(context, userId),
-  async users(context, { userId, records }) {
-    const blanks = records === 'anonymous' ? NO_IDENTITY : NO_CONTACT;
+  async users(context, { userId, records, anonymousName: name }) {
+    const blanks = records === 'anonymous' ? { ...NO_IDENTITY, name } : NO_CONTACT;
     await changePerson(context, userId, blanks);
     await scrubHistory(context, { subjectId: userId, kind: 'user' }, Object.keys(blanks));
     await eraseAttachments(context, photoFiles, [userId]);

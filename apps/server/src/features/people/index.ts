@@ -6,7 +6,6 @@ import { routes } from './routes';
 import { vacateTeams } from './teams';
 
 export { addPerson, changePerson } from './changes';
-export { ANONYMOUS_NAME } from './erase';
 export { peopleMeant } from './people-meant';
 export { inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
 export { storePeople, type PersonToStore } from './store-many';

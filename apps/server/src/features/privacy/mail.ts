@@ -1,28 +1,27 @@
-import { id, type DeletionRequest } from '@safety/contract';
+import { id, type DeletionRequest, type KeptRecords, type User } from '@safety/contract';
+import type { Sentence } from '@safety/language';
 import { z } from 'zod';
 import type { OrgContext } from '../../core/context';
 import { job } from '../../core/jobs';
+import { findRecipient, letterTo } from '../../core/letters';
 
 export const requestMailJob = job(
   'mail-deletion-request',
   z.object({ adminId: id, requestId: id }),
-  async ({ db, mailer, settings }, { adminId, requestId }) => {
-    const admin = await db
-      .selectFrom('users')
-      .select(['name', 'email'])
-      .where((eb) => eb.and({ id: adminId, role: 'admin', active: true }))
-      .executeTakeFirst();
-    if (!admin?.email) return;
+  async (services, { adminId, requestId }) => {
+    const admin = await findRecipient(services, adminId);
+    if (admin?.role !== 'admin') return;
     // It names nobody, since an erasure cannot reach an admin's mailbox.
-    await mailer.send({
-      to: { name: admin.name, address: admin.email },
-      subject: 'A deletion request is waiting',
-      text: [
-        `Hello ${admin.name},`,
-        'Someone in your organization has asked for their data to be deleted. An admin must decide:',
-        `${settings.PUBLIC_URL}/organization/deletion-requests?id=${requestId}`,
-      ].join('\n\n'),
-    });
+    const letter = letterTo(admin, (t) => ({
+      subject: t('A deletion request is waiting'),
+      paragraphs: [
+        t(
+          'Someone in your organization has asked for their data to be deleted. An admin must decide:',
+        ),
+        `${services.settings.PUBLIC_URL}/organization/deletion-requests?id=${requestId}`,
+      ],
+    }));
+    await services.mailer.send(letter);
   },
 );
 
@@ -49,10 +48,12 @@ export const decisionMailJob = job(
   ({ mailer }, mail) => mailer.send(mail),
 );
 
+const APPROVED = '{{organization}} approved your request. Your account is closed.';
+const DECLINED = '{{organization}} declined your request, and nothing was erased. The reason:';
 const ERASED =
   'Erased, from the history too: your e-mail address, phone number, photo, password, multi-factor sign-in and any recorded locations.';
 
-const OUTCOMES = {
+const OUTCOMES: Record<KeptRecords, Sentence[]> = {
   named: [
     ERASED,
     'Kept under your name: your training and signed safety records, with your job title, site and employee number.',
@@ -64,24 +65,28 @@ const OUTCOMES = {
   ],
 };
 
-/** `asked` is the request as it was before the decision, with the person's name and address. */
+/** Give it the person as they were before the decision, with their name, address and language. */
 export async function tellPerson(
   context: OrgContext,
-  asked: DeletionRequest,
+  { name, email, language }: User,
   { records, answer }: DeletionRequest,
 ): Promise<void> {
-  if (!asked.email) return;
+  if (!email) return;
   const { name: organization } = await context.db
     .selectFrom('organizations')
     .select('name')
     .where('id', '=', context.orgId)
     .executeTakeFirstOrThrow();
-  const paragraphs = records
-    ? [`${organization} approved your request. Your account is closed.`, ...OUTCOMES[records]]
-    : [`${organization} declined your request, and nothing was erased. The reason:`, answer];
-  await decisionMailJob.enqueue(context, {
-    to: { name: asked.name, address: asked.email },
-    subject: `Your deletion request was ${records ? 'approved' : 'declined'}`,
-    text: [`Hello ${asked.name},`, ...paragraphs].join('\n\n'),
-  });
+  const letter = letterTo({ name, email, language, organization }, (t) =>
+    records
+      ? {
+          subject: t('Your deletion request was approved'),
+          paragraphs: [t(APPROVED, { organization }), ...OUTCOMES[records].map((one) => t(one))],
+        }
+      : {
+          subject: t('Your deletion request was declined'),
+          paragraphs: [t(DECLINED, { organization }), answer],
+        },
+  );
+  await decisionMailJob.enqueue(context, letter);
 }

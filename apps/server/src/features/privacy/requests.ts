@@ -101,11 +101,13 @@ export function closeRequest(
       .set({ ...outcome, closedBy: caller.id, closedAt: now })
       .where((eb) => eb.and({ orgId, id }))
       .execute();
+    const person = await readUser(tx, asked.userId);
     if (outcome.state === 'approved') {
-      await erasePerson(tx, { userId: asked.userId, records: outcome.records });
+      const anonymousName = tx.t('Former employee');
+      await erasePerson(tx, { userId: person.id, records: outcome.records, anonymousName });
     }
     const closed = await record(tx, id, outcome.state);
-    if (outcome.state !== 'withdrawn') await tellPerson(tx, asked, closed);
+    if (outcome.state !== 'withdrawn') await tellPerson(tx, person, closed);
     return closed;
   });
 }

@@ -10,7 +10,6 @@ import type { OrgContext } from '../../core/context';
 import { isAnyOf, jsonb } from '../../core/database/sql';
 import type { Feature } from '../../core/feature';
 import { eraseAttachments } from '../../core/files/erase-files';
-import { ANONYMOUS_NAME } from '../people';
 import { publishedForm } from '../templates';
 import type { NewSubmission } from './insert';
 import { submissionFiles } from './queries';
@@ -32,6 +31,7 @@ function signaturesOf(
 async function eraseSignatures(
   context: OrgContext,
   userId: string,
+  anonymousName: string,
   only?: { id: string },
 ): Promise<void> {
   const { db, orgId } = context;
@@ -57,10 +57,10 @@ async function eraseSignatures(
     const { form } = (await publishedForm(context, templateId, templateVersion)) ?? {};
     if (!form) throw new Error(`Submission ${id} has no template version.`);
     keys.push(...signaturesOf(userId, form, values, submitter));
-    const named = signersIn(form, values).filter(({ name }) => name !== ANONYMOUS_NAME);
+    const named = signersIn(form, values).filter(({ name }) => name !== anonymousName);
     if (!named.some((signer) => signer.userId === userId)) continue;
     const answers = mapSigners(form, values, (signer) =>
-      signer.userId === userId ? { ...signer, name: ANONYMOUS_NAME } : signer,
+      signer.userId === userId ? { ...signer, name: anonymousName } : signer,
     );
     renamed.push({ id, answers });
   }
@@ -85,14 +85,14 @@ export async function eraseAnonymousSigners(
   if (signerIds.length === 0) return;
   const signers = await context.db
     .selectFrom('users')
-    .select(['id', 'anonymous'])
+    .select(['id', 'name', 'anonymous'])
     .where('orgId', '=', context.orgId)
     .where(isAnyOf('id', signerIds))
     // An erasure at this moment either is seen here, or waits and then finds the form.
     .forShare()
     .execute();
   for (const signer of signers) {
-    if (signer.anonymous) await eraseSignatures(context, signer.id, { id });
+    if (signer.anonymous) await eraseSignatures(context, signer.id, signer.name, { id });
   }
 }
 
@@ -103,7 +103,7 @@ export const erase: Feature['erase'] = {
       .where((eb) => eb.and({ orgId, userId }))
       .execute(),
 
-  async submissions(context, { userId, records }) {
-    if (records === 'anonymous') await eraseSignatures(context, userId);
+  async submissions(context, { userId, records, anonymousName }) {
+    if (records === 'anonymous') await eraseSignatures(context, userId, anonymousName);
   },
 };

@@ -1,15 +1,20 @@
 import { id } from '@safety/contract';
 import { addDays } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import { z } from 'zod';
 import type { OrgContext, Services } from '../../../core/context';
 import { isAnyOf } from '../../../core/database/sql';
 import { job } from '../../../core/jobs';
-import { findRecipient, type Recipient } from '../../../core/letters';
+import type { Translate } from '../../../core/language';
+import { findRecipient, letterTo, type Recipient } from '../../../core/letters';
 import { awaitsVerdict } from '../../certificates';
 import { lapsing, NOTICE_DAYS } from './lapsing';
-import { expiryPhrase } from './letters';
+import { expirySentence } from './letters';
 
 const MOST_LINES = 50;
+const EXPIRED = 'Expired in the last {{days}} days ({{count, number}}):';
+const EXPIRING = 'Expiring in the next {{days}} days ({{count, number}}):';
+const WAITING = 'Waiting to be verified ({{count, number}}):';
 
 interface Person {
   name: string;
@@ -39,18 +44,19 @@ async function peopleOf({ db }: Services, reader: Recipient): Promise<Map<string
   return new Map(people.map((person) => [person.id, person]));
 }
 
-function section(heading: string, lines: string[], link: string): string[] {
+function section(t: Translate, heading: Sentence, lines: string[], link: string): string[] {
   if (lines.length === 0) return [];
   const shown = lines.slice(0, MOST_LINES).map((line) => `- ${line}`);
-  if (lines.length > MOST_LINES) shown.push(`- and ${lines.length - MOST_LINES} more`);
-  return [[`${heading} (${lines.length}):`, ...shown, link].join('\n')];
+  const count = lines.length - shown.length;
+  if (count > 0) shown.push(t('And {{count, number}} more:', { count }));
+  return [[t(heading, { days: NOTICE_DAYS, count: lines.length }), ...shown, link].join('\n')];
 }
 
 export const digestMail = job(
   'mail-digest',
   z.object({ userId: id }),
   async (services, { userId }) => {
-    const { db, settings } = services;
+    const { db, mailer, settings } = services;
     const reader = await findRecipient(services, userId);
     if (!reader) return;
     const { orgId, role, timeZone, today } = reader;
@@ -73,25 +79,31 @@ export const digestMail = job(
       .where(awaitsVerdict)
       .orderBy('updatedAt')
       .execute();
+    if (near.length + waiting.length === 0) return;
 
-    const named = (record: (typeof waiting)[number]): string =>
-      [people.get(record.userId)?.name, record.title].join(': ');
-    function dated(record: (typeof near)[number]): string {
-      const kind = record.kind === 'course' ? ' (course)' : '';
-      const untold = people.get(record.userId)?.email
-        ? ''
-        : '. No e-mail address, so please tell them';
-      return `${named(record)}${kind}, ${expiryPhrase(record.expiresOn, today)}${untold}`;
-    }
     const expired = near.filter(({ expiresOn }) => expiresOn < today).reverse();
     const expiring = near.filter(({ expiresOn }) => expiresOn >= today);
     const theirPage = `${settings.PUBLIC_URL}/${role === 'admin' ? 'people' : 'team'}`;
-    const sections = [
-      ...section(`Expired in the last ${NOTICE_DAYS} days`, expired.map(dated), theirPage),
-      ...section(`Expiring in the next ${NOTICE_DAYS} days`, expiring.map(dated), theirPage),
-      ...section('Waiting to be verified', waiting.map(named), `${settings.PUBLIC_URL}/verify`),
-    ];
-    if (sections.length > 0) await reader.mail('Your people’s qualifications this week', sections);
+    const letter = letterTo(reader, (t) => {
+      const named = ({ userId, title }: (typeof waiting)[number]): string =>
+        t('{{name}}: {{title}}', { name: people.get(userId)?.name ?? '', title });
+      function dated(record: (typeof near)[number]): string {
+        const title = named(record);
+        const what = record.kind === 'course' ? t('{{title}} (course)', { title }) : title;
+        const news = expirySentence(t, `${what},`, record.expiresOn, today);
+        const isTold = people.get(record.userId)?.email;
+        return isTold ? news : t('{{news}}. No e-mail address, so please tell them', { news });
+      }
+      return {
+        subject: t('Your people’s qualifications this week'),
+        paragraphs: [
+          ...section(t, EXPIRED, expired.map(dated), theirPage),
+          ...section(t, EXPIRING, expiring.map(dated), theirPage),
+          ...section(t, WAITING, waiting.map(named), `${settings.PUBLIC_URL}/verify`),
+        ],
+      };
+    });
+    await mailer.send(letter);
   },
 );
 

@@ -1,11 +1,17 @@
 import { daysBetween, type CalendarDate } from '@safety/domain';
-import { longDate } from '../../../core/letters';
+import type { Translate } from '../../../core/language';
 
-/** Counted from the day on which the mail goes, however late that is. */
-export function expiryPhrase(expiresOn: CalendarDate, today: CalendarDate): string {
-  const date = longDate(expiresOn);
+/** Says when `what` expires, counted from the day on which the mail goes, however late that is. */
+export function expirySentence(
+  t: Translate,
+  what: string,
+  expiresOn: CalendarDate,
+  today: CalendarDate,
+): string {
   const days = daysBetween(today, expiresOn);
-  if (days < 0) return `expired on ${date}`;
-  if (days < 2) return `expires ${days === 0 ? 'today' : 'tomorrow'}, ${date}`;
-  return `expires in ${days} days, on ${date}`;
+  const values = { what, days, date: t.date(expiresOn) };
+  if (days < 0) return t('{{what}} expired on {{date}}', values);
+  if (days === 0) return t('{{what}} expires today, {{date}}', values);
+  if (days === 1) return t('{{what}} expires tomorrow, {{date}}', values);
+  return t('{{what}} expires in {{days}} days, on {{date}}', values);
 }

@@ -3,20 +3,25 @@ import { z } from 'zod';
 import { inTransaction, type Services } from '../../../core/context';
 import { isAnyOf } from '../../../core/database/sql';
 import { job } from '../../../core/jobs';
-import { findRecipient } from '../../../core/letters';
+import { findRecipient, letterTo } from '../../../core/letters';
 import { lapsing } from './lapsing';
-import { expiryPhrase } from './letters';
+import { expirySentence } from './letters';
 
-const ADVICE = {
-  certificate: [
-    'When you have a new certificate, add it so that it can be verified:',
-    '/certificates',
-  ],
-  course: ['Take a course again to renew your pass:', '/training'],
-};
+const KINDS = {
+  certificate: {
+    what: 'Your certificate “{{title}}”',
+    advice: 'When you have a new certificate, add it so that it can be verified:',
+    path: '/certificates',
+  },
+  course: {
+    what: 'Your pass in the course “{{title}}”',
+    advice: 'Take a course again to renew your pass:',
+    path: '/training',
+  },
+} as const;
 
 async function mailReminders(services: Services, orgId: string, userId: string): Promise<void> {
-  const { db, settings } = services;
+  const { db, mailer, settings } = services;
   const owed = await db
     .updateTable('reminders')
     .set({ owesMail: false })
@@ -37,17 +42,25 @@ async function mailReminders(services: Services, orgId: string, userId: string):
     .orderBy('title')
     .execute();
   const due = records.filter(({ recordId, expiresOn }) => expiries.get(recordId) === expiresOn);
-  const lines = due.map(({ kind, title, expiresOn }) => {
-    const what = kind === 'course' ? 'pass in the course' : 'certificate';
-    return `Your ${what} “${title}” ${expiryPhrase(expiresOn, person.today)}`;
-  });
-  const [first, second] = lines;
-  if (!first) return;
+  if (due.length === 0) return;
 
-  await person.mail(second ? `${lines.length} of your qualifications need renewing` : first, [
-    lines.map((line) => `${line}.`).join('\n'),
-    ...new Set(due.map(({ kind }) => ADVICE[kind].join(`\n${settings.PUBLIC_URL}`))),
-  ]);
+  const letter = letterTo(person, (t) => {
+    const lines = due.map(({ kind, title, expiresOn }) =>
+      expirySentence(t, t(KINDS[kind].what, { title }), expiresOn, person.today),
+    );
+    const kinds = [...new Set(due.map(({ kind }) => KINDS[kind]))];
+    const [first = '', second] = lines;
+    return {
+      subject: second
+        ? t('{{count, number}} of your qualifications need renewing', { count: lines.length })
+        : first,
+      paragraphs: [
+        lines.map((line) => `${line}.`).join('\n'),
+        ...kinds.map(({ advice, path }) => `${t(advice)}\n${settings.PUBLIC_URL}${path}`),
+      ],
+    };
+  });
+  await mailer.send(letter);
 }
 
 /** The reminders stay locked while the mail goes, and are owed again if it fails. */
