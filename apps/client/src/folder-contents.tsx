@@ -16,7 +16,7 @@ import { useAllTemplates } from './features/templates';
 import { useTemplateLook } from './template-look';
 import { Button, defineStrings, Row } from './ui';
 
-const useStrings = defineStrings('folderContents', {
+const useStrings = defineStrings('folder-contents', {
   upload: 'Upload document',
   newForm: 'New form',
   allForms: 'All forms',

@@ -36,6 +36,7 @@ const useStrings = defineStrings('navigation', {
   assets: 'Assets',
   actions: 'Actions',
   loneWorker: 'Lone Worker',
+  loneWorkerTab: 'Lone Worker',
   profile: 'Profile',
   supervise: 'Supervise',
   overview: 'Overview',
@@ -46,6 +47,7 @@ const useStrings = defineStrings('navigation', {
   verify: 'To verify',
   assignments: 'Assignments',
   review: 'Form review',
+  reviewTab: 'Form review',
   reports: 'Reports',
   administer: 'Administer',
   people: 'People',
@@ -74,7 +76,12 @@ export function useDestinations(): Destination[] {
     // Metro keeps /assets for itself.
     { href: '/equipment', label: t('assets'), icon: Forklift },
     { href: '/actions', label: t('actions'), icon: Wrench },
-    { href: '/lone-worker', label: t('loneWorker'), icon: ShieldCheck },
+    {
+      href: '/lone-worker',
+      label: t('loneWorker'),
+      tabLabel: t('loneWorkerTab'),
+      icon: ShieldCheck,
+    },
     { href: '/profile', label: t('profile'), icon: CircleUser },
   ];
   const forSupervisors = [
@@ -84,7 +91,7 @@ export function useDestinations(): Destination[] {
     { href: '/matrix', label: t('matrix'), tabLabel: t('matrixTab'), icon: Grid3x3 },
     { href: '/verify', label: t('verify'), icon: BadgeCheck },
     { href: '/assignments', label: t('assignments'), icon: CalendarCheck },
-    { href: '/review', label: t('review'), icon: ClipboardCheck },
+    { href: '/review', label: t('review'), tabLabel: t('reviewTab'), icon: ClipboardCheck },
     { href: '/reports', label: t('reports'), icon: FileDown },
   ].map((destination) => ({ ...destination, group: t('supervise') }));
   const forAdmins = [

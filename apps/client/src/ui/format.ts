@@ -33,7 +33,7 @@ export function formatSpan(from: Instant, to: Instant): string {
     : `${Math.floor(minutes / 60)}h ${rest(minutes)}${m}`;
 }
 
-const numbers = perLocale((locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }));
+const numbers = perLocale((locale) => new Intl.NumberFormat(locale));
 
 export const formatCount = (count: number): string => numbers().format(count);
 
@@ -42,7 +42,7 @@ export function formatSize(bytes: number): string {
   const unit = currentLanguage() === 'fr' ? 'o' : 'B';
   return bytes < MB
     ? `${formatCount(Math.ceil(bytes / 1024))} K${unit}`
-    : `${formatCount(bytes / MB)} M${unit}`;
+    : `${formatCount(Math.round((10 * bytes) / MB) / 10)} M${unit}`;
 }
 
 const names = perLocale((locale) => new Intl.Collator(locale, { numeric: true }));

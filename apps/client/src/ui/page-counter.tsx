@@ -8,7 +8,7 @@ import { TextField } from './text-field';
 import { makeStyles, RADIUS, space } from './theme';
 import { Touchable } from './touchable';
 
-const useStrings = defineStrings('pageCounter', {
+const useStrings = defineStrings('page-counter', {
   title: 'Go to page',
   number: 'Page number',
   go: 'Go',

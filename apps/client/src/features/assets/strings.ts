@@ -8,8 +8,8 @@ export const useStrings = defineStrings('assets', {
   show: 'Show',
   all: 'All assets',
   mine: 'Assigned to me',
-  count_one: '{{count, number}} asset',
-  count_other: '{{count, number}} assets',
+  count_one: '{{count}} asset',
+  count_other: '{{count}} assets',
   emptyTitle: 'No assets yet',
   emptyMessage: 'Add your vehicles, machines and gear, then print their labels.',
   emptyForWorker: 'They show here once a supervisor or admin has added them.',
@@ -89,10 +89,9 @@ export const useStrings = defineStrings('assets', {
   printLabel: 'Print label',
   printLabels: 'Print labels',
   labels_one: 'A PDF with {{count}} QR label. Print it at actual size.',
-  labels_other:
-    'A PDF with {{count, number}} QR labels, in the list’s order. Print it at actual size.',
+  labels_other: 'A PDF with {{count}} QR labels, in the list’s order. Print it at actual size.',
   tooManyLabels:
-    'One PDF holds at most {{max, number}} labels. Narrow the list with the search or the filter.',
+    'One PDF holds at most {{max}} labels. Narrow the list with the search or the filter.',
   paper: 'Paper',
   A4: 'A4, 14 to a sheet (99.1 × 38.1 mm)',
   LETTER: 'Letter, 10 to a sheet (4 × 2 in)',

@@ -27,7 +27,7 @@ export const useStrings = defineStrings('documents', {
   keepFolderMessage_one:
     'It has {{count}} document of {{size}}, counting the folders inside it. New and changed documents will download by themselves. Forms always work offline.',
   keepFolderMessage_other:
-    'It has {{count, number}} documents, {{size}} in all, counting the folders inside it. New and changed documents will download by themselves. Forms always work offline.',
+    'It has {{count}} documents, {{size}} in all, counting the folders inside it. New and changed documents will download by themselves. Forms always work offline.',
   removeFolder: 'Stop keeping offline',
   removeFolderQuestion: 'Remove the offline copies?',
   removeFolderMessage:

@@ -20,7 +20,7 @@ export const useStrings = defineStrings('training', {
   dueOn: 'Due date',
   none: 'None',
   close: 'Close',
-  percent: '{{score, number}}%',
+  percent: '{{score}}%',
   passLasts: 'A pass lasts',
   months_one: '{{count}} month',
   months_other: '{{count}} months',

@@ -11,7 +11,7 @@ import { BarRow, totalOf, type Bar, type Series } from './bar-row';
 const FIRST_ROWS = 5;
 
 const useStrings = defineStrings('bar-chart', {
-  more: 'Show more ({{left, number}} left)',
+  more: 'Show more ({{left}} left)',
   fewer: 'Show fewer',
 });
 

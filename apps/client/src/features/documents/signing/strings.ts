@@ -6,7 +6,7 @@ export const useSigningStrings = defineStrings('document-signing', {
   revision: 'Revision {{revision}}',
   revisionWithChanges: 'Revision {{revision}}. What changed: {{changes}}',
   cannotSignIn_one: '{{count}} person with no e-mail has yet to sign.',
-  cannotSignIn_other: '{{count, number}} people with no e-mail have yet to sign.',
+  cannotSignIn_other: '{{count}} people with no e-mail have yet to sign.',
   readThenSign: 'Read this, then sign it.',
   handOver: 'Hand this device to {{name}} to read and sign.',
   changes: 'What changed: {{changes}}',

@@ -31,19 +31,17 @@ export const useStrings = defineStrings('dossiers', {
   sessions: 'Lone-worker sessions',
   actions: 'Corrective actions',
   sourceFiles: 'Source files',
-  records_one: '{{count, number}} record',
-  records_other: '{{count, number}} records',
+  records_one: '{{count}} record',
+  records_other: '{{count}} records',
   tooLarge: 'Too much for one pack',
-  over_records:
-    'The limit is {{records, number}} records. Choose a shorter period or fewer people.',
-  over_files:
-    'The limit is {{files, number}} source files. Choose a shorter period or fewer people.',
+  over_records: 'The limit is {{records}} records. Choose a shorter period or fewer people.',
+  over_files: 'The limit is {{files}} source files. Choose a shorter period or fewer people.',
   over_bytes: 'The limit is {{size}} of source files. Choose a shorter period or fewer people.',
 
   download: 'Download zip',
   stop: 'Stop',
   starting: 'Starting. Keep this screen open.',
-  progress: '{{done, number}} of {{records, number}} records, {{size}}. Keep this screen open.',
+  progress: '{{done}} of {{records}} records, {{size}}. Keep this screen open.',
   stopped: 'Stopped. Nothing was saved.',
   brokeOff:
     'The pack did not arrive whole, so nothing was saved. Check your connection and try again.',
