@@ -70,7 +70,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     stops.push(await listen(services, authenticate, options.webApp));
     stops.push(startJobs(services));
     for (const { start } of features) {
-      if (start) stops.push(await start(services, services.senders));
+      if (start) stops.push(await start(services));
     }
   } catch (error) {
     await close();

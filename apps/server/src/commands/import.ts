@@ -9,7 +9,7 @@ import {
   type ImportResult,
 } from '@safety/contract';
 import { sql } from 'kysely';
-import type { Services } from '../core/context';
+import { systemContext, type Services } from '../core/context';
 import { Refusal } from '../core/http/refusals';
 import { inLanguage } from '../core/language';
 import { StartupError } from '../core/program';
@@ -116,7 +116,7 @@ export function importCommand(args: string[]): (services: Services) => Promise<s
       throw new StartupError(`There is no file ${request.path}.`);
     });
     const orgId = await findOrganization(services, org);
-    const context = { ...services, orgId, actorId: null, now: services.clock() };
+    const context = systemContext(services, orgId);
     const result = await runImport(context, request).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
       const fields = Object.entries(error.fields ?? {}).map((entry) => entry.join(': '));

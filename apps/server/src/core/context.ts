@@ -1,5 +1,5 @@
 import type { Role } from '@safety/contract';
-import type { Instant, Plan } from '@safety/domain';
+import { dateIn, type CalendarDate, type Instant, type Plan } from '@safety/domain';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { FormAssistant } from '../ports/form-assistant';
@@ -54,6 +54,19 @@ export interface CallerContext extends OrgContext {
   /** In the language that the request asks for. */
   t: Translate;
 }
+
+/** For work that nobody asked for: a job's, or the operator's. */
+export function systemContext(
+  services: Services,
+  orgId: string,
+  now = services.clock(),
+): OrgContext {
+  return { ...services, orgId, actorId: null, now };
+}
+
+/** The date in the organization's time zone. */
+export const todayOf = ({ caller, now }: CallerContext): CalendarDate =>
+  dateIn(caller.timeZone, now);
 
 /** Runs `work` with a context whose `db` is one transaction, joining the caller's if it has one. */
 export function inTransaction<C extends Services, T>(

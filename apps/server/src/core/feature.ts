@@ -1,5 +1,4 @@
 import type { User } from '@safety/contract';
-import type { Senders } from '../ports/senders';
 import type { FeedSource } from './changes/feed-source';
 import type { OrgContext, Services } from './context';
 import type { DB } from './database/tables';
@@ -52,7 +51,7 @@ export interface Feature {
   fileRules?: readonly FileRule[];
   alertKinds?: readonly AlertKind[];
   /** Starts what the feature runs beside the API, and answers a function that stops it. */
-  start?: (services: Services, senders: Senders) => Promise<() => Promise<void>>;
+  start?: (services: Services) => Promise<() => Promise<void>>;
   /** Runs in the transaction that adds or changes the person. */
   onPersonChanged?: (context: OrgContext, change: PersonChange) => Promise<void>;
   /** Runs in the transaction that creates, changes or deletes the team. */

@@ -12,5 +12,4 @@ export const healthRoute = route(getHealth, async (services) => {
   const stalled = stalledTimer(services);
   if (stalled)
     throw new Refusal(503, 'unhealthy', phrase('The {{stalled}} is not running.', { stalled }));
-  return { ok: true } as const;
 });

@@ -1,6 +1,7 @@
+import { addDays, startOfDay, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import pg, { type Pool, type QueryResultRow } from 'pg';
-import type { OrgContext } from '../context';
+import type { Caller, OrgContext } from '../context';
 import type { Json } from './tables';
 
 /** A value for a jsonb column. Passed bare, an array would be sent as a PostgreSQL array. */
@@ -11,6 +12,18 @@ export function jsonb(value: unknown): RawBuilder<Json> {
 /** `column` is one of `ids`. Unlike `in`, it takes an empty or a very long list. */
 export function isAnyOf(column: string, ids: readonly string[]): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = any(${ids}::uuid[])`;
+}
+
+/** The instant in `column` is on or between these days of the caller's. Either may be left out. */
+export function isWithinDays(
+  { timeZone }: Caller,
+  column: string,
+  { from, to }: { from?: CalendarDate; to?: CalendarDate },
+): RawBuilder<boolean> {
+  const at = sql.ref(column);
+  const begun = from ? sql`${at} >= ${startOfDay(timeZone, from)}` : sql`true`;
+  const notOver = to ? sql`${at} < ${startOfDay(timeZone, addDays(to, 1))}` : sql`true`;
+  return sql`(${begun} and ${notOver})`;
 }
 
 /** Makes transactions that name the same key take turns, also when its row does not exist yet. */

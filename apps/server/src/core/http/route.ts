@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
-import type { Endpoint } from '@safety/contract';
+import { done, type Endpoint } from '@safety/contract';
 import type { z } from 'zod';
-import type { CallerContext, Services } from '../context';
+import { inTransaction, type CallerContext, type Services } from '../context';
 
 /** The body of an endpoint that takes bytes. */
 export interface Upload {
@@ -25,10 +25,17 @@ type Request<E extends Endpoint> = {
     : z.output<E[Part]>;
 };
 
+/** An endpoint that only says `done` needs no answer from its handler. */
+type Response<E extends Endpoint> = E['response'] extends 'bytes'
+  ? Download
+  : E['response'] extends typeof done
+    ? unknown
+    : z.input<E['response']>;
+
 type Handler<E extends Endpoint> = (
   context: E['access'] extends 'public' ? PublicContext : CallerContext,
   request: Request<E>,
-) => Promise<E['response'] extends 'bytes' ? Download : z.input<E['response']>>;
+) => Promise<Response<E>>;
 
 export interface Route {
   endpoint: Endpoint;
@@ -37,5 +44,12 @@ export interface Route {
 
 /** A handler runs only after the pipeline has checked the caller and the input against `endpoint`. */
 export function route<E extends Endpoint>(endpoint: E, handle: Handler<E>): Route {
-  return { endpoint, handle };
+  const plain: Route = { endpoint, handle };
+  if (endpoint.response !== done) return plain;
+  return { endpoint, handle: (...input) => plain.handle(...input).then(() => ({ ok: true })) };
+}
+
+/** As `route`, with the whole handler in one transaction. */
+export function writeRoute<E extends Endpoint>(endpoint: E, handle: Handler<E>): Route {
+  return route(endpoint, (context, request) => inTransaction(context, (tx) => handle(tx, request)));
 }

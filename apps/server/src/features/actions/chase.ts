@@ -1,6 +1,12 @@
 import { addDays, dateIn, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
-import { inTransaction, type CallerContext, type OrgContext } from '../../core/context';
+import {
+  inTransaction,
+  systemContext,
+  todayOf,
+  type CallerContext,
+  type OrgContext,
+} from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
 import { invalid } from '../../core/http/refusals';
 import { recurring } from '../../core/jobs';
@@ -11,18 +17,18 @@ import { tell } from './mail';
 
 const DAYS_TO_NEXT_CHASE = { second: 2, later: 7 };
 
-export function checkDueOn({ caller, now }: CallerContext, dueOn: CalendarDate): void {
-  if (dueOn < dateIn(caller.timeZone, now)) {
+export function checkDueOn(context: CallerContext, dueOn: CalendarDate): void {
+  if (dueOn < todayOf(context)) {
     throw invalid({ dueOn: 'Choose today or a later day.' });
   }
 }
 
 /** The first chase is on the first overdue day, and never on the day on which the owner was told. */
 export function chaseAfresh(
-  { caller, now }: CallerContext,
+  context: CallerContext,
   dueOn: CalendarDate,
 ): { chases: number; chaseOn: CalendarDate } {
-  const today = dateIn(caller.timeZone, now);
+  const today = todayOf(context);
   return { chases: 0, chaseOn: addDays(dueOn > today ? dueOn : today, 1) };
 }
 
@@ -77,7 +83,7 @@ export const chaseRounds = recurring('chase-actions', async (services) => {
   for (const { orgId, timeZone, next } of organizations) {
     const today = dateIn(timeZone, now);
     if (!next || next > today || !isCivilHour(timeZone, now)) continue;
-    await inTransaction({ ...services, orgId, actorId: null, now }, (context) =>
+    await inTransaction(systemContext(services, orgId, now), (context) =>
       chase(context, today),
     ).catch((err: unknown) => services.log.error({ err, orgId }, 'chasing actions failed'));
   }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ActionByHand, Submission } from '@safety/contract';
-import { dateIn, defaultDueOn, type FailedCheck } from '@safety/domain';
+import { defaultDueOn, type FailedCheck } from '@safety/domain';
 import type { Insertable } from 'kysely';
-import type { CallerContext } from '../../core/context';
-import { checkReference } from '../../core/database/references';
+import { todayOf, type CallerContext } from '../../core/context';
+import { checkReferences } from '../../core/database/references';
 import { takeTurn } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { attachFiles } from '../../core/files/attachments';
@@ -62,10 +62,10 @@ export async function openActionsFor(
   { id: submissionId, title: formTitle, assetId, siteId }: Submission,
   failures: readonly FailedCheck[],
 ): Promise<void> {
-  const { caller, now } = context;
+  const { caller } = context;
   const ownerId = await supervisorFor(context, caller.id);
   // From the day of arrival, since nobody could act while the form waited on a device.
-  const today = dateIn(caller.timeZone, now);
+  const today = todayOf(context);
   const shared = { submissionId, formTitle, assetId, siteId, ownerId, supervisorId: ownerId };
   await open(
     context,
@@ -82,15 +82,14 @@ export async function openActionsFor(
 }
 
 export async function openByHand(context: CallerContext, write: ActionByHand): Promise<void> {
-  const { id, assetId, siteId } = write;
+  const { id } = write;
   await takeTurn(context, `action ${id}`);
   const fingerprint = await newFingerprint(context, id, write);
   if (!fingerprint) return;
   if (await selectActions(context).where('id', '=', id).executeTakeFirst()) {
     throw conflict('This action has already been opened.');
   }
-  if (assetId) await checkReference(context, 'assetId', assetId);
-  if (siteId) await checkReference(context, 'siteId', siteId);
+  await checkReferences(context, write);
   checkDueOn(context, write.dueOn);
   await checkOwner(context, write.ownerId);
   await open(

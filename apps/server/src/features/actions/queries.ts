@@ -5,10 +5,10 @@ import {
   type Action,
   type ActionFilters,
 } from '@safety/contract';
-import { addDays, dateIn, startOfDay } from '@safety/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
-import type { Caller, CallerContext, OrgContext } from '../../core/context';
+import { todayOf, type Caller, type CallerContext, type OrgContext } from '../../core/context';
+import { isWithinDays } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import type { FileRule } from '../../core/files/attachments';
 import { isReadable } from '../people';
@@ -46,20 +46,17 @@ export function readableAction(context: CallerContext, id: string): Actions {
 
 /** The actions that the caller may read and that pass the filters, in no order. */
 export function filterActions(context: CallerContext, filters: ActionFilters): Actions {
-  const { timeZone } = context.caller;
-  const { overdue, from, to } = filters;
-  let chosen = selectActions(context).where(mayRead(context.caller));
+  const { caller } = context;
+  const { overdue } = filters;
+  let chosen = selectActions(context).where(mayRead(caller));
   for (const name of ['state', 'ownerId', 'assetId', 'siteId', 'submissionId'] as const) {
     if (filters[name]) chosen = chosen.where(`actions.${name}`, '=', filters[name]);
   }
   if (overdue) {
-    const today = dateIn(timeZone, context.now);
-    const isLate = sql<boolean>`(actions.state = 'open' and actions.due_on < ${today})`;
+    const isLate = sql<boolean>`(actions.state = 'open' and actions.due_on < ${todayOf(context)})`;
     chosen = chosen.where((eb) => (overdue === 'true' ? isLate : eb.not(isLate)));
   }
-  if (from) chosen = chosen.where('actions.openedAt', '>=', startOfDay(timeZone, from));
-  if (to) chosen = chosen.where('actions.openedAt', '<', startOfDay(timeZone, addDays(to, 1)));
-  return chosen;
+  return chosen.where(isWithinDays(caller, 'actions.openedAt', filters));
 }
 
 export const actionSource = feedSource(actionsFeed, (context) => {

@@ -13,23 +13,15 @@ import { sql } from 'kysely';
 import { inTransaction, type CallerContext } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { readEvents } from './events';
 import { openByHand } from './open';
 import { filterActions, readableAction, selectActions } from './queries';
 import { assign, close, complete, sendBack } from './steps';
 
-/** Answers the action as the step left it, even if the caller gave it to someone out of their sight. */
-function take(
-  context: CallerContext,
-  id: string,
-  step: (tx: CallerContext) => Promise<void>,
-): Promise<Action> {
-  return inTransaction(context, async (tx) => {
-    await step(tx);
-    return selectActions(tx).where('id', '=', id).executeTakeFirstOrThrow();
-  });
-}
+/** A step answers the action as it left it, even if the caller gave it to someone out of their sight. */
+const readAfterStep = (context: CallerContext, id: string): Promise<Action> =>
+  selectActions(context).where('id', '=', id).executeTakeFirstOrThrow();
 
 export const routes = [
   route(listActions, (context, { query }) =>
@@ -45,10 +37,12 @@ export const routes = [
     return readEvents(context, id, query.cursor);
   }),
 
-  route(openAction, (context, { body }) => take(context, body.id, (tx) => openByHand(tx, body))),
+  writeRoute(openAction, (tx, { body }) =>
+    openByHand(tx, body).then(() => readAfterStep(tx, body.id)),
+  ),
 
-  route(assignAction, (context, { params: { id }, body }) =>
-    take(context, id, (tx) => assign(tx, id, body)),
+  writeRoute(assignAction, (tx, { params: { id }, body }) =>
+    assign(tx, id, body).then(() => readAfterStep(tx, id)),
   ),
 
   route(completeAction, async (context, { params: { id }, body }) => {
@@ -56,11 +50,11 @@ export const routes = [
     return { counted, action: (await readableAction(context, id).executeTakeFirst()) ?? null };
   }),
 
-  route(closeAction, (context, { params: { id }, body }) =>
-    take(context, id, (tx) => close(tx, id, body)),
+  writeRoute(closeAction, (tx, { params: { id }, body }) =>
+    close(tx, id, body).then(() => readAfterStep(tx, id)),
   ),
 
-  route(sendActionBack, (context, { params: { id }, body }) =>
-    take(context, id, (tx) => sendBack(tx, id, body)),
+  writeRoute(sendActionBack, (tx, { params: { id }, body }) =>
+    sendBack(tx, id, body).then(() => readAfterStep(tx, id)),
   ),
 ];

@@ -13,12 +13,12 @@ export { isReachable, respondersOf } from './responders';
 
 export const alerts: Feature = {
   routes,
-  start: (services, senders) =>
+  start: (services) =>
     Promise.resolve(
       startTimers(services, 2, [
         reminderTimer,
-        ...channelsOf(senders).map(deliveryTimer),
-        ...receiptTimers(senders.push),
+        ...channelsOf(services.senders).map(deliveryTimer),
+        ...receiptTimers(services.senders.push),
       ]),
     ),
   erase: {

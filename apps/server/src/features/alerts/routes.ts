@@ -7,8 +7,7 @@ import {
   putPushToken,
   sendTestAlert,
 } from '@safety/contract';
-import { inTransaction } from '../../core/context';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { savePushToken } from './push-tokens';
 import { readAlert, readEvents, readInbox } from './queries';
 import { raiseTestAlert } from './raise';
@@ -23,20 +22,13 @@ export const routes = [
     readEvents(context, (await readAlert(context, params.id)).id, query.cursor),
   ),
 
-  route(acknowledgeAlert, (context, { params, body }) =>
-    inTransaction(context, (tx) => acknowledge(tx, params.id, body.round)),
+  writeRoute(acknowledgeAlert, (tx, { params, body }) => acknowledge(tx, params.id, body.round)),
+
+  writeRoute(closeAlert, (tx, { params, body }) => close(tx, params.id, body)),
+
+  writeRoute(sendTestAlert, async (tx, { body }) =>
+    readAlert(tx, await raiseTestAlert(tx, body.recipientId)),
   ),
 
-  route(closeAlert, (context, { params, body }) =>
-    inTransaction(context, (tx) => close(tx, params.id, body)),
-  ),
-
-  route(sendTestAlert, (context, { body }) =>
-    inTransaction(context, async (tx) => readAlert(tx, await raiseTestAlert(tx, body.recipientId))),
-  ),
-
-  route(putPushToken, async (context, { body }) => {
-    await inTransaction(context, (tx) => savePushToken(tx, body.token));
-    return { ok: true } as const;
-  }),
+  writeRoute(putPushToken, (tx, { body }) => savePushToken(tx, body.token)),
 ];

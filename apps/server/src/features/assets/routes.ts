@@ -11,9 +11,8 @@ import {
   returnAssetToService,
 } from '@safety/contract';
 import { sql } from 'kysely';
-import { inTransaction } from '../../core/context';
 import { readPage } from '../../core/database/paging';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { readHistory } from './history';
 import { labelSheets } from './labels';
 import { acknowledgeLoss } from './lost-edits';
@@ -22,12 +21,10 @@ import { saveAsset } from './save';
 import { readStop, returnToService, stopAsset } from './service';
 
 export const routes = [
-  route(putAsset, (context, { params: { id }, body }) =>
-    inTransaction(context, async (tx) => {
-      await saveAsset(tx, id, body);
-      return readAsset(tx, id);
-    }),
-  ),
+  writeRoute(putAsset, async (tx, { params: { id }, body }) => {
+    await saveAsset(tx, id, body);
+    return readAsset(tx, id);
+  }),
 
   route(getAsset, (context, { params }) => readAsset(context, params.id)),
 
@@ -54,15 +51,12 @@ export const routes = [
 
   route(acknowledgeLostAssetEdit, async (context, { params }) => {
     await acknowledgeLoss(context, params.id);
-    return { ok: true as const };
   }),
 
-  route(createAssetStop, (context, { params, body }) =>
-    inTransaction(context, (tx) => stopAsset(tx, params.id, body)),
-  ),
+  writeRoute(createAssetStop, (tx, { params, body }) => stopAsset(tx, params.id, body)),
 
-  route(returnAssetToService, async (context, { params, body }) => ({
-    stops: await inTransaction(context, (tx) => returnToService(tx, params.id, body)),
+  writeRoute(returnAssetToService, async (tx, { params, body }) => ({
+    stops: await returnToService(tx, params.id, body),
   })),
 
   route(getAssetStop, async (context, { params }) => {

@@ -15,9 +15,10 @@ import {
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { CallerContext } from '../../core/context';
+import { checkReferences } from '../../core/database/references';
 import { newFingerprint, recordHistory } from '../../core/history';
 import { forbidden, Refusal } from '../../core/http/refusals';
-import { checkPlace, checkReferences, lockAssets } from './checks';
+import { checkPlace, lockAssets } from './checks';
 import { settleRivals } from './lost-edits';
 import { findAsset, type StoredAsset } from './queries';
 import { logEdits, partTimes, upsertAssets } from './store';

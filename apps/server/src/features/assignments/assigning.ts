@@ -2,12 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Assignment, AssignmentWrite } from '@safety/contract';
 import { dateIn, WEEKDAYS, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
-import type { CallerContext } from '../../core/context';
+import { todayOf, type CallerContext } from '../../core/context';
 import { takeTurn } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict, forbidden, invalid } from '../../core/http/refusals';
 import { peopleMeant } from '../people';
-import { readAssignment, todayOf, visibleAssignments } from './queries';
+import { readAssignment, visibleAssignments } from './queries';
 import { redrawStints } from './stints';
 
 const ID_TAKEN = 'A different assignment already has this id.';

@@ -16,11 +16,10 @@ import {
   type Period,
 } from '@safety/domain';
 import { z } from 'zod';
-import type { CallerContext } from '../../core/context';
+import { todayOf, type CallerContext } from '../../core/context';
 import { encodeCursor, positionIn } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
 import { readDuties, withSubmissions } from './duties';
-import { todayOf } from './queries';
 
 /** The last day on which anything could have been due. */
 export function lastDayOf(context: CallerContext, { endedOn }: Assignment): CalendarDate {

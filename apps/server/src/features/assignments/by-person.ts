@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CallerContext } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
+import { NAME_ORDER } from '../people';
 import { lastDayOf, pageOfPeriods } from './by-period';
 import { readDuties, withSubmissions } from './duties';
 import { isStintVisible } from './queries';
@@ -23,7 +24,7 @@ export async function talliesByPerson(
     .selectFrom('users')
     .select(['id', 'name'])
     .where(sql<boolean>`id in (select s.user_id from ${visibleStints(context, assignment)})`);
-  const page = await readPage(people, { by: sql`left(search_text, 60)`, id: 'id' }, cursor);
+  const page = await readPage(people, { by: NAME_ORDER, id: 'id' }, cursor);
   const periods = periodsUpTo(assignment, lastDayOf(context, assignment));
   const userIds = page.items.map(({ id }) => id);
   const owed = await readDuties(context, [{ assignment, periods }], userIds);

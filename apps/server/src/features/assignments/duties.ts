@@ -10,10 +10,10 @@ import {
   type Stint,
 } from '@safety/domain';
 import { sql } from 'kysely';
-import type { CallerContext } from '../../core/context';
+import { todayOf, type CallerContext } from '../../core/context';
 import { isAnyOf, jsonb } from '../../core/database/sql';
 import { isReadable } from '../people';
-import { creditsOfStint, isStintVisible, todayOf } from './queries';
+import { creditsOfStint, isStintVisible } from './queries';
 
 export interface Asked {
   assignment: Assignment;

@@ -9,8 +9,8 @@ import {
 } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
-import type { CallerContext } from '../../core/context';
-import { creditsOfStint, todayOf } from './queries';
+import { todayOf, type CallerContext } from '../../core/context';
+import { creditsOfStint } from './queries';
 
 const latestCredit = sql<{ submittedAt: Instant }>`(
   select c.submitted_at, c.xid from ${creditsOfStint} and s.ended_on is null

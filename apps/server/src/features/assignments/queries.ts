@@ -1,14 +1,10 @@
 // In the SQL of this feature `a` is an assignment, `s` a stint and `c` a form's credit to a person.
 import type { Assignment } from '@safety/contract';
-import { dateIn, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Caller, CallerContext } from '../../core/context';
+import { todayOf, type Caller, type CallerContext } from '../../core/context';
 import type { DB } from '../../core/database/tables';
 import { notFound } from '../../core/http/refusals';
 import { isReadable } from '../people';
-
-export const todayOf = ({ caller, now }: CallerContext): CalendarDate =>
-  dateIn(caller.timeZone, now);
 
 /** The forms that can count toward the stint. One asked for once must come after the asking. */
 export const creditsOfStint = sql`form_credits c

@@ -12,9 +12,8 @@ import {
   type AssignmentProgress,
 } from '@safety/contract';
 import { sql } from 'kysely';
-import { inTransaction } from '../../core/context';
 import { readPage } from '../../core/database/paging';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { assignForm, end } from './assigning';
 import { dutiesInPeriod, talliesByPeriod } from './by-period';
 import { dutiesOfPerson, talliesByPerson } from './by-person';
@@ -22,11 +21,9 @@ import { isCurrent, readAssignment, visibleAssignments } from './queries';
 import { dutiesIn, totalsIn, withLatestPeriod } from './totals';
 
 export const routes = [
-  route(putAssignment, (context, { params, body }) =>
-    inTransaction(context, (tx) => assignForm(tx, params.id, body)),
-  ),
+  writeRoute(putAssignment, (tx, { params, body }) => assignForm(tx, params.id, body)),
 
-  route(endAssignment, (context, { params }) => inTransaction(context, (tx) => end(tx, params.id))),
+  writeRoute(endAssignment, (tx, { params }) => end(tx, params.id)),
 
   route(listAssignments, async (context, { query: { status, cursor } }) => {
     let chosen = visibleAssignments(context);

@@ -18,11 +18,11 @@ import {
   type Period,
 } from '@safety/domain';
 import { z } from 'zod';
-import type { CallerContext } from '../../core/context';
+import { todayOf, type CallerContext } from '../../core/context';
 import { encodeCursor, positionIn } from '../../core/database/paging';
 import { lastDayOf, tallyPeriod } from './by-period';
 import { readDuties, type Owed } from './duties';
-import { todayOf, visibleAssignments } from './queries';
+import { visibleAssignments } from './queries';
 
 /** Other requests are answered between one batch and the next. */
 const ASSIGNMENTS_AT_ONCE = 50;

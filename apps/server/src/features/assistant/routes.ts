@@ -1,7 +1,7 @@
 import { getAssistant, suggestAnswers } from '@safety/contract';
-import { checkSuggestions, dateIn, MINUTE, type FieldDef } from '@safety/domain';
+import { checkSuggestions, MINUTE, type FieldDef } from '@safety/domain';
 import { phrase } from '@safety/language';
-import type { CallerContext } from '../../core/context';
+import { todayOf, type CallerContext } from '../../core/context';
 import { notFound, Refusal } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
 import { take } from '../auth';
@@ -23,7 +23,7 @@ export const routes = [
 
   // No transaction: a connection must not be held while the assistant thinks.
   route(suggestAnswers, async (context, { body }) => {
-    const { db, orgId, caller, now, assistant, log } = context;
+    const { db, orgId, assistant, log } = context;
     const { templateId, templateVersion: version, description } = body;
     if (!assistant) {
       throw new Refusal(503, 'assistant_not_set_up', 'This server has no form assistant.');
@@ -35,7 +35,7 @@ export const routes = [
       .$castTo<{ language: string; fields: FieldDef[] }>()
       .executeTakeFirstOrThrow(notFound);
     await countQuestion(context);
-    const today = dateIn(caller.timeZone, now);
+    const today = todayOf(context);
     // A copy, so that the assistant cannot alter what its answer is checked against.
     const request = { fields: structuredClone(fields), language, description, today };
     return { values: checkSuggestions(fields, await consult(assistant, request, log)) };

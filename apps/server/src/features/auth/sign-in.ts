@@ -2,7 +2,7 @@ import { MFA_STEP_ENDED, type MfaStep, type SignedIn } from '@safety/contract';
 import { HOUR, later } from '@safety/domain';
 import type { Sentence } from '@safety/language';
 import { inTransaction } from '../../core/context';
-import { Refusal } from '../../core/http/refusals';
+import { conflict, Refusal } from '../../core/http/refusals';
 import type { PublicContext } from '../../core/http/route';
 import { followLanguage } from '../people';
 import { findAccount, holdAccount, type Account } from './accounts';
@@ -127,7 +127,7 @@ export async function finishSignIn(
 export async function resendCode(services: PublicContext, mfaToken: string): Promise<void> {
   const [account, challenge] = await inTransaction(services, (tx) => holdStep(tx, mfaToken));
   if (challenge.method !== 'mail') {
-    throw new Refusal(409, 'conflict', 'Your codes come from your authenticator app.');
+    throw conflict('Your codes come from your authenticator app.');
   }
   await sendCode(services, account, challenge.id);
 }

@@ -1,6 +1,6 @@
 import { addDays, dateIn, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { inTransaction, type OrgContext } from '../../core/context';
+import { inTransaction, systemContext, type OrgContext } from '../../core/context';
 import { recurring } from '../../core/jobs';
 import { lockAll } from './turns';
 
@@ -81,7 +81,7 @@ export const startRenewals = recurring('start-renewals', async (services) => {
   for (const { orgId, timeZone, issuedOn, ...lineage } of near) {
     const today = dateIn(timeZone, now);
     if (issuedOn > today) continue;
-    await inTransaction({ ...services, orgId, actorId: null, now }, async (context) => {
+    await inTransaction(systemContext(services, orgId, now), async (context) => {
       await lockAll(context);
       await settleRenewals(context, [lineage], today);
     });

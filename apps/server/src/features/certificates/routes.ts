@@ -9,19 +9,16 @@ import {
   verifyCertificate,
 } from '@safety/contract';
 import { sql } from 'kysely';
-import { inTransaction } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { readableCertificates } from './queries';
 import { saveCertificate } from './save';
 import { saveCertificateType, selectTypes } from './types';
 import { awaitsVerdict, giveVerdict } from './verdicts';
 
 export const routes = [
-  route(putCertificate, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveCertificate(tx, params.id, body)),
-  ),
+  writeRoute(putCertificate, (tx, { params, body }) => saveCertificate(tx, params.id, body)),
 
   route(getCertificate, (context, { params }) =>
     readableCertificates(context).where('id', '=', params.id).executeTakeFirstOrThrow(notFound),
@@ -47,16 +44,12 @@ export const routes = [
     return readPage(waiting, { by: sql`updated_at`, id: 'id' }, query.cursor);
   }),
 
-  route(verifyCertificate, (context, { params, body }) =>
-    inTransaction(context, (tx) => giveVerdict(tx, params.id, body)),
-  ),
+  writeRoute(verifyCertificate, (tx, { params, body }) => giveVerdict(tx, params.id, body)),
 
-  route(rejectCertificate, (context, { params, body }) =>
-    inTransaction(context, (tx) => giveVerdict(tx, params.id, body)),
-  ),
+  writeRoute(rejectCertificate, (tx, { params, body }) => giveVerdict(tx, params.id, body)),
 
-  route(putCertificateType, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveCertificateType(tx, { ...params, ...body })),
+  writeRoute(putCertificateType, (tx, { params, body }) =>
+    saveCertificateType(tx, { ...params, ...body }),
   ),
 
   route(listCertificateTypes, (context, { query }) =>

@@ -4,8 +4,8 @@ import {
   type Certificate,
   type CertificateWrite,
 } from '@safety/contract';
-import { dateIn, typeFinder } from '@safety/domain';
-import type { CallerContext } from '../../core/context';
+import { typeFinder } from '@safety/domain';
+import { todayOf, type CallerContext } from '../../core/context';
 import { attachFiles } from '../../core/files/attachments';
 import { judgeWrite } from '../../core/history';
 import { conflict, forbidden, invalid } from '../../core/http/refusals';
@@ -39,7 +39,7 @@ export async function saveCertificate(
   id: string,
   { userId: named, verifies, ...write }: CertificateWrite,
 ): Promise<Certificate> {
-  const { db, orgId, caller, now } = context;
+  const { db, orgId, caller } = context;
   const stored = db
     .selectFrom('certificates')
     .selectAll()
@@ -66,7 +66,7 @@ export async function saveCertificate(
   }
 
   await lockHolder(context, userId);
-  const today = dateIn(caller.timeZone, now);
+  const today = todayOf(context);
   const isRevised = CONTENT.some((key) => write[key] !== current?.[key]);
   const values = {
     ...write,

@@ -1,9 +1,9 @@
 import { certificateTypesFeed, type CertificateType } from '@safety/contract';
-import { dateIn, spellingKey, spellingsOf, typeFinder } from '@safety/domain';
+import { spellingKey, spellingsOf, typeFinder } from '@safety/domain';
 import { phrase } from '@safety/language';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
-import type { CallerContext, OrgContext } from '../../core/context';
+import { todayOf, type CallerContext, type OrgContext } from '../../core/context';
 import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
 import { invalid } from '../../core/http/refusals';
@@ -42,7 +42,7 @@ function withoutRepeats(name: string, spellings: string[]): string[] {
 
 /** Gives the type to the certificates with these names, and takes it from all others. */
 async function retype(context: CallerContext, typeId: string, names: string[]): Promise<void> {
-  const { db, orgId, actorId, now, caller } = context;
+  const { db, orgId, actorId, now } = context;
   const named = sql`name = any(${names}::text[])`;
   const { rows } = await sql<Lineage>`
     with changed as (
@@ -58,7 +58,7 @@ async function retype(context: CallerContext, typeId: string, names: string[]): 
     )
     select distinct user_id, unnest(array[lower(name), ${typeId}]) as lineage from changed
   `.execute(db);
-  await settleRenewals(context, rows, dateIn(caller.timeZone, now));
+  await settleRenewals(context, rows, todayOf(context));
 }
 
 /** Call it in a transaction. */

@@ -1,7 +1,6 @@
 import type { Certificate } from '@safety/contract';
-import { dateIn } from '@safety/domain';
 import { sql } from 'kysely';
-import type { CallerContext } from '../../core/context';
+import { todayOf, type CallerContext } from '../../core/context';
 import { recordHistory } from '../../core/history';
 import { conflict, forbidden, notFound } from '../../core/http/refusals';
 import { readableCertificates } from './queries';
@@ -50,7 +49,7 @@ export async function giveVerdict(
   id: string,
   { revision, reason }: { revision: number; reason?: string },
 ): Promise<Certificate> {
-  const { caller, now } = context;
+  const { caller } = context;
   const stored = readableCertificates(context).select('lineage').where('id', '=', id);
   await lockOne(context, id);
   const current = await stored.executeTakeFirstOrThrow(notFound);
@@ -65,6 +64,6 @@ export async function giveVerdict(
 
   await lockHolder(context, current.userId);
   await recordVerdict(context, current, reason);
-  await settleRenewals(context, [current], dateIn(caller.timeZone, now));
+  await settleRenewals(context, [current], todayOf(context));
   return stored.executeTakeFirstOrThrow();
 }

@@ -1,10 +1,9 @@
 import type { DocumentSignature, OwedSignature, Page, SigningProgress } from '@safety/contract';
-import { foldText } from '@safety/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { CallerContext } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import type { DB } from '../../core/database/tables';
-import { isReadable } from '../people';
+import { isReadable, matchesSearch, NAME_ORDER } from '../people';
 import { readDocument } from './queries';
 
 interface PeopleQuery {
@@ -12,7 +11,7 @@ interface PeopleQuery {
   cursor?: string;
 }
 
-const BY_NAME = { by: sql`left(users.search_text, 60)`, id: 'users.id' };
+const BY_NAME = { by: NAME_ORDER, id: 'users.id' };
 const PERSON = ['users.id', 'name', 'jobTitle', 'askedByName', 'askedByTeam'] as const;
 
 const owes = (revision: number): RawBuilder<boolean> =>
@@ -24,7 +23,6 @@ function selectSigners(
   documentId: string,
   search = '',
 ): SelectQueryBuilder<DB, 'signOffs' | 'users', object> {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
   return db
     .selectFrom('signOffs')
     .innerJoin('users', (join) =>
@@ -33,7 +31,7 @@ function selectSigners(
     .where('signOffs.orgId', '=', orgId)
     .where('signOffs.documentId', '=', documentId)
     .where(isReadable(caller, 'signOffs.userId'))
-    .where((eb) => eb.and(words.map((word) => sql<boolean>`strpos(search_text, ${word}) > 0`)));
+    .where(matchesSearch(search));
 }
 
 export async function readProgress(

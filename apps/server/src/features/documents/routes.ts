@@ -9,8 +9,7 @@ import {
   signDocument,
   withdrawSignatureRequests,
 } from '@safety/contract';
-import { inTransaction } from '../../core/context';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { saveFiling } from './filing';
 import { readOwing, readProgress, readSignatures } from './progress';
 import { request, withdraw } from './requests';
@@ -18,31 +17,17 @@ import { saveDocument, saveRevision } from './revisions';
 import { saveSignature } from './signatures';
 
 export const routes = [
-  route(putDocument, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveDocument(tx, params.id, body)),
-  ),
+  writeRoute(putDocument, (tx, { params, body }) => saveDocument(tx, params.id, body)),
 
-  route(fileDocument, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveFiling(tx, params.id, body)),
-  ),
+  writeRoute(fileDocument, (tx, { params, body }) => saveFiling(tx, params.id, body)),
 
-  route(publishRevision, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveRevision(tx, params.id, body)),
-  ),
+  writeRoute(publishRevision, (tx, { params, body }) => saveRevision(tx, params.id, body)),
 
-  route(requestSignatures, async (context, { params, body }) => {
-    await inTransaction(context, (tx) => request(tx, params.id, body));
-    return { ok: true } as const;
-  }),
+  writeRoute(requestSignatures, (tx, { params, body }) => request(tx, params.id, body)),
 
-  route(withdrawSignatureRequests, async (context, { params, body }) => {
-    await inTransaction(context, (tx) => withdraw(tx, params.id, body));
-    return { ok: true } as const;
-  }),
+  writeRoute(withdrawSignatureRequests, (tx, { params, body }) => withdraw(tx, params.id, body)),
 
-  route(signDocument, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveSignature(tx, params.id, body)),
-  ),
+  writeRoute(signDocument, (tx, { params, body }) => saveSignature(tx, params.id, body)),
 
   route(getSigningProgress, (context, { params }) => readProgress(context, params.id)),
 

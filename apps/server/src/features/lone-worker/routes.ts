@@ -10,9 +10,9 @@ import {
   startLoneSession,
   type LoneSession,
 } from '@safety/contract';
-import { inTransaction, type CallerContext } from '../../core/context';
+import type { CallerContext } from '../../core/context';
 import { notFound } from '../../core/http/refusals';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { findSessions, readableSessions, readEvents, readResponders } from './queries';
 import { startSession } from './start';
 import { takeCheckIn, takeEnd, takeHelp, takePosition } from './taps';
@@ -21,15 +21,11 @@ const readable = (context: CallerContext, id: string): Promise<LoneSession> =>
   readableSessions(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 export const routes = [
-  route(startLoneSession, (context, { body }) =>
-    inTransaction(context, (tx) => startSession(tx, body)),
-  ),
-  route(checkIn, (context, { body }) => inTransaction(context, (tx) => takeCheckIn(tx, body))),
-  route(callForHelp, (context, { body }) => inTransaction(context, (tx) => takeHelp(tx, body))),
-  route(endLoneSession, (context, { body }) => inTransaction(context, (tx) => takeEnd(tx, body))),
-  route(reportPosition, (context, { body }) =>
-    inTransaction(context, (tx) => takePosition(tx, body)),
-  ),
+  writeRoute(startLoneSession, (tx, { body }) => startSession(tx, body)),
+  writeRoute(checkIn, (tx, { body }) => takeCheckIn(tx, body)),
+  writeRoute(callForHelp, (tx, { body }) => takeHelp(tx, body)),
+  writeRoute(endLoneSession, (tx, { body }) => takeEnd(tx, body)),
+  writeRoute(reportPosition, (tx, { body }) => takePosition(tx, body)),
 
   route(listResponders, async (context) => ({
     items: await readResponders(context),

@@ -7,10 +7,17 @@ import { vacateTeams } from './teams';
 
 export { addPerson, changePerson } from './changes';
 export { peopleMeant } from './people-meant';
-export { inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
+export { checkReadable, inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
 export { storePeople, type PersonToStore } from './store-many';
 export { selectTeams, writeTeam } from './teams';
-export { filterUsers, followLanguage, readUser, selectUsers } from './users';
+export {
+  filterUsers,
+  followLanguage,
+  matchesSearch,
+  NAME_ORDER,
+  readUser,
+  selectUsers,
+} from './users';
 
 export const people: Feature = {
   routes,

@@ -1,7 +1,8 @@
 import type { Instant } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Caller, OrgContext } from '../../core/context';
+import type { Caller, CallerContext, OrgContext } from '../../core/context';
 import { isAnyOf, jsonb } from '../../core/database/sql';
+import { notFound } from '../../core/http/refusals';
 
 /** `column` names a person whose records the caller's devices hold: the caller, or one of their teams. */
 export function inWorkingSet(caller: Caller, column: string): RawBuilder<boolean> {
@@ -18,6 +19,19 @@ export function inWorkingSet(caller: Caller, column: string): RawBuilder<boolean
 /** `column` names a person whose records the caller may read. The query must also filter by organization. */
 export function isReadable(caller: Caller, column: string): RawBuilder<boolean> {
   return caller.role === 'admin' ? sql`true` : inWorkingSet(caller, column);
+}
+
+/** Answers 404 unless the caller may read this person's records. */
+export async function checkReadable(
+  { db, orgId, caller }: CallerContext,
+  id: string,
+): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ orgId, id }))
+    .where(isReadable(caller, 'id'))
+    .executeTakeFirstOrThrow(notFound);
 }
 
 /** At some time after `since`, the person was on a team that the caller then supervised. */

@@ -1,6 +1,6 @@
 import type { DirectoryEntry, listUsers, Page, User } from '@safety/contract';
 import { foldText } from '@safety/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { z } from 'zod';
 import type { OrgContext } from '../../core/context';
 import { readPage } from '../../core/database/paging';
@@ -57,6 +57,17 @@ export function searchTextOf({ name, email, jobTitle, employeeNumber }: Partial<
   return foldText([name, email, jobTitle, employeeNumber].join('\n'));
 }
 
+/** Sorts rows of `users` by name, with an index. */
+export const NAME_ORDER = sql<string>`left(users.search_text, 60)`;
+
+/** The row of `users` has every word of `search` in `text`, which is all of `searchTextOf` by default. */
+export function matchesSearch(search: string, text = sql`users.search_text`): RawBuilder<boolean> {
+  const tests = (foldText(search).match(/\S+/g) ?? []).map(
+    (word) => sql`strpos(${text}, ${word}) > 0`,
+  );
+  return sql`(${sql.join([sql`true`, ...tests], sql` and `)})`;
+}
+
 type Wanted = z.output<typeof listUsers.query>;
 
 export function filterUsers(
@@ -64,14 +75,11 @@ export function filterUsers(
   { search = '', status, role, siteId }: Wanted,
 ): Selection<User> {
   const active = status && status === 'active';
-  let query = selectUsers(context).where((eb) => eb.and({ active, role, siteId }));
-  for (const word of foldText(search).match(/\S+/g) ?? []) {
-    query = query.where(sql<boolean>`strpos(search_text, ${word}) > 0`);
-  }
-  return query;
+  return selectUsers(context)
+    .where((eb) => eb.and({ active, role, siteId }))
+    .where(matchesSearch(search));
 }
 
 export function findUsers(context: InOrg, wanted: Wanted): Promise<Page<User>> {
-  const byName = { by: sql`left(search_text, 60)`, id: 'id' };
-  return readPage(filterUsers(context, wanted), byName, wanted.cursor);
+  return readPage(filterUsers(context, wanted), { by: NAME_ORDER, id: 'id' }, wanted.cursor);
 }

@@ -7,9 +7,8 @@ import {
   withdrawDeletion,
 } from '@safety/contract';
 import { sql } from 'kysely';
-import { inTransaction } from '../../core/context';
 import { readPage } from '../../core/database/paging';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { closeRequest, openRequest, readableRequests, readRequest } from './requests';
 
 const NEWEST_FIRST = {
@@ -19,9 +18,7 @@ const NEWEST_FIRST = {
 } as const;
 
 export const routes = [
-  route(requestDeletion, (context, { body }) =>
-    inTransaction(context, (tx) => openRequest(tx, body)),
-  ),
+  writeRoute(requestDeletion, (tx, { body }) => openRequest(tx, body)),
 
   route(listDeletionRequests, (context, { query: { userId, status, cursor } }) => {
     let chosen = readableRequests(context);

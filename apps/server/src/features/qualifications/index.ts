@@ -1,6 +1,7 @@
 import type { Feature } from '../../core/feature';
 import { assignOnChange, assignTargets } from './assigning';
-import { qr } from './qr';
+import { qrRoutes } from './qr/routes';
+import { eraseScans } from './qr/scan-log';
 import { reminders } from './reminders';
 import { requirementSource } from './requirements';
 import { routes } from './routes';
@@ -11,10 +12,10 @@ export { matrixTotals, readinessCounts } from './matrix/totals';
 export { readinessOf } from './readiness';
 
 export const qualifications: Feature = {
-  routes: [...routes, ...(qr.routes ?? []), ...(reminders.routes ?? [])],
+  routes: [...routes, ...qrRoutes, ...reminders.routes],
   jobs: reminders.jobs,
-  feeds: [requirementSource, ...(reminders.feeds ?? [])],
+  feeds: [requirementSource, ...reminders.feeds],
   onPersonChanged: assignOnChange,
   onRestored: assignTargets,
-  erase: { ...qr.erase, ...reminders.erase },
+  erase: { ...eraseScans, ...reminders.erase },
 };

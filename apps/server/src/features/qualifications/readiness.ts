@@ -1,18 +1,12 @@
-import {
-  dateIn,
-  readiness,
-  type CalendarDate,
-  type Evidence,
-  type Readiness,
-} from '@safety/domain';
-import type { CallerContext, OrgContext } from '../../core/context';
+import { readiness, type CalendarDate, type Evidence, type Readiness } from '@safety/domain';
+import { todayOf, type CallerContext, type OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { invalid, notFound } from '../../core/http/refusals';
 import { selectRequirements } from './requirements';
 
 /** Today, unless a later day is asked about. Today's records cannot say who was ready before. */
-export function dayAsked({ caller, now }: CallerContext, date?: CalendarDate): CalendarDate {
-  const today = dateIn(caller.timeZone, now);
+export function dayAsked(context: CallerContext, date?: CalendarDate): CalendarDate {
+  const today = todayOf(context);
   if (date && date < today) throw invalid({ date: 'Choose today or a later date.' });
   return date ?? today;
 }

@@ -6,33 +6,20 @@ import {
   listUserSignatures,
   putRequirement,
 } from '@safety/contract';
-import { inTransaction } from '../../core/context';
-import { notFound } from '../../core/http/refusals';
-import { route } from '../../core/http/route';
-import { isReadable } from '../people';
+import { route, writeRoute } from '../../core/http/route';
+import { checkReadable, isReadable } from '../people';
 import { matrixPage } from './matrix/rows';
 import { matrixTotals } from './matrix/totals';
 import { readinessOf } from './readiness';
-import { removeRequirement, saveRequirement } from './requiring';
+import { removeRequirement, saveRequirement } from './save-requirement';
 
 export const routes = [
-  route(putRequirement, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveRequirement(tx, params.id, body)),
-  ),
+  writeRoute(putRequirement, (tx, { params, body }) => saveRequirement(tx, params.id, body)),
 
-  route(deleteRequirement, async (context, { params }) => {
-    await inTransaction(context, (tx) => removeRequirement(tx, params.id));
-    return { ok: true } as const;
-  }),
+  writeRoute(deleteRequirement, (tx, { params }) => removeRequirement(tx, params.id)),
 
   route(getReadiness, async (context, { params: { id }, query }) => {
-    const { db, orgId, caller } = context;
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where((eb) => eb.and({ orgId, id }))
-      .where(isReadable(caller, 'id'))
-      .executeTakeFirstOrThrow(notFound);
+    await checkReadable(context, id);
     return readinessOf(context, id, query.siteId ?? null, query.date);
   }),
 

@@ -4,9 +4,8 @@ import { noteSource } from './notes';
 import { defaultsSource, submissionFiles, submissionSource } from './queries';
 import { routes } from './routes';
 
-export { filterSubmissions } from './filters';
 export { readNotes } from './notes';
-export { readableSubmissions } from './queries';
+export { filterSubmissions, readableSubmissions } from './queries';
 
 export const submissions: Feature = {
   routes,

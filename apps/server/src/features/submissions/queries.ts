@@ -4,12 +4,14 @@ import {
   SUBMISSIONS_ON_DEVICE,
   submissionsFeed,
   type Submission,
+  type SubmissionFilters,
   type SubmissionSummary,
 } from '@safety/contract';
 import type { FormValues } from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
 import type { CallerContext } from '../../core/context';
+import { isWithinDays } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import type { FileRule } from '../../core/files/attachments';
 import { isReadable } from '../people';
@@ -28,6 +30,16 @@ export function readableSummaries({
     .select(['siteId', 'createdAt', 'submittedAt', 'receivedAt'])
     .where('orgId', '=', orgId)
     .where(isReadable(caller, 'userId'));
+}
+
+/** Those that pass the filters, in no order. */
+export function filterSubmissions(
+  context: CallerContext,
+  { templateId, userId, siteId, ...days }: SubmissionFilters,
+): SelectQueryBuilder<DB, 'submissions', SubmissionSummary> {
+  return readableSummaries(context)
+    .where((eb) => eb.and({ templateId, userId, siteId }))
+    .where(isWithinDays(context.caller, 'submittedAt', days));
 }
 
 export function readableSubmissions(

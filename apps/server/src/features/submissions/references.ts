@@ -2,7 +2,7 @@
 import type { SubmissionWrite } from '@safety/contract';
 import { signersIn, type CompiledForm, type FormValues } from '@safety/domain';
 import type { CallerContext } from '../../core/context';
-import { checkReference } from '../../core/database/references';
+import { checkReferences } from '../../core/database/references';
 import { isAnyOf } from '../../core/database/sql';
 import { invalid } from '../../core/http/refusals';
 
@@ -10,7 +10,7 @@ export async function siteOf(
   context: CallerContext,
   { siteId = context.caller.siteId }: SubmissionWrite,
 ): Promise<string | null> {
-  if (siteId && siteId !== context.caller.siteId) await checkReference(context, 'siteId', siteId);
+  if (siteId && siteId !== context.caller.siteId) await checkReferences(context, { siteId });
   return siteId;
 }
 
@@ -19,7 +19,7 @@ export async function assetOf(
   context: CallerContext,
   { assetId, assetUnsent }: SubmissionWrite,
 ): Promise<string | null> {
-  if (assetId && !assetUnsent) await checkReference(context, 'assetId', assetId);
+  if (assetId && !assetUnsent) await checkReferences(context, { assetId });
   return assetId;
 }
 

@@ -6,14 +6,12 @@ import {
   listSubmissions,
 } from '@safety/contract';
 import { sql } from 'kysely';
-import { inTransaction } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { acceptSubmission } from './accept';
-import { filterSubmissions } from './filters';
 import { addNote, readNotes } from './notes';
-import { readableSubmissions } from './queries';
+import { filterSubmissions, readableSubmissions } from './queries';
 
 export const routes = [
   route(createSubmission, (context, { body }) => acceptSubmission(context, body)),
@@ -28,9 +26,7 @@ export const routes = [
     return readPage(chosen, { by: sql`submitted_at`, id: 'id', direction: 'desc' }, query.cursor);
   }),
 
-  route(addSubmissionNote, (context, { params, body }) =>
-    inTransaction(context, (tx) => addNote(tx, params.id, body)),
-  ),
+  writeRoute(addSubmissionNote, (tx, { params, body }) => addNote(tx, params.id, body)),
 
   route(listSubmissionNotes, async (context, { params }) => ({
     items: (await readNotes(context, params.id)).notes,

@@ -14,7 +14,7 @@ import {
 import { compileForm } from '@safety/domain';
 import { inTransaction } from '../../core/context';
 import { invalid, notFound } from '../../core/http/refusals';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { discardDraft, publishDraft, saveDraft } from './drafts';
 import { readTemplate, saveFiling, saveTemplate } from './queries';
 import { readDraft, readEarlierWork, readSummaries, readWorkbench } from './workbench';
@@ -30,9 +30,7 @@ export const routes = [
     return inTransaction(context, (tx) => saveTemplate(tx, params.id, body));
   }),
 
-  route(fileTemplate, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveFiling(tx, params.id, body)),
-  ),
+  writeRoute(fileTemplate, (tx, { params, body }) => saveFiling(tx, params.id, body)),
 
   route(getTemplate, async (context, { params, query }) => {
     const template = await readTemplate(context, params.id, query.version);
@@ -54,15 +52,9 @@ export const routes = [
     return draft;
   }),
 
-  route(saveTemplateDraft, async (context, { params, body }) => {
-    await inTransaction(context, (tx) => saveDraft(tx, params.id, body));
-    return { ok: true as const };
-  }),
+  writeRoute(saveTemplateDraft, (tx, { params, body }) => saveDraft(tx, params.id, body)),
 
-  route(discardTemplateDraft, async (context, { params }) => {
-    await inTransaction(context, (tx) => discardDraft(tx, params.id, params.draftId));
-    return { ok: true as const };
-  }),
+  writeRoute(discardTemplateDraft, (tx, { params }) => discardDraft(tx, params.id, params.draftId)),
 
   route(publishTemplateDraft, (context, { params, body }) => {
     checkFields(body);

@@ -4,8 +4,7 @@ import { feedSource, type Stamped } from '../../core/changes/feed-source';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { readPage } from '../../core/database/paging';
 import type { DB } from '../../core/database/tables';
-import { notFound } from '../../core/http/refusals';
-import { inWorkingSet, isReadable } from '../people';
+import { checkReadable, inWorkingSet, isReadable } from '../people';
 
 export function selectEnrollments({
   db,
@@ -39,13 +38,7 @@ export async function enrollmentsOfPerson(
   context: CallerContext,
   userId: string,
 ): Promise<Enrollment[]> {
-  const { db, orgId, caller } = context;
   // An empty list would say that someone out of the caller's sight has no training.
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.and({ orgId, id: userId }))
-    .where(isReadable(caller, 'id'))
-    .executeTakeFirstOrThrow(notFound);
+  await checkReadable(context, userId);
   return selectEnrollments(context).where('userId', '=', userId).execute();
 }

@@ -8,8 +8,7 @@ import {
   putCourse,
   withdrawEnrollment,
 } from '@safety/contract';
-import { inTransaction } from '../../core/context';
-import { route } from '../../core/http/route';
+import { route, writeRoute } from '../../core/http/route';
 import { assign, withdraw } from './assigning';
 import { saveAttempt } from './attempts';
 import { playerUrl, ticketedUrl } from './course-origin';
@@ -35,14 +34,11 @@ export const routes = [
     };
   }),
 
-  route(assignCourse, async (context, { params, body }) => ({
-    people: await inTransaction(context, (tx) => assign(tx, params.id, body)),
+  writeRoute(assignCourse, async (tx, { params, body }) => ({
+    people: await assign(tx, params.id, body),
   })),
 
-  route(withdrawEnrollment, async (context, { params }) => {
-    await inTransaction(context, (tx) => withdraw(tx, params.id));
-    return { ok: true } as const;
-  }),
+  writeRoute(withdrawEnrollment, (tx, { params }) => withdraw(tx, params.id)),
 
   route(listCourseEnrollments, (context, { params, query }) =>
     enrollmentsInCourse(context, params.id, query.cursor),
@@ -53,7 +49,5 @@ export const routes = [
     nextCursor: null,
   })),
 
-  route(putAttempt, (context, { params, body }) =>
-    inTransaction(context, (tx) => saveAttempt(tx, params.id, body)),
-  ),
+  writeRoute(putAttempt, (tx, { params, body }) => saveAttempt(tx, params.id, body)),
 ];

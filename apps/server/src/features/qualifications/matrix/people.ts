@@ -1,10 +1,8 @@
 import type { MatrixFilter } from '@safety/contract';
-import { foldText, jobTitleKey } from '@safety/domain';
+import { jobTitleKey } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { CallerContext } from '../../../core/context';
-import { isReadable } from '../../people';
-
-export const NAME_ORDER = sql<string>`left(search_text, 60)`;
+import { isReadable, matchesSearch } from '../../people';
 
 /** The database cannot fold text as the rules do, so it is told each spelling that is in use. */
 async function spellingsOf({ db, orgId }: CallerContext, title: string): Promise<string[]> {
@@ -24,11 +22,11 @@ export async function peopleMatching(
   { search = '', teamId, siteId, jobTitle }: MatrixFilter,
 ): Promise<RawBuilder<boolean>> {
   const { orgId, caller } = context;
-  const words = foldText(search).match(/\S+/g) ?? [];
+  const name = sql`split_part(search_text, chr(10), 1)`;
   const conditions = [
     sql`org_id = ${orgId} and active`,
     isReadable(caller, 'id'),
-    ...words.map((word) => sql`strpos(split_part(search_text, chr(10), 1), ${word}) > 0`),
+    matchesSearch(search, name),
   ];
   if (siteId) conditions.push(sql`site_id = ${siteId}`);
   if (jobTitle) conditions.push(sql`job_title = any(${await spellingsOf(context, jobTitle)})`);

@@ -6,9 +6,10 @@ import type { CallerContext } from '../../../core/context';
 import { readPage } from '../../../core/database/paging';
 import { isAnyOf } from '../../../core/database/sql';
 import type { DB } from '../../../core/database/tables';
+import { NAME_ORDER } from '../../people';
 import { dayAsked, readEvidence } from '../readiness';
 import { selectRequirements } from '../requirements';
-import { NAME_ORDER, peopleMatching } from './people';
+import { peopleMatching } from './people';
 import { matrixTotals } from './totals';
 
 const BATCH = 100;

@@ -8,10 +8,11 @@ import {
   type ReadinessStatus,
 } from '@safety/domain';
 import type { CallerContext } from '../../../core/context';
+import { NAME_ORDER } from '../../people';
 import { dayAsked } from '../readiness';
 import { selectRequirements } from '../requirements';
 import { readHoldings } from './holdings';
-import { NAME_ORDER, peopleMatching } from './people';
+import { peopleMatching } from './people';
 
 export interface Surveyed extends Posting {
   id: string;

@@ -5,7 +5,7 @@ import { signCode, trustedClaims } from './codes';
 import { logScan, readScans } from './scan-log';
 import { ifKnown, verifyCode } from './verify';
 
-export const routes = [
+export const qrRoutes = [
   route(getQr, (context) => {
     const expiry = Math.floor((Date.parse(context.now) + QR_LIFE_MS) / SECOND);
     return Promise.resolve({
@@ -24,7 +24,6 @@ export const routes = [
       userId: await ifKnown(context, 'users', trustedClaims(context, body.code ?? '')?.userId),
       siteId: await ifKnown(context, 'sites', body.siteId),
     });
-    return { ok: true as const };
   }),
 
   route(listScans, (context, { query }) => readScans(context, query)),

@@ -39,7 +39,7 @@ export function readScans(
   return readPage(scans, { by: sql`at`, id: 'id', direction: 'desc' }, cursor);
 }
 
-export const erase: Feature['erase'] = {
+export const eraseScans: Feature['erase'] = {
   // Where someone was each morning is enough to tell who is meant.
   async qrScans({ db, orgId }, { userId, records }) {
     if (records === 'named') return;

@@ -6,7 +6,7 @@ import { digestMail } from './digest';
 import { reminderMail } from './reminder-mail';
 import { reminderRounds } from './round';
 
-export const reminders: Feature = {
+export const reminders = {
   routes: [
     route(dismissReminder, async ({ db, orgId, caller }, { params: { id }, body: { dueOn } }) => {
       await db
@@ -14,7 +14,6 @@ export const reminders: Feature = {
         .set({ dismissed: true })
         .where((eb) => eb.and({ orgId, id, dueOn, userId: caller.id }))
         .execute();
-      return { ok: true } as const;
     }),
   ],
   jobs: [reminderRounds, reminderMail, digestMail],
@@ -34,4 +33,4 @@ export const reminders: Feature = {
         .where((eb) => eb.and({ orgId, userId }))
         .execute(),
   },
-};
+} satisfies Feature;

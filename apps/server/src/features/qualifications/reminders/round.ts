@@ -1,15 +1,12 @@
-import { addDays, dateIn, type CalendarDate } from '@safety/domain';
+import { addDays, dateIn, mondayOf, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
-import { inTransaction, type OrgContext } from '../../../core/context';
+import { inTransaction, systemContext, type OrgContext } from '../../../core/context';
 import { takeTurn } from '../../../core/database/sql';
 import { recurring } from '../../../core/jobs';
 import { isCivilHour } from '../../../core/letters';
 import { queueDigests } from './digest';
 import { lapsing, NOTICE_DAYS, STEPS } from './lapsing';
 import { reminderMail } from './reminder-mail';
-
-const mondayOf = (date: CalendarDate): CalendarDate =>
-  addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
 
 /** Raises each record's latest step that fell after `since`, and queues one mail for each person. */
 async function raiseReminders(
@@ -76,7 +73,7 @@ export const reminderRounds = recurring('reminder-rounds', async (services) => {
     .execute();
   for (const { orgId, timeZone, doneThrough } of organizations) {
     if (doneThrough === dateIn(timeZone, now) || !isCivilHour(timeZone, now)) continue;
-    await inTransaction({ ...services, orgId, actorId: null, now }, (context) =>
+    await inTransaction(systemContext(services, orgId, now), (context) =>
       doRound(context, timeZone),
     ).catch((err: unknown) => services.log.error({ err, orgId }, 'reminder round failed'));
   }

@@ -1,8 +1,8 @@
 import type { HistoryDetail, HistoryEntry, HistoryFilters, Page } from '@safety/contract';
-import { addDays, startOfDay } from '@safety/domain';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { CallerContext, OrgContext } from '../../../core/context';
 import { readPage } from '../../../core/database/paging';
+import { isWithinDays } from '../../../core/database/sql';
 import type { DB, History } from '../../../core/database/tables';
 import { notFound } from '../../../core/http/refusals';
 import { LOST, readChanges } from './changes';
@@ -54,10 +54,9 @@ export async function historyPage(
   context: CallerContext,
   { actorId, from, to, cursor, ...exact }: HistoryFilters & { cursor?: string },
 ): Promise<Page<HistoryEntry>> {
-  const { timeZone } = context.caller;
-  let rows = selectRows(context, { actorId, ...exact }).where((eb) => eb.and(exact));
-  if (from) rows = rows.where('at', '>=', startOfDay(timeZone, from));
-  if (to) rows = rows.where('at', '<', startOfDay(timeZone, addDays(to, 1)));
+  const rows = selectRows(context, { actorId, ...exact })
+    .where((eb) => eb.and(exact))
+    .where(isWithinDays(context.caller, 'at', { from, to }));
   const page = await readPage(rows, { by: sql`at`, id: 'id', direction: 'desc' }, cursor);
   const names = await readNames(context, page.items.flatMap(idsOf));
   return { ...page, items: page.items.map((row) => entryOf(row, names)) };

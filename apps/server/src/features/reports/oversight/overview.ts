@@ -4,9 +4,9 @@ import type {
   getExpiryOverview,
   getReadinessOverview,
 } from '@safety/contract';
-import { addDays, addMonths, certificateStatus, dateIn, type CalendarDate } from '@safety/domain';
+import { addDays, addMonths, certificateStatus, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
-import type { CallerContext } from '../../../core/context';
+import { todayOf, type CallerContext } from '../../../core/context';
 import { filterActions } from '../../actions';
 import { isReadable } from '../../people';
 import { readinessCounts } from '../../qualifications';
@@ -39,13 +39,11 @@ export async function readinessOverview(context: CallerContext): Promise<Readine
   return { all, teams: ranked(byTeam), sites: ranked(bySite) };
 }
 
-export async function expiryOverview({
-  db,
-  orgId,
-  caller,
-  now,
-}: CallerContext): Promise<Answer<typeof getExpiryOverview>> {
-  const today = dateIn(caller.timeZone, now);
+export async function expiryOverview(
+  context: CallerContext,
+): Promise<Answer<typeof getExpiryOverview>> {
+  const { db, orgId, caller } = context;
+  const today = todayOf(context);
   const { rows } = await sql<{ day: CalendarDate; count: number }>`
     select expires_on as day, count(*)
     from certificates c join users u on (u.org_id, u.id) = (c.org_id, c.user_id)
@@ -69,7 +67,7 @@ export async function expiryOverview({
 export async function actionOverview(
   context: CallerContext,
 ): Promise<Answer<typeof getActionOverview>> {
-  const today = dateIn(context.caller.timeZone, context.now);
+  const today = todayOf(context);
   const { rows } = await sql<{ id: string; open: number; overdue: number; completed: number }>`
     select owner_id as id, count(*) filter (where state = 'open') as open,
       count(*) filter (where state = 'open' and due_on < ${today}) as overdue,
