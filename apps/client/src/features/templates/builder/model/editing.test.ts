@@ -149,7 +149,7 @@ test('a move or a deletion that breaks a field points at it, and can be undone a
   expect(faults()).toEqual([{ id: 'double', property: 'formula' }]);
   editor.remove(editor.fields[0].fields[0]);
   expect(faults()).toEqual([{ id: 'why', property: 'showIf' }]);
-  for (const toward of ['past', 'past', 'future', 'past']) editor.travel(toward);
+  for (const step of [editor.undo, editor.undo, editor.redo, editor.undo]) step();
   expect(published()).toEqual([LOADS]);
 });
 
