@@ -19,7 +19,14 @@ export function answerPulls() {
   global.fetch = jest.fn(async (url) => {
     if (!url.startsWith('https://safety.example.com/api/changes'))
       throw new TypeError('Network request failed');
-    const page = { afresh: false, changes, cursor: 'c', more: false, serverTime: NOW };
+    const page = {
+      afresh: false,
+      database: 'd',
+      changes,
+      cursor: 'c',
+      more: false,
+      serverTime: NOW,
+    };
     return { status: 200, text: async () => JSON.stringify(page) };
   });
 }

@@ -10,6 +10,7 @@ export const pullState = cachedCollection(
   z.object({
     id: z.literal('pull'),
     cursor: z.string(),
+    database: z.string(),
     pulledAt: z.string(),
     /** The server's clock minus the device's. */
     clockOffsetMs: z.number(),
@@ -19,7 +20,11 @@ export const pullState = cachedCollection(
 const nameOf = ({ table, id }: RowKey): string => `${table} ${id}`;
 
 /** Returns a function that brings the device's copy of every feed up to date. */
-export function createPull(store: DeviceStore, call: Call): () => Promise<void> {
+export function createPull(
+  store: DeviceStore,
+  call: Call,
+  onRestored: () => Promise<void>,
+): () => Promise<void> {
   // Kept between calls, so that a long pull goes on where a lost signal stopped it. Only a finished
   // pull's cursor is stored, since it is only then that the rows left unconfirmed are dropped.
   let nextPage: string | undefined;
@@ -33,6 +38,7 @@ export function createPull(store: DeviceStore, call: Call): () => Promise<void> 
       if (page.afresh) {
         const held = await store.scan(FEED);
         unconfirmed = new Map(held.map((row) => [nameOf(row), row]));
+        if (state && state.database !== page.database) await onRestored();
       }
 
       const changes = page.changes.map(({ feed, id, row }) => {
@@ -54,6 +60,7 @@ export function createPull(store: DeviceStore, call: Call): () => Promise<void> 
         put(pullState, {
           id: 'pull',
           cursor: page.cursor,
+          database: page.database,
           pulledAt: page.serverTime,
           clockOffsetMs,
         }),

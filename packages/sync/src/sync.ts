@@ -12,6 +12,7 @@ import { v4 as uuid } from 'uuid';
 import { coalesce } from './coalesce';
 import { deviceFiles, DeviceFiles, type FileShelf } from './files/device-files';
 import type { Command, Lane } from './outbox/command';
+import { forgetOldDeliveries, queueAgain } from './outbox/delivered';
 import { entriesOf, outbox } from './outbox/entries';
 import { LaneSender } from './outbox/lane-sender';
 import { createPull, pullState } from './pull';
@@ -76,7 +77,7 @@ export class Sync {
     const { shelf, peers, connection, features } = options;
     this.plainCall = createClient(connection);
     this.files = new DeviceFiles(store, shelf, connection, this.call);
-    this.pullChanges = createPull(store, this.call);
+    this.pullChanges = createPull(store, this.call, () => this.sendAgain());
     this.commands = features.flatMap((feature) => feature.commands ?? []);
     for (const lane of new Set(this.commands.map((command) => command.lane))) {
       const sender = new LaneSender(
@@ -87,6 +88,7 @@ export class Sync {
           peers,
           files: this.files,
           call: this.plainCall,
+          now: () => this.now(),
           onSending: (id) => this.update({ sending: { ...this.status.sending, [lane.name]: id } }),
           onConnection: (online) => this.update({ connection: online ? 'online' : 'offline' }),
           onDelivered: () => void this.pull(),
@@ -182,11 +184,12 @@ export class Sync {
       await this.options.peers.exclusively('pull', this.pullChanges);
       this.update({ pullFailed: false });
       void this.fetchKeptFiles();
-      await Promise.allSettled(
-        this.options.features.map(async (feature) =>
+      await Promise.allSettled([
+        forgetOldDeliveries(this.store, this.now()),
+        ...this.options.features.map(async (feature) =>
           feature.renew?.(this.store, this.plainCall, this.now()),
         ),
-      );
+      ]);
     } catch {
       this.update({ pullFailed: true });
     }
@@ -223,6 +226,11 @@ export class Sync {
     } finally {
       await this.store.close(keep);
     }
+  }
+
+  private async sendAgain(): Promise<void> {
+    await queueAgain(this.store, this.commands);
+    void this.drain();
   }
 
   private commandFor(endpoint: JsonEndpoint): Command {

@@ -27,6 +27,8 @@ export const getChanges = endpoint({
   response: z.object({
     /** This page starts the working set again. Rows not sent by the last page are gone. */
     afresh: z.boolean(),
+    /** Changes when the database is restored from a backup, or moved. */
+    database: z.string(),
     changes: z.array(
       z.object({ feed: z.string(), id: z.string(), row: z.looseObject({}).nullable() }),
     ),

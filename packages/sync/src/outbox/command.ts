@@ -1,6 +1,7 @@
 import type { Answer, Input, JsonEndpoint } from '@safety/contract';
 import { MINUTE, SECOND } from '@safety/domain';
 import type { Change } from '../store/collection';
+import type { DeviceStore } from '../store/device-store';
 
 /** Entries in one lane leave one at a time, in order. Lanes never wait for each other. */
 export interface Lane {
@@ -35,6 +36,11 @@ export interface Command<E extends JsonEndpoint = JsonEndpoint> {
   files?(input: Input<E>): string[];
   /** The input is the whole record, so a new entry takes the place of one that has failed. */
   replacesFailed?: boolean;
+  /**
+   * Whether a confirmed entry is sent again to a database that was restored from a backup. The
+   * store still has the rows from before the restore.
+   */
+  againAfterRestore?(input: Input<E>, store: DeviceStore): boolean | Promise<boolean>;
   /** What to store from the server's answer, in the transaction that removes the entry. */
   settle?(answer: Answer<E>, input: Input<E>): Change[];
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ownCollection } from '../store/collection';
 import type { Command } from './command';
 
-const entrySchema = z.object({
+const storedEntry = z.object({
   id: z.string(),
   /** Creation order. A counter, because the device's clock can jump. */
   sequence: z.int(),
@@ -16,11 +16,13 @@ const entrySchema = z.object({
   failure: errorBodySchema.shape.error.nullable(),
 });
 
-export type Entry<I = object> = Omit<z.infer<typeof entrySchema>, 'input'> & { input: I };
+export type Entry<I = object> = Omit<z.infer<typeof storedEntry>, 'input'> & { input: I };
 export type Failure = NonNullable<Entry['failure']>;
 
+export const entrySchema: z.ZodType<Entry> = storedEntry;
+
 /** Every write that the server has not yet confirmed. */
-export const outbox = ownCollection<Entry>('outbox', entrySchema);
+export const outbox = ownCollection('outbox', entrySchema);
 
 export function oldestFirst<E extends Entry>(entries: readonly E[]): E[] {
   return [...entries].sort((a, b) => a.sequence - b.sequence);

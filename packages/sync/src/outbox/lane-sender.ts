@@ -1,4 +1,5 @@
 import { ApiError, FILE_MISSING, getHealth, NoConnection, type Call } from '@safety/contract';
+import type { Instant } from '@safety/domain';
 import { coalesce } from '../coalesce';
 import type { DeviceFiles } from '../files/device-files';
 import { put, remove, type Change } from '../store/collection';
@@ -6,6 +7,7 @@ import type { DeviceStore } from '../store/device-store';
 import type { Peers } from '../store/disk';
 import { Backoff } from './backoff';
 import type { Command, Lane } from './command';
+import { keepDelivered } from './delivered';
 import { isFor, oldestFirst, outbox, type Entry } from './entries';
 
 interface Surroundings {
@@ -13,6 +15,7 @@ interface Surroundings {
   files: DeviceFiles;
   peers: Peers;
   call: Call;
+  now(): Instant;
   onSending(entryId: string | undefined): void;
   onConnection(online: boolean): void;
   /** The server has changed, so there may be something to pull. */
@@ -124,7 +127,11 @@ export class LaneSender {
       });
       this.around.onConnection(true);
       return {
-        delivered: [remove(outbox, entry.id), ...(command.settle?.(answer, entry.input) ?? [])],
+        delivered: [
+          remove(outbox, entry.id),
+          ...(command.settle?.(answer, entry.input) ?? []),
+          ...(command.againAfterRestore ? [keepDelivered(entry, this.around.now())] : []),
+        ],
       };
     } catch (error) {
       return this.judge(entry, error);

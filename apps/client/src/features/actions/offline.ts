@@ -29,6 +29,7 @@ export const reportDone = command({
   endpoint: completeAction,
   record: ({ params }) => params.id,
   files: ({ body }) => (body.photoKey ? [body.photoKey] : []),
+  againAfterRestore: () => true,
   settle({ action, counted }, input) {
     const { id, title } = (input as QueuedCompletion).action;
     const news = counted

@@ -28,6 +28,7 @@ export const saveAsset = command({
   record: ({ params }) => params.id,
   needs: ({ body }) => (body.parentId ? [body.parentId] : []),
   replacesFailed: true,
+  againAfterRestore: () => true,
   settle: (winner) => [putIfNewer(assets, winner)],
 });
 
@@ -46,6 +47,7 @@ export const stopAsset = command({
   endpoint: createAssetStop,
   // A record of its own, so that nothing which was refused can hold it back.
   record: ({ body }) => body.id,
+  againAfterRestore: () => true,
   settle: (stop) => [putIfNewer(stops, stop)],
 });
 

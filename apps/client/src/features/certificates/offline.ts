@@ -11,6 +11,7 @@ export const saveCertificate = command({
   record: ({ params }) => params.id,
   files: ({ body }) => (body.fileKey ? [body.fileKey] : []),
   replacesFailed: true,
+  againAfterRestore: () => true,
   settle: (winner) => [
     winner.deleted ? remove(certificates, winner.id) : putIfNewer(certificates, winner),
   ],

@@ -29,6 +29,7 @@ export const sendSignature = command({
   record: ({ body }) => body.fileKey,
   files: ({ body }) => [body.fileKey],
   // An admin collects from anyone, also from people whose rows no pull brings to this device.
+  againAfterRestore: () => true,
   settle: (signOff, { body }) => [(body.userId ? updateIfHeld : putIfNewer)(signOffs, signOff)],
 });
 

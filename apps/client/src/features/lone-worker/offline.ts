@@ -12,6 +12,7 @@ import {
   feedCollection,
   putIfNewer,
   type Change,
+  type DeviceStore,
   type Lane,
   type OfflineFeature,
 } from '@safety/sync';
@@ -34,11 +35,29 @@ const message = {
 };
 const needs = ({ body }: { body: { sessionId: string } }): string[] => [body.sessionId];
 
+async function lastKnownState(store: DeviceStore, id: string): Promise<LoneSession['state']> {
+  await store.load(sessions);
+  return store.get(sessions, id)?.state ?? 'ended';
+}
+
 export const commands = {
-  start: command({ ...message, name: 'startLoneSession', endpoint: startLoneSession }),
+  start: command({
+    ...message,
+    name: 'startLoneSession',
+    endpoint: startLoneSession,
+    againAfterRestore: async ({ body }, store) =>
+      (await lastKnownState(store, body.id)) !== 'ended',
+  }),
   checkIn: command({ ...message, name: 'checkIn', endpoint: checkIn, needs }),
   end: command({ ...message, name: 'endLoneSession', endpoint: endLoneSession, needs }),
-  help: command({ ...message, name: 'callForHelp', endpoint: callForHelp, lane: helpLane }),
+  help: command({
+    ...message,
+    name: 'callForHelp',
+    endpoint: callForHelp,
+    lane: helpLane,
+    againAfterRestore: async ({ body }, store) =>
+      (await lastKnownState(store, body.sessionId)) === 'alert',
+  }),
 };
 
 export type MessageKind = keyof typeof commands;

@@ -32,6 +32,7 @@ export const submitForm = command({
     ...((input as Partial<QueuedForm>).images ?? []),
     ...(input.body.attachments ?? []),
   ],
+  againAfterRestore: () => true,
   settle: (stored) => [put(submissions, stored)],
 });
 

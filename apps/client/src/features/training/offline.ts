@@ -11,6 +11,7 @@ export const saveAttempt = command({
   endpoint: putAttempt,
   // Saves may arrive in any order, so none need wait for another launch's.
   record: ({ params, body }) => body.save?.launchId ?? params.id,
+  againAfterRestore: () => true,
   settle: ({ enrollment, progress }) => [
     putIfNewer(enrollments, enrollment),
     ...(progress ? [putIfNewer(courseProgress, progress)] : []),

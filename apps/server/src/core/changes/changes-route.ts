@@ -47,10 +47,11 @@ async function probe(
 export const changesRoute = route(getChanges, async (context, { query }) => {
   const sources = context.features.flatMap((feature) => feature.feeds ?? []);
   const position = await positionOf(context, sources, query.cursor);
-  const { epoch, since, page, afresh } = position;
+  const { epoch, since, page, afresh, database } = position;
   const changes: Changes['changes'] = [];
   const answer = (cursor: Cursor): Changes => ({
     afresh,
+    database,
     changes,
     cursor: encodeCursor(cursor),
     more: cursor.page !== undefined,

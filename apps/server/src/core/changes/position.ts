@@ -24,6 +24,7 @@ export type Cursor = z.infer<typeof cursorSchema>;
 export interface Position extends Cursor {
   page: NonNullable<Cursor['page']>;
   afresh: boolean;
+  database: string;
   /** No committed transaction has this id yet. Only a restored row can. */
   horizon: string;
 }
@@ -70,6 +71,7 @@ export async function positionOf(
     epoch,
     horizon,
     afresh: !cursor,
+    database: sha256(identity.database).slice(0, 16),
     since: cursor?.since,
     page: cursor?.page ?? { nextSince: oldestOpen, feed: 0 },
   };

@@ -11,12 +11,14 @@ import { outbox, put } from '@safety/sync';
 import { certificateInput, saveCertificate } from '@safety/testing/certificates';
 import { makeImage, storedKeys } from '@safety/testing/files';
 import { field, publishTemplate, submissionOf, submit } from '@safety/testing/forms';
+import { inboxOf } from '@safety/testing/lone-worker';
 import { refusal } from '@safety/testing/server-test';
 import { networks, openDevice } from '@safety/testing/test-device';
 import { startTestServer } from '@safety/testing/test-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../../../dev/databases';
 import * as certificates from '../../../../client/src/features/certificates/offline';
+import * as lone from '../../../../client/src/features/lone-worker/offline';
 import {
   blankDraft,
   drafts,
@@ -25,7 +27,11 @@ import * as forms from '../../../../client/src/features/submissions/offline';
 import { fileUpkeep } from '../../core/files/upkeep';
 
 const run = promisify(execFile);
-const features = [certificates.certificatesOffline, forms.submissionsOffline];
+const features = [
+  certificates.certificatesOffline,
+  forms.submissionsOffline,
+  lone.loneWorkerOffline,
+];
 
 async function start(options?) {
   const server = await startTestServer(options);
@@ -120,7 +126,47 @@ test('a restored backup serves the same records and files, and devices carry on'
   expect(held.map(({ name }) => name).sort()).toEqual(['First aid', 'Rigging']);
 });
 
-test('what was synced after the backup leaves the devices too, but its files are never removed', async () => {
+test('a device sends again what it synced after the backup, and a lone worker is watched again', async () => {
+  const server = await start();
+  const { admin, worker, supervisor } = await server.createOrg();
+  const template = await publishTemplate(admin);
+  const phone = await openDevice(server, worker, features);
+  const { sync } = phone;
+  await pulled(phone);
+  await queueForm(phone, template, { notes: 'Before' });
+  await pulled(phone);
+  const restore = await backUp(server);
+
+  const photo = await makeImage();
+  const { key } = await sync.files.add(photo, 'image/jpeg', api.MB);
+  await queueForm(phone, template, { notes: 'After' }, { attachments: [key] });
+  await sync.enqueue(certificates.saveCertificate, certificateInput({ name: 'Rigging' }));
+  const [ended, running] = [randomUUID(), randomUUID()];
+  const tap = (sessionId) => ({ body: { id: randomUUID(), sessionId, at: sync.now() } });
+  await sync.enqueue(lone.commands.start, { body: { id: ended, intervalMin: 60 } });
+  await sync.enqueue(lone.commands.end, tap(ended));
+  await sync.enqueue(lone.commands.start, { body: { id: running, intervalMin: 30 } });
+  await pulled(phone);
+  await sync.enqueue(lone.commands.help, tap(running));
+  await pulled(phone);
+
+  const restored = await restore();
+  expect(await inboxOf(supervisor)).toEqual([]);
+  await pulled(phone);
+  await pulled(phone);
+  expect(sync.store.rows(outbox)).toEqual([]);
+  const notes = `select answers ->> 'notes' as notes from submissions order by 1`;
+  expect(await restored.sql(notes)).toEqual([{ notes: 'After' }, { notes: 'Before' }]);
+  expect(await sync.store.read(forms.submissions)).toHaveLength(2);
+  expect(await bytesOf(restored, admin, key)).toEqual(photo);
+  expect(await restored.sql('select name from certificates')).toEqual([{ name: 'Rigging' }]);
+  expect(await restored.sql('select id, interval_min, state from lone_sessions')).toEqual([
+    { id: running, interval_min: 30, state: 'alert' },
+  ]);
+  expect(await inboxOf(supervisor)).toMatchObject([{ sessionId: running }]);
+});
+
+test('what no device can send again is lost, but its files are never removed', async () => {
   const server = await start();
   const org = await server.createOrg();
   const { admin, worker } = org;
@@ -132,8 +178,8 @@ test('what was synced after the backup leaves the devices too, but its files are
   const attachments = [uploadedBefore, await worker.upload(await makeImage())];
   const phone = await openDevice(server, worker, features);
   const { sync } = phone;
-  await queueForm(phone, template, { notes: 'After' }, { attachments });
-  await sync.enqueue(certificates.saveCertificate, certificateInput({ id, name: 'Renamed' }));
+  await submit(worker, template, { notes: 'After' }, { attachments });
+  await worker.call(api.putCertificate, certificateInput({ id, name: 'Renamed' }));
   const second = await publishTemplate(admin, { ...template, fields: [field('rungs', 'text')] });
   const newcomer = await org.addPerson('worker', 'Nell Newcomer');
   await pulled(phone);
