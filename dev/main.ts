@@ -11,7 +11,7 @@ import {
 } from '@safety/server';
 import { ruleBasedAssistant } from './assistant';
 import { createDatabaseIfMissing } from './databases';
-import { startMailServer } from './mail-server';
+import { printMail, startMailServer } from './mail-server';
 import { prepareSample } from './sample';
 import { localPushSender, localSmsSender } from './senders';
 import { devEnvironment } from './settings';
@@ -27,9 +27,10 @@ const RETIRE_WORKER = `
 
 await runProgram(async () => {
   const links = new Map<string, string>();
-  const mail = await startMailServer(({ to, subject, text }) => {
-    for (const link of text.match(/\S+\/invitation#\S+/) ?? []) links.set(to, link);
-    console.log(`\n── Mail to ${to}: ${subject}\n${text.trim().replaceAll('\n\n', '\n')}`);
+  const mail = await startMailServer((received) => {
+    for (const link of received.text.match(/\S+\/invitation#\S+/) ?? [])
+      links.set(received.to, link);
+    printMail(received);
   });
   const settings = parseSettings({ ...devEnvironment(), SMTP_URL: mail.url });
   await createDatabaseIfMissing(settings.DATABASE_URL);

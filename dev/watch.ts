@@ -13,6 +13,7 @@ const WATCHED = [
   'apps/server/migrations',
   'packages/contract/src',
   'packages/domain/src',
+  'packages/language',
   'dev',
 ];
 

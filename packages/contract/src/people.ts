@@ -175,3 +175,9 @@ export const listSupervisors = endpoint({
   access: admins,
   response: pageOf(directoryEntrySchema),
 });
+
+/** A check of a choice of people and teams. */
+export const someoneChosen = z.refine<{ userIds: string[]; teamIds: string[] }>(
+  ({ userIds, teamIds }) => userIds.length + teamIds.length > 0,
+  { path: ['userIds'], error: saying('Choose at least one person or team.') },
+);

@@ -1,3 +1,4 @@
 export * from './reports/dossiers';
 export * from './reports/exports';
-export * from './reports/oversight';
+export * from './reports/history';
+export * from './reports/overview';

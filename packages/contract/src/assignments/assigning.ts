@@ -4,6 +4,7 @@ import { endpoint, supervisors } from '../core/endpoint';
 import { feed } from '../core/feed';
 import { saying } from '../core/problems';
 import { calendarDate, id, idParams, instant } from '../core/schemas';
+import { someoneChosen } from '../people';
 
 const scheduledForm = z.object({
   id,
@@ -67,10 +68,7 @@ export const putAssignment = endpoint({
       /** For `once`. */
       dueOn: calendarDate.nullish(),
     })
-    .refine(({ userIds, teamIds }) => userIds.length + teamIds.length > 0, {
-      path: ['userIds'],
-      error: saying('Choose at least one person or team.'),
-    })
+    .check(someoneChosen)
     .refine(({ repeat, weekdays }) => repeat !== 'daily' || weekdays.length > 0, {
       path: ['weekdays'],
       error: saying('Choose at least one day.'),

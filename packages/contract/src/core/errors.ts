@@ -8,7 +8,7 @@ export const errorBodySchema = z.object({
   }),
 });
 
-/** The server's refusal. A handler throws it, and the client throws it again on the other side. */
+/** The server's refusal, as the client throws it. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,

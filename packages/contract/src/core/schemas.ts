@@ -10,6 +10,16 @@ export const calendarDate = z.iso
   .date({ abort: true })
   .refine((date) => date >= '1900' && date < '2200', saying('Enter a year from 1900 to 2199.'));
 
+/** A check of the two days that bound a period. Either may be left out. */
+export const daysInOrder = <Key extends string>(
+  from: Key,
+  to: Key,
+): z.core.$ZodCheck<Partial<Record<Key, string | null>>> =>
+  z.refine(({ [from]: first, [to]: last }) => !first || !last || first <= last, {
+    path: [to],
+    error: saying('Choose a day that is not before the first.'),
+  });
+
 /** Text that PostgreSQL can store: no NUL, and no half of an emoji. */
 export function text(max: number): z.ZodString {
   return z

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { admins, endpoint, everyone, supervisors } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
-import { saying } from '../core/problems';
 import { done, id, idParams, instant, pageOf, pageQuery, text } from '../core/schemas';
+import { someoneChosen } from '../people';
 import { revisionNumber } from './documents';
 
 const signOffSchema = z.object({
@@ -31,10 +31,7 @@ export const requestSignatures = endpoint({
   summary: 'Ask people, and the present and future members of teams, to read and sign a document',
   access: admins,
   params: idParams,
-  body: signersSchema.refine(({ userIds, teamIds }) => userIds.length + teamIds.length > 0, {
-    path: ['userIds'],
-    error: saying('Choose at least one person or team.'),
-  }),
+  body: signersSchema.check(someoneChosen),
   response: done,
 });
 

@@ -1,4 +1,4 @@
-import { DAY } from '@safety/domain';
+import { CERTIFICATE_STATUSES, DAY } from '@safety/domain';
 import { z } from 'zod';
 import { certificateSchema } from '../certificates';
 import { endpoint, everyone, supervisors } from '../core/endpoint';
@@ -48,7 +48,7 @@ const shownCertificateSchema = certificateSchema
     verifiedAt: true,
     rejectedAt: true,
   })
-  .extend({ status: z.enum(['valid', 'expiring', 'expired']) });
+  .extend({ status: z.enum(CERTIFICATE_STATUSES) });
 
 export const verifyQr = endpoint({
   method: 'POST',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, everyone, type SignedInAccess } from '../core/endpoint';
 import { MB } from '../core/files';
 import { saying } from '../core/problems';
-import { calendarDate, id, idParams } from '../core/schemas';
+import { calendarDate, daysInOrder, id, idParams } from '../core/schemas';
 
 const pdf = { method: 'GET', access: everyone, params: idParams, response: 'bytes' } as const;
 
@@ -48,10 +48,7 @@ export const packScope = z
     path: ['siteId'],
     error: saying('Choose a site.'),
   })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ['to'],
-    error: saying('Choose a day that is not before the first.'),
-  });
+  .check(daysInOrder('from', 'to'));
 export type PackScope = z.output<typeof packScope>;
 
 const sizeSchema = z.object({

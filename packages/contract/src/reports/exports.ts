@@ -1,10 +1,9 @@
-import { ASSET_VIEW_NAMES, ATTEMPT_OUTCOMES } from '@safety/domain';
+import { ASSET_VIEW_NAMES, ATTEMPT_OUTCOMES, CERTIFICATE_STATUSES } from '@safety/domain';
 import { z } from 'zod';
 import { actionFilters } from '../actions';
 import { certificateSchema } from '../certificates';
 import { endpoint, supervisors, type Endpoint, type SignedInAccess } from '../core/endpoint';
-import { saying } from '../core/problems';
-import { calendarDate, id, pageOf, pageQuery, text } from '../core/schemas';
+import { calendarDate, daysInOrder, id, pageOf, pageQuery, text } from '../core/schemas';
 import { listUsers } from '../people';
 import { matrixFilterSchema } from '../qualifications';
 import { submissionFilters } from '../submissions';
@@ -53,10 +52,6 @@ const holderFilters = z
   .partial();
 export type HolderFilters = z.output<typeof holderFilters>;
 
-const inOrder = (from?: string, to?: string): boolean => !from || !to || from <= to;
-const error = saying('Choose a day that is not before the first.');
-
-export const CERTIFICATE_STATUSES = ['valid', 'expiring', 'expired'] as const;
 export const VERIFICATIONS = ['verified', 'selfReported', 'rejected'] as const;
 
 /** Also the parameters of the app's /reports/certificates address. Both days are included. */
@@ -68,7 +63,7 @@ export const certificateFilters = holderFilters
     expiresFrom: calendarDate.optional(),
     expiresTo: calendarDate.optional(),
   })
-  .refine((all) => inOrder(all.expiresFrom, all.expiresTo), { path: ['expiresTo'], error });
+  .check(daysInOrder('expiresFrom', 'expiresTo'));
 export type CertificateFilters = z.output<typeof certificateFilters>;
 
 export const COURSE_RESULTS = ['notStarted', ...ATTEMPT_OUTCOMES] as const;
@@ -81,7 +76,7 @@ export const courseResultFilters = holderFilters
     passedFrom: calendarDate.optional(),
     passedTo: calendarDate.optional(),
   })
-  .refine((all) => inOrder(all.passedFrom, all.passedTo), { path: ['passedTo'], error });
+  .check(daysInOrder('passedFrom', 'passedTo'));
 export type CourseResultFilters = z.output<typeof courseResultFilters>;
 
 export const listCertificateReport = endpoint({

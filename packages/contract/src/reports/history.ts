@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { admins, endpoint } from '../core/endpoint';
 import { saying } from '../core/problems';
-import { calendarDate, id, instant, pageOf, pageQuery, text } from '../core/schemas';
+import { calendarDate, daysInOrder, id, instant, pageOf, pageQuery, text } from '../core/schemas';
 
 /** `from` and `to` are days on the organization's calendar, both included. */
 export const historyFilters = z
@@ -16,10 +16,7 @@ export const historyFilters = z
     to: calendarDate,
   })
   .partial()
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ['to'],
-    error: saying('Choose a day that is not before the first.'),
-  });
+  .check(daysInOrder('from', 'to'));
 export type HistoryFilters = z.output<typeof historyFilters>;
 
 const person = z.object({ id, name: z.string() });

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { saying } from '../core/problems';
-import { calendarDate, id } from '../core/schemas';
+import { calendarDate, daysInOrder, id } from '../core/schemas';
 
 /** `from` and `to` are days of submitting on the organization's calendar, both included. */
 export const submissionFilters = z
@@ -11,8 +10,5 @@ export const submissionFilters = z
     from: calendarDate.optional(),
     to: calendarDate.optional(),
   })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ['to'],
-    error: saying('Choose a day that is not before the first.'),
-  });
+  .check(daysInOrder('from', 'to'));
 export type SubmissionFilters = z.output<typeof submissionFilters>;

@@ -2,8 +2,8 @@ import { ATTEMPT_OUTCOMES, ENROLLMENT_STATES } from '@safety/domain';
 import { z } from 'zod';
 import { endpoint, everyone, supervisors } from '../core/endpoint';
 import { feed, rowVersion } from '../core/feed';
-import { saying } from '../core/problems';
 import { calendarDate, done, id, idParams, instant, pageOf, pageQuery } from '../core/schemas';
+import { someoneChosen } from '../people';
 
 export const enrollmentSchema = z.object({
   id,
@@ -46,10 +46,7 @@ export const assignCourse = endpoint({
   params: idParams,
   body: z
     .object({ userIds: ids, teamIds: ids, dueOn: calendarDate.nullable().default(null) })
-    .refine(({ userIds, teamIds }) => userIds.length + teamIds.length > 0, {
-      path: ['userIds'],
-      error: saying('Choose at least one person or team.'),
-    }),
+    .check(someoneChosen),
   response: z.object({ people: z.int() }),
 });
 export type CourseAssignment = z.output<typeof assignCourse.body>;

@@ -56,12 +56,8 @@ export function dutiesOf(
   return duties;
 }
 
-/** Adds the duties to `tally`, or counts them from nothing. */
-export function tallyDuties(
-  duties: readonly Duty[],
-  tally: DutyTally = { due: 0, done: 0, missed: 0, open: 0 },
-): DutyTally {
-  const sum = { ...tally, due: tally.due + duties.length };
-  for (const { state } of duties) sum[state]++;
-  return sum;
+export function tallyDuties(duties: readonly Duty[]): DutyTally {
+  const tally = { due: duties.length, done: 0, missed: 0, open: 0 };
+  for (const { state } of duties) tally[state]++;
+  return tally;
 }

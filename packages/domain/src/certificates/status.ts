@@ -2,7 +2,8 @@ import { daysBetween, type CalendarDate } from '../time/calendar';
 
 export const EXPIRING_WITHIN_DAYS = 30;
 
-export type CertificateStatus = 'valid' | 'expiring' | 'expired';
+export const CERTIFICATE_STATUSES = ['valid', 'expiring', 'expired'] as const;
+export type CertificateStatus = (typeof CERTIFICATE_STATUSES)[number];
 
 /** A certificate is good through its expiry day, and is expiring from 30 days before it. */
 export function certificateStatus(

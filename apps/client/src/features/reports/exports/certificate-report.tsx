@@ -1,10 +1,10 @@
 import {
-  CERTIFICATE_STATUSES,
   certificateFilters,
   listCertificateReport,
   VERIFICATIONS,
   type CertificateFilters,
 } from '@safety/contract';
+import { CERTIFICATE_STATUSES } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { useApiList, useToday } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';

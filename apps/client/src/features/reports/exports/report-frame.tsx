@@ -6,7 +6,7 @@ import type { AddressFilters } from '../../../core/address-filters';
 import { Button, Empty, Notice, Screen, Select, type InputProps } from '../../../ui';
 import { FilterBar } from '../../../ui/filter-bar';
 import { useSites } from '../../organization';
-import { useTeams } from '../../people';
+import { useManagedTeams } from '../../people';
 import { ExportButton } from './export-action';
 import { useStrings } from './strings';
 
@@ -36,16 +36,14 @@ interface Props<Filters> {
 /** A list of people's records, with its filters and its Export button. */
 export function ReportFrame<Filters extends HolderFilters>({
   kind,
-  filters: { value, typed, input, clear },
+  filters: { value, active, input, clear },
   inputs,
   children,
 }: Props<Filters>): ReactNode {
   const t = useStrings();
-  const me = useMe();
-  const isAdmin = me.role === 'admin';
+  const isAdmin = useMe().role === 'admin';
   const sites = useSites()?.all;
-  const teams = useTeams()?.all.filter((team) => isAdmin || team.supervisorId === me.id);
-  const active = Object.keys(typed).length;
+  const teams = useManagedTeams();
   const showAll = <Button label={t('showAll')} onPress={clear} />;
   const empty =
     active > 0 ? (
