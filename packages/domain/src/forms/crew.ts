@@ -1,7 +1,8 @@
 import { capAt } from '../time/instants';
 import type { CompiledForm } from './compile';
+import { imagesIn } from './contents';
 import type { FieldDef, FormValues, Signer } from './field';
-import { isAnswered, rowsOf, signersOf } from './values';
+import { isAnswered, rowsOf, signersOf, withAnswer } from './values';
 
 export function mapSigners(
   { fields }: CompiledForm,
@@ -21,8 +22,18 @@ export function unsigned({ userId, name }: Pick<Signer, 'userId' | 'name'>): Sig
 }
 
 /** Keeps the names on each crew sign-on, for the same people to sign again. */
-export function withoutCrewSignatures(form: CompiledForm, answers: FormValues): FormValues {
-  return mapSigners(form, answers, unsigned);
+export function withoutSignatures(
+  form: CompiledForm,
+  answers: FormValues,
+  fileKeys: readonly (string | null)[],
+): FormValues {
+  let left = mapSigners(form, answers, (signer) =>
+    fileKeys.includes(signer.signature) ? unsigned(signer) : signer,
+  );
+  for (const [path, fileKey] of imagesIn(form, left, 'signature')) {
+    if (fileKeys.includes(fileKey)) left = withAnswer(left, path, null);
+  }
+  return left;
 }
 
 export const isSigning = ({ type }: FieldDef): boolean => type === 'crew' || type === 'signature';
@@ -37,6 +48,21 @@ export function signedContent(fields: Iterable<FieldDef>, values: FormValues): F
     if (!isSigning(field) && isAnswered(value)) content[field.key] = value;
   }
   return content;
+}
+
+/** What each signature field vouches for: the answers above it, but not those of other rows. */
+export function signedAbove(
+  fields: readonly FieldDef[],
+  values: FormValues,
+  outside: FormValues = {},
+): [fileKey: string, content: FormValues][] {
+  return fields.flatMap(({ key, type, fields: columns }, index) => {
+    const value = values[key];
+    if (!value || (type !== 'signature' && type !== 'group')) return [];
+    const above = { ...outside, ...signedContent(fields.slice(0, index), values) };
+    if (typeof value === 'string') return [[value, above]];
+    return rowsOf(value).flatMap((row) => signedAbove(columns ?? [], row, above));
+  });
 }
 
 interface Witness {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { compilePublished, unsigned } from '@safety/domain';
+import { compilePublished, imagesIn, unsigned } from '@safety/domain';
 import { field } from '@safety/testing/forms';
 import { expect, test, vi } from 'vitest';
 import { MemoryKeeper } from './memory-keeper';
@@ -93,6 +93,28 @@ test.for([
   expect(await state.answer(path, answer)).toBe(true);
   expect(warn).not.toHaveBeenCalled();
   expect(state.answers.crew).toEqual(SIGNED.crew);
+});
+
+const [FIRST, SECOND, FOREMAN] = [randomUUID(), randomUUID(), randomUUID()];
+const INITIALLED = [
+  { task: 'Lift', initials: FIRST },
+  { task: 'Cut', initials: SECOND },
+];
+
+test.for([
+  ['an answer above all', 'job', 'Yard', []],
+  ['one row', 'tasks.1.task', 'Weld', [FIRST]],
+  ['the rows', 'tasks', INITIALLED.slice(1), [SECOND]],
+  ['an answer below all', 'closing', 'Done at noon', [FIRST, SECOND, FOREMAN]],
+])('changing %s clears the signature fields under it', async ([, path, answer, kept]) => {
+  const longer = compilePublished([...form.fields.values(), field('closing', 'text')]);
+  const answers = { job: 'Roof', tasks: INITIALLED, foreman: FOREMAN };
+  const state = new FormState(longer, '.', keptInMemory(answers));
+  const warn = vi.fn(async () => true);
+  state.warnWith(warn);
+  await state.answer(path, answer);
+  expect([...imagesIn(longer, state.answers).values()]).toEqual(kept);
+  expect(warn).toHaveBeenCalledTimes(kept.length < 3 ? 1 : 0);
 });
 
 test('a form is unfinished while anything but a signature is missing', async () => {

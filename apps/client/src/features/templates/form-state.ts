@@ -1,11 +1,13 @@
 import {
+  imagesIn,
   isSigning,
   sameValue,
   Sheet,
+  signedAbove,
   signedContent,
   signersIn,
   withAnswer,
-  withoutCrewSignatures,
+  withoutSignatures,
   type Cell,
   type CompiledForm,
   type DecimalMark,
@@ -75,16 +77,14 @@ export class FormState<Draft extends Answers = Answers> extends Observable {
     return this.states.get(path) ?? this.refresh(path);
   }
 
-  /** Takes effect at once, unless a crew has signed. False if the person then keeps the signatures. */
-  async answer(path: string, answer: FormValue): Promise<boolean> {
+  /** Takes effect at once, unless it changes what was signed. False if the person then keeps the signatures. */
+  answer(path: string, answer: FormValue): Promise<boolean> {
     const edit = (draft: Draft): Draft => ({
       ...draft,
       values: withAnswer(draft.values, path, answer),
       remembered: draft.remembered.filter((other) => other !== path),
     });
-    if (!this.keepsWhatWasSigned(path, answer)) return this.change(edit);
-    this.kept.edit(edit);
-    return true;
+    return this.change(edit, this.signaturesLostTo(path, answer));
   }
 
   /** While nothing is there to give the warning, a signed form does not change. */
@@ -114,23 +114,31 @@ export class FormState<Draft extends Answers = Answers> extends Observable {
     this.announce(this.states.keys());
   }
 
-  /** Changes what a crew signs. Their signatures go in the same write, so none outlives its answers. */
-  protected async change(edit: (draft: Draft) => Draft): Promise<boolean> {
-    if (this.signatures > 0) {
-      this.openWarning ??= this.warn?.(this.signatures).finally(
-        () => (this.openWarning = undefined),
-      );
-      if (!(await this.openWarning)) return false;
+  /** `lost` are the signatures that the change costs. They go in the same write, so none outlives its answers. */
+  protected async change(edit: (draft: Draft) => Draft, lost = this.signatures): Promise<boolean> {
+    if (lost.length === 0) {
+      this.kept.edit(edit);
+      return true;
     }
+    this.openWarning ??= this.warn?.(lost.length).finally(() => (this.openWarning = undefined));
+    if (!(await this.openWarning)) return false;
     this.kept.edit((draft) => {
       const edited = edit(draft);
-      return { ...edited, values: withoutCrewSignatures(this.form, edited.values) };
+      return { ...edited, values: withoutSignatures(this.form, edited.values, lost) };
     });
     return true;
   }
 
-  private get signatures(): number {
-    return signersIn(this.form, this.answers).filter(({ signature }) => signature).length;
+  protected get crewSignatures(): string[] {
+    return signersIn(this.form, this.answers).flatMap(({ signature }) => signature ?? []);
+  }
+
+  private get signatures(): string[] {
+    return this.signaturesIn(this.answers);
+  }
+
+  private signaturesIn(answers: FormValues): string[] {
+    return [...imagesIn(this.form, answers, 'signature').values()];
   }
 
   private signsAt(path: string): boolean {
@@ -138,13 +146,17 @@ export class FormState<Draft extends Answers = Answers> extends Observable {
     return step !== undefined && isSigning(step.field);
   }
 
-  private keepsWhatWasSigned(path: string, answer: FormValue): boolean {
-    if (this.signsAt(path)) return true;
-    if (this.signatures === 0) return false;
-    const content = (sheet: Sheet): FormValues =>
-      signedContent(this.form.fields.values(), sheet.values());
-    const after = new Sheet(this.form, withAnswer(this.answers, path, answer), this.decimalMark);
-    return sameValue(content(this.sheet), content(after));
+  private signaturesLostTo(path: string, answer: FormValue): string[] {
+    if (this.signsAt(path) || this.signatures.length === 0) return [];
+    const fields = [...this.form.fields.values()];
+    const answers = withAnswer(this.answers, path, answer);
+    const before = this.sheet.values();
+    const after = new Sheet(this.form, answers, this.decimalMark).values();
+    if (sameValue(signedContent(fields, before), signedContent(fields, after))) return [];
+    const signed = new Map(signedAbove(fields, before));
+    const standing = new Map(signedAbove(fields, after));
+    const outdated = (key: string): boolean => !sameValue(signed.get(key), standing.get(key));
+    return [...this.crewSignatures, ...this.signaturesIn(answers).filter(outdated)];
   }
 
   private refresh(path: string): FieldState {

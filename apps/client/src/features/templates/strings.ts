@@ -64,9 +64,9 @@ export const useStrings = defineStrings('templates', {
   signAnyway: 'Sign anyway',
   changeQuestion: 'Change a signed form?',
   changeMessage_one:
-    'One person has signed this form as it stands. A change clears the signature. The name stays on the list, to sign again.',
+    'One person has signed this form as it stands. This change clears the signature, and they must sign again.',
   changeMessage_other:
-    '{{count}} people have signed this form as it stands. A change clears their signatures. Their names stay on the list, to sign again.',
+    '{{count}} people have signed this form as it stands. This change clears their signatures, and they must sign again.',
   change: 'Change and sign again',
   keepSignatures: 'Keep as signed',
 });

@@ -41,7 +41,7 @@ export class DraftForm extends FormState<Draft> {
     void this.change((draft) => {
       const others = draft.attachments.filter((other) => other !== fileKey);
       return { ...draft, attachments: attached ? [...others, fileKey] : others };
-    });
+    }, this.crewSignatures);
   }
 
   setSite(siteId: string | null): void {
