@@ -40,8 +40,8 @@ export type AssetStopWrite = z.output<typeof createAssetStop.body>;
 export const returnAssetToService = endpoint({
   method: 'POST',
   path: '/assets/:id/return',
-  summary: 'Clear the stops that are named. Any other keeps the asset out of service',
-  access: { ...supervisors, paid: true, withoutMfa: true },
+  summary: 'Clear the stops that are named, on any plan. Any other keeps the asset out of service',
+  access: { ...supervisors, withoutMfa: true },
   params: idParams,
   body: serviceReasonSchema.extend({ stopIds: z.array(id).min(1).max(10_000), at: instant }),
   /** Those that were named, and any that still stand. */

@@ -3,44 +3,20 @@ import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { useEntries, useMe, useSync } from '../../core';
-import { Button, Column, Notice, Row, Screen, SideBySide, useConfirm } from '../../ui';
+import { useMe, useSync } from '../../core';
+import { Button, Column, Row, Screen, SideBySide, useConfirm } from '../../ui';
 import { Breadcrumbs } from '../../ui/breadcrumbs';
 import { Revealed } from '../../ui/field';
 import { AssetCard } from './asset-card';
 import { AssetForms, StartFormButton } from './asset-forms';
 import { AssetHistory } from './asset-history';
+import { AssetWarnings } from './asset-warnings';
 import { LabelsButton } from './labels-button';
-import { Refusal, useRefused } from './notices/refusals';
-import { ServiceNotices } from './notices/service-notices';
-import { returnAsset } from './offline';
-import type { AssetProps, Register, ShownAsset } from './register';
-import { ReturnButton } from './service-buttons';
+import type { Register, ShownAsset } from './register';
 import { useStrings } from './strings';
 import { SubAssets, type LinkTo } from './sub-assets';
 import { AbsentAsset, ASSETS, WithRegister } from './with-register';
 import { editAsset } from './writes';
-
-function Warnings({ asset, register }: AssetProps): ReactNode {
-  const t = useStrings();
-  const mayReturn = useMe().role !== 'worker';
-  const { id } = asset;
-  const refusals = useRefused().filter(({ assetId }) => assetId === id);
-  const returning = useEntries(returnAsset).some(
-    ({ record, failure }) => record === id && !failure,
-  );
-  return (
-    <>
-      <ServiceNotices asset={asset} register={register}>
-        {mayReturn && <ReturnButton id={id} stops={register.stopsOf(id)} />}
-      </ServiceNotices>
-      {returning && <Notice tone="primary" message={t('returnUnsent')} />}
-      {refusals.map((refused) => (
-        <Refusal key={refused.entry.id} refused={refused} name={assetTitle(asset)} />
-      ))}
-    </>
-  );
-}
 
 function RetireButton({ asset }: { asset: ShownAsset }): ReactNode {
   const t = useStrings();
@@ -88,7 +64,7 @@ export function AssetDetail({ id, register, linkTo, Related }: Props): ReactNode
       <Revealed on={stopsMade}>
         <Column>
           {trail.length > 0 && <Breadcrumbs trail={trail} here={asset.name} />}
-          <Warnings asset={asset} register={register} />
+          <AssetWarnings asset={asset} register={register} />
           <AssetCard
             asset={asset}
             register={register}

@@ -4,8 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useSync } from '../../core';
 import { Button, Empty, Loading, Screen } from '../../ui';
 import { Paid, usePlan } from '../organization';
+import { AssetWarnings } from './asset-warnings';
 import { useRegister } from './data';
-import { ServiceNotices } from './notices/service-notices';
 import type { Register } from './register';
 import { useStrings } from './strings';
 
@@ -13,7 +13,7 @@ export const ASSETS = '/equipment';
 
 interface Props {
   parent?: string;
-  /** The asset that was asked for. No plan hides that it must not be used. */
+  /** The asset that was asked for. No plan hides that it must not be used, or stops its return. */
   assetId?: string;
   children: (register: Register) => ReactNode;
 }
@@ -32,7 +32,7 @@ export function WithRegister({ parent, assetId, children }: Props): ReactNode {
   const asset = register?.get(assetId);
   return (
     <Screen kind="form" title={asset ? assetTitle(asset) : t('title')} parent={parent}>
-      {register && asset && <ServiceNotices asset={asset} register={register} />}
+      {register && asset && <AssetWarnings asset={asset} register={register} />}
       <Paid feature={t('title')}>
         <Loading />
       </Paid>

@@ -112,7 +112,7 @@ test('cycles, depth and what belongs to another organization are refused', async
   }
 });
 
-test('only a return that names a stop clears it', async ({
+test('only a return that names a stop clears it, on any plan', async ({
   server,
   org: { admin, supervisor, worker, colleague },
 }) => {
@@ -130,7 +130,9 @@ test('only a return that names a stop clears it', async ({
   await saveAsset(admin, { id: asset.id, outOfService: false });
   await supervisor.call(returnAssetToService, returnInput(seen));
   expect(await isStopped()).toBe(true);
+  await admin.call(putPlan, { body: { plan: 'free', planActive: true } });
   await supervisor.call(returnAssetToService, returnInput(unseen));
+  await admin.call(putPlan, { body: { plan: 'pro', planActive: true } });
   await supervisor.call(returnAssetToService, returnInput(seen, unseen));
   await takeOutOfService(worker, asset, same);
   expect(await isStopped()).toBe(false);
