@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { listCertificates, putMfaPolicy, resetMfa } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
 import { authenticator, STEP, withMailCodes } from '@safety/testing/accounts';
+import { loneSession } from '@safety/testing/lone-worker';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { queueCertificate } from './support/queued-work';
@@ -157,4 +158,24 @@ test('when MFA becomes required, queued work arrives and the person is led to se
     await enter(page, '6-digit code', await mailedCode());
     await expect(heading(page, 'Home')).toBeVisible();
   });
+});
+
+test('a lone worker who signs in owing MFA can call for help before setting it up', async ({
+  server,
+  org: { admin, worker },
+  newDevice,
+}) => {
+  worker.password = await server.choosePassword(worker);
+  const session = loneSession(server, worker);
+  await session.start();
+  await withMailCodes(server, admin);
+  await admin.call(putMfaPolicy, { body: { required: true } });
+
+  const page = await newDevice();
+  await page.goto('/sign-in');
+  await signIn(page, worker);
+  await expect(text(page, 'Your organization requires multi-factor sign-in')).toBeVisible();
+  await button(page, 'I need help').click();
+  await expect(text(page, 'Alert raised')).toBeVisible();
+  expect((await session.read()).state).toBe('alert');
 });

@@ -144,6 +144,14 @@ export const getLoneSession = endpoint({
   response: sessionSchema,
 });
 
+export const getRunningLoneSession = endpoint({
+  method: 'GET',
+  path: '/lone/running',
+  summary: "The caller's running session, if there is one",
+  access: lifeline,
+  response: z.object({ session: sessionSchema.nullable() }),
+});
+
 const eventSchema = z.object({
   id: z.string(),
   kind: z.enum([

@@ -32,12 +32,16 @@ const AccountContext = createContext<Account | null>(null);
 
 const everyMinute = (onTick: () => void): (() => void) => every(MINUTE, onTick);
 
-function FirstPull({ children }: PropsWithChildren): ReactNode {
+function FirstPull({
+  meanwhile,
+  children,
+}: PropsWithChildren<{ meanwhile: ReactNode }>): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const failed = useSyncStatus(({ pullFailed }) => pullFailed);
   return (
     <EntryScreen title={t('firstPull')}>
+      {meanwhile}
       {failed ? (
         <Notice tone="warning" message={t('firstPullFailed')}>
           <Button label={t('tryAgain')} onPress={() => sync.syncNow()} />
@@ -55,9 +59,10 @@ function FirstPull({ children }: PropsWithChildren): ReactNode {
  * `signOutButton` is offered if that pull fails.
  */
 export function AccountGate({
+  meanwhile,
   signOutButton,
   children,
-}: PropsWithChildren<{ signOutButton: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ meanwhile: ReactNode; signOutButton: ReactNode }>): ReactNode {
   const sync = useSync();
   const pulled = useRow(pullState, 'pull');
   const me = useRows(accounts)?.[0];
@@ -75,7 +80,7 @@ export function AccountGate({
 
   if (pulled && account) return <AccountContext value={account}>{children}</AccountContext>;
   const reading = !sync.store.isLoaded(accounts) || !sync.store.isLoaded(organizations);
-  return reading ? null : <FirstPull>{signOutButton}</FirstPull>;
+  return reading ? null : <FirstPull meanwhile={meanwhile}>{signOutButton}</FirstPull>;
 }
 
 function useAccount(): Account {

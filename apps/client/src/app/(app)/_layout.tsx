@@ -3,7 +3,7 @@ import { OfflineBanner, UpdateBanner, useOrganization } from '../../core';
 import { CrashedScreen } from '../../core/crashed-screen';
 import { AlertBanner } from '../../features/alerts';
 import { SignedIn } from '../../features/auth';
-import { LoneWorkerBar, MonitorProvider } from '../../features/lone-worker';
+import { HelpMeanwhile, LoneWorkerBar, MonitorProvider } from '../../features/lone-worker';
 import { useDestinations } from '../../navigation';
 import { ScreenStack, Shell } from '../../ui';
 
@@ -33,7 +33,7 @@ function App(): ReactNode {
 
 export default function AppLayout(): ReactNode {
   return (
-    <SignedIn>
+    <SignedIn meanwhile={<HelpMeanwhile />}>
       <MonitorProvider>
         <App />
       </MonitorProvider>

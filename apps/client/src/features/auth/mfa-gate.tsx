@@ -29,9 +29,10 @@ function useOwesMfa(): boolean {
  * from a call for help or from their offline work.
  */
 export function MfaGate({
+  meanwhile,
   signOutButton,
   children,
-}: PropsWithChildren<{ signOutButton: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ meanwhile: ReactNode; signOutButton: ReactNode }>): ReactNode {
   const owesMfa = useOwesMfa();
   const inUse = usePulledAt() !== undefined;
   const atHome = usePathname() === '/';
@@ -47,7 +48,11 @@ export function MfaGate({
   if (!settingUp || finished) return children;
   return (
     <Suspense>
-      <FirstSetup signOutButton={signOutButton} onDone={() => setFinished(true)} />
+      <FirstSetup
+        meanwhile={meanwhile}
+        signOutButton={signOutButton}
+        onDone={() => setFinished(true)}
+      />
     </Suspense>
   );
 }

@@ -43,8 +43,11 @@ export function useSessions(): [Sessions, SessionState] {
   return [sessions, useSyncExternalStore(sessions.subscribe, () => sessions.state)];
 }
 
-/** Draws its children for a signed-in account, and sends anyone else to Sign in. */
-export function SignedIn({ children }: PropsWithChildren): ReactNode {
+/** Draws its children for a signed-in account, and sends anyone else to Sign in. `meanwhile` shows while they are held back. */
+export function SignedIn({
+  meanwhile,
+  children,
+}: PropsWithChildren<{ meanwhile: ReactNode }>): ReactNode {
   const t = useStrings();
   const [sessions, state] = useSessions();
   const [openedAt] = useState(useUnstableGlobalHref());
@@ -64,8 +67,10 @@ export function SignedIn({ children }: PropsWithChildren): ReactNode {
       );
       return (
         <SyncProvider key={state.id} sync={state.sync}>
-          <MfaGate signOutButton={signOutButton}>
-            <AccountGate signOutButton={signOutButton}>{children}</AccountGate>
+          <MfaGate meanwhile={meanwhile} signOutButton={signOutButton}>
+            <AccountGate meanwhile={meanwhile} signOutButton={signOutButton}>
+              {children}
+            </AccountGate>
           </MfaGate>
         </SyncProvider>
       );

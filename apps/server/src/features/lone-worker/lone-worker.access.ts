@@ -34,6 +34,7 @@ export const cases: AccessCase[] = [
     endpoint: contract.listResponders,
     arrange: async ({ supervisor }) => ({ secret: supervisor.id }),
   },
+  { ...unaware, endpoint: contract.getRunningLoneSession, arrange: running() },
   { ...unaware, by: 'supervisor', endpoint: contract.listLoneSessions, arrange: running() },
   { ...refused, by: 'supervisor', endpoint: contract.getLoneSession, arrange: running() },
   { ...refused, by: 'supervisor', endpoint: contract.listLoneEvents, arrange: running() },

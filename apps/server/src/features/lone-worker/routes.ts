@@ -3,6 +3,7 @@ import {
   checkIn,
   endLoneSession,
   getLoneSession,
+  getRunningLoneSession,
   listLoneEvents,
   listLoneSessions,
   listResponders,
@@ -13,7 +14,13 @@ import {
 import type { CallerContext } from '../../core/context';
 import { notFound } from '../../core/http/refusals';
 import { route, writeRoute } from '../../core/http/route';
-import { findSessions, readableSessions, readEvents, readResponders } from './queries';
+import {
+  filterSessions,
+  findSessions,
+  readableSessions,
+  readEvents,
+  readResponders,
+} from './queries';
 import { startSession } from './start';
 import { takeCheckIn, takeEnd, takeHelp, takePosition } from './taps';
 
@@ -33,6 +40,10 @@ export const routes = [
   })),
   route(listLoneSessions, (context, { query }) => findSessions(context, query)),
   route(getLoneSession, (context, { params }) => readable(context, params.id)),
+  route(getRunningLoneSession, async (context) => {
+    const own = filterSessions(context, { status: 'running', userId: context.caller.id });
+    return { session: (await own.executeTakeFirst()) ?? null };
+  }),
   route(listLoneEvents, async (context, { params, query }) =>
     readEvents(context, (await readable(context, params.id)).id, query.cursor),
   ),

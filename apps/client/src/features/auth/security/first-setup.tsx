@@ -4,9 +4,11 @@ import { MfaSetup } from './mfa-setup';
 
 /** The setup for someone who has just signed in, and is given no records until it is done. */
 export function FirstSetup({
+  meanwhile,
   signOutButton,
   onDone,
 }: {
+  meanwhile: ReactNode;
   signOutButton: ReactNode;
   onDone: () => void;
 }): ReactNode {
@@ -15,6 +17,7 @@ export function FirstSetup({
       onDone={onDone}
       frame={({ title, body, notice, actions, last }) => (
         <EntryScreen title={title}>
+          {meanwhile}
           {body}
           {notice}
           <Column>

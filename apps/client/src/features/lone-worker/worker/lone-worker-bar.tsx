@@ -5,20 +5,38 @@ import { AlarmBar } from '../../../ui/alarm-bar';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
 import { useMonitor } from './monitor';
-import { useStanding } from './standing';
+import { useStanding, type StandingView } from './standing';
 import { TapButtons, useHelpText } from './tap-buttons';
+
+export function StandingButtons({
+  view: { standing, urgesCall },
+}: {
+  view: StandingView;
+}): ReactNode {
+  const t = useWatchStrings();
+  const { contacts, dismiss } = useMonitor();
+  const helpText = useHelpText();
+  const contact = urgesCall && contacts?.find(({ phone }) => phone);
+  return (
+    <>
+      {standing === 'refused' || standing === 'stopped' ? (
+        <Button grow label={t('dismiss')} onPress={dismiss} />
+      ) : (
+        <TapButtons />
+      )}
+      {contact && <ContactButtons contact={contact} text={helpText} />}
+    </>
+  );
+}
 
 /** Keeps the countdown and both buttons above every screen but the one that has them itself. */
 export function LoneWorkerBar(): ReactNode {
   const t = useWatchStrings();
   const view = useStanding();
-  const { contacts, dismiss } = useMonitor();
-  const helpText = useHelpText();
   const pathname = usePathname();
   if (!view || pathname === '/lone-worker') return null;
 
-  const { standing, tone, icon, title, countdown, urgesCall } = view;
-  const contact = urgesCall && contacts?.find(({ phone }) => phone);
+  const { standing, tone, icon, title, countdown } = view;
   return (
     <AlarmBar
       label={t('title')}
@@ -28,12 +46,7 @@ export function LoneWorkerBar(): ReactNode {
       title={title}
       detail={standing === 'helpUnsent' ? t('stillTrying') : countdown}
     >
-      {standing === 'refused' || standing === 'stopped' ? (
-        <Button grow label={t('dismiss')} onPress={dismiss} />
-      ) : (
-        <TapButtons />
-      )}
-      {contact && <ContactButtons contact={contact} text={helpText} />}
+      <StandingButtons view={view} />
     </AlarmBar>
   );
 }
