@@ -1,3 +1,4 @@
+import { MB } from '@safety/contract';
 import { assignedCourse, enrollmentOf, manifestOf, quizFiles } from '@safety/testing/courses';
 import { download, inCourse, openCourse } from './support/courses';
 import { checkScreen } from './support/screens';
@@ -105,6 +106,37 @@ test('a broken or cancelled download is never ready, and signing out removes a w
   await openCourse(page, made);
   await link(page, 'Start course').click();
   await expect(text(page, 'This course is not on this device.')).toBeVisible();
+});
+
+test('a broken download goes on where it stopped, and its course asks before the tab closes', async ({
+  org,
+  openAs,
+}) => {
+  const made = await assignedCourse(org, { 'a.mp4': 'a'.repeat(8 * MB - 9), ...quizFiles() });
+  const page = await openAs(org.worker);
+  const starts = [];
+  await page.route('**/api/files/*', (route) => {
+    starts.push(Number(new URL(route.request().url()).searchParams.get('start')));
+    return starts.length === 2 ? route.abort() : route.continue();
+  });
+  await openCourse(page, made);
+  await button(page, 'Download for offline').click();
+  await expect(text(page, 'The download did not finish')).toBeVisible();
+  await page.reload();
+  await download(page);
+  expect(starts).toEqual([0, 8 * MB, 8 * MB]);
+
+  await goOffline(page);
+  await link(page, 'Start course').click();
+  await button(inCourse(page), 'Turn the page').click();
+  const [question] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({ runBeforeUnload: true }),
+  ]);
+  await question.dismiss();
+  await expect(heading(inCourse(page), 'Page 2')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(link(page, 'Resume')).toBeVisible();
 });
 
 test.describe(() => {

@@ -1,5 +1,5 @@
 import StaticServer from '@dr.pogodin/react-native-static-server';
-import { NoConnection } from '@safety/contract';
+import { MB, NoConnection } from '@safety/contract';
 import { outbox } from '@safety/sync';
 import { contents, File } from 'expo-file-system';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
@@ -19,7 +19,7 @@ const index = {
   playerUrl,
   files: [
     { path: 'index.html', start: 0, size: 4 },
-    { path: 'media/clip.mp4', start: 4, size: 5 },
+    { path: 'media/clip[1].mp4', start: 4, size: 5 },
   ],
 };
 
@@ -36,7 +36,7 @@ test("a download becomes a folder of the account's own, served alone under a ran
   expect(Object.fromEntries(contents)).toEqual({
     'file:///documents/courses/a/p/player.html': PLAYER,
     'file:///documents/courses/a/p/files/index.html': 'page',
-    'file:///documents/courses/a/p/files/media/clip.mp4': 'video',
+    'file:///documents/courses/a/p/files/media/clip%5B1%5D.mp4': 'video',
   });
   expect(await serveCourse('b', index)).toBeNull();
 
@@ -53,6 +53,24 @@ test("a download becomes a folder of the account's own, served alone under a ran
   expect(StaticServer.mock.results[0].value.stop).toHaveBeenCalled();
   await dropCourses('a');
   expect(contents.size).toBe(0);
+});
+
+test('a download that broke off goes on from its last whole part', async () => {
+  const video = `${'a'.repeat(8 * MB)}end`;
+  const files = [{ path: 'clip.mp4', start: 0, size: video.length }];
+  const large = { ...index, contentBytes: video.length, files };
+  function keep(answers) {
+    File.downloadFileAsync.mockImplementation(async (url, target) =>
+      target.write({ [playerUrl]: PLAYER, ...answers }[url] ?? 'e'),
+    );
+    return keepCourse('a', large, { url: 'content', signal: {}, onProgress: jest.fn() });
+  }
+  await expect(keep({ [`content?start=0&length=${8 * MB}`]: video.slice(0, -3) })).rejects.toThrow(
+    NoConnection,
+  );
+  await keep({ [`content?start=${8 * MB}&length=3`]: 'end' });
+  expect(contents.get('file:///documents/courses/a/p/files/clip.mp4') === video).toBe(true);
+  await dropCourses('a');
 });
 
 test('the web view has no file access, heeds only the host page, and many saves make one entry', async () => {

@@ -48,7 +48,8 @@ jest.mock('expo-file-system', () => {
   class Directory {
     create = jest.fn();
     constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
+      const path = parts.map((part) => part.uri?.replace(/\/$/, '') ?? part).join('/');
+      this.uri = this instanceof File ? path : `${path}/`;
     }
   }
   class File extends Directory {
@@ -69,6 +70,7 @@ jest.mock('expo-file-system', () => {
     contents,
     Directory,
     File,
+    FileMode: {},
     Paths: { document: 'file:///documents', cache: 'file:///cache' },
   };
 });

@@ -10,7 +10,7 @@ jest.mock('@dr.pogodin/react-native-static-server', () =>
 
 // What a downloaded course needs of the file system, beyond the fake in fake-phone.ts.
 const { contents, Directory, File } = jest.requireMock('expo-file-system');
-const inside = ({ uri }) => [...contents.keys()].filter((name) => name.startsWith(`${uri}/`));
+const inside = ({ uri }) => [...contents.keys()].filter((name) => name.startsWith(uri));
 
 Object.defineProperty(Directory.prototype, 'exists', {
   get() {

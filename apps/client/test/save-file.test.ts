@@ -10,7 +10,7 @@ test('a file reaches the share sheet under its name, and only if all of it arriv
     new ReadableStream({ start: (stream) => stream.enqueue(Uint8Array.of(1, 2)), pull: end });
 
   await saveFile(
-    'Bay 1/2.pdf',
+    'Bay [1/2].pdf',
     'application/pdf',
     ending((stream) => stream.close()),
   );
@@ -18,6 +18,6 @@ test('a file reaches the share sheet under its name, and only if all of it arriv
   const cutOff = ending((stream) => stream.error(new Error('Cut off')));
   await expect(saveFile('Other.pdf', 'application/pdf', cutOff)).rejects.toThrow('Cut off');
   expect(shareAsync.mock.calls).toMatchObject([
-    [expect.stringMatching(/\/Bay 1-2\.pdf$/), { mimeType: 'application/pdf' }],
+    [expect.stringMatching(/\/Bay%20%5B1-2%5D\.pdf$/), { mimeType: 'application/pdf' }],
   ]);
 });

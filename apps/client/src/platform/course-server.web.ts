@@ -5,10 +5,10 @@ import { keptContent } from './course-shelf.web';
 
 export async function serveCourse(
   userId: string,
-  { packageId, playerUrl, files }: PackageIndex,
+  { packageId, contentBytes, playerUrl, files }: PackageIndex,
 ): Promise<ServedCourse | null> {
   const content = await keptContent(userId, packageId);
-  if (!content) return null;
+  if (content.size !== contentBytes) return null;
   const name = uuid();
   return {
     source: {

@@ -1,7 +1,9 @@
 // A phone keeps a downloaded course as a folder, with the host page beside the course's files.
 import { MB, NoConnection, type PackageFile, type PackageIndex } from '@safety/contract';
 import type { Transfer } from '@safety/sync';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { partsAfter } from './download-parts';
+import { fileIn } from './file-in';
 import { downloadTo, noConnection } from './shelf';
 
 function folderIn(root: Directory, userId: string, packageId?: string): Directory {
@@ -17,14 +19,14 @@ async function fetchPlayer(url: string, file: File, signal: AbortSignal): Promis
   if (!(await file.text()).includes('data-app-origin')) throw new NoConnection();
 }
 
-async function copyOut(
+async function append(
   content: File,
-  { start, size }: PackageFile,
+  { start, size }: Pick<PackageFile, 'start' | 'size'>,
   file: File,
   breathe: () => Promise<void>,
 ): Promise<void> {
-  file.create({ intermediates: true });
-  const [source, target] = [content.open(), file.open()];
+  if (!file.exists) file.create({ intermediates: true });
+  const [source, target] = [content.open(), file.open(FileMode.Append)];
   try {
     source.offset = start;
     for (let left = size; left > 0; left -= MB) {
@@ -46,27 +48,32 @@ export function dropCourses(userId: string, packageId?: string): Promise<void> {
   return Promise.resolve();
 }
 
-/** Resolves once the device has all that it needs to play the course with no connection. */
+/** Resolves once the device has all that it needs to play the course with no connection. It goes on from what a broken download left. */
 export async function keepCourse(
   userId: string,
   index: PackageIndex,
   transfer: Transfer,
 ): Promise<void> {
-  await dropCourses(userId, index.packageId);
   const folder = courseFolder(userId, index.packageId);
   const scratch = folderIn(Paths.cache, userId, index.packageId);
-  for (const made of [folder, scratch]) made.create({ intermediates: true });
+  if (folder.exists) folder.delete();
+  for (const made of [folder, scratch]) made.create({ intermediates: true, idempotent: true });
   const content = new File(scratch, 'content');
   await fetchPlayer(index.playerUrl, new File(folder, 'player.html'), transfer.signal);
-  await downloadTo(content, index.contentBytes, transfer);
 
   // Lets the screen answer, and tells the transfer that it has not stalled.
   async function breathe(): Promise<void> {
     await new Promise((resolve) => setTimeout(resolve));
     if (transfer.signal.aborted) throw new NoConnection();
-    transfer.onProgress(index.contentBytes);
+    transfer.onProgress(content.size);
+  }
+  for (const part of partsAfter(content.exists ? content.size : 0, index.contentBytes, transfer)) {
+    const arriving = new File(scratch, 'part');
+    if (arriving.exists) arriving.delete();
+    await downloadTo(arriving, part.size, part);
+    await append(arriving, { start: 0, size: part.size }, content, breathe);
   }
   for (const file of index.files)
-    await copyOut(content, file, new File(folder, 'files', file.path), breathe);
+    await append(content, file, fileIn(folder, `files/${file.path}`), breathe);
   scratch.delete();
 }

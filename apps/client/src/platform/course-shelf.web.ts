@@ -1,10 +1,14 @@
 // A browser keeps a downloaded course in the app's own storage, out of every course's reach.
 import { NoConnection, type MessageFromHost, type PackageIndex } from '@safety/contract';
 import type { Transfer } from '@safety/sync';
+import { partsAfter } from './download-parts';
 import { openKeyValues } from './key-values.web';
 import { downloadBlob } from './shelf.web';
 
 type Courses = ReturnType<typeof openKeyValues<Blob>>;
+
+// Keys are [package, first byte], and in IndexedDB's order an array comes after every number.
+const partsOf = (packageId: string): IDBKeyRange => IDBKeyRange.bound([packageId], [packageId, []]);
 
 function withCourses<T>(userId: string, work: (courses: Courses) => Promise<T>): Promise<T> {
   const courses = openKeyValues<Blob>(`courses-${userId}`);
@@ -34,7 +38,7 @@ async function installPlayer(playerUrl: string, signal: AbortSignal): Promise<vo
 
 export function dropCourses(userId: string, packageId?: string): Promise<void> {
   return withCourses(userId, (courses) =>
-    courses.write([[packageId ?? IDBKeyRange.lowerBound(''), null]]),
+    courses.write([[packageId ? partsOf(packageId) : IDBKeyRange.lowerBound(''), null]]),
   );
 }
 
@@ -44,10 +48,14 @@ export async function keepCourse(
   transfer: Transfer,
 ): Promise<void> {
   await installPlayer(index.playerUrl, transfer.signal);
-  const content = await downloadBlob(index.contentBytes, transfer);
-  await withCourses(userId, (courses) => courses.write([[index.packageId, content]]));
+  const held = await keptContent(userId, index.packageId);
+  for (const part of partsAfter(held.size, index.contentBytes, transfer)) {
+    const bytes = await downloadBlob(part.size, part);
+    await withCourses(userId, (courses) => courses.write([[[index.packageId, part.start], bytes]]));
+  }
 }
 
-export function keptContent(userId: string, packageId: string): Promise<Blob | undefined> {
-  return withCourses(userId, (courses) => courses.get(packageId));
+/** As much of it as has arrived. */
+export async function keptContent(userId: string, packageId: string): Promise<Blob> {
+  return new Blob(await withCourses(userId, (courses) => courses.getAll(partsOf(packageId))));
 }

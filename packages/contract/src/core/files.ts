@@ -36,9 +36,13 @@ export const putFile = endpoint({
 export const getFile = endpoint({
   method: 'GET',
   path: '/files/:key',
-  summary: 'Download a file',
+  summary: 'Download a file, or at most `length` bytes of it from `start`',
   access: everyone,
   params,
+  query: z.object({
+    start: z.coerce.number().int().min(0).default(0),
+    length: z.coerce.number().int().min(1).optional(),
+  }),
   response: 'bytes',
 });
 

@@ -39,7 +39,7 @@ class Downloads extends ObservableState<Record<string, Download>> {
     const report = (fraction: number): void => this.update({ [courseId]: { fraction, cancel } });
     const heldId = (): string | undefined => store.get(downloaded, courseId)?.packageId;
     const earlierId = heldId();
-    let outcome: Download;
+    let outcome: { error: unknown } | undefined;
     try {
       report(0);
       const index = await call(getPackageIndex, { params: { id } });
@@ -56,8 +56,10 @@ class Downloads extends ObservableState<Record<string, Download>> {
       const isNetwork = error instanceof NoConnection || error instanceof ApiError;
       if (!cancelled) outcome = { error: isNetwork ? error : new NotSaved(error) };
     }
+    // What a lost connection leaves is kept, for the next try to go on from.
+    const brokeOff = outcome?.error instanceof NoConnection;
     try {
-      for (const version of [id, earlierId]) {
+      for (const version of brokeOff ? [] : [id, earlierId]) {
         if (version && version !== heldId()) await dropCourses(this.userId, version);
       }
     } finally {

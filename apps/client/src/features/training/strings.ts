@@ -71,7 +71,7 @@ export const useStrings = defineStrings('training', {
   storing: 'Saving to this device',
   cancelDownload: 'Cancel download',
   downloadBroke:
-    'The download did not finish, and nothing of it was kept. Check your connection and try again.',
+    'The download did not finish. Check your connection and try again: it goes on from where it stopped.',
   removeDownload: 'Remove download',
   remove: 'Remove',
   removeQuestion: 'Remove this download?',

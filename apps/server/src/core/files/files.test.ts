@@ -47,6 +47,19 @@ test('the type comes from the bytes, and only pictures and PDFs are shown', asyn
   }
 });
 
+test('a file sent with no type, as Android does, can be fetched in parts', async ({
+  server,
+  org: { worker },
+}) => {
+  const key = randomUUID();
+  await fileRequest(server, worker, key, { method: 'PUT', body: Buffer.from('0123456789') });
+  const part = async (query) => (await fileRequest(server, worker, `${key}?${query}`)).text();
+  expect(await part('start=2&length=3')).toBe('234');
+  expect(await part('start=8&length=3')).toBe('89');
+  expect(await part('start=11')).toBe('');
+  expect(JSON.parse(await part('start=-1')).error.fields).toHaveProperty('start');
+});
+
 test('a key is written once: the same bytes may come again, others may not', async ({
   server,
   org: { worker },

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   getFile,
   getFileInfo,
@@ -30,8 +31,11 @@ export const fileRoutes = [
 
   route(getFileInfo, (context, { params }) => readableFile(context, params.key)),
 
-  route(getFile, async (context, { params }) => {
+  route(getFile, async (context, { params, query: { start, length = Infinity } }) => {
     const file = await readableFile(context, params.key);
-    return { ...file, stream: await context.files.read(file) };
+    const size = Math.max(0, Math.min(length, file.size - start));
+    const range = { start, end: start + size - 1 };
+    const stream = size ? await context.files.read(file, range) : Readable.from([]);
+    return { ...file, size, stream };
   }),
 ];

@@ -4,6 +4,7 @@ import { useMe } from '../../../core';
 import { useStateOf } from '../../../core/observable';
 import { Button, Notice, Screen, useConfirm, useLeave } from '../../../ui';
 import { useBeforeLeaving } from '../../../ui/before-leaving';
+import { guardTabClose } from '../../../ui/browser-exits';
 import { ContentsBar } from './contents-bar';
 import { Playback, type PlaybackOptions } from './playback';
 import { Stage } from './stage';
@@ -20,7 +21,7 @@ function useOrderlyExit(playback: Playback): void {
   const t = usePlayerStrings();
   const confirm = useConfirm();
   const focused = useIsFocused();
-  const { phase, notSaved } = useStateOf(playback);
+  const { phase, finished, notSaved } = useStateOf(playback);
 
   useBeforeLeaving(phase === 'playing' || notSaved, async () => {
     await playback.close();
@@ -35,6 +36,9 @@ function useOrderlyExit(playback: Playback): void {
     return leaves;
   });
   useEffect(() => playback.setInSight(focused), [focused, playback]);
+  // A closing tab hears nothing more from its frames, so all that it can do is ask first.
+  const unfinished = (phase === 'playing' && !finished) || notSaved;
+  useEffect(() => (unfinished ? guardTabClose() : undefined), [unfinished]);
 }
 
 export function CoursePlayer({ title, subtitle, parent, ...options }: Props): ReactNode {
