@@ -115,7 +115,7 @@ export function Outcome({ title, result }: { title: string; result: ImportResult
             <Button
               label={t('downloadRejected')}
               icon={Download}
-              onPress={() => download(getFile, { params: { key } }, file)}
+              onPress={() => download(getFile, { params: { key }, query: {} }, file)}
             />
           </Notice>
         )}

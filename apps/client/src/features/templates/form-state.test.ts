@@ -109,7 +109,7 @@ test.for([
 ])('changing %s clears the signature fields under it', async ([, path, answer, kept]) => {
   const longer = compilePublished([...form.fields.values(), field('closing', 'text')]);
   const answers = { job: 'Roof', tasks: INITIALLED, foreman: FOREMAN };
-  const state = new FormState(longer, '.', keptInMemory(answers));
+  const state = new FormState(longer, '.', new MemoryKeeper(answers));
   const warn = vi.fn(async () => true);
   state.warnWith(warn);
   await state.answer(path, answer);

@@ -27,9 +27,9 @@ const fields = [
   field('note', 'text'),
   field('height', 'number'),
   field('site', 'select', { options: ['Yard', 'Shop'] }),
-  field('photo', 'photo'),
   field('worker', 'signature'),
   field('foreman', 'signature'),
+  field('photo', 'photo'),
 ];
 
 let lock = Promise.resolve();
