@@ -1,9 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { watchLocation } from '../src/platform/location';
 import { notificationPermission, setReminders } from '../src/platform/notifications';
+import { onWake } from '../src/platform/wake';
 
 test('notifications count as refused when the channel of the alarms is switched off', async () => {
   const names = { alarms: 'Alertes', notices: 'Autres avis' };
@@ -37,4 +39,13 @@ test('a location watch that has failed starts again on return to the app', async
   await waitFor(() => expect(Location.watchPositionAsync).toHaveBeenCalledTimes(2));
   expect((await Location.watchPositionAsync.mock.results[0].value).remove).toHaveBeenCalled();
   stop();
+});
+
+test('on Android only a change of network wakes the app, not each report of it', () => {
+  const wake = jest.fn();
+  onWake(wake);
+  const [report] = addNetworkStateListener.mock.lastCall;
+  for (const isInternetReachable of [false, true, true, true])
+    report({ type: 'WIFI', isConnected: true, isInternetReachable });
+  expect(wake).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 4);
 });

@@ -1,4 +1,5 @@
 import { player } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
@@ -88,7 +89,7 @@ test('an unanswered alarm sounds', async () => {
   await waitFor(() => expect(player.play).toHaveBeenCalled(), patiently);
 });
 
-test('help does not wait for a fix, and carries the age of the last one', async () => {
+test('help waits for no fix, carries the age of the last, and keeps the phone awake until sent', async () => {
   Location.watchPositionAsync.mockImplementation((_, onFix) => {
     onFix({
       coords: { latitude: 49, longitude: -123, accuracy: 8 },
@@ -101,11 +102,13 @@ test('help does not wait for a fix, and carries the age of the last one', async 
   fireEvent.press(screen.getByText('Check in'), { preventDefault: jest.fn(), nativeEvent: {} });
   await waitFor(() => expect(Location.watchPositionAsync).toHaveBeenCalled(), patiently);
 
+  expect(useKeepAwake).not.toHaveBeenCalled();
   fireEvent.press(screen.getByText('I need help'), { preventDefault: jest.fn(), nativeEvent: {} });
   await waitFor(() => expect(sentTo('/lone/help')).not.toEqual([]), patiently);
   const [{ at, location }] = sentTo('/lone/help');
   expect(location).toMatchObject({ lat: 49, lng: -123, accuracy: 8 });
   expect(Math.round((Date.parse(at) - Date.parse(location.at)) / 3_600_000)).toBe(2);
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test('a screen that crashes leaves the buttons in reach', async () => {

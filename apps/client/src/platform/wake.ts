@@ -1,13 +1,20 @@
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /**
  * Calls `listener` when the app returns to the front or the network changes. What the system says
  * of the network is only a reason to try: our server's answer decides.
  */
 export function onWake(listener: () => void): () => void {
+  let last = '';
   const subscriptions = [
-    addNetworkStateListener(() => listener()),
+    addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      const network = [type, isConnected, isInternetReachable].join();
+      // Android also reports each change in the signal's strength, which would undo every backoff.
+      if (Platform.OS === 'android' && network === last) return;
+      last = network;
+      listener();
+    }),
     AppState.addEventListener('change', (state) => state === 'active' && listener()),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());

@@ -4,6 +4,7 @@ import type { Failure } from '@safety/sync';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useSync } from '../../../core';
+import { StayAwake } from '../../../platform/stay-awake';
 import type { MessageKind } from '../offline';
 import { useResponders, useRunningSession } from './confirmed';
 import { useMessages } from './messages';
@@ -95,7 +96,12 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
     },
   };
   useKeptSignInNote(session === undefined ? undefined : signInNoteOf(monitor));
-  return <MonitorContext value={monitor}>{children}</MonitorContext>;
+  return (
+    <MonitorContext value={monitor}>
+      {unsent.includes('help') && <StayAwake />}
+      {children}
+    </MonitorContext>
+  );
 }
 
 export function useMonitor(): Monitor {
