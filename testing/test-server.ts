@@ -102,7 +102,8 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
     createOrg,
     choosePassword,
     /** A typed client for any token. */
-    callWith: (token: string) => createClient({ serverUrl: url, token: () => token }),
+    callWith: (token: string, language = 'en') =>
+      createClient({ serverUrl: url, token: () => token, language: () => language }),
     sql: async (text: string, ...values) => (await services.pool.query(text, values)).rows,
     /** Stops the server, and leaves its database, files and mailbox for another. */
     stop: close,

@@ -31,7 +31,7 @@ describe('a server that cannot start says what to do', () => {
 });
 
 describe('create-org', () => {
-  const createOrg = (env, email, zone = 'Europe/Paris') =>
+  const createOrg = (env, email, zone = 'Europe/Paris', ...more) =>
     new Promise((resolve) => {
       const args = [
         '--name',
@@ -44,6 +44,7 @@ describe('create-org', () => {
         zone,
         '--plan',
         'pro',
+        ...more,
       ];
       execFile(
         process.execPath,
@@ -61,6 +62,11 @@ describe('create-org', () => {
     });
     const password = await server.choosePassword({ email });
     expect((await server.stranger(login, { body: { email, password } })).user.role).toBe('admin');
+  });
+
+  test('mails it in the language asked for', async ({ server }) => {
+    await createOrg(server.env, 'ana@example.com', 'America/Lima', '--language', 'es');
+    expect((await server.mailbox.next('ana@example.com')).subject).toMatch(/^Su invitación/);
   });
 
   test('names a bad option', async ({ server }) => {

@@ -12,11 +12,19 @@ export const IMPORT_KINDS = ['people', 'certificates', 'assets'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 const kind = z.enum(IMPORT_KINDS, saying('Choose people, certificates or assets.'));
 
-const WHO = ['person', 'firstName', 'lastName', 'email', 'employeeNumber', 'personId'] as const;
+const WHO = [
+  'person',
+  'firstName',
+  'lastName',
+  'secondSurname',
+  'email',
+  'employeeNumber',
+  'personId',
+] as const;
 
 /** What a column can hold. */
 export const IMPORT_FIELDS = {
-  people: [...WHO, 'jobTitle', 'phone', 'site', 'teams', 'role', 'active', 'ignored'],
+  people: [...WHO, 'jobTitle', 'phone', 'site', 'teams', 'role', 'active', 'language', 'ignored'],
   certificates: [
     ...WHO,
     'certificate',

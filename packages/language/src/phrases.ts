@@ -17,6 +17,9 @@ export interface Phrase<S extends Sentence = Sentence> {
   values?: Values;
 }
 
+/** What the app or the server hands to a shared rule that has to make text. */
+export type Say = (words: Phrase<RuleSentence>) => string;
+
 export function phrase<S extends Sentence>(message: S, values?: Values): Phrase<S> {
   return { message, values };
 }

@@ -116,10 +116,11 @@ export function importCommand(args: string[]): (services: Services) => Promise<s
       throw new StartupError(`There is no file ${request.path}.`);
     });
     const orgId = await findOrganization(services, org);
-    const context = systemContext(services, orgId);
+    const t = inLanguage.en;
+    const context = { ...systemContext(services, orgId), t };
     const result = await runImport(context, request).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
-      const fields = Object.entries(error.fields ?? {}).map((entry) => entry.join(': '));
+      const fields = Object.entries(error.fields ?? {}).map(([at, words]) => `${at}: ${t(words)}`);
       throw new StartupError([`Nothing was imported. ${error.message}`, ...fields].join('\n'));
     });
     return report(result, request.dryRun);

@@ -54,3 +54,21 @@ export const inLanguage: Record<Language, Translate> = {
   fr: speaking('fr', 'fr'),
   es: speaking('es', 'es'),
 };
+
+/** For knowing our own words again, whoever they were written for. */
+export function inEveryLanguage(sentence: Sentence): string[] {
+  return Object.values(inLanguage).map((t) => t(sentence));
+}
+
+/** For a long task: a sentence that has no values is looked up once, and not for each row. */
+export function remembering(t: Translate): Translate {
+  const said = new Map<Sentence, string>();
+  function say(words: Words, values?: Values): string {
+    if (typeof words !== 'string') return say(words.message, words.values);
+    if (values) return t(words, values);
+    const text = said.get(words) ?? t(words);
+    said.set(words, text);
+    return text;
+  }
+  return Object.assign(say, t);
+}

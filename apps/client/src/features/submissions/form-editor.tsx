@@ -14,6 +14,7 @@ import {
   useConfirm,
   useLeave,
   useOverlays,
+  useProblemText,
   useUnsavedGuard,
 } from '../../ui';
 import { guardTabClose } from '../../ui/browser-exits';
@@ -42,6 +43,7 @@ function WriteGuard({ form }: { form: DraftForm }): ReactNode {
 
 export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   const t = useStrings();
+  const say = useProblemText();
   const confirm = useConfirm();
   const { ask, toast } = useOverlays();
   const leave = useLeave(SUBMISSIONS);
@@ -71,7 +73,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   }
 
   async function submit(): Promise<void> {
-    if (!(await form.submit().catch(unlessNotSaved))) return;
+    if (!(await form.submit(say).catch(unlessNotSaved))) return;
     if (form.failsCriticalCheck) await ask((close) => <TagOutDialog form={form} close={close} />);
     toast(t('syncsItself'));
     router.replace(SUBMISSIONS);

@@ -33,6 +33,7 @@ import {
   reopenAsDraft,
 } from '../../../../client/src/features/submissions/drafts/stored-drafts';
 import { submissionsOffline } from '../../../../client/src/features/submissions/offline';
+import { inLanguage } from '../../core/language';
 
 const addPhoto = async (sync) => (await sync.files.add(await makeImage(), 'image/jpeg', MB)).key;
 const queued = (sync) => sync.store.rows(outbox).map(({ command }) => command);
@@ -60,6 +61,7 @@ const test = base.extend({
         sync,
         template,
         { body, title: '', images: photo ? [photo] : [] },
+        inLanguage.en,
         [],
         refusedId,
       );

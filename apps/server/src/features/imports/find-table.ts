@@ -1,8 +1,16 @@
 import type { ImportKind } from '@safety/contract';
+import type { Sentence } from '@safety/language';
+import type { Translate } from '../../core/language';
 import { Unclear } from './question';
 import { isAside } from './sheets/asides';
 import { findHeaderRow, type Sheet, type SheetRow } from './sheets/header-row';
-import { dateFieldOf, isResultHeading, matrixHeading, recognise } from './sheets/headings';
+import {
+  dateFieldOf,
+  isBareDate,
+  isResultHeading,
+  matrixHeading,
+  recognise,
+} from './sheets/headings';
 import { MAX_ROWS } from './sheets/read-sheets';
 import { overLimit, Unreadable } from './sheets/unreadable';
 import { isDate } from './sheets/words';
@@ -14,7 +22,18 @@ export interface Grid {
   rows: SheetRow[];
 }
 
-function chooseSheet(kind: ImportKind, sheets: Sheet[], chosen: string | undefined): Sheet {
+const WHICH_SHEET: Record<ImportKind, Sentence> = {
+  people: 'Which sheet has the people?',
+  certificates: 'Which sheet has the certificates?',
+  assets: 'Which sheet has the assets?',
+};
+
+export function chooseSheet(
+  t: Translate,
+  kind: ImportKind,
+  sheets: Sheet[],
+  chosen?: string,
+): Sheet {
   // A cover page or a page of instructions is no reason to ask.
   const tables = sheets.filter(({ rows }) => rows.length > 1 && findHeaderRow(kind, rows).known);
   const likely = tables.length > 0 ? tables : sheets;
@@ -23,14 +42,14 @@ function chooseSheet(kind: ImportKind, sheets: Sheet[], chosen: string | undefin
   if (!sheets[0]?.name) throw new Unreadable('A CSV file has no sheets to choose from.');
   throw new Unclear({
     id: 'sheet',
-    message: `Which sheet has the ${kind}?`,
+    message: t(WHICH_SHEET[kind]),
     options: sheets.map(({ name }) => ({ label: name, answer: { sheet: name } })),
   });
 }
 
 /** A matrix may name each certificate once, above a pair of columns such as Issued and Expires. */
 function stacked(upper: string[] = [], lower: string[] = []): string[] | undefined {
-  const isDated = (cell = ''): boolean => /^date$/i.test(cell) || dateFieldOf(cell) !== undefined;
+  const isDated = (cell = ''): boolean => isBareDate(cell) || dateFieldOf(cell) !== undefined;
   const isPart = (cell = ''): boolean => isDated(cell) || isResultHeading(cell);
   const first = lower.findIndex((cell, index) => upper[index] && isPart(cell));
   const named = lower.some((cell) => recognise('certificates', cell)?.field === 'certificate');
@@ -59,8 +78,8 @@ const isComment = ({ cells }: SheetRow): boolean =>
   cells.length === 1 && /^#\s/.test(cells[0] ?? '');
 
 /** The headings and the rows of records, without what people write around them. */
-export function findTable(kind: ImportKind, sheets: Sheet[], chosen: string | undefined): Grid {
-  const all = chooseSheet(kind, sheets, chosen).rows.filter((row) => !isComment(row));
+export function findTable(kind: ImportKind, sheet: Sheet): Grid {
+  const all = sheet.rows.filter((row) => !isComment(row));
   const { index } = findHeaderRow(kind, all);
   const { cells = [], span = 0 } = all[index] ?? {};
   // An export has one row of headings, and a row with a record id is no total.

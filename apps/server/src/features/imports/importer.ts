@@ -1,11 +1,13 @@
 import type { ImportChoices } from '@safety/contract';
 import type { CalendarDate } from '@safety/domain';
 import type { OrgContext } from '../../core/context';
+import type { Translate } from '../../core/language';
 import type { Ledger } from './ledger';
 import type { Table } from './table';
 
 export interface ImportJob {
   context: OrgContext;
+  t: Translate;
   table: Table;
   ledger: Ledger;
   choices: ImportChoices;
@@ -17,7 +19,7 @@ export interface ImportJob {
 /** What is particular to one kind of record. */
 export interface Importer {
   /** A file to fill in. */
-  sample: string[][];
+  sample(t: Translate): string[][];
   /** Settles what the headings alone leave open about the columns, or asks. */
   arrange(table: Table, choices: ImportChoices): void;
   /** Keeps what `plan` reads from changing until the transaction ends. */

@@ -7,7 +7,7 @@ import {
   type ImportRemark,
 } from '@safety/contract';
 import type { z } from 'zod';
-import { inLanguage } from '../../core/language';
+import type { Words } from '../../core/language';
 import { isLone } from './sheets/asides';
 import type { SheetRow } from './sheets/header-row';
 import { letterOf } from '../../core/cells';
@@ -19,9 +19,9 @@ type Place = ImportField | Pick<Column, 'index'>;
 export class Rejection extends Error {
   constructor(
     readonly place: Place,
-    reason: string,
+    readonly reason: Words,
   ) {
-    super(reason);
+    super();
   }
 }
 
@@ -39,12 +39,8 @@ export function checked<T>(schema: z.ZodType<T>, text: string, place: Place): T 
   }
   const { value, problems } = check(schema, text);
   if (!problems) return value;
-  throw new Rejection(
-    place,
-    Object.values(problems)
-      .map((problem) => inLanguage.en(problem))
-      .join(' '),
-  );
+  const [problem = 'This is required.'] = Object.values(problems);
+  throw new Rejection(place, problem);
 }
 
 /** A record's values in words, by their label. */
@@ -83,7 +79,7 @@ export class Ledger {
       throw new Rejection({ index: row.cells.length - 1 }, reason);
     } catch (error) {
       if (!(error instanceof Rejection)) throw error;
-      const remark = this.remark(row, error.place, error.message);
+      const remark = this.remark(row, error.place, error.reason);
       if (this.counts.rejectedCount++ < MAX_IMPORT_LISTED) this.rejected.push(remark);
       const earlier = this.reasons.get(row);
       this.reasons.set(row, `${earlier ? `${earlier} ` : ''}${remark.column}: ${remark.reason}`);
@@ -91,7 +87,7 @@ export class Ledger {
     }
   }
 
-  note(row: SheetRow, place: Place, reason: string): void {
+  note(row: SheetRow, place: Place, reason: Words): void {
     if (this.notes.length < MAX_IMPORT_LISTED) this.notes.push(this.remark(row, place, reason));
   }
 
@@ -123,14 +119,14 @@ export class Ledger {
     };
   }
 
-  private remark({ number, cells }: SheetRow, place: Place, reason: string): ImportRemark {
+  private remark({ number, cells }: SheetRow, place: Place, reason: Words): ImportRemark {
     const { index = 0 } = (typeof place === 'string' ? this.table.column(place) : place) ?? {};
     return {
       row: number,
       cell: `${letterOf(index)}${number}`,
       column: this.table.columns[index]?.heading || letterOf(index),
       value: cells[index]?.slice(0, 200) ?? '',
-      reason,
+      reason: this.table.t(reason),
     };
   }
 }

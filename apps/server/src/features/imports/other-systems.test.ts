@@ -98,7 +98,7 @@ test("payroll's file makes no admin, demotes and drops nobody, and confuses no r
   expect(changesOf(result)).toEqual({
     'Luc Roy': '',
     'Al Bell': 'deactivated',
-    'Marc Marcotte': 'Marc Marcotte,4,worker,active',
+    'Marc Marcotte': 'Marc Marcotte,4,worker,active,English',
   });
   expect(cellsOf(result.rejected)).toEqual(['A2', 'A4', 'E7']);
 

@@ -1,4 +1,5 @@
 import type { ImportQuestion } from '@safety/contract';
+import type { Translate } from '../../core/language';
 
 /** Stops an import until the admin has said what the file means. */
 export class Unclear extends Error {
@@ -10,13 +11,16 @@ export class Unclear extends Error {
   }
 }
 
-export function askWhatDatesAre(heading: string): ImportQuestion {
+export function askWhatDatesAre(t: Translate, heading: string): ImportQuestion {
   return {
     id: 'datesAre',
-    message: `Are the dates, such as those under “${heading}”, completion dates or expiry dates?`,
+    message: t(
+      'Are the dates, such as those under “{{heading}}”, completion dates or expiry dates?',
+      { heading },
+    ),
     options: [
-      { label: 'Completion dates', answer: { datesAre: 'completion' } },
-      { label: 'Expiry dates', answer: { datesAre: 'expiry' } },
+      { label: t('Completion dates'), answer: { datesAre: 'completion' } },
+      { label: t('Expiry dates'), answer: { datesAre: 'expiry' } },
     ],
   };
 }

@@ -5,10 +5,10 @@ import { csvOf } from '../../core/csv';
 import type { Ledger } from './ledger';
 import type { Table } from './table';
 
-function* rowsOf({ columns }: Table, { reasons }: Ledger): Iterable<string[][]> {
-  yield [[`Problem ${NOT_IMPORTED}`, ...columns.map(({ heading }) => heading)]];
+function* rowsOf({ columns, t }: Table, { reasons }: Ledger): Iterable<string[][]> {
+  yield [[`${t('Problem')} ${t(NOT_IMPORTED)}`, ...columns.map(({ heading }) => heading)]];
   for (const [row, reason] of [...reasons].sort(([a], [b]) => a.number - b.number)) {
-    yield [[`Row ${row.number}, ${reason}`, ...row.cells]];
+    yield [[`${t('Row')} ${row.number}, ${reason}`, ...row.cells]];
   }
 }
 

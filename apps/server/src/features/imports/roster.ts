@@ -1,5 +1,6 @@
 import type { ImportField, User } from '@safety/contract';
 import { spellingKey } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { selectUsers } from '../people';
 import type { ImportJob } from './importer';
 import { Rejection } from './ledger';
@@ -20,7 +21,8 @@ export interface Who {
 
 const PEOPLE_AT_ONCE = 5000;
 const SUFFIX = /^(jr|sr|ii|iii|iv|phd|md|p\.? ?eng|crsp|csp)\.?$/i;
-export const NO_VALUE = /^(n\/a|na|null|none|\p{Pd}+)$/iu;
+export const NO_VALUE =
+  /^(n\/[ad]|na|null|none|s\/[on]|aucune?|sans objet|ningun[oa]|no aplica|\p{Pd}+)$/iu;
 
 /** Turns "Last, First" around. */
 export function inOrder(name: string): string {
@@ -41,7 +43,8 @@ export function valueIn(table: Table, row: SheetRow, field: ImportField): string
 export function whoIn(table: Table, row: SheetRow): Who {
   const text = (field: ImportField): string => table.text(row, field);
   const code = (field: ImportField): string => valueIn(table, row, field);
-  const [whole, first, last] = [code('person'), text('firstName'), text('lastName')];
+  const [whole, first] = [code('person'), text('firstName')];
+  const last = `${text('lastName')} ${code('secondSurname')}`.trim();
   // Beside a first name or a surname alone, "Name" may be the other half.
   const half = first || last;
   const hasHalf = whole !== half && ` ${whole.replaceAll(',', ' ')} `.includes(` ${half} `);
@@ -125,11 +128,15 @@ export class Roster {
     const isOther = (user: User): boolean =>
       user !== found || (!byId && !mayBe(who, user, renames || user === byEmail));
     if (byEmail && isOther(byEmail)) {
-      throw new Rejection('email', `This is the address of ${byEmail.name}.`);
+      throw new Rejection(
+        'email',
+        phrase('This is the address of {{name}}.', { name: byEmail.name }),
+      );
     }
     if (second) throw new Rejection('employeeNumber', 'More than one person has such a number.');
     if (byNumber && isOther(byNumber)) {
-      throw new Rejection('employeeNumber', `This is the employee number of ${byNumber.name}.`);
+      const reason = phrase('This is the employee number of {{name}}.', { name: byNumber.name });
+      throw new Rejection('employeeNumber', reason);
     }
     return found;
   }
@@ -140,8 +147,8 @@ export class Roster {
       .get(nameKey(name))
       .filter((user) => !(email && user.email) && !(employeeNumber && user.employeeNumber));
     if (fits.length < 2) return fits[0];
-    const reason = `${fits.length} people have this name. Give an e-mail address or employee number.`;
-    throw new Rejection(this.nameField, reason);
+    const reason = '{{count}} people have this name. Give an e-mail address or employee number.';
+    throw new Rejection(this.nameField, phrase(reason, { count: fits.length }));
   }
 
   find(who: Who): User | undefined {

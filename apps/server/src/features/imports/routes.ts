@@ -26,7 +26,7 @@ export const routes = [
     ),
   ),
 
-  route(getImportSample, (_, { params }) =>
-    Promise.resolve(csvOf([importers[params.kind].sample])),
+  route(getImportSample, ({ t }, { params }) =>
+    Promise.resolve(csvOf([importers[params.kind].sample(t)])),
   ),
 ];

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { type ImportChoices, type ImportKind, type ImportResult } from '@safety/contract';
 import { dateIn, hasPaidFeatures } from '@safety/domain';
-import type { Sentence } from '@safety/language';
 import { inTransaction, type OrgContext } from '../../core/context';
 import { planRequired, Refusal } from '../../core/http/refusals';
+import { remembering, type Translate } from '../../core/language';
 import { assetImporter } from './assets/importer';
 import { certificateImporter } from './certificates/importer';
-import { findTable } from './find-table';
+import { chooseSheet, findTable } from './find-table';
 import type { Importer, ImportJob } from './importer';
 import { Ledger } from './ledger';
 import { peopleImporter } from './people/importer';
@@ -33,18 +33,21 @@ export interface ImportRequest extends ImportChoices {
   dryRun: boolean;
 }
 
+type ImportContext = OrgContext & { t: Translate };
+
 const NOTHING = {
   ...{ created: 0, updated: 0, unchanged: 0, rejectedCount: 0 },
   ...{ rejected: [], notes: [], changes: [], rejectedFileKey: null },
 };
 
 async function importFile(
-  context: OrgContext,
+  context: ImportContext,
   { kind, path, dryRun, ...choices }: ImportRequest,
   { report, finish }: Progress,
   today: ImportJob['today'],
 ): Promise<ImportResult> {
   const importer = importers[kind];
+  const t = remembering(context.t);
   const inBatches: ImportJob['inBatches'] = async (records, store) => {
     for (let start = 0; start < records.length; start += RECORDS_AT_ONCE) {
       report('storing', start / records.length);
@@ -54,15 +57,15 @@ async function importFile(
 
   let describeColumns = (): ImportResult['columns'] => [];
   try {
-    const grid = findTable(kind, await readSheets(kind, path), choices.sheet);
-    const table = new Table(kind, grid, choices.columns);
+    const sheet = chooseSheet(t, kind, await readSheets(kind, path), choices.sheet);
+    const table = new Table(kind, findTable(kind, sheet), t, choices.columns);
     describeColumns = () =>
       table.columns.map((one) => ({ ...one, example: table.sample(one)[0]?.slice(0, 200) ?? '' }));
     importer.arrange(table, choices);
 
     report('checking', 0);
     const ledger = new Ledger(table);
-    const job = { table, ledger, choices, today, inBatches };
+    const job = { t, table, ledger, choices, today, inBatches };
     async function carryOut(tx: OrgContext): Promise<ImportResult> {
       if (!dryRun) await importer.lock(tx);
       const store = await importer.plan({ ...job, context: tx });
@@ -78,7 +81,7 @@ async function importFile(
     }
     if (!(error instanceof Unreadable)) throw error;
     const [status, code] = error.tooLarge ? [413, 'too_large'] : [422, 'unreadable_file'];
-    throw new Refusal(status, code, error.message as Sentence);
+    throw new Refusal(status, code, error.words);
   }
 }
 
@@ -87,7 +90,7 @@ let latest: Promise<unknown> = Promise.resolve();
 
 /** Stores all of a file's accepted rows or none, or with `dryRun` says what that would do. */
 export async function runImport(
-  context: OrgContext,
+  context: ImportContext,
   request: ImportRequest,
 ): Promise<ImportResult> {
   const { id = randomUUID(), kind, fileName = '', dryRun } = request;

@@ -5,13 +5,14 @@ import {
   type ImportField,
   type ImportKind,
 } from '@safety/contract';
-import type { Sentence } from '@safety/language';
+import { phrase, type Sentence } from '@safety/language';
 import { letterOf, NOT_IMPORTED, OWN_FIELD } from '../../core/cells';
 import { invalid } from '../../core/http/refusals';
+import type { Translate } from '../../core/language';
 import type { Grid } from './find-table';
 import { Unclear } from './question';
 import type { SheetRow } from './sheets/header-row';
-import { recognise } from './sheets/headings';
+import { markOn, recognise } from './sheets/headings';
 import { Unreadable } from './sheets/unreadable';
 import { belies } from './sheets/words';
 
@@ -35,6 +36,8 @@ export class Table {
   constructor(
     kind: ImportKind,
     readonly grid: Grid,
+    /** For what is asked and said about it. */
+    readonly t: Translate,
     chosen: ImportChoices['columns'] = {},
   ) {
     const assetExport = grid.headings.some((one) => recognise(kind, one)?.field === 'assetId');
@@ -42,19 +45,18 @@ export class Table {
     const length = Math.max(grid.headings.length, Math.min(width, grid.span));
     this.columns = Array.from({ length }, (_, index) => {
       const heading = (grid.headings[index] ?? '').replace(/\s+/g, ' ');
-      const skipped = heading.toLowerCase().endsWith(NOT_IMPORTED);
+      const skipped = markOn(heading, NOT_IMPORTED) !== undefined;
       const field = kind === 'assets' && heading && !skipped ? 'extra' : 'ignored';
-      const fixed = skipped || (assetExport && heading.endsWith(OWN_FIELD));
+      const fixed = skipped || (assetExport && markOn(heading, OWN_FIELD) !== undefined);
       return { index, letter: letterOf(index), heading, field, fixed };
     });
 
     for (const [letter, field] of Object.entries(chosen)) {
       const column = this.columns.find((candidate) => candidate.letter === letter);
-      const refuse = (problem: string): Error =>
-        invalid({ [`columns.${letter}`]: problem as Sentence });
+      const refuse = (problem: Sentence): Error => invalid({ [`columns.${letter}`]: problem });
       if (!column) throw refuse('The file has no such column.');
       if (!IMPORT_FIELDS[kind].some((known) => known === field)) {
-        throw refuse(`This is not a field of ${kind}.`);
+        throw refuse('This is not a field of this kind of record.');
       }
       if (!REPEATABLE_IMPORT_FIELDS.includes(field) && this.column(field)) {
         throw refuse('Another column has been given this field.');
@@ -119,15 +121,18 @@ export class Table {
   }
 
   /** Asks which column holds a field that no heading names. */
-  askFor(field: ImportField, what: string, orNone?: string): never {
-    const open = this.open();
-    if (open.length === 0) throw new Unreadable(`The file has no column for ${what}.`);
+  askFor(field: ImportField, contents: Sentence, orNone?: Sentence): never {
+    const [open, what] = [this.open(), this.t(contents)];
+    if (open.length === 0) {
+      throw new Unreadable(phrase('The file has no column for {{what}}.', { what }));
+    }
     const options = open.map((column) => ({
       label: `${column.letter}: ${column.heading || (this.sample(column)[0] ?? '')}`,
       answer: { columns: { [column.letter]: field } },
     }));
     const none = Object.fromEntries(open.map(({ letter }) => [letter, 'ignored'] as const));
-    if (orNone) options.push({ label: orNone, answer: { columns: none } });
-    throw new Unclear({ id: 'columns', message: `Which column has ${what}?`, options });
+    if (orNone) options.push({ label: this.t(orNone), answer: { columns: none } });
+    const message = this.t('Which column has {{what}}?', { what });
+    throw new Unclear({ id: 'columns', message, options });
   }
 }

@@ -15,6 +15,7 @@ const DETAILS = [
   'jobTitle',
   'employeeNumber',
   'siteId',
+  'language',
 ] as const;
 
 /**
@@ -36,16 +37,18 @@ export async function storePeople(
     with given as (
       select * from json_to_recordset(${JSON.stringify(rows)}) as (
         id uuid, name text, email text, role user_role, active boolean, phone text, "jobTitle" text,
-        "employeeNumber" text, "siteId" uuid, search text, action text, data jsonb)
+        "employeeNumber" text, "siteId" uuid, language text, search text, action text, data jsonb)
     ), written as (
-      insert into users
-        (org_id, id, name, email, role, active, phone, job_title, employee_number, site_id, search_text)
-      select ${orgId}, id, name, email, role, active, phone, "jobTitle", "employeeNumber", "siteId", search
+      insert into users (org_id, id, name, email, role, active, phone,
+        job_title, employee_number, site_id, language, search_text)
+      select ${orgId}, id, name, email, role, active, phone,
+        "jobTitle", "employeeNumber", "siteId", language, search
       from given
       on conflict (org_id, id) do update set
         name = excluded.name, email = excluded.email, role = excluded.role, active = excluded.active,
         phone = excluded.phone, job_title = excluded.job_title, site_id = excluded.site_id,
-        employee_number = excluded.employee_number, search_text = excluded.search_text
+        employee_number = excluded.employee_number, language = excluded.language,
+        search_text = excluded.search_text
     )
     insert into history (org_id, actor_id, at, kind, record_id, subject_id, action, data)
     select ${orgId}, ${actorId}, ${now}, 'user', id, id, action, data from given`.execute(db);

@@ -12,6 +12,6 @@ export async function followUp(
 ): Promise<void> {
   if (failures.length === 0) return;
   await openActionsFor(context, submission, failures);
-  const stop = stopCausedBy(submission, failures);
+  const stop = stopCausedBy(submission, failures, context.t);
   if (stop) await stopAsset(context, stop.params.id, stop.body);
 }

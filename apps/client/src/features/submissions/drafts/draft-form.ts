@@ -8,6 +8,7 @@ import {
   MAX_ATTACHMENTS,
   TOO_MANY_ATTACHMENTS,
 } from '@safety/domain';
+import type { Say } from '@safety/language';
 import type { PickerHost } from '../../../core/files/file-picker';
 import { IncomingFiles } from '../../../core/files/incoming-files';
 import { FormState } from '../../templates';
@@ -74,10 +75,10 @@ export class DraftForm extends FormState<Draft> {
   }
 
   /** True once the form is in the outbox. If an answer is wrong, attention goes to the first. */
-  async submit(): Promise<boolean> {
+  async submit(say: Say): Promise<boolean> {
     if (!(await this.incoming.allArrive())) return false;
     // A photo that has just arrived on a signed form is not in it until the warning is answered.
-    return !this.openWarning && this.keeper.submit(() => this.prepare());
+    return !this.openWarning && this.keeper.submit(() => this.prepare(), say);
   }
 
   private prepare(): QueuedForm | undefined {

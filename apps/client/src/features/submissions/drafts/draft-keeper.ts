@@ -1,4 +1,5 @@
 import type { FormTemplate } from '@safety/contract';
+import type { Say } from '@safety/language';
 import { NotSaved, put, remove, type Change, type Peers, type Sync } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
 import { Observable } from '../../../core/observable';
@@ -63,12 +64,13 @@ export class DraftKeeper extends Observable {
   }
 
   /** Queues what `prepare` makes of the latest draft, if anything, and removes the draft with it. */
-  async submit(prepare: () => QueuedForm | undefined): Promise<boolean> {
+  async submit(prepare: () => QueuedForm | undefined, say: Say): Promise<boolean> {
     const { id, refusedId } = this.draft;
     await this.inTurn(async () => {
       const form = prepare();
       const along = [remove(drafts, id), ...this.version()];
-      if (form) await this.close(() => queueForm(this.sync, this.template, form, along, refusedId));
+      if (!form) return;
+      await this.close(() => queueForm(this.sync, this.template, form, say, along, refusedId));
     });
     return this.standing === 'closed';
   }

@@ -6,6 +6,7 @@ import {
   type FormTemplate,
 } from '@safety/contract';
 import { compilePublished, failedChecks } from '@safety/domain';
+import type { Say } from '@safety/language';
 import { feedCollection, type Change, type Sync } from '@safety/sync';
 import { submitForm, type QueuedForm } from '../offline';
 
@@ -22,12 +23,13 @@ export async function queueForm(
   sync: Sync,
   { fields }: FormTemplate,
   form: QueuedForm,
+  say: Say,
   along: readonly Change[],
   refusedId?: string,
 ): Promise<void> {
   const { assetId, values } = form.body;
   const assetUnsent = assetId ? await isUnsent(sync, assetId) : undefined;
-  const stop = stopCausedBy(form.body, failedChecks(compilePublished(fields), values));
+  const stop = stopCausedBy(form.body, failedChecks(compilePublished(fields), values), say);
   const made = (await sync.store.read(serverStops)).find((one) => one.submissionId === refusedId);
   // While a reopened form's stop stands for the same fault, it goes under its old id and makes no second.
   const stands =

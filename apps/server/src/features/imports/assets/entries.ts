@@ -4,6 +4,7 @@ import type { ImportJob } from '../importer';
 import { checked, Rejection } from '../ledger';
 import { nameKey, Roster, valueIn, whoField, whoIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
+import { markOn } from '../sheets/headings';
 import type { Column } from '../table';
 
 /** What a row says of one asset. An empty text says nothing. */
@@ -20,7 +21,7 @@ export interface Entry {
 }
 
 /** The field that keeps the name of a holder who is not one of the organization's people. */
-const UNKNOWN_HOLDER = 'Last known holder';
+export const UNKNOWN_HOLDER = 'Last known holder';
 
 /** Two columns of one heading become two fields. */
 function namedFields(columns: Column[]): [string, Column][] {
@@ -28,15 +29,18 @@ function namedFields(columns: Column[]): [string, Column][] {
   const exported = columns.some(({ field }) => field === 'assetId');
   const keyOf = ({ heading }: Column): string => (exported ? heading : heading.toLowerCase());
   return extras.map((column) => {
-    const marked = exported && column.heading.endsWith(OWN_FIELD);
-    const heading = marked ? column.heading.slice(0, -OWN_FIELD.length).trim() : column.heading;
+    const mark = exported && markOn(column.heading, OWN_FIELD);
+    const heading = mark ? column.heading.slice(0, -mark.length).trim() : column.heading;
     const first = extras.find((other) => keyOf(other) === keyOf(column));
     const usable = heading && first === column && heading !== '__proto__';
     return [usable ? heading : `${heading} (${column.letter})`.trim(), column];
   });
 }
 
-export async function readEntries({ table, ledger }: ImportJob, roster: Roster): Promise<Entry[]> {
+export async function readEntries(
+  { t, table, ledger }: ImportJob,
+  roster: Roster,
+): Promise<Entry[]> {
   const extras = namedFields(table.columns);
 
   function entryIn(row: SheetRow): Entry {
@@ -71,7 +75,7 @@ export async function readEntries({ table, ledger }: ImportJob, roster: Roster):
     }
     if (named && !holder) {
       const { name, email, employeeNumber } = who;
-      fields.push([UNKNOWN_HOLDER, checked(label, name || email || employeeNumber, named)]);
+      fields.push([t(UNKNOWN_HOLDER), checked(label, name || email || employeeNumber, named)]);
       ledger.note(row, named, 'There is no such person, so this is kept as a field of the asset.');
     }
     return { assignedUserId: holder?.id, ...entry };

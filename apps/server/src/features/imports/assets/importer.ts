@@ -1,27 +1,36 @@
 import { MAX_ASSET_FIELDS } from '@safety/contract';
 import { assetContentOf, BLANK_ASSET, type AssetContent } from '@safety/domain';
+import { phrase } from '@safety/language';
+import { inEveryLanguage } from '../../../core/language';
 import { lockAssets, storeAssets } from '../../assets';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection, type Described } from '../ledger';
 import { idFor, newer, plain } from '../lookup';
 import { Roster } from '../roster';
-import { readEntries, type Entry } from './entries';
+import { readEntries, UNKNOWN_HOLDER, type Entry } from './entries';
 import { inLevels, type Node } from './levels';
 import { matchLookAlikes } from './look-alikes';
 import { Register } from './register';
+
+const HOLDER_FIELDS = inEveryLanguage(UNKNOWN_HOLDER);
+
+/** The same file must add no second field when someone imports it in another language. */
+const fieldKey = (name: string): string =>
+  plain(HOLDER_FIELDS.includes(name) ? UNKNOWN_HOLDER : name);
 
 /** An asset's content, with what a row says laid over it. */
 function contentOf(node: Node): AssetContent {
   const was = node.stored ? assetContentOf(node.stored) : BLANK_ASSET;
   const fields = new Map(Object.entries(was.fields));
-  const spelled = new Map([...fields.keys()].map((name) => [plain(name), name]));
+  const spelled = new Map([...fields.keys()].map((name) => [fieldKey(name), name]));
   for (const [heading, value] of node.fields) {
-    const name = fields.has(heading) ? heading : (spelled.get(plain(heading)) ?? heading);
+    const name = fields.has(heading) ? heading : (spelled.get(fieldKey(heading)) ?? heading);
     const stored = String(fields.get(name) ?? '');
     if (newer(stored, value) !== stored) fields.set(name, value);
   }
   if (fields.size > MAX_ASSET_FIELDS) {
-    throw new Rejection('extra', `An asset has at most ${MAX_ASSET_FIELDS} fields.`);
+    const reason = phrase('An asset has at most {{max}} fields.', { max: MAX_ASSET_FIELDS });
+    throw new Rejection('extra', reason);
   }
   return {
     ...was,
@@ -42,7 +51,7 @@ async function readRows(job: ImportJob): Promise<{ entries: Entry[]; names: Map<
 }
 
 async function plan(job: ImportJob): Promise<() => Promise<void>> {
-  const { context, ledger } = job;
+  const { context, t, ledger } = job;
   const { entries, names } = await readRows(job);
   const register = await Register.read(job);
   const levels = await inLevels(job, register, entries.splice(0));
@@ -52,14 +61,14 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   function describe(asset: AssetContent): Described {
     const parent = register.byId.get(asset.parentId ?? '') ?? changed.get(asset.parentId ?? '');
     const described: Described = {
-      Name: asset.name,
-      Tag: asset.tag,
-      'Serial number': asset.serial,
-      'Part of': parent ? `${parent.name} ${parent.tag || parent.serial}`.trim() : '',
-      'Assigned to': names.get(asset.assignedUserId ?? '') ?? '',
+      [t('Name')]: asset.name,
+      [t('Asset tag')]: asset.tag,
+      [t('Serial number')]: asset.serial,
+      [t('Part of')]: parent ? `${parent.name} ${parent.tag || parent.serial}`.trim() : '',
+      [t('Assigned to')]: names.get(asset.assignedUserId ?? '') ?? '',
     };
     for (const [name, value] of Object.entries(asset.fields)) {
-      described[name in described ? `${name} (field)` : name] = String(value ?? '');
+      described[name in described ? `${name} ${t('(field)')}` : name] = String(value ?? '');
     }
     return described;
   }
@@ -89,10 +98,18 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
 }
 
 export const assetImporter: Importer = {
-  sample: [
-    ['Name', 'Asset tag', 'Serial number', 'Parent', 'Assigned to', 'Make', 'Capacity'],
-    ['Forklift', 'EX-01', '00042', '', 'Dana Example', 'Example Lift', '2,500 kg'],
-    ['Side shifter', 'EX-01-A', '', 'EX-01', '', '', ''],
+  sample: (t) => [
+    [
+      t('Name'),
+      t('Asset tag'),
+      t('Serial number'),
+      t('Parent'),
+      t('Assigned to'),
+      t('Make'),
+      t('Capacity'),
+    ],
+    [t('Forklift'), 'EX-01', '00042', '', 'Dana Example', 'Example Lift', '2500 kg'],
+    [t('Side shifter'), 'EX-01-A', '', 'EX-01', '', '', ''],
   ],
   arrange(table) {
     if (!table.column('asset', 'tag')) table.askFor('asset', "the assets' names");

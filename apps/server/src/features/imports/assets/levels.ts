@@ -1,4 +1,5 @@
 import type { Asset } from '@safety/contract';
+import { phrase } from '@safety/language';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
 import { plain } from '../lookup';
@@ -29,7 +30,8 @@ export async function inLevels(
       const node = { stored: register.identify(entry), below: [], ...entry };
       const id = node.stored?.id ?? entry.recordId;
       const twin = id ? byId.get(id) : names.find('tag', entry.tag)[0];
-      if (twin) throw new Rejection('tag', `Row ${twin.row.number} is this asset too.`);
+      const row = twin?.row.number;
+      if (row) throw new Rejection('tag', phrase('Row {{row}} is this asset too.', { row }));
       for (const key of [id, entry.recordId]) if (key) byId.set(key, node);
       names.add(node);
       nodes.push(node);

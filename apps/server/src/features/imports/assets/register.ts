@@ -1,8 +1,8 @@
 import type { Asset } from '@safety/contract';
 import { assetPlaceProblem } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { selectAssets } from '../../assets';
 import type { ImportJob } from '../importer';
-import { inLanguage } from '../../../core/language';
 import { Rejection } from '../ledger';
 import { closest, codeKey, Lookup, newer, withRecordId } from '../lookup';
 import type { Entry } from './entries';
@@ -68,16 +68,15 @@ export class Register {
   identify({ recordId, tag, name, serial }: Entry): Asset | undefined {
     const known = this.recorded(recordId);
     const tagged = known ? [known] : this.names.find('tag', tag);
-    if (tagged.length > 1) throw new Rejection('tag', `${tagged.length} assets have this tag.`);
+    const count = tagged.length;
+    if (count > 1) throw new Rejection('tag', phrase('{{count}} assets have this tag.', { count }));
     const [found] = tagged;
     // Two lists that each count from 1 must not turn a ladder, with its inspections, into a harness.
-    const differs = (stored = '', given = ''): boolean =>
+    const differs = (stored: string, given: string): boolean =>
       stored !== '' && newer(stored, given) !== stored;
-    if (!known && differs(found?.name, name) && differs(found?.serial, serial)) {
-      throw new Rejection(
-        'tag',
-        `This is the tag of ${found?.name}, which has another serial number.`,
-      );
+    if (!known && found && differs(found.name, name) && differs(found.serial, serial)) {
+      const reason = 'This is the tag of {{name}}, which has another serial number.';
+      throw new Rejection('tag', phrase(reason, { name: found.name }));
     }
     return found;
   }
@@ -87,7 +86,7 @@ export class Register {
     const above = [];
     for (let at: string | undefined = parentId; at; at = this.parents.get(at)) above.push(at);
     const problem = assetPlaceProblem(id, { above, height: this.heightOf(id) });
-    if (problem) throw new Rejection('parent', inLanguage.en(problem));
+    if (problem) throw new Rejection('parent', problem);
     this.link(id, parentId);
   }
 

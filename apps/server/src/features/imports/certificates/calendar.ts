@@ -1,5 +1,7 @@
 import type { ImportQuestion } from '@safety/contract';
 import type { CalendarDate } from '@safety/domain';
+import type { Sentence } from '@safety/language';
+import type { Translate } from '../../../core/language';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
 import { readDate, type DateOrder, type DateReadings } from '../sheets/dates';
@@ -7,14 +9,28 @@ import type { SheetRow } from '../sheets/header-row';
 import type { Column } from '../table';
 
 const ORDERS: DateOrder[] = ['day-first', 'month-first'];
-const inWords = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+const WORDS = {
+  'day-first': {
+    choice: 'Day first: {{date}}',
+    noSuchDay: 'This date does not exist when it is read day-first.',
+  },
+  'month-first': {
+    choice: 'Month first: {{date}}',
+    noSuchDay: 'This date does not exist when it is read month-first.',
+  },
+} as const;
 
-function askOrder(cell: string, text: string, readings: DateReadings): ImportQuestion {
+function askOrder(
+  t: Translate,
+  cell: string,
+  text: string,
+  readings: DateReadings,
+): ImportQuestion {
   return {
     id: 'dateOrder',
-    message: `Does the day or the month come first? ${cell} has “${text}”.`,
+    message: t('Does the day or the month come first? {{cell}} has “{{text}}”.', { cell, text }),
     options: ORDERS.map((dateOrder) => ({
-      label: `${dateOrder === 'day-first' ? 'Day' : 'Month'} first: ${inWords.format(new Date(readings[dateOrder] ?? 0))}`,
+      label: t(WORDS[dateOrder].choice, { date: t.date(readings[dateOrder] ?? '') }),
       answer: { dateOrder },
     })),
   };
@@ -24,7 +40,7 @@ function askOrder(cell: string, text: string, readings: DateReadings): ImportQue
  * A spreadsheet that expects the other order swaps day and month where it can, and leaves the rest as
  * text. Its real dates are then all before the 13th, and its texts all after the 12th.
  */
-function likelySwapped(known: Map<string, DateReadings | string>): string[] {
+function likelySwapped(known: Map<string, DateReadings | Sentence>): string[] {
   const real: string[] = [];
   let texts = 0;
   for (const [text, readings] of known) {
@@ -47,10 +63,10 @@ export interface Calendar {
  * one order, and is otherwise a question.
  */
 export async function readCalendar(
-  { table, ledger, choices }: ImportJob,
+  { t, table, ledger, choices }: ImportJob,
   columns: readonly Column[],
 ): Promise<Calendar> {
-  const known = new Map<string, DateReadings | string>();
+  const known = new Map<string, DateReadings | Sentence>();
   const proven = new Set<DateOrder>();
   let question: ImportQuestion | undefined;
   await ledger.each(table.grid.rows, ({ cells, number }) => {
@@ -63,7 +79,7 @@ export async function readCalendar(
       const [first, second] = ORDERS.filter((order) => readings[order]);
       if (first && !second) proven.add(first);
       else if (readings['day-first'] !== readings['month-first']) {
-        question ??= askOrder(`${letter}${number}`, text, readings);
+        question ??= askOrder(t, `${letter}${number}`, text, readings);
       }
     }
   });
@@ -78,9 +94,9 @@ export async function readCalendar(
     dateAt(row, column) {
       const readings = known.get(row.cells[column.index] ?? '') ?? {};
       if (typeof readings === 'string') throw new Rejection(column, readings);
-      const date = order ? readings[order] : (readings['day-first'] ?? readings['month-first']);
-      if (date) return date;
-      throw new Rejection(column, `This date does not exist when it is read ${order}.`);
+      const read = order ?? (readings['day-first'] ? 'day-first' : 'month-first');
+      if (readings[read]) return readings[read];
+      throw new Rejection(column, WORDS[read].noSuchDay);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { label, type CertificateType } from '@safety/contract';
 import { addMonths, type CalendarDate } from '@safety/domain';
+import { phrase } from '@safety/language';
 import type { ImportJob } from '../importer';
 import { checked, Rejection } from '../ledger';
 import { NO_VALUE } from '../roster';
@@ -10,8 +11,9 @@ import type { Slot } from './layout';
 import { checkEarned } from './results';
 
 const NEVER_EXPIRES =
-  /^(never( expires)?|no expir(y|ation)( date)?|does not expire|non.?expiring|lifetime|permanente?|jamais|[àa] vie|(sans|aucune) expiration)$/i;
-const NOT_NEEDED = /^(n\/r|not (required|applicable|needed)|s[./] ?o\.?|sans objet|non requise?)$/i;
+  /^(never( expires)?|no expir(y|ation)( date)?|does not expire|non.?expiring|lifetime|permanente?|jamais|[àa] vie|illimit[ée]e?|n['’]expire pas|(sans |aucune |pas d['’])(date d['’])?(expiration|[ée]ch[ée]ance)|nunca|de por vida|(indefinid|vitalici)[oa]|no (vence|caduca|expira)|sin (fecha de )?(vencimiento|caducidad))$/i;
+const NOT_NEEDED =
+  /^(n\/r|not (required|applicable|needed)|s[./] ?o\.?|non (requise?|applicable)|no (requerid[oa]|requiere))$/i;
 
 /** What a row says of one certificate. What it leaves open is undefined. */
 export interface Given {
@@ -68,6 +70,7 @@ export function usualExpiry(
   if (issuedOn && type?.validMonths) return addMonths(issuedOn, type.validMonths);
   // An empty cell under "Expires" says that there is none. A file of completion dates says nothing.
   if (type || slot.expiresOn) return null;
-  const reason = `It is not known how long ${name} lasts. Add it under Organization, Certificate types.`;
-  throw new Rejection(slot.issuedOn ?? 'issuedOn', reason);
+  const reason =
+    'It is not known how long {{name}} lasts. Add it under Organization, Certificate types.';
+  throw new Rejection(slot.issuedOn ?? 'issuedOn', phrase(reason, { name }));
 }

@@ -1,7 +1,10 @@
 import type { User } from '@safety/contract';
 import { spellingKey, typeFinder } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { sql } from 'kysely';
+import { NO_EXPIRY } from '../../../core/cells';
 import { isAnyOf } from '../../../core/database/sql';
+import type { Translate } from '../../../core/language';
 import {
   lockAllCertificates,
   selectTypes,
@@ -28,11 +31,11 @@ interface Held extends CertificateToStore {
   row?: number;
 }
 
-const describe = ({ issuer, issuedOn, expiresOn, verdict }: Held): Described => ({
-  Issuer: issuer,
-  Issued: issuedOn ?? '',
-  Expires: expiresOn ?? 'No expiry',
-  Verification: verdict,
+const describe = (t: Translate, { issuer, issuedOn, expiresOn, verdict }: Held): Described => ({
+  [t('Issuer')]: issuer,
+  [t('Issued')]: issuedOn ?? '',
+  [t('Expires')]: expiresOn ?? t(NO_EXPIRY),
+  [t('Verification')]: t(verdict),
 });
 
 async function* readHeld({ context }: ImportJob, userIds: string[]): AsyncIterable<Held[]> {
@@ -69,13 +72,13 @@ async function findHolders(job: ImportJob): Promise<{ row: SheetRow; holder: Hol
 }
 
 async function plan(job: ImportJob): Promise<() => Promise<void>> {
-  const { context, table, ledger, choices, today } = job;
+  const { context, t, table, ledger, choices, today } = job;
   const { slots, unclear } = slotsOf(table, choices);
   const dated = slots.flatMap(({ issuedOn, expiresOn }) =>
     [issuedOn ?? [], expiresOn ?? []].flat(),
   );
   const calendar = await readCalendar(job, dated);
-  const questions = [unclear ? askWhatDatesAre(unclear) : [], calendar.question ?? []].flat();
+  const questions = [unclear ? askWhatDatesAre(t, unclear) : [], calendar.question ?? []].flat();
   if (questions.length > 0) throw new Unclear(...questions);
 
   const typeOf = typeFinder(await selectTypes(context).execute());
@@ -128,7 +131,8 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     const same =
       before?.issuer === issuer && before.issuedOn === issuedOn && before.expiresOn === expiresOn;
     if (before?.row && !same) {
-      throw new Rejection(place, `Row ${before.row} has this certificate, with other details.`);
+      const reason = 'Row {{row}} has this certificate, with other details.';
+      throw new Rejection(place, phrase(reason, { row: before.row }));
     }
     // Nobody vouches for their own, and an import does not overrule a rejection.
     const vouched = choices.verified && holder.id !== context.actorId;
@@ -145,9 +149,8 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       verdict,
       row: row.number,
     };
-    if (
-      ledger.record(row, `${holder.name}: ${name}`, before && describe(before), describe(after))
-    ) {
+    const title = `${holder.name}: ${name}`;
+    if (ledger.record(row, title, before && describe(t, before), describe(t, after))) {
       if (changed.push(after) > MAX_CERTIFICATES) throw overLimit(MAX_CERTIFICATES, 'certificates');
     }
     if (before) Object.assign(before, after);
@@ -162,18 +165,26 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
 }
 
 export const certificateImporter: Importer = {
-  sample: [
-    ['Name', 'E-mail', 'Employee number', 'Certificate', 'Issuer', 'Issued', 'Expires'],
+  sample: (t) => [
+    [
+      t('Name'),
+      t('E-mail'),
+      t('Employee number'),
+      t('Certificate'),
+      t('Issuer'),
+      t('Issued'),
+      t('Expires'),
+    ],
     [
       'Dana Example',
       'dana@example.com',
       '',
-      'First aid',
-      'Example Training',
+      t('First aid'),
+      t('Example Training'),
       '2026-03-14',
       '2029-03-14',
     ],
-    ['Lee Example', '', 'E-102', 'Site orientation', 'In house', '2026-05-20', 'No expiry'],
+    ['Lee Example', '', 'E-102', t('Site orientation'), t('In house'), '2026-05-20', t(NO_EXPIRY)],
   ],
   arrange,
   lock: lockAllCertificates,

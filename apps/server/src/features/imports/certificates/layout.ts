@@ -1,8 +1,9 @@
 import type { ImportChoices } from '@safety/contract';
 import { spellingKey } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { askWhatDatesAre, Unclear } from '../question';
 import { WHO_FIELDS } from '../roster';
-import { isAboutThePerson, isResultHeading, matrixHeading } from '../sheets/headings';
+import { isAboutThePerson, isBareDate, isResultHeading, matrixHeading } from '../sheets/headings';
 import { Unreadable } from '../sheets/unreadable';
 import { isDate } from '../sheets/words';
 import type { Column, Table } from '../table';
@@ -49,7 +50,9 @@ function arrangeMatrix(table: Table): void {
 export function arrange(table: Table, { datesAre }: ImportChoices): void {
   if (!table.column(...WHO_FIELDS)) table.askFor('person', "the people's names");
   // A column headed just "Name" is the certificate's if another names the person, and else may be.
-  const plain = table.columns.find(({ heading, fixed }) => !fixed && /^name$/i.test(heading));
+  const plain = table.columns.find(
+    ({ heading, fixed }) => !fixed && /^(name|nom|nombre)$/i.test(heading),
+  );
   if (plain?.field === 'ignored' && !table.column('certificate')) plain.field = 'certificate';
   arrangeMatrix(table);
   if (table.column('matrix')) return;
@@ -61,10 +64,10 @@ export function arrange(table: Table, { datesAre }: ImportChoices): void {
     table.askFor('certificate', "the certificates' names");
   }
 
-  const bare = table.open().find(({ heading }) => /^(date|fecha)$/.test(spellingKey(heading)));
+  const bare = table.open().find(({ heading }) => isBareDate(heading));
   if (bare && !table.column('issuedOn')) {
     const meaning = table.column('expiresOn') ? 'completion' : datesAre;
-    if (!meaning) throw new Unclear(askWhatDatesAre(bare.heading));
+    if (!meaning) throw new Unclear(askWhatDatesAre(table.t, bare.heading));
     bare.field = FIELD_OF[meaning];
   }
   const others = table.open().some((column) => table.sample(column).some(isDate));
@@ -96,9 +99,8 @@ export function slotsOf(
       results: results.filter((result) => subjectOf(result) === spellingKey(name)),
     };
     if (slot[field]) {
-      throw new Unreadable(
-        `Columns ${slot[field].letter} and ${column.letter} are both for ${name}.`,
-      );
+      const values = { one: slot[field].letter, other: column.letter, name };
+      throw new Unreadable(phrase('Columns {{one}} and {{other}} are both for {{name}}.', values));
     }
     slots.set(spellingKey(name), { ...slot, [field]: column });
   }

@@ -6,13 +6,13 @@ import { isResultHeading } from '../sheets/headings';
 import { isDate, isEarned, isUnearned } from '../sheets/words';
 import type { Column, Table } from '../table';
 
-const OF_AN_ENROLMENT = /^(due|start|end|dated?echeance|echeance)(date)?$/;
+const OF_AN_ENROLMENT = /^(due|start|end|(dated?)?echeance|(fecha(de)?)?vencimiento)(date)?$/;
 
 /** Marks the columns that say whether a certificate was earned. */
 export function markResults(table: Table): void {
   for (const column of table.open()) {
     const [{ heading }, cells] = [column, table.sample(column)];
-    const ticked = /complet|pass|r[ée]ussi/i.test(heading) && cells.some(isEarned);
+    const ticked = /complet|pass|r[ée]ussi|aprob|acredit/i.test(heading) && cells.some(isEarned);
     const known = cells.filter((cell) => isEarned(cell) || isUnearned(cell));
     const worded = known.length > cells.length / 2 && known.some(isUnearned);
     if ((isResultHeading(heading) || ticked || worded) && !cells.some(isDate)) {
@@ -26,9 +26,11 @@ export function isCourseReport(table: Table): boolean {
   return table.columns.some(
     (column) =>
       (completions && /^due/i.test(column.heading)) ||
-      /enrol|assign|inscription|score|progress/i.test(column.heading) ||
+      /enrol|ass?ign|inscrip|score|puntaje|progres/i.test(column.heading) ||
       (column.field === 'earned' &&
-        table.sample(column).some((cell) => isUnearned(cell) || /^(compl|termin)/i.test(cell))),
+        table
+          .sample(column)
+          .some((cell) => isUnearned(cell) || /^(compl|termin|finaliz)/i.test(cell))),
   );
 }
 
@@ -53,7 +55,7 @@ export function checkEarned({ cells }: SheetRow, { issuedOn, results, inReport }
   for (const column of said) {
     const text = cells[column.index] ?? '';
     // With a completion date it is the renewal that is due, and without one the course.
-    if (isEarned(text) || (dated && /^(over)?due$/i.test(text))) continue;
+    if (isEarned(text) || (dated && /^((over)?due|en retard|atrasad[oa])$/i.test(text))) continue;
     throw new Rejection(column, 'This does not say passed, completed, valid or expired.');
   }
   if (inReport && issuedOn && !dated) {

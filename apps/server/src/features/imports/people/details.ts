@@ -1,5 +1,8 @@
-import { emailAddress, label, personDetailsSchema, type Role } from '@safety/contract';
+import { emailAddress, label, personDetailsSchema, ROLES, type Role } from '@safety/contract';
 import { spellingKey } from '@safety/domain';
+import { LANGUAGE_NAMES, type Sentence } from '@safety/language';
+import { ROLE_WORDS } from '../../../core/cells';
+import type { Translate } from '../../../core/language';
 import type { PersonToStore } from '../../people';
 import { checked, Rejection, type Described } from '../ledger';
 import { newer } from '../lookup';
@@ -9,19 +12,20 @@ import { activeIn } from '../sheets/words';
 import type { Table } from '../table';
 import type { Place } from './placement';
 
-const ROLE_WORDS = new Map<string, Role>([
-  ['worker', 'worker'],
-  ['travailleur', 'worker'],
-  ['supervisor', 'supervisor'],
-  ['superviseur', 'supervisor'],
-  ['admin', 'admin'],
-  ['administrator', 'admin'],
-]);
+const ROLE_SPELLINGS: Record<Role, RegExp> = {
+  worker: /^(worker|travailleu(r|se)|trabajadora?)$/,
+  supervisor: /^(supervisora?|superviseu(re?|se))$/,
+  admin: /^admin(istra(tor|teur|trice|dora?))?$/,
+};
 /** A supervisor is an employee and a user too, so those words demote nobody. */
-export const roleIn = (text: string, was: Role = 'worker'): Role | undefined =>
-  /^(employee?|user)$/.test(spellingKey(text)) ? was : ROLE_WORDS.get(spellingKey(text));
+const ANY_ROLE = /^(employee?|user|utilisat(eur|rice)|(emplead|usuari)[oa])$/;
 
-export const NOBODY: Omit<PersonToStore, 'id'> = {
+export function roleIn(text: string, was: Role = 'worker'): Role | undefined {
+  const word = spellingKey(text);
+  return ANY_ROLE.test(word) ? was : ROLES.find((role) => ROLE_SPELLINGS[role].test(word));
+}
+
+export const NOBODY: Omit<PersonToStore, 'id' | 'language'> = {
   name: '',
   email: null,
   employeeNumber: null,
@@ -29,7 +33,6 @@ export const NOBODY: Omit<PersonToStore, 'id'> = {
   phone: null,
   siteId: null,
   role: 'worker',
-  language: 'en',
   active: true,
 };
 
@@ -46,7 +49,7 @@ export function detailsIn(
   function oneOf<Field extends 'role' | 'active'>(
     field: Field,
     read: (text: string, was: PersonToStore[Field]) => PersonToStore[Field] | undefined,
-    advice: string,
+    advice: Sentence,
   ): PersonToStore[Field] {
     const value = table.text(row, field) ? read(table.text(row, field), was[field]) : was[field];
     if (value === undefined) throw new Rejection(field, advice);
@@ -59,6 +62,8 @@ export function detailsIn(
     throw new Rejection('role', 'Write worker or supervisor. Admins are made under People.');
   }
 
+  const readActive = (text: string): boolean | undefined =>
+    activeIn(text, table.column('active')?.heading, was.active);
   const sameName = newer(inOrder(was.name), inOrder(who.name)) === inOrder(was.name);
   const name = sameName ? was.name : who.name;
   return {
@@ -69,23 +74,28 @@ export function detailsIn(
     jobTitle: free('jobTitle'),
     phone: free('phone'),
     role,
-    active: oneOf('active', activeIn, 'Write active or inactive.'),
+    active: oneOf('active', readActive, 'Write active or inactive.'),
   };
 }
 
-export function describePerson(person: PersonToStore, { site, teams }: Place): Described {
+export function describePerson(
+  t: Translate,
+  person: PersonToStore,
+  { site, teams }: Place,
+): Described {
   return {
-    Name: person.name,
-    'E-mail': person.email ?? '',
-    'Employee number': person.employeeNumber ?? '',
-    'Job title': person.jobTitle ?? '',
-    Phone: person.phone ?? '',
-    Site: site?.name ?? '',
-    Teams: teams
+    [t('Name')]: person.name,
+    [t('E-mail')]: person.email ?? '',
+    [t('Employee number')]: person.employeeNumber ?? '',
+    [t('Job title')]: person.jobTitle ?? '',
+    [t('Phone')]: person.phone ?? '',
+    [t('Site')]: site?.name ?? '',
+    [t('Teams')]: teams
       .map(({ name }) => name)
       .sort()
       .join('; '),
-    Role: person.role,
-    Status: person.active ? 'active' : 'deactivated',
+    [t('Role')]: t(ROLE_WORDS[person.role]),
+    [t('Status')]: t(person.active ? 'active' : 'deactivated'),
+    [t('Language')]: LANGUAGE_NAMES[person.language],
   };
 }

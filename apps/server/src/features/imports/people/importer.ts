@@ -1,4 +1,5 @@
 import type { ImportField, User } from '@safety/contract';
+import { LANGUAGE_NAMES, phrase } from '@safety/language';
 import { sql } from 'kysely';
 import { takeTurn } from '../../../core/database/sql';
 import { storePeople, type PersonToStore } from '../../people';
@@ -11,6 +12,7 @@ import type { SheetRow } from '../sheets/header-row';
 import { activeIn } from '../sheets/words';
 import type { Table } from '../table';
 import { describePerson, detailsIn, NOBODY, roleIn } from './details';
+import { readLanguages } from './languages';
 import { Placement } from './placement';
 
 interface Entry {
@@ -50,16 +52,18 @@ function guard(before: User, after: PersonToStore): void {
 }
 
 async function plan(job: ImportJob): Promise<() => Promise<void>> {
-  const { context, table, ledger } = job;
+  const { context, t, table, ledger } = job;
   const [roster, placement] = [await Roster.read(job), await Placement.read(job)];
+  const languageFor = await readLanguages(job);
   const nameField = table.column(...NAME_FIELDS)?.field ?? 'person';
+  const statusHeading = table.column('active')?.heading;
 
   const entries: (Entry & { known: User | undefined })[] = [];
   const strangers = new Lookup<Entry>();
   // Payroll lists someone who was hired again twice, and the row on which they left must not win.
   const [staying, leaving]: [SheetRow[], SheetRow[]] = [[], []];
   await ledger.each(table.grid.rows, (row) =>
-    (activeIn(table.text(row, 'active')) === false ? leaving : staying).push(row),
+    (activeIn(table.text(row, 'active'), statusHeading) === false ? leaving : staying).push(row),
   );
   await ledger.each(staying.concat(leaving), (row) =>
     ledger.attempt(row, () => {
@@ -79,8 +83,9 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     // Of two rows that nothing tells apart, the first stands.
     const alike = anonymous && !namesake?.who.email && !namesake?.who.employeeNumber;
     if (!namesake || !(found ?? anonymous) || (alike && first?.row === row)) return found;
-    const reason = `Row ${namesake.row.number} has this name too. Give each person an e-mail address or employee number.`;
-    throw new Rejection(nameField, reason);
+    const reason =
+      'Row {{row}} has this name too. Give each person an e-mail address or employee number.';
+    throw new Rejection(nameField, phrase(reason, { row: namesake.row.number }));
   }
 
   const [emails, numbers, ids] = [new Lookup<number>(), new Lookup<number>(), new Lookup<number>()];
@@ -94,7 +99,8 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       [nameField, ids.get(id)],
     ];
     for (const [field, [number]] of earlier) {
-      if (number) throw new Rejection(field, `Row ${number} is this person too.`);
+      if (!number) continue;
+      throw new Rejection(field, phrase('Row {{row}} is this person too.', { row: number }));
     }
     emails.add(email ?? '', row.number);
     for (const key of [exact, loose]) numbers.add(key, row.number);
@@ -105,7 +111,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   await ledger.each(entries, ({ row, who, known }) =>
     ledger.attempt(row, () => {
       const before = known ?? byName({ row, who });
-      const was = before ?? { id: idFor(context.orgId, who.id), ...NOBODY };
+      const was = before ?? { id: idFor(context.orgId, who.id), language: t.language, ...NOBODY };
       const from = placement.of(was);
       // Nothing may put an erased person's details back.
       const to = before?.anonymous ? from : placement.wanted(row, from);
@@ -114,8 +120,9 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       if (taken.has(after.email)) throw new Rejection('email', 'Someone already has this address.');
       if (before) guard(before, after);
       claim(row, after);
-      const described = before && describePerson(before, from);
-      if (!ledger.record(row, after.name, described, describePerson(after, to))) return;
+      if (!before?.anonymous) after.language = languageFor(row, before) ?? was.language;
+      const described = before && describePerson(t, before, from);
+      if (!ledger.record(row, after.name, described, describePerson(t, after, to))) return;
       placement.move(row, after.id, from, to);
       changes.push({ before, after });
     }),
@@ -135,19 +142,30 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
 }
 
 export const peopleImporter: Importer = {
-  sample: [
-    ['Name', 'E-mail', 'Employee number', 'Job title', 'Phone', 'Site', 'Teams', 'Role'],
+  sample: (t) => [
+    [
+      t('Name'),
+      t('E-mail'),
+      t('Employee number'),
+      t('Job title'),
+      t('Phone'),
+      t('Site'),
+      t('Teams'),
+      t('Role'),
+      t('Language'),
+    ],
     [
       'Dana Example',
       'dana@example.com',
       'E-101',
-      'Foreman',
+      t('Foreman'),
       '604 555 0100',
-      'Yard',
-      'Day crew',
-      'supervisor',
+      t('Yard'),
+      t('Day crew'),
+      t('supervisor'),
+      LANGUAGE_NAMES[t.language],
     ],
-    ['Lee Example', '', 'E-102', 'Labourer', '', 'Yard', 'Day crew', 'worker'],
+    ['Lee Example', '', 'E-102', t('Labourer'), '', t('Yard'), t('Day crew'), t('worker'), ''],
   ],
   arrange,
   lock: (context) => takeTurn(context, 'people'),

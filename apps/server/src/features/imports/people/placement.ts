@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { label, type Site, type Team } from '@safety/contract';
 import { foldText } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { saveSite } from '../../organization';
 import { selectTeams, writeTeam } from '../../people';
 import type { ImportJob } from '../importer';
@@ -91,7 +92,8 @@ export class Placement {
       this.job.ledger.note(row, 'teams', 'This team is new, and needs a supervisor.');
     }
     if (this.added.size > MAX_NEW) {
-      throw new Unreadable('The file is over the limit of 2,000 new sites and teams.', true);
+      const reason = 'The file is over the limit of {{max, number}} new sites and teams.';
+      throw new Unreadable(phrase(reason, { max: MAX_NEW }), true);
     }
     for (const team of [...from.teams, ...teams]) {
       if (from.teams.includes(team) === teams.includes(team)) continue;

@@ -4,12 +4,14 @@ import type { SheetRow } from './header-row';
 import { isDate } from './words';
 
 const TOTAL =
-  /^(grand |report |sub-?|sous-)?totals?( (employees|employes|records|count|general|for .*))? ?(:[\d ,]*)?$/;
-const NOTE = /^((notes?|key|source|remarques?) ?:|legende? ?(:|$)|page \d+( (of|de|sur) \d+)?$)/;
+  /^(grand |report |sub-?|sous-)?tota(ls?|les|ux)( (des? |d['’])?(employees|employes|empleados|records|registros|count|general|for .*))? ?(:[\d ,]*)?$/;
+const NOTE =
+  /^((not[ea]s?|key|source|remarques?|fuente|observaciones) ?:|(legende?|leyenda) ?(:|$)|(page|pagina) \d+( (of|de|sur) \d+)?$)/;
 const STAMP =
-  /^(report |rapport )?(generated|printed|exported|prepared|last updated|genere|imprime|mis a jour)( ?:| (on|by|at|le|par) | \d)/;
-const FOOTNOTE = /^(\*+ |©|confidenti[ae]l$)|\b(count|number of|nombre|records)\b.*: ?[\d,]+$/;
-const VALIDITY = /^(valid for|validity|validite|frequency|frequence|(renewal|refresher) period)\b/;
+  /^(reporte? |rapport |informe )?(generated|printed|exported|prepared|last updated|genere|imprime|exporte|prepare|mise? a jour|generado|impreso|exportado|elaborado|actualizado)( ?:| (on|by|at|le|par|el|por) | \d)/;
+const FOOTNOTE = /^(\*+ |©|confiden[ct]i[ae]l$)|\b(count|number of|nombre|records)\b.*: ?[\d,]+$/;
+const VALIDITY =
+  /^(valid for|validity|validite|validez|vigencia|frequency|frequence|frecuencia|(renewal|refresher) period)\b/;
 
 export const isLone = ({ cells }: SheetRow): boolean =>
   cells.findIndex(Boolean) === cells.findLastIndex(Boolean);

@@ -1,9 +1,10 @@
 import type { ImportKind } from '@safety/contract';
+import { phrase } from '@safety/language';
 import { detect } from 'chardet';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { bestFirst, findHeaderRow, HEADER_WITHIN_ROWS } from './header-row';
-import { OTHER_FORMAT, Unreadable } from './unreadable';
+import { Unreadable } from './unreadable';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const LENIENT: Options = {
@@ -33,15 +34,14 @@ function separatorOf(kind: ImportKind, text: string): string | undefined {
 export function readCsv(kind: ImportKind, bytes: Buffer, onRow: (cells: string[]) => void): void {
   const text = iconv.decode(bytes, detect(bytes) ?? 'utf8');
   if (text.slice(0, 100).includes('\0') || /^\s*[<{]|^\s*\[\s*[{["]/.test(text.slice(0, 100))) {
-    throw new Unreadable(OTHER_FORMAT);
+    throw new Unreadable('This is not a CSV or XLSX file. Save it as one of those.');
   }
   try {
     const delimiter = separatorOf(kind, text);
     parse(text, { ...LENIENT, delimiter, on_record: (cells) => void onRow(cells) });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Unreadable(
-      `Row ${Number(error.records) + 1} has a quotation mark that is not closed.`,
-    );
+    const row = Number(error.records) + 1;
+    throw new Unreadable(phrase('Row {{row}} has a quotation mark that is not closed.', { row }));
   }
 }

@@ -1,5 +1,6 @@
 import type { ImportChoices } from '@safety/contract';
 import { foldText, type CalendarDate } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 
 export type DateOrder = NonNullable<ImportChoices['dateOrder']>;
 
@@ -7,7 +8,7 @@ export type DateOrder = NonNullable<ImportChoices['dateOrder']>;
 export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
 
 const namesOf = (part: Intl.DateTimeFormatOptions, day: Date): string[] =>
-  ['en', 'fr', 'es', 'de'].map((language) =>
+  ['en', 'fr', 'es', 'es-PE', 'de'].map((language) =>
     foldText(day.toLocaleDateString(language, { ...part, timeZone: 'UTC' })),
   );
 const MONTHS = Array.from({ length: 12 }, (_, month) =>
@@ -15,9 +16,10 @@ const MONTHS = Array.from({ length: 12 }, (_, month) =>
 );
 
 const TIME =
-  /( at| a)?[t, ]+\d\d?(:| ?h ?)\d\d(:\d\d(\.\d+)?)? ?([ap]\.?m\.?)? ?(z|utc|[a-z]{2,3}t|[a-z]+\/[a-z_]+|[+-]\d\d(:?\d\d)?)?$/;
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim)[a-z]*\W+/;
-const FILLERS = /(?<=\d)(st|nd|rd|th|er)\b|\b(of|de)\b/g;
+  /( at| a( las?)?)?[t, ]+\d\d?(:| ?h ?)\d\d(:\d\d(\.\d+)?)? ?([ap]\.? ?m\.?)? ?(z|utc|[a-z]{2,3}t|[a-z]+\/[a-z_]+|[+-]\d\d(:?\d\d)?)?$/;
+const WEEKDAY =
+  /^(le |el )?(mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim|martes|mie|jue|vie|sab|dom)[a-z]*\W+/;
+const FILLERS = /(?<=\d)((st|nd|rd|th|er|r?o)\b|°)|\b(of|le|el|del?)\b/g;
 
 const NOT_A_DATE = 'This is not a date. Write it like 2027-03-14.';
 const NO_SUCH_DAY = 'This date does not exist.';
@@ -41,7 +43,7 @@ const eitherWay = (date?: CalendarDate): DateReadings => ({
   'month-first': date,
 });
 
-function readingsOf(text: string): DateReadings | string {
+function readingsOf(text: string): DateReadings | Sentence {
   const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+|[a-z]+/g) ?? [];
   const [a = '', b = '', c = ''] = parts;
   if (/^\d+([.,]\d+)?$/.test(text) && parts.length < 3) {
@@ -59,7 +61,7 @@ function readingsOf(text: string): DateReadings | string {
 }
 
 /** Every way to read a cell as a date, or the reason why there is none. */
-export function readDate(cell: string): DateReadings | string {
+export function readDate(cell: string): DateReadings | Sentence {
   const folded = foldText(cell.slice(0, 100).normalize('NFKC')).replace(/\p{Pd}/gu, '-');
   const readings = readingsOf(folded.replace(TIME, '').replace(WEEKDAY, '').replace(FILLERS, ''));
   if (typeof readings === 'string') return readings;

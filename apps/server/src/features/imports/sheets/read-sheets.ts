@@ -1,19 +1,20 @@
 import { stat } from 'node:fs/promises';
 import { MAX_IMPORT_BYTES, MB, type ImportKind } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
+import { phrase } from '@safety/language';
 import { fileTypeFromFile } from 'file-type';
 import { forkModule } from '../../../core/fork-module';
 import type { Sheet, SheetRow } from './header-row';
 import type { ReaderMessage } from './sheet-reader';
-import { OTHER_FORMAT, overLimit, Unreadable } from './unreadable';
+import { overLimit, Unreadable } from './unreadable';
 
 export const MAX_ROWS = 200_000;
 
 async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
   const { size } = await stat(path);
-  if (size > MAX_IMPORT_BYTES) throw overLimit(MAX_IMPORT_BYTES / MB, 'MB');
-  const { ext, mime = '' } = (await fileTypeFromFile(path)) ?? {};
-  if (ext === 'zip' || /^xl[st][xm]$/.test(ext ?? '')) return 'xlsx';
+  if (size > MAX_IMPORT_BYTES) throw overLimit(MAX_IMPORT_BYTES / MB, 'megabytes');
+  const { ext = '', mime = '' } = (await fileTypeFromFile(path)) ?? {};
+  if (ext === 'zip' || /^xl[st][xm]$/.test(ext)) return 'xlsx';
   if (ext === 'cfb') {
     throw new Unreadable(
       'This is an old XLS file, or has a password. Save it as plain XLSX or CSV.',
@@ -21,7 +22,9 @@ async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
   }
   // Other formats' marks are so short that a text may begin with one by chance.
   if (/pdf|png|jpeg|webp|document|gzip|apple/.test(mime)) {
-    throw new Unreadable(`${OTHER_FORMAT} Its format is ${ext?.toUpperCase()}.`);
+    const reason =
+      'This is not a CSV or XLSX file. Save it as one of those. Its format is {{kind}}.';
+    throw new Unreadable(phrase(reason, { kind: ext.toUpperCase() }));
   }
   return 'csv';
 }

@@ -1,11 +1,12 @@
 // A program of its own, which read-sheets.ts starts for each file.
 import { readFile } from 'node:fs/promises';
 import type { ImportKind } from '@safety/contract';
+import type { Words } from '../../../core/language';
 import type { Sheet } from './header-row';
 import { tidy } from './tidy';
 import { overLimit, Unreadable } from './unreadable';
 
-export type ReaderMessage = { part: Sheet; last: boolean } | { refusal: string; tooLarge: boolean };
+export type ReaderMessage = { part: Sheet; last: boolean } | { refusal: Words; tooLarge: boolean };
 
 const MAX_COLUMNS = 500;
 const MAX_CELLS = 5_000_000;
@@ -51,9 +52,9 @@ try {
   }
   send({ part, last: true });
 } catch (error) {
-  const { message, tooLarge } =
+  const { words, tooLarge } =
     error instanceof Unreadable
       ? error
       : new Unreadable('The file is damaged, or is no spreadsheet. Save it again as CSV or XLSX.');
-  send({ refusal: message, tooLarge });
+  send({ refusal: words, tooLarge });
 }

@@ -19,7 +19,10 @@ describe('a date', () => {
     'March 14, 2027',
     'Sunday, March 14th, 2027',
     '14 mars 2027',
+    'le dimanche 14 mars 2027 à 9 h 05',
     '14 de marzo de 2027',
+    'domingo, 14 de marzo del 2027 a las 9:05',
+    '14/03/2027 12:00:00 a. m.',
     '2027-Mar-14',
     '2027-03-14T23:30:00-08:00',
     '3/14/2027 12:00:00 AM',
@@ -58,6 +61,9 @@ test.each([
   ['First Aid', { name: 'First Aid' }],
   ['First Aid - Expiry Date', { name: 'First Aid', holds: 'expiresOn' }],
   ['H2S Alive (date completed)', { name: 'H2S Alive', holds: 'issuedOn' }],
+  ['Date d’expiration du SIMDUT', { name: 'SIMDUT', holds: 'expiresOn' }],
+  ['Emisión: Trabajo en alturas', { name: 'Trabajo en alturas', holds: 'issuedOn' }],
+  ['Due diligence', { name: 'Due diligence' }],
   ['Forklift training date', { name: 'Forklift training' }],
 ])('the matrix heading %s', (heading, meaning) => {
   expect(matrixHeading(heading)).toEqual(meaning);
@@ -107,7 +113,7 @@ function read(kind, content) {
   readCsv(kind, Buffer.from(content), (cells) => {
     if (cells.some(Boolean)) rows.push({ cells, span: cells.length });
   });
-  const table = new Table(kind, findTable(kind, [{ name: '', rows }], undefined));
+  const table = new Table(kind, findTable(kind, { name: '', rows }));
   return [table.columns.map(({ field }) => field), ...table.grid.rows.map(({ cells }) => cells)];
 }
 

@@ -1,16 +1,26 @@
-/** Refuses the whole file. Its message names the cause. */
+import { phrase } from '@safety/language';
+import type { Words } from '../../../core/language';
+
+/** Refuses the whole file. Its words name the cause. */
 export class Unreadable extends Error {
   constructor(
-    message: string,
+    readonly words: Words,
     readonly tooLarge = false,
   ) {
-    super(message);
+    super();
   }
 }
 
-export const OTHER_FORMAT = 'This is not a CSV or XLSX file. Save it as one of those.';
+const LIMITS = {
+  megabytes: 'The file is over the limit of {{max}} MB. Import it in parts.',
+  unpacked: 'The file is over the limit of {{max}} MB unpacked. Import it in parts.',
+  rows: 'The file is over the limit of {{max, number}} rows. Import it in parts.',
+  columns: 'The file is over the limit of {{max, number}} columns. Import it in parts.',
+  cells: 'The file is over the limit of {{max, number}} cells. Import it in parts.',
+  characters: 'The file is over the limit of {{max, number}} characters. Import it in parts.',
+  certificates: 'The file is over the limit of {{max, number}} certificates. Import it in parts.',
+} as const;
 
-export function overLimit(limit: number, unit: string): Unreadable {
-  const amount = `${limit.toLocaleString('en')} ${unit}`;
-  return new Unreadable(`The file is over the limit of ${amount}. Import it in parts.`, true);
+export function overLimit(max: number, unit: keyof typeof LIMITS): Unreadable {
+  return new Unreadable(phrase(LIMITS[unit], { max }), true);
 }

@@ -22,7 +22,7 @@ function unpackAndMend(bytes: Buffer): Uint8Array {
   const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
       size += originalSize;
-      if (size > MAX_UNPACKED_MB * 2 ** 20) throw overLimit(MAX_UNPACKED_MB, 'MB unpacked');
+      if (size > MAX_UNPACKED_MB * 2 ** 20) throw overLimit(MAX_UNPACKED_MB, 'unpacked');
       return /\.(xml|rels)$/.test(name);
     },
   });

@@ -3,8 +3,9 @@ import { posix } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { MB } from '@safety/contract';
 import { packagePath } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
-import { BadPackage, quoted } from './bad-package';
+import { BadPackage, naming } from './bad-package';
 
 const MAX_FILES = 20_000;
 const MAX_UNPACKED_BYTES = 2048 * MB;
@@ -18,7 +19,7 @@ export interface ArchivedFile {
 }
 
 /** A failing disk is our trouble. Anything else that goes wrong while reading is the zip's. */
-function blame(error: unknown, reason: string): unknown {
+function blame(error: unknown, reason: Sentence): unknown {
   return error instanceof BadPackage || 'syscall' in (error as Error)
     ? error
     : new BadPackage(reason);
@@ -30,10 +31,11 @@ function pathOf({ fileNameRaw, generalPurposeBitFlag, extraFields }: Entry): str
     ? fileNameRaw.toString().replaceAll('\\', '/')
     : yauzl.getFileNameLowLevel(generalPurposeBitFlag, fileNameRaw, extraFields, false);
   if (yauzl.validateFileName(name) !== null || name.includes('\0')) {
-    throw new BadPackage(`The zip has a path that leaves its folder: ${quoted(name)}.`);
+    throw new BadPackage('The zip has a path that leaves its folder: “{{name}}”.', naming(name));
   }
   if (Buffer.byteLength(name) > MAX_PATH_BYTES) {
-    throw new BadPackage(`The path ${quoted(name)} is over the limit of ${MAX_PATH_BYTES} bytes.`);
+    const values = { ...naming(name), max: MAX_PATH_BYTES };
+    throw new BadPackage('The path “{{name}}” is over the limit of {{max}} bytes.', values);
   }
   return packagePath(posix.normalize(name));
 }

@@ -4,7 +4,7 @@ import {
   type CourseItem,
   type ScormStandard,
 } from '@safety/domain';
-import { BadPackage, quoted } from './bad-package';
+import { BadPackage, naming } from './bad-package';
 import { attribute, decodeXml, elementsAt, parseXml, textAt, type XmlElement } from './xml';
 
 const MAX_ITEMS = 1000;
@@ -40,7 +40,10 @@ function launchAddress(bases: string[], href: string, parameters: string): strin
     FOLDER,
   );
   if (!address.startsWith(FOLDER)) {
-    throw new BadPackage(`The launch file ${quoted(href)} is outside the package's folder.`);
+    throw new BadPackage(
+      "The launch file “{{name}}” is outside the package's folder.",
+      naming(href),
+    );
   }
   const url = new URL(address);
   const [query, fragment] = parameters.replace(/^[?&]+/, '').split('#');
@@ -98,7 +101,8 @@ function itemsOf(manifest: XmlElement, organization: XmlElement | undefined): Co
     const title = titleOf(item) || identifier;
     const resource = resources.get(attribute(item, 'identifierref'));
     const href = attribute(resource, 'href');
-    if (!href) throw new BadPackage(`The manifest names no launch file for ${quoted(title)}.`);
+    if (!href)
+      throw new BadPackage('The manifest names no launch file for “{{name}}”.', naming(title));
     const bases = [manifest, list, resource].map((element) => attribute(element, 'base'));
     return {
       identifier,

@@ -7,7 +7,7 @@ import { packagePath } from '@safety/domain';
 import mime from 'mime';
 import type { FileStore, StoredFile } from '../../../core/files/file-store';
 import { withArchive, type ArchivedFile } from './archive';
-import { BadPackage, quoted } from './bad-package';
+import { BadPackage, naming } from './bad-package';
 import { readManifest, type Manifest } from './manifest';
 import { outsideHostsIn } from './outside-hosts';
 
@@ -22,11 +22,13 @@ export interface Unpacked extends Manifest {
   outsideHosts: string[];
 }
 
-function whyNoManifest(paths: string[]): string {
-  const [format] =
+function noManifest(paths: string[]): BadPackage {
+  const [kind = ''] =
     Object.entries(OTHER_FORMATS).find(([, sign]) => paths.some((path) => sign.test(path))) ?? [];
-  const fault = format ? `This is an ${format} package` : `The zip has no manifest (${MANIFEST})`;
-  return `${fault}. Export the course as SCORM 1.2 or SCORM 2004.`;
+  const reason = kind
+    ? 'This is an {{kind}} package. Export the course as SCORM 1.2 or SCORM 2004.'
+    : 'The zip has no manifest (imsmanifest.xml). Export the course as SCORM 1.2 or SCORM 2004.';
+  return new BadPackage(reason, { kind });
 }
 
 /** People zip the course's folder rather than its contents, so the manifest may be further down. */
@@ -45,7 +47,7 @@ function courseFolder(archive: Map<string, ArchivedFile>): Map<string, ArchivedF
 
 async function checkedManifest(folder: Map<string, ArchivedFile>): Promise<Manifest> {
   const file = folder.get(MANIFEST);
-  if (!file) throw new BadPackage(whyNoManifest([...folder.keys()]));
+  if (!file) throw noManifest([...folder.keys()]);
   if (file.size > MAX_MANIFEST_BYTES)
     throw new BadPackage('The manifest is over the limit of 5 MB.');
   const manifest = readManifest(await buffer(file.read()));
@@ -53,7 +55,7 @@ async function checkedManifest(folder: Map<string, ArchivedFile>): Promise<Manif
   for (const { href } of manifest.items) {
     const path = unescape(href.replace(/[?#].*/, ''));
     if (!folder.has(packagePath(path))) {
-      throw new BadPackage(`The launch file ${quoted(path)} is not in the zip.`);
+      throw new BadPackage('The launch file “{{name}}” is not in the zip.', naming(path));
     }
   }
   return manifest;
