@@ -18,6 +18,10 @@ const placeholders = (text: string) =>
 
 const english = flat(source.screens);
 
+test('namespaces are kebab-case', () => {
+  expect(Object.keys(source.screens).filter((name) => !/^[a-z-]+$/.test(name))).toEqual([]);
+});
+
 describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language) => {
   const read = (name: string, from: string = language) =>
     JSON.parse(readFileSync(new URL(`../${from}/${name}.json`, import.meta.url), 'utf8'));
@@ -38,6 +42,11 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
   test('has nothing that the source no longer says', () => {
     expect(Object.keys(screens).filter((key) => !(key in english))).toEqual([]);
     expect(Object.keys(sentences).filter((key) => !source.literals.has(key))).toEqual([]);
+  });
+
+  test('asks for no format in a screen, whose numbers come already written', () => {
+    const texts = [...Object.values(english), ...Object.values(screens)];
+    expect(texts.filter((text) => /{{\w+,/.test(text))).toEqual([]);
   });
 
   test('keeps every placeholder', () => {

@@ -19,8 +19,9 @@ export function readSourceWords() {
       const name = node.expression.text;
       if (name === 'defineStrings') {
         const strings = second.properties.map((one) => [one.name.text, one.initializer.text]);
-        screens[first.text] = { ...screens[first.text], ...Object.fromEntries(strings) };
-      } else if (!inApp && /^(t|phrase|saying|refuse)$/.test(name) && ts.isStringLiteral(first)) {
+        if (screens[first.text]) throw new Error(`Two files define the strings of ${first.text}.`);
+        screens[first.text] = Object.fromEntries(strings);
+      } else if (!inApp && /^(t|phrase|saying)$/.test(name) && ts.isStringLiteral(first)) {
         sentences.add(first.text);
       }
     }

@@ -101,7 +101,7 @@ export function FileView({ uri, type, label, onShown }: Props): ReactNode {
           disabled={zoom <= 1}
           onPress={() => setZoom(zoom - 0.5)}
         />
-        <Text variant="stamp">{zoom * 100}%</Text>
+        <Text variant="stamp">{t('zoom', { percent: zoom * 100 })}</Text>
         <IconButton
           label={t('zoomIn')}
           icon={ZoomIn}

@@ -23,6 +23,7 @@ export const useStrings = defineStrings('ui', {
   showPassword: 'Show what I type',
   hidePassword: 'Hide what I type',
   page: 'Page {{page}} of {{pages}}',
+  zoom: '{{percent}}%',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   cannotShow: 'This file cannot be shown. It may be damaged or locked with a password.',

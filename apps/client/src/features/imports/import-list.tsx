@@ -10,7 +10,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useApiList } from '../../core';
 import { useLive } from '../../core/live';
 import { Badge, Empty, formatMoment, List, Screen, Section, Text } from '../../ui';
-import { formatCount } from '../../ui/format';
 import { useDirectory } from '../people';
 import { useCountsText } from './outcome';
 import { useStrings } from './strings';
@@ -22,7 +21,7 @@ function Result({ run }: { run: ImportRun }): ReactNode {
   const countsText = useCountsText();
   if (run.stage === 'stopped') return <Badge label={t('stopped')} icon={Ban} tone="danger" />;
   if (run.stage !== 'done') return <Badge label={t('running')} icon={RefreshCw} tone="primary" />;
-  const rejected = t('rejectedBadge', { rejected: formatCount(run.rejectedCount) });
+  const rejected = t('rejectedBadge', { rejected: run.rejectedCount });
   return (
     <>
       <Text>{countsText(run)}</Text>

@@ -13,7 +13,6 @@ import { UploadField } from '../../core/files/upload-field';
 import { useDownload } from '../../core/files/use-download';
 import { useUpload } from '../../core/files/use-upload';
 import { Button, Checkbox, Notice, Progress, Screen, useLeave } from '../../ui';
-import { formatCount } from '../../ui/format';
 import { Paid } from '../organization';
 import { Columns, Questions } from './choices';
 import { Outcome, useCountsText } from './outcome';
@@ -99,7 +98,7 @@ function Importing({ kind, afterPeople }: Props & { kind: ImportKind }): ReactNo
     <Button
       grow
       variant="primary"
-      label={count > 0 ? t('import', { count, amount: formatCount(count) }) : t('nothingToImport')}
+      label={count > 0 ? t('import', { count }) : t('nothingToImport')}
       disabled={count === 0}
       onPress={() => run(file, choices, false)}
     />

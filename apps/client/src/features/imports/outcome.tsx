@@ -11,7 +11,6 @@ import { useState, type ReactNode } from 'react';
 import { useDownload } from '../../core/files/use-download';
 import { Button, formatDate, List, Notice, Section, Text } from '../../ui';
 import { CountTabs } from '../../ui/count-tabs';
-import { formatCount } from '../../ui/format';
 import { useStrings } from './strings';
 
 type Counts = Pick<ImportResult, ImportChange['outcome']>;
@@ -19,12 +18,7 @@ type Tab = keyof Counts | 'rejected';
 
 export function useCountsText(): (counts: Counts) => string {
   const t = useStrings();
-  return ({ created, updated, unchanged }) =>
-    t('counts', {
-      created: formatCount(created),
-      updated: formatCount(updated),
-      unchanged: formatCount(unchanged),
-    });
+  return ({ created, updated, unchanged }) => t('counts', { created, updated, unchanged });
 }
 
 const numbered = <T,>(items: T[]): { data: (T & { id: string })[] } => ({
@@ -108,10 +102,7 @@ export function Outcome({ title, result }: { title: string; result: ImportResult
       <Section title={title}>
         <CountTabs label={t('show')} options={tabs} value={tab} onChange={setTab} />
         {tab === 'rejected' && key && (
-          <Notice
-            tone="warning"
-            message={t('withoutRejected', { count, amount: formatCount(count) })}
-          >
+          <Notice tone="warning" message={t('withoutRejected', { count })}>
             <Button
               label={t('downloadRejected')}
               icon={Download}
@@ -129,7 +120,7 @@ export function Outcome({ title, result }: { title: string; result: ImportResult
           />
         )}
         {counts[tab] > MAX_IMPORT_LISTED && (
-          <Text color="muted">{t('onlyFirst', { listed: formatCount(MAX_IMPORT_LISTED) })}</Text>
+          <Text color="muted">{t('onlyFirst', { listed: MAX_IMPORT_LISTED })}</Text>
         )}
       </Section>
       {notes.length > 0 && (

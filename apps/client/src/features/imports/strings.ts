@@ -96,13 +96,13 @@ export const useStrings = defineStrings('imports', {
   notes: 'Worth knowing',
   downloadRejected: 'Download rejected rows',
   rejectedName: 'Rejected rows.csv',
-  import_one: 'Import {{amount}} record',
-  import_other: 'Import {{amount}} records',
+  import_one: 'Import {{count}} record',
+  import_other: 'Import {{count}} records',
   nothingToImport: 'Nothing to import',
   withoutRejected_one:
-    '{{amount}} rejection is left out. Download its row, mend it, and import it afterwards.',
+    '{{count}} rejection is left out. Download its row, mend it, and import it afterwards.',
   withoutRejected_other:
-    '{{amount}} rejections are left out. Download their rows, mend them, and import them afterwards.',
+    '{{count}} rejections are left out. Download their rows, mend them, and import them afterwards.',
   imported: 'Imported',
   done: 'Done',
 });

@@ -24,7 +24,7 @@ export function Refusal({ entry, fields }: Props): ReactNode {
 
   const details = Object.entries(entry.failure.fields ?? {}).map(([path, message]) => {
     const field = fields?.find(({ key }) => `${path}.`.startsWith(`values.${key}.`));
-    return [field?.label, message].filter(Boolean).join(': ');
+    return field ? t('refusedAnswer', { label: field.label, message }) : message;
   });
   const reopen = async (): Promise<void> =>
     router.replace(draftHref(await reopenAsDraft(sync, entry, decimalMark())));

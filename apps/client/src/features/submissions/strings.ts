@@ -46,6 +46,7 @@ export const useStrings = defineStrings('submissions', {
   noTemplate: 'This form is not here',
   noTemplateMessage: 'It may not have reached this device yet. Sync, then choose it again.',
   refused: 'This form was not accepted',
+  refusedAnswer: '{{label}}: {{message}}',
   answersKept: 'Your answers are still on this device.',
   retry: 'Retry',
   reopen: 'Reopen as a new draft',

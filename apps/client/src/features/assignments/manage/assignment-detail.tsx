@@ -50,7 +50,7 @@ function Summary({ assignment }: { assignment: AssignmentProgress }): ReactNode 
     <Card tone={tally && lookOf(tally).tone}>
       {tally && (
         <Progress
-          label={`${wording.period(assignment, tally.period)}: ${t('tally', { done: tally.done, due: tally.due })}`}
+          label={t('tallyIn', { ...tally, period: wording.period(assignment, tally.period) })}
           fraction={tally.done / tally.due}
         />
       )}

@@ -43,6 +43,7 @@ export const useManageStrings = defineStrings('manage-assignments', {
   notBegun: 'Nothing due yet',
   nothingDue: 'Nothing due',
   tally: '{{done}} of {{due}} done',
+  tallyIn: '{{period}}: {{done}} of {{due}} done',
   missedCount: '{{count}} missed',
   overdueCount: '{{count}} overdue',
   ended: 'Ended',

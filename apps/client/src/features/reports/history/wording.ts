@@ -1,5 +1,5 @@
 import { calendarDate, instant, type HistoryChange, type HistoryEntry } from '@safety/contract';
-import { formatDate, formatMoment } from '../../../ui';
+import { formatCount, formatDate, formatMoment } from '../../../ui/format';
 import { useFieldStrings } from './field-strings';
 import { useSentenceStrings } from './sentence-strings';
 
@@ -8,7 +8,7 @@ const BY_OPERATOR = ['created', 'changed', 'deactivated', 'reactivated', 'verifi
 
 /** Fields whose values are the product's own keywords, not users' text. */
 const KEYWORDS =
-  /^(format|include|kind|outcome|overdue|plan|records|repeat|result|role|show|state|status|verification|weekdays)$/;
+  /^(format|include|kind|language|of|outcome|overdue|plan|records|repeat|result|role|show|state|status|verification|weekdays)$/;
 /** Fields that may hold a day or a time. */
 const DATED = /(On|At|From|To)$|^(at|date|from|to)$/;
 
@@ -45,10 +45,11 @@ export function useWording(): Wording {
     actor,
 
     sentence(entry) {
-      const { name } = entry.record;
+      // An export is stored under the English name of its list.
+      const list = entry.kind === 'export' && first(sentences, [`export.${entry.record.name}`]);
+      const name = list || entry.record.name;
       const form = name ? 'named' : 'unnamed';
-      const noun = { kind: kind(entry.kind).toLowerCase(), name };
-      const record = first(sentences, [`${form}.${entry.kind}`, form], noun) ?? '';
+      const record = first(sentences, [`${form}.${entry.kind}`, form], { name }) ?? '';
       const parts = { actor: actor(entry), action: spellOut(entry.action).toLowerCase(), record };
       const keys = [`did.${entry.kind}.${entry.action}`, `did.${entry.action}`];
       return first(sentences, keys, { ...parts, name }) ?? sentences('did', parts);
@@ -63,7 +64,9 @@ export function useWording(): Wording {
       const text = String(value);
       if (typeof value === 'boolean') return fields(text);
       if (type === 'custom') return text;
-      if (KEYWORDS.test(field)) return first(fields, [`${field}=${text}`, text]) ?? spellOut(text);
+      const keyword = KEYWORDS.test(field) && first(fields, [`${field}=${text}`]);
+      if (keyword) return keyword;
+      if (typeof value === 'number') return formatCount(value);
       if (!DATED.test(field)) return text;
       if (calendarDate.safeParse(text).success) return formatDate(text);
       return instant.safeParse(text).success ? formatMoment(text) : text;

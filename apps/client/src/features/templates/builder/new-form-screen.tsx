@@ -15,9 +15,9 @@ import {
   Text,
   useSelection,
 } from '../../../ui';
-import { decimalMark } from '../../../ui/language/current';
+import { currentLanguage, decimalMark } from '../../../ui/language/current';
 import { FormPreview } from '../form-preview';
-import { STARTERS } from '../starters';
+import { STARTERS_IN } from '../starters/translated';
 import { openBuilder, useStartForm } from './data';
 import { BLANK_FORM, draftOf, type Definition } from './model/convert';
 import { useStrings } from './strings';
@@ -27,9 +27,11 @@ export function NewFormScreen(): ReactNode {
   const folderId = idSchema.safeParse(useLocalSearchParams().folderId).data ?? null;
   const { selectedId, linkTo } = useSelection('/templates/new');
   const startForm = useStartForm();
-  const starter = STARTERS.find(({ id }) => id === selectedId);
+  const language = currentLanguage();
+  const starters = STARTERS_IN[language];
+  const starter = starters.find(({ id }) => id === selectedId);
   const start = (form: Definition): Promise<void> =>
-    startForm({ ...draftOf(form, decimalMark()), folderId }).then(openBuilder);
+    startForm({ ...draftOf(form, decimalMark()), language, folderId }).then(openBuilder);
 
   const list = (
     <Screen kind="form" title={t('newForm')} parent="/templates">
@@ -42,7 +44,7 @@ export function NewFormScreen(): ReactNode {
       <Section title={t('starters')}>
         <List
           label={t('starters')}
-          source={{ data: STARTERS }}
+          source={{ data: starters }}
           row={({ id, title, summary }) => ({
             title,
             subtitle: summary,

@@ -29,7 +29,9 @@ export function FormulaEditor({ id, fields, ...input }: Props): ReactNode {
   const { value, onChange, error } = input;
   const [caret, setCaret] = useState({ start: value.length, end: value.length });
   const inputs = formulaInputs(fields, id);
-  const labels = new Map(inputs.map(({ field }) => [field.key, `“${field.label}”`]));
+  const labels = new Map(
+    inputs.map(({ field }) => [field.key, t('quoted', { label: field.label })]),
+  );
 
   function insert(text: string): void {
     const before = value.slice(0, caret.start) + text;

@@ -71,6 +71,7 @@ export const useFieldStrings = defineStrings('builder-fields', {
 
   formula: 'Formula',
   readsAs: 'Reads as: {{words}}',
+  quoted: '“{{label}}”',
   formulaHint: 'Use + − × ÷, brackets, sum(a, b) and round(x, places).',
   noInputs: 'Add a Number field, and it can be used here.',
   insertField: 'Insert a field',
