@@ -43,7 +43,7 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', wholeIconSet] },
   },
   {
-    files: ['apps/client/src/{app,core,features}/**/*.{ts,tsx}'],
+    files: ['apps/client/src/{app,core,features,screens}/**/*.{ts,tsx}'],
     ignores: tests,
     rules: {
       'no-restricted-imports': [

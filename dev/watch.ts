@@ -25,6 +25,8 @@ const metroPort = String(await getPort());
 const metroUrl = `http://localhost:${metroPort}`;
 const metro = spawnExpo(['start', '--localhost', '--port', metroPort], {
   EXPO_UNSTABLE_HEADLESS: '1',
+  // One bundle, so that dev works with the browser set offline.
+  EXPO_NO_METRO_LAZY: '1',
   // Expo turns live reload off where CI is set.
   CI: undefined,
 });

@@ -1,4 +1,4 @@
-import { answer, field, goTo, heading, link } from './support/steps';
+import { answer, button, field, goTo, heading, link, signIn } from './support/steps';
 import { expect, test } from './support/test';
 
 test('the web app can be installed', async ({ org, openAs }) => {
@@ -51,4 +51,38 @@ test('an unknown address leads back to Home', async ({ org, openAs }) => {
   await page.goto('/no/such/page');
   await link(page, 'Go to Home').click();
   await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('Sign in takes at most 600 KB of gzipped JavaScript', async ({ newDevice }) => {
+  const page = await newDevice({ extraHTTPHeaders: { 'accept-encoding': 'gzip' } });
+  const scripts = [];
+  page.on('request', (request) => request.resourceType() === 'script' && scripts.push(request));
+  await page.goto('/');
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  let bytes = 0;
+  for (const script of scripts) {
+    expect((await script.response()).headers()['content-encoding']).toBe('gzip');
+    bytes += (await script.sizes()).responseBodySize;
+  }
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThanOrEqual(600_000);
+});
+
+test('a download cut short is tried again, and then no screen needs the network', async ({
+  server,
+  org,
+  browser,
+}) => {
+  // Not `newDevice`, which would fail on the browser's report of the lost request.
+  const page = await browser.newPage({ baseURL: server.url, serviceWorkers: 'block' });
+  await page.goto('/sign-in');
+  await page.route('**/*.js', (route) => route.abort(), { times: 1 });
+  await signIn(page, { ...org.worker, password: await server.choosePassword(org.worker) });
+  await expect(heading(page, 'The app could not be downloaded')).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+  await page.context().setOffline(true);
+  await goTo(page, 'Lone Worker');
+  await expect(heading(page, 'Lone Worker')).toBeVisible();
+  await page.close();
 });

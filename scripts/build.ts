@@ -2,7 +2,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import serverPackage from '../apps/server/package.json';
@@ -46,7 +46,10 @@ await runExpo(['export', '--platform', 'web']);
 const { warnings } = await generateSW({
   globDirectory: WEB,
   globPatterns: ['**/*.{html,js,mjs,css,wasm,ttf,pfb,png,ico,webmanifest}'],
-  globIgnores: [],
+  // Pictures of the router's own screens, and pdf.js's decoder for browsers without WebAssembly.
+  globIgnores: ['**/expo-router/assets/**', '**/*_nowasm_*'],
+  // The page has just fetched these, so they come from the browser's cache.
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   swDest: join(WEB, 'service-worker.js'),
   navigateFallback: '/index.html',
@@ -63,7 +66,10 @@ const compressible = (await readdir(WEB, { recursive: true })).filter((name) =>
 await Promise.all(
   compressible.map(async (name) => {
     const path = join(WEB, name);
-    await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path), { level: 9 }));
+    const bytes = await readFile(path);
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+    await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
   }),
 );
 console.log('Built the server and the web app.');

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../core';
+export { NotFoundScreen as default } from '../core/system-screens';

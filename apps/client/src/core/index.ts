@@ -6,6 +6,5 @@ export { FileViewer } from './files/file-viewer';
 export { useForm } from './form';
 export { useEntries, usePulledAt, useRow, useRows } from './rows';
 export { SyncBadge } from './sync-badge';
-export { SyncProvider, useIsBehind, useIsOffline, useSync, useSyncStatus } from './sync-context';
+export { useIsBehind, useIsOffline, useSync, useSyncStatus } from './sync-context';
 export { OfflineBanner, SyncSummary } from './sync-summary';
-export { CrashScreen, NotFoundScreen, UpdateBanner } from './system-screens';

@@ -11,7 +11,7 @@ const useStrings = defineStrings('only-for', {
   home: 'Go to Home',
 });
 
-/** For a route file: the screen for these roles, and an explanation for anyone else. */
+/** The screen for these roles, and an explanation for anyone else. */
 export function onlyFor({ roles }: SignedInAccess, Content: ComponentType): () => ReactNode {
   return function OnlyFor() {
     const t = useStrings();

@@ -52,6 +52,8 @@ export const useStrings = defineStrings('core', {
   goHome: 'Go to Home',
   crashed: 'Something went wrong',
   crashedMessage: 'Everything that was saved is still on this device.',
+  notFetched: 'The app could not be downloaded',
+  notFetchedMessage: 'Check the connection, then try again or reload this page.',
   updateReady: 'A new version is ready.',
   reload: 'Reload',
 });

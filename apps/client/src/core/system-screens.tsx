@@ -23,6 +23,15 @@ export function CrashScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>): React
   );
 }
 
+export function NotFetchedScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
+  const t = useStrings();
+  return (
+    <EntryScreen title={t('notFetched')} message={t('notFetchedMessage')}>
+      <Button variant="primary" label={t('tryAgain')} onPress={retry} />
+    </EntryScreen>
+  );
+}
+
 export function UpdateBanner(): ReactNode {
   const t = useStrings();
   const [update, setUpdate] = useState<{ apply: () => void }>();

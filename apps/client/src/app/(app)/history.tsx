@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../core/only-for';
-import { HistoryScreen } from '../../features/reports/history/history-screen';
+import { screenAt } from '../../screen-at';
 
-export default onlyFor(admins, HistoryScreen);
+export default screenAt('/history');

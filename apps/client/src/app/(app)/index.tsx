@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '../../features/home/home-screen';
+import { screenAt } from '../../screen-at';
+
+export default screenAt('/');

@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { useDestinations } from '../../navigation';
-import { MoreScreen } from '../../ui';
+import { screenAt } from '../../screen-at';
 
-export default function More(): ReactNode {
-  return <MoreScreen destinations={useDestinations()} />;
-}
+export default screenAt('/more');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../core/only-for';
-import { OverviewScreen } from '../../features/reports/overview/overview-screen';
+import { screenAt } from '../../screen-at';
 
-export default onlyFor(supervisors, OverviewScreen);
+export default screenAt('/overview');

@@ -1,1 +1,3 @@
-export { MyQrScreen as default } from '../../features/qualifications/qr/my-qr-screen';
+import { screenAt } from '../../screen-at';
+
+export default screenAt('/qr');

@@ -1,12 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../core/only-for';
-import { SubmissionPdf } from '../../features/reports/dossiers/pdf-buttons';
-import { exportAction } from '../../features/reports/exports/export-action';
-import { ReviewScreen } from '../../features/submissions/review/review-screen';
+import { screenAt } from '../../screen-at';
 
-export default onlyFor(supervisors, () => (
-  <ReviewScreen
-    accessory={exportAction('submissions')}
-    pdf={(form) => <SubmissionPdf form={form} />}
-  />
-));
+export default screenAt('/review');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../core/only-for';
-import { VerifyScreen } from '../../features/certificates/verify/verify-screen';
+import { screenAt } from '../../screen-at';
 
-export default onlyFor(supervisors, VerifyScreen);
+export default screenAt('/verify');

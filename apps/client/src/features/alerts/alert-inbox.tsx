@@ -20,7 +20,7 @@ import { NotificationsNotice } from './notifications';
 import { useStrings } from './strings';
 import { TestAlertButton } from './test-alert';
 
-/** One inbox for every kind of alert. The route file hands in what each kind adds to its page. */
+/** One inbox for every kind of alert. What each kind adds to its page is handed in. */
 export function AlertInbox({ kinds }: { kinds: Partial<Record<string, KindParts>> }): ReactNode {
   const t = useStrings();
   const headlineOf = useHeadline();

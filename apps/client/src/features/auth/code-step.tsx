@@ -1,6 +1,6 @@
 import { ApiError, MFA_STEP_ENDED, resendMfaCode, verifyMfa, type MfaStep } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
-import { useForm } from '../../core';
+import { useForm } from '../../core/form';
 import { Button, Column, EntryScreen, Notice, TextField } from '../../ui';
 import { NewCodeButton } from './new-code-button';
 import { useSessions } from './sessions-context';

@@ -1,6 +1,6 @@
 import { forgotPassword } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
-import { useForm } from '../../core';
+import { useForm } from '../../core/form';
 import { Button, Column, EntryScreen, Notice, TextField } from '../../ui';
 import { useSessions } from './sessions-context';
 import { useStrings } from './strings';

@@ -1,7 +1,7 @@
 import { acceptInvitation, ApiError, resetPassword, type MfaStep } from '@safety/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm } from '../../core';
+import { useForm } from '../../core/form';
 import { Button, EntryScreen, Notice } from '../../ui';
 import { CodeStep } from './code-step';
 import { NewPasswordField } from './new-password-field';

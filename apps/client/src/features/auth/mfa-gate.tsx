@@ -2,12 +2,9 @@ import { getMfa } from '@safety/contract';
 import { SECOND } from '@safety/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
-import { lazy, Suspense, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { usePulledAt, useSync, useSyncStatus } from '../../core';
-
-const FirstSetup = lazy(async () => ({
-  default: (await import('./security/first-setup')).FirstSetup,
-}));
+import { FirstSetup } from './security/first-setup';
 
 /** Whether the server refuses the pull because the person has yet to set up a required second factor. */
 function useOwesMfa(): boolean {
@@ -46,13 +43,5 @@ export function MfaGate({
   }, [owesMfa, inUse, atHome]);
 
   if (!settingUp || finished) return children;
-  return (
-    <Suspense>
-      <FirstSetup
-        meanwhile={meanwhile}
-        signOutButton={signOutButton}
-        onDone={() => setFinished(true)}
-      />
-    </Suspense>
-  );
+  return <FirstSetup meanwhile={meanwhile} signOutButton={signOutButton} onDone={() => setFinished(true)} />;
 }

@@ -9,12 +9,10 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { AccountGate, CrashScreen, SyncProvider } from '../../core';
+import { SyncContext } from '../../core/sync-context';
+import { CrashScreen } from '../../core/system-screens';
 import { onWake } from '../../platform/wake';
-import { Button } from '../../ui';
-import { MfaGate } from './mfa-gate';
 import type { Sessions, SessionState } from './sessions';
-import { useStrings } from './strings';
 
 const POLL_MS = 30 * SECOND;
 
@@ -43,12 +41,8 @@ export function useSessions(): [Sessions, SessionState] {
   return [sessions, useSyncExternalStore(sessions.subscribe, () => sessions.state)];
 }
 
-/** Draws its children for a signed-in account, and sends anyone else to Sign in. `meanwhile` shows while they are held back. */
-export function SignedIn({
-  meanwhile,
-  children,
-}: PropsWithChildren<{ meanwhile: ReactNode }>): ReactNode {
-  const t = useStrings();
+/** Draws its children for a signed-in account, and sends anyone else to Sign in. */
+export function SignedIn({ children }: PropsWithChildren): ReactNode {
   const [sessions, state] = useSessions();
   const [openedAt] = useState(useUnstableGlobalHref());
   switch (state.status) {
@@ -61,19 +55,11 @@ export function SignedIn({
       const params = state.reason || openedAt === '/' ? {} : { next: openedAt };
       return <Redirect href={{ pathname: '/sign-in', params }} />;
     }
-    case 'signedIn': {
-      const signOutButton = (
-        <Button variant="quiet" label={t('signOut')} onPress={() => sessions.signOut()} />
-      );
+    case 'signedIn':
       return (
-        <SyncProvider key={state.id} sync={state.sync}>
-          <MfaGate meanwhile={meanwhile} signOutButton={signOutButton}>
-            <AccountGate meanwhile={meanwhile} signOutButton={signOutButton}>
-              {children}
-            </AccountGate>
-          </MfaGate>
-        </SyncProvider>
+        <SyncContext key={state.id} value={state.sync}>
+          {children}
+        </SyncContext>
       );
-    }
   }
 }

@@ -1,7 +1,7 @@
 import { login, type MfaStep } from '@safety/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm } from '../../core';
+import { useForm } from '../../core/form';
 import { Button, Column, EntryScreen, Notice, TextField } from '../../ui';
 import { CodeStep } from './code-step';
 import { useSessions } from './sessions-context';

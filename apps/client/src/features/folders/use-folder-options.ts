@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useRows } from '../../core';
+import { useRows } from '../../core/rows';
 import type { Option } from '../../ui/option-list';
 import { folders } from './data';
 import { placesIn } from './places';

@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { ActionList } from '../../../features/actions/screens/action-list';
-import { exportAction } from '../../../features/reports/exports/export-action';
+import { screenAt } from '../../../screen-at';
 
-export default function Actions(): ReactNode {
-  return <ActionList accessory={exportAction('actions')} />;
-}
+export default screenAt('/actions');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { NewActionScreen } from '../../../features/actions/screens/new-action-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(supervisors, NewActionScreen);
+export default screenAt('/actions/new');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { DueScreen } from '../../../features/assignments/manage/due-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(supervisors, DueScreen);
+export default screenAt('/assignments/due');

@@ -1,5 +1,3 @@
-import { listAssignments } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { AssignmentList } from '../../../features/assignments/manage/assignment-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(listAssignments.access, AssignmentList);
+export default screenAt('/assignments');

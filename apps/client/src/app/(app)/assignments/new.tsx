@@ -1,5 +1,3 @@
-import { putAssignment } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { AssignScreen } from '../../../features/assignments/manage/assign-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(putAssignment.access, AssignScreen);
+export default screenAt('/assignments/new');

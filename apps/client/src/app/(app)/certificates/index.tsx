@@ -1,1 +1,3 @@
-export { CertificateList as default } from '../../../features/certificates/certificate-list';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/certificates');

@@ -1,1 +1,3 @@
-export { NewCertificate as default } from '../../../features/certificates/editor/certificate-editor';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/certificates/new');

@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { AssetActions } from '../../../features/actions/screens/asset-actions';
-import { AssetList } from '../../../features/assets/asset-list';
-import { exportAction } from '../../../features/reports/exports/export-action';
+import { screenAt } from '../../../screen-at';
 
-export default function Assets(): ReactNode {
-  return <AssetList Related={AssetActions} accessory={exportAction('assets')} />;
-}
+export default screenAt('/equipment');

@@ -1,1 +1,3 @@
-export { NewAsset as default } from '../../../features/assets/asset-editor';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/equipment/new');

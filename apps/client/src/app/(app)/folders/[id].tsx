@@ -1,1 +1,3 @@
-export { FolderContents as default } from '../../../folder-contents';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/folders/[id]');

@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { FolderContents } from '../../../folder-contents';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, () => <FolderContents isArchive />);
+export default screenAt('/folders/archive');

@@ -1,10 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { UninvitedNotice } from '../../../features/auth/uninvited-notice';
-import { ImportList } from '../../../features/imports/import-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, () => (
-  <ImportList>
-    <UninvitedNotice />
-  </ImportList>
-));
+export default screenAt('/imports');

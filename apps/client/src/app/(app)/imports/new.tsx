@@ -1,6 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { UninvitedNotice } from '../../../features/auth/uninvited-notice';
-import { ImportScreen } from '../../../features/imports/import-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, () => <ImportScreen afterPeople={<UninvitedNotice />} />);
+export default screenAt('/imports/new');

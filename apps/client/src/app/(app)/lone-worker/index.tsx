@@ -1,1 +1,3 @@
-export { LoneWorkerScreen as default } from '../../../features/lone-worker/worker/lone-worker-screen';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/lone-worker');

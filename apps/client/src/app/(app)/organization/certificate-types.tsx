@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { CertificateTypeList } from '../../../features/certificates/types/type-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, CertificateTypeList);
+export default screenAt('/organization/certificate-types');

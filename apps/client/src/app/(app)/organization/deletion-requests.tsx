@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { RequestList } from '../../../features/privacy/request-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, RequestList);
+export default screenAt('/organization/deletion-requests');

@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { RequirementList } from '../../../features/qualifications/requirements/requirement-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, RequirementList);
+export default screenAt('/organization/requirements');

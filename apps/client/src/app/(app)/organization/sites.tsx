@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { SiteList } from '../../../features/organization/site-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, SiteList);
+export default screenAt('/organization/sites');

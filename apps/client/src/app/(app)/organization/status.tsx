@@ -1,5 +1,3 @@
-import { getSystemStatus } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { StatusScreen } from '../../../features/operations/status-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(getSystemStatus.access, StatusScreen);
+export default screenAt('/organization/status');

@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { NewPerson } from '../../../features/people/person-editor';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, NewPerson);
+export default screenAt('/people/new');

@@ -1,1 +1,3 @@
-export { ProfileEditor as default } from '../../../features/people/profile-editor';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/profile/edit');

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { PackScreen } from '../../../features/reports/dossiers/pack-screen';
+import { screenAt } from '../../../screen-at';
 
-export default function OwnRecords(): ReactNode {
-  return <PackScreen own />;
-}
+export default screenAt('/profile/records');

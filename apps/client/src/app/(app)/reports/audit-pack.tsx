@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { PackScreen } from '../../../features/reports/dossiers/pack-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(supervisors, PackScreen);
+export default screenAt('/reports/audit-pack');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { CertificateReport } from '../../../features/reports/exports/certificate-report';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(supervisors, CertificateReport);
+export default screenAt('/reports/certificates');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { CourseReport } from '../../../features/reports/exports/course-report';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(supervisors, CourseReport);
+export default screenAt('/reports/courses');

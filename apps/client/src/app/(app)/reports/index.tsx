@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { ReportsScreen } from '../../../features/reports/exports/reports-screen';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(supervisors, ReportsScreen);
+export default screenAt('/reports');

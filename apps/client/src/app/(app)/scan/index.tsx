@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { assetHrefOf } from '../../../features/assets';
-import { ScanScreen } from '../../../features/qualifications/qr/scan-screen';
+import { screenAt } from '../../../screen-at';
 
-export default function Scan(): ReactNode {
-  return <ScanScreen labelHrefOf={assetHrefOf} />;
-}
+export default screenAt('/scan');

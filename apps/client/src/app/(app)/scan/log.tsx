@@ -1,5 +1,3 @@
-import { listScans } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { ScanLog } from '../../../features/qualifications/qr/scan-log';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(listScans.access, ScanLog);
+export default screenAt('/scan/log');

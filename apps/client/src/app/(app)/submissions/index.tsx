@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { SubmissionPdf } from '../../../features/reports/dossiers/pdf-buttons';
-import { SubmissionList } from '../../../features/submissions/submission-list';
+import { screenAt } from '../../../screen-at';
 
-export default function Submissions(): ReactNode {
-  return <SubmissionList pdf={(form) => <SubmissionPdf form={form} />} />;
-}
+export default screenAt('/submissions');

@@ -1,1 +1,3 @@
-export { FormFillScreen as default } from '../../../features/submissions/form-fill-screen';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/submissions/new');

@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../core/only-for';
-import { TemplateList } from '../../../features/templates/builder/template-list';
+import { screenAt } from '../../../screen-at';
 
-export default onlyFor(admins, TemplateList);
+export default screenAt('/templates');

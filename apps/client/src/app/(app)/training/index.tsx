@@ -1,1 +1,3 @@
-export { TrainingScreen as default } from '../../../features/training/training-screen';
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/training');

@@ -21,7 +21,7 @@ export function ExportButton({ kind, filters }: { kind: ExportKind; filters: obj
   );
 }
 
-/** What a route file hands to a list screen as its `accessory`. */
+/** What `screens/` hands to a list screen as its `accessory`. */
 export function exportAction<Kind extends ExportKind>(
   kind: Kind,
 ): (filters: FiltersOf<Kind>) => ReactNode {

@@ -1,1 +1,3 @@
-export { CompletionScreen as default } from '../../../../features/actions/screens/completion-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/actions/[id]/complete');

@@ -1,1 +1,3 @@
-export { PhotoScreen as default } from '../../../../features/actions/screens/photo-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/actions/files/[fileKey]');

@@ -1,1 +1,3 @@
-export { EditCertificate as default } from '../../../../features/certificates/editor/certificate-editor';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/certificates/[id]/edit');

@@ -1,1 +1,3 @@
-export { CertificateFile as default } from '../../../../features/certificates/certificate-file';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/certificates/[id]/file');

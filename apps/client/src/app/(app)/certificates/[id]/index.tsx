@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { CertificateRecord } from '../../../../features/certificates/certificate-record';
-import { RecordHistory } from '../../../../features/reports/history/links';
+import { screenAt } from '../../../../screen-at';
 
-export default function Certificate(): ReactNode {
-  return <CertificateRecord more={(id) => <RecordHistory recordId={id} />} />;
-}
+export default screenAt('/certificates/[id]');

@@ -1,1 +1,3 @@
-export { EditAsset as default } from '../../../../features/assets/asset-editor';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/equipment/[id]/edit');

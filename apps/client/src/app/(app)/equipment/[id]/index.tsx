@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { AssetActions } from '../../../../features/actions/screens/asset-actions';
-import { AssetScreen } from '../../../../features/assets/asset-detail';
+import { screenAt } from '../../../../screen-at';
 
-export default function AssetRoute(): ReactNode {
-  return <AssetScreen Related={AssetActions} />;
-}
+export default screenAt('/equipment/[id]');

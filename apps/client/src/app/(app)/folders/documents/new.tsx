@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../core/only-for';
-import { NewDocumentScreen } from '../../../../features/documents/manage/new-document-screen';
+import { screenAt } from '../../../../screen-at';
 
-export default onlyFor(admins, NewDocumentScreen);
+export default screenAt('/folders/documents/new');

@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../core/only-for';
-import { TeamList } from '../../../../features/people/team-list';
+import { screenAt } from '../../../../screen-at';
 
-export default onlyFor(admins, TeamList);
+export default screenAt('/organization/teams');

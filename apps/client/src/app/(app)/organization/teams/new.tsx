@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../core/only-for';
-import { NewTeam } from '../../../../features/people/team-editor';
+import { screenAt } from '../../../../screen-at';
 
-export default onlyFor(admins, NewTeam);
+export default screenAt('/organization/teams/new');

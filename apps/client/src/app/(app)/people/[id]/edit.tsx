@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../core/only-for';
-import { EditPerson } from '../../../../features/people/person-editor';
+import { screenAt } from '../../../../screen-at';
 
-export default onlyFor(admins, EditPerson);
+export default screenAt('/people/[id]/edit');

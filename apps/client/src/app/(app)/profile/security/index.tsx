@@ -1,1 +1,3 @@
-export { SecurityScreen as default } from '../../../../features/auth/security/security-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/profile/security');

@@ -1,1 +1,3 @@
-export { MfaSetupScreen as default } from '../../../../features/auth/security/mfa-setup-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/profile/security/mfa');

@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from '../../../../features/auth/security/change-password-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/profile/security/password');

@@ -1,1 +1,3 @@
-export { AttachmentScreen as default } from '../../../../features/submissions/attachment-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/submissions/files/[fileKey]');

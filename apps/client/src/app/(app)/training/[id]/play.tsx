@@ -1,1 +1,3 @@
-export { PlayScreen as default } from '../../../../features/training/player/play-screen';
+import { screenAt } from '../../../../screen-at';
+
+export default screenAt('/training/[id]/play');

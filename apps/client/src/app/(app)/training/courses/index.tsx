@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../../core/only-for';
-import { CourseList } from '../../../../features/training/manage/course-list';
+import { screenAt } from '../../../../screen-at';
 
-export default onlyFor(supervisors, CourseList);
+export default screenAt('/training/courses');

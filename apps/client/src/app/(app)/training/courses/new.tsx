@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../core/only-for';
-import { NewCourse } from '../../../../features/training/manage/course-editor';
+import { screenAt } from '../../../../screen-at';
 
-export default onlyFor(admins, NewCourse);
+export default screenAt('/training/courses/new');

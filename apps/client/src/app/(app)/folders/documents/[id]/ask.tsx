@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../../core/only-for';
-import { AskScreen } from '../../../../../features/documents/manage/ask-screen';
+import { screenAt } from '../../../../../screen-at';
 
-export default onlyFor(admins, AskScreen);
+export default screenAt('/folders/documents/[id]/ask');

@@ -1,1 +1,3 @@
-export { DetailsScreen as default } from '../../../../../features/documents/details/details-screen';
+import { screenAt } from '../../../../../screen-at';
+
+export default screenAt('/folders/documents/[id]/details');

@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '../../../../../features/documents/document-screen';
+import { screenAt } from '../../../../../screen-at';
+
+export default screenAt('/folders/documents/[id]');

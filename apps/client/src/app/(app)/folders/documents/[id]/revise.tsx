@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../../core/only-for';
-import { ReviseScreen } from '../../../../../features/documents/manage/revise-screen';
+import { screenAt } from '../../../../../screen-at';
 
-export default onlyFor(admins, ReviseScreen);
+export default screenAt('/folders/documents/[id]/revise');

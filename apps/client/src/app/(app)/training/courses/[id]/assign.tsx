@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../../../core/only-for';
-import { AssignScreen } from '../../../../../features/training/manage/assign-screen';
+import { screenAt } from '../../../../../screen-at';
 
-export default onlyFor(supervisors, AssignScreen);
+export default screenAt('/training/courses/[id]/assign');

@@ -1,5 +1,3 @@
-import { admins } from '@safety/contract';
-import { onlyFor } from '../../../../../core/only-for';
-import { EditCourse } from '../../../../../features/training/manage/course-editor';
+import { screenAt } from '../../../../../screen-at';
 
-export default onlyFor(admins, EditCourse);
+export default screenAt('/training/courses/[id]/edit');

@@ -1,5 +1,3 @@
-import { supervisors } from '@safety/contract';
-import { onlyFor } from '../../../../../core/only-for';
-import { PreviewScreen } from '../../../../../features/training/player/preview-screen';
+import { screenAt } from '../../../../../screen-at';
 
-export default onlyFor(supervisors, PreviewScreen);
+export default screenAt('/training/courses/[id]/preview');

@@ -1,33 +1,8 @@
 import type { Sync, SyncStatus } from '@safety/sync';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import {
-  createContext,
-  use,
-  useState,
-  useSyncExternalStore,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-
-const SyncContext = createContext<Sync | null>(null);
+import { createContext, use, useSyncExternalStore } from 'react';
 
 /** Give it the account's id as its `key`, so that nothing of one account is left for the next. */
-export function SyncProvider({ sync, children }: PropsWithChildren<{ sync: Sync }>): ReactNode {
-  const [queries] = useState(
-    // Our server's answer decides whether there is a connection, not the system's report.
-    () =>
-      new QueryClient({
-        defaultOptions: {
-          queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-        },
-      }),
-  );
-  return (
-    <SyncContext value={sync}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
-    </SyncContext>
-  );
-}
+export const SyncContext = createContext<Sync | null>(null);
 
 export function useSync(): Sync {
   const sync = use(SyncContext);

@@ -1,0 +1,3 @@
+import { screenAt } from '../../../screen-at';
+
+export default screenAt('/templates/new');

@@ -1,0 +1,16 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+
+/** Belongs inside `SyncContext`, so that one account's answers are not kept for the next. */
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const [queries] = useState(
+    // Our server's answer decides whether there is a connection, not the system's report.
+    () =>
+      new QueryClient({
+        defaultOptions: {
+          queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+        },
+      }),
+  );
+  return <QueryClientProvider client={queries}>{children}</QueryClientProvider>;
+}

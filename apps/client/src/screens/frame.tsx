@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { OfflineBanner, useOrganization } from '../core';
+import { QueryProvider } from '../core/query-provider';
+import { UpdateBanner } from '../core/system-screens';
+import { AlertBanner } from '../features/alerts';
+import { Gates } from '../features/auth/gates';
+import { HelpMeanwhile, LoneWorkerBar, MonitorProvider } from '../features/lone-worker';
+import { useDestinations } from '../navigation';
+import { ScreenStack, Shell } from '../ui';
+
+function App(): ReactNode {
+  return (
+    <Shell
+      title={useOrganization().name}
+      destinations={useDestinations()}
+      banners={
+        <>
+          <LoneWorkerBar />
+          <AlertBanner reminderHref="/lone-worker" />
+          <OfflineBanner />
+          <UpdateBanner />
+        </>
+      }
+    >
+      <ScreenStack />
+    </Shell>
+  );
+}
+
+export function Frame(): ReactNode {
+  return (
+    <QueryProvider>
+      <Gates meanwhile={<HelpMeanwhile />}>
+        <MonitorProvider>
+          <App />
+        </MonitorProvider>
+      </Gates>
+    </QueryProvider>
+  );
+}
