@@ -75,7 +75,7 @@ export async function newFingerprint(
 
 interface DeviceWrite extends Subject {
   write: { updatedAt: string; deleted?: boolean };
-  /** The stored row, read after `takeTurn`. */
+  /** The stored row, read after `takeLock`. */
   current: { updatedAt: Instant } | undefined;
 }
 

@@ -1,7 +1,7 @@
 import { addDays, startOfDay, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import pg, { type Pool, type QueryResultRow } from 'pg';
-import type { Caller, OrgContext } from '../context';
+import type { Caller } from '../context';
 import type { Json } from './tables';
 
 /** A value for a jsonb column. Passed bare, an array would be sent as a PostgreSQL array. */
@@ -24,11 +24,6 @@ export function isWithinDays(
   const begun = from ? sql`${at} >= ${startOfDay(timeZone, from)}` : sql`true`;
   const notOver = to ? sql`${at} < ${startOfDay(timeZone, addDays(to, 1))}` : sql`true`;
   return sql`(${begun} and ${notOver})`;
-}
-
-/** Makes transactions that name the same key take turns, also when its row does not exist yet. */
-export async function takeTurn({ db, orgId }: OrgContext, key: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${orgId + key}, 0))`.execute(db);
 }
 
 export function violates(error: unknown, constraint: string): boolean {

@@ -7,7 +7,7 @@ import {
   type CallerContext,
   type OrgContext,
 } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
 import { invalid } from '../../core/http/refusals';
 import { recurring } from '../../core/jobs';
 import { isCivilHour } from '../../core/letters';
@@ -36,7 +36,7 @@ export function chaseAfresh(
 async function chase(context: OrgContext, today: CalendarDate): Promise<void> {
   const { db, orgId } = context;
   const { second, later } = DAYS_TO_NEXT_CHASE;
-  await takeTurn(context, 'chase actions');
+  await takeLock(context, 'chase actions');
   const late = await db
     .updateTable('actions')
     .set({

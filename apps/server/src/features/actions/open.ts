@@ -3,8 +3,8 @@ import type { ActionByHand, Submission } from '@safety/contract';
 import { defaultDueOn, type FailedCheck } from '@safety/domain';
 import type { Insertable } from 'kysely';
 import { todayOf, type CallerContext } from '../../core/context';
+import { takeLock } from '../../core/database/locks';
 import { checkReferences } from '../../core/database/references';
-import { takeTurn } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { attachFiles } from '../../core/files/attachments';
 import { newFingerprint } from '../../core/history';
@@ -83,7 +83,7 @@ export async function openActionsFor(
 
 export async function openByHand(context: CallerContext, write: ActionByHand): Promise<void> {
   const { id } = write;
-  await takeTurn(context, `action ${id}`);
+  await takeLock(context, `action ${id}`);
   const fingerprint = await newFingerprint(context, id, write);
   if (!fingerprint) return;
   if (await selectActions(context).where('id', '=', id).executeTakeFirst()) {

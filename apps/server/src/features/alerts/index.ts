@@ -7,7 +7,7 @@ import { reminderTimer } from './remind';
 import { routes } from './routes';
 
 export { alertedAbout, readableAlerts, readEvents as readAlertEvents } from './queries';
-export { passOn, raiseAgain, raiseAlerts, takeTurnAbout } from './raise';
+export { passOn, raiseAgain, raiseAlerts, lockAlertsAbout } from './raise';
 export { closeAlertsAbout } from './respond';
 export { isReachable, respondersOf } from './responders';
 

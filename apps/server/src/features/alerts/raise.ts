@@ -4,7 +4,8 @@ import { later, MINUTE } from '@safety/domain';
 import type { RuleSentence } from '@safety/language';
 import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { jsonb, takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
+import { jsonb } from '../../core/database/sql';
 import type { AlertKind } from '../../core/feature';
 import { invalid } from '../../core/http/refusals';
 import { addRecipients, announce, type AlertContext } from './events';
@@ -13,8 +14,8 @@ import { isReachable, respondersOf } from './responders';
 export const REMIND_AFTER_MS = 5 * MINUTE;
 
 /** Makes what a person reports and what responders do about that person take turns. */
-export function takeTurnAbout(context: OrgContext, subjectId: string): Promise<void> {
-  return takeTurn(context, `alerts ${subjectId}`);
+export function lockAlertsAbout(context: OrgContext, subjectId: string): Promise<void> {
+  return takeLock(context, `alerts ${subjectId}`);
 }
 
 interface Cause {

@@ -7,7 +7,7 @@ import type { AlertKind } from '../../core/feature';
 import { conflict } from '../../core/http/refusals';
 import { addRecipients, announce } from './events';
 import { kindOf, readAlert } from './queries';
-import { takeTurnAbout } from './raise';
+import { lockAlertsAbout } from './raise';
 
 /** The alert as it stands, once nothing else can change it. */
 async function holdOpenAlert(
@@ -15,7 +15,7 @@ async function holdOpenAlert(
   id: string,
   seenRound: number | undefined,
 ): Promise<Alert> {
-  await takeTurnAbout(context, (await readAlert(context, id)).subjectId ?? id);
+  await lockAlertsAbout(context, (await readAlert(context, id)).subjectId ?? id);
   const alert = await readAlert(context, id);
   if (alert.state === 'closed') throw conflict('This alert has already been closed.');
   // Otherwise a new call for help could be closed by someone who never saw it.

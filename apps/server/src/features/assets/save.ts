@@ -12,27 +12,15 @@ import {
   type AssetContent,
   type AssetPart,
 } from '@safety/domain';
-import { sql } from 'kysely';
-import pg from 'pg';
 import type { CallerContext } from '../../core/context';
+import { lockOrRefuse } from '../../core/database/locks';
 import { checkReferences } from '../../core/database/references';
 import { newFingerprint, recordHistory } from '../../core/history';
-import { forbidden, Refusal } from '../../core/http/refusals';
+import { forbidden } from '../../core/http/refusals';
 import { checkPlace, lockAssets } from './checks';
 import { settleRivals } from './lost-edits';
 import { findAsset, type StoredAsset } from './queries';
 import { logEdits, partTimes, upsertAssets } from './store';
-
-const LOCK_NOT_AVAILABLE = '55P03';
-
-/** An import holds the lock for long, and edits that waited for it would use up the connections. */
-async function lockOrPutOff(context: CallerContext): Promise<void> {
-  await sql`set local lock_timeout = '3s'`.execute(context.db);
-  await lockAssets(context).catch((error: unknown) => {
-    if (!(error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE)) throw error;
-    throw new Refusal(503, 'busy', 'Many assets are being changed. Try again shortly.');
-  });
-}
 
 interface Outcome {
   action: 'created' | 'changed' | 'overtaken';
@@ -99,7 +87,11 @@ export async function saveAsset(
   id: string,
   write: AssetWrite,
 ): Promise<void> {
-  await lockOrPutOff(context);
+  await lockOrRefuse(
+    context,
+    () => lockAssets(context),
+    'Many assets are being changed. Try again shortly.',
+  );
   const fingerprint = await newFingerprint(context, id, write);
   if (!fingerprint) return;
   const stored = await findAsset(context, id);

@@ -2,7 +2,8 @@ import type { AssetReturn, AssetStop, AssetStopWrite } from '@safety/contract';
 import { assetHref, assetTitle, capAt, editTime } from '@safety/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
+import { isAnyOf } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import type { AlertKind } from '../../core/feature';
 import { recordHistory } from '../../core/history';
@@ -41,7 +42,7 @@ export async function stopAsset(
 ): Promise<AssetStop> {
   const { db, orgId, caller, now } = context;
   if (submissionId) {
-    await takeTurn(context, `stop ${submissionId}`);
+    await takeLock(context, `stop ${submissionId}`);
     const made = await selectStops(context)
       .where((eb) => eb.and({ assetId, submissionId }))
       .executeTakeFirst();

@@ -3,10 +3,9 @@ import type { Assignment, AssignmentWrite } from '@safety/contract';
 import { dateIn, WEEKDAYS, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import { todayOf, type CallerContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict, forbidden, invalid } from '../../core/http/refusals';
-import { peopleMeant } from '../people';
+import { lockPeople, peopleMeant } from '../people';
 import { readAssignment, visibleAssignments } from './queries';
 import { redrawStints } from './stints';
 
@@ -46,7 +45,7 @@ export async function assignForm(
   write: AssignmentWrite,
 ): Promise<Assignment> {
   const { db, orgId, caller, now } = context;
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   const stored = await visibleAssignments(context).where('a.id', '=', id).executeTakeFirst();
   const terms = termsOf(write, dateIn(caller.timeZone, stored?.assignedAt ?? now));
   const row = { ...terms, assignedBy: caller.id };
@@ -73,7 +72,7 @@ export async function assignForm(
 /** Call it in a transaction. */
 export async function end(context: CallerContext, id: string): Promise<Assignment> {
   const { db, orgId, caller } = context;
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   const assignment = await readAssignment(context, id);
   if (caller.role !== 'admin' && assignment.assignedBy !== caller.id) {
     throw forbidden('Only the person who made an assignment, or an admin, can end it.');

@@ -1,8 +1,8 @@
 import { dateIn } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
 import type { PersonChange } from '../../core/feature';
+import { lockPeople } from '../people';
 
 /**
  * Starts and ends stints so that the open ones say whom the chosen assignments (`a`) apply to now.
@@ -21,7 +21,7 @@ export async function redrawStints(
     .executeTakeFirstOrThrow();
   const concerned = onlyUserId ? sql`user_id = ${onlyUserId}` : sql`true`;
   // Changes to people and teams take the same turn, so neither misses the other.
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   await sql`
     with chosen as (
       select a.*, t.retired, ${dateIn(timeZone, now)}::date as today

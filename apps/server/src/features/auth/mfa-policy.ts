@@ -1,6 +1,6 @@
 import type { Answer, getMfaPolicy } from '@safety/contract';
 import { inTransaction, type CallerContext, type OrgContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
 import { recordHistory } from '../../core/history';
 import { conflict } from '../../core/http/refusals';
 import { holdAccount } from './accounts';
@@ -28,7 +28,7 @@ export async function readPolicy(context: OrgContext): Promise<Answer<typeof get
 export function setPolicy(context: CallerContext, required: boolean): Promise<void> {
   return inTransaction(context, async (tx) => {
     const { db, orgId, caller } = tx;
-    await takeTurn(tx, 'mfa policy');
+    await takeLock(tx, 'mfa policy');
     if (required === (await isMfaRequired(tx))) return;
     if (required) {
       // Otherwise the admin would shut themselves out of the very setting that undoes it.

@@ -8,7 +8,7 @@ import { typeSource } from './types';
 export { readableCertificates } from './queries';
 export { renewalOf } from './renewals';
 export { storeCertificates, type CertificateToStore } from './store-many';
-export { lockAll as lockAllCertificates } from './turns';
+export { lockAllCertificates } from './locks';
 export { selectTypes } from './types';
 export { awaitsVerdict } from './verdicts';
 

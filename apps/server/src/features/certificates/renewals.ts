@@ -2,7 +2,7 @@ import { addDays, dateIn, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { inTransaction, systemContext, type OrgContext } from '../../core/context';
 import { recurring } from '../../core/jobs';
-import { lockAll } from './turns';
+import { lockAllCertificates } from './locks';
 
 export interface Lineage {
   userId: string;
@@ -82,7 +82,7 @@ export const startRenewals = recurring('start-renewals', async (services) => {
     const today = dateIn(timeZone, now);
     if (issuedOn > today) continue;
     await inTransaction(systemContext(services, orgId, now), async (context) => {
-      await lockAll(context);
+      await lockAllCertificates(context);
       await settleRenewals(context, [lineage], today);
     });
   }

@@ -12,7 +12,7 @@ import { conflict, forbidden, invalid } from '../../core/http/refusals';
 import { isReadable } from '../people';
 import { certificateFiles } from './queries';
 import { settleRenewals } from './renewals';
-import { lockHolder, lockOne } from './turns';
+import { lockHolder, lockCertificate } from './locks';
 import { selectTypes } from './types';
 import { NO_VERDICT, recordVerdict } from './verdicts';
 
@@ -44,7 +44,7 @@ export async function saveCertificate(
     .selectFrom('certificates')
     .selectAll()
     .where((eb) => eb.and({ orgId, id }));
-  await lockOne(context, id);
+  await lockCertificate(context, id);
   const current = await stored.executeTakeFirst();
   const userId = current?.userId ?? named ?? caller.id;
   if (userId !== caller.id) await checkMayWriteFor(context, userId);

@@ -3,7 +3,7 @@ import { typeFinder, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { settleRenewals, type Lineage } from './renewals';
-import { lockAll } from './turns';
+import { lockAllCertificates } from './locks';
 import { selectTypes } from './types';
 
 export type CertificateToStore = Pick<
@@ -27,7 +27,7 @@ export async function storeCertificates(
   { verified, today }: { verified: boolean; today: CalendarDate },
 ): Promise<void> {
   const { db, orgId, actorId, now } = context;
-  await lockAll(context);
+  await lockAllCertificates(context);
 
   const typeOf = typeFinder(await selectTypes(context).execute());
   const all = (key: keyof CertificateToStore): unknown[] => rows.map((row) => row[key]);

@@ -8,7 +8,7 @@ import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
 import { invalid } from '../../core/http/refusals';
 import { settleRenewals, type Lineage } from './renewals';
-import { lockAll } from './turns';
+import { lockAllCertificates } from './locks';
 
 export function selectTypes({
   db,
@@ -67,7 +67,7 @@ export async function saveCertificateType(
   given: CertificateType,
 ): Promise<CertificateType> {
   const { db, orgId } = context;
-  await lockAll(context);
+  await lockAllCertificates(context);
   const types = await selectTypes(context).execute();
   const before = types.find(({ id }) => id === given.id);
   refuseTakenSpellings(

@@ -5,7 +5,7 @@ import { recordHistory } from '../../core/history';
 import { conflict, forbidden, notFound } from '../../core/http/refusals';
 import { readableCertificates } from './queries';
 import { settleRenewals } from './renewals';
-import { lockHolder, lockOne } from './turns';
+import { lockHolder, lockCertificate } from './locks';
 
 export const NO_VERDICT = {
   verifiedAt: null,
@@ -51,7 +51,7 @@ export async function giveVerdict(
 ): Promise<Certificate> {
   const { caller } = context;
   const stored = readableCertificates(context).select('lineage').where('id', '=', id);
-  await lockOne(context, id);
+  await lockCertificate(context, id);
   const current = await stored.executeTakeFirstOrThrow(notFound);
   if (current.userId === caller.id)
     throw forbidden('Someone else must check your own certificate.');

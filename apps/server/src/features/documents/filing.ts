@@ -1,7 +1,7 @@
 import type { Document, DocumentFiling } from '@safety/contract';
 import type { OrgContext } from '../../core/context';
 import { recordHistory } from '../../core/history';
-import { checkFolderId, holdTree, markArchived } from '../folders';
+import { checkFolderId, lockFolders, markArchived } from '../folders';
 import { readDocument } from './queries';
 
 export async function setArchived(
@@ -20,7 +20,7 @@ export async function saveFiling(
   id: string,
   filing: DocumentFiling & Partial<Pick<Document, 'kind'>>,
 ): Promise<Document> {
-  await holdTree(context);
+  await lockFolders(context);
   const before = await readDocument(context, id);
   const after = { ...before, ...filing };
   const { title, folderId, kind, archived } = after;

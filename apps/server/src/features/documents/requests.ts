@@ -1,10 +1,10 @@
 import type { DocumentSigners } from '@safety/contract';
 import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { isAnyOf } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict } from '../../core/http/refusals';
-import { peopleMeant } from '../people';
+import { lockPeople, peopleMeant } from '../people';
 import { readDocument } from './queries';
 
 async function record(
@@ -72,7 +72,7 @@ export async function request(
   signers: DocumentSigners,
 ): Promise<void> {
   // Changes to teams take the same turn, so nobody who joins at this moment is missed.
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   const { archived } = await readDocument(context, documentId);
   if (archived) throw conflict('This document is archived, so nobody can be asked to sign it.');
   await peopleMeant(context, signers);
@@ -93,7 +93,7 @@ export async function withdraw(
   { userIds, teamIds, everyone }: DocumentSigners & { everyone: boolean },
 ): Promise<void> {
   const { db, orgId } = context;
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   await readDocument(context, documentId);
   const people = await db
     .updateTable('signOffs')

@@ -9,7 +9,7 @@ import type { CallerContext } from '../../core/context';
 import { attachFiles, readableFile } from '../../core/files/attachments';
 import { recordHistory } from '../../core/history';
 import { conflict, invalid } from '../../core/http/refusals';
-import { checkFolderId, holdTree } from '../folders';
+import { checkFolderId, lockFolders } from '../folders';
 import { saveFiling } from './filing';
 import { documentFiles, findDocument, readDocument } from './queries';
 
@@ -62,7 +62,7 @@ export async function saveDocument(
   write: DocumentWrite,
 ): Promise<Document> {
   const { folderId, title, kind, fileKey } = write;
-  await holdTree(context);
+  await lockFolders(context);
   const before = await findDocument(context, id);
   const file = await takeFile(context, id, fileKey);
   if (kind !== 'sop' && kind !== file.kind) {
@@ -77,7 +77,7 @@ export async function saveRevision(
   id: string,
   { revision, fileKey, note }: RevisionWrite,
 ): Promise<Document> {
-  await holdTree(context);
+  await lockFolders(context);
   const before = await readDocument(context, id);
   const taken = before.revisions.find((earlier) => earlier.revision === revision);
   if ([taken?.fileKey, before.fileKey].includes(fileKey)) return before;

@@ -5,7 +5,7 @@ import { routes } from './routes';
 
 export { markArchived } from './archive';
 export { hasEveryWord } from './items';
-export { checkFolderId, holdTree } from './tree';
+export { checkFolderId, lockFolders } from './tree';
 
 export const folders: Feature = {
   routes,

@@ -1,7 +1,7 @@
 import { MAX_FOLDER_DEPTH, type Folder, type FolderFiling } from '@safety/contract';
 import { phrase } from '@safety/language';
 import type { OrgContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
 import { placeInTree } from '../../core/database/tree';
 import { recordHistory } from '../../core/history';
 import { invalid, notFound } from '../../core/http/refusals';
@@ -11,7 +11,7 @@ import { setFolderArchived } from './archive';
  * Changes to folders and what is in them take turns. Two that are each sound could together make a
  * cycle, or leave something in use inside an archived folder.
  */
-export const holdTree = (context: OrgContext): Promise<void> => takeTurn(context, 'folders');
+export const lockFolders = (context: OrgContext): Promise<void> => takeLock(context, 'folders');
 
 export function findFolder({ db, orgId }: OrgContext, id: string): Promise<Folder | undefined> {
   return db
@@ -27,7 +27,7 @@ export async function checkFolderId(
   folderId: string,
   field = 'folderId',
 ): Promise<void> {
-  await holdTree(context);
+  await lockFolders(context);
   const folder = await findFolder(context, folderId);
   if (!folder) throw invalid({ [field]: 'Choose a folder of this organization.' });
   if (folder.archived) {
@@ -50,7 +50,7 @@ export async function saveFolder(
   id: string,
   { name, parentId }: Pick<Folder, 'name' | 'parentId'>,
 ): Promise<Folder> {
-  await holdTree(context);
+  await lockFolders(context);
   const before = await findFolder(context, id);
   if (before?.name === name && before.parentId === parentId) return before;
   if (parentId && parentId !== before?.parentId) {
@@ -74,7 +74,7 @@ export async function saveFiling(
   id: string,
   filing: FolderFiling,
 ): Promise<Folder> {
-  await holdTree(context);
+  await lockFolders(context);
   const before = await findFolder(context, id);
   if (!before) throw notFound();
   const after = { ...before, ...filing };

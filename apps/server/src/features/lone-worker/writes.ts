@@ -9,7 +9,7 @@ import {
 } from '@safety/domain';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { jsonb } from '../../core/database/sql';
-import { takeTurnAbout } from '../alerts';
+import { lockAlertsAbout } from '../alerts';
 import { selectSessions } from './queries';
 import { advanceSessions } from './sweep';
 
@@ -19,7 +19,7 @@ import { advanceSessions } from './sweep';
  */
 export async function holdOwnSession(context: CallerContext): Promise<LoneSession | undefined> {
   const { db, orgId, caller } = context;
-  await takeTurnAbout(context, caller.id);
+  await lockAlertsAbout(context, caller.id);
   const running = await db
     .selectFrom('loneSessions')
     .select('id')

@@ -1,7 +1,8 @@
 import { sitesFeed, type Site } from '@safety/contract';
 import { feedSource } from '../../core/changes/feed-source';
 import type { OrgContext } from '../../core/context';
-import { takeTurn, violates } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
+import { violates } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { invalid } from '../../core/http/refusals';
 
@@ -11,7 +12,7 @@ export const siteSource = feedSource(sitesFeed, ({ db, orgId }) =>
 
 export async function saveSite(context: OrgContext, site: Site): Promise<Site> {
   const { id, ...data } = site;
-  await takeTurn(context, id);
+  await takeLock(context, id);
   const { rowVersion } = await context.db
     .insertInto('sites')
     .values({ ...site, orgId: context.orgId })

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { type NewUser, type User, type UserChanges } from '@safety/contract';
 import type { OrgContext } from '../../core/context';
-import { takeTurn, violates } from '../../core/database/sql';
+import { violates } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict, invalid, Refusal } from '../../core/http/refusals';
 import { keepAnAdmin } from './last-admin';
-import { readUser, searchTextOf } from './users';
+import { lockPeople, readUser, searchTextOf } from './users';
 
 function explainViolation(error: unknown): never {
   if (violates(error, 'users_email_key')) {
@@ -64,7 +64,7 @@ export async function changePerson(
   id: string,
   wanted: UserChanges & { anonymous?: true },
 ): Promise<User> {
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   const before = await readUser(context, id);
   const changes: typeof wanted = Object.fromEntries(
     Object.entries(wanted).filter(([field, value]) => value !== before[field as keyof User]),

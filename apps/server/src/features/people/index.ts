@@ -13,6 +13,7 @@ export { selectTeams, writeTeam } from './teams';
 export {
   filterUsers,
   followLanguage,
+  lockPeople,
   matchesSearch,
   NAME_ORDER,
   readUser,

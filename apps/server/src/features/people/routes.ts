@@ -12,16 +12,15 @@ import {
   type UserChanges,
 } from '@safety/contract';
 import type { CallerContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
 import { forbidden } from '../../core/http/refusals';
 import { route, writeRoute } from '../../core/http/route';
 import { addPerson, changePerson } from './changes';
 import { attachPhoto } from './photos';
 import { removeTeam, saveTeam } from './teams';
-import { findUsers, readUser, selectSupervisors } from './users';
+import { findUsers, lockPeople, readUser, selectSupervisors } from './users';
 
 async function update(tx: CallerContext, id: string, changes: UserChanges): Promise<User> {
-  await takeTurn(tx, 'people');
+  await lockPeople(tx);
   // A request that was let in just before its sender was shut out or erased must not undo that.
   const { active, role } = await readUser(tx, tx.caller.id);
   if (!active || role !== tx.caller.role) throw forbidden('Your access has just been changed.');

@@ -1,13 +1,13 @@
 import type { Team } from '@safety/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
-import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { isAnyOf } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import type { PersonChange } from '../../core/feature';
 import { recordHistory } from '../../core/history';
 import { invalid } from '../../core/http/refusals';
 import { redrawWorkingSets } from './scope';
-import { selectDirectory, selectSupervisors } from './users';
+import { lockPeople, selectDirectory, selectSupervisors } from './users';
 
 export function selectTeams({ db, orgId }: OrgContext): SelectQueryBuilder<DB, 'teams', Team> {
   const memberIds = sql<string[]>`array(
@@ -85,14 +85,14 @@ export async function writeTeam(
 
 export async function saveTeam(context: OrgContext, given: Team): Promise<Team> {
   const team = { ...given, memberIds: [...new Set(given.memberIds)] };
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   await checkPeople(context, team);
   await writeTeam(context, await findTeam(context, team.id), team);
   return team;
 }
 
 export async function removeTeam(context: OrgContext, id: string): Promise<void> {
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   const team = await findTeam(context, id);
   if (team) await writeTeam(context, team, { ...team, supervisorId: null, memberIds: [] }, true);
 }

@@ -3,6 +3,7 @@ import { foldText } from '@safety/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { z } from 'zod';
 import type { OrgContext } from '../../core/context';
+import { takeLock } from '../../core/database/locks';
 import { readPage } from '../../core/database/paging';
 import type { DB } from '../../core/database/tables';
 import { notFound } from '../../core/http/refusals';
@@ -83,3 +84,6 @@ export function filterUsers(
 export function findUsers(context: InOrg, wanted: Wanted): Promise<Page<User>> {
   return readPage(filterUsers(context, wanted), { by: NAME_ORDER, id: 'id' }, wanted.cursor);
 }
+
+/** For a change to people or teams, and for one that depends on who is on which team. */
+export const lockPeople = (context: OrgContext): Promise<void> => takeLock(context, 'people');

@@ -3,11 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DeletionRequest, KeptRecords } from '@safety/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { inTransaction, type CallerContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
 import { conflict, forbidden, notFound } from '../../core/http/refusals';
-import { readUser } from '../people';
+import { lockPeople, readUser } from '../people';
 import { erasePerson } from './erasure';
 import { tellAdmins, tellPerson } from './mail';
 
@@ -56,7 +55,7 @@ export async function openRequest(
   if (userId !== caller.id && caller.role !== 'admin') {
     throw forbidden('Only an admin can ask for someone else.');
   }
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   const { anonymous } = await readUser(context, userId);
   if (anonymous) throw conflict('This person has already been made anonymous.');
   const waiting = await readableRequests(context)
@@ -85,7 +84,7 @@ export function closeRequest(
 ): Promise<DeletionRequest> {
   const { orgId, caller, now } = context;
   return inTransaction(context, async (tx) => {
-    await takeTurn(tx, 'people');
+    await lockPeople(tx);
     const asked = await readRequest(tx, id);
     const madeByAnother = asked.requestedBy === asked.userId && asked.userId !== caller.id;
     if (outcome.state === 'withdrawn' && madeByAnother) {

@@ -2,9 +2,10 @@ import type { Requirement } from '@safety/contract';
 import { appliesTo } from '@safety/domain';
 import { sql } from 'kysely';
 import type { OrgContext } from '../../core/context';
-import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { isAnyOf } from '../../core/database/sql';
 import type { PersonChange } from '../../core/feature';
 import { askToSign } from '../documents';
+import { lockPeople } from '../people';
 import { enroll } from '../training';
 import { selectRequirements } from './requirements';
 
@@ -48,7 +49,7 @@ export async function assignRequired(
   userIds: readonly string[],
 ): Promise<void> {
   // A person and a requirement that are added at the same moment would otherwise miss each other.
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   await assign(context, await selectRequirements(context).execute(), userIds);
 }
 

@@ -1,9 +1,10 @@
 import type { Requirement, RequirementWrite } from '@safety/contract';
 import { appliesTo } from '@safety/domain';
 import type { OrgContext } from '../../core/context';
-import { takeTurn, violates } from '../../core/database/sql';
+import { violates } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { invalid, notFound } from '../../core/http/refusals';
+import { lockPeople } from '../people';
 import { assignTargets } from './assigning';
 import { selectRequirements } from './requirements';
 
@@ -21,7 +22,7 @@ export async function saveRequirement(
 ): Promise<Requirement> {
   const { db, orgId } = context;
   const { kind, targetId, jobTitle, siteId } = write;
-  await takeTurn(context, 'people');
+  await lockPeople(context);
   // Held, so that a revision published at this moment finds the requirement and restamps it.
   await db
     .selectFrom(TABLES[kind])

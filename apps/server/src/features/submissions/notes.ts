@@ -10,7 +10,7 @@ import { phrase } from '@safety/language';
 import type { SelectQueryBuilder } from 'kysely';
 import { feedSource } from '../../core/changes/feed-source';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
 import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
 import { conflict, invalid, notFound } from '../../core/http/refusals';
@@ -64,7 +64,7 @@ export async function addNote(
   { kind, ...write }: SubmissionNoteWrite,
 ): Promise<SubmissionNote> {
   const { db, orgId, caller, now } = context;
-  await takeTurn(context, submissionId);
+  await takeLock(context, submissionId);
   const { submission, notes } = await readNotes(context, submissionId);
   const content = { field: null, value: null, ...write, submissionId, authorId: caller.id };
   const repeated = notes.find((note) =>

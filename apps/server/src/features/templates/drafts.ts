@@ -1,9 +1,10 @@
 import type { DraftPublication, DraftSave, FormTemplate } from '@safety/contract';
 import type { CallerContext, OrgContext } from '../../core/context';
-import { jsonb, takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
+import { jsonb } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict, notFound } from '../../core/http/refusals';
-import { holdTree } from '../folders';
+import { lockFolders } from '../folders';
 import { readTemplate, saveTemplate } from './queries';
 
 const DRAFT_CHANGED = 'This draft was changed somewhere else meanwhile.';
@@ -20,7 +21,7 @@ async function lockDrafts(
   templateId: string,
   id: string,
 ): Promise<{ open?: Mark; named?: Mark }> {
-  await takeTurn(context, templateId);
+  await takeLock(context, templateId);
   const rows = await context.db
     .selectFrom('templateDrafts')
     .select(['id', 'state', 'savedBy', 'templateId'])
@@ -96,7 +97,7 @@ export async function publishDraft(
   templateId: string,
   { draftId, ...write }: DraftPublication,
 ): Promise<FormTemplate> {
-  await holdTree(context);
+  await lockFolders(context);
   const { named } = await lockDrafts(context, templateId, draftId);
   const current = await readTemplate(context, templateId);
   if (current && named?.state === 'published') return current;

@@ -8,7 +8,7 @@ import { jsonb } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { recordHistory } from '../../core/history';
 import { conflict, notFound } from '../../core/http/refusals';
-import { checkFolderId, holdTree } from '../folders';
+import { checkFolderId, lockFolders } from '../folders';
 
 /** Each template at `version`, or else at its current one. */
 function selectTemplates(
@@ -51,7 +51,7 @@ export async function saveTemplate(
 ): Promise<FormTemplate> {
   const { db, orgId, now } = context;
   const { folderId, title, language, fields, baseVersion } = write;
-  await holdTree(context);
+  await lockFolders(context);
   const current = await readTemplate(context, id);
   if (folderId !== current?.folderId) await checkFolderId(context, folderId);
   const unchanged = current && isDeepStrictEqual(contentOf(current), contentOf(write));
@@ -84,7 +84,7 @@ export async function saveFiling(
   id: string,
   filing: Partial<Pick<FormTemplate, 'folderId' | 'retired'>>,
 ): Promise<FormTemplate> {
-  await holdTree(context);
+  await lockFolders(context);
   const current = await readTemplate(context, id);
   if (!current) throw notFound();
   const { folderId = current.folderId, retired = current.retired } = filing;

@@ -2,7 +2,8 @@ import { coursesFeed, FILE_MISSING, type Course, type CourseWrite } from '@safet
 import type { SelectQueryBuilder } from 'kysely';
 import { feedSource, type Stamped } from '../../core/changes/feed-source';
 import { inTransaction, type CallerContext, type OrgContext } from '../../core/context';
-import { isAnyOf, takeTurn } from '../../core/database/sql';
+import { takeLock } from '../../core/database/locks';
+import { isAnyOf } from '../../core/database/sql';
 import type { DB } from '../../core/database/tables';
 import { readableFile } from '../../core/files/attachments';
 import { eraseLooseFiles } from '../../core/files/erase-files';
@@ -37,7 +38,7 @@ export async function holdCourse(
   context: OrgContext,
   id: string,
 ): Promise<StoredCourse | undefined> {
-  await takeTurn(context, id);
+  await takeLock(context, id);
   return selectCourses(context).where('courses.id', '=', id).executeTakeFirst();
 }
 

@@ -1,8 +1,7 @@
 import type { ImportField, User } from '@safety/contract';
 import { LANGUAGE_NAMES, phrase } from '@safety/language';
 import { sql } from 'kysely';
-import { takeTurn } from '../../../core/database/sql';
-import { storePeople, type PersonToStore } from '../../people';
+import { lockPeople, storePeople, type PersonToStore } from '../../people';
 import { assignRequired } from '../../qualifications';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection } from '../ledger';
@@ -168,6 +167,6 @@ export const peopleImporter: Importer = {
     ['Lee Example', '', 'E-102', t('Labourer'), '', t('Yard'), t('Day crew'), t('worker'), ''],
   ],
   arrange,
-  lock: (context) => takeTurn(context, 'people'),
+  lock: lockPeople,
   plan,
 };

@@ -1,7 +1,7 @@
 import { addDays, dateIn, mondayOf, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import { inTransaction, systemContext, type OrgContext } from '../../../core/context';
-import { takeTurn } from '../../../core/database/sql';
+import { takeLock } from '../../../core/database/locks';
 import { recurring } from '../../../core/jobs';
 import { isCivilHour } from '../../../core/letters';
 import { queueDigests } from './digest';
@@ -47,7 +47,7 @@ async function raiseReminders(
 async function doRound(context: OrgContext, timeZone: string): Promise<void> {
   const { db, orgId, now } = context;
   const today = dateIn(timeZone, now);
-  await takeTurn(context, 'reminders');
+  await takeLock(context, 'reminders');
   const last = await db
     .selectFrom('reminderRounds')
     .select('doneThrough')
