@@ -11,7 +11,7 @@ export type AlertOutcome = (typeof ALERT_OUTCOMES)[number];
 
 const alertSchema = z.object({
   id,
-  /** `lone_worker` or `test`. Not an enum, so that an older app still shows a newer kind. */
+  /** `lone_worker`, `asset_stop` or `test`. Not an enum, so that an older app still shows a newer kind. */
   kind: z.string(),
   /** What has happened, in English and without people's names. The app translates it. */
   title: z.string<RuleSentence>(),

@@ -3,7 +3,7 @@ import type { CalendarDate, Instant } from '@safety/domain';
 import { currentLanguage, perLocale } from './language/current';
 
 /** Writes an instant in the app's language and the device's time zone. */
-export function momentFormat(parts: Intl.DateTimeFormatOptions): (instant: Instant) => string {
+function momentFormat(parts: Intl.DateTimeFormatOptions): (instant: Instant) => string {
   const format = perLocale((locale) => new Intl.DateTimeFormat(locale, parts));
   return (instant) => format().format(new Date(instant));
 }

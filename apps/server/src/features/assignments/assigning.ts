@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { todayOf, type CallerContext } from '../../core/context';
 import { recordHistory } from '../../core/history';
 import { conflict, forbidden, invalid } from '../../core/http/refusals';
-import { lockPeople, peopleMeant } from '../people';
+import { lockPeople, resolvePeople } from '../people';
 import { readAssignment, visibleAssignments } from './queries';
 import { redrawStints } from './stints';
 
@@ -31,7 +31,7 @@ async function checkTerms(context: CallerContext, terms: Terms): Promise<void> {
     .select('id')
     .where((eb) => eb.and({ orgId, id: terms.templateId, retired: false }))
     .executeTakeFirstOrThrow(() => invalid({ templateId: 'Choose a form that is in use.' }));
-  await peopleMeant(context, terms);
+  await resolvePeople(context, terms);
   for (const name of ['startsOn', 'dueOn'] as const) {
     const day = terms[name];
     if (day && day < todayOf(context)) throw invalid({ [name]: 'Choose today or a later day.' });

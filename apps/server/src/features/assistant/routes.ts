@@ -4,7 +4,7 @@ import { phrase } from '@safety/language';
 import { todayOf, type CallerContext } from '../../core/context';
 import { notFound, Refusal } from '../../core/http/refusals';
 import { route } from '../../core/http/route';
-import { take } from '../auth';
+import { countAttempt } from '../auth';
 import { consult } from './consult';
 
 const QUESTIONS = 20;
@@ -13,7 +13,7 @@ const REST_MIN = 5;
 /** Counted in the database, since each question costs money whichever server takes it. */
 async function countQuestion(context: CallerContext): Promise<void> {
   const key = `assistant ${context.caller.id}`;
-  if (await take(context, { key, limit: QUESTIONS, restMs: REST_MIN * MINUTE })) return;
+  if (await countAttempt(context, { key, limit: QUESTIONS, restMs: REST_MIN * MINUTE })) return;
   const message = 'The limit is {{max}} questions in a row. Try again in {{minutes}} minutes.';
   throw new Refusal(429, 'rate_limited', phrase(message, { max: QUESTIONS, minutes: REST_MIN }));
 }

@@ -8,7 +8,7 @@ import { findAccount, holdAccount, removeRows } from './accounts';
 import { recordEvent } from './events';
 import { invitationJob, sendInvitation } from './links';
 import { allowMail, mailThrottle, reportUnsent } from './mail';
-import { take } from './throttles';
+import { countAttempt } from './throttles';
 
 type Access = Answer<typeof getAccountAccess>;
 
@@ -67,7 +67,7 @@ export async function followPerson(
   if (address === earlier) return;
   if (!address) await removeRows(tx, after, 'sessions');
   if (earlier) await removeRows(tx, after, 'passwordLinks', 'mfaChallenges');
-  if (address && !uninvited && (await take(tx, mailThrottle('invitation', address)))) {
+  if (address && !uninvited && (await countAttempt(tx, mailThrottle('invitation', address)))) {
     await invitationJob.enqueue(tx, { userId: after.id });
   }
 }

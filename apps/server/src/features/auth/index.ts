@@ -10,7 +10,7 @@ import { signInUpkeep } from './upkeep';
 export { sendInvitation } from './links';
 export { authenticate } from './authenticate';
 export { startSession } from './sessions';
-export { take } from './throttles';
+export { countAttempt } from './throttles';
 
 export const auth: Feature = {
   routes,

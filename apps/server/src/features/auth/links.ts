@@ -13,7 +13,7 @@ import { recordEvent } from './events';
 import { signInLock } from './lock';
 import { mailThrottle } from './mail';
 import { hashNewPassword } from './passwords';
-import { forget, sweepThrottles, take } from './throttles';
+import { forget, sweepThrottles, countAttempt } from './throttles';
 
 const LINKS = {
   invitation: {
@@ -94,7 +94,7 @@ export const resetJob = job(
 /** Does the same for every address. Only the job, after the answer, looks for an account. */
 export async function requestReset(services: Services, email: string): Promise<void> {
   await sweepThrottles(services);
-  if (await take(services, mailThrottle('reset', email)))
+  if (await countAttempt(services, mailThrottle('reset', email)))
     await resetJob.enqueue(services, { email });
 }
 

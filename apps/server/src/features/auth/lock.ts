@@ -2,7 +2,7 @@ import { MINUTE } from '@safety/domain';
 import type { Sentence } from '@safety/language';
 import type { Caller, Services } from '../../core/context';
 import { Refusal } from '../../core/http/refusals';
-import { take, type Throttle } from './throttles';
+import { countAttempt, type Throttle } from './throttles';
 
 export interface Lock extends Throttle {
   message: Sentence;
@@ -29,5 +29,6 @@ export const deviceLock = ({ sessionId }: Caller): Lock => ({
  * queue for the same row, so guesses sent all at once get no more answers than guesses sent in turn.
  */
 export async function settleAttempt(services: Services, lock: Lock, right: boolean): Promise<void> {
-  if (!(await take(services, lock, right ? 0 : 1))) throw new Refusal(423, 'locked', lock.message);
+  if (!(await countAttempt(services, lock, right ? 0 : 1)))
+    throw new Refusal(423, 'locked', lock.message);
 }

@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@safety/domain';
 import { phrase } from '@safety/language';
 import type { Services } from '../../core/context';
 import { Refusal } from '../../core/http/refusals';
-import { take, type Throttle } from './throttles';
+import { countAttempt, type Throttle } from './throttles';
 
 // Counted apart, so that a stranger who asks for reset links cannot hold up anyone's sign-in codes.
 const LIMITS = {
@@ -17,7 +17,7 @@ export function mailThrottle(kind: keyof typeof LIMITS, email: string): Throttle
 
 /** Counts a mail that someone has asked for, or tells them how long to wait. */
 export async function allowMail(services: Services, throttle: Throttle): Promise<void> {
-  if (await take(services, throttle)) return;
+  if (await countAttempt(services, throttle)) return;
   const message = 'Too many mails were asked for. Try again in {{minutes}} minutes.';
   throw new Refusal(429, 'mail_throttled', phrase(message, { minutes: throttle.restMs / MINUTE }));
 }

@@ -11,7 +11,7 @@ export interface Throttle {
 }
 
 /** Adds `amount` to the count, unless it has reached its limit. Answers whether there was room. */
-export async function take(
+export async function countAttempt(
   { db, clock }: Services,
   { key, limit, restMs }: Throttle,
   amount: 0 | 1 = 1,

@@ -4,7 +4,7 @@ import type { CallerContext, OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict } from '../../core/http/refusals';
-import { lockPeople, peopleMeant } from '../people';
+import { lockPeople, resolvePeople } from '../people';
 import { readDocument } from './queries';
 
 async function record(
@@ -75,7 +75,7 @@ export async function request(
   await lockPeople(context);
   const { archived } = await readDocument(context, documentId);
   if (archived) throw conflict('This document is archived, so nobody can be asked to sign it.');
-  await peopleMeant(context, signers);
+  await resolvePeople(context, signers);
 
   await askToSign(context, documentId, signers.userIds);
   const { rows } = await sql<{ id: string }>`

@@ -6,7 +6,7 @@ import { routes } from './routes';
 import { vacateTeams } from './teams';
 
 export { addPerson, changePerson } from './changes';
-export { peopleMeant } from './people-meant';
+export { resolvePeople } from './resolve';
 export { checkReadable, inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
 export { storePeople, type PersonToStore } from './store-many';
 export { selectTeams, writeTeam } from './teams';

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { recordHistory } from '../../core/history';
 import { conflict, notFound } from '../../core/http/refusals';
-import { isReadable, peopleMeant } from '../people';
+import { isReadable, resolvePeople } from '../people';
 import { holdCourse } from './courses';
 import { selectEnrollments } from './enrollments';
 
@@ -44,7 +44,7 @@ export async function assign(
   const course = await holdCourse(context, courseId);
   if (!course) throw notFound();
   if (course.retired) throw conflict('This course is retired, so it cannot be assigned.');
-  const userIds = await peopleMeant(context, assignment);
+  const userIds = await resolvePeople(context, assignment);
   await enroll(context, courseId, userIds, assignment.dueOn);
   return userIds.length;
 }

@@ -6,7 +6,7 @@ import type { CallerContext } from '../../../../core/context';
 import { isAnyOf } from '../../../../core/database/sql';
 import { invalid } from '../../../../core/http/refusals';
 import { filterActions } from '../../../actions';
-import { isReadable, peopleMeant } from '../../../people';
+import { isReadable, resolvePeople } from '../../../people';
 import { filterSubmissions } from '../../../submissions';
 import { placeOf } from '../printing';
 
@@ -46,7 +46,7 @@ async function peopleOf(
     return peopleWhere(context, sql`site_id = ${siteId}`);
   }
   // It refuses a team that the caller does not look after.
-  await peopleMeant(context, { userIds: [], teamIds });
+  await resolvePeople(context, { userIds: [], teamIds });
   const members = sql`select user_id from team_members where org_id = ${context.orgId} and ${isAnyOf('teamId', teamIds)}`;
   const found = new Set(
     await peopleWhere(context, sql`(${isAnyOf('id', userIds)} or id in (${members}))`),

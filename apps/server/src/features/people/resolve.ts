@@ -4,7 +4,7 @@ import { invalid } from '../../core/http/refusals';
 import { isReadable } from './scope';
 
 /** The active people who are named or on the teams. Refuses any that the caller does not look after. */
-export async function peopleMeant(
+export async function resolvePeople(
   { db, orgId, caller }: CallerContext,
   { userIds, teamIds }: { userIds: readonly string[]; teamIds: readonly string[] },
 ): Promise<string[]> {
