@@ -1,48 +1,12 @@
 import { getChanges, type Answer } from '@safety/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { CallerContext } from '../context';
 import { encodeCursor } from '../database/paging';
-import { prepared } from '../database/sql';
-import type { DB } from '../database/tables';
 import { route } from '../http/route';
-import { sha256 } from '../tokens';
-import type { FeedSource, Stamped } from './feed-source';
-import { positionOf, type Cursor, type Position } from './position';
+import { changedRows, positionOf, type Cursor } from './position';
+import { probe } from './probe';
 
 const CHANGES_PER_PAGE = 500;
 
 type Changes = Answer<typeof getChanges>;
-
-function changedRows(
-  context: CallerContext,
-  source: FeedSource,
-  { since, horizon }: Position,
-  after?: Position['page']['after'],
-): SelectQueryBuilder<DB & { feed: Stamped }, 'feed', Stamped> {
-  let query = context.db.selectFrom(source.rows(context).as('feed')).selectAll();
-  if (since) query = query.where('xid', '>=', since).where('xid', '<', horizon);
-  if (after) query = query.where(sql<boolean>`(xid, id) > (${sql.join(after)})`);
-  return query.orderBy('xid').orderBy('id');
-}
-
-/** Whether each feed has changed. Nearly every pull finds nothing, and so costs just this statement. */
-async function probe(
-  context: CallerContext,
-  sources: readonly FeedSource[],
-  position: Position,
-): Promise<boolean[]> {
-  // Not `exists`, which would drop the order, and with it the reason to use each feed's index.
-  const tests = sources.map((source) => {
-    const first = changedRows(context, source, position).clearSelect().select('xid').limit(1);
-    return sql`${first} is not null`;
-  });
-  const query = sql`select array[${sql.join(tests)}] as changed`.compile(context.db);
-  const run = prepared<unknown[], { changed: boolean[] }>(
-    sha256(query.sql).slice(0, 32),
-    query.sql,
-  );
-  return (await run(context.pool, ...query.parameters)).flatMap(({ changed }) => changed);
-}
 
 export const changesRoute = route(getChanges, async (context, { query }) => {
   const sources = context.features.flatMap((feature) => feature.feeds ?? []);
@@ -58,9 +22,9 @@ export const changesRoute = route(getChanges, async (context, { query }) => {
     serverTime: context.clock(),
   });
 
-  const changed = since && (await probe(context, sources, position));
+  const changed = await probe(context, sources, position);
   for (const [index, source] of sources.entries()) {
-    if (index < page.feed || (changed && !changed[index])) continue;
+    if (index < page.feed || !changed[index]) continue;
     const after = index === page.feed ? page.after : undefined;
     const rows = await changedRows(context, source, position, after)
       .limit(CHANGES_PER_PAGE - changes.length)

@@ -17,7 +17,8 @@ export interface FeedSource {
 /**
  * Serves a feed from a query for every row in the caller's working set, with its `xid`. A row that
  * may leave the set must stay in the query with `gone` set, unless its leaving also redraws the
- * working sets of the people concerned.
+ * working sets of the people concerned. Which rows the query selects may depend only on the
+ * organization, the caller's id and role, and what is stored: not on the time or the caller's site.
  */
 export function feedSource<Row extends { id: string }>(
   feed: Feed<Row>,

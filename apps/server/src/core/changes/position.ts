@@ -1,10 +1,13 @@
 import { id } from '@safety/contract';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { CallerContext } from '../context';
 import { decodeCursor } from '../database/paging';
+import { prepared } from '../database/sql';
+import type { DB } from '../database/tables';
+import { notFound } from '../http/refusals';
 import { sha256 } from '../tokens';
-import type { FeedSource } from './feed-source';
+import type { FeedSource, Stamped } from './feed-source';
 
 const xid = z.string().regex(/^\d{1,19}$/);
 
@@ -42,26 +45,29 @@ function shapeOf(source: FeedSource): string {
   return shape;
 }
 
+type Moment = Record<'oldestOpen' | 'horizon' | 'database', string> & { syncEpoch: number };
+
+const readMoment = prepared<[userId: string], Moment>(
+  'read-moment',
+  `select pg_snapshot_xmin(pg_current_snapshot()) as "oldestOpen",
+          pg_snapshot_xmax(pg_current_snapshot()) as horizon,
+          sync_epoch as "syncEpoch", database_identity() as database
+   from users where id = $1`,
+);
+
 /**
  * Where a pull goes on from. Rows are stamped with their transaction's id, and the next pull
  * re-reads from the oldest transaction that was open before this one's first page. A timestamp or
  * sequence would miss a slow transaction that commits after a quicker one.
  */
 export async function positionOf(
-  { db, caller }: CallerContext,
+  { pool, caller }: CallerContext,
   sources: readonly FeedSource[],
   text: string | undefined,
 ): Promise<Position> {
-  const { oldestOpen, horizon, ...identity } = await db
-    .selectFrom('users')
-    .where('id', '=', caller.id)
-    .select([
-      sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('oldestOpen'),
-      sql<string>`pg_snapshot_xmax(pg_current_snapshot())`.as('horizon'),
-      'syncEpoch',
-      sql<string>`database_identity()`.as('database'),
-    ])
-    .executeTakeFirstOrThrow();
+  const [moment] = await readMoment(pool, caller.id);
+  if (!moment) throw notFound();
+  const { oldestOpen, horizon, ...identity } = moment;
   const epoch = sha256(JSON.stringify([identity, caller.id, caller.role, sources.map(shapeOf)]));
 
   const given = text ? decodeCursor(cursorSchema, text) : undefined;
@@ -75,4 +81,16 @@ export async function positionOf(
     since: cursor?.since,
     page: cursor?.page ?? { nextSince: oldestOpen, feed: 0 },
   };
+}
+
+export function changedRows(
+  context: CallerContext,
+  source: FeedSource,
+  { since, horizon }: Pick<Position, 'since' | 'horizon'>,
+  after?: Position['page']['after'],
+): SelectQueryBuilder<DB & { feed: Stamped }, 'feed', Stamped> {
+  let query = context.db.selectFrom(source.rows(context).as('feed')).selectAll();
+  if (since) query = query.where('xid', '>=', since).where('xid', '<', horizon);
+  if (after) query = query.where(sql<boolean>`(xid, id) > (${sql.join(after)})`);
+  return query.orderBy('xid').orderBy('id');
 }
