@@ -55,7 +55,7 @@ export interface Feature {
   /** Runs in the transaction that adds or changes the person. */
   onPersonChanged?: (context: OrgContext, change: PersonChange) => Promise<void>;
   /** Runs in the transaction that creates, changes or deletes the team. */
-  onTeamChanged?: (context: OrgContext, teamId: string) => Promise<void>;
+  onTeamChanged?: (context: OrgContext, teamId: string, userIds: string[]) => Promise<void>;
   /** Runs in the transaction that retires the form or brings it back. */
   onRetirementChanged?: (context: OrgContext, templateId: string) => Promise<void>;
   /** Runs in the transaction that brings back retired courses or archived documents. */

@@ -19,7 +19,7 @@ import { z } from 'zod';
 import { todayOf, type CallerContext } from '../../core/context';
 import { encodeCursor, positionIn } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
-import { readDuties, withSubmissions } from './duties';
+import { readDuties, withNames, withSubmissions } from './duties';
 
 /** The last day on which anything could have been due. */
 export function lastDayOf(context: CallerContext, { endedOn }: Assignment): CalendarDate {
@@ -67,10 +67,11 @@ export async function dutiesInPeriod(
   if (period?.start !== start || day > lastDayOf(context, assignment)) throw notFound();
 
   const after = cursor ? positionIn(z.string(), cursor) : '';
-  const rest = (await readDuties(context, [{ assignment, periods: [period] }]))
+  const owed = await readDuties(context, [{ assignment, periods: [period] }]);
+  const rest = (await withNames(context, owed))
     .flatMap(({ userId, name, duties: [duty] }) => {
       const order = `${Number(duty?.state === 'done')} ${foldText(name)} ${userId}`;
-      return duty && order > after ? { ...duty, userId, name, order } : [];
+      return duty && order > after ? { userId, name, order, ...duty } : [];
     })
     .sort((a, b) => (a.order < b.order ? -1 : 1));
   const page = rest.slice(0, PAGE_SIZE);

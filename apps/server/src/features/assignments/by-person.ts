@@ -6,7 +6,7 @@ import { readPage } from '../../core/database/paging';
 import { notFound } from '../../core/http/refusals';
 import { NAME_ORDER } from '../people';
 import { lastDayOf, pageOfPeriods } from './by-period';
-import { readDuties, withSubmissions } from './duties';
+import { readDuties, withNames, withSubmissions } from './duties';
 import { isStintVisible } from './queries';
 
 function visibleStints({ orgId, caller }: CallerContext, { id }: Assignment): RawBuilder<unknown> {
@@ -51,7 +51,7 @@ export async function dutiesOfPerson(
 
   const { items: periods, nextCursor } = pageOfPeriods(assignment, theirTime, cursor);
   const owed = await readDuties(context, [{ assignment, periods }], [userId]);
-  const duties = owed.flatMap(({ name, duties }) =>
+  const duties = (await withNames(context, owed)).flatMap(({ name, duties }) =>
     duties.map((one) => ({ ...one, userId, name })),
   );
   return { items: await withSubmissions(context, assignment.id, duties), nextCursor };

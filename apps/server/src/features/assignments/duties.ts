@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import { todayOf, type CallerContext } from '../../core/context';
 import { isAnyOf, jsonb } from '../../core/database/sql';
 import { isReadable } from '../people';
-import { creditsOfStint, isStintVisible } from './queries';
+import { creditsOfAssignment, creditsOfStint, isStintVisible } from './queries';
 
 export interface Asked {
   assignment: Assignment;
@@ -26,9 +26,17 @@ interface Person {
   name: string;
 }
 
-export interface Owed extends Person {
+export interface Owed {
+  userId: string;
   assignmentId: string;
   duties: Duty[];
+}
+
+interface Row {
+  place: number;
+  people: [userId: string, stints: Stint[]][] | null;
+  /** As places in a list of dates, unsorted: spelling and sorting them took 40% of the query. */
+  days: [userId: string, places: number[]][] | null;
 }
 
 /** What each person whom the caller may see owed in these periods of these assignments. */
@@ -50,34 +58,54 @@ export async function readDuties(
   const dayStarts = dates.map((date) => startOfDay(caller.timeZone, date));
   const [starts, dayZero] = [sql`(${dayStarts}::timestamptz[])`, sql`${addDays(dayOne, -1)}::date`];
 
-  // Days come as places in `dates`, unsorted: sorting and spelling them took 40% of the query.
-  const { rows } = await sql<Person & { place: number; stints: Stint[]; days: number[] }>`
-    select asked.place, s.user_id, s.stints, (select name from users where id = s.user_id),
-      to_json(array(
-        select width_bucket(c.submitted_at, ${starts}) - 1
-        from ${creditsOfStint}
+  const { rows } = await sql<Row>`
+    select asked.place, people, (
+      select json_agg(json_build_array(user_id, days)) from (
+        select c.user_id, array_agg(width_bucket(c.submitted_at, ${starts}) - 1) as days
+        from ${creditsOfAssignment} and c.user_id = any(ids)
           and c.submitted_at >= ${starts}[asked.first - ${dayZero}]
           and c.submitted_at < coalesce(${starts}[asked.last + 1 - ${dayZero}], 'infinity')
-
-      )) as days
+        group by c.user_id
+      ) credits
+    ) as days
     from jsonb_to_recordset(${jsonb(ranges)}) as asked (place int, id uuid, first date, last date)
     join assignments a on (a.org_id, a.id) = (${orgId}, asked.id)
     cross join lateral (
-      select s.user_id,
-        json_agg(json_build_object('startedOn', s.started_on, 'endedOn', s.ended_on)) as stints
-      from assignment_stints s
-      where (s.org_id, s.assignment_id) = (a.org_id, a.id) and ${isStintVisible(caller)}
-        and (s.ended_on is null or s.ended_on >= greatest(asked.first, a.starts_on))
-        and ${onlyUserIds ? isAnyOf('s.userId', onlyUserIds) : true}
-      group by s.user_id
-    ) s`.execute(db);
+      select array_agg(user_id) as ids, json_agg(json_build_array(user_id, stints)) as people from (
+        select s.user_id,
+          json_agg(json_build_object('startedOn', s.started_on, 'endedOn', s.ended_on)) as stints
+        from assignment_stints s
+        where (s.org_id, s.assignment_id) = (a.org_id, a.id) and ${isStintVisible(caller)}
+          and (s.ended_on is null or s.ended_on >= greatest(asked.first, a.starts_on))
+          and ${onlyUserIds ? isAnyOf('s.userId', onlyUserIds) : true}
+        group by s.user_id
+      ) s
+    ) assignees`.execute(db);
 
-  return rows.map(({ place, userId, name, stints, days }) => {
+  return rows.flatMap(({ place, people, days }) => {
     const { assignment, periods } = asked[place] as Asked;
-    const doneOn = days.sort((a, b) => a - b).map((n) => dates[n] as CalendarDate);
-    const duties = dutiesOf(assignment, periods, { stints, days: doneOn }, today);
-    return { assignmentId: assignment.id, userId, name, duties };
+    const daysOf = new Map(days);
+    return (people ?? []).map(([userId, stints]) => {
+      const doneOn = (daysOf.get(userId) ?? [])
+        .sort((a, b) => a - b)
+        .map((n) => dates[n] as CalendarDate);
+      const duties = dutiesOf(assignment, periods, { stints, days: doneOn }, today);
+      return { assignmentId: assignment.id, userId, duties };
+    });
   });
+}
+
+export async function withNames<T extends { userId: string }>(
+  context: CallerContext,
+  items: readonly T[],
+): Promise<(T & Person)[]> {
+  const people = await context.db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where(isAnyOf('id', [...new Set(items.map(({ userId }) => userId))]))
+    .execute();
+  const names = new Map(people.map(({ id, name }) => [id, name]));
+  return items.map((item) => ({ name: names.get(item.userId) ?? '', ...item }));
 }
 
 /** Finds what each duty was done with: that day's first form, among those the caller may read if any. */

@@ -6,21 +6,24 @@ import type { DB } from '../../core/database/tables';
 import { notFound } from '../../core/http/refusals';
 import { isReadable } from '../people';
 
-/** The forms that can count toward the stint. One asked for once must come after the asking. */
-export const creditsOfStint = sql`form_credits c
-  where (c.org_id, c.user_id, c.template_id) = (a.org_id, s.user_id, a.template_id)
+/** The forms that can count toward the assignment. One asked for once must come after the asking. */
+export const creditsOfAssignment = sql`form_credits c
+  where (c.org_id, c.template_id) = (a.org_id, a.template_id)
     and (a.repeat <> 'once' or c.submitted_at >= a.assigned_at)`;
 
+export const creditsOfStint = sql`${creditsOfAssignment} and c.user_id = s.user_id`;
+
 /** A stint stays with the team that it came through, so a move changes nobody's past figures. */
+const isLookedAfter = (caller: Caller): RawBuilder<boolean> => sql`(
+  s.team_id = any(array(
+    select id from teams where org_id = ${caller.orgId} and supervisor_id = ${caller.id}
+  ))
+  or s.team_id is null and ${isReadable(caller, 's.userId')}
+)`;
+
 export function isStintVisible(caller: Caller): RawBuilder<boolean> {
   if (caller.role === 'admin') return sql`true`;
-  return sql`(
-    a.assigned_by = ${caller.id}
-    or s.team_id = any(array(
-      select id from teams where org_id = ${caller.orgId} and supervisor_id = ${caller.id}
-    ))
-    or s.team_id is null and ${isReadable(caller, 's.userId')}
-  )`;
+  return sql`(a.assigned_by = ${caller.id} or ${isLookedAfter(caller)})`;
 }
 
 const stints = sql`assignment_stints s where (s.org_id, s.assignment_id) = (a.org_id, a.id)`;
@@ -42,7 +45,8 @@ export function visibleAssignments({
   caller,
 }: CallerContext): SelectQueryBuilder<Tables, 'a' | 't', Assignment> {
   const teamNames = sql<string[]>`array(
-    select name from teams where org_id = a.org_id and id = any(a.team_ids) order by name
+    select (select name from teams where (org_id, id) = (a.org_id, team_id))
+    from (select distinct unnest(a.team_ids) as team_id) chosen order by 1
   )`;
   const all = db
     .selectFrom('assignments as a')
@@ -55,7 +59,10 @@ export function visibleAssignments({
     .where('a.orgId', '=', orgId);
   if (caller.role === 'admin') return all;
   return all.where(sql<boolean>`(
-    a.assigned_by = ${caller.id} or exists (select from ${stints} and ${isStintVisible(caller)})
+    a.assigned_by = ${caller.id} or a.id in (
+      select s.assignment_id from assignment_stints s
+      where s.org_id = ${orgId} and ${isLookedAfter(caller)}
+    )
   )`);
 }
 

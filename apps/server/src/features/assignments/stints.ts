@@ -1,6 +1,7 @@
 import { dateIn } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
 import type { PersonChange } from '../../core/feature';
 import { lockPeople } from '../people';
 
@@ -11,7 +12,7 @@ import { lockPeople } from '../people';
 export async function redrawStints(
   context: OrgContext,
   chosen: RawBuilder<boolean>,
-  onlyUserId: string | null = null,
+  onlyUserIds?: readonly string[],
 ): Promise<void> {
   const { db, orgId, now } = context;
   const { timeZone } = await db
@@ -19,7 +20,7 @@ export async function redrawStints(
     .select('timeZone')
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  const concerned = onlyUserId ? sql`user_id = ${onlyUserId}` : sql`true`;
+  const concerned = onlyUserIds ? isAnyOf('userId', onlyUserIds) : sql`true`;
   // Changes to people and teams take the same turn, so neither misses the other.
   await lockPeople(context);
   await sql`
@@ -60,12 +61,12 @@ export async function followPerson(
   { before, after }: PersonChange,
 ): Promise<void> {
   if (before && before.active !== after.active) {
-    await redrawStints(context, sql`a.ended_on is null`, after.id);
+    await redrawStints(context, sql`a.ended_on is null`, [after.id]);
   }
 }
 
-export function followTeam(context: OrgContext, teamId: string): Promise<void> {
-  return redrawStints(context, sql`a.ended_on is null and ${teamId} = any(a.team_ids)`);
+export function followTeam(context: OrgContext, teamId: string, userIds: string[]): Promise<void> {
+  return redrawStints(context, sql`a.ended_on is null and ${teamId} = any(a.team_ids)`, userIds);
 }
 
 export function followRetirement(context: OrgContext, templateId: string): Promise<void> {

@@ -15,13 +15,15 @@ import {
   periodsUpTo,
   tallyDuties,
   weeksIn,
+  type CalendarDate,
+  type Duty,
   type Period,
 } from '@safety/domain';
 import { z } from 'zod';
 import { todayOf, type CallerContext } from '../../core/context';
 import { encodeCursor, positionIn } from '../../core/database/paging';
 import { lastDayOf, tallyPeriod } from './by-period';
-import { readDuties, type Owed } from './duties';
+import { readDuties, withNames, type Owed } from './duties';
 import { visibleAssignments } from './queries';
 
 /** Other requests are answered between one batch and the next. */
@@ -95,14 +97,28 @@ export async function dutiesIn(
   { from, to, state, cursor }: z.output<typeof listDuties.query>,
 ): Promise<Page<DueForm>> {
   const after = cursor ? positionIn(z.string(), cursor) : '';
-  const rest: Omit<DueForm, 'title'>[] = [];
-  const assignments = await eachOwed(context, { start: from, end: to }, ({ duties, ...whose }) => {
-    const place = `${foldText(whose.name)} ${whose.userId} ${whose.assignmentId}`;
+  const byDay = new Map<CalendarDate, (Omit<Owed, 'duties'> & { duty: Duty })[]>();
+  const assignments = await eachOwed(context, { start: from, end: to }, (owed) => {
+    const { userId, assignmentId, duties } = owed;
     for (const duty of duties.filter((one) => !state || one.state === state)) {
-      const id = `${daysBetween(duty.period.end, '9999-12-31')} ${place}`;
-      if (id > after) rest.push({ id, ...whose, ...duty });
+      const dueThen = byDay.get(duty.period.end) ?? [];
+      dueThen.push({ userId, assignmentId, duty });
+      byDay.set(duty.period.end, dueThen);
     }
   });
+  // Only the days that reach this page are named and sorted.
+  const rest: Omit<DueForm, 'title'>[] = [];
+  for (const day of [...byDay.keys()].sort().reverse()) {
+    const rank = daysBetween(day, '9999-12-31');
+    if (rest.length > PAGE_SIZE || String(rank + 1) < after) continue;
+    for (const { duty, name, userId, assignmentId } of await withNames(
+      context,
+      byDay.get(day) ?? [],
+    )) {
+      const id = `${rank} ${foldText(name)} ${userId} ${assignmentId}`;
+      if (id > after) rest.push({ id, name, userId, assignmentId, ...duty });
+    }
+  }
   const page = rest.sort((a, b) => (a.id < b.id ? -1 : 1)).slice(0, PAGE_SIZE);
   const titles = new Map(assignments.map(({ id, title }) => [id, title]));
   return {

@@ -37,14 +37,19 @@ export async function askToSign(
 }
 
 /** Asks whoever is now on one of the document's teams, and stops asking whoever no longer is. */
-async function followTeams({ db, orgId }: OrgContext, documentId: string): Promise<void> {
+async function followTeams(
+  { db, orgId }: OrgContext,
+  documentId: string,
+  onlyUserIds?: readonly string[],
+): Promise<void> {
+  const concerned = onlyUserIds ? isAnyOf('userId', onlyUserIds) : sql`true`;
   await sql`
     with members as (
       select user_id from asked_teams join team_members using (org_id, team_id)
-      where org_id = ${orgId} and document_id = ${documentId}
+      where org_id = ${orgId} and document_id = ${documentId} and ${concerned}
     ), asked as (
       select user_id from sign_offs
-      where org_id = ${orgId} and document_id = ${documentId} and asked_by_team
+      where org_id = ${orgId} and document_id = ${documentId} and asked_by_team and ${concerned}
     )
     insert into sign_offs (org_id, document_id, user_id, asked_by_team)
     select ${orgId}, ${documentId}, * from (
@@ -57,13 +62,17 @@ async function followTeams({ db, orgId }: OrgContext, documentId: string): Promi
   `.execute(db);
 }
 
-export async function onTeamChanged(context: OrgContext, teamId: string): Promise<void> {
+export async function onTeamChanged(
+  context: OrgContext,
+  teamId: string,
+  userIds: string[],
+): Promise<void> {
   const requests = await context.db
     .selectFrom('askedTeams')
     .select('documentId')
     .where((eb) => eb.and({ orgId: context.orgId, teamId }))
     .execute();
-  for (const { documentId } of requests) await followTeams(context, documentId);
+  for (const { documentId } of requests) await followTeams(context, documentId, userIds);
 }
 
 export async function request(

@@ -77,10 +77,12 @@ export async function writeTeam(
   await sql`
     insert into team_members (org_id, team_id, user_id)
     select ${orgId}, ${team.id}, unnest(${memberIds}::uuid[])`.execute(db);
-  await redrawWorkingSets(context, affectedPeople(before, team));
+  const affected = affectedPeople(before, team);
+  await redrawWorkingSets(context, affected);
   const action = deleted ? 'deleted' : before ? 'changed' : 'created';
   await recordHistory(context, { kind: 'team', recordId: team.id, action, data: team });
-  for (const { onTeamChanged } of context.features) await onTeamChanged?.(context, team.id);
+  for (const { onTeamChanged } of context.features)
+    await onTeamChanged?.(context, team.id, affected);
 }
 
 export async function saveTeam(context: OrgContext, given: Team): Promise<Team> {

@@ -33,7 +33,8 @@ function filterCertificates(
     .innerJoin(holders(context, whose), 'holderId', 'userId')
     .clearSelect()
     .selectAll(['certificates', 'holders'])
-    .where((eb) => eb.and({ typeId, deleted: false }));
+    .where((eb) => eb.and({ typeId }))
+    .where('deleted', '=', false);
   // A certificate that has been renewed has no status by date.
   if (status ?? !whose.include) chosen = chosen.where('supersededBy', 'is', null);
   if (status) {
