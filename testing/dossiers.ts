@@ -3,16 +3,16 @@ import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { on } from 'node:events';
 import { makeAuditPack, urlOf } from '@safety/contract';
-import { parse } from 'csv-parse/sync';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { fromBuffer } from 'yauzl';
+import { headersOf, recordsIn } from './exports';
 
 /** Calls an endpoint that answers bytes. */
 export const ask = (server, person, endpoint, { body, ...parts }, signal?) =>
   fetch(urlOf({ serverUrl: server.url }, endpoint, parts), {
     method: endpoint.method,
     headers: {
-      authorization: `Bearer ${person.token}`,
+      ...headersOf(person),
       ...(body && { 'content-type': 'application/json' }),
     },
     body: JSON.stringify(body),
@@ -66,7 +66,7 @@ export async function unpack(zip: Buffer) {
       await buffer(await promisify(archive.openReadStream).call(archive, entry)),
     );
   }
-  return { files, index: parse(files.get('Index.csv'), { bom: true, columns: true }) };
+  return { files, index: await recordsIn([...files.values()].at(-1)) };
 }
 
 export async function packOf(server, person, body, id = randomUUID()) {

@@ -1,39 +1,48 @@
-import type { CheckResult, FieldDef, FormValue, FormValues, Signer } from './field';
-import { formatNumber } from './numbers';
+import type { RuleSentence } from '@safety/language';
+import type { FieldDef, FormValue, FormValues, Signer } from './field';
+import { formatNumber, type DecimalMark } from './numbers';
 import { checkOf, choicesOf, rowsOf, signersOf } from './values';
 
-const RESULTS: Record<CheckResult, string> = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
-
-function rowAsText(columns: readonly FieldDef[], row: FormValues): string {
-  return columns
-    .flatMap((column) => {
-      const text = answerAsText(column, row[column.key]);
-      return text ? [`${column.label}: ${text}`] : [];
-    })
-    .join('; ');
-}
-
-const signerAsText = ({ userId, name }: Signer): string => (userId ? name : `${name} (guest)`);
-
 /**
- * A stored answer in plain English, empty if there is none. A group has a line for each row, a date
+ * A stored answer in plain words, empty if there is none. A group has a line for each row, a date
  * stays `YYYY-MM-DD`, and no file key or id shows. It is not escaped for any format.
  */
-export function answerAsText({ type, fields }: FieldDef, value: FormValue | undefined): string {
-  if (value === null || value === undefined) return '';
-  if (type === 'signature') return 'Signed';
-  if (type === 'photo') return 'Photo attached';
-  if (typeof value === 'string') return value;
-  if (typeof value === 'number') return formatNumber(value, '.');
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (type === 'crew') return signersOf(value).map(signerAsText).join('; ');
-  if (type === 'group') {
-    return rowsOf(value)
-      .map((row, index) => `${index + 1}. ${rowAsText(fields ?? [], row)}`)
-      .join('\n');
+export type AnswerAsText = (field: FieldDef, value: FormValue | undefined) => string;
+
+/** For one reader. The words are looked up once, since an export has millions of answers. */
+export function answerWriter(t: (words: RuleSentence) => string, mark: DecimalMark): AnswerAsText {
+  const results = { pass: t('Pass'), fail: t('Fail'), na: t('N/A') };
+  const files = { signature: t('Signed'), photo: t('Photo attached') };
+  const [yes, no, colon] = [t('Yes'), t('No'), t(':')];
+  const [guest, withPhoto] = [t('(guest)'), t('(photo attached)')];
+
+  const signerAsText = ({ userId, name }: Signer): string => (userId ? name : `${name} ${guest}`);
+
+  function rowAsText(columns: readonly FieldDef[], row: FormValues): string {
+    return columns
+      .flatMap((column) => {
+        const text = answerAsText(column, row[column.key]);
+        return text ? [`${column.label}${colon} ${text}`] : [];
+      })
+      .join('; ');
   }
-  const check = checkOf(value);
-  if (!check) return choicesOf(value).join('; ');
-  const { result, note, photo } = check;
-  return RESULTS[result] + (note ? `: ${note}` : '') + (photo ? ' (photo attached)' : '');
+
+  function answerAsText({ type, fields }: FieldDef, value: FormValue | undefined): string {
+    if (value === null || value === undefined) return '';
+    if (type === 'signature' || type === 'photo') return files[type];
+    if (typeof value === 'string') return value;
+    if (typeof value === 'number') return formatNumber(value, mark);
+    if (typeof value === 'boolean') return value ? yes : no;
+    if (type === 'crew') return signersOf(value).map(signerAsText).join('; ');
+    if (type === 'group') {
+      return rowsOf(value)
+        .map((row, index) => `${index + 1}. ${rowAsText(fields ?? [], row)}`)
+        .join('\n');
+    }
+    const check = checkOf(value);
+    if (!check) return choicesOf(value).join('; ');
+    const { result, note, photo } = check;
+    return results[result] + (note ? `${colon} ${note}` : '') + (photo ? ` ${withPhoto}` : '');
+  }
+  return answerAsText;
 }

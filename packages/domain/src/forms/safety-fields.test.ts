@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { field } from '@safety/testing/forms';
 import { expect, test } from 'vitest';
 import {
-  answerAsText,
+  answerWriter,
   checkAnswers,
   compilePublished,
   failedChecks,
@@ -187,5 +187,6 @@ test.for([
   ],
   ['crew', [ana, guest], 'Ana; Zoë Lam (guest)'],
 ])('a %s reads as plain text (%#)', ([type, value, text]) => {
+  const answerAsText = answerWriter((english) => english, '.');
   expect(answerAsText(field('x', type, { fields }), value)).toBe(text);
 });

@@ -1,3 +1,4 @@
+import type { Language } from '@safety/language';
 import type { TDocumentDefinitions } from 'pdfmake/interfaces';
 
 /** A JPEG, PNG or WebP file, to be scaled down to `pixels` on its longer side. */
@@ -12,6 +13,7 @@ export interface Picture {
  * but its `pictures`. The type is IBM Plex Sans, regular or `bold`, or the font `Mono`.
  */
 export interface PdfDocument extends Omit<TDocumentDefinitions, 'footer' | 'pageBreakBefore'> {
+  language: Language;
   /** Goes at the foot of each page, beside its number. */
   footer?: string;
   /** What an `image` of this name shows: a file, or words in its place. Others are `data:` URLs. */

@@ -34,6 +34,8 @@ export const MARKS_EXPLAINED =
 export function printable(text: string, onMark: () => void): string {
   function spell(character: string): string {
     if (inFont(character)) return character;
+    // French sets its thousands apart with a narrow space.
+    if (/\p{Zs}/u.test(character)) return '\u00a0';
     const parts = character.normalize('NFD');
     if (Array.from(parts).every(inFont)) return parts;
     onMark();

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import pdfmake from 'pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 import sharp from 'sharp';
+import { inLanguage } from '../language';
 import type { PdfDocument, Picture, Rendered, WorkerAnswer } from './document';
 import { FONTS, MARKS_EXPLAINED, printable } from './fonts';
 import { INK, TABLE_LAYOUTS } from './look';
@@ -29,6 +30,8 @@ async function scaled({ path, sha256, pixels }: Picture): Promise<string> {
 }
 
 async function render({ footer, pictures = {}, ...document }: PdfDocument): Promise<Rendered> {
+  const t = inLanguage[document.language];
+  const damaged = t(UNREADABLE);
   const images = { ...document.images };
   const instead = new Map<unknown, string>();
   for (const [name, picture] of Object.entries(pictures)) {
@@ -36,7 +39,7 @@ async function render({ footer, pictures = {}, ...document }: PdfDocument): Prom
       if (typeof picture === 'string') instead.set(name, picture);
       else images[name] = await scaled(picture);
     } catch {
-      instead.set(name, UNREADABLE);
+      instead.set(name, damaged);
     }
   }
 
@@ -47,19 +50,20 @@ async function render({ footer, pictures = {}, ...document }: PdfDocument): Prom
     if (typeof node !== 'object' || node === null) return node;
     if ('image' in node) {
       const text = instead.get(node.image);
-      return text ? { text, color: text === UNREADABLE ? INK.danger : INK.muted } : node;
+      return text ? { text, color: text === damaged ? INK.danger : INK.muted } : node;
     }
     return Object.fromEntries(Object.entries(node).map(([key, value]) => [key, prepare(value)]));
   }
   const content = [prepare(document.content)] as Content[];
   const foot = prepare(footer) as string | undefined;
   // A sheet of labels has neither a footer nor room for a note.
-  if (foot && marks > 0) content.push({ text: MARKS_EXPLAINED, color: INK.warning, marginTop: 16 });
+  if (foot && marks > 0)
+    content.push({ text: t(MARKS_EXPLAINED), color: INK.warning, marginTop: 16 });
 
   const pageFooter = (page: number, pages: number): Content => ({
     columns: [
       { text: foot ?? '', width: '86%' },
-      { text: `Page ${page} of ${pages}`, alignment: 'right' },
+      { text: t('Page {{page}} of {{pages}}', { page, pages }), alignment: 'right' },
     ],
     margin: [40, 14, 40, 0],
     fontSize: 7.5,
@@ -75,7 +79,7 @@ async function render({ footer, pictures = {}, ...document }: PdfDocument): Prom
     pageBreakBefore: ({ headlineLevel, startPosition }) =>
       headlineLevel !== undefined && startPosition.verticalRatio > 0.88,
   });
-  const unreadable = [...instead.values()].filter((text) => text === UNREADABLE).length;
+  const unreadable = [...instead.values()].filter((text) => text === damaged).length;
   return { bytes: await pdf.getBuffer(), unreadable };
 }
 

@@ -18,6 +18,7 @@ test('a document takes a picture as data, but neither from a file nor from an ad
   await once(host, 'listening');
   const withPicture = (source) =>
     renderPdf({
+      language: 'fr',
       images: { source },
       content: ['Łukasz Nguyễn', { image: 'source' }],
       footer: 'Échelle',
@@ -30,6 +31,7 @@ test('a document takes a picture as data, but neither from a file nor from an ad
   ]);
   const pdf = (await buffer(data.value.stream)).toString('latin1');
   expect(pdf).toContain('IBMPlexSans');
+  expect(pdf).toContain('/Lang (fr)');
   expect(pdf).toContain('/Subtype /Image');
   expect(file.reason.message).toMatch(/denied/);
   expect(address.reason.message).toMatch(/denied/);

@@ -1,9 +1,9 @@
 import { DAY } from '@safety/domain';
 import { letterOf, type Cell } from '../cells';
+import type { Translate } from '../language';
 import { STYLE } from './parts';
 
 const MAX_CHARACTERS = 32_767;
-const CUT_SHORT = '… (too long for a cell: the CSV export has all of it)';
 /** Excel's day number for 1970-01-01, and the first that it counts rightly: 1 March 1900. */
 const [UNIX_EPOCH, FIRST_DAY] = [25_569, 61];
 
@@ -15,11 +15,13 @@ const escape = (character: string): string =>
   ENTITIES[character] ??
   `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
 
-function textCell(place: string, whole: string, style?: number): string {
-  const text =
-    whole.length > MAX_CHARACTERS
-      ? whole.slice(0, MAX_CHARACTERS - CUT_SHORT.length) + CUT_SHORT
-      : whole;
+function fitted(cell: Cell, t: Translate): Cell {
+  if (typeof cell !== 'string' || cell.length <= MAX_CHARACTERS) return cell;
+  const note = t('… (too long for a cell: the CSV export has all of it)');
+  return cell.slice(0, MAX_CHARACTERS - note.length) + note;
+}
+
+function textCell(place: string, text: string, style?: number): string {
   style ??= text.includes('\n') ? STYLE.lines : STYLE.text;
   return `<c r="${place}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${text.replace(SPECIAL, escape)}</t></is></c>`;
 }
@@ -36,9 +38,9 @@ function cellXml(place: string, cell: Cell, textStyle?: number): string {
 }
 
 /** Row 1 has the headings. */
-export function rowXml(cells: readonly Cell[], number: number): string {
+export function rowXml(cells: readonly Cell[], number: number, t: Translate): string {
   const style = number === 1 ? STYLE.heading : undefined;
-  const xml = cells.map((cell, at) => cellXml(letterOf(at) + number, cell, style));
+  const xml = cells.map((cell, at) => cellXml(letterOf(at) + number, fitted(cell, t), style));
   return `<row r="${number}">${xml.join('')}</row>`;
 }
 

@@ -1,13 +1,14 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Asset, LabelPaper } from '@safety/contract';
 import { assetHref } from '@safety/domain';
 import type { Content } from 'pdfmake/interfaces';
-import sharp from 'sharp';
-import { encode } from 'uqr';
-import type { OrgContext } from '../../core/context';
+import type { CallerContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { invalid } from '../../core/http/refusals';
 import type { Download } from '../../core/http/route';
+import type { Translate } from '../../core/language';
 import { renderPdf } from '../../core/pdf';
+import { qrPicture } from './qr-picture';
 import { selectAssets } from './queries';
 
 const MM = 72 / 25.4;
@@ -43,19 +44,8 @@ function lines(count: number, whole: string, fontSize: number, bold = false): Co
   return text ? clipped : [];
 }
 
-/** A picture, because pdfmake's own QR code is hundreds of shapes, each slow to draw. */
-async function qrPicture(text: string): Promise<string> {
-  const { data, size } = encode(text, { ecc: 'M', border: 0 });
-  const pixels = Uint8Array.from(data.flat(), (dark) => (dark ? 0 : 255));
-  const png = await sharp(pixels, { raw: { width: size, height: size, channels: 1 } })
-    .resize({ width: size * 8, kernel: 'nearest' })
-    .toColourspace('b-w')
-    .png()
-    .toBuffer();
-  return `data:image/png;base64,${png.toString('base64')}`;
-}
-
 function labelAt(
+  t: Translate,
   index: number,
   paper: LabelPaper,
   { name, tag, serial }: Asset,
@@ -80,7 +70,7 @@ function labelAt(
             stack: [
               lines(1, tag, tag.length > 12 ? 10 : 17, true),
               lines(3, name, 11, !tag),
-              lines(2, serial && `Serial\u00a0${serial}`, 8),
+              lines(2, serial && t('Serial\u00a0{{serial}}', { serial }), 8),
             ],
           },
         ],
@@ -90,18 +80,26 @@ function labelAt(
 }
 
 export async function labelSheets(
-  context: OrgContext,
+  context: CallerContext,
   ids: readonly string[],
   paper: LabelPaper,
 ): Promise<Download> {
+  const { t, settings } = context;
   const found = await selectAssets(context).where(isAnyOf('id', ids)).execute();
   const assets = new Map(found.map((asset) => [asset.id, asset]));
   const content: Content[] = [];
   for (const [index, id] of ids.entries()) {
     const asset = assets.get(id);
     if (!asset) throw invalid({ assetIds: 'One of these assets has not reached the server yet.' });
-    const code = await qrPicture(context.settings.PUBLIC_URL + assetHref(id));
-    content.push(labelAt(index, paper, asset, code));
+    const code = qrPicture(settings.PUBLIC_URL + assetHref(id));
+    content.push(labelAt(t, index, paper, asset, code));
+    await nextTurn();
   }
-  return renderPdf({ info: { title: 'Asset labels' }, pageSize: paper, pageMargins: 0, content });
+  return renderPdf({
+    language: t.language,
+    info: { title: t('Asset labels') },
+    pageSize: paper,
+    pageMargins: 0,
+    content,
+  });
 }

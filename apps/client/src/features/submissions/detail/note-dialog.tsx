@@ -1,12 +1,13 @@
 import { addSubmissionNote, type SubmissionNoteWrite } from '@safety/contract';
-import { answerAsText, type FieldDef, type FormValues } from '@safety/domain';
+import { answerWriter, type FieldDef, type FormValues } from '@safety/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useApiWrite, useForm } from '../../../core';
 import { FormDialog } from '../../../core/form-dialog';
-import { Button, Select, TextField, useOverlays } from '../../../ui';
+import { Button, Select, TextField, useOverlays, useProblemText } from '../../../ui';
+import { decimalMark } from '../../../ui/language/current';
 import { useDetailStrings } from './strings';
 
 type Kind = SubmissionNoteWrite['kind'];
@@ -26,6 +27,7 @@ function NoteDialog({
   close,
 }: Props & { kind: Kind; close: () => void }): ReactNode {
   const t = useDetailStrings();
+  const say = useProblemText();
   const write = useApiWrite();
   const { toast } = useOverlays();
   const [noteId] = useState(() => uuid());
@@ -41,6 +43,7 @@ function NoteDialog({
   const correcting = kind === 'correction';
   const answers = fields.filter(({ type }) => type !== 'section');
   const chosen = answers.find(({ key }) => key === form.values.field);
+  const answerAsText = answerWriter((message) => say({ message }), decimalMark());
   const original = chosen && answerAsText(chosen, values[chosen.key]);
 
   return (

@@ -1,5 +1,6 @@
 import { IMAGE_TYPES, type Page } from '@safety/contract';
 import type { CalendarDate } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import type { Content } from 'pdfmake/interfaces';
 import { isAnyOf } from '../../../core/database/sql';
 import type { StoredFile } from '../../../core/files/file-store';
@@ -23,7 +24,7 @@ interface Source {
   /** Set if the document shows it. */
   pixels?: number;
   /** Why the caller may not have it. */
-  withheld?: string;
+  withheld?: Sentence;
 }
 
 /** The files that a record has, by key. A document notes each as it comes to it. */
@@ -39,7 +40,7 @@ export class Sources extends Map<string, Source> {
 /** One record, read with the caller's rights and ready to print. */
 export interface Dossier {
   id: string;
-  kind: string;
+  kind: Sentence;
   title: string;
   person?: string;
   date: CalendarDate;
@@ -79,20 +80,25 @@ export function documentOf(
   dossier: Dossier,
   sources: readonly SourceFile[],
 ): PdfDocument {
-  const { organization, maker, time, now, caller, files } = printing;
-  const { id, kind, title, content } = dossier;
+  const { organization, maker, time, now, caller, files, t } = printing;
+  const { id, title, content } = dossier;
+  const kind = t(dossier.kind);
   const pictures: Record<string, Picture | string> = {};
   for (const { key, file, pixels } of sources) {
     if (!pixels) continue;
-    if (!file) pictures[key] = ERASED;
+    if (!file) pictures[key] = t(ERASED);
     else if (IMAGE_TYPES.includes(file.type))
       pictures[key] = { path: files.pathOf(file), sha256: file.sha256, pixels };
     else
-      pictures[key] =
-        `A file (${file.type}) that is not shown here. It is in the app, and in an audit pack.`;
+      pictures[key] = t(
+        'A file ({{type}}) that is not shown here. It is in the app, and in an audit pack.',
+        { type: file.type },
+      );
   }
-  const made = (by: string): string => `Made ${time(now)} by ${by}`;
+  const made = (name: string): string => t('Made {{time}} by {{name}}', { time: time(now), name });
+  const zone = t('Times are those of {{zone}}.', { zone: caller.timeZone });
   return {
+    language: t.language,
     info: { title, subject: kind, author: organization },
     pageSize: 'A4',
     pageMargins: [MARGIN, MARGIN, MARGIN, 62],
@@ -102,7 +108,7 @@ export function documentOf(
     content: [
       masthead(kind, title, organization),
       {
-        stack: [aside(`${made(maker)}. Times are those of ${caller.timeZone}.\nReference ${id}`)],
+        stack: [aside(`${made(maker)}. ${zone}\n${t('Reference {{id}}', { id })}`)],
         marginTop: 5,
       },
       ...content,

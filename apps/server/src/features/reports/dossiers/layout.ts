@@ -1,5 +1,7 @@
 // Every column has a fixed width: pdfmake lets a flexible one grow off the page around a long word.
+import type { Sentence } from '@safety/language';
 import type { Content, TableCell } from 'pdfmake/interfaces';
+import type { Translate } from '../../../core/language';
 import { CELL_PADDING, INK } from '../../../core/pdf/look';
 import { heightAtMost } from './height';
 
@@ -10,9 +12,6 @@ const WIDTH = 595 - 2 * MARGIN;
 /** What a page has room for, less the padding of a heading and a row. */
 const HEIGHT = 720;
 const STRIPE = 5;
-
-export const counted = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const strong = (text: string, tone?: Tone): Content => ({
   text,
@@ -77,24 +76,24 @@ export function grid(weights: number[], rows: Content[][], headings?: Content[])
   };
 }
 
-/** `columns` gives each heading's weight. */
 export function table(
-  columns: Record<string, number>,
+  t: Translate,
+  headings: Sentence[],
+  weights: number[],
   rows: Content[][],
-  empty = 'None.',
+  empty: Sentence = 'None on record.',
 ): Content {
-  if (rows.length === 0) return muted(empty);
-  return grid(
-    Object.values(columns),
-    rows,
-    Object.keys(columns).map((name) => caption(name)),
-  );
+  if (rows.length === 0) return muted(t(empty));
+  const captions = headings.map((name) => caption(t(name)));
+  return grid(weights, rows, captions);
 }
 
+export type Fact = [label: Sentence, value: Content | null | undefined];
+
 /** Labelled values, three abreast. Those without a value are left out. */
-export function facts(all: Record<string, Content | null | undefined>): Content {
-  const cells = Object.entries(all).flatMap(([label, value]) =>
-    value ? [{ stack: [caption(label), value], width: (WIDTH - 24) / 3 }] : [],
+export function facts(t: Translate, all: Fact[]): Content {
+  const cells = all.flatMap(([label, value]) =>
+    value ? [{ stack: [caption(t(label)), value], width: (WIDTH - 24) / 3 }] : [],
   );
   return Array.from({ length: Math.ceil(cells.length / 3) }, (_, row) => ({
     columns: cells.slice(3 * row, 3 * row + 3),

@@ -10,6 +10,7 @@ import { saveAsset } from '@safety/testing/assets';
 import { saveCertificate, saveType } from '@safety/testing/certificates';
 import { assignedCourse, attemptInput, report, scored } from '@safety/testing/courses';
 import { ask, bytesOf, readPdf } from '@safety/testing/dossiers';
+import { reading } from '@safety/testing/exports';
 import { makeImage, makePdf } from '@safety/testing/files';
 import { revise, saveDocument, sign } from '@safety/testing/folders';
 import { field, publishTemplate, submit } from '@safety/testing/forms';
@@ -106,16 +107,16 @@ test('a submission shows every kind of answer by its own version, with correctio
   const { text, footers, images } = await print(server, supervisor, getSubmissionPdf, sent);
   expectAll(text, [
     'Contrôle de l’échelle Ridgeline',
-    'SUBMITTED (DEVICE) 2024-06-30 19:30:00 PDT',
+    'SUBMITTED (DEVICE) 30 Jun 2024 19:30:00 PDT',
     'RECEIVED (SERVER)',
     'SITE Quai nord',
     'ASSET Long ladder',
     'Before Walk around it. Place Ωμέγα, Київ',
     'Height 2.4 Corrected to: 2.6 Reason: Measured again Sam Supervisor',
-    'Reach 4.8 Ground Firm Gear Helmet Gloves Tied Not ticked Tested 2024-03-01 Remarks No answer',
+    'Reach 4.8 Ground Firm Gear Helmet Gloves Tied Not ticked Tested 1 Mar 2024 Remarks No answer',
     'Rungs Fail (critical) Third is cracked',
     '1 Paint Pass',
-    'Cole Colleague 2024-06-30 19:20:00 PDT Łukasz Nguyễn',
+    'Cole Colleague 30 Jun 2024 19:20:00 PDT Łukasz Nguyễn',
     'Zoë Ørsted Guest',
     'A file (application/pdf)',
     'Sam Supervisor Taken away',
@@ -123,6 +124,19 @@ test('a submission shows every kind of answer by its own version, with correctio
   expect(text).not.toMatch(/Mats|Renamed|Unicode/);
   expect(images).toEqual([[315, 945], [945, 315], ...times(3, () => [320, 240])]);
   expect(footers[1]).toMatch(/^Made .* by Sam Supervisor Ridgeline .*Page 2 of \d$/);
+
+  const printIn = (tag) => print(server, reading(supervisor, tag), getSubmissionPdf, sent);
+  const french = await printIn('fr-CA');
+  expectAll(french.text, [
+    'ENVOYÉ (APPAREIL) 30 juin 2024 19:30:00 UTC−7',
+    '1 contrôle en défaut',
+    'Reach 4,8 Ground Firm Gear Helmet Gloves Tied Non coché Tested 1 mars 2024',
+    'Rungs Défaut (critique) Third is cracked',
+    'Zoë Ørsted Invité',
+  ]);
+  expect(french.text).not.toContain('[U+');
+  expect(french.footers[1]).toMatch(/^Produit le .*Page 2 sur \d$/);
+  expectAll((await printIn('es-MX')).text, ['Reach 4.8', '1 corrección desde el envío']);
 });
 
 test('no text of a long form vanishes, and an image that cannot be shown is said to be so', async ({
@@ -191,15 +205,26 @@ test('a training record has readiness, who verified what, every attempt and each
   const { text } = await print(server, worker, getTrainingRecordPdf, worker);
   expectAll(text, [
     'Zoë Ørsted-Şahin',
-    'Not ready 1 of 2 requirements met',
+    'Not ready Requirements met on',
+    ': 1 of 2.',
     'Lockout Procedure New revision not signed',
-    '2150-01-01 Valid Verified by Sam Supervisor',
-    '2021-01-01 Superseded',
-    '2022-02-02 Expired Self-reported Nobody has verified it',
-    'Lockout Revision 1 The current one is 2',
+    '1 Jan 2150 Valid Verified by Sam Supervisor',
+    '1 Jan 2021 Superseded',
+    '2 Feb 2022 Expired Self-reported Nobody has verified it',
+    'Lockout Revision 1 The current revision is 2',
   ]);
-  expect(text).toMatch(/Attempt 1: failed \S+ score 40 Attempt 2: passed \S+ score 90/);
+  expect(text).toMatch(/Attempt 1: failed [^,]+, score 40 Attempt 2: passed [^,]+, score 90/);
   expect(text).not.toContain('mistake');
+
+  for (const [tag, parts] of [
+    ['fr', ['Pas en règle', '2 févr. 2022 Expiré Autodéclaré', 'Tentative 1 : échouée le']],
+    ['es', ['No habilitado', '2 feb 2022 Vencido Autodeclarado', 'Intento 1: reprobado el']],
+  ]) {
+    expectAll(
+      (await print(server, reading(worker, tag), getTrainingRecordPdf, worker)).text,
+      parts,
+    );
+  }
 });
 
 test("a session has its whole timeline, and its alert's notes only for those who may read the alert", async ({
@@ -222,7 +247,7 @@ test("a session has its whole timeline, and its alert's notes only for those who
     '49.25000, -123.10000',
     'Session started',
     'Asked for help',
-    'Sam Supervisor acknowledged',
+    'Alert acknowledged By Sam Supervisor',
   ];
   expectAll(text, [
     ...timeline,
@@ -232,4 +257,10 @@ test("a session has its whole timeline, and its alert's notes only for those who
   expect(text.match(/Checked in/g)).toHaveLength(26);
   expectAll(own.text, [...timeline, 'Only responders may read']);
   expect(own.text).not.toContain('Twisted ankle');
+
+  for (const tag of ['fr', 'es']) {
+    const other = await print(server, reading(supervisor, tag), getLoneSessionPdf, session);
+    expect(other.text).toContain('49.25000, -123.10000');
+    expect(other.text).not.toMatch(/\b(help|alert|sent|by|the)\b|{{/i);
+  }
 });

@@ -1,15 +1,33 @@
 import { MINUTE, SECOND, toInstant, type CalendarDate, type Instant } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import { sql, type RawBuilder } from 'kysely';
-import type { Cell } from '../../../core/cells';
+import { NOT_IMPORTED, type Cell } from '../../../core/cells';
 import type { CallerContext, OrgContext } from '../../../core/context';
+import type { Translate } from '../../../core/language';
 
 export type Column<Row> = readonly [heading: string, cell: (row: Row) => Cell];
 
 export const day = (date: CalendarDate | null | undefined): Cell => (date ? { date } : null);
 
-export const NO_EXPIRY = 'No expiry';
+export const STATUS_WORDS = { valid: 'Valid', expiring: 'Expiring', expired: 'Expired' } as const;
 
-export const STATUS_WORDS = { valid: 'Valid', expiring: 'Expiring', expired: 'Expired' };
+/** The words for a column's cells. Translating is too slow to do for each. */
+export function translated<Key extends string>(
+  t: Translate,
+  words: Record<Key, Sentence>,
+): Record<Key, string> {
+  const entries = Object.entries<Sentence>(words).map(([key, sentence]) => [key, t(sentence)]);
+  return Object.fromEntries(entries) as Record<Key, string>;
+}
+
+export function yesOrNo(t: Translate): (answer: boolean) => string {
+  const [yes, no] = [t('Yes'), t('No')];
+  return (answer) => (answer ? yes : no);
+}
+
+/** The heading of a column that an import passes over. */
+export const notImported = (t: Translate, heading: Sentence): string =>
+  `${t(heading)} ${t(NOT_IMPORTED)}`;
 
 /** Returns a function that tells what a clock in the zone showed, as `YYYY-MM-DD hh:mm:ss`. */
 export function wallClock(timeZone: string): (instant: Instant) => string {
@@ -31,15 +49,15 @@ export function wallClock(timeZone: string): (instant: Instant) => string {
   };
 }
 
-/** A column of times on the organization's clock, whose heading names the zone. */
+/** A column of times on the organization's clock, whose heading names the `{{zone}}`. */
 export function timeColumn<Row>(
-  { caller: { timeZone } }: CallerContext,
-  heading: string,
+  { caller: { timeZone }, t }: CallerContext,
+  heading: Sentence,
   instantOf: (row: Row) => Instant | null | undefined,
 ): Column<Row> {
   const local = wallClock(timeZone);
   return [
-    `${heading} (${timeZone})`,
+    t(heading, { zone: timeZone }),
     (row) => {
       const instant = instantOf(row);
       return instant && { date: local(instant) };

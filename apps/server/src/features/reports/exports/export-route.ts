@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ExportEndpoint, ExportFormat } from '@safety/contract';
+import type { Sentence } from '@safety/language';
 import type { Cell } from '../../../core/cells';
 import type { CallerContext } from '../../../core/context';
 import { csvOf } from '../../../core/csv';
@@ -39,7 +40,7 @@ function headingsOf<Row>(columns: readonly Column<Row>[]): string[] {
 }
 
 async function* cellsOf<Row>(
-  { log }: CallerContext,
+  { log, t }: CallerContext,
   { columns, batches }: Table<Row>,
 ): AsyncIterable<Cell[][]> {
   let rows: Cell[][] = [headingsOf(columns)];
@@ -56,7 +57,7 @@ async function* cellsOf<Row>(
   } catch (err) {
     log.error({ err }, 'export failed');
     // The connection is cut too, but a script or a proxy may keep what it has.
-    yield [...rows, ['THIS FILE IS INCOMPLETE: the export failed. Export it again.']];
+    yield [...rows, [t('THIS FILE IS INCOMPLETE: the export failed. Export it again.')]];
     await nextTurn();
     throw err;
   }
@@ -66,7 +67,7 @@ async function* cellsOf<Row>(
 /** Serves one export in both formats, and puts each use of it in the history. */
 export function exportRoute<Filters extends object, Row>(
   endpoint: ExportEndpoint<Filters>,
-  name: string,
+  name: Sentence,
   tableOf: (context: CallerContext, filters: Filters) => Table<Row> | Promise<Table<Row>>,
 ): Route {
   return route<ExportEndpoint<object>>(endpoint, async (context, { query }) => {
@@ -83,7 +84,8 @@ export function exportRoute<Filters extends object, Row>(
       // What was searched for may be a name, which an erasure would not find here.
       data: { name, format, filters: { ...filters, ...(search && { searched: true }) } },
     });
+    const { t } = context;
     const cells = cellsOf(context, table);
-    return format === 'csv' ? csvOf(cells) : xlsxOf(name, cells);
+    return format === 'csv' ? csvOf(cells, t.decimalMark()) : xlsxOf(t, name, cells);
   });
 }

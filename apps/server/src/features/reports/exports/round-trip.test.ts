@@ -7,9 +7,10 @@ import {
   exportPeople,
   putTeam,
 } from '@safety/contract';
+import { LANGUAGES } from '@safety/language';
 import { saveAsset } from '@safety/testing/assets';
 import { saveCertificate } from '@safety/testing/certificates';
-import { exportFile, recordsIn } from '@safety/testing/exports';
+import { exportFile, reading, recordsIn } from '@safety/testing/exports';
 import { countsOf, importFile } from '@safety/testing/imports';
 import { change, saveSite } from '@safety/testing/people';
 import { test } from '@safety/testing/server-test';
@@ -67,6 +68,9 @@ async function addAssets({ admin }, namesakes) {
     Email: 'dealer@example.com',
     'Asset record ID': 'theirs',
     'Cost (not imported)': '=1+1',
+    Nom: 'Berthe',
+    'ID de registro del activo': 'suyo',
+    'Coût (non importé)': 'cher',
     '+Extra': 'yes',
     constructor: 'Liebherr',
     rungs: 'none',
@@ -95,8 +99,10 @@ async function contentOf(server, orgId) {
   };
 }
 
-for (const format of EXPORT_FORMATS) {
-  test(`${format} imports again unchanged, and rebuilds the records in a new organization`, async ({
+const CASES = EXPORT_FORMATS.flatMap((format) => LANGUAGES.map((language) => [format, language]));
+
+for (const [format, language] of CASES) {
+  test(`${format} in ${language} imports again unchanged, and rebuilds the records in a new organization`, async ({
     server,
     org,
   }) => {
@@ -107,7 +113,10 @@ for (const format of EXPORT_FORMATS) {
     for (const [kind, endpoint] of Object.entries(KINDS)) {
       files.push([
         kind,
-        await exportFile(server, org.admin, endpoint, { format, include: 'past' }),
+        await exportFile(server, reading(org.admin, language), endpoint, {
+          format,
+          include: 'past',
+        }),
       ]);
     }
     async function expectUnchanged(admin) {
@@ -145,3 +154,13 @@ for (const format of EXPORT_FORMATS) {
     await expectUnchanged(other.admin);
   });
 }
+
+test('a number that was written with a decimal comma imports again unchanged', async ({
+  server,
+  org: { admin },
+}) => {
+  await saveAsset(admin, { fields: { Tonnes: 2.5 } });
+  const file = await exportFile(server, reading(admin, 'fr'), exportAssets);
+  expect(await recordsIn(file)).toMatchObject([{ Tonnes: '2,5' }]);
+  expect(await importFile(admin, 'assets', file)).toMatchObject({ updated: 0, unchanged: 1 });
+});

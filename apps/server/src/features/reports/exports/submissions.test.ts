@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { addSubmissionNote, EXPORT_FORMATS, exportSubmissions } from '@safety/contract';
-import { exported, exportFile, recordsIn, requestExport } from '@safety/testing/exports';
+import { exported, exportFile, reading, recordsIn, requestExport } from '@safety/testing/exports';
 import { makeImage } from '@safety/testing/files';
 import { field, publishTemplate, submit } from '@safety/testing/forms';
 import { test } from '@safety/testing/server-test';
 import { unzipSync } from 'fflate';
 import { expect } from 'vitest';
 import { csvOf } from '../../../core/csv';
+import { inLanguage } from '../../../core/language';
 import { xlsxOf } from '../../../core/xlsx/xlsx';
 
 const at = (submittedAt) => ({ createdAt: submittedAt, submittedAt });
@@ -52,6 +53,29 @@ test('both versions get columns, accents show, text stays text and -5 a number',
     { a: 'échelle', b: null, sum: '=1+1', n: -5, on: new Date('2027-03-01') },
     { b: odd },
   ]);
+});
+
+test("a file has its reader's words, and the separators that Excel has in their region", async ({
+  server,
+  org: { admin, worker },
+}) => {
+  const fields = [field('n', 'number'), field('code', 'text'), field('tyre', 'check')];
+  const values = { n: -2.5, code: '1.5', tyre: { result: 'fail', note: 'Bald' } };
+  await submit(worker, await publishTemplate(admin, { fields }), values);
+  const fileIn = (tag, query?) => exportFile(server, reading(admin, tag), exportSubmissions, query);
+
+  for (const [tag, cells] of [
+    ['de', ',-2.5,1.5,Fail: Bald,'],
+    ['de, fr-CA;q=0.8', ';-2,5;1.5;Défaut\u00a0: Bald;'],
+    ['fr-?', ';-2,5;1.5;Défaut\u00a0: Bald;'],
+    ['es-MX', ',-2.5,1.5,Falla: Bald,'],
+    ['es-CL', ';-2,5;1.5;Falla: Bald;'],
+  ]) {
+    expect(String(await fileIn(tag))).toContain(cells);
+  }
+  const workbook = await fileIn('fr', { format: 'xlsx' });
+  expect(await recordsIn(workbook)).toMatchObject([{ 'Envoyé par': 'Wren Worker', n: -2.5 }]);
+  expect(String(Buffer.from(unzipSync(workbook)['xl/workbook.xml']))).toContain('name="Envois"');
 });
 
 test('labels are told apart, groups and crews are readable, and corrections stand beside answers', async ({
@@ -146,7 +170,7 @@ test('every row of many batches comes once, and a failure half-way cuts the down
 
 for (const [format, write] of Object.entries({
   csv: csvOf,
-  xlsx: (rows) => xlsxOf('Rows', rows),
+  xlsx: (rows) => xlsxOf(inLanguage.en, 'Rows', rows),
 })) {
   test(`${format} is made only as it is read, and no longer once the reader has left`, async () => {
     let [made, stopped] = [0, false];
@@ -171,7 +195,11 @@ for (const [format, write] of Object.entries({
 
 test('what is too much for a sheet goes on in the next, and too much for a cell is marked', async () => {
   const blanks = Array(1024).fill(Array(1024).fill([]));
-  const { stream } = xlsxOf('Rows', [[['Heading']], ...blanks, [['x'.repeat(40_000)]]]);
+  const { stream } = xlsxOf(inLanguage.en, 'Rows', [
+    [['Heading']],
+    ...blanks,
+    [['x'.repeat(40_000)]],
+  ]);
   const parts = unzipSync(await buffer(stream), {
     filter: ({ name }) => !name.endsWith('sheet1.xml'),
   });

@@ -8,9 +8,11 @@ import { invalid } from '../../../../core/http/refusals';
 import { filterActions } from '../../../actions';
 import { isReadable, resolvePeople } from '../../../people';
 import { filterSubmissions } from '../../../submissions';
-import { placeOf } from '../printing';
+import { siteName } from '../printing';
 
 const SIGNATURES_A_SHEET = 200;
+/** A session names no site. A visitor is taken to be at one for a shift before and after each form. */
+export const VISIT_HOURS = 12;
 
 export interface Choice extends Record<
   'training' | 'submissions' | 'sessions' | 'actions',
@@ -42,7 +44,7 @@ async function peopleOf(
   if (of === 'me') return [context.caller.id];
   if (of === 'all') return peopleWhere(context, sql`true`);
   if (of === 'site') {
-    if (!(await placeOf(context, { siteId })).Site) throw invalid({ siteId: 'Choose a site.' });
+    if (!(await siteName(context, siteId))) throw invalid({ siteId: 'Choose a site.' });
     return peopleWhere(context, sql`site_id = ${siteId}`);
   }
   // It refuses a team that the caller does not look after.
@@ -102,11 +104,21 @@ export async function choose(context: CallerContext, scope: PackScope): Promise<
     ) numbered
     group by document_id, revision, sheet order by document_id, revision, sheet`.execute(db);
 
+  const shift = sql`make_interval(hours => ${VISIT_HOURS})`;
+  const onVisits = sql`select l.id from submissions s
+    cross join unnest(s.user_id || s.signer_ids) visitor
+    join users u on u.id = visitor and u.site_id is distinct from s.site_id
+    join lone_sessions l on l.user_id = visitor and l.started_at <= s.submitted_at + ${shift}
+      and (l.ended_at < s.submitted_at - ${shift}) is not true
+    where s.org_id = ${orgId} and ${isAnyOf('s.id', submissions)}`;
   const sessions = db
     .selectFrom('loneSessions')
     .select('id')
     .where('orgId', '=', orgId)
-    .where(isAnyOf('userId', people))
+    .where(isAnyOf('userId', training))
+    .$if(siteId !== undefined, (all) =>
+      all.where(sql<boolean>`(${isAnyOf('userId', people)} or id in (${onVisits}))`),
+    )
     .where('startedAt', '<', end)
     .where(sql<boolean>`(ended_at < ${start}) is not true`);
   return {

@@ -1,16 +1,16 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
+import type { Sentence } from '@safety/language';
 import mime from 'mime';
 import type { Cell } from '../../../../core/cells';
-import type { Services } from '../../../../core/context';
+import type { CallerContext } from '../../../../core/context';
 import { csvOf } from '../../../../core/csv';
 import type { Rendered } from '../../../../core/pdf/document';
 import { ERASED, type Dossier, type SourceFile } from '../dossier';
-import { counted } from '../layout';
 import type { Archive } from './archive';
 import { Paths } from './names';
 
-const HEADINGS = [
+const HEADINGS: Sentence[] = [
   'File',
   'Kind',
   'Record',
@@ -49,19 +49,32 @@ async function digestOf(bytes: AsyncIterable<Buffer>): Promise<Digest> {
 
 /** Puts records in an archive, and keeps the index of what went in and what could not. */
 export class Contents {
-  private readonly paths = new Paths();
-  private readonly rows: Cell[][] = [HEADINGS];
+  private readonly paths: Paths;
+  private readonly rows: Cell[][];
   problems = 0;
 
   constructor(
-    private readonly services: Pick<Services, 'files' | 'log'>,
+    private readonly context: Pick<CallerContext, 'files' | 'log' | 't'>,
     private readonly archive: Archive,
-  ) {}
+  ) {
+    this.paths = new Paths(context.t('Unnamed'));
+    this.rows = [HEADINGS.map((heading) => context.t(heading))];
+  }
 
   async add({ dossier, sources, pdf }: Printed): Promise<void> {
     const { id, title, person, date } = dossier;
-    const list = (path: string, kind: string, { size, sha256, problem }: Outcome): void => {
-      this.rows.push([path, kind, title, person, { date }, id, size, sha256, problem]);
+    const list = (path: string, kind: Sentence, { size, sha256, problem }: Outcome): void => {
+      this.rows.push([
+        path,
+        this.context.t(kind),
+        title,
+        person,
+        { date },
+        id,
+        size,
+        sha256,
+        problem,
+      ]);
       if (problem) this.problems++;
     };
     const base = this.paths.claim(dossier.path);
@@ -73,41 +86,51 @@ export class Contents {
     }
   }
 
+  private leftOut(why: Sentence): Outcome {
+    const { t } = this.context;
+    return { problem: `${t('Not in this pack.')} ${t(why)}` };
+  }
+
   private async addPdf(path: string, pdf: Rendered | undefined): Promise<Outcome> {
-    if (!pdf) return { problem: 'Not in this pack. The PDF could not be made.' };
+    if (!pdf) return this.leftOut('The PDF could not be made.');
     await this.archive.add(path, Readable.from(pdf.bytes));
     const problem =
       pdf.unreadable > 0
-        ? `It cannot show ${counted(pdf.unreadable, 'missing or damaged image')}.`
+        ? this.context.t.plural(
+            pdf.unreadable,
+            'It cannot show {{count}} missing or damaged image.',
+            'It cannot show {{count}} missing or damaged images.',
+          )
         : undefined;
     return { ...(await digestOf(Readable.from(pdf.bytes))), problem };
   }
 
   private async addSource(path: string, { file, withheld }: SourceFile): Promise<Outcome> {
-    const { files, log } = this.services;
-    if (withheld || !file) return { problem: `Not in this pack. ${withheld ?? ERASED}` };
+    const { files, log, t } = this.context;
+    if (withheld || !file) return this.leftOut(withheld ?? ERASED);
     // It is read through first, because a zip cannot take back a file that fails half-way.
     const digest = await files
       .read(file)
       .then(digestOf)
       .catch((err: unknown) => log.error({ err }, 'a stored file cannot be read'));
-    if (!digest) return { problem: 'Not in this pack. The server could not read the file.' };
+    if (!digest) return this.leftOut('The server could not read the file.');
     await this.archive.add(path, await files.read(file));
     return digest.sha256 === file.sha256
       ? digest
-      : { ...digest, problem: 'Damaged: it differs from the file that was uploaded.' };
+      : { ...digest, problem: t('Damaged: it differs from the file that was uploaded.') };
   }
 
   /** Answers the index's own SHA-256, which vouches for every other file. */
   async addIndex(): Promise<string> {
+    const { t } = this.context;
     const hash = createHash('sha256');
     const batches = [];
     while (this.rows.length > 0) batches.push(this.rows.splice(0, ROWS_AT_ONCE));
-    const hashed = csvOf(batches).stream.map((chunk: Buffer) => {
+    const hashed = csvOf(batches, t.decimalMark()).stream.map((chunk: Buffer) => {
       hash.update(chunk);
       return chunk;
     });
-    await this.archive.add('Index.csv', hashed);
+    await this.archive.add(t('Index.csv'), hashed);
     return hash.digest('hex');
   }
 }

@@ -1,9 +1,10 @@
 import { PACK_KINDS, type PackKind, type PackScope } from '@safety/contract';
+import type { Sentence } from '@safety/language';
 import { isAnyOf } from '../../../../core/database/sql';
 import type { Dossier } from '../dossier';
-import { counted, facts, heading, stamp, strong, table, tag } from '../layout';
-import { namesOf, placeOf, type Printing } from '../printing';
-import type { Choice } from './choice';
+import { aside, facts, heading, stamp, strong, table, tag } from '../layout';
+import { namesOf, siteName, type Printing } from '../printing';
+import { VISIT_HOURS, type Choice } from './choice';
 
 export interface Pack {
   id: string;
@@ -11,7 +12,7 @@ export interface Pack {
   choice: Choice;
 }
 
-const KINDS: Record<PackKind, [name: string, rule: string]> = {
+const KINDS: Record<PackKind, [name: Sentence, rule: Sentence]> = {
   training: [
     'Training records',
     'As they stand today, with the files of the certificates in force during the period.',
@@ -25,12 +26,22 @@ const KINDS: Record<PackKind, [name: string, rule: string]> = {
   actions: ['Corrective actions', 'Open at some time in the period.'],
 };
 
+/** These records name no site, so a site's pack says whose it has. */
+const OF_A_SITE: Partial<Record<PackKind, Sentence>> = {
+  training:
+    'Of those based at the site today, and of visitors who submitted or signed a form there.',
+  procedures: 'Of the same people as the training records.',
+  sessions:
+    'A session records no site. These are all the sessions of those based at the site today, and a visitor’s within {{hours}} hours of a form that they submitted or signed there.',
+};
+
 async function whoseRecords(printing: Printing, scope: PackScope): Promise<string> {
-  const { db, orgId, caller, maker } = printing;
-  if (scope.of === 'site') return `Site: ${(await placeOf(printing, scope)).Site}`;
+  const { db, orgId, caller, maker, t } = printing;
+  if (scope.of === 'site')
+    return t('Site: {{name}}', { name: (await siteName(printing, scope.siteId)) ?? '' });
   if (caller.role === 'worker') return maker;
   if (scope.of !== 'people')
-    return caller.role === 'admin' ? 'Everyone' : `${maker} and their teams`;
+    return caller.role === 'admin' ? t('Everyone') : t('{{name}} and their teams', { name: maker });
   const teams = await db
     .selectFrom('teams')
     .select('name')
@@ -38,7 +49,10 @@ async function whoseRecords(printing: Printing, scope: PackScope): Promise<strin
     .where(isAnyOf('id', scope.teamIds))
     .execute();
   const nameOf = await namesOf(printing, scope.userIds);
-  return [...teams.map(({ name }) => `Team: ${name}`), ...scope.userIds.map(nameOf)].join('; ');
+  return [
+    ...teams.map(({ name }) => t('Team: {{name}}', { name })),
+    ...scope.userIds.map(nameOf),
+  ].join('; ');
 }
 
 export async function coverOf(
@@ -46,34 +60,49 @@ export async function coverOf(
   { id, scope, choice }: Pack,
   problems: number,
 ): Promise<Dossier> {
-  const { day, now, maker, caller } = printing;
-  const rows = PACK_KINDS.map((kind) => [
-    strong(KINDS[kind][0]),
-    stamp(String(choice[kind].length)),
-    KINDS[kind][1],
-  ]);
+  const { t, day, date, now, maker, caller } = printing;
+  const rows = PACK_KINDS.map((kind) => {
+    const [name, rule] = KINDS[kind];
+    const whose = scope.of === 'site' && OF_A_SITE[kind];
+    return [
+      strong(t(name)),
+      stamp(String(choice[kind].length)),
+      [t(rule), aside(whose && t(whose, { hours: VISIT_HOURS }))],
+    ];
+  });
+  const index = t('Index.csv');
   const content = [
-    facts({
-      From: scope.from ? stamp(scope.from) : 'The first record',
-      To: stamp(scope.to ?? day(now)),
-    }),
+    facts(t, [
+      ['Period from', scope.from ? stamp(date(scope.from)) : t('The first record')],
+      ['Period to', stamp(date(scope.to ?? day(now)))],
+    ]),
     problems > 0
       ? tag(
           'danger',
-          `${counted(problems, 'file')} missing or damaged`,
-          'The Problem column of Index.csv names each, and says why.',
+          t.plural(
+            problems,
+            '{{count}} file missing or damaged',
+            '{{count}} files missing or damaged',
+          ),
+          t('The Problem column of {{index}} names each, and says why.', { index }),
         )
-      : tag('valid', 'Every file was read'),
-    heading('Whose records'),
+      : tag('valid', t('Every file was read')),
+    heading(t('Whose records')),
     await whoseRecords(printing, scope),
     caller.role === 'admin'
       ? []
-      : `It holds only what ${maker} may read. The organization may hold more, such as forms that others submitted.`,
-    heading('Contents'),
-    table({ Folder: 3, PDFs: 1.2, Which: 8 }, rows),
-    heading('Checking a file'),
-    'A record’s source files are in the folder that has its name, as they were uploaded. Index.csv gives each file’s SHA-256, which sha256sum or PowerShell’s Get-FileHash works out again. The SHA-256 of Index.csv itself is kept in the organization’s history.',
+      : t(
+          'It holds only what {{name}} may read. The organization may hold more, such as forms that others submitted.',
+          { name: maker },
+        ),
+    heading(t('Contents')),
+    table(t, ['Folder', 'PDFs', 'What it holds'], [3.3, 1.2, 7.7], rows),
+    heading(t('Checking a file')),
+    t(
+      'A record’s source files are in the folder that has its name, as they were uploaded. {{index}} gives each file’s SHA-256, which sha256sum or PowerShell’s Get-FileHash works out again. The SHA-256 of {{index}} itself is kept in the organization’s history.',
+      { index },
+    ),
   ];
-  const title = 'About this pack';
+  const title = t('About this pack');
   return { id, kind: 'Audit pack', title, date: day(now), path: [title], content };
 }

@@ -13,16 +13,20 @@ function safeName(text: string): string {
     // Controls, marks that turn the text around, and half a character left by the cut.
     .replace(/\p{C}/gu, '')
     .replace(/^[. ]+|[. ]+$/g, '');
-  return DEVICE.test(name) ? `_${name}` : name || 'Unnamed';
+  return DEVICE.test(name) ? `_${name}` : name;
 }
 
 /** Gives out paths, without extensions, of which no two differ only by case. */
 export class Paths {
   private readonly uses = new Map<string, number>();
 
+  /** `unnamed` stands for a name of which nothing is left. */
+  constructor(private readonly unnamed: string) {}
+
   /** `within` is a path that was given out before. */
   claim(names: readonly string[], within?: string): string {
-    const wanted = [...(within ? [within] : []), ...names.map(safeName)].join('/');
+    const safe = names.map((name) => safeName(name) || this.unnamed);
+    const wanted = [...(within ? [within] : []), ...safe].join('/');
     // A record's folder must not be named as another record's PDF is.
     return this.unique(wanted.replace(/\.(pdf)$/i, ' $1'));
   }

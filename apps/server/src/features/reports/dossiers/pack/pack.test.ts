@@ -12,11 +12,12 @@ import {
 import { openByHand, reportDone } from '@safety/testing/actions';
 import { saveCertificate } from '@safety/testing/certificates';
 import { ask, bytesOf, packOf, readPdf } from '@safety/testing/dossiers';
+import { reading } from '@safety/testing/exports';
 import { makeImage, makePdf } from '@safety/testing/files';
 import { saveDocument, sign } from '@safety/testing/folders';
 import { field, publishTemplate, submit } from '@safety/testing/forms';
 import { loneSession } from '@safety/testing/lone-worker';
-import { saveSite } from '@safety/testing/people';
+import { change, saveSite } from '@safety/testing/people';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect, onTestFinished, vi } from 'vitest';
 import { Paths } from './names';
@@ -96,7 +97,7 @@ test('a pack holds each kind of record with its files, as counted, and the histo
   expect(await textOf('Corrective action')).toMatch(/Reported done By Wren Worker .*Painted/);
   expect(await textOf('Signed procedure')).toContain('Wren Worker');
   expect(await textOf('Audit pack')).toContain(
-    `TO ${today} Every file was read Whose records Team: North crew`,
+    `${today.slice(0, 4)} Every file was read Whose records Team: North crew`,
   );
 
   expect(await supervisor.call(sizeAuditPack, { body })).toMatchObject({
@@ -119,6 +120,14 @@ test('a pack holds each kind of record with its files, as counted, and the histo
     { action: 'started', actor_id: supervisor.id, data: { teamIds: [team.id], records: 5 } },
     { action: 'finished', data: { indexSha256: sha256(files.get('Index.csv')) } },
   ]);
+
+  const french = await packOf(server, reading(supervisor, 'fr'), body);
+  expect(french.index[6]).toMatchObject({
+    Fichier: 'Procédures/Lockout/Signatures de la révision 1/Signature de Wren Worker.jpg',
+    Type: 'Fichier source',
+  });
+  const spanish = await packOf(server, reading(supervisor, 'es'), body);
+  expect([...spanish.files.keys()].filter((path) => files.has(path))).toEqual([]);
 });
 
 test('a pack follows its period and site, and holds only what its maker may read', async ({
@@ -261,8 +270,40 @@ test('past the limit a pack is refused before anything is made', async ({
   expect((await refusal(progressOf(admin, input.params))).status).toBe(404);
 });
 
+test("a site's pack has a visitor's sessions around their forms there, and says so", async ({
+  server,
+}) => {
+  server.clock.set('2025-01-06T08:00:00Z');
+  const { admin, supervisor, worker, colleague } = await server.createOrg();
+  const { id: siteId } = await saveSite(admin, { name: 'Quarry' });
+  await change(admin, supervisor, { siteId });
+  async function sessionOf(person, at) {
+    server.clock.set(at);
+    const session = loneSession(server, person);
+    await session.start();
+    await session.end();
+    return session.id;
+  }
+  const based = await sessionOf(supervisor, '2025-01-06T09:00:00Z');
+  await sessionOf(worker, '2025-01-06T23:59:00Z');
+  const signers = await sessionOf(worker, '2025-01-07T00:01:00Z');
+  await sessionOf(admin, '2025-01-07T12:00:00Z');
+  await talkWith(admin, colleague, worker, { ...on('2025-01-07T12:00:00.000Z'), siteId });
+  const submitters = await sessionOf(colleague, '2025-01-07T23:59:00Z');
+  await sessionOf(colleague, '2025-01-08T00:01:00Z');
+
+  const body = { of: 'site', siteId };
+  const pack = await packOf(server, admin, body);
+  expect(listed(pack, 'Lone-worker session')).toEqual([based, signers, submitters]);
+  expect((await readPdf(pack.files.get('About this pack.pdf'))).text).toContain(
+    'a visitor’s within 12 hours of a form',
+  );
+  // The form is another team's, so it shows the supervisor no visit.
+  expect(listed(await packOf(server, supervisor, body), 'Lone-worker session')).toEqual([based]);
+});
+
 test('names are readable, safe on Windows, and never the same twice', () => {
-  const paths = new Paths();
+  const paths = new Paths('Unnamed');
   const cases = [
     ['Zoë Ørsted', 'Zoë Ørsted'],
     ['zoe\u0308 ørsted. ', 'zoë ørsted (2)'],

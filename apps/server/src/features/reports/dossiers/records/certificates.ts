@@ -1,19 +1,24 @@
 import type { PackScope } from '@safety/contract';
 import { certificateStatus, type CertificateStatus } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import { sql, type RawBuilder } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
 import type { Sources } from '../dossier';
-import { aside, muted, stamp, strong, table } from '../layout';
+import { aside, muted, stamp, strong, table, type Tone } from '../layout';
 import { namesOf, type Printing } from '../printing';
 
 export type Period = Pick<PackScope, 'from' | 'to'>;
 
-export const STATUSES: Record<CertificateStatus | 'upcoming', Content> = {
-  valid: strong('Valid', 'valid'),
-  expiring: strong('Expiring', 'warning'),
-  expired: strong('Expired', 'danger'),
-  upcoming: strong('Not issued yet', 'warning'),
+export type Status = [word: Sentence, tone: Tone];
+
+export const STATUSES: Record<CertificateStatus | 'upcoming', Status> = {
+  valid: ['Valid', 'valid'],
+  expiring: ['Expiring', 'warning'],
+  expired: ['Expired', 'danger'],
+  upcoming: ['Not issued yet', 'warning'],
 };
+
+export const statusOf = ({ t }: Printing, [word, tone]: Status): Content => strong(t(word), tone);
 
 /** The certificate's dates cover some day of the period. */
 export const inForce = ({ from, to }: Period): RawBuilder<boolean> =>
@@ -26,7 +31,7 @@ export async function certificatesOf(
   period: Period,
   sources: Sources,
 ): Promise<Content> {
-  const { db, orgId, day, now } = printing;
+  const { db, orgId, t, day, date, now } = printing;
   const all = await db
     .selectFrom('certificates')
     .selectAll()
@@ -46,25 +51,36 @@ export async function certificatesOf(
     const { name, issuer, issuedOn, expiresOn, fileKey, verifiedAt, verifiedBy, rejectedAt } =
       certificate;
     if (fileKey && certificate.inForce) sources.set(fileKey, { name: `${issuedOn ?? ''} ${name}` });
-    let verdict = [strong('Self-reported', 'warning'), aside('Nobody has verified it')];
+    let verdict = [strong(t('Self-reported'), 'warning'), aside(t('Nobody has verified it'))];
     if (verifiedAt) {
       // Only an import from the command line verifies in nobody's name.
       verdict = [
-        verifiedBy ? `Verified by ${nameOf(verifiedBy)}` : 'Imported as verified',
-        stamp(day(verifiedAt)),
+        verifiedBy
+          ? t('Verified by {{name}}', { name: nameOf(verifiedBy) })
+          : t('Imported as verified'),
+        stamp(date(day(verifiedAt))),
       ];
     } else if (rejectedAt) {
-      const by = strong(`Rejected by ${nameOf(certificate.rejectedBy)}`, 'danger');
-      verdict = [by, stamp(day(rejectedAt)), aside(certificate.rejectionReason)];
+      const by = t('Rejected by {{name}}', { name: nameOf(certificate.rejectedBy) });
+      verdict = [
+        strong(by, 'danger'),
+        stamp(date(day(rejectedAt))),
+        aside(certificate.rejectionReason),
+      ];
     }
     const status = issuedOn && issuedOn > today ? 'upcoming' : certificateStatus(expiresOn, today);
     return [
-      [strong(name), aside(issuer), aside(!fileKey && 'No file attached')],
-      issuedOn ? stamp(issuedOn) : muted('Not given'),
-      expiresOn ? stamp(expiresOn) : muted('No expiry'),
-      certificate.supersededBy ? strong('Superseded', 'muted') : STATUSES[status],
+      [strong(name), aside(issuer), aside(!fileKey && t('No file attached'))],
+      issuedOn ? stamp(date(issuedOn)) : muted(t('Not given')),
+      expiresOn ? stamp(date(expiresOn)) : muted(t('No expiry')),
+      statusOf(printing, certificate.supersededBy ? ['Superseded', 'muted'] : STATUSES[status]),
       verdict,
     ];
   });
-  return table({ Certificate: 4.4, Issued: 2, Expires: 2, Status: 2.2, Verification: 4.2 }, rows);
+  return table(
+    t,
+    ['Certificate', 'Issued', 'Expires', 'Status', 'Verification'],
+    [4, 2.3, 2.45, 2.3, 3.75],
+    rows,
+  );
 }

@@ -63,7 +63,7 @@ export async function procedureDossier(
   printing: Printing,
   { signatureIds, sheet }: SignatureSheet,
 ): Promise<Dossier> {
-  const { db, orgId, time } = printing;
+  const { db, orgId, t, time } = printing;
   const signatures = await selectSignatures(printing)
     .where(isAnyOf('id', signatureIds))
     .orderBy('signedAt')
@@ -86,24 +86,32 @@ export async function procedureDossier(
     sources.set(published.fileKey, { name: title, withheld });
   }
   const rows = signatures.map(({ signer, collector, fileKey, signedAt, receivedAt }) => [
-    [strong(signer), aside(collector && `Collected by ${collector}`)],
-    fileKey ? sources.picture(fileKey, `Signature of ${signer}`, 'signature') : muted(ERASED),
-    [stamp(time(signedAt)), aside(`Received ${time(receivedAt)}`)],
+    [strong(signer), aside(collector && t('Collected by {{name}}', { name: collector }))],
+    fileKey
+      ? sources.picture(fileKey, t('Signature of {{name}}', { name: signer }), 'signature')
+      : muted(t(ERASED)),
+    [stamp(time(signedAt)), aside(t('Received {{time}}', { time: time(receivedAt) }))],
   ]);
   const content = [
-    facts({
-      Revision:
+    facts(t, [
+      [
+        'Revision',
         revision === latest
-          ? `${revision}, the current one`
-          : `${revision}; the current one is ${latest}`,
-      Published: stamp(time(published.publishedAt)),
-      'Published by': nameOf(published.authorId),
-    }),
-    published.note ? [heading('What changed'), published.note] : [],
-    heading(`Signatures of the people in this pack${sheet > 0 ? `, sheet ${sheet + 1}` : ''}`),
-    table({ Signer: 1, Signature: 1, Signed: 1 }, rows),
+          ? t('{{revision}}, the current one', { revision })
+          : t('{{revision}}; the current one is {{latest}}', { revision, latest }),
+      ],
+      ['Published on', stamp(time(published.publishedAt))],
+      ['Published by', nameOf(published.authorId)],
+    ]),
+    published.note ? [heading(t('What changed')), published.note] : [],
+    heading(
+      sheet > 0
+        ? t('Signatures of the people in this pack, sheet {{number}}', { number: sheet + 1 })
+        : t('Signatures of the people in this pack'),
+    ),
+    table(t, ['Signer', 'Signature', 'Signed on'], [1, 1, 1.1], rows),
   ];
-  const path = ['Procedures', title, `Revision ${revision} signatures`];
+  const path = [t('Procedures'), title, t('Revision {{revision}} signatures', { revision })];
   const date = printing.day(published.publishedAt);
   return { id: documentId, kind: 'Signed procedure', title, date, path, content, sources };
 }

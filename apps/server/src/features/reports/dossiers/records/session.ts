@@ -3,32 +3,41 @@ import type { Content } from 'pdfmake/interfaces';
 import { notFound } from '../../../../core/http/refusals';
 import { readableAlerts } from '../../../alerts';
 import { filterSessions, readLoneEvents } from '../../../lone-worker';
+import { LONE_EVENT_WORDS } from '../../lone-events';
 import { timelineOf, type Dossier } from '../dossier';
-import { aside, facts, heading, stamp, strong, table, tag } from '../layout';
+import { aside, facts, heading, stamp, strong, table, tag, type Tone } from '../layout';
 import type { Printing } from '../printing';
 import { alertPart } from './alert';
 
-const EVENTS: Record<LoneEvent['kind'], (name: string) => Content> = {
-  started: () => 'Session started',
-  checked_in: () => 'Checked in',
-  help: () => strong('Asked for help', 'danger'),
-  ended: () => 'Tapped “End session”',
-  overdue: () => strong('Became overdue', 'warning'),
-  missed: () => strong('Alert raised for a missed check-in', 'danger'),
-  acknowledged: (name) => `${name} acknowledged the alert`,
-  resumed: (name) => `${name} closed the alert and restarted the interval`,
-  closed: (name) => `${name} closed the alert and ended the session`,
+const TONES: Partial<Record<LoneEvent['kind'], Tone>> = {
+  help: 'danger',
+  overdue: 'warning',
+  missed: 'danger',
 };
 
-function positionOf({ time }: Printing, { lastLocation }: LoneSession): Content {
-  if (!lastLocation) return 'None is held';
+const BY_A_RESPONDER: LoneEvent['kind'][] = ['acknowledged', 'resumed', 'closed'];
+
+function eventOf({ t }: Printing, { kind, actorName }: LoneEvent): Content {
+  const words = t(LONE_EVENT_WORDS[kind]);
+  return [
+    TONES[kind] ? strong(words, TONES[kind]) : words,
+    aside(BY_A_RESPONDER.includes(kind) && actorName && t('By {{name}}', { name: actorName })),
+  ];
+}
+
+function positionOf({ t, time }: Printing, { lastLocation }: LoneSession): Content {
+  if (!lastLocation) return t('No position is held');
   const { lat, lng, accuracy, at } = lastLocation;
-  const within = accuracy ? `, within ${Math.round(accuracy)} m` : '';
-  return [stamp(`${lat.toFixed(5)}, ${lng.toFixed(5)}`), aside(time(at) + within)];
+  return [
+    // With dots in every language, as a map takes them.
+    stamp(`${lat.toFixed(5)}, ${lng.toFixed(5)}`),
+    aside(time(at)),
+    accuracy ? aside(t('Within {{metres}} m', { metres: Math.round(accuracy) })) : [],
+  ];
 }
 
 export async function sessionDossier(printing: Printing, id: string): Promise<Dossier> {
-  const { time } = printing;
+  const { t, time } = printing;
   const session = await filterSessions(printing, {})
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
@@ -44,33 +53,33 @@ export async function sessionDossier(printing: Printing, id: string): Promise<Do
     alerts.length > 0
       ? 'The response follows the timeline.'
       : 'The timeline shows the response. Only responders may read their notes and who was told.';
-  const rows = events.map(({ at, kind, actorName, tappedAt }) => [
-    stamp(time(at)),
-    EVENTS[kind](actorName ?? 'A responder'),
-    tappedAt ? stamp(time(tappedAt)) : '',
+  const rows = events.map((event) => [
+    stamp(time(event.at)),
+    eventOf(printing, event),
+    event.tappedAt ? stamp(time(event.tappedAt)) : '',
   ]);
   const content = [
-    facts({
-      Started: stamp(time(startedAt)),
-      'Planned end': endsAt ? stamp(time(endsAt)) : 'None',
-      Ended: endedAt ? stamp(time(endedAt)) : strong('Still running', 'warning'),
-      'Check-in interval': `${session.intervalMin} minutes`,
-      'Last position': positionOf(printing, session),
-    }),
+    facts(t, [
+      ['Session started', stamp(time(startedAt))],
+      ['Planned end', endsAt ? stamp(time(endsAt)) : t('No end time')],
+      ['Session ended', endedAt ? stamp(time(endedAt)) : strong(t('Still running'), 'warning')],
+      ['Check-in interval', t('{{minutes}} minutes', { minutes: session.intervalMin })],
+      ['Last position', positionOf(printing, session)],
+    ]),
     alarmed
       ? tag(
           'danger',
-          state === 'alert' ? 'An alert is still open' : 'An alert was raised',
-          response,
+          t(state === 'alert' ? 'An alert is still open' : 'An alert was raised'),
+          t(response),
         )
-      : tag('valid', endedAt ? 'No alert was raised' : 'No alert so far'),
-    note ? [heading('Task and place'), note] : [],
-    heading('Timeline'),
-    table({ 'Recorded (server)': 3, Event: 5, 'Tapped (device)': 3 }, rows),
+      : tag('valid', t(endedAt ? 'No alert was raised' : 'No alert so far')),
+    note ? [heading(t('Task and place')), note] : [],
+    heading(t('Timeline')),
+    table(t, ['Recorded (server)', 'Event', 'Tapped (device)'], [3.5, 4, 3.5], rows),
   ];
   for (const alert of alerts) content.push(await alertPart(printing, alert));
 
   const date = printing.day(startedAt);
-  const path = ['Lone worker', `${date} ${person}`];
+  const path = [t('Lone worker'), `${date} ${person}`];
   return { id, kind: 'Lone-worker session', title: person, person, date, path, content };
 }

@@ -1,15 +1,22 @@
-import { failedChecks, imagesIn, Sheet, signersIn, type FieldDef } from '@safety/domain';
+import {
+  answerWriter,
+  failedChecks,
+  imagesIn,
+  Sheet,
+  signersIn,
+  type FieldDef,
+} from '@safety/domain';
 import type { Content } from 'pdfmake/interfaces';
 import { notFound } from '../../../../core/http/refusals';
 import { readableSubmissions, readNotes } from '../../../submissions';
 import { publishedForm } from '../../../templates';
 import { Sources, type Dossier } from '../dossier';
-import { aside, counted, facts, grid, heading, stamp, strong, table, tag } from '../layout';
+import { aside, facts, grid, heading, stamp, strong, table, tag } from '../layout';
 import { namesOf, placeOf, type Printing } from '../printing';
 import { answersOf } from './answers';
 
 export async function submissionDossier(printing: Printing, id: string): Promise<Dossier> {
-  const { time } = printing;
+  const { t, time } = printing;
   const submission = await readableSubmissions(printing)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
@@ -30,8 +37,8 @@ export async function submissionDossier(printing: Printing, id: string): Promise
       .filter(({ field }) => field === key)
       .map(({ value, text, authorId, createdAt }) => ({
         stack: [
-          strong(`Corrected to: ${value}`, 'warning'),
-          `Reason: ${text}`,
+          strong(t('Corrected to: {{value}}', { value: value ?? '' }), 'warning'),
+          t('Reason: {{reason}}', { reason: text }),
           aside(`${nameOf(authorId)}, ${time(createdAt)}`),
         ],
         marginTop: 5,
@@ -40,48 +47,55 @@ export async function submissionDossier(printing: Printing, id: string): Promise
   const sources = new Sources();
   const person = nameOf(userId);
   const content = [
-    facts({
-      'Started (device)': stamp(time(submission.createdAt)),
-      'Submitted (device)': stamp(time(submission.submittedAt)),
-      'Received (server)': stamp(time(submission.receivedAt)),
-      'Submitted by': person,
+    facts(t, [
+      ['Started (device)', stamp(time(submission.createdAt))],
+      ['Submitted (device)', stamp(time(submission.submittedAt))],
+      ['Received (server)', stamp(time(submission.receivedAt))],
+      ['Submitted by', person],
       ...(await placeOf(printing, submission)),
-      'Form version': String(templateVersion),
-    }),
+      ['Form version', String(templateVersion)],
+    ]),
   ];
   const failed = failedChecks(form, values).map(({ label, critical }) =>
-    critical ? `${label} (critical)` : label,
+    critical ? t('{{label}} (critical)', { label }) : label,
   );
-  if (failed.length > 0)
-    content.push(tag('danger', counted(failed.length, 'failed check'), failed));
-  if (corrections.length > 0) {
-    const kept = 'Each stands under the original answer, which is never changed.';
-    content.push(
-      tag('warning', `${counted(corrections.length, 'correction')} since it was submitted`, kept),
-    );
+  if (failed.length > 0) {
+    const count = t.plural(failed.length, '{{count}} failed check', '{{count}} failed checks');
+    content.push(tag('danger', count, failed));
   }
+  if (corrections.length > 0) {
+    const count = t.plural(
+      corrections.length,
+      '{{count}} correction since it was submitted',
+      '{{count}} corrections since it was submitted',
+    );
+    const kept = t('Each stands under the original answer, which is never changed.');
+    content.push(tag('warning', count, kept));
+  }
+  const sheet = new Sheet(form, values);
+  const answerAsText = answerWriter(t, t.decimalMark());
   content.push(
-    answersOf({ sheet: new Sheet(form, values), values, sources, nameOf, time, correctionsOf }),
+    answersOf({ ...printing, sheet, values, sources, nameOf, answerAsText, correctionsOf }),
   );
 
   const shown = new Set(imagesIn(form, values).values());
   const attachments = submission.attachments
     .filter((key) => !shown.has(key))
-    .map((key, index) => [
-      `Attachment ${index + 1}`,
-      sources.picture(key, `Attachment ${index + 1}`, 'photo'),
-    ]);
-  if (attachments.length > 0) content.push(heading('Attachments'), grid([2, 3], attachments));
+    .map((key, index) => {
+      const name = t('Attachment {{number}}', { number: index + 1 });
+      return [name, sources.picture(key, name, 'photo')];
+    });
+  if (attachments.length > 0) content.push(heading(t('Attachments')), grid([2, 3], attachments));
   if (comments.length > 0) {
     const rows = comments.map(({ createdAt, authorId, text }) => [
       stamp(time(createdAt)),
       nameOf(authorId),
       text,
     ]);
-    content.push(heading('Comments'), table({ When: 3, Who: 2.5, Comment: 5.5 }, rows));
+    content.push(heading(t('Comments')), table(t, ['When', 'Who', 'Comment'], [3.5, 2.5, 5], rows));
   }
 
   const date = printing.day(submission.submittedAt);
-  const path = ['Forms', title, `${date} ${person}`];
+  const path = [t('Forms'), title, `${date} ${person}`];
   return { id, kind: 'Submitted form', title, person, date, path, content, sources };
 }

@@ -1,56 +1,64 @@
 import {
   isMet,
   type QualificationKind,
+  type QualificationState,
   type Readiness,
   type RequirementStanding,
 } from '@safety/domain';
+import type { Sentence } from '@safety/language';
 import type { Content } from 'pdfmake/interfaces';
 import { notFound } from '../../../../core/http/refusals';
 import { isReadable } from '../../../people';
 import { readinessOf } from '../../../qualifications';
 import { Sources, type Dossier } from '../dossier';
-import { aside, counted, facts, heading, stamp, strong, table, tag } from '../layout';
+import { aside, facts, heading, stamp, strong, table, tag } from '../layout';
 import { placeOf, type Printing } from '../printing';
-import { certificatesOf, STATUSES, type Period } from './certificates';
+import { certificatesOf, STATUSES, statusOf, type Period, type Status } from './certificates';
 import { coursesOf } from './courses';
 import { selectSignatures } from './procedure';
 
-const KINDS: Record<QualificationKind, Record<'name' | 'valid' | 'missing', string>> = {
+const KINDS: Record<QualificationKind, Record<'name' | 'valid' | 'missing', Sentence>> = {
   certificate: { name: 'Certificate', valid: 'Valid', missing: 'Missing' },
   course: { name: 'Course', valid: 'Passed', missing: 'Course not passed' },
   procedure: { name: 'Procedure', valid: 'Signed', missing: 'Not signed' },
 };
 
-const STATES = {
+const STATES: Record<Exclude<QualificationState, 'missing'>, Status> = {
   ...STATUSES,
-  unverified: strong('Awaiting verification', 'warning'),
-  rejected: strong('Rejected', 'danger'),
-  revised: strong('New revision not signed', 'danger'),
+  unverified: ['Awaiting verification', 'warning'],
+  rejected: ['Rejected', 'danger'],
+  revised: ['New revision not signed', 'danger'],
 };
 
-function stateOf({ kind, state }: RequirementStanding): Content {
+function stateOf({ kind, state }: RequirementStanding): Status {
   if (state !== 'valid' && state !== 'missing') return STATES[state];
-  return strong(KINDS[kind][state], state === 'valid' ? 'valid' : 'danger');
+  return [KINDS[kind][state], state === 'valid' ? 'valid' : 'danger'];
 }
 
-function readinessPart({ status, date, standings }: Readiness): Content {
+function readinessPart(printing: Printing, { status, date, standings }: Readiness): Content {
+  const { t } = printing;
   if (status === 'unset')
-    return tag('muted', 'No requirements set', 'There is nothing to check against.');
-  const met = `${standings.filter(isMet).length} of ${counted(standings.length, 'requirement')} met on ${date}.`;
+    return tag('muted', t('No requirements set'), t('There is nothing to check against.'));
+  const met = t('Requirements met on {{date}}: {{met}} of {{total}}.', {
+    date: printing.date(date),
+    met: standings.filter(isMet).length,
+    total: standings.length,
+  });
   const rows = standings.map((one) => [
     one.name,
-    KINDS[one.kind].name,
-    stateOf(one),
-    stamp(one.goodThrough ?? ''),
+    t(KINDS[one.kind].name),
+    statusOf(printing, stateOf(one)),
+    one.goodThrough ? stamp(printing.date(one.goodThrough)) : '',
   ]);
   return [
-    status === 'ready' ? tag('valid', 'Ready', met) : tag('danger', 'Not ready', met),
-    heading('Requirements'),
-    table({ Required: 6.4, Kind: 2, State: 4, 'Good through': 2.4 }, rows),
+    status === 'ready' ? tag('valid', t('Ready'), met) : tag('danger', t('Not ready'), met),
+    heading(t('Requirements')),
+    table(t, ['Requirement', 'Kind', 'Status', 'Good through'], [5.6, 2.4, 4, 2.8], rows),
   ];
 }
 
 async function proceduresOf(printing: Printing, userId: string): Promise<Content> {
+  const { t, time } = printing;
   const signatures = await selectSignatures(printing)
     .where('userId', '=', userId)
     .orderBy('title')
@@ -59,12 +67,16 @@ async function proceduresOf(printing: Printing, userId: string): Promise<Content
   const rows = signatures.map(({ title, revision, latest, signedAt, collector }) => [
     strong(title),
     [
-      `Revision ${revision}`,
-      aside(revision === latest ? 'Current' : `The current one is ${latest}`),
+      t('Revision {{revision}}', { revision }),
+      aside(
+        revision === latest
+          ? t('The current revision')
+          : t('The current revision is {{latest}}', { latest }),
+      ),
     ],
-    [stamp(printing.time(signedAt)), aside(collector && `Collected by ${collector}`)],
+    [stamp(time(signedAt)), aside(collector && t('Collected by {{name}}', { name: collector }))],
   ]);
-  return table({ Procedure: 6.4, Revision: 4.2, Signed: 4.2 }, rows);
+  return table(t, ['Procedure', 'Revision', 'Signed on'], [5.6, 4.2, 5], rows);
 }
 
 /** A person's whole record as it stands now. The period only chooses which certificates give their files. */
@@ -73,7 +85,7 @@ export async function trainingDossier(
   id: string,
   period: Period = { from: null, to: null },
 ): Promise<Dossier> {
-  const { db, orgId, caller, day, now } = printing;
+  const { db, orgId, caller, t, day, now } = printing;
   const { name, ...person } = await db
     .selectFrom('users')
     .select(['name', 'jobTitle', 'employeeNumber', 'siteId', 'active'])
@@ -82,22 +94,26 @@ export async function trainingDossier(
     .executeTakeFirstOrThrow(notFound);
   const sources = new Sources();
   const content = [
-    facts({
-      'Job title': person.jobTitle,
-      'Employee number': person.employeeNumber,
+    facts(t, [
+      ['Job title', person.jobTitle],
+      ['Employee number', person.employeeNumber],
       ...(await placeOf(printing, person)),
-    }),
+    ]),
     person.active
-      ? readinessPart(await readinessOf(printing, id, null))
-      : tag('muted', 'Deactivated', 'Readiness is worked out only for active people.'),
-    heading('Certificates'),
+      ? readinessPart(printing, await readinessOf(printing, id, null))
+      : tag(
+          'muted',
+          t('This person is deactivated'),
+          t('Readiness is worked out only for active people.'),
+        ),
+    heading(t('Certificates')),
     await certificatesOf(printing, id, period, sources),
-    heading('Courses'),
+    heading(t('Courses')),
     await coursesOf(printing, id),
-    heading('Procedures signed'),
+    heading(t('Procedures signed')),
     await proceduresOf(printing, id),
   ];
-  const path = ['Training records', name];
+  const path = [t('Training records'), name];
   return {
     id,
     kind: 'Training record',

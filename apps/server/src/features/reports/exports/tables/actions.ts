@@ -3,12 +3,19 @@ import { dateIn, isActionOverdue } from '@safety/domain';
 import { sql } from 'kysely';
 import { filterActions } from '../../../actions';
 import { inBatches } from '../batches';
-import { day, nameOf, timeColumn } from '../columns';
+import { day, nameOf, timeColumn, translated, yesOrNo } from '../columns';
 import { exportRoute, table } from '../export-route';
 
-const STATE_WORDS = { open: 'Open', completed: 'Completed', closed: 'Closed' };
+const STATE_WORDS = {
+  open: 'Open',
+  completed: 'Completed',
+  closed: 'Closed',
+  overdue: 'Overdue',
+} as const;
 
 export const actions = exportRoute(exportActions, 'Actions', (context, filters) => {
+  const { t } = context;
+  const [states, answer] = [translated(t, STATE_WORDS), yesOrNo(t)];
   const today = dateIn(context.caller.timeZone, context.now);
   const chosen = filterActions(context, filters)
     .select([
@@ -22,25 +29,25 @@ export const actions = exportRoute(exportActions, 'Actions', (context, filters) 
     ])
     .orderBy(sql`state = 'closed', due_on, id`);
   return table(inBatches(context, chosen, 'id'), [
-    ['Action', (row) => row.title],
-    ['Note', (row) => row.note],
-    ['Status', (row) => (isActionOverdue(row, today) ? 'Overdue' : STATE_WORDS[row.state])],
-    ['Critical', (row) => (row.critical ? 'Yes' : 'No')],
-    ['Owner', (row) => row.owner],
-    ['Due', (row) => day(row.dueOn)],
-    ['Followed up by', (row) => row.supervisor],
-    ['Form', (row) => row.formTitle],
-    ['Asset', (row) => row.asset],
-    ['Site', (row) => row.site],
-    ['Opened by', (row) => row.opener],
-    timeColumn(context, 'Opened', (row: Action) => row.openedAt),
-    ['Sent back because', (row) => row.sentBackReason],
-    ['Completed by', (row) => row.completer],
-    timeColumn(context, 'Completed', (row: Action) => row.completedAt),
-    ['What was done', (row) => row.completionNote],
-    ['Closed by', (row) => row.closer],
-    timeColumn(context, 'Closed', (row: Action) => row.closedAt),
-    ['Closing note', (row) => row.closingNote],
-    ['Submission record ID', (row) => row.submissionId],
+    [t('Action'), (row) => row.title],
+    [t('Note'), (row) => row.note],
+    [t('Status'), (row) => states[isActionOverdue(row, today) ? 'overdue' : row.state]],
+    [t('Critical'), (row) => answer(row.critical)],
+    [t('Owner'), (row) => row.owner],
+    [t('Due'), (row) => day(row.dueOn)],
+    [t('Followed up by'), (row) => row.supervisor],
+    [t('Form'), (row) => row.formTitle],
+    [t('Asset'), (row) => row.asset],
+    [t('Site'), (row) => row.site],
+    [t('Opened by'), (row) => row.opener],
+    timeColumn(context, 'Opened ({{zone}})', (row: Action) => row.openedAt),
+    [t('Sent back because'), (row) => row.sentBackReason],
+    [t('Completed by'), (row) => row.completer],
+    timeColumn(context, 'Completed ({{zone}})', (row: Action) => row.completedAt),
+    [t('What was done'), (row) => row.completionNote],
+    [t('Closed by'), (row) => row.closer],
+    timeColumn(context, 'Closed ({{zone}})', (row: Action) => row.closedAt),
+    [t('Closing note'), (row) => row.closingNote],
+    [t('Submission record ID'), (row) => row.submissionId],
   ]);
 });

@@ -1,6 +1,7 @@
-import { answerAsText, type CompiledForm, type FormValues, type Instant } from '@safety/domain';
+import { answerWriter, type CompiledForm, type FormValues, type Instant } from '@safety/domain';
 import { sql } from 'kysely';
 import type { Cell } from '../../../../core/cells';
+import type { CallerContext } from '../../../../core/context';
 import { day, wallClock, type Column } from '../columns';
 import type { Question } from './questions';
 
@@ -32,43 +33,47 @@ export interface Answered {
   notes: Note[] | null;
 }
 
-function answerTo({ key, byVersion }: Question, { templateVersion, values }: Answered): Cell {
-  const field = byVersion.get(templateVersion);
-  if (!field) return null;
-  const value = values[key];
-  if (typeof value === 'number') return value;
-  const text = answerAsText(field, value);
-  return field.type === 'date' ? day(text) : text;
-}
-
-function allAnswers({ form, values }: Answered): string {
-  const lines = [];
-  for (const field of form.fields.values()) {
-    const text = answerAsText(field, values[field.key]);
-    if (field.type === 'section') lines.push(`[${field.label}]`);
-    else if (text) lines.push(`${field.label}:${field.type === 'group' ? '\n' : ' '}${text}`);
-  }
-  return lines.join('\n');
-}
-
 /**
  * A column for each question, followed by its corrections if it is among the `corrected`. Different
  * forms have no questions in common, so their answers share one column.
  */
 export function answerColumns(
-  timeZone: string,
+  { caller, t }: CallerContext,
   oneForm?: { questions: Question[]; corrected: Set<string | null> },
 ): Column<Answered>[] {
-  const local = wallClock(timeZone);
-  const signed = ({ author, at, text }: Note): string => `${author}, ${local(at)}: ${text}`;
+  const zone = caller.timeZone;
+  const local = wallClock(zone);
+  const answerAsText = answerWriter(t, t.decimalMark());
+  const [colon, correctedTo] = [t(':'), t('corrected to')];
+  const signed = ({ author, at, text }: Note): string => `${author}, ${local(at)}${colon} ${text}`;
   const correction = (note: Note): string => `${note.value} (${signed(note)})`;
+
+  function answerTo({ key, byVersion }: Question, { templateVersion, values }: Answered): Cell {
+    const field = byVersion.get(templateVersion);
+    if (!field) return null;
+    const value = values[key];
+    if (typeof value === 'number') return value;
+    const text = answerAsText(field, value);
+    return field.type === 'date' ? day(text) : text;
+  }
+
+  function allAnswers({ form, values }: Answered): string {
+    const lines = [];
+    for (const field of form.fields.values()) {
+      const text = answerAsText(field, values[field.key]);
+      const gap = field.type === 'group' ? '\n' : ' ';
+      if (field.type === 'section') lines.push(`[${field.label}]`);
+      else if (text) lines.push(field.label + colon + gap + text);
+    }
+    return lines.join('\n');
+  }
 
   function otherNotes({ notes, form }: Answered): Cell {
     const left = notes?.filter(({ field }) => field === null || !oneForm?.corrected.has(field));
     const lineOf = (note: Note): string =>
       note.field === null
         ? signed(note)
-        : `${form.fields.get(note.field)?.label} corrected to ${correction(note)}`;
+        : `${form.fields.get(note.field)?.label} ${correctedTo} ${correction(note)}`;
     return left?.map(lineOf).join('\n');
   }
 
@@ -81,14 +86,14 @@ export function answerColumns(
         .map(correction)
         .join('\n');
     return oneForm?.corrected.has(key)
-      ? [answer, [`${heading}: corrected to (${timeZone})`, corrections]]
+      ? [answer, [t('{{heading}}: corrected to ({{zone}})', { heading, zone }), corrections]]
       : [answer];
   }
 
   return oneForm
-    ? [...oneForm.questions.flatMap(columnsOf), [`Comments (${timeZone})`, otherNotes]]
+    ? [...oneForm.questions.flatMap(columnsOf), [t('Comments ({{zone}})', { zone }), otherNotes]]
     : [
-        ['Answers', allAnswers],
-        [`Corrections and comments (${timeZone})`, otherNotes],
+        [t('Answers'), allAnswers],
+        [t('Corrections and comments ({{zone}})', { zone }), otherNotes],
       ];
 }

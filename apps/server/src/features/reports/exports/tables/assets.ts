@@ -4,18 +4,33 @@ import {
   byAssetPlace,
   isInAssetView,
   matcherFor,
+  spellingKey,
   type AssetView,
 } from '@safety/domain';
 import { sql } from 'kysely';
-import { NOT_IMPORTED, OWN_FIELD, type Cell } from '../../../../core/cells';
+import {
+  ASSIGNED_TO,
+  FIELD_HEADINGS,
+  NOT_IMPORTED,
+  OWN_FIELD,
+  type Cell,
+} from '../../../../core/cells';
 import type { CallerContext } from '../../../../core/context';
 import { isAnyOf } from '../../../../core/database/sql';
+import { inLanguage } from '../../../../core/language';
 import { selectAssets } from '../../../assets';
 import { BATCH, inPages } from '../batches';
-import { nameOf, type Column } from '../columns';
+import { nameOf, notImported, translated, type Column } from '../columns';
 import { exportRoute, table } from '../export-route';
 
 type Row = Asset & { parent: string | null; holder: string | null };
+
+const SERVICE_WORDS = {
+  retired: 'Retired',
+  stopped: 'Out of service',
+  partStopped: 'Sub-asset out of service',
+  inService: 'In service',
+} as const;
 
 const parent = sql<string | null>`(select coalesce(nullif(p.tag, ''), p.name) from assets p
   where (p.org_id, p.id) = (assets.org_id, assets.parent_id))`;
@@ -74,32 +89,43 @@ function fieldOf({ fields }: Row, name: string): Cell {
   return fits ? value : value?.toString();
 }
 
+/** An import acts on these in any language, wherever their column stands. */
+function isReserved(name: string): boolean {
+  const { assetId, parentId, personId } = FIELD_HEADINGS;
+  return Object.values(inLanguage).some(
+    (t) =>
+      [t(NOT_IMPORTED), t(OWN_FIELD)].some((mark) => name.toLowerCase().endsWith(mark)) ||
+      [assetId, parentId, personId].some((id) => spellingKey(name).includes(spellingKey(t(id)))),
+  );
+}
+
 export const assets = exportRoute(exportAssets, 'Assets', async (context, filters) => {
+  const { t } = context;
+  const words = translated(t, SERVICE_WORDS);
   const stops = await readStopped(context);
   const { ids, fieldNames } = await survey(context, filters, stops);
   function statusOf({ id, retired }: Row): string {
-    if (retired) return 'Retired';
-    if (stops.get(id)) return 'Out of service';
-    return stops.has(id) ? 'Sub-asset out of service' : 'In service';
+    if (retired) return words.retired;
+    if (stops.get(id)) return words.stopped;
+    return stops.has(id) ? words.partStopped : words.inService;
   }
   const details: Column<Row>[] = [
-    ['Name', (row) => row.name],
-    ['Asset tag', (row) => row.tag],
-    ['Serial number', (row) => row.serial],
-    ['Parent', (row) => row.parent],
-    ['Assigned to', (row) => row.holder],
-    [`Status ${NOT_IMPORTED}`, statusOf],
+    [t(FIELD_HEADINGS.asset), (row) => row.name],
+    [t(FIELD_HEADINGS.tag), (row) => row.tag],
+    [t(FIELD_HEADINGS.serial), (row) => row.serial],
+    [t(FIELD_HEADINGS.parent), (row) => row.parent],
+    [t(ASSIGNED_TO), (row) => row.holder],
+    [notImported(t, 'Status'), statusOf],
   ];
   const recordIds: Column<Row>[] = [
-    ['Asset record ID', (row) => row.id],
-    ['Parent record ID', (row) => row.parentId],
-    ['Person record ID', (row) => row.assignedUserId],
+    [t(FIELD_HEADINGS.assetId), (row) => row.id],
+    [t(FIELD_HEADINGS.parentId), (row) => row.parentId],
+    [t(FIELD_HEADINGS.personId), (row) => row.assignedUserId],
   ];
   const fields = fieldNames.map((name): Column<Row> => {
     const mistakable =
-      details.some(([heading]) => heading.toLowerCase() === name.toLowerCase()) ||
-      /record\W*id|\((not imported|field)\)$/i.test(name);
-    return [mistakable ? `${name} ${OWN_FIELD}` : name, (row) => fieldOf(row, name)];
+      details.some(([heading]) => heading.toLowerCase() === name.toLowerCase()) || isReserved(name);
+    return [mistakable ? `${name} ${t(OWN_FIELD)}` : name, (row) => fieldOf(row, name)];
   });
   return table(batchesOf(context, ids), [...details, ...fields, ...recordIds]);
 });

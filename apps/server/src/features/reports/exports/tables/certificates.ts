@@ -6,20 +6,24 @@ import {
 } from '@safety/contract';
 import { addDays, certificateStatus, dateIn, EXPIRING_WITHIN_DAYS } from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { NOT_IMPORTED } from '../../../../core/cells';
+import { FIELD_HEADINGS, NO_EXPIRY } from '../../../../core/cells';
 import type { CallerContext } from '../../../../core/context';
 import { readPage } from '../../../../core/database/paging';
 import type { DB } from '../../../../core/database/tables';
 import { route } from '../../../../core/http/route';
 import { readableCertificates } from '../../../certificates';
 import { inBatches } from '../batches';
-import { day, nameOf, NO_EXPIRY, STATUS_WORDS } from '../columns';
+import { day, nameOf, notImported, STATUS_WORDS, translated } from '../columns';
 import { exportRoute, table } from '../export-route';
 import { holders, type Holder } from '../holders';
 
 const expiry = sql<string>`coalesce(expires_on, 'infinity')`;
 
-const VERDICT_WORDS = { verified: 'Verified', rejected: 'Rejected', selfReported: 'Self-reported' };
+const VERDICT_WORDS = {
+  verified: 'Verified',
+  rejected: 'Rejected',
+  selfReported: 'Self-reported',
+} as const;
 const verdict = sql<keyof typeof VERDICT_WORDS>`case when verified_at is not null then 'verified'
   when rejected_at is not null then 'rejected' else 'selfReported' end`;
 
@@ -53,30 +57,37 @@ export const certificateList = route(listCertificateReport, (context, { query })
 );
 
 export const certificates = exportRoute(exportCertificates, 'Certificates', (context, filters) => {
+  const { t } = context;
   const { timeZone } = context.caller;
+  const words = translated(t, {
+    ...STATUS_WORDS,
+    ...VERDICT_WORDS,
+    renewed: 'Renewed',
+    never: NO_EXPIRY,
+  });
   const today = dateIn(timeZone, context.now);
   const statusOf = ({ supersededBy, expiresOn }: Certificate): string =>
-    supersededBy ? 'Renewed' : STATUS_WORDS[certificateStatus(expiresOn, today)];
+    words[supersededBy ? 'renewed' : certificateStatus(expiresOn, today)];
   const chosen = filterCertificates(context, filters)
     .select([verdict.as('verdict'), nameOf(context, 'users', 'verifiedBy').as('verifier')])
     .orderBy(expiry)
     .orderBy('id');
   return table(inBatches(context, chosen, 'id'), [
-    ['Name', (row) => row.holder],
-    ['E-mail', (row) => row.email],
-    ['Employee number', (row) => row.employeeNumber],
-    ['Certificate', (row) => row.name],
-    ['Issuer', (row) => row.issuer],
-    ['Issued', (row) => day(row.issuedOn)],
-    ['Expires', (row) => day(row.expiresOn) ?? NO_EXPIRY],
-    [`Status ${NOT_IMPORTED}`, (row) => statusOf(row)],
-    [`Verification ${NOT_IMPORTED}`, (row) => VERDICT_WORDS[row.verdict]],
-    [`Verified by ${NOT_IMPORTED}`, (row) => row.verifier],
+    [t(FIELD_HEADINGS.person), (row) => row.holder],
+    [t(FIELD_HEADINGS.email), (row) => row.email],
+    [t(FIELD_HEADINGS.employeeNumber), (row) => row.employeeNumber],
+    [t(FIELD_HEADINGS.certificate), (row) => row.name],
+    [t(FIELD_HEADINGS.issuer), (row) => row.issuer],
+    [t(FIELD_HEADINGS.issuedOn), (row) => day(row.issuedOn)],
+    [t(FIELD_HEADINGS.expiresOn), (row) => day(row.expiresOn) ?? words.never],
+    [notImported(t, 'Status'), (row) => statusOf(row)],
+    [notImported(t, 'Verification'), (row) => words[row.verdict]],
+    [notImported(t, 'Verified by'), (row) => row.verifier],
     [
-      `Verified on ${NOT_IMPORTED}`,
+      notImported(t, 'Verified on'),
       (row) => row.verifiedAt && day(dateIn(timeZone, row.verifiedAt)),
     ],
-    [`Site ${NOT_IMPORTED}`, (row) => row.site],
-    ['Person record ID', (row) => row.userId],
+    [notImported(t, 'Site'), (row) => row.site],
+    [t(FIELD_HEADINGS.personId), (row) => row.userId],
   ]);
 });

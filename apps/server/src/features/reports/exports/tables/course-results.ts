@@ -4,15 +4,23 @@ import {
   type CourseResultFilters,
   type Enrollment,
 } from '@safety/contract';
-import { addDays, coursePass, dateIn, startOfDay, type Attempt } from '@safety/domain';
+import {
+  addDays,
+  coursePass,
+  dateIn,
+  formatNumber,
+  startOfDay,
+  type Attempt,
+} from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { NO_EXPIRY } from '../../../../core/cells';
 import type { CallerContext } from '../../../../core/context';
 import { readPage } from '../../../../core/database/paging';
 import type { DB } from '../../../../core/database/tables';
 import { route } from '../../../../core/http/route';
 import { selectEnrollments } from '../../../training';
 import { inBatches, mapBatches } from '../batches';
-import { day, NO_EXPIRY, STATUS_WORDS, timeColumn } from '../columns';
+import { day, STATUS_WORDS, timeColumn, translated, yesOrNo } from '../columns';
 import { exportRoute, table } from '../export-route';
 import { holders, type Holder } from '../holders';
 
@@ -21,7 +29,7 @@ const RESULT_WORDS = {
   open: 'In progress',
   failed: 'Failed',
   passed: 'Passed',
-};
+} as const;
 
 function filterResults(
   context: CallerContext,
@@ -55,9 +63,14 @@ export const courseResults = exportRoute(
   'Course results',
   (context, filters) => {
     const { timeZone } = context.caller;
+    const { t } = context;
+    const words = translated(t, { ...RESULT_WORDS, ...STATUS_WORDS, never: NO_EXPIRY });
+    const [answer, mark] = [yesOrNo(t), t.decimalMark()];
+    // Scripts know the English heading, but as a sentence it is a check's result.
+    const passHeading = t.language === 'en' ? 'Pass' : t('Status of the pass');
     const calendar = { timeZone, today: dateIn(timeZone, context.now) };
     const attemptText = ({ number, outcome, score, startedAt, completedAt }: Attempt): string =>
-      `${number}. ${RESULT_WORDS[outcome]}, ${score === null ? '' : `${score}%, `}${dateIn(timeZone, completedAt ?? startedAt)}`;
+      `${number}. ${words[outcome]}, ${score === null ? '' : `${formatNumber(score, mark)}%, `}${dateIn(timeZone, completedAt ?? startedAt)}`;
     const chosen = filterResults(context, filters)
       .select(['holder', 'employeeNumber', 'site', 'title', 'topic', 'validMonths', 'retired'])
       .orderBy(byPerson)
@@ -70,22 +83,30 @@ export const courseResults = exportRoute(
       })),
     );
     return table(batches, [
-      ['Name', (row) => row.holder],
-      ['Employee number', (row) => row.employeeNumber],
-      ['Site', (row) => row.site],
-      ['Course', (row) => row.title],
-      ['Topic', (row) => row.topic],
-      ['Still assigned', (row) => (row.withdrawn || row.retired ? 'No' : 'Yes')],
-      ['Due', (row) => day(row.dueOn)],
-      ['Latest attempt', ({ latest }) => latest?.number],
-      ['Result', ({ latest }) => RESULT_WORDS[latest?.outcome ?? 'notStarted']],
-      ['Score (%)', (row) => row.score],
-      timeColumn(context, 'Started', (row: Enrollment) => row.attempts.at(-1)?.startedAt),
-      timeColumn(context, 'Completed', (row: Enrollment) => row.attempts.at(-1)?.completedAt),
-      ['Last passed', ({ pass }) => day(pass?.passedOn)],
-      ['Good through', ({ pass }) => pass && (day(pass.goodThrough) ?? NO_EXPIRY)],
-      ['Pass', ({ pass }) => pass && STATUS_WORDS[pass.status]],
-      ['Earlier attempts', (row) => row.attempts.slice(0, -1).map(attemptText).join('\n')],
+      [t('Name'), (row) => row.holder],
+      [t('Employee number'), (row) => row.employeeNumber],
+      [t('Site'), (row) => row.site],
+      [t('Course'), (row) => row.title],
+      [t('Topic'), (row) => row.topic],
+      [t('Still assigned'), (row) => answer(!row.withdrawn && !row.retired)],
+      [t('Due'), (row) => day(row.dueOn)],
+      [t('Latest attempt'), ({ latest }) => latest?.number],
+      [t('Result'), ({ latest }) => words[latest?.outcome ?? 'notStarted']],
+      [t('Score (%)'), (row) => row.score],
+      timeColumn(
+        context,
+        'Started ({{zone}})',
+        (row: Enrollment) => row.attempts.at(-1)?.startedAt,
+      ),
+      timeColumn(
+        context,
+        'Completed ({{zone}})',
+        (row: Enrollment) => row.attempts.at(-1)?.completedAt,
+      ),
+      [t('Last passed'), ({ pass }) => day(pass?.passedOn)],
+      [t('Good through'), ({ pass }) => pass && (day(pass.goodThrough) ?? words.never)],
+      [passHeading, ({ pass }) => pass && words[pass.status]],
+      [t('Earlier attempts'), (row) => row.attempts.slice(0, -1).map(attemptText).join('\n')],
     ]);
   },
 );

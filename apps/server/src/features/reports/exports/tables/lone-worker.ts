@@ -2,24 +2,19 @@ import { exportLoneLogs, type LoneEvent, type LoneSession } from '@safety/contra
 import type { CallerContext } from '../../../../core/context';
 import { isAnyOf } from '../../../../core/database/sql';
 import { filterSessions } from '../../../lone-worker';
+import { LONE_EVENT_WORDS } from '../../lone-events';
 import { inBatches, mapBatches } from '../batches';
-import { nameOf, timeColumn } from '../columns';
+import { nameOf, timeColumn, translated } from '../columns';
 import { exportRoute, table } from '../export-route';
 
 const SESSIONS_AT_ONCE = 50;
 
-const EVENT_WORDS: Record<LoneEvent['kind'], string> = {
-  started: 'Session started',
-  checked_in: 'Checked in',
-  help: 'Asked for help',
-  ended: 'Tapped “End session”',
-  overdue: 'Became overdue',
-  missed: 'Alert raised for a missed check-in',
-  acknowledged: 'Alert acknowledged',
-  resumed: 'Alert closed and interval restarted',
-  closed: 'Alert closed and session ended',
-};
-const STATE_WORDS = { active: 'Active', overdue: 'Overdue', alert: 'Alert', ended: 'Ended' };
+const STATE_WORDS = {
+  active: 'Active',
+  overdue: 'Overdue',
+  alert: 'Alert',
+  ended: 'Ended',
+} as const;
 
 type Row = Omit<LoneEvent, 'id'> & { session: LoneSession };
 
@@ -41,25 +36,27 @@ async function eventsOf(context: CallerContext, sessions: readonly LoneSession[]
 }
 
 export const loneWorker = exportRoute(exportLoneLogs, 'Lone-worker logs', (context, filters) => {
+  const { t } = context;
+  const [events, states] = [translated(t, LONE_EVENT_WORDS), translated(t, STATE_WORDS)];
   const chosen = filterSessions(context, filters).orderBy('startedAt', 'desc').orderBy('id');
   const sessions = inBatches(context, chosen, 'id', SESSIONS_AT_ONCE);
   return table<Row>(
     mapBatches(sessions, (some) => eventsOf(context, some)),
     [
-      ['Name', ({ session }) => session.userName],
-      ['Event', (row) => EVENT_WORDS[row.kind]],
-      timeColumn(context, 'Recorded', (row) => row.at),
-      timeColumn(context, 'Tapped on the device', (row) => row.tappedAt),
-      ['By', (row) => row.actorName],
-      timeColumn(context, 'Session started', ({ session }) => session.startedAt),
-      timeColumn(context, 'Session ended', ({ session }) => session.endedAt),
-      ['Session status', ({ session }) => STATE_WORDS[session.state]],
-      ['Interval (minutes)', ({ session }) => session.intervalMin],
-      ['Note', ({ session }) => session.note],
-      ["Session's last latitude", ({ session }) => session.lastLocation?.lat],
-      ["Session's last longitude", ({ session }) => session.lastLocation?.lng],
-      timeColumn(context, 'Position taken', ({ session }) => session.lastLocation?.at),
-      ['Session record ID', ({ session }) => session.id],
+      [t('Name'), ({ session }) => session.userName],
+      [t('Event'), (row) => events[row.kind]],
+      timeColumn(context, 'Recorded ({{zone}})', (row) => row.at),
+      timeColumn(context, 'Tapped on the device ({{zone}})', (row) => row.tappedAt),
+      [t('By'), (row) => row.actorName],
+      timeColumn(context, 'Session started ({{zone}})', ({ session }) => session.startedAt),
+      timeColumn(context, 'Session ended ({{zone}})', ({ session }) => session.endedAt),
+      [t('Session status'), ({ session }) => states[session.state]],
+      [t('Interval (minutes)'), ({ session }) => session.intervalMin],
+      [t('Note'), ({ session }) => session.note],
+      [t("Session's last latitude"), ({ session }) => session.lastLocation?.lat],
+      [t("Session's last longitude"), ({ session }) => session.lastLocation?.lng],
+      timeColumn(context, 'Position taken ({{zone}})', ({ session }) => session.lastLocation?.at),
+      [t('Session record ID'), ({ session }) => session.id],
     ],
   );
 });

@@ -1,5 +1,6 @@
 import type { FieldDef } from '@safety/domain';
-import type { OrgContext } from '../../../../core/context';
+import type { CallerContext } from '../../../../core/context';
+import type { Translate } from '../../../../core/language';
 import { publishedForm } from '../../../templates';
 
 /** A field of a form, through all the versions that have its key. */
@@ -12,14 +13,19 @@ export interface Question {
 }
 
 /** An old answer must not seem to answer a question that was worded otherwise then. */
-function wordings({ byVersion }: Question): string {
+function wordings(t: Translate, { byVersion }: Question): string {
   const [label = '', ...earlier] = new Set([...byVersion.values()].map((field) => field.label));
-  return earlier.length > 0 ? `${label} (earlier: ${earlier.join('; ')})` : label;
+  return earlier.length > 0
+    ? t('{{label}} (earlier: {{earlier}})', { label, earlier: earlier.join('; ') })
+    : label;
 }
 
-function versionsOf({ byVersion }: Question): string {
-  const [last, ...earlier] = byVersion.keys();
-  return earlier.length > 0 ? `versions ${earlier.at(-1)}–${last}` : `version ${last}`;
+function versionsOf(t: Translate, { byVersion }: Question): string {
+  const [last = 0, ...earlier] = byVersion.keys();
+  const first = earlier.at(-1);
+  return first
+    ? t('versions {{first}}–{{last}}', { first, last })
+    : t('version {{last}}', { last });
 }
 
 /** Adds a detail to headings that are the same, wherever it differs among them. */
@@ -35,7 +41,7 @@ function tellApart(questions: Question[], detailOf: (question: Question) => stri
 
 /** In the latest version's order, and then those that have been dropped. */
 export async function questionsOf(
-  context: OrgContext,
+  context: CallerContext,
   template: { id: string; version: number },
 ): Promise<Question[]> {
   const byKey = new Map<string, Question>();
@@ -51,8 +57,11 @@ export async function questionsOf(
       byKey.get(key)?.byVersion.set(version, field);
     }
   }
-  const questions = [...byKey.values()].map((one) => ({ ...one, heading: wordings(one) }));
+  const questions = [...byKey.values()].map((one) => ({
+    ...one,
+    heading: wordings(context.t, one),
+  }));
   tellApart(questions, ({ section }) => section);
-  tellApart(questions, versionsOf);
+  tellApart(questions, (one) => versionsOf(context.t, one));
   return questions;
 }

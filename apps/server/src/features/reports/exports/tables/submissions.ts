@@ -66,6 +66,7 @@ export const submissions = exportRoute(
   exportSubmissions,
   'Submissions',
   async (context, filters) => {
+    const { t } = context;
     const form = await onlyForm(context, filters);
     let chosen = filterSubmissions(context, filters)
       .clearSelect()
@@ -91,16 +92,16 @@ export const submissions = exportRoute(
     return table<Row>(
       mapBatches(pages, (batch) => withForms(context, batch)),
       [
-        ['Form', (row) => row.title],
-        ['Form version', (row) => row.templateVersion],
-        ['Submitted by', (row) => row.person],
-        timeColumn(context, 'Submitted', (row) => row.sent),
-        timeColumn(context, 'Received', (row) => row.received),
-        ['For site', (row) => row.site],
-        ['For asset', (row) => row.asset],
-        ['Failed checks', (row) => failedChecks(row.form, row.values).length],
-        ...answerColumns(context.caller.timeZone, layout),
-        ['Submission record ID', (row) => row.id],
+        [t('Form'), (row) => row.title],
+        [t('Form version'), (row) => row.templateVersion],
+        [t('Submitted by'), (row) => row.person],
+        timeColumn(context, 'Submitted ({{zone}})', (row) => row.sent),
+        timeColumn(context, 'Received ({{zone}})', (row) => row.received),
+        [t('For site'), (row) => row.site],
+        [t('For asset'), (row) => row.asset],
+        [t('Failed checks'), (row) => failedChecks(row.form, row.values).length],
+        ...answerColumns(context, layout),
+        [t('Submission record ID'), (row) => row.id],
       ],
     );
   },
