@@ -19,7 +19,7 @@ export async function storeRejectedRows(
   ledger: Ledger,
 ): Promise<string | null> {
   if (!actorId || ledger.reasons.size === 0) return null;
-  const { stream } = csvOf(rowsOf(table, ledger));
+  const { stream } = csvOf(rowsOf(table, ledger), table.t.decimalMark());
   const file = await files.write(
     { orgId, key: randomUUID() },
     { stream, declaredSize: NaN },

@@ -27,6 +27,6 @@ export const routes = [
   ),
 
   route(getImportSample, ({ t }, { params }) =>
-    Promise.resolve(csvOf([importers[params.kind].sample(t)])),
+    Promise.resolve(csvOf([importers[params.kind].sample(t)], t.decimalMark())),
   ),
 ];

@@ -26,7 +26,9 @@ function contentOf(node: Node): AssetContent {
   for (const [heading, value] of node.fields) {
     const name = fields.has(heading) ? heading : (spelled.get(fieldKey(heading)) ?? heading);
     const stored = String(fields.get(name) ?? '');
-    if (newer(stored, value) !== stored) fields.set(name, value);
+    // A CSV export writes a number with its reader's decimal mark.
+    const given = typeof fields.get(name) === 'number' ? value.replace(',', '.') : value;
+    if (newer(stored, given) !== stored) fields.set(name, value);
   }
   if (fields.size > MAX_ASSET_FIELDS) {
     const reason = phrase('An asset has at most {{max}} fields.', { max: MAX_ASSET_FIELDS });

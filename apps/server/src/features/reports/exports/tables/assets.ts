@@ -17,7 +17,7 @@ import {
 } from '../../../../core/cells';
 import type { CallerContext } from '../../../../core/context';
 import { isAnyOf } from '../../../../core/database/sql';
-import { inLanguage } from '../../../../core/language';
+import { inEveryLanguage } from '../../../../core/language';
 import { selectAssets } from '../../../assets';
 import { BATCH, inPages } from '../batches';
 import { nameOf, notImported, translated, type Column } from '../columns';
@@ -89,15 +89,14 @@ function fieldOf({ fields }: Row, name: string): Cell {
   return fits ? value : value?.toString();
 }
 
+const { assetId, parentId, personId } = FIELD_HEADINGS;
+const RECORD_IDS = [assetId, parentId, personId].flatMap(inEveryLanguage).map(spellingKey);
+const MARKS = [...inEveryLanguage(NOT_IMPORTED), ...inEveryLanguage(OWN_FIELD)];
+
 /** An import acts on these in any language, wherever their column stands. */
-function isReserved(name: string): boolean {
-  const { assetId, parentId, personId } = FIELD_HEADINGS;
-  return Object.values(inLanguage).some(
-    (t) =>
-      [t(NOT_IMPORTED), t(OWN_FIELD)].some((mark) => name.toLowerCase().endsWith(mark)) ||
-      [assetId, parentId, personId].some((id) => spellingKey(name).includes(spellingKey(t(id)))),
-  );
-}
+const isReserved = (name: string): boolean =>
+  MARKS.some((mark) => name.toLowerCase().endsWith(mark)) ||
+  RECORD_IDS.some((key) => spellingKey(name).startsWith(key));
 
 export const assets = exportRoute(exportAssets, 'Assets', async (context, filters) => {
   const { t } = context;
