@@ -6,7 +6,10 @@ import { useSessions } from './sessions-context';
 import { useStrings } from './strings';
 
 /** Holds the app back for a required second factor and the first pull, and shows `meanwhile`. */
-export function Gates({ meanwhile, children }: PropsWithChildren<{ meanwhile: ReactNode }>): ReactNode {
+export function Gates({
+  meanwhile,
+  children,
+}: PropsWithChildren<{ meanwhile: ReactNode }>): ReactNode {
   const t = useStrings();
   const [sessions] = useSessions();
   const signOutButton = (
@@ -14,7 +17,9 @@ export function Gates({ meanwhile, children }: PropsWithChildren<{ meanwhile: Re
   );
   return (
     <MfaGate meanwhile={meanwhile} signOutButton={signOutButton}>
-      <AccountGate meanwhile={meanwhile} signOutButton={signOutButton}>{children}</AccountGate>
+      <AccountGate meanwhile={meanwhile} signOutButton={signOutButton}>
+        {children}
+      </AccountGate>
     </MfaGate>
   );
 }

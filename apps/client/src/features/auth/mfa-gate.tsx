@@ -43,5 +43,11 @@ export function MfaGate({
   }, [owesMfa, inUse, atHome]);
 
   if (!settingUp || finished) return children;
-  return <FirstSetup meanwhile={meanwhile} signOutButton={signOutButton} onDone={() => setFinished(true)} />;
+  return (
+    <FirstSetup
+      meanwhile={meanwhile}
+      signOutButton={signOutButton}
+      onDone={() => setFinished(true)}
+    />
+  );
 }
