@@ -1,7 +1,7 @@
 import type { ImportKind } from '@safety/contract';
 import type { Sentence } from '@safety/language';
 import type { Translate } from '../../core/language';
-import { Unclear } from './question';
+import { OpenQuestions } from './question';
 import { isAside } from './sheets/asides';
 import { findHeaderRow, type Sheet, type SheetRow } from './sheets/header-row';
 import {
@@ -12,7 +12,7 @@ import {
   recognise,
 } from './sheets/headings';
 import { MAX_ROWS } from './sheets/read-sheets';
-import { overLimit, Unreadable } from './sheets/unreadable';
+import { overLimit, BadFile } from './sheets/bad-file';
 import { isDate } from './sheets/words';
 
 export interface Grid {
@@ -39,8 +39,8 @@ export function chooseSheet(
   const likely = tables.length > 0 ? tables : sheets;
   const [sheet, another] = chosen ? sheets.filter(({ name }) => name === chosen) : likely;
   if (sheet && !another) return sheet;
-  if (!sheets[0]?.name) throw new Unreadable('A CSV file has no sheets to choose from.');
-  throw new Unclear({
+  if (!sheets[0]?.name) throw new BadFile('A CSV file has no sheets to choose from.');
+  throw new OpenQuestions({
     id: 'sheet',
     message: t(WHICH_SHEET[kind]),
     options: sheets.map(({ name }) => ({ label: name, answer: { sheet: name } })),
@@ -92,7 +92,7 @@ export function findTable(kind: ImportKind, sheet: Sheet): Grid {
   const rows = all
     .slice(index + (stack(index) ? 2 : 1))
     .filter((row) => (row.cells[idAt] || !isAside(kind, row)) && !repeatsHeadings(row));
-  if (rows.length === 0) throw new Unreadable('The file has no rows under its headings.');
+  if (rows.length === 0) throw new BadFile('The file has no rows under its headings.');
   if (rows.length > MAX_ROWS) throw overLimit(MAX_ROWS, 'rows');
   const single = kind === 'certificates' ? paired(cells) : cells;
   return { headings: stack(index) ?? stack(index - 1) ?? single, span, rows };

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { tidy } from './sheets/tidy';
+import { cleanCell } from './sheets/clean-cell';
 
 /** `randomUUID` alone answers a chain of pieces, which takes eight times the memory. */
 export const newId = (): string => randomUUID().toLowerCase();
@@ -57,10 +57,10 @@ export function closest<T>(
 
 /** What is left of a text however a spreadsheet has kept it. */
 export const plain = (text: string): string =>
-  codeKey(tidy(text)).replace(/^'+/, '').replace(/\s+/g, ' ');
+  codeKey(cleanCell(text)).replace(/^'+/, '').replace(/\s+/g, ' ');
 
 /** An empty cell changes nothing, and nor does another letter case, spacing or lost zeros. */
-export function newer<Stored extends string | null>(
+export function overwrite<Stored extends string | null>(
   stored: Stored,
   given: string,
 ): Stored | string {

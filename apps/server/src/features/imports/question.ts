@@ -2,7 +2,7 @@ import type { ImportQuestion } from '@safety/contract';
 import type { Translate } from '../../core/language';
 
 /** Stops an import until the admin has said what the file means. */
-export class Unclear extends Error {
+export class OpenQuestions extends Error {
   readonly questions: ImportQuestion[];
 
   constructor(...questions: ImportQuestion[]) {

@@ -25,14 +25,14 @@ export const NO_VALUE =
   /^(n\/[ad]|na|null|none|s\/[on]|aucune?|sans objet|ningun[oa]|no aplica|\p{Pd}+)$/iu;
 
 /** Turns "Last, First" around. */
-export function inOrder(name: string): string {
+export function firstNameFirst(name: string): string {
   const parts = name.replace(/\s+/g, ' ').split(/ ?, ?/);
   const [last, first, ...more] = parts.filter((part) => !SUFFIX.test(part));
   if (!last || !first || more.length > 0) return parts.join(', ');
   return [first, last, ...parts.filter((part) => SUFFIX.test(part))].join(' ');
 }
 
-export const nameKey = (name: string): string => spellingKey(inOrder(name));
+export const nameKey = (name: string): string => spellingKey(firstNameFirst(name));
 
 /** A cell's text, or nothing where a person has typed "n/a" or the like. */
 export function valueIn(table: Table, row: SheetRow, field: ImportField): string {
@@ -49,7 +49,7 @@ export function whoIn(table: Table, row: SheetRow): Who {
   const half = first || last;
   const hasHalf = whole !== half && ` ${whole.replaceAll(',', ' ')} `.includes(` ${half} `);
   const isWhole = whole && !(first && last) && (!half || hasHalf);
-  const spelled = table.isExported(row) ? whole : inOrder(whole);
+  const spelled = table.isExported(row) ? whole : firstNameFirst(whole);
   const halves = first ? [first, last || whole] : [whole, last];
   return {
     id: text('personId').toLowerCase(),
@@ -65,7 +65,7 @@ export function whoField(table: Table, row: SheetRow): ImportField | undefined {
 }
 
 const wordsOf = (name: string): string[] =>
-  inOrder(name)
+  firstNameFirst(name)
     .split(/[\s,-]+/, 20)
     .map(spellingKey)
     .filter(Boolean);
@@ -97,7 +97,7 @@ export class Roster {
 
   private constructor(
     private readonly orgId: string,
-    private readonly nameField: ImportField,
+    readonly nameField: ImportField,
   ) {}
 
   static async read({ context, table, ledger }: ImportJob): Promise<Roster> {

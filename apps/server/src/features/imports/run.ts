@@ -11,10 +11,10 @@ import type { Importer, ImportJob } from './importer';
 import { Ledger } from './ledger';
 import { peopleImporter } from './people/importer';
 import { withProgress, type Progress } from './progress';
-import { Unclear } from './question';
+import { OpenQuestions } from './question';
 import { storeRejectedRows } from './rejected-rows';
 import { readSheets } from './sheets/read-sheets';
-import { Unreadable } from './sheets/unreadable';
+import { BadFile } from './sheets/bad-file';
 import { Table } from './table';
 
 const RECORDS_AT_ONCE = 2000;
@@ -36,8 +36,14 @@ export interface ImportRequest extends ImportChoices {
 type ImportContext = OrgContext & { t: Translate };
 
 const NOTHING = {
-  ...{ created: 0, updated: 0, unchanged: 0, rejectedCount: 0 },
-  ...{ rejected: [], notes: [], changes: [], rejectedFileKey: null },
+  created: 0,
+  updated: 0,
+  unchanged: 0,
+  rejectedCount: 0,
+  rejected: [],
+  notes: [],
+  changes: [],
+  rejectedFileKey: null,
 };
 
 async function importFile(
@@ -76,10 +82,10 @@ async function importFile(
     }
     return await (dryRun ? carryOut(context) : inTransaction(context, carryOut));
   } catch (error) {
-    if (error instanceof Unclear) {
+    if (error instanceof OpenQuestions) {
       return { ...NOTHING, questions: error.questions, columns: describeColumns() };
     }
-    if (!(error instanceof Unreadable)) throw error;
+    if (!(error instanceof BadFile)) throw error;
     const [status, code] = error.tooLarge ? [413, 'too_large'] : [422, 'unreadable_file'];
     throw new Refusal(status, code, error.words);
   }

@@ -10,11 +10,11 @@ import { letterOf, NOT_IMPORTED, OWN_FIELD } from '../../core/cells';
 import { invalid } from '../../core/http/refusals';
 import type { Translate } from '../../core/language';
 import type { Grid } from './find-table';
-import { Unclear } from './question';
+import { OpenQuestions } from './question';
 import type { SheetRow } from './sheets/header-row';
 import { markOn, recognise } from './sheets/headings';
-import { Unreadable } from './sheets/unreadable';
-import { belies } from './sheets/words';
+import { BadFile } from './sheets/bad-file';
+import { contradictsHeading } from './sheets/words';
 
 export interface Column {
   index: number;
@@ -71,7 +71,7 @@ export class Table {
       if (numbers && !assetExport && !/name|nom/i.test(column.heading)) {
         return { column, field: 'employeeNumber' as const, rank: Infinity };
       }
-      const holds = found && !belies(found.field, column.heading, this.sample(column));
+      const holds = found && !contradictsHeading(found.field, column.heading, this.sample(column));
       return holds ? { column, ...found } : [];
     });
     // An export's own columns come first. A later "Serial" or "E-mail" is a field of the assets.
@@ -124,7 +124,7 @@ export class Table {
   askFor(field: ImportField, contents: Sentence, orNone?: Sentence): never {
     const [open, what] = [this.open(), this.t(contents)];
     if (open.length === 0) {
-      throw new Unreadable(phrase('The file has no column for {{what}}.', { what }));
+      throw new BadFile(phrase('The file has no column for {{what}}.', { what }));
     }
     const options = open.map((column) => ({
       label: `${column.letter}: ${column.heading || (this.sample(column)[0] ?? '')}`,
@@ -133,6 +133,6 @@ export class Table {
     const none = Object.fromEntries(open.map(({ letter }) => [letter, 'ignored'] as const));
     if (orNone) options.push({ label: this.t(orNone), answer: { columns: none } });
     const message = this.t('Which column has {{what}}?', { what });
-    throw new Unclear({ id: 'columns', message, options });
+    throw new OpenQuestions({ id: 'columns', message, options });
   }
 }

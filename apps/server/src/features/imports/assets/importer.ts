@@ -5,7 +5,7 @@ import { inEveryLanguage } from '../../../core/language';
 import { lockAssets, storeAssets } from '../../assets';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection, type Described } from '../ledger';
-import { idFor, newer, plain } from '../lookup';
+import { idFor, overwrite, plain } from '../lookup';
 import { Roster } from '../roster';
 import { readEntries, UNKNOWN_HOLDER, type Entry } from './entries';
 import { inLevels, type Node } from './levels';
@@ -28,7 +28,7 @@ function contentOf(node: Node): AssetContent {
     const stored = String(fields.get(name) ?? '');
     // A CSV export writes a number with its reader's decimal mark.
     const given = typeof fields.get(name) === 'number' ? value.replace(',', '.') : value;
-    if (newer(stored, given) !== stored) fields.set(name, value);
+    if (overwrite(stored, given) !== stored) fields.set(name, value);
   }
   if (fields.size > MAX_ASSET_FIELDS) {
     const reason = phrase('An asset has at most {{max}} fields.', { max: MAX_ASSET_FIELDS });
@@ -36,9 +36,9 @@ function contentOf(node: Node): AssetContent {
   }
   return {
     ...was,
-    name: newer(was.name, node.name) || node.tag,
-    tag: newer(was.tag, node.tag),
-    serial: newer(was.serial, node.serial),
+    name: overwrite(was.name, node.name) || node.tag,
+    tag: overwrite(was.tag, node.tag),
+    serial: overwrite(was.serial, node.serial),
     assignedUserId: node.assignedUserId ?? was.assignedUserId,
     parentId: node.above?.id ?? was.parentId,
     fields: Object.fromEntries(fields),

@@ -4,7 +4,7 @@ import { phrase } from '@safety/language';
 import { selectAssets } from '../../assets';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
-import { closest, codeKey, Lookup, newer, withRecordId } from '../lookup';
+import { closest, codeKey, Lookup, overwrite, withRecordId } from '../lookup';
 import type { Entry } from './entries';
 
 const ASSETS_AT_ONCE = 2500;
@@ -73,7 +73,7 @@ export class Register {
     const [found] = tagged;
     // Two lists that each count from 1 must not turn a ladder, with its inspections, into a harness.
     const differs = (stored: string, given: string): boolean =>
-      stored !== '' && newer(stored, given) !== stored;
+      stored !== '' && overwrite(stored, given) !== stored;
     if (!known && found && differs(found.name, name) && differs(found.serial, serial)) {
       const reason = 'This is the tag of {{name}}, which has another serial number.';
       throw new Rejection('tag', phrase(reason, { name: found.name }));

@@ -13,11 +13,11 @@ import {
 } from '../../certificates';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection, type Described } from '../ledger';
-import { Lookup, newer, newId } from '../lookup';
-import { askWhatDatesAre, Unclear } from '../question';
+import { Lookup, overwrite, newId } from '../lookup';
+import { askWhatDatesAre, OpenQuestions } from '../question';
 import { Roster, WHO_FIELDS, whoField, whoIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
-import { overLimit } from '../sheets/unreadable';
+import { overLimit } from '../sheets/bad-file';
 import { readCalendar } from './calendar';
 import { givenIn, usualExpiry, type Given } from './content';
 import { arrange, slotsOf, type Slot } from './layout';
@@ -79,7 +79,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   );
   const calendar = await readCalendar(job, dated);
   const questions = [unclear ? askWhatDatesAre(t, unclear) : [], calendar.question ?? []].flat();
-  if (questions.length > 0) throw new Unclear(...questions);
+  if (questions.length > 0) throw new OpenQuestions(...questions);
 
   const typeOf = typeFinder(await selectTypes(context).execute());
   const lineages = new Map<string, string>();
@@ -127,7 +127,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     if (issuedOn && expiresOn && expiresOn < issuedOn) {
       throw new Rejection(place, 'The expiry date cannot be before the issue date.');
     }
-    const issuer = newer(before?.issuer ?? '', given.issuer);
+    const issuer = overwrite(before?.issuer ?? '', given.issuer);
     const same =
       before?.issuer === issuer && before.issuedOn === issuedOn && before.expiresOn === expiresOn;
     if (before?.row && !same) {

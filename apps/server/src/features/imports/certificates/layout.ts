@@ -1,10 +1,10 @@
 import type { ImportChoices } from '@safety/contract';
 import { spellingKey } from '@safety/domain';
 import { phrase } from '@safety/language';
-import { askWhatDatesAre, Unclear } from '../question';
+import { askWhatDatesAre, OpenQuestions } from '../question';
 import { WHO_FIELDS } from '../roster';
 import { isAboutThePerson, isBareDate, isResultHeading, matrixHeading } from '../sheets/headings';
-import { Unreadable } from '../sheets/unreadable';
+import { BadFile } from '../sheets/bad-file';
 import { isDate } from '../sheets/words';
 import type { Column, Table } from '../table';
 import { doubtEnrolmentDates, isCourseReport, markResults, type Evidence } from './results';
@@ -67,7 +67,7 @@ export function arrange(table: Table, { datesAre }: ImportChoices): void {
   const bare = table.open().find(({ heading }) => isBareDate(heading));
   if (bare && !table.column('issuedOn')) {
     const meaning = table.column('expiresOn') ? 'completion' : datesAre;
-    if (!meaning) throw new Unclear(askWhatDatesAre(table.t, bare.heading));
+    if (!meaning) throw new OpenQuestions(askWhatDatesAre(table.t, bare.heading));
     bare.field = FIELD_OF[meaning];
   }
   const others = table.open().some((column) => table.sample(column).some(isDate));
@@ -100,7 +100,7 @@ export function slotsOf(
     };
     if (slot[field]) {
       const values = { one: slot[field].letter, other: column.letter, name };
-      throw new Unreadable(phrase('Columns {{one}} and {{other}} are both for {{name}}.', values));
+      throw new BadFile(phrase('Columns {{one}} and {{other}} are both for {{name}}.', values));
     }
     slots.set(spellingKey(name), { ...slot, [field]: column });
   }

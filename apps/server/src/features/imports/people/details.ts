@@ -5,8 +5,8 @@ import { ROLE_WORDS } from '../../../core/cells';
 import type { Translate } from '../../../core/language';
 import type { PersonToStore } from '../../people';
 import { checked, Rejection, type Described } from '../ledger';
-import { newer } from '../lookup';
-import { inOrder, NAME_FIELDS, valueIn, type Who } from '../roster';
+import { overwrite } from '../lookup';
+import { firstNameFirst, NAME_FIELDS, valueIn, type Who } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
 import { activeIn } from '../sheets/words';
 import type { Table } from '../table';
@@ -45,7 +45,7 @@ export function detailsIn(
 ): PersonToStore {
   const { shape } = personDetailsSchema;
   const free = (field: 'employeeNumber' | 'jobTitle' | 'phone'): string | null =>
-    newer(was[field], checked(shape[field], valueIn(table, row, field), field) ?? '');
+    overwrite(was[field], checked(shape[field], valueIn(table, row, field), field) ?? '');
   function oneOf<Field extends 'role' | 'active'>(
     field: Field,
     read: (text: string, was: PersonToStore[Field]) => PersonToStore[Field] | undefined,
@@ -64,7 +64,8 @@ export function detailsIn(
 
   const readActive = (text: string): boolean | undefined =>
     activeIn(text, table.column('active')?.heading, was.active);
-  const sameName = newer(inOrder(was.name), inOrder(who.name)) === inOrder(was.name);
+  const sameName =
+    overwrite(firstNameFirst(was.name), firstNameFirst(who.name)) === firstNameFirst(was.name);
   const name = sameName ? was.name : who.name;
   return {
     ...was,

@@ -54,7 +54,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   const { context, t, table, ledger } = job;
   const [roster, placement] = [await Roster.read(job), await Placement.read(job)];
   const languageFor = await readLanguages(job);
-  const nameField = table.column(...NAME_FIELDS)?.field ?? 'person';
+  const { nameField } = roster;
   const statusHeading = table.column('active')?.heading;
 
   const entries: (Entry & { known: User | undefined })[] = [];

@@ -9,7 +9,7 @@ import { checked, Rejection } from '../ledger';
 import { Lookup } from '../lookup';
 import { valueIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
-import { Unreadable } from '../sheets/unreadable';
+import { BadFile } from '../sheets/bad-file';
 
 const MAX_NEW = 2000;
 
@@ -93,7 +93,7 @@ export class Placement {
     }
     if (this.added.size > MAX_NEW) {
       const reason = 'The file is over the limit of {{max, number}} new sites and teams.';
-      throw new Unreadable(phrase(reason, { max: MAX_NEW }), true);
+      throw new BadFile(phrase(reason, { max: MAX_NEW }), true);
     }
     for (const team of [...from.teams, ...teams]) {
       if (from.teams.includes(team) === teams.includes(team)) continue;

@@ -4,7 +4,7 @@ import { detect } from 'chardet';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { bestFirst, findHeaderRow, HEADER_WITHIN_ROWS } from './header-row';
-import { Unreadable } from './unreadable';
+import { BadFile } from './bad-file';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const LENIENT: Options = {
@@ -34,7 +34,7 @@ function separatorOf(kind: ImportKind, text: string): string | undefined {
 export function readCsv(kind: ImportKind, bytes: Buffer, onRow: (cells: string[]) => void): void {
   const text = iconv.decode(bytes, detect(bytes) ?? 'utf8');
   if (text.slice(0, 100).includes('\0') || /^\s*[<{]|^\s*\[\s*[{["]/.test(text.slice(0, 100))) {
-    throw new Unreadable('This is not a CSV or XLSX file. Save it as one of those.');
+    throw new BadFile('This is not a CSV or XLSX file. Save it as one of those.');
   }
   try {
     const delimiter = separatorOf(kind, text);
@@ -42,6 +42,6 @@ export function readCsv(kind: ImportKind, bytes: Buffer, onRow: (cells: string[]
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + 1;
-    throw new Unreadable(phrase('Row {{row}} has a quotation mark that is not closed.', { row }));
+    throw new BadFile(phrase('Row {{row}} has a quotation mark that is not closed.', { row }));
   }
 }

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { ImportKind } from '@safety/contract';
 import type { Words } from '../../../core/language';
 import type { Sheet } from './header-row';
-import { tidy } from './tidy';
-import { overLimit, Unreadable } from './unreadable';
+import { cleanCell } from './clean-cell';
+import { overLimit, BadFile } from './bad-file';
 
 export type ReaderMessage = { part: Sheet; last: boolean } | { refusal: Words; tooLarge: boolean };
 
@@ -27,7 +27,7 @@ function take(name: string, given: string[]): void {
     part = { name, rows: [] };
   }
   number++;
-  const cells = given.map(tidy);
+  const cells = given.map(cleanCell);
   // An empty row, or a rule of dashes.
   if (!cells.some((cell) => /[\p{L}\p{N}]/u.test(cell))) return;
   const width = cells.findLastIndex(Boolean) + 1;
@@ -53,8 +53,8 @@ try {
   send({ part, last: true });
 } catch (error) {
   const { words, tooLarge } =
-    error instanceof Unreadable
+    error instanceof BadFile
       ? error
-      : new Unreadable('The file is damaged, or is no spreadsheet. Save it again as CSV or XLSX.');
+      : new BadFile('The file is damaged, or is no spreadsheet. Save it again as CSV or XLSX.');
   send({ refusal: words, tooLarge });
 }

@@ -46,7 +46,7 @@ export const isUnearned = (text: string): boolean => UNEARNED.test(spellingKey(t
 const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|m|mme|mlle|monsieur|madame)\.?$/i;
 
 /** Whether cells are not what their heading suggests: "Title" over Mr, "Completed" over Yes. */
-export function belies(field: ImportField, heading: string, cells: string[]): boolean {
+export function contradictsHeading(field: ImportField, heading: string, cells: string[]): boolean {
   const mostly = (test: (cell: string) => boolean): boolean =>
     cells.filter(test).length > cells.length / 2;
   if (field === 'jobTitle') return mostly((cell) => HONORIFIC.test(cell));

@@ -1,6 +1,6 @@
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { overLimit } from './unreadable';
+import { overLimit } from './bad-file';
 
 const MAX_UNPACKED_MB = 200;
 

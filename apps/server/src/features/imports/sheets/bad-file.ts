@@ -2,7 +2,7 @@ import { phrase } from '@safety/language';
 import type { Words } from '../../../core/language';
 
 /** Refuses the whole file. Its words name the cause. */
-export class Unreadable extends Error {
+export class BadFile extends Error {
   constructor(
     readonly words: Words,
     readonly tooLarge = false,
@@ -21,6 +21,6 @@ const LIMITS = {
   certificates: 'The file is over the limit of {{max, number}} certificates. Import it in parts.',
 } as const;
 
-export function overLimit(max: number, unit: keyof typeof LIMITS): Unreadable {
-  return new Unreadable(phrase(LIMITS[unit], { max }), true);
+export function overLimit(max: number, unit: keyof typeof LIMITS): BadFile {
+  return new BadFile(phrase(LIMITS[unit], { max }), true);
 }

@@ -1,5 +1,5 @@
 /** Drops what cannot be seen, and the apostrophe that keeps a spreadsheet from running a cell. */
-export const tidy = (cell: string): string =>
+export const cleanCell = (cell: string): string =>
   cell &&
   cell
     .normalize()
