@@ -1,5 +1,5 @@
 import { NoConnection } from '@safety/contract';
-import type { Disk, FileShelf } from '@safety/sync';
+import type { Disk, FileStorage } from '@safety/sync';
 
 /** A simulated device's rows and bytes. They outlast a restart of its app. */
 export interface MemoryStorage {
@@ -39,7 +39,7 @@ export function diskOn(storage: MemoryStorage, isAlive = (): boolean => true): D
   };
 }
 
-export function shelfOn({ files }: MemoryStorage, send: typeof fetch): FileShelf {
+export function fileStorageOn({ files }: MemoryStorage, send: typeof fetch): FileStorage {
   const request: typeof fetch = (url, init) =>
     send(url, init).catch((cause: unknown) => {
       throw new NoConnection(cause);

@@ -1,6 +1,6 @@
 import { alone, Sync } from '@safety/sync';
 import { onTestFinished } from 'vitest';
-import { createStorage, diskOn, shelfOn } from '../dev/memory-storage';
+import { createStorage, diskOn, fileStorageOn } from '../dev/memory-storage';
 
 export { createStorage };
 
@@ -44,7 +44,7 @@ export async function openDevice(
   const sync = await Sync.open({
     userId: person.id,
     disk: diskOn(storage, () => alive),
-    shelf: shelfOn(storage, send),
+    fileStorage: fileStorageOn(storage, send),
     connection: { serverUrl: server.url, token: () => person.token, fetch: send },
     peers,
     features,

@@ -6,7 +6,7 @@ import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testi
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { serveCourse } from '../src/platform/course-server';
-import { dropCourses, keepCourse } from '../src/platform/course-shelf';
+import { dropCourses, keepCourse } from '../src/platform/course-storage';
 import { sessions } from '../src/runtime';
 import { answerPulls, ID, me } from './fake-server';
 

@@ -3,7 +3,7 @@ import { NoConnection } from '@safety/contract';
 import { contents, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { openDisk } from '../src/platform/disk';
-import { lendFile, openShelf } from '../src/platform/shelf';
+import { lendFile, openFileStorage } from '../src/platform/file-storage';
 
 const transfer = {
   url: 'https://safety.example.com/api/files/k',
@@ -45,27 +45,30 @@ test('on iOS the store is kept out of backups, and opens even if that fails', as
 
 test("a picked file is copied out of the cache, into the account's own folder", async () => {
   contents.set('file:///cache/image.jpg', 'bytes');
-  expect(await openShelf('a').add('k', 'file:///cache/image.jpg', 'image/jpeg')).toBe(5);
+  expect(await openFileStorage('a').add('k', 'file:///cache/image.jpg', 'image/jpeg')).toBe(5);
   expect((await lendFile('a', 'k')).uri).toBe('file:///documents/files/a/k');
-  expect([await openShelf('a').has('k'), await openShelf('b').has('k')]).toEqual([true, false]);
+  expect([await openFileStorage('a').has('k'), await openFileStorage('b').has('k')]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('an upload is a PUT straight from the file, and a broken one is no connection', async () => {
   File.prototype.upload
     .mockResolvedValueOnce({ status: 413, body: '{}' })
     .mockRejectedValueOnce(new Error('reset'));
-  expect(await openShelf('a').upload('k', transfer)).toEqual({ status: 413, body: '{}' });
+  expect(await openFileStorage('a').upload('k', transfer)).toEqual({ status: 413, body: '{}' });
   expect(File.prototype.upload).toHaveBeenCalledWith(
     transfer.url,
     expect.objectContaining({ httpMethod: 'PUT', headers: transfer.headers }),
   );
-  await expect(openShelf('a').upload('k', transfer)).rejects.toThrow(NoConnection);
+  await expect(openFileStorage('a').upload('k', transfer)).rejects.toThrow(NoConnection);
 });
 
 test('a download is kept only if it is whole', async () => {
   const download = (bytes) => {
     File.downloadFileAsync.mockImplementationOnce(async (_, target) => target.write(bytes));
-    return openShelf('a').download({ key: 'k', size: 4 }, transfer);
+    return openFileStorage('a').download({ key: 'k', size: 4 }, transfer);
   };
   await expect(download('<html>Wi-Fi</html>')).rejects.toThrow(NoConnection);
   expect([...contents.keys()]).toEqual([]);

@@ -3,12 +3,13 @@ export {
   deviceFiles,
   FILE_LOST,
   FileTooLarge,
-  type FileShelf,
+  type FileStorage,
   type Transfer,
 } from './files/device-files';
 export { command, type Command, type Lane } from './outbox/command';
 export { entriesOf, outbox, type Entry, type Failure } from './outbox/entries';
 export { pullState } from './pull';
+export { serialQueue } from './serial-queue';
 export {
   cachedCollection,
   feedCollection,

@@ -10,7 +10,7 @@ import {
 import { toInstant, type Instant } from '@safety/domain';
 import { v4 as uuid } from 'uuid';
 import { coalesce } from './coalesce';
-import { deviceFiles, DeviceFiles, type FileShelf } from './files/device-files';
+import { deviceFiles, DeviceFiles, type FileStorage } from './files/device-files';
 import type { Command, Lane } from './outbox/command';
 import { forgetOldDeliveries, queueAgain } from './outbox/delivered';
 import { entriesOf, outbox } from './outbox/entries';
@@ -27,14 +27,14 @@ export interface OfflineFeature {
   keptFiles?(store: DeviceStore, userId: string): Promise<string[]>;
   /** After each pull, fetches what goes stale with time alone, which no feed would send. */
   renew?(store: DeviceStore, call: Call, now: Instant): Promise<void>;
-  /** Clears what the feature keeps for the account outside its store and shelf. */
+  /** Clears what the feature keeps for the account outside its store and files. */
   onSignOut?(userId: string): Promise<void>;
 }
 
 export interface SyncOptions {
   userId: string;
   disk: Disk;
-  shelf: FileShelf;
+  fileStorage: FileStorage;
   peers: Peers;
   connection: Connection;
   features: readonly OfflineFeature[];
@@ -74,9 +74,9 @@ export class Sync {
     readonly store: DeviceStore,
     private readonly options: SyncOptions,
   ) {
-    const { shelf, peers, connection, features } = options;
+    const { fileStorage, peers, connection, features } = options;
     this.plainCall = createClient(connection);
-    this.files = new DeviceFiles(store, shelf, connection, this.call);
+    this.files = new DeviceFiles(store, fileStorage, connection, this.call);
     this.pullChanges = createPull(store, this.call, () => this.sendAgain());
     this.commands = features.flatMap((feature) => feature.commands ?? []);
     for (const lane of new Set(this.commands.map((command) => command.lane))) {

@@ -1,7 +1,7 @@
 import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
-/** Where expo-sqlite, the shelf and the course shelf keep what they hold. */
+/** Where the database, the files and the courses are kept. */
 const FOLDERS = ['SQLite', 'files', 'courses'];
 
 /**

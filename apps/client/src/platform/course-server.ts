@@ -3,7 +3,7 @@ import type { CourseSource, PackageIndex } from '@safety/contract';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { courseFolder } from './course-shelf';
+import { courseFolder } from './course-storage';
 
 export interface ServedCourse {
   source: CourseSource;

@@ -1,7 +1,7 @@
 import type { PackageIndex } from '@safety/contract';
 import { v4 as uuid } from 'uuid';
 import type { ServedCourse } from './course-server';
-import { keptContent } from './course-shelf.web';
+import { keptContent } from './course-storage.web';
 
 export async function serveCourse(
   userId: string,

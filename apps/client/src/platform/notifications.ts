@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { serialQueue } from '@safety/sync';
 import { Linking, Platform } from 'react-native';
 
 export type Permission = 'granted' | 'unasked' | 'refused';
@@ -66,12 +67,12 @@ export const openAlarmSettings: (() => Promise<void>) | undefined =
     ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
     : undefined;
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const queue = serialQueue();
 
 /** Replaces all earlier reminders. The system shows them even when the app is closed. */
 export function setReminders(reminders: readonly (Note & { inMs: number })[]): Promise<void> {
   const from = Date.now();
-  const turn = lastTurn.then(async () => {
+  return queue(async () => {
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
       if (identifier.startsWith(REMINDER)) {
         await Notifications.cancelScheduledNotificationAsync(identifier);
@@ -89,8 +90,6 @@ export function setReminders(reminders: readonly (Note & { inMs: number })[]): P
       });
     }
   });
-  lastTurn = turn.catch(() => undefined);
-  return turn;
 }
 
 /** Takes away the reminders that have been shown. */

@@ -30,7 +30,7 @@ export interface Transfer {
 }
 
 /** Where one account's file bytes lie. A transfer that breaks off throws NoConnection. */
-export interface FileShelf {
+export interface FileStorage {
   /** Keeps a copy of the bytes, or of the file at a local address, and answers its size. */
   add(key: string, source: string | Uint8Array, type: string): Promise<number>;
   has(key: string): Promise<boolean>;
@@ -49,7 +49,7 @@ const deviceFileSchema = z.object({
 });
 type DeviceFile = z.infer<typeof deviceFileSchema>;
 
-/** The files on the shelf, by key. A row is written only after its bytes. */
+/** The files on the device, by key. A row is written only after its bytes. */
 export const deviceFiles = ownCollection('files', deviceFileSchema);
 
 export class FileTooLarge extends Error {
@@ -74,7 +74,7 @@ export class DeviceFiles {
 
   constructor(
     private readonly store: DeviceStore,
-    private readonly shelf: FileShelf,
+    private readonly fileStorage: FileStorage,
     private readonly connection: Connection,
     private readonly call: Call,
   ) {}
@@ -82,14 +82,14 @@ export class DeviceFiles {
   /** Keeps a new file under a key of its own, whatever it was called. */
   async add(source: string | Uint8Array, type: string, maxBytes: number): Promise<FileInfo> {
     const key = uuid();
-    const size = await this.shelf.add(key, source, type).catch((cause: unknown) => {
+    const size = await this.fileStorage.add(key, source, type).catch((cause: unknown) => {
       throw new NotSaved(cause);
     });
     try {
       if (size > maxBytes) throw new FileTooLarge(maxBytes);
       await this.note({ key, type, size }, false);
     } catch (error) {
-      await this.shelf.remove(key);
+      await this.fileStorage.remove(key);
       throw error;
     }
     return { key, type, size };
@@ -115,7 +115,7 @@ export class DeviceFiles {
     await this.transfer(
       getFile,
       key,
-      (transfer) => this.shelf.download(file, transfer),
+      (transfer) => this.fileStorage.download(file, transfer),
       (bytes) => onProgress(bytes / file.size),
     );
     await this.note(file, true);
@@ -136,7 +136,7 @@ export class DeviceFiles {
       );
     }
     const answer = await this.transfer(putFile, key, (transfer) =>
-      this.shelf.upload(key, transfer),
+      this.fileStorage.upload(key, transfer),
     );
     const file = readAnswer(putFile.response, answer);
     // A full disk must not keep work from leaving: at worst the file is sent twice.
@@ -155,13 +155,13 @@ export class DeviceFiles {
       if (table !== deviceFiles.table) for (const key of json.match(KEYS) ?? []) keep.add(key);
     }
     const unused = idle.filter(({ id }) => !keep.has(id));
-    for (const { id } of unused) await this.shelf.remove(id);
+    for (const { id } of unused) await this.fileStorage.remove(id);
     await this.store.write(unused.map(({ id }) => remove(deviceFiles, id)));
   }
 
   private async held(key: string): Promise<DeviceFile | undefined> {
     const file = this.store.get(deviceFiles, key);
-    return file && (await this.shelf.has(key)) ? file : undefined;
+    return file && (await this.fileStorage.has(key)) ? file : undefined;
   }
 
   private note({ key, type, size }: FileInfo, onServer: boolean): Promise<void> {

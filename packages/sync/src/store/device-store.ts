@@ -1,5 +1,6 @@
 import { createStore } from 'tinybase/store';
 import { z } from 'zod';
+import { serialQueue } from '../serial-queue';
 import {
   OWN,
   ownCollection,
@@ -43,7 +44,7 @@ export class DeviceStore {
   private readonly views = new Map<string, View>();
   private readonly inspected = new Set<string>();
   private readonly stopListening: () => void;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly queue = serialQueue();
   private batch?: { changes: Change[]; written: Promise<void> };
   private closed = false;
 
@@ -161,9 +162,7 @@ export class DeviceStore {
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
     if (this.closed) return Promise.reject(new Error('The store is closed.'));
-    const result = this.lastTurn.then(work);
-    this.lastTurn = result.catch(() => undefined);
-    return result;
+    return this.queue(work);
   }
 
   private json({ table, id }: RowKey): string | undefined {

@@ -1,6 +1,6 @@
 import type { FileInfo } from '@safety/contract';
 import { useEffect, useState } from 'react';
-import { lendFile } from '../../platform/shelf';
+import { lendFile } from '../../platform/file-storage';
 import type { Source } from '../../ui';
 import { useMe } from '../account';
 import { useIsOffline, useSync } from '../sync-context';

@@ -2,7 +2,7 @@ import { ApiError, NoConnection, putFile, readAnswer, type FileInfo } from '@saf
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import type { PickedUpload } from '../../platform/choose-upload';
-import { uploadFrom } from '../../platform/shelf';
+import { uploadFrom } from '../../platform/file-storage';
 import { Button, defineStrings, formatSize, Progress } from '../../ui';
 import { useSync } from '../sync-context';
 

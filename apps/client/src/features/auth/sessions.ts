@@ -10,7 +10,7 @@ import {
   type SignedIn,
 } from '@safety/contract';
 import { advanceAge, freshAge, HOUR, SECOND, SESSION_LIFETIME_MS } from '@safety/domain';
-import { outbox, Sync, type OfflineFeature } from '@safety/sync';
+import { outbox, serialQueue, Sync, type OfflineFeature } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
 import { Observable } from '../../core/observable';
 import { deviceName } from '../../platform/device-name';
@@ -18,7 +18,7 @@ import { openDisk } from '../../platform/disk';
 import { openPeers } from '../../platform/peers';
 import { dropPushToken } from '../../platform/push';
 import { serverUrl } from '../../platform/server-url';
-import { openShelf } from '../../platform/shelf';
+import { openFileStorage } from '../../platform/file-storage';
 import { currentLocale } from '../../ui/language/current';
 import { storedSession, unsentCounts, type StoredSession } from './stored-session';
 
@@ -52,7 +52,7 @@ export class Sessions extends Observable {
   readonly call = createClient(server);
 
   private readonly tabs = openPeers('session');
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly queue = serialQueue();
 
   constructor(private readonly features: readonly OfflineFeature[]) {
     super();
@@ -198,7 +198,7 @@ export class Sessions extends Observable {
       userId,
       features: this.features,
       disk: await openDisk(userId),
-      shelf: openShelf(userId),
+      fileStorage: openFileStorage(userId),
       peers: openPeers(`account-${userId}`),
       connection: { ...server, token: () => credential.token },
       onTokenRefused: () => this.refused(id),
@@ -220,8 +220,6 @@ export class Sessions extends Observable {
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.lastTurn.then(() => this.tabs.exclusively('change', work));
-    this.lastTurn = result.catch(() => undefined);
-    return result;
+    return this.queue(() => this.tabs.exclusively('change', work));
   }
 }

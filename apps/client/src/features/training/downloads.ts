@@ -9,7 +9,7 @@ import { cachedCollection, NotSaved, put, remove, type Sync } from '@safety/sync
 import { z } from 'zod';
 import { useMe, useSync } from '../../core';
 import { ObservableState } from '../../core/observable';
-import { dropCourses, keepCourse } from '../../platform/course-shelf';
+import { dropCourses, keepCourse } from '../../platform/course-storage';
 
 /** The version of each course that is on the device, by course. A row is written only after all its files. */
 export const downloaded = cachedCollection(

@@ -1,6 +1,6 @@
 import { courseProgressFeed, enrollmentsFeed, putAttempt } from '@safety/contract';
 import { command, feedCollection, putIfNewer, type OfflineFeature } from '@safety/sync';
-import { dropCourses } from '../../platform/course-shelf';
+import { dropCourses } from '../../platform/course-storage';
 
 export const enrollments = feedCollection(enrollmentsFeed);
 export const courseProgress = feedCollection(courseProgressFeed);

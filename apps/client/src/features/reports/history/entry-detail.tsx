@@ -15,9 +15,9 @@ import {
   Text,
 } from '../../../ui';
 import { Comparison } from '../../../ui/comparison';
-import { iconOf, recordHref } from './kinds';
+import { HISTORY, iconOf, recordHref } from './kinds';
 import { RecordHistory } from './links';
-import { HISTORY, useStrings } from './strings';
+import { useStrings } from './strings';
 import { useWording } from './wording';
 
 function Changes({ entry: { kind, changes, lost } }: { entry: HistoryDetail }): ReactNode {

@@ -1,36 +1,28 @@
 import type { HistoryFilters } from '@safety/contract';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { AddressFilters } from '../../../core/address-filters';
 import { Button, Column, compareNames, DateField, Notice, Select } from '../../../ui';
 import { FilterBar } from '../../../ui/filter-bar';
-import { useDirectory } from '../../people';
+import { useDirectory, usePersonOptions } from '../../people';
 import { KINDS } from './kinds';
 import { useStrings } from './strings';
 import { useWording } from './wording';
 
 export function HistoryFilterBar({
   typed,
+  active,
   input,
   clear,
 }: AddressFilters<HistoryFilters>): ReactNode {
   const t = useStrings();
   const wording = useWording();
-  const everyone = useDirectory()?.all;
-  const people = useMemo(
-    () =>
-      (everyone ?? []).map(({ id, name, jobTitle, active }) => ({
-        value: id,
-        label: name,
-        detail: active ? (jobTitle ?? undefined) : t('deactivated'),
-      })),
-    [everyone, t],
-  );
+  const people = usePersonOptions(useDirectory()?.all, 'all');
   const kinds = [...new Set([...Object.keys(KINDS), ...(typed.kind ? [typed.kind] : [])])]
     .map((value) => ({ value, label: wording.kind(value) }))
     .sort((a, b) => compareNames(a.label, b.label));
   return (
     <Column>
-      <FilterBar active={Object.keys(typed).length} onClear={clear}>
+      <FilterBar active={active} onClear={clear}>
         <Select label={t('kind')} options={kinds} {...input('kind')} />
         <Select label={t('actor')} options={people} {...input('actorId')} />
         <Select label={t('subject')} options={people} {...input('subjectId')} />

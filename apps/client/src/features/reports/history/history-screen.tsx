@@ -17,8 +17,8 @@ import {
 } from '../../../ui';
 import { EntryDetail } from './entry-detail';
 import { HistoryFilterBar } from './filters';
-import { iconOf } from './kinds';
-import { HISTORY, useStrings } from './strings';
+import { HISTORY, iconOf } from './kinds';
+import { useStrings } from './strings';
 import { useWording } from './wording';
 
 function Entries({ query, empty }: { query: HistoryFilters; empty: ReactNode }): ReactNode {

@@ -20,6 +20,8 @@ import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '../../../ui/icon';
 
+export const HISTORY = '/history';
+
 /** Each kind's icon, and the address of its screen if it has one. */
 export const KINDS: Record<string, [icon: Glyph, href?: string]> = {
   action: [Wrench, '/actions?id=:id'],

@@ -1,7 +1,5 @@
 import { defineStrings } from '../../../ui';
 
-export const HISTORY = '/history';
-
 export const useStrings = defineStrings('history', {
   title: 'History',
   subtitle: 'Who changed what and when, newest first',
@@ -14,7 +12,6 @@ export const useStrings = defineStrings('history', {
   subject: 'Whose record',
   from: 'From',
   to: 'To',
-  deactivated: 'Deactivated',
   oneRecord: 'Only the history of one record is shown.',
   allRecords: 'Show all records',
   what: 'What happened',

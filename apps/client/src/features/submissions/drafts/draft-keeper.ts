@@ -1,6 +1,14 @@
 import type { FormTemplate } from '@safety/contract';
 import type { Say } from '@safety/language';
-import { NotSaved, put, remove, type Change, type Peers, type Sync } from '@safety/sync';
+import {
+  NotSaved,
+  put,
+  remove,
+  serialQueue,
+  type Change,
+  type Peers,
+  type Sync,
+} from '@safety/sync';
 import { v4 as uuid } from 'uuid';
 import { Observable } from '../../../core/observable';
 import type { QueuedForm } from '../offline';
@@ -24,7 +32,7 @@ export class DraftKeeper extends Observable {
   failed = false;
 
   private edits: Edit[] = [];
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly queue = serialQueue();
 
   constructor(
     readonly sync: Sync,
@@ -53,9 +61,9 @@ export class DraftKeeper extends Observable {
     this.edits.push(edit);
     this.draft = edit(this.draft);
     this.notify();
-    this.lastTurn = this.lastTurn
-      .then(() => this.hasUnsavedEdits && this.withLatest(() => this.write()))
-      .catch(() => undefined);
+    this.queue(async () => this.hasUnsavedEdits && this.withLatest(() => this.write())).catch(
+      () => undefined,
+    );
   }
 
   /** False if the draft is gone. */
@@ -89,9 +97,7 @@ export class DraftKeeper extends Observable {
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T | undefined> {
-    const result = this.lastTurn.then(() => this.withLatest(work));
-    this.lastTurn = result.catch(() => undefined);
-    return result;
+    return this.queue(() => this.withLatest(work));
   }
 
   /** Another tab's news may still be on its way, so the disk is read while no other tab can write. */

@@ -4,7 +4,7 @@ import type { Transfer } from '@safety/sync';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { partsAfter } from './download-parts';
 import { fileIn } from './file-in';
-import { downloadTo, noConnection } from './shelf';
+import { downloadTo, noConnection } from './file-storage';
 
 function folderIn(root: Directory, userId: string, packageId?: string): Directory {
   return new Directory(root, 'courses', userId, ...(packageId ? [packageId] : []));

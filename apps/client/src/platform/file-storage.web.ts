@@ -1,5 +1,5 @@
 import { NoConnection, type RawAnswer } from '@safety/contract';
-import type { FileShelf, Transfer } from '@safety/sync';
+import type { FileStorage, Transfer } from '@safety/sync';
 import { openKeyValues } from './key-values.web';
 
 const blobsOf = (userId: string): ReturnType<typeof openKeyValues<Blob>> =>
@@ -43,7 +43,7 @@ export async function downloadBlob(size: number, transfer: Transfer): Promise<Bl
   return blob;
 }
 
-export function openShelf(userId: string): FileShelf {
+export function openFileStorage(userId: string): FileStorage {
   const blobs = blobsOf(userId);
   return {
     async add(key, source, type) {

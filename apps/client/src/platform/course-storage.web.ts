@@ -3,7 +3,7 @@ import { NoConnection, type MessageFromHost, type PackageIndex } from '@safety/c
 import type { Transfer } from '@safety/sync';
 import { partsAfter } from './download-parts';
 import { openKeyValues } from './key-values.web';
-import { downloadBlob } from './shelf.web';
+import { downloadBlob } from './file-storage.web';
 
 type Courses = ReturnType<typeof openKeyValues<Blob>>;
 

@@ -1,5 +1,5 @@
 import { NoConnection, type RawAnswer } from '@safety/contract';
-import type { FileShelf, Transfer } from '@safety/sync';
+import type { FileStorage, Transfer } from '@safety/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
 
@@ -39,7 +39,7 @@ export async function downloadTo(
   if (file.size !== size) throw new NoConnection();
 }
 
-export function openShelf(userId: string): FileShelf {
+export function openFileStorage(userId: string): FileStorage {
   folderOf(userId).create({ intermediates: true, idempotent: true });
   const fileOf = (key: string): File => new File(folderOf(userId), key);
   const discard = (file: File): void => (file.exists ? file.delete() : undefined);
@@ -67,7 +67,7 @@ export function openShelf(userId: string): FileShelf {
   };
 }
 
-/** An address at which a view can show a file of the shelf, until `release` is called. */
+/** An address at which a view can show a stored file, until `release` is called. */
 export function lendFile(userId: string, key: string): Promise<{ uri: string; release(): void }> {
   return Promise.resolve({ uri: new File(folderOf(userId), key).uri, release: () => undefined });
 }
