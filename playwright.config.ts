@@ -11,5 +11,10 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  // The month is the longest run that cannot be split, so it starts first.
+  projects: [
+    { name: 'month', testDir: 'e2e/month' },
+    { name: 'features', testIgnore: 'e2e/month/*' },
+  ],
   use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });

@@ -1,11 +1,11 @@
 import { listCertificates } from '@safety/contract';
 import { addDays, dateIn } from '@safety/domain';
 import { saveCertificate } from '@safety/testing/certificates';
-import { makeImage, makePdf } from '@safety/testing/files';
+import { makePdf } from '@safety/testing/files';
+import { attach, pdf, photo } from './support/files';
 import { checkScreen } from './support/screens';
 import {
   answer,
-  attach,
   button,
   field,
   goOffline,
@@ -79,11 +79,7 @@ test('adding with a photo, editing and deleting work offline, across a reload', 
   const page = await openAs(org.worker);
   await goOffline(page);
   await startAdding(page, 'Forklift');
-  await attach(button(page, 'Choose file'), {
-    name: 'image.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await makeImage(),
-  });
+  await attach(button(page, 'Choose file'), await photo());
   await expect(button(page, 'Remove Photo')).toBeVisible();
   await button(page, 'Save').click();
   await link(page, 'Old ticket').click();
@@ -154,11 +150,7 @@ test('bad input is pointed out on its field, and nothing typed is lost', async (
   await field(page, 'Expiry date').fill('2023-01-01');
   await expect(text(page, 'The expiry date cannot be before the issue date.')).toBeVisible();
   await field(page, 'Expiry date').fill('2033-01-01');
-  await attach(button(page, 'Choose file'), {
-    name: 'big.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.alloc(21 * 1024 * 1024, '%PDF'),
-  });
+  await attach(button(page, 'Choose file'), pdf(Buffer.alloc(21 * 1024 * 1024, '%PDF')));
   await expect(text(page, 'This file is over the limit of 20 MB.')).toBeVisible();
   await button(page, 'Back').click();
   await answer(page, 'Keep editing');
@@ -177,8 +169,7 @@ test('a certificate that the server refuses says why, and can be mended', async 
 }) => {
   const page = await openAs(org.worker);
   await startAdding(page, 'Rigging');
-  const choose = (buffer) =>
-    attach(button(page, 'Choose file'), { name: 'card.pdf', mimeType: 'application/pdf', buffer });
+  const choose = (buffer) => attach(button(page, 'Choose file'), pdf(buffer));
   await choose(Buffer.from('not a PDF'));
   await expect(text(page, 'This PDF is empty or damaged.')).toBeInViewport();
   await choose(await makePdf('Rigging'));

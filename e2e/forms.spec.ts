@@ -1,12 +1,12 @@
 import { getSubmission, listSubmissions, MB } from '@safety/contract';
-import { makeImage, makePdf } from '@safety/testing/files';
+import { makePdf } from '@safety/testing/files';
 import { field as define, publishTemplate, submit } from '@safety/testing/forms';
 import sharp from 'sharp';
+import { attach, pdf, photo } from './support/files';
 import { addToCrew, choose, group, sign, signForCrew } from './support/forms';
 import { checkScreen } from './support/screens';
 import {
   answer,
-  attach,
   button,
   field,
   goOffline,
@@ -36,8 +36,6 @@ const FIELDS = [
 const publish = (org, changes = {}) =>
   publishTemplate(org.admin, { title: TITLE, fields: FIELDS, ...changes });
 const sent = (page) => item(page, TITLE).filter({ hasText: /Queued|Syncing|Synced|Failed/ });
-const jpeg = async () => ({ name: 'image.jpg', mimeType: 'image/jpeg', buffer: await makeImage() });
-const pdf = (buffer) => ({ name: 'permit.pdf', mimeType: 'application/pdf', buffer });
 
 async function onServer(person) {
   const { items } = await person.call(listSubmissions, { query: {} });
@@ -71,8 +69,8 @@ test('acceptance 3: a form with every type of field is queued offline, survives 
   await field(page, 'Load (t)').fill('10');
   await field(page, 'Legs').fill('4');
   await field(page, 'Next inspection').fill('2027-03-01');
-  await attach(button(group(page, 'Photo of the tag'), 'Choose file'), await jpeg());
-  await attach(button(group(page, 'Attachments'), 'Choose file'), await jpeg());
+  await attach(button(group(page, 'Photo of the tag'), 'Choose file'), await photo());
+  await attach(button(group(page, 'Attachments'), 'Choose file'), await photo());
   await expect(text(page, '2 of 10 photos and files')).toBeVisible();
   await sign(page, 'Inspector', 'form-signature');
   await addToCrew(page, 'Riggers', ['Cole Colleague'], ['Gus Guest']);
@@ -237,7 +235,7 @@ test('a German draft outlasts a full disk, a new version and a lost photo', asyn
   const template = await publish(org);
   const page = await openAs(org.worker, { locale: 'de-DE' });
   await link(page, TITLE).click();
-  await attach(button(group(page, 'Photo of the tag'), 'Choose file'), await jpeg());
+  await attach(button(group(page, 'Photo of the tag'), 'Choose file'), await photo());
   await expect(page).toHaveURL(/draft=/);
   await setDiskFull(page, true);
   await field(page, 'Tag number').fill('S-9');

@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { listCertificates, putMfaPolicy, resetMfa } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
 import { authenticator, STEP, withMailCodes } from '@safety/testing/accounts';
 import { loneSession } from '@safety/testing/lone-worker';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
+import { save } from './support/files';
 import { queueCertificate } from './support/queued-work';
 import { checkScreen } from './support/screens';
 import {
@@ -63,11 +63,7 @@ test('acceptance 11: with an authenticator app set up, signing in takes the code
   await enter(page, '6-digit code', code());
   const codes = await shownCodes(page);
   expect(codes).toHaveLength(10);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Save a copy').click(),
-  ]);
-  expect(codesIn(await readFile(await download.path(), 'utf8'))).toEqual(codes);
+  expect(codesIn(String((await save(button(page, 'Save a copy'))).bytes))).toEqual(codes);
   await checkScreen(page, 'mfa-recovery-codes');
   await button(page, 'I have saved them').click();
   await expect(text(page, '10 of 10 left')).toBeVisible();

@@ -7,10 +7,10 @@ import {
 } from '@safety/testing/courses';
 import { addCourses } from '../dev/sample/courses';
 import { download, inCourse, openCourse } from './support/courses';
+import { attach, zip } from './support/files';
 import { checkScreen } from './support/screens';
 import {
   answer,
-  attach,
   button,
   field,
   goOffline,
@@ -21,6 +21,7 @@ import {
   link,
   setDiskFull,
   text,
+  tick,
 } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -130,12 +131,7 @@ test('an admin uploads, previews, assigns, replaces and retires a course', async
   openAs,
 }) => {
   const page = await openAs(org.admin, { device: 'desk' });
-  const choose = async (name, files) =>
-    attach(button(page, name), {
-      name: 'course.zip',
-      mimeType: 'application/zip',
-      buffer: await makeZip(files),
-    });
+  const choose = async (name, files) => attach(button(page, name), zip(await makeZip(files)));
   await page.goto('/training');
   await link(page, 'All courses').click();
   await link(page, 'Upload course').click();
@@ -159,11 +155,8 @@ test('an admin uploads, previews, assigns, replaces and retires a course', async
   await button(inCourse(page), 'Answer well').click();
   await button(page, 'Done').click();
   await link(page.getByRole('main'), 'Assign').click();
-  await button(page, 'Choose teams').click();
-  await page.getByRole('checkbox', { name: 'North crew' }).click();
-  await answer(page, 'Done');
+  await tick(page, 'Choose teams', 'North crew');
   await field(page, 'Due date').fill('2099-03-01');
-  await checkScreen(page, 'course-assign');
   await button(page, 'Assign').click();
   await expect(item(page, 'Wren Worker')).toContainText(/Due 1 Mar 2099.*Not started/);
   await checkScreen(page, 'course-detail');

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { attach, photo } from './files';
 import { checkScreen } from './screens';
-import { answer, button, field } from './steps';
+import { answer, button, field, link } from './steps';
 
 /** A field that has several controls, or one row of a repeating group, as "Tasks 2". */
 export const group = (within: Page | Locator, name: string) =>
@@ -13,8 +14,13 @@ export const choose = (within: Page | Locator, label: string, option: string) =>
     .getByRole('radio', { name: option, exact: true })
     .click();
 
+export async function addPhoto(page: Page, label: string) {
+  await attach(button(group(page, label), 'Choose file'), await photo());
+  await expect(link(group(page, label), 'View')).toBeVisible();
+}
+
 /** Draws on the pad of the dialog with this title. */
-async function draw(page: Page, title: string) {
+async function draw(page: Page, title: string | RegExp) {
   const dialog = page.getByRole('dialog', { name: title, exact: true });
   const { x, y } = await dialog.getByRole('img', { name: 'Signature pad' }).boundingBox();
   await page.mouse.move(x + 40, y + 140);
@@ -30,6 +36,14 @@ export async function sign(page: Page, label: string, screenshot?: string) {
   if (screenshot) await checkScreen(page, screenshot);
   await answer(page, 'Done');
   await expect(page.getByRole('img', { name: `${label}: signed` })).toBeVisible();
+}
+
+/** Signs the open document, once its page shows these words. */
+export async function signDocument(page: Page, words: string) {
+  await expect(group(page, 'Page 1 of 1')).toContainText(words);
+  await button(page, 'Sign').click();
+  await draw(page, /^Signature of/);
+  await answer(page, 'Done');
 }
 
 /** Puts people from the directory, and then guests, on the crew sign-on with this label. */

@@ -1,14 +1,17 @@
-import { writeFile } from 'node:fs/promises';
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const button = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true });
 export const link = (within: Page | Locator, name: string) => within.getByRole('link', { name });
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
+export const radio = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true });
+export const list = (within: Page | Locator, name: string) =>
+  within.getByRole('list', { name, exact: true });
 /** The item of a list, or row of a table, that holds this text. */
-export const item = (page: Page, hasText: string) =>
-  page.getByRole('listitem').or(page.getByRole('row')).filter({ hasText });
+export const item = (within: Page | Locator, hasText: string) =>
+  within.getByRole('listitem').or(within.getByRole('row')).filter({ hasText });
 
 // Screens that Back would return to stay in the page, hidden, and only lookups by role skip them.
 export const text = (page: Page, words: string | RegExp) =>
@@ -42,25 +45,30 @@ export async function goTo(page: Page, name: string | RegExp) {
 /** Presses a button of the open dialog. */
 export const answer = (page: Page, name: string) => button(page.getByRole('dialog'), name).click();
 
-export async function attach(
-  opener: Locator,
-  file: { name: string; mimeType: string; buffer: Buffer },
-) {
-  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
-  // A buffer travels as base64 through the page, which takes many seconds for a large one.
-  if (file.buffer.length < 5_000_000) return chooser.setFiles(file);
-  const path = test.info().outputPath(file.name);
-  await writeFile(path, file.buffer);
-  await chooser.setFiles(path);
+/** Chooses one of many options, in the dialog that the control with this label opens. */
+export async function select(page: Page, label: string, name: string) {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  await list(page.getByRole('dialog'), label).getByRole('button', { name }).click();
 }
 
+/** Ticks one of many options, in the dialog that this button opens. */
+export async function tick(page: Page, opener: string, name: string) {
+  await button(page, opener).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name }).check();
+  await answer(page, 'Done');
+}
+
+/** As on returning to the tab, so that the test need not sit out every poll. */
+export const wake = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
 /** Waits until the app is installed for offline use, then cuts the network. */
-export async function goOffline(page: Page) {
+export async function goOffline(page: Page, banner = /^Offline\./) {
   await expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
   await page.context().setOffline(true);
-  await expect(text(page, /^Offline\./)).toBeVisible();
+  await expect(text(page, banner)).toBeVisible();
 }
 
 export const goOnline = (page: Page) => page.context().setOffline(false);

@@ -2,15 +2,11 @@ import { resolve } from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
 import { builtWebApp } from '@safety/server';
 import { startTestServer, type TestOrg, type TestServer } from '@safety/testing/test-server';
-import { checkScreen, DEVICES } from './screens';
+import { TIME_ZONE, watchedDevices, type DeviceOptions } from './devices';
+import { checkScreen } from './screens';
 import { signIn } from './steps';
 
 export { expect };
-
-interface DeviceOptions {
-  device?: keyof typeof DEVICES;
-  [contextOption: string]: unknown;
-}
 
 interface Fixtures {
   server: TestServer;
@@ -39,50 +35,19 @@ export const test = base.extend<Fixtures, { workerServer: TestServer }>({
     workerServer.clock.reset();
   },
 
-  // Node and the browser each carry zone data of their own, and some releases differ about Vancouver.
-  org: async ({ server }, use) => use(await server.createOrg({ timeZone: 'America/Los_Angeles' })),
+  org: async ({ server }, use) => use(await server.createOrg({ timeZone: TIME_ZONE })),
 
   courseMayLogErrors: [false, { option: true }],
 
   newDevice: async ({ browser, server, courseMayLogErrors }, use, testInfo) => {
-    const contexts = [];
-    const problems: string[] = [];
-    await use(async ({ device = 'phone', ...options } = {}) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        locale: 'en-GB',
-        timezoneId: 'America/Los_Angeles',
-        ...DEVICES[device],
-        ...options,
-      });
-      contexts.push(context);
-      context.on('weberror', (error) =>
-        problems.push(error.error().stack ?? error.error().message),
-      );
-      context.on('console', (message) => {
-        // The browser itself logs each API call that is refused or made offline.
-        const apiCall =
-          message.text().startsWith('Failed to load resource') &&
-          message.location().url.includes('/api/');
-        const excused = courseMayLogErrors && !message.location().url.startsWith(`${server.url}/`);
-        if (message.type() === 'error' && !apiCall && !excused)
-          problems.push(`${message.text()} (${message.location().url})`);
-      });
-      context.on('request', (request) => {
-        const { protocol, hostname } = new URL(request.url());
-        if (protocol.startsWith('http') && hostname !== 'localhost')
-          problems.push(`Request to ${request.url()}`);
-      });
-      return context.newPage();
-    });
+    const devices = watchedDevices(browser, server.url, courseMayLogErrors);
+    await use(devices.open);
     try {
-      if (testInfo.status === 'passed') {
-        for (const page of contexts.flatMap((context) => context.pages())) await checkScreen(page);
-      }
+      if (testInfo.status === 'passed') for (const page of devices.pages()) await checkScreen(page);
     } finally {
-      for (const context of contexts) await context.close();
+      await devices.close();
     }
-    expect(problems).toEqual([]);
+    expect(devices.problems).toEqual([]);
   },
 
   openAs: async ({ server, newDevice }, use) => {
