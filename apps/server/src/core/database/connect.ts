@@ -1,5 +1,5 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type KyselyPlugin } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './tables';
@@ -16,6 +16,15 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (text) => text);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
+
+/**
+ * V8 puts pg's callbacks straight into old memory, from where they would keep the rows of every
+ * finished query until the next full collection. So the rows are moved out of pg's result.
+ */
+const releaseRows: KyselyPlugin = {
+  transformQuery: ({ node }) => node,
+  transformResult: ({ result }) => Promise.resolve({ ...result, rows: result.rows.splice(0) }),
+};
 
 export function createPool(url: string, log: Logger, config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
@@ -43,7 +52,7 @@ export function connect(url: string, log: Logger, max = 10): { db: Database; poo
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     // The keys inside a JSON value are users' data, and keep their spelling.
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [releaseRows, new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };
 }
