@@ -21,7 +21,11 @@ export class Rejection extends Error {
     readonly place: Place,
     readonly reason: Words,
   ) {
+    // A file may have 200,000 of these, and a stack trace costs more than all else about one.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super();
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }
 
