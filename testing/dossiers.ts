@@ -2,28 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { on } from 'node:events';
-import { makeAuditPack, urlOf } from '@safety/contract';
+import { makeAuditPack } from '@safety/contract';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { fromBuffer } from 'yauzl';
-import { headersOf, recordsIn } from './exports';
-
-/** Calls an endpoint that answers bytes. */
-export const ask = (server, person, endpoint, { body, ...parts }, signal?) =>
-  fetch(urlOf({ serverUrl: server.url }, endpoint, parts), {
-    method: endpoint.method,
-    headers: {
-      ...headersOf(person),
-      ...(body && { 'content-type': 'application/json' }),
-    },
-    body: JSON.stringify(body),
-    signal,
-  });
-
-export async function bytesOf(asked: Response | Promise<Response>) {
-  const response = await asked;
-  if (!response.ok) throw new Error(await response.text());
-  return Buffer.from(await response.arrayBuffer());
-}
+import { ask, bytesOf, recordsIn } from './exports';
 
 const [RIGHT_MARGIN, FOOTER_TOP] = [558, 55];
 

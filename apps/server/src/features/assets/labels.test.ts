@@ -1,7 +1,7 @@
 import { printAssetLabels } from '@safety/contract';
 import { saveAsset } from '@safety/testing/assets';
-import { ask, bytesOf, readPdf } from '@safety/testing/dossiers';
-import { reading } from '@safety/testing/exports';
+import { readPdf } from '@safety/testing/dossiers';
+import { ask, bytesOf, reading } from '@safety/testing/exports';
 import { test } from '@safety/testing/server-test';
 import sharp from 'sharp';
 import { encode } from 'uqr';

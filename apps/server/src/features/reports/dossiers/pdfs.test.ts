@@ -9,8 +9,8 @@ import {
 import { saveAsset } from '@safety/testing/assets';
 import { saveCertificate, saveType } from '@safety/testing/certificates';
 import { assignedCourse, attemptInput, report, scored } from '@safety/testing/courses';
-import { ask, bytesOf, readPdf } from '@safety/testing/dossiers';
-import { reading } from '@safety/testing/exports';
+import { readPdf } from '@safety/testing/dossiers';
+import { ask, bytesOf, reading } from '@safety/testing/exports';
 import { makeImage, makePdf } from '@safety/testing/files';
 import { revise, saveDocument, sign } from '@safety/testing/folders';
 import { field, publishTemplate, submit } from '@safety/testing/forms';

@@ -11,8 +11,8 @@ import {
 } from '@safety/contract';
 import { openByHand, reportDone } from '@safety/testing/actions';
 import { saveCertificate } from '@safety/testing/certificates';
-import { ask, bytesOf, packOf, readPdf } from '@safety/testing/dossiers';
-import { reading } from '@safety/testing/exports';
+import { packOf, readPdf } from '@safety/testing/dossiers';
+import { ask, bytesOf, reading } from '@safety/testing/exports';
 import { makeImage, makePdf } from '@safety/testing/files';
 import { saveDocument, sign } from '@safety/testing/folders';
 import { field, publishTemplate, submit } from '@safety/testing/forms';

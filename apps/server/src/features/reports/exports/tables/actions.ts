@@ -1,6 +1,7 @@
 import { exportActions, type Action } from '@safety/contract';
-import { dateIn, isActionOverdue } from '@safety/domain';
+import { isActionOverdue } from '@safety/domain';
 import { sql } from 'kysely';
+import { todayOf } from '../../../../core/context';
 import { filterActions } from '../../../actions';
 import { inBatches } from '../batches';
 import { day, nameOf, timeColumn, translated, yesOrNo } from '../columns';
@@ -16,7 +17,7 @@ const STATE_WORDS = {
 export const actions = exportRoute(exportActions, 'Actions', (context, filters) => {
   const { t } = context;
   const [states, answer] = [translated(t, STATE_WORDS), yesOrNo(t)];
-  const today = dateIn(context.caller.timeZone, context.now);
+  const today = todayOf(context);
   const chosen = filterActions(context, filters)
     .select([
       nameOf(context, 'assets', 'actions.assetId').as('asset'),

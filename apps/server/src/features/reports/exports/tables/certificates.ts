@@ -7,7 +7,7 @@ import {
 import { addDays, certificateStatus, dateIn, EXPIRING_WITHIN_DAYS } from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { FIELD_HEADINGS, NO_EXPIRY } from '../../../../core/cells';
-import type { CallerContext } from '../../../../core/context';
+import { todayOf, type CallerContext } from '../../../../core/context';
 import { readPage } from '../../../../core/database/paging';
 import type { DB } from '../../../../core/database/tables';
 import { route } from '../../../../core/http/route';
@@ -31,7 +31,7 @@ function filterCertificates(
   context: CallerContext,
   { typeId, status, verification, expiresFrom, expiresTo, ...whose }: CertificateFilters,
 ): SelectQueryBuilder<DB & { holders: Holder }, 'certificates' | 'holders', Certificate & Holder> {
-  const today = dateIn(context.caller.timeZone, context.now);
+  const today = todayOf(context);
   const soon = addDays(today, EXPIRING_WITHIN_DAYS);
   let chosen = readableCertificates(context)
     .innerJoin(holders(context, whose), 'holderId', 'userId')
@@ -65,7 +65,7 @@ export const certificates = exportRoute(exportCertificates, 'Certificates', (con
     renewed: 'Renewed',
     never: NO_EXPIRY,
   });
-  const today = dateIn(timeZone, context.now);
+  const today = todayOf(context);
   const statusOf = ({ supersededBy, expiresOn }: Certificate): string =>
     words[supersededBy ? 'renewed' : certificateStatus(expiresOn, today)];
   const chosen = filterCertificates(context, filters)

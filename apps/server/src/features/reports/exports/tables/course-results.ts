@@ -4,18 +4,12 @@ import {
   type CourseResultFilters,
   type Enrollment,
 } from '@safety/contract';
-import {
-  addDays,
-  coursePass,
-  dateIn,
-  formatNumber,
-  startOfDay,
-  type Attempt,
-} from '@safety/domain';
+import { coursePass, dateIn, formatNumber, type Attempt } from '@safety/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { NO_EXPIRY } from '../../../../core/cells';
-import type { CallerContext } from '../../../../core/context';
+import { todayOf, type CallerContext } from '../../../../core/context';
 import { readPage } from '../../../../core/database/paging';
+import { isWithinDays } from '../../../../core/database/sql';
 import type { DB } from '../../../../core/database/tables';
 import { route } from '../../../../core/http/route';
 import { selectEnrollments } from '../../../training';
@@ -35,7 +29,6 @@ function filterResults(
   context: CallerContext,
   { courseId, result, passedFrom, passedTo, ...whose }: CourseResultFilters,
 ): SelectQueryBuilder<DB & { holders: Holder }, 'enrollments' | 'holders' | 'courses', Enrollment> {
-  const { timeZone } = context.caller;
   let chosen = selectEnrollments(context)
     .innerJoin('courses', (join) =>
       join.onRef('courses.id', '=', 'courseId').on('courses.orgId', '=', context.orgId),
@@ -47,9 +40,7 @@ function filterResults(
   if (result) {
     chosen = chosen.where(sql`coalesce(attempts -> -1 ->> 'outcome', 'notStarted')`, '=', result);
   }
-  if (passedFrom) chosen = chosen.where('passedAt', '>=', startOfDay(timeZone, passedFrom));
-  if (passedTo) chosen = chosen.where('passedAt', '<', startOfDay(timeZone, addDays(passedTo, 1)));
-  return chosen;
+  return chosen.where(isWithinDays(context.caller, 'passedAt', { from: passedFrom, to: passedTo }));
 }
 
 const byPerson = sql`left(search_text, 60) || user_id || left(title, 60)`;
@@ -68,7 +59,7 @@ export const courseResults = exportRoute(
     const [answer, mark] = [yesOrNo(t), t.decimalMark()];
     // Scripts know the English heading, but as a sentence it is a check's result.
     const passHeading = t.language === 'en' ? 'Pass' : t('Status of the pass');
-    const calendar = { timeZone, today: dateIn(timeZone, context.now) };
+    const calendar = { timeZone, today: todayOf(context) };
     const attemptText = ({ number, outcome, score, startedAt, completedAt }: Attempt): string =>
       `${number}. ${words[outcome]}, ${score === null ? '' : `${formatNumber(score, mark)}%, `}${dateIn(timeZone, completedAt ?? startedAt)}`;
     const chosen = filterResults(context, filters)
