@@ -6,11 +6,11 @@ import { test } from '@safety/testing/server-test';
 import sharp from 'sharp';
 import { encode } from 'uqr';
 import { expect } from 'vitest';
-import { qrPicture } from './qr-picture';
+import { QR_OPTIONS, qrPicture } from './qr-picture';
 
 test('the picture has every square of the code', async () => {
   const text = 'https://safety.example.com/assets/1';
-  const { data, size } = encode(text, { ecc: 'M', border: 0 });
+  const { data, size } = encode(text, QR_OPTIONS);
   const png = sharp(Buffer.from(qrPicture(text).split(',')[1], 'base64'));
   const pixels = await png
     .resize({ width: size, kernel: 'nearest' })

@@ -1,6 +1,9 @@
 import { crc32, deflateSync } from 'node:zlib';
 import { encode } from 'uqr';
 
+/** A scanner reads any of the eight masks. Trying each is slow, and an id is mottled enough already. */
+export const QR_OPTIONS = { ecc: 'M', border: 0, maskPattern: 2 } as const;
+
 const PNG_SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
 const ONE_BIT_GREY = Buffer.of(1, 0, 0, 0, 0);
 /** Enough that a printer's smoothing does not blur the squares. At one bit each, they make a byte. */
@@ -16,10 +19,10 @@ function chunk(type: string, ...data: Buffer[]): Buffer {
 
 /**
  * A QR code as a PNG's `data:` URL. pdfmake's own is hundreds of shapes, each slow to draw, and sharp
- * takes longer to set up a picture than all the rest of a label does.
+ * takes milliseconds to set up even so small a picture.
  */
 export function qrPicture(text: string): string {
-  const { data, size } = encode(text, { ecc: 'M', border: 0 });
+  const { data, size } = encode(text, QR_OPTIONS);
   const lines = data.flatMap((row) =>
     Array<Buffer>(PIXELS_A_SQUARE).fill(
       Buffer.from([UNFILTERED, ...row.map((dark) => (dark ? 0 : 255))]),
