@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, defineStrings, Dialog } from '../ui';
-import { useDialogCancel } from '../ui/unsaved-guard';
+import { useDialogCancel } from '../ui/navigation/unsaved-guard';
 import type { FormStatus } from './form';
 
 const useStrings = defineStrings('form-dialog', { cancel: 'Cancel', save: 'Save' });

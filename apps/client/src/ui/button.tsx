@@ -1,8 +1,8 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useErrorText } from './error-text';
 import { Icon, type Glyph } from './icon';
-import { OverlayContext } from './overlay-context';
+import { OverlayContext } from './overlays/overlay-context';
+import { useErrorText } from './status/error-text';
 import { Text } from './text';
 import { makeStyles, RADIUS, space, useTheme } from './theme';
 import { Touchable } from './touchable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { Announced } from './live-region';
+import { Announced } from './status/live-region';
 import { fonts, makeStyles, useTheme, type Colors } from './theme';
 
 const useStyles = makeStyles(({ fontSize }) => {

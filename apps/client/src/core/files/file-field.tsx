@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Field, type InputProps } from '../../ui';
-import { ControlGroup } from '../../ui/field';
+import { ControlGroup } from '../../ui/inputs/field';
 import { FileCard } from './file-card';
 import { FilePicker, type PickerHost } from './file-picker';
 

@@ -26,7 +26,7 @@ import {
   useProblemText,
 } from '../../ui';
 import { PhotoCamera } from '../../ui/camera/photo-camera';
-import { Revealed } from '../../ui/field';
+import { Revealed } from '../../ui/inputs/field';
 import { useStrings } from '../strings';
 import { useSync } from '../sync-context';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Loaded } from '../../ui';
-import { SignatureImage } from '../../ui/signature';
+import { SignatureImage } from '../../ui/inputs/signature';
 import { useFile } from './use-file';
 
 export function StoredSignature({ fileKey, label }: { fileKey: string; label: string }): ReactNode {

@@ -7,8 +7,8 @@ import { every } from '../../core/live';
 import { playAlarm } from '../../platform/alarm-sound';
 import { notifyIfHidden } from '../../platform/notifications';
 import { Banner, Button } from '../../ui';
-import { AlarmBar } from '../../ui/alarm-bar';
 import { formatTime } from '../../ui/format';
+import { AlarmBar } from '../../ui/status/alarm-bar';
 import { useBannerStrings } from './banner-strings';
 import { useAlarms, useHeadline, useNotificationTaps, usePushRegistration } from './data';
 

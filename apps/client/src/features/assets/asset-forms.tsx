@@ -4,7 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useMe } from '../../core';
 import { Button, List, Section, Text } from '../../ui';
-import { usePick } from '../../ui/select';
+import { usePick } from '../../ui/inputs/select';
 import { useTemplates } from '../templates';
 import type { ShownAsset } from './register';
 import { useStrings } from './strings';

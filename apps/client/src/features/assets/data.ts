@@ -2,7 +2,7 @@ import { outbox } from '@safety/sync';
 import { useMemo } from 'react';
 import { useMe, useRows } from '../../core';
 import { isStillOffered, type StillOffered } from '../../core/named-rows';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 import { assetOptions } from './listing';
 import { assets, stops } from './offline';
 import { buildRegister, type Register } from './register';

@@ -16,7 +16,7 @@ import {
   useProblemText,
   type InputProps,
 } from '../../ui';
-import { Revealed } from '../../ui/field';
+import { Revealed } from '../../ui/inputs/field';
 import { useStrings } from './strings';
 
 const rowSchema = z.object({ key: z.string(), name: z.string().trim(), value: z.string() });

@@ -1,5 +1,5 @@
 import { assetListing, assetTitle, byAssetPlace, type AssetListing } from '@safety/domain';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 import type { ShownAsset } from './register';
 
 interface Listed extends AssetListing {

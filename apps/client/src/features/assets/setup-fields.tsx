@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { Select, type InputBinding } from '../../ui';
-import { MultiSelect } from '../../ui/multi-select';
+import { MultiSelect } from '../../ui/inputs/multi-select';
 import { useCertificateTypes } from '../certificates';
 import { useTemplateOptions } from '../templates';
 import { assetOptions } from './listing';

@@ -1,7 +1,7 @@
 import { offersOf, rowsOf, type Offer } from '@safety/domain';
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { Button, Card, Column, Notice, Row, Section, Text } from '../../ui';
-import { ControlGroup } from '../../ui/field';
+import { ControlGroup } from '../../ui/inputs/field';
 import type { Consultation, Standing } from './consultation';
 import { useStrings } from './strings';
 import { useValueText } from './value-text';

@@ -1,5 +1,5 @@
 import { itemOrder, MAX_FOLDER_DEPTH, type Folder } from '@safety/contract';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 import { pathFinder } from './data';
 
 export const pathText = (path: readonly Folder[]): string =>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useRows } from '../../core/rows';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 import { folders } from './data';
 import { placesIn } from './places';
 

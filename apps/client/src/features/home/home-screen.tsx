@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
 import { formatDate, Screen, Section } from '../../ui';
-import { SideBySide } from '../../ui/layout';
+import { SideBySide } from '../../ui/layout/layout';
 import { MyActions } from '../actions';
 import { AssetNotices } from '../assets';
 import { AssignedForms } from '../assignments';

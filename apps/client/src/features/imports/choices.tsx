@@ -10,7 +10,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactNode } from 'react';
 import { Badge, Button, Choice, List, Section, Text } from '../../ui';
-import { usePick } from '../../ui/select';
+import { usePick } from '../../ui/inputs/select';
 import { useStrings } from './strings';
 
 interface Props {

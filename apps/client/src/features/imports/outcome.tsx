@@ -10,7 +10,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useDownload } from '../../core/files/use-download';
 import { Button, formatDate, List, Notice, Section, Text } from '../../ui';
-import { CountTabs } from '../../ui/count-tabs';
+import { CountTabs } from '../../ui/navigation/count-tabs';
 import { useStrings } from './strings';
 
 type Counts = Pick<ImportResult, ImportChange['outcome']>;

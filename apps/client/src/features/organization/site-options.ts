@@ -1,6 +1,6 @@
 import { isStillOffered, type StillOffered } from '../../core/named-rows';
 import { defineStrings } from '../../ui';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 import { useSites } from './data';
 
 const useStrings = defineStrings('site-options', { closed: 'Closed' });

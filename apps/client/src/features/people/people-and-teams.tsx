@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { defineStrings, Loading, type InputBinding } from '../../ui';
-import { MultiSelect } from '../../ui/multi-select';
+import { MultiSelect } from '../../ui/inputs/multi-select';
 import { useManagedPeople, useManagedTeams } from './data';
 import { usePersonOptions } from './person-options';
 

@@ -14,7 +14,7 @@ import {
   SideBySide,
   Text,
 } from '../../ui';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 import { useSites } from '../organization';
 import { PersonStatus } from './person-card';
 import { useStrings } from './strings';

@@ -2,7 +2,7 @@ import type { DirectoryEntry } from '@safety/contract';
 import { useMemo } from 'react';
 import { isStillOffered, type StillOffered } from '../../core/named-rows';
 import { defineStrings } from '../../ui';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 
 const useStrings = defineStrings('person-options', { deactivated: 'Deactivated' });
 

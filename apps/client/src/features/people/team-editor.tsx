@@ -16,7 +16,7 @@ import {
   useConfirm,
   useLeave,
 } from '../../ui';
-import { MultiSelect } from '../../ui/multi-select';
+import { MultiSelect } from '../../ui/inputs/multi-select';
 import { useDirectory, useTeams } from './data';
 import { usePersonOptions } from './person-options';
 import { useSaveTeam } from './save-team';

@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../core';
 import { Empty, List, Loading, Screen, SearchField, Section, Text } from '../../ui';
-import { SEARCH_FROM } from '../../ui/search-field';
+import { SEARCH_FROM } from '../../ui/inputs/search-field';
 import { useMembers, useTeamsLedBy } from './data';
 import { useFreshness } from './freshness';
 import { PersonAvatar } from './person-avatar';

@@ -4,7 +4,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { FileCard } from '../../core';
 import { FilePicker } from '../../core/files/file-picker';
 import { Field, formatSize, useProblemText } from '../../ui';
-import { ControlGroup } from '../../ui/field';
+import { ControlGroup } from '../../ui/inputs/field';
 import { fileHref } from './addresses';
 import type { DraftForm } from './drafts/draft-form';
 import { useStrings } from './strings';

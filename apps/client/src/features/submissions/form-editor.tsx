@@ -17,7 +17,7 @@ import {
   useProblemText,
   useUnsavedGuard,
 } from '../../ui';
-import { guardTabClose } from '../../ui/browser-exits';
+import { guardTabClose } from '../../ui/navigation/browser-exits';
 import { AssistantButton } from '../assistant';
 import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';

@@ -3,7 +3,7 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Button, Empty, List, Section } from '../../ui';
-import { usePick } from '../../ui/select';
+import { usePick } from '../../ui/inputs/select';
 import { newFormHref } from './addresses';
 import { useTemplatesByUse } from './data';
 import { useStrings } from './strings';

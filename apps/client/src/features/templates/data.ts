@@ -3,7 +3,7 @@ import { feedCollection } from '@safety/sync';
 import { useMemo } from 'react';
 import { useRows } from '../../core';
 import { compareNames } from '../../ui';
-import type { Option } from '../../ui/option-list';
+import type { Option } from '../../ui/inputs/option-list';
 
 const templates = feedCollection(templatesFeed);
 

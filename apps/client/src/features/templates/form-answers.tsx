@@ -1,7 +1,7 @@
 import { compilePublished, rowsOf, Sheet, type FieldDef, type FormValues } from '@safety/domain';
 import { useMemo, type ReactNode } from 'react';
 import { Card, Column, Text } from '../../ui';
-import { EntryPart, FormHeading } from '../../ui/form-parts';
+import { EntryPart, FormHeading } from '../../ui/inputs/form-parts';
 import { fieldViews } from './fields';
 import type { FormFiles } from './fields/field-view';
 import { useStrings } from './strings';

@@ -9,7 +9,7 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
 import { SyncBadge } from '../../core';
 import { Badge, formatDate, Text, type RowContent } from '../../ui';
-import type { TableColumn } from '../../ui/table';
+import type { TableColumn } from '../../ui/lists/table';
 import type { Training } from './data';
 import { useStrings } from './strings';
 

@@ -4,7 +4,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../icon';
-import { Row } from '../layout';
+import { Row } from '../layout/layout';
 import { makeStyles, useTheme } from '../theme';
 import { Touchable } from '../touchable';
 import { useStrings } from './strings';

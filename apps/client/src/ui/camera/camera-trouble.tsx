@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { isWebBuild } from '../../platform/build';
 import { Button } from '../button';
-import { Notice } from '../notice';
+import { Notice } from '../status/notice';
 import type { CameraProblem } from './camera-feed';
 import { useStrings } from './strings';
 

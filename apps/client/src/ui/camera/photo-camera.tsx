@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '../button';
-import { Row } from '../layout';
+import { Row } from '../layout/layout';
 import { Text } from '../text';
 import { createTheme, makeStyles, space, ThemeContext } from '../theme';
 import { Touchable } from '../touchable';

@@ -2,9 +2,9 @@ import { PAGE_SIZE } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../button';
-import { defineStrings } from '../language/define-strings';
 import { Icon } from '../icon';
-import { Column, Row } from '../layout';
+import { defineStrings } from '../language/define-strings';
+import { Column, Row } from '../layout/layout';
 import { Text } from '../text';
 import { BarRow, totalOf, type Bar, type Series } from './bar-row';
 

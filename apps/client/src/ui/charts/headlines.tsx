@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Stripe } from '../card';
 import { formatCount } from '../format';
 import { Icon, type Glyph } from '../icon';
-import { Row } from '../layout';
+import { Stripe } from '../layout/card';
+import { Row } from '../layout/layout';
 import { Text } from '../text';
 import { makeStyles, RADIUS, space, STRIPE, type Tone } from '../theme';
 import { Touchable } from '../touchable';

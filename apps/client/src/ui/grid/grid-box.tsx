@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Stripe } from '../card';
 import { Icon } from '../icon';
+import { Stripe } from '../layout/card';
 import { Text } from '../text';
 import { makeStyles, space, STRIPE, useTheme } from '../theme';
 import { Touchable } from '../touchable';

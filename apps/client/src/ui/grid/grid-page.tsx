@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Row } from '../layout';
+import { Row } from '../layout/layout';
 import { space, useTheme } from '../theme';
 
 /** A phone on its side is as wide as a tablet, but would have no height left for the rows. */

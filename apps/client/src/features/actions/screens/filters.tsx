@@ -2,7 +2,7 @@ import { ACTION_STATES, type ActionFilters } from '@safety/contract';
 import type { ReactNode } from 'react';
 import type { AddressFilters } from '../../../core/address-filters';
 import { Select } from '../../../ui';
-import { FilterBar } from '../../../ui/filter-bar';
+import { FilterBar } from '../../../ui/inputs/filter-bar';
 import { useAssetOptions } from '../../assets';
 import { useSiteOptions } from '../../organization';
 import { useDirectory, usePersonOptions } from '../../people';

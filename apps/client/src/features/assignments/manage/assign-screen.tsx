@@ -14,7 +14,7 @@ import {
   useOverlays,
   type InputProps,
 } from '../../../ui';
-import { Checkboxes } from '../../../ui/choices';
+import { Checkboxes } from '../../../ui/inputs/choices';
 import { PeopleAndTeams } from '../../people';
 import { useTemplateOptions } from '../../templates';
 import { ASSIGNMENTS } from '../addresses';

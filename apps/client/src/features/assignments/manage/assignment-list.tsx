@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiList } from '../../../core';
 import { useLive } from '../../../core/live';
 import { Button, Column, Empty, List, ListDetail, Screen, Text, useSelection } from '../../../ui';
-import { Tabs } from '../../../ui/tabs';
+import { Tabs } from '../../../ui/navigation/tabs';
 import { ASSIGNMENTS } from '../addresses';
 import { AssignmentDetail } from './assignment-detail';
 import { useManageStrings } from './strings';

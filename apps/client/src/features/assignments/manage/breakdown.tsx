@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiList } from '../../../core';
 import { useLive } from '../../../core/live';
 import { Button, Column, List, Section, Text, type ListSource } from '../../../ui';
-import { Tabs } from '../../../ui/tabs';
+import { Tabs } from '../../../ui/navigation/tabs';
 import { DutiesInPeriod, DutiesOfPerson, Nobody } from './duty-lists';
 import { useManageStrings } from './strings';
 import { AssignmentStatus, lookOf, TallyBadge } from './tally';

@@ -18,7 +18,7 @@ import {
   Screen,
   Text,
 } from '../../../ui';
-import { CountTabs } from '../../../ui/count-tabs';
+import { CountTabs } from '../../../ui/navigation/count-tabs';
 import { ASSIGNMENTS } from '../addresses';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';

@@ -12,7 +12,7 @@ import {
   useLeave,
   useUnsavedGuard,
 } from '../../../ui';
-import { BesideFile } from '../../../ui/beside-file';
+import { BesideFile } from '../../../ui/viewers/beside-file';
 import { useDirectory } from '../../people';
 import { useCertificateTypes, type ShownCertificate } from '../data';
 import { useStrings as useSharedStrings } from '../strings';

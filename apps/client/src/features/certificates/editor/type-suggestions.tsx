@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { Button, Row } from '../../../ui';
-import { usePick } from '../../../ui/select';
+import { usePick } from '../../../ui/inputs/select';
 import { useCertificateTypes } from '../data';
 import { useStrings } from './strings';
 

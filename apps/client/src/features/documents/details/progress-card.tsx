@@ -2,7 +2,7 @@ import type { Document, SigningProgress } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../core';
 import { Button, Card, Column, Progress, Row, Text } from '../../../ui';
-import { usePick } from '../../../ui/select';
+import { usePick } from '../../../ui/inputs/select';
 import { useTeams } from '../../people';
 import { documentHref } from '../addresses';
 import { useDetailStrings } from './strings';

@@ -4,7 +4,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useApiQuery, useEntries } from '../../../core';
 import { Column, Loaded, SearchField, Select } from '../../../ui';
-import { Tabs } from '../../../ui/tabs';
+import { Tabs } from '../../../ui/navigation/tabs';
 import { sendSignature } from '../offline';
 import { OwingList } from './owing-list';
 import { ProgressCard } from './progress-card';

@@ -1,4 +1,4 @@
-import type { MenuAction } from '../../../ui/menu';
+import type { MenuAction } from '../../../ui/overlays/menu';
 
 /** How an admin changes one thing in a folder. Each call sends only what it changes. */
 export interface Filing {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useApiWrite } from '../../../core';
 import { Button, IconButton, useOverlays } from '../../../ui';
-import { useMenu, type MenuAction } from '../../../ui/menu';
+import { useMenu, type MenuAction } from '../../../ui/overlays/menu';
 import { NameDialog } from './name-dialog';
 import { useManageStrings } from './strings';
 import { useManagedFolder, useManageMenu, type Managed } from './use-manage-menu';

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui';
-import { AlarmBar } from '../../../ui/alarm-bar';
+import { AlarmBar } from '../../../ui/status/alarm-bar';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
 import { useMonitor } from './monitor';

@@ -1,7 +1,7 @@
 import type { QualificationKind } from '@safety/domain';
 import { useNamedRows } from '../../../core/named-rows';
 import { compareNames } from '../../../ui';
-import type { Option } from '../../../ui/option-list';
+import type { Option } from '../../../ui/inputs/option-list';
 import { useCertificateTypes } from '../../certificates';
 import { useDocuments } from '../../documents';
 import { folders } from '../../folders';

@@ -4,7 +4,7 @@ import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import type { ReactNode } from 'react';
 import { useForm, useMe, useToday } from '../../../core';
 import { Button, Choice, DateField, Screen, Select, Text } from '../../../ui';
-import { SideBySide } from '../../../ui/layout';
+import { SideBySide } from '../../../ui/layout/layout';
 import { useSites } from '../../organization';
 import { PeopleAndTeams } from '../../people';
 import { WhatItHolds } from './pack-size';

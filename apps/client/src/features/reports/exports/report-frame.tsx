@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMe } from '../../../core';
 import type { AddressFilters } from '../../../core/address-filters';
 import { Button, Empty, Notice, Screen, Select, type InputProps } from '../../../ui';
-import { FilterBar } from '../../../ui/filter-bar';
+import { FilterBar } from '../../../ui/inputs/filter-bar';
 import { useSites } from '../../organization';
 import { useManagedTeams } from '../../people';
 import { ExportButton } from './export-action';

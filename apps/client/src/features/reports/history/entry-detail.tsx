@@ -14,7 +14,7 @@ import {
   Section,
   Text,
 } from '../../../ui';
-import { Comparison } from '../../../ui/comparison';
+import { Comparison } from '../../../ui/lists/comparison';
 import { HISTORY, iconOf, recordHref } from './kinds';
 import { RecordHistory } from './links';
 import { useStrings } from './strings';

@@ -2,7 +2,7 @@ import type { HistoryFilters } from '@safety/contract';
 import type { ReactNode } from 'react';
 import type { AddressFilters } from '../../../core/address-filters';
 import { Button, Column, compareNames, DateField, Notice, Select } from '../../../ui';
-import { FilterBar } from '../../../ui/filter-bar';
+import { FilterBar } from '../../../ui/inputs/filter-bar';
 import { useDirectory, usePersonOptions } from '../../people';
 import { KINDS } from './kinds';
 import { useStrings } from './strings';

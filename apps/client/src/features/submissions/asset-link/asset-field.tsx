@@ -1,7 +1,7 @@
 import type { FieldDef } from '@safety/domain';
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { Select } from '../../../ui';
-import type { Option } from '../../../ui/option-list';
+import type { Option } from '../../../ui/inputs/option-list';
 import { AssetBanner, assetOptions, useRegister } from '../../assets';
 import type { DraftForm } from '../drafts/draft-form';
 import { useLinkStrings } from './strings';

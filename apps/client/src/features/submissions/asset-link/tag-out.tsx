@@ -3,7 +3,7 @@ import Forklift from 'lucide-react-native/icons/forklift';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { Button, Dialog, Notice } from '../../../ui';
-import { usePick } from '../../../ui/select';
+import { usePick } from '../../../ui/inputs/select';
 import { useRegister } from '../../assets';
 import type { DraftForm } from '../drafts/draft-form';
 import { useAssetId, useCandidates } from './asset-field';

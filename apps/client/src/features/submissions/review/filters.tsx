@@ -2,7 +2,7 @@ import type { SubmissionFilters } from '@safety/contract';
 import type { ReactNode } from 'react';
 import type { AddressFilters } from '../../../core/address-filters';
 import { compareNames, DateField, Select } from '../../../ui';
-import { FilterBar } from '../../../ui/filter-bar';
+import { FilterBar } from '../../../ui/inputs/filter-bar';
 import { useSiteOptions } from '../../organization';
 import { useManagedPeople, usePersonOptions } from '../../people';
 import { useAllTemplates } from '../../templates';

@@ -8,7 +8,7 @@ import { useDebounced } from '../../../core/debounce';
 import { useStateOf } from '../../../core/observable';
 import { Button, Empty, IconButton, Row, Screen } from '../../../ui';
 import { decimalMark } from '../../../ui/language/current';
-import { Panes } from '../../../ui/panes';
+import { Panes } from '../../../ui/layout/panes';
 import { useFolderOptions } from '../../folders';
 import { BuildPane } from './build-pane';
 import { DraftPreview } from './draft-preview';

@@ -1,7 +1,7 @@
 import type { DraftContent } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { Card, Select, SideBySide, TextField, useProblemText } from '../../../ui';
-import type { FieldProps } from '../../../ui/field';
+import type { FieldProps } from '../../../ui/inputs/field';
 import { useFolderOptions } from '../../folders';
 import type { Editor, EditorState } from './model/editor';
 import type { Faults } from './model/verdict';

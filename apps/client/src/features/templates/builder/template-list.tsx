@@ -13,7 +13,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useApiList, useRows } from '../../../core';
 import { Badge, Button, Empty, List, Screen, SearchField, Text } from '../../../ui';
-import { Tabs } from '../../../ui/tabs';
+import { Tabs } from '../../../ui/navigation/tabs';
 import { folders, pathFinder, pathText } from '../../folders';
 import { useListStrings } from './list-strings';
 

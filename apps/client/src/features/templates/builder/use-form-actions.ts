@@ -12,7 +12,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiWrite } from '../../../core';
 import { useConfirm, useOverlays } from '../../../ui';
-import { useMenu } from '../../../ui/menu';
+import { useMenu } from '../../../ui/overlays/menu';
 import { openBuilder, useAuthorship, useStartForm } from './data';
 import type { DraftSaver } from './model/draft-saver';
 import { useStrings } from './strings';

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { FileCard, FileField, useSync } from '../../../core';
 import { useFile } from '../../../core/files/use-file';
 import { Button, Field, Row, Text, useConfirm, useOverlays } from '../../../ui';
-import { ControlGroup } from '../../../ui/field';
-import { SignatureDialog, SignatureImage } from '../../../ui/signature';
+import { ControlGroup } from '../../../ui/inputs/field';
+import { SignatureDialog, SignatureImage } from '../../../ui/inputs/signature';
 import { useStrings } from '../strings';
 import { textIn, textOf, type FieldInputProps, type FieldView } from './field-view';
 

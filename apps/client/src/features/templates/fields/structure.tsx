@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Button, Column, Field, IconButton, Text, useConfirm } from '../../../ui';
-import { ControlGroup } from '../../../ui/field';
-import { EntryCard, FormHeading } from '../../../ui/form-parts';
+import { ControlGroup } from '../../../ui/inputs/field';
+import { EntryCard, FormHeading } from '../../../ui/inputs/form-parts';
 import { useStrings } from '../strings';
 import type { FieldAnswerProps, FieldInputProps, FieldView } from './field-view';
 

@@ -2,7 +2,7 @@ import { formatNumber } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { DateField, formatDate, Text, TextField, useProblemText } from '../../../ui';
 import { decimalMark } from '../../../ui/language/current';
-import { Readout } from '../../../ui/readout';
+import { Readout } from '../../../ui/status/readout';
 import { textIn, textOf, type FieldInputProps, type FieldView } from './field-view';
 import { useLimitsHint } from './limits-hint';
 

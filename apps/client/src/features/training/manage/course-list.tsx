@@ -14,7 +14,7 @@ import {
   Text,
   useSelection,
 } from '../../../ui';
-import { SEARCH_FROM } from '../../../ui/search-field';
+import { SEARCH_FROM } from '../../../ui/inputs/search-field';
 import { useCourses } from '../data';
 import { useStrings } from '../strings';
 import { useValidityText } from '../training-status';

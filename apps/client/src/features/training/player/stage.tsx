@@ -3,7 +3,7 @@ import { SECOND } from '@safety/domain';
 import { useEffect, type ReactNode } from 'react';
 import { useStateOf } from '../../../core/observable';
 import { Button, Inset, Loading, Notice } from '../../../ui';
-import { CourseFrame } from '../../../ui/course-frame';
+import { CourseFrame } from '../../../ui/viewers/course-frame';
 import type { Playback } from './playback';
 import { usePlayerStrings } from './strings';
 import { useCourseSource } from './use-course-source';

@@ -2,7 +2,7 @@ import type { DraftField } from '@safety/contract';
 import { CHECK_RESULTS, type ConditionTest, type FieldType } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { Text } from '../../../../ui';
-import type { Option } from '../../../../ui/option-list';
+import type { Option } from '../../../../ui/inputs/option-list';
 import { comparedWith, type DraftCondition } from '../model/outline';
 import { useFieldStrings } from './strings';
 

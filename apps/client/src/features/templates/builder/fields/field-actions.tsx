@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Button, Row } from '../../../../ui';
-import { usePick } from '../../../../ui/select';
+import { usePick } from '../../../../ui/inputs/select';
 import type { Editor } from '../model/editor';
 import { peersOf } from '../model/outline';
 import { AddFieldButton } from './field-types';

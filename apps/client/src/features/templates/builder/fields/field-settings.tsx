@@ -11,7 +11,7 @@ import {
   useProblemText,
   type InputBinding,
 } from '../../../../ui';
-import { Revealed } from '../../../../ui/field';
+import { Revealed } from '../../../../ui/inputs/field';
 import type { EditorState } from '../model/editor';
 import { hasOptions, takesAnswer } from '../model/outline';
 import type { Faults } from '../model/verdict';

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, IconButton, Row, Text, TextField, type InputProps } from '../../../../ui';
-import { usePick } from '../../../../ui/select';
+import { usePick } from '../../../../ui/inputs/select';
 import { renameIn } from '../model/keys';
 import { formulaInputs } from '../model/outline';
 import { useFieldStrings } from './strings';

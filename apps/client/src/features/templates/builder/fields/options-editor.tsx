@@ -18,7 +18,7 @@ import {
   useOverlays,
   type InputProps,
 } from '../../../../ui';
-import { ControlGroup } from '../../../../ui/field';
+import { ControlGroup } from '../../../../ui/inputs/field';
 import { insertAt, optionsIn, shifted } from '../model/edits';
 import { useFieldStrings } from './strings';
 

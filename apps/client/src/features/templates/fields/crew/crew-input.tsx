@@ -15,8 +15,8 @@ import {
   useConfirm,
   useOverlays,
 } from '../../../../ui';
-import { ControlGroup } from '../../../../ui/field';
-import { SignOnSheet, type SheetLine } from '../../../../ui/form-parts';
+import { ControlGroup } from '../../../../ui/inputs/field';
+import { SignOnSheet, type SheetLine } from '../../../../ui/inputs/form-parts';
 import { useStrings } from '../../strings';
 import type { FieldInputProps } from '../field-view';
 import { Signed } from '../images';

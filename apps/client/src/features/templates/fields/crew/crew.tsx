@@ -1,7 +1,7 @@
 import { signerIdentity, signersOf } from '@safety/domain';
 import type { ReactNode } from 'react';
 import { Column, Text } from '../../../../ui';
-import { SignOnSheet } from '../../../../ui/form-parts';
+import { SignOnSheet } from '../../../../ui/inputs/form-parts';
 import { useDirectory } from '../../../people';
 import { useStrings } from '../../strings';
 import type { FieldAnswerProps, FieldView } from '../field-view';

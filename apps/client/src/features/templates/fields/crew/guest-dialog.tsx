@@ -2,7 +2,7 @@ import { check, label } from '@safety/contract';
 import { signerIdentity } from '@safety/domain';
 import { useState, type ReactNode } from 'react';
 import { Button, Dialog, TextField, useProblemText } from '../../../../ui';
-import { useDialogCancel } from '../../../../ui/unsaved-guard';
+import { useDialogCancel } from '../../../../ui/navigation/unsaved-guard';
 import { useStrings } from '../../strings';
 import { useCrew, type CrewProps } from './use-crew';
 

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
 import { useMe } from '../../../../core';
 import { Button, Column, Dialog, Loading, Notice, type RowContent } from '../../../../ui';
-import { OptionList, type Option } from '../../../../ui/option-list';
+import { OptionList, type Option } from '../../../../ui/inputs/option-list';
 import { useDirectory, useTeams } from '../../../people';
 import { useStrings } from '../../strings';
 import { useCrew, type CrewProps } from './use-crew';

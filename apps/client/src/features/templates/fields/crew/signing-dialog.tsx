@@ -4,7 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactNode } from 'react';
 import { useMe, useSync } from '../../../../core';
 import { Button, Column, Row, Text } from '../../../../ui';
-import { SignatureDialog } from '../../../../ui/signature';
+import { SignatureDialog } from '../../../../ui/inputs/signature';
 import { useStrings } from '../../strings';
 import { useCrew, type CrewProps } from './use-crew';
 

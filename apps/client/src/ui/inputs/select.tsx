@@ -1,0 +1,110 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../button';
+import { Icon } from '../icon';
+import { Dialog, useOverlays } from '../overlays/dialog';
+import { useStrings } from '../strings';
+import { Text } from '../text';
+import { makeStyles, RADIUS, space } from '../theme';
+import { Touchable } from '../touchable';
+import { Field, useInputStyles, type InputProps } from './field';
+import { OptionList, type Option } from './option-list';
+
+const useStyles = makeStyles(() => ({
+  opener: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.md,
+    borderRadius: RADIUS,
+  },
+}));
+
+interface PickerProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value?: Value | null;
+  close: (chosen?: Value) => void;
+}
+
+/** A dialog for choosing one of many. */
+function Picker<Value extends string>({
+  label,
+  options,
+  value,
+  close,
+}: PickerProps<Value>): ReactNode {
+  const t = useStrings();
+  return (
+    <Dialog title={label} actions={<Button grow label={t('cancel')} onPress={() => close()} />}>
+      <OptionList
+        label={label}
+        options={options}
+        row={(option) => ({ selected: option.value === value, onPress: () => close(option.value) })}
+      />
+    </Dialog>
+  );
+}
+
+type PickOne = <Value extends string>(
+  question: Omit<PickerProps<Value>, 'close'>,
+) => Promise<Value | undefined>;
+
+/** Returns a function that shows a `Picker`, and resolves with what is chosen. */
+export function usePick(): PickOne {
+  const { ask } = useOverlays();
+  return (question) => ask((close) => <Picker {...question} close={close} />);
+}
+
+interface Props<Value> extends InputProps<Value | null> {
+  options: readonly Option<Value>[];
+  /** Whether a choice can be taken back, leaving none. */
+  clearable?: boolean;
+  /** For a filter, whose value says what it is. */
+  unlabelled?: boolean;
+}
+
+/** One of many options, chosen in a dialog. */
+export function Select<Value extends string>({
+  value,
+  onChange,
+  options,
+  clearable = true,
+  ...field
+}: Props<Value>): ReactNode {
+  const t = useStrings();
+  const styles = { ...useInputStyles(), ...useStyles() };
+  const pick = usePick();
+  const { label } = field;
+  const shown = options.find((option) => option.value === value)?.label ?? t('choose');
+
+  async function open(): Promise<void> {
+    const chosen = await pick({ label, options, value });
+    if (chosen !== undefined) onChange(chosen);
+  }
+
+  return (
+    <Field {...field}>
+      {(control) => (
+        <View style={[styles.box, control['aria-invalid'] && styles.invalid]}>
+          <Touchable
+            {...control}
+            aria-label={`${label}: ${shown}`}
+            onPress={() => void open()}
+            style={styles.opener}
+          >
+            <Text color={value === null ? 'muted' : 'text'}>{shown}</Text>
+            <Icon glyph={ChevronDown} />
+          </Touchable>
+          {clearable && value !== null && (
+            <IconButton label={t('clear', { label })} icon={X} onPress={() => onChange(null)} />
+          )}
+        </View>
+      )}
+    </Field>
+  );
+}

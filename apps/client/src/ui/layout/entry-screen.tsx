@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HazardBand, TagMark } from '../brand';
+import { usePageTitle } from '../navigation/page-title';
+import { OverlayHost } from '../overlays/overlay-host';
+import { useStrings } from '../strings';
+import { Text } from '../text';
+import { makeStyles, space, useTheme } from '../theme';
+import { Column } from './layout';
+
+const useStyles = makeStyles(({ colors, layout }) => {
+  const atDesk = layout === 'desk';
+  return {
+    frame: { flex: 1, backgroundColor: colors.ink },
+    page: {
+      flexGrow: 1,
+      flexDirection: atDesk ? 'row' : 'column',
+      backgroundColor: colors.surface,
+    },
+    panel: { backgroundColor: colors.ink, ...(atDesk && { width: '42%' }) },
+    brand: atDesk
+      ? { flex: 1, justifyContent: 'center', gap: space.xl, padding: 64 }
+      : { flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.xl },
+    main: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: layout === 'phone' ? 'flex-start' : 'center',
+      padding: space.xl,
+    },
+    form: { width: '100%', maxWidth: 420, gap: space.xl },
+  };
+});
+
+/** The frame of the screens that come before the app proper, such as Sign in. */
+export function EntryScreen({
+  title,
+  message,
+  children,
+}: {
+  title: string;
+  message?: string;
+  children: ReactNode;
+}): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const atDesk = useTheme().layout === 'desk';
+  usePageTitle(title);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+      <OverlayHost>
+        <ScrollView
+          contentContainerStyle={styles.page}
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+        >
+          <View role="banner" style={styles.panel}>
+            <View style={styles.brand}>
+              <TagMark size={atDesk ? 132 : 60} />
+              <Text variant={atDesk ? 'display' : 'title'} color="onInk">
+                {t('product')}
+              </Text>
+              {atDesk && <Text color="onInkMuted">{t('tagline')}</Text>}
+            </View>
+            <HazardBand />
+          </View>
+          <View role="main" style={[styles.main, { paddingBottom: space.xl + insets.bottom }]}>
+            <View style={styles.form}>
+              <Column gap="sm">
+                <Text variant="display" level={1}>
+                  {title}
+                </Text>
+                {message ? <Text color="muted">{message}</Text> : null}
+              </Column>
+              {children}
+            </View>
+          </View>
+        </ScrollView>
+      </OverlayHost>
+    </KeyboardAvoidingView>
+  );
+}

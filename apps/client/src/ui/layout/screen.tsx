@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import { use, useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../button';
+import { PaneContext } from '../lists/list-detail';
+import { usePageTitle } from '../navigation/page-title';
+import { useStrings } from '../strings';
+import { Text } from '../text';
+import { FORM_WIDTH, makeStyles, space, useTheme } from '../theme';
+import { Column, Row } from './layout';
+import { Scroller } from './scroller';
+
+const useStyles = makeStyles(({ colors, gutter }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: gutter,
+    paddingVertical: 5,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  withBack: { paddingLeft: gutter - space.md },
+  form: { maxWidth: FORM_WIDTH + 2 * gutter },
+  filled: { flex: 1 },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  actions: { gap: space.md, paddingHorizontal: gutter, paddingVertical: space.md },
+}));
+
+/** Returns a function that leaves this screen: back if there is a way back, else to `parent`. */
+export function useLeave(parent: string): () => void {
+  const pane = use(PaneContext);
+  return useCallback(() => {
+    if (pane === 'detail') router.setParams({ id: undefined });
+    else if (router.canGoBack()) router.back();
+    else router.replace(parent);
+  }, [pane, parent]);
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** The address of the screen above this one. With it, the screen has a Back button. */
+  parent?: string;
+  /** The main actions, as buttons with `grow`: at the bottom, or in the header of a wide screen at a desk. */
+  actions?: ReactNode;
+  /** A lesser control, in the header at every width. */
+  accessory?: ReactNode;
+  /** A message that must be seen from the actions, such as why saving failed. */
+  notice?: ReactNode;
+  /** `form` is at most 720 wide. `fill` leaves scrolling and padding to the content. */
+  kind?: 'wide' | 'form' | 'fill';
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  parent,
+  actions,
+  accessory,
+  notice,
+  kind = 'wide',
+  children,
+}: Props): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const pane = use(PaneContext);
+  const actionsOnTop = useTheme().layout === 'desk' && kind !== 'form' && pane !== 'list';
+  const hasBack = parent !== undefined && pane !== 'detail';
+  const leave = useLeave(parent ?? '/');
+  usePageTitle(pane === 'list' ? undefined : title);
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, hasBack && styles.withBack]}>
+        {hasBack && <IconButton label={t('back')} icon={ArrowLeft} onPress={leave} />}
+        <Column gap="none" grow>
+          <Text variant="title" level={pane === 'detail' ? 2 : 1} numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {accessory}
+        {actionsOnTop && <Row gap="sm">{actions}</Row>}
+        {pane === 'detail' && <IconButton label={t('close')} icon={X} onPress={leave} />}
+      </View>
+
+      {kind === 'fill' ? (
+        <View style={styles.filled}>{children}</View>
+      ) : (
+        <Scroller kind={kind}>{children}</Scroller>
+      )}
+
+      {notice || (actions && !actionsOnTop) ? (
+        <View style={styles.footer}>
+          <View style={[styles.actions, styles.form]}>
+            {notice}
+            {!actionsOnTop && <Row wrap>{actions}</Row>}
+          </View>
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,214 @@
+import { router, usePathname } from 'expo-router';
+import Menu from 'lucide-react-native/icons/menu';
+import { Fragment, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { TagMark } from '../brand';
+import { Icon, type Glyph } from '../icon';
+import { Section } from '../layout/card';
+import { Screen } from '../layout/screen';
+import { List } from '../lists/list';
+import { useStrings } from '../strings';
+import { Text } from '../text';
+import { makeStyles, space, useTheme } from '../theme';
+import { Touchable } from '../touchable';
+
+export interface Destination {
+  href: string;
+  label: string;
+  /** Where `label` is too long for a tab. */
+  tabLabel?: string;
+  icon: Glyph;
+  /** The heading that it is listed under. */
+  group?: string;
+  /** Another address whose screens belong to it. */
+  also?: string;
+}
+
+const TABS = 4;
+const MORE = '/more';
+/** With a mouse, the sidebar's rows close up so that an admin's many destinations fit. */
+const hasMouse = Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
+
+const useStyles = makeStyles(({ colors, layout }) => ({
+  tabs: { flexDirection: 'row', backgroundColor: colors.ink },
+  side: { width: layout === 'desk' ? 236 : 96, backgroundColor: colors.ink },
+  brand: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: layout === 'desk' ? 'flex-start' : 'center',
+    gap: space.md,
+    paddingHorizontal: 20,
+    paddingVertical: space.sm,
+  },
+  list: { flexGrow: 1 },
+  item: {
+    alignItems: 'center',
+    borderColor: 'transparent',
+    ...{
+      phone: {
+        flex: 1,
+        minHeight: 60,
+        justifyContent: 'center',
+        gap: 2,
+        borderTopWidth: 4,
+      } as const,
+      tablet: {
+        minHeight: 68,
+        justifyContent: 'center',
+        gap: space.xs,
+        borderLeftWidth: 4,
+        paddingRight: 4,
+      } as const,
+      desk: {
+        ...(hasMouse ? { flexGrow: 1, minHeight: 27, maxHeight: 44 } : { minHeight: 44 }),
+        flexDirection: 'row',
+        gap: space.md,
+        paddingHorizontal: space.lg,
+        borderLeftWidth: 4,
+      } as const,
+    }[layout],
+  },
+  group: {
+    marginTop: space.xs,
+    paddingHorizontal: 20,
+    paddingTop: layout === 'desk' ? space.sm : 0,
+    paddingBottom: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.inkRaised,
+  },
+  raised: { backgroundColor: colors.inkRaised },
+  current: { backgroundColor: colors.inkRaised, borderColor: colors.signal },
+}));
+
+function goTo(href: string): void {
+  // A browser's Back retraces every step. On a phone, a destination starts again from its top.
+  if (Platform.OS === 'web') return router.navigate(href);
+  router.dismissTo('/');
+  if (href !== '/') router.push(href);
+}
+
+function Item({ destination, current }: { destination: Destination; current: boolean }): ReactNode {
+  const styles = useStyles();
+  const { href, label, tabLabel = label, icon } = destination;
+  const color = current ? 'onInk' : 'onInkMuted';
+  const wide = useTheme().layout === 'desk';
+  return (
+    <Touchable
+      href={href}
+      onPress={() => goTo(href)}
+      {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
+      style={[styles.item, current && styles.current]}
+      activeStyle={styles.raised}
+    >
+      <Icon glyph={icon} color={color} size={wide ? 18 : undefined} />
+      {wide ? (
+        <Text variant={current ? 'strong' : 'body'} color={color}>
+          {label}
+        </Text>
+      ) : (
+        <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {tabLabel}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const leadsTo =
+  (pathname: string) =>
+  ({ href, also = href }: Destination): boolean =>
+    [href, also].some((root) => pathname === root || pathname.startsWith(`${root}/`));
+
+function inGroups(all: readonly Destination[]): [string | undefined, Destination[]][] {
+  const headings = [...new Set(all.map(({ group }) => group))];
+  return headings.map((heading) => [heading, all.filter(({ group }) => group === heading)]);
+}
+
+/** A phone's bottom tabs. */
+export function TabBar({ destinations }: { destinations: readonly Destination[] }): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const more = { href: MORE, label: t('more'), icon: Menu };
+  const tabs =
+    destinations.length > TABS + 1 ? [...destinations.slice(0, TABS), more] : destinations;
+  const current = tabs.find(leadsTo(usePathname())) ?? more;
+  return (
+    <View role="navigation" aria-label={t('navigation')} style={styles.tabs}>
+      {tabs.map((tab) => (
+        <Item key={tab.href} destination={tab} current={tab === current} />
+      ))}
+    </View>
+  );
+}
+
+/** A tablet's rail, or a desk's sidebar. */
+export function SideBar({
+  destinations,
+  title,
+}: {
+  destinations: readonly Destination[];
+  title: string;
+}): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const current = destinations.find(leadsTo(usePathname()));
+  const wide = useTheme().layout === 'desk';
+  return (
+    <View role="navigation" aria-label={t('navigation')} style={styles.side}>
+      <View style={styles.brand}>
+        <TagMark size={34} />
+        {wide && (
+          <Text variant="strong" color="onInk" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      <ScrollView contentContainerStyle={styles.list}>
+        {inGroups(destinations).map(([heading = '', listed]) => (
+          <Fragment key={heading}>
+            {heading !== '' && (
+              <View style={styles.group}>
+                {wide && (
+                  <Text variant="eyebrow" color="onInkMuted">
+                    {heading}
+                  </Text>
+                )}
+              </View>
+            )}
+            {listed.map((one) => (
+              <Item key={one.href} destination={one} current={one === current} />
+            ))}
+          </Fragment>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The destinations that a phone's tabs have no room for. */
+export function MoreScreen({ destinations }: { destinations: readonly Destination[] }): ReactNode {
+  const t = useStrings();
+  return (
+    <Screen title={t('more')} kind="form">
+      {inGroups(destinations.slice(TABS)).map(([heading, listed]) => {
+        const list = (
+          <List
+            key="list"
+            label={heading ?? t('more')}
+            source={{ data: listed.map((one) => ({ ...one, id: one.href })) }}
+            row={({ label, icon, href }) => ({ title: label, icon, href })}
+            empty={null}
+          />
+        );
+        return heading ? (
+          <Section key={heading} title={heading}>
+            {list}
+          </Section>
+        ) : (
+          list
+        );
+      })}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { OverlayHost } from '../overlays/overlay-host';
+import { makeStyles, useTheme } from '../theme';
+import { SideBar, TabBar, type Destination } from './navigation-bar';
+
+const useStyles = makeStyles(({ colors, layout }) => ({
+  frame: { flex: 1, backgroundColor: colors.ink },
+  body: { flex: 1, flexDirection: layout === 'phone' ? 'column' : 'row' },
+  main: { flex: 1, backgroundColor: colors.page },
+}));
+
+function useKeyboardOpen(): boolean {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return open;
+}
+
+interface Props {
+  title: string;
+  destinations: readonly Destination[];
+  /** Shown above every screen, where no dialog covers them. */
+  banners: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of the signed-in app: tabs on a phone, a rail on a tablet, a sidebar at a desk. */
+export function Shell({ title, destinations, banners, children }: Props): ReactNode {
+  const styles = useStyles();
+  const onPhone = useTheme().layout === 'phone';
+  const typing = useKeyboardOpen();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <SafeAreaView style={styles.frame} edges={typing ? ['top', 'left', 'right'] : undefined}>
+        {banners}
+        <OverlayHost>
+          <View style={styles.body}>
+            {!onPhone && <SideBar title={title} destinations={destinations} />}
+            <View role="main" style={styles.main}>
+              {children}
+            </View>
+            {onPhone && !typing && <TabBar destinations={destinations} />}
+          </View>
+        </OverlayHost>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,36 @@
+import { use, useEffect } from 'react';
+import { useConfirm } from '../overlays/dialog';
+import { DismissGuardsContext } from '../overlays/overlay-context';
+import { useStrings } from '../strings';
+import { useBeforeLeaving } from './before-leaving';
+import { guardTabClose } from './browser-exits';
+
+function useDiscardQuestion(): () => Promise<boolean> {
+  const t = useStrings();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepEditing'),
+      destructive: true,
+    });
+}
+
+/** While `unsaved`, asks before a dialog is dismissed. Returns what its Cancel button does. */
+export function useDialogCancel(unsaved: boolean, close: () => void): () => void {
+  const mayDiscard = useDiscardQuestion();
+  const guards = use(DismissGuardsContext);
+  useEffect(() => {
+    if (unsaved) guards.add(mayDiscard);
+    return () => void guards.delete(mayDiscard);
+  });
+  return () => (unsaved ? void mayDiscard().then((discard) => discard && close()) : close());
+}
+
+/** While `unsaved`, asks before the screen is left or the browser's tab is closed. */
+export function useUnsavedGuard(unsaved: boolean): void {
+  useBeforeLeaving(unsaved, useDiscardQuestion());
+  useEffect(() => (unsaved ? guardTabClose() : undefined), [unsaved]);
+}

@@ -1,0 +1,104 @@
+import { use, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../button';
+import { LanguageContext } from '../language/provider';
+import { Row } from '../layout/layout';
+import { PaneContext } from '../lists/list-detail';
+import { Announced } from '../status/live-region';
+import { useStrings } from '../strings';
+import { Text } from '../text';
+import { makeStyles, RADIUS, space } from '../theme';
+import { OverlayContext, type Overlays } from './overlay-context';
+
+const useStyles = makeStyles(({ colors, gutter }) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: '100%',
+    gap: space.md,
+    padding: gutter,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS,
+    outlineWidth: 0,
+  },
+  // Room for the focus ring of the controls inside.
+  scroller: { flexGrow: 0, marginHorizontal: -space.xs },
+  body: { gap: space.lg, padding: space.xs },
+}));
+
+export function useOverlays(): Overlays {
+  return use(OverlayContext);
+}
+
+/** Shown with `useOverlays().ask`. */
+export function Dialog({
+  title,
+  actions,
+  notice,
+  children,
+}: {
+  title: string;
+  actions: ReactNode;
+  /** A message that must be seen from the actions, such as why saving failed. */
+  notice?: ReactNode;
+  children?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  // A screen reader must be told, since `InLanguage` can give a dialog another than the app's.
+  const language = use(LanguageContext);
+  const spoken = { lang: language, accessibilityLanguage: language };
+  return (
+    <View {...spoken} role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>
+      <Announced words={title} />
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      <ScrollView
+        style={styles.scroller}
+        contentContainerStyle={styles.body}
+        keyboardShouldPersistTaps="handled"
+      >
+        <PaneContext value="list">{children}</PaneContext>
+      </ScrollView>
+      {notice}
+      <Row wrap>{actions}</Row>
+    </View>
+  );
+}
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+/** Returns a function that asks a yes-or-no question. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const t = useStrings();
+  const { ask } = useOverlays();
+  return async ({ title, message, confirmLabel, cancelLabel = t('cancel'), destructive }) => {
+    const answer = await ask<boolean>((close) => (
+      <Dialog
+        title={title}
+        actions={
+          <>
+            <Button grow label={cancelLabel} onPress={() => close(false)} />
+            <Button
+              grow
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              onPress={() => close(true)}
+            />
+          </>
+        }
+      >
+        {message ? <Text>{message}</Text> : null}
+      </Dialog>
+    ));
+    return answer ?? false;
+  };
+}

@@ -1,0 +1,29 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
+import { isWebBuild } from '../../platform/build';
+
+/**
+ * Has a phone's screen reader say `words` when they appear or change. VoiceOver knows no live
+ * regions, and React Native gives TalkBack none on a text.
+ */
+export function Announced({ words }: { words: string }): null {
+  useEffect(() => {
+    if (!isWebBuild) AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  }, [words]);
+  return null;
+}
+
+interface Props extends ViewProps {
+  /** What its children say. */
+  words: string;
+  urgency?: 'polite' | 'assertive';
+}
+
+export function LiveRegion({ words, urgency = 'polite', children, ...props }: Props): ReactNode {
+  return (
+    <View {...props} aria-live={isWebBuild ? urgency : undefined}>
+      <Announced words={words} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Pdf, { type PdfRef } from 'react-native-pdf';
+import { useTheme } from '../theme';
+import { PageCounter } from './page-counter';
+
+export interface PdfViewProps {
+  /** A file on the device. */
+  uri: string;
+  zoom: number;
+  onLoad: () => void;
+  onError: () => void;
+}
+
+export function PdfView({ uri, zoom, onLoad, onError }: PdfViewProps): ReactNode {
+  const { colors } = useTheme();
+  const pdf = useRef<PdfRef>(null);
+  const [place, setPlace] = useState({ page: 1, pages: 0 });
+  return (
+    <View style={{ flex: 1 }}>
+      <Pdf
+        ref={pdf}
+        source={{ uri }}
+        trustAllCerts={false}
+        fitPolicy={0}
+        scale={zoom}
+        maxScale={4}
+        onLoadComplete={(pages) => {
+          setPlace(({ page }) => ({ page, pages }));
+          onLoad();
+        }}
+        onPageChanged={(page, pages) => setPlace({ page, pages })}
+        onError={onError}
+        style={{ flex: 1, backgroundColor: colors.page }}
+      />
+      <PageCounter {...place} onGo={(page) => pdf.current?.setPage(page)} />
+    </View>
+  );
+}
