@@ -1,5 +1,4 @@
 import { supervisors } from '@safety/contract';
-import type { ReactNode } from 'react';
 import { onlyFor } from '../core/only-for';
 import { ActionList } from '../features/actions/screens/action-list';
 import { AssetActions } from '../features/actions/screens/asset-actions';

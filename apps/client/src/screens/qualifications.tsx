@@ -1,5 +1,4 @@
 import { listScans, supervisors } from '@safety/contract';
-import type { ReactNode } from 'react';
 import { onlyFor } from '../core/only-for';
 import { assetHrefOf } from '../features/assets';
 import { CertificateFile } from '../features/certificates/certificate-file';
