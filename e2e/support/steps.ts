@@ -32,7 +32,7 @@ export async function signOut(page: Page) {
   await expect(heading(page, 'Sign in')).toBeVisible();
 }
 
-/** Opens a destination of the main navigation, through More if a phone has it there. */
+/** Opens a destination of the main navigation, through More if it is there. */
 export async function goTo(page: Page, name: string | RegExp) {
   const navigation = page.getByRole('navigation', { name: 'Main' });
   await expect(navigation).toBeVisible();

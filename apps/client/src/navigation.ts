@@ -56,7 +56,10 @@ const useStrings = defineStrings('navigation', {
   organization: 'Organization',
 });
 
-/** Where this person can go. On a phone the first four are tabs, and the rest are under More. */
+/** One's own records, which give way in the bar to the work of supervising. */
+const PERSONAL = ['/submissions', '/certificates', '/qr', '/lone-worker', '/profile'];
+
+/** Where this person can go. A phone has tabs for the first four that are not under More. */
 export function useDestinations(): Destination[] {
   const t = useStrings();
   const { role } = useMe();
@@ -84,6 +87,8 @@ export function useDestinations(): Destination[] {
     },
     { href: '/profile', label: t('profile'), icon: CircleUser },
   ];
+  if (role === 'worker') return forEveryone;
+
   const forSupervisors = [
     { href: '/overview', label: t('overview'), icon: ChartColumn },
     { href: '/alerts', label: t('alerts'), icon: Bell },
@@ -101,8 +106,8 @@ export function useDestinations(): Destination[] {
     { href: '/organization', label: t('organization'), icon: Building2 },
   ].map((destination) => ({ ...destination, group: t('administer') }));
   return [
-    ...forEveryone,
-    ...(role === 'worker' ? [] : forSupervisors),
+    ...forEveryone.map((one) => ({ ...one, underMore: PERSONAL.includes(one.href) })),
+    ...forSupervisors,
     ...(role === 'admin' ? forAdmins : []),
   ];
 }

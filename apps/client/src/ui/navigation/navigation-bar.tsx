@@ -22,6 +22,8 @@ export interface Destination {
   group?: string;
   /** Another address whose screens belong to it. */
   also?: string;
+  /** This person needs it too seldom for it to take a place in the bar. */
+  underMore?: boolean;
 }
 
 const TABS = 4;
@@ -54,7 +56,7 @@ const useStyles = makeStyles(({ colors, layout }) => ({
         borderTopWidth: 4,
       } as const,
       tablet: {
-        minHeight: 68,
+        minHeight: 62,
         justifyContent: 'center',
         gap: space.xs,
         borderLeftWidth: 4,
@@ -125,17 +127,35 @@ function inGroups(all: readonly Destination[]): [string | undefined, Destination
   return headings.map((heading) => [heading, all.filter(({ group }) => group === heading)]);
 }
 
+interface Bar {
+  items: Destination[];
+  current: Destination | undefined;
+  /** Those that are left for More. */
+  rest: Destination[];
+}
+
+function useBar(destinations: readonly Destination[]): Bar {
+  const t = useStrings();
+  const onPhone = useTheme().layout === 'phone';
+  const isHere = leadsTo(usePathname());
+  const shown = destinations.filter((one) => !one.underMore).slice(0, onPhone ? TABS : undefined);
+  const rest = destinations.filter((one) => !shown.includes(one));
+  const more = { href: MORE, label: t('more'), icon: Menu, group: shown.at(-1)?.group };
+  return {
+    items: rest.length > 0 ? [...shown, more] : shown,
+    current: shown.find(isHere) ?? more,
+    rest,
+  };
+}
+
 /** A phone's bottom tabs. */
 export function TabBar({ destinations }: { destinations: readonly Destination[] }): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const more = { href: MORE, label: t('more'), icon: Menu };
-  const tabs =
-    destinations.length > TABS + 1 ? [...destinations.slice(0, TABS), more] : destinations;
-  const current = tabs.find(leadsTo(usePathname())) ?? more;
+  const { items, current } = useBar(destinations);
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.tabs}>
-      {tabs.map((tab) => (
+      {items.map((tab) => (
         <Item key={tab.href} destination={tab} current={tab === current} />
       ))}
     </View>
@@ -152,7 +172,7 @@ export function SideBar({
 }): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const current = destinations.find(leadsTo(usePathname()));
+  const { items, current } = useBar(destinations);
   const wide = useTheme().layout === 'desk';
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.side}>
@@ -165,7 +185,7 @@ export function SideBar({
         )}
       </View>
       <ScrollView contentContainerStyle={styles.list}>
-        {inGroups(destinations).map(([heading = '', listed]) => (
+        {inGroups(items).map(([heading = '', listed]) => (
           <Fragment key={heading}>
             {heading !== '' && (
               <View style={styles.group}>
@@ -186,12 +206,13 @@ export function SideBar({
   );
 }
 
-/** The destinations that a phone's tabs have no room for. */
+/** The destinations that the bar has no room for. */
 export function MoreScreen({ destinations }: { destinations: readonly Destination[] }): ReactNode {
   const t = useStrings();
+  const { rest } = useBar(destinations);
   return (
     <Screen title={t('more')} kind="form">
-      {inGroups(destinations.slice(TABS)).map(([heading, listed]) => {
+      {inGroups(rest).map(([heading, listed]) => {
         const list = (
           <List
             key="list"
