@@ -1,4 +1,4 @@
-import { logout } from '@safety/contract';
+import { closeFirstSteps, logout } from '@safety/contract';
 import { sendInvitation, type Services } from '@safety/server';
 import { addActions } from './actions';
 import { addAssets } from './assets';
@@ -31,5 +31,6 @@ export async function prepareSample(services: Services): Promise<void> {
   await Promise.all([addScans(sample), addActions(sample)]);
 
   const { admin, supervisor, worker, crew } = sample;
+  await admin.call(closeFirstSteps, {});
   for (const person of [admin, supervisor, worker, ...crew]) await person.call(logout, {});
 }

@@ -13,6 +13,7 @@ import { auth, authenticate } from './features/auth';
 import { certificates } from './features/certificates';
 import { documents } from './features/documents';
 import { folders } from './features/folders';
+import { home } from './features/home';
 import { imports } from './features/imports';
 import { loneWorker } from './features/lone-worker';
 import { operations } from './features/operations';
@@ -46,6 +47,7 @@ export const features: readonly Feature[] = [
   reports,
   privacy,
   operations,
+  home,
 ];
 
 export interface ServerOptions extends ServiceOptions {

@@ -16,6 +16,7 @@ export * from './auth';
 export * from './certificates';
 export * from './documents';
 export * from './folders';
+export * from './home';
 export * from './imports';
 export * from './lone-worker';
 export * from './operations';

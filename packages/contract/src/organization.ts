@@ -22,7 +22,14 @@ export const newOrganizationSchema = z.object({
 });
 export type NewOrganization = z.infer<typeof newOrganizationSchema>;
 
-const organizationSchema = z.object({ id, name: z.string(), timeZone: z.string(), rowVersion });
+const organizationSchema = z.object({
+  id,
+  name: z.string(),
+  timeZone: z.string(),
+  /** Its admins' Home still shows the first steps. A copy that a device stored earlier lacks it. */
+  firstStepsOpen: z.boolean().default(false),
+  rowVersion,
+});
 export type Organization = z.infer<typeof organizationSchema>;
 
 export const organizationFeed = feed('organization', organizationSchema);

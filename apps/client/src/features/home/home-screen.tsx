@@ -16,6 +16,7 @@ import {
   StartFormButton,
 } from '../submissions';
 import { TrainingDue } from '../training';
+import { FirstSteps } from './first-steps';
 import { useStrings } from './strings';
 
 export function HomeScreen(): ReactNode {
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactNode {
         first={
           <>
             <CheckInDue />
+            <FirstSteps />
             <FailedSubmissions />
             <AssetNotices />
             <MyReadiness />

@@ -11,6 +11,7 @@ export { sendInvitation } from './links';
 export { authenticate } from './authenticate';
 export { startSession } from './sessions';
 export { countAttempt } from './throttles';
+export { findUninvited } from './uninvited';
 
 export const auth: Feature = {
   routes,

@@ -11,9 +11,17 @@ export async function createOrganization(
   const data = { ...details, planActive: true };
   await db
     .insertInto('organizations')
-    .values({ ...data, id: orgId })
+    .values({ ...data, id: orgId, firstStepsOpen: true })
     .execute();
   await recordHistory(context, { kind: 'organization', recordId: orgId, action: 'created', data });
+}
+
+export async function endFirstSteps({ db, orgId }: OrgContext): Promise<void> {
+  await db
+    .updateTable('organizations')
+    .set({ firstStepsOpen: false })
+    .where((eb) => eb.and({ id: orgId, firstStepsOpen: true }))
+    .execute();
 }
 
 export async function changeOrganization(

@@ -1,0 +1,4 @@
+import type { Feature } from '../../core/feature';
+import { routes } from './routes';
+
+export const home: Feature = { routes };
