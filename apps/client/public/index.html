@@ -25,6 +25,40 @@
       #root {
         display: flex;
       }
+      /* Two tones show on any ground, and inside the edge no card or scroller cuts them off. */
+      :focus-visible,
+      input:focus-within {
+        outline: 3px solid light-dark(#0a4595, #8fbeff);
+        outline-offset: -3px;
+      }
+      :is(a, button, [aria-checked]):focus-visible {
+        box-shadow: inset 0 0 0 5px light-dark(#ffffff, #0d1319);
+      }
+      /* These are not controls: they hold the focus only so that reading goes on from there. */
+      :is(h1, h2):focus-visible {
+        outline: none;
+      }
+      div[tabindex='-1']:not([role='radio']):focus-visible {
+        outline-offset: 2px;
+      }
+      :is(a, button, input, textarea, [aria-checked]) {
+        scroll-margin-block: 32px;
+      }
+      @media (forced-colors: active) {
+        /* Stripes, bars and signatures are nothing but their colours. */
+        div:empty {
+          forced-color-adjust: none;
+        }
+        .lucide * {
+          stroke: CanvasText;
+        }
+        button[role] {
+          border: 1px solid;
+        }
+        :is(a, button, div):is([aria-current], [aria-selected='true'], [aria-checked='true']) {
+          border: 3px solid Highlight;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,6 @@
 import { outbox, put, setAside } from '@safety/sync';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -47,6 +48,7 @@ export function SyncSummary(): ReactNode {
   const sync = useSync();
   const entries = useRows(outbox) ?? [];
   const pulledAt = usePulledAt();
+  const inFront = useIsFocused();
   const pullFailed = useSyncStatus(
     (status) => status.pullFailed && status.connection !== 'offline',
   );
@@ -58,7 +60,7 @@ export function SyncSummary(): ReactNode {
       <Card tone={refused > 0 ? 'danger' : waiting ? 'primary' : 'valid'}>
         <Row justify="space-between" wrap>
           <Column gap="xs">
-            <Text variant="heading">
+            <Text variant="heading" aria-live={inFront ? 'polite' : undefined}>
               {waiting ? t('unsynced', { count: entries.length }) : t('allSent')}
             </Text>
             {pulledAt && (

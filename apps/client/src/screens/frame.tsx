@@ -7,6 +7,7 @@ import { Gates } from '../features/auth/gates';
 import { HelpMeanwhile, LoneWorkerBar, MonitorProvider } from '../features/lone-worker';
 import { useDestinations } from '../navigation';
 import { ScreenStack, Shell } from '../ui';
+import { LiveRegion } from '../ui/status/live-region';
 
 function App(): ReactNode {
   return (
@@ -17,8 +18,10 @@ function App(): ReactNode {
         <>
           <LoneWorkerBar />
           <AlertBanner reminderHref="/lone-worker" />
-          <OfflineBanner />
-          <UpdateBanner />
+          <LiveRegion>
+            <OfflineBanner />
+            <UpdateBanner />
+          </LiveRegion>
         </>
       }
     >

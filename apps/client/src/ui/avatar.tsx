@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
-import { Text } from './text';
+import { Text, TextLimit } from './text';
 import { makeStyles, RADIUS } from './theme';
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -34,13 +34,11 @@ export function Avatar({ name, uri, size = 'small' }: AvatarProps): ReactNode {
       {uri ? (
         <Image source={{ uri }} style={styles[size]} />
       ) : (
-        <Text
-          variant={size === 'large' ? 'display' : 'strong'}
-          color="onInk"
-          maxFontSizeMultiplier={1}
-        >
-          {initialsOf(name)}
-        </Text>
+        <TextLimit scale={1}>
+          <Text variant={size === 'large' ? 'display' : 'strong'} color="onInk">
+            {initialsOf(name)}
+          </Text>
+        </TextLimit>
       )}
     </View>
   );

@@ -53,7 +53,7 @@ interface Action {
   disabled?: boolean;
 }
 
-function useBusyPress(
+export function useBusyPress(
   onPress: Action['onPress'],
 ): [press: (() => void) | undefined, busy: boolean] {
   const [busy, setBusy] = useState(false);

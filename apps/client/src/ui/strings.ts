@@ -9,6 +9,8 @@ export const useStrings = defineStrings('ui', {
   done: 'Done',
   more: 'More',
   navigation: 'Main',
+  skip: 'Skip to content',
+  scroller: 'Scrolling area',
   loading: 'Loading',
   loadMore: 'Load more',
   tryAgain: 'Try again',

@@ -1,17 +1,33 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { Announced } from './status/live-region';
-import { fonts, makeStyles, useTheme, type Colors } from './theme';
+import {
+  enlarged,
+  fonts,
+  makeStyles,
+  ThemeContext,
+  useTheme,
+  type Colors,
+  type Theme,
+} from './theme';
 
-const useStyles = makeStyles(({ fontSize }) => {
-  const face = (fontFamily: string, size: number): object => ({
-    fontFamily,
-    fontSize: size,
-    lineHeight: Math.round(size * 1.35),
-    flexShrink: 1,
-  });
+/** Text that is large already grows only once a heading would overtake it. */
+function growthOf(size: number, { fontSize, fontScale }: Theme): number {
+  return Math.max(1, fontScale * Math.min(1, (fontSize + 2) / size));
+}
+
+const useStyles = makeStyles((theme) => {
+  const { fontSize } = theme;
+  function face(
+    fontFamily: string,
+    size: number,
+    leading = 1.35,
+  ): TextStyle & { fontSize: number } {
+    const drawn = enlarged(size, growthOf(size, theme));
+    return { fontFamily, fontSize: drawn, lineHeight: Math.round(drawn * leading), flexShrink: 1 };
+  }
   return {
-    display: { ...face(fonts.strong, 34), lineHeight: 40, letterSpacing: -0.6 },
+    display: { ...face(fonts.strong, 34, 1.18), letterSpacing: -0.6 },
     title: { ...face(fonts.strong, 22), letterSpacing: -0.2 },
     heading: face(fonts.strong, fontSize + 2),
     body: face(fonts.regular, fontSize),
@@ -21,14 +37,14 @@ const useStyles = makeStyles(({ fontSize }) => {
     tab: { ...face(fonts.strong, 11.5), letterSpacing: -0.1 },
     /** Dates and figures, as stamped on a tag. */
     stamp: face(fonts.mono, fontSize - 2),
-    countdown: { ...face(fonts.mono, 56), lineHeight: 64, letterSpacing: -2 },
+    countdown: { ...face(fonts.mono, 56, 1.15), letterSpacing: -2 },
     eyebrow: { ...face(fonts.mono, fontSize - 3), letterSpacing: 0.8, textTransform: 'uppercase' },
   };
 });
 
 interface Props extends Pick<
   TextProps,
-  'children' | 'id' | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier' | 'aria-live'
+  'children' | 'id' | 'numberOfLines' | 'selectable' | 'aria-live'
 > {
   variant?: keyof ReturnType<typeof useStyles>;
   color?: keyof Colors;
@@ -44,13 +60,14 @@ export function Text({
   centered,
   ...props
 }: Props): ReactNode {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const face = useStyles()[variant];
+  const theme = useTheme();
   const text = (
     <NativeText
       {...props}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[styles[variant], { color: colors[color] }, centered && { textAlign: 'center' }]}
+      maxFontSizeMultiplier={growthOf(face.fontSize, theme)}
+      style={[face, { color: theme.colors[color] }, centered && { textAlign: 'center' }]}
     />
   );
   if (!props['aria-live'] || typeof props.children !== 'string') return text;
@@ -60,4 +77,14 @@ export function Text({
       {text}
     </>
   );
+}
+
+/** Limits how far enlarged text grows, in a bar that never scrolls away or a box of one size. */
+export function TextLimit({ scale, children }: PropsWithChildren<{ scale: number }>): ReactNode {
+  const theme = useTheme();
+  const limited = useMemo(
+    () => (theme.fontScale > scale ? { ...theme, fontScale: scale } : theme),
+    [theme, scale],
+  );
+  return <ThemeContext value={limited}>{children}</ThemeContext>;
 }

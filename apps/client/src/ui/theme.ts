@@ -86,9 +86,16 @@ export interface Theme {
   /** The space at a screen's edge. */
   gutter: number;
   fontSize: number;
+  /** How far text is enlarged, from 1 up. A width that is meant to hold words is multiplied by it. */
+  fontScale: number;
 }
 
-export function createTheme(scheme: Theme['scheme'], layout: Layout): Theme {
+/** A font size to draw with. A phone enlarges text itself; a browser leaves sizes in pixels alone. */
+export function enlarged(size: number, scale: number): number {
+  return Platform.OS === 'web' ? size * scale : size;
+}
+
+export function createTheme(scheme: Theme['scheme'], layout: Layout, fontScale = 1): Theme {
   const atDesk = layout === 'desk';
   return {
     scheme,
@@ -97,6 +104,7 @@ export function createTheme(scheme: Theme['scheme'], layout: Layout): Theme {
     target: atDesk ? 44 : 56,
     gutter: layout === 'phone' ? space.lg : space.xl,
     fontSize: atDesk ? 15 : 17,
+    fontScale,
   };
 }
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useId, type KeyboardEvent, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { answerKey } from './focus/keys';
 import { isStrayTap } from './stray-tap';
 import { useTheme } from './theme';
 
@@ -44,13 +45,7 @@ export function Touchable({ href, onPress, style, activeStyle, ...props }: Props
   const { colors } = useTheme();
   const press = usePress({ href, onPress });
   const role = props.role ?? (href ? 'link' : 'button');
-
-  // react-native-web answers the space bar on buttons only.
-  function onKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ' || !['checkbox', 'radio'].includes(role) || props.disabled) return;
-    event.preventDefault();
-    onPress?.();
-  }
+  const onKeyDown = ['checkbox', 'radio', 'tab'].includes(role) ? answerKey : undefined;
 
   return (
     <Pressable

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Text } from '../text';
 import { makeStyles, RADIUS, space } from '../theme';
 
-const useStyles = makeStyles(({ colors, layout }) => ({
+const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
   card: {
     flexGrow: 1,
     flexShrink: 1,
     // Two to a line where each has room for its figures, and never three.
     flexBasis: layout === 'desk' ? '40%' : '100%',
-    minWidth: layout === 'desk' ? 420 : 0,
+    minWidth: layout === 'desk' ? 420 * fontScale : 0,
     gap: space.md,
     padding: layout === 'phone' ? space.md : space.lg,
     backgroundColor: colors.surface,

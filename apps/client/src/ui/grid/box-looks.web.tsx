@@ -8,7 +8,7 @@ const ICON_SIZE = 16;
 const clamp = (lines: number): string =>
   `display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: ${lines}; overflow: hidden`;
 
-function sheetOf({ colors, fontSize }: Theme): string {
+function sheetOf({ colors, fontSize, fontScale }: Theme): string {
   const tones = TONES.map(
     (tone) => `.grid-box[data-tone=${tone}] {
       --ink: ${colors[tone]}; --tint: ${colors[`${tone}Tint`]}; --stripe: ${stripeColor(colors, tone)} }`,
@@ -18,7 +18,7 @@ function sheetOf({ colors, fontSize }: Theme): string {
       border: solid ${colors.line}; border-width: 0 1px 1px 0 }
     .grid-box > * { display: flex; flex: 1; flex-direction: column; align-items: stretch; min-width: 0;
       padding: 0 ${space.sm}px; border: 0; background: none; color: ${colors.text};
-      font: ${fontSize - 2}px/1.35 ${fonts.strong}; text-align: start; text-decoration: none;
+      font: ${(fontSize - 2) * fontScale}px/1.35 ${fonts.strong}; text-align: start; text-decoration: none;
       overflow-wrap: break-word }
     .grid-box[role=cell] > * { justify-content: center; padding-left: ${space.sm + ICON_SIZE + 6}px;
       background: ${space.sm}px center no-repeat; background-color: var(--tint); color: var(--ink) }
@@ -29,9 +29,8 @@ function sheetOf({ colors, fontSize }: Theme): string {
       background: ${colors.mutedTint} }
     .grid-box[role][data-selected=true] > *, .grid-box[role] > :is(a, button):is(:hover, :active) {
       background-color: ${colors.primaryTint}; cursor: pointer }
-    .grid-box[role] > :focus-visible { outline-offset: -3px }
     [role=columnheader] .grid-title { ${clamp(3)} }
-    [role=rowheader] .grid-title { font-size: ${fontSize}px }
+    [role=rowheader] .grid-title { font-size: ${fontSize * fontScale}px }
     [role=rowheader] .grid-title, .grid-detail {
       overflow: hidden; text-overflow: ellipsis; white-space: nowrap }
     .grid-detail { color: ${colors.muted}; font-family: ${fonts.regular} }

@@ -29,7 +29,6 @@ export function Frame({
         willChange: 'scroll-position',
         overflowAnchor: 'none',
         overscrollBehavior: 'none',
-        outlineOffset: -3,
         scrollPadding: `${covered.top}px 0 0 ${covered.left}px`,
       }}
     >

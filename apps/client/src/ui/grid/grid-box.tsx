@@ -12,7 +12,7 @@ const useStyles = makeStyles(({ colors }) => ({
   rowheader: { backgroundColor: colors.surface },
   columnheader: { backgroundColor: colors.mutedTint },
   selected: { backgroundColor: colors.primaryTint },
-  content: { flex: 1, paddingHorizontal: space.sm, outlineOffset: -3 },
+  content: { flex: 1, paddingHorizontal: space.sm },
   inCell: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   inRow: { justifyContent: 'center', paddingLeft: space.md + STRIPE },
   inColumn: { justifyContent: 'space-between', paddingVertical: space.sm },

@@ -1,12 +1,13 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Row } from '../layout/layout';
+import { useIsCramped } from '../layout/room';
 import { space, useTheme } from '../theme';
 
 /** A phone on its side is as wide as a tablet, but would have no height left for the rows. */
 export function useRoomForGrid(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return useTheme().layout !== 'phone' && height / fontScale >= 500;
+  const cramped = useIsCramped();
+  return useTheme().layout !== 'phone' && !cramped;
 }
 
 /** The content of a `fill` screen that has a grid under its filters. */

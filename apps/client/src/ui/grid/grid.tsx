@@ -1,5 +1,5 @@
 import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, RADIUS, space, useTheme } from '../theme';
 import type { GridHeading, GridRow } from './box-props';
 import { Frame, Pinned } from './frame';
@@ -27,8 +27,8 @@ const useStyles = makeStyles(({ colors }) => ({
 
 /** Boxes are of one size, so that a place can be worked out. They grow with the text. */
 function useSizes(): Record<'head' | 'row' | 'pinned' | 'column', number> {
-  const { fontSize, target } = useTheme();
-  const em = Math.round(fontSize * useWindowDimensions().fontScale);
+  const { fontSize, fontScale, target } = useTheme();
+  const em = Math.round(fontSize * fontScale);
   return { head: 6 * em + 4, row: Math.max(target, 3 * em) + 4, pinned: 16 * em, column: 9 * em };
 }
 

@@ -6,15 +6,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../button';
+import { tabStop } from '../focus/keys';
 import { Icon, type Glyph } from '../icon';
 import { Column, Row } from '../layout/layout';
 import { useStrings } from '../strings';
 import { Text } from '../text';
 import { makeStyles, space, useTheme, type Tone } from '../theme';
 import { Touchable } from '../touchable';
-import { ControlGroup, Field, useInputStyles, type InputProps } from './field';
+import { ControlGroup, Field, FieldLabel, useInputStyles, type InputProps } from './field';
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, fontScale }) => ({
   options: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
@@ -23,7 +24,12 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  verdict: { flexBasis: 76, justifyContent: 'center', gap: 6, paddingHorizontal: space.xs },
+  verdict: {
+    flexBasis: 76 * fontScale,
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.xs,
+  },
   chosen: {
     backgroundColor: colors.primaryTint,
     borderColor: colors.primary,
@@ -37,6 +43,7 @@ interface OptionProps {
   role: keyof typeof GLYPHS;
   checked: boolean;
   invalid: boolean;
+  tabIndex?: 0 | -1;
   onPress: () => void;
   children: ReactNode;
 }
@@ -95,7 +102,6 @@ function Verdict({
 }
 
 export function Checkbox({ value, onChange, ...field }: InputProps<boolean>): ReactNode {
-  const t = useStrings();
   return (
     <Field {...field} unlabelled>
       {(control) => (
@@ -107,15 +113,8 @@ export function Checkbox({ value, onChange, ...field }: InputProps<boolean>): Re
           onPress={() => onChange(!value)}
         >
           <Column grow>
-            <Text variant="strong">{field.label}</Text>
+            <FieldLabel label={field.label} mark={field.mark} />
           </Column>
-          {field.mark && (
-            <Column>
-              <Text variant="small" color="muted">
-                {t(field.mark)}
-              </Text>
-            </Column>
-          )}
         </Option>
       )}
     </Field>
@@ -148,6 +147,7 @@ export function Choice<Value extends string>({
               const radio = {
                 role: 'radio' as const,
                 checked: option.value === value,
+                tabIndex: tabStop(options, value, option),
                 invalid: control['aria-invalid'],
                 onPress: () => onChange(option.value),
               };

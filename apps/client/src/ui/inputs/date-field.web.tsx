@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@safety/domain';
 import { useEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
-import { fonts, RADIUS, space, useTheme } from '../theme';
+import { enlarged, fonts, RADIUS, space, useTheme } from '../theme';
 import { Field, useInputStyles, type InputProps } from './field';
 
 /** Stands for a half-typed or impossible date, so that it is refused and never taken for "no date". */
@@ -16,7 +16,7 @@ export function DateField({
   ...field
 }: InputProps<CalendarDate | null>): ReactNode {
   const styles = useInputStyles();
-  const { colors, fontSize, scheme } = useTheme();
+  const { colors, fontSize, fontScale, scheme } = useTheme();
   const input = useRef<HTMLInputElement>(null);
 
   // Writing the value on every render would wipe the parts that have been typed so far.
@@ -24,9 +24,6 @@ export function DateField({
     if (input.current && value !== UNFINISHED && value !== valueOf(input.current))
       input.current.value = value ?? '';
   }, [value]);
-  useEffect(() => {
-    if (field.attention) input.current?.focus();
-  }, [field.attention]);
 
   // The browser reports no change while a date is incomplete, so keys are listened to as well.
   function report({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
@@ -55,7 +52,7 @@ export function DateField({
               background: 'none',
               color: colors.text,
               colorScheme: scheme,
-              font: `${fontSize}px ${fonts.regular}`,
+              font: `${enlarged(fontSize, fontScale)}px ${fonts.regular}`,
             }}
           />
         </View>

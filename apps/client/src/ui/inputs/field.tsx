@@ -9,12 +9,15 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
+import { isWebBuild } from '../../platform/build';
+import { focusWithin } from '../focus/focus';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout/layout';
+import { useHasLargeText } from '../layout/room';
 import { LiveRegion } from '../status/live-region';
 import { useStrings } from '../strings';
 import { Text } from '../text';
-import { fonts, makeStyles, RADIUS, space } from '../theme';
+import { enlarged, fonts, makeStyles, RADIUS, space } from '../theme';
 
 /** Scrolls the screen to a view. */
 export const RevealContext = createContext<(view: View) => void>(() => undefined);
@@ -22,13 +25,16 @@ export const RevealContext = createContext<(view: View) => void>(() => undefined
 /** The screen scrolls to its children each time that `on` changes to something. */
 export function Revealed({
   on,
+  takesFocus,
   children,
-}: PropsWithChildren<{ on: string | number | undefined }>): ReactNode {
+}: PropsWithChildren<{ on: string | number | undefined; takesFocus?: boolean }>): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealContext);
   useEffect(() => {
-    if (on && view.current) reveal(view.current);
-  }, [on, reveal]);
+    if (!on || !view.current) return;
+    if (takesFocus) focusWithin(view.current);
+    reveal(view.current);
+  }, [on, takesFocus, reveal]);
   return (
     <View ref={view} collapsable={false} style={{ gap: 6 }}>
       {children}
@@ -46,7 +52,7 @@ export interface FieldProps {
   notesFirst?: boolean;
   /** Marks whichever is the exception on this form. */
   mark?: 'required' | 'optional';
-  /** Each new number above 0 scrolls the screen to this field. */
+  /** Each new number above 0 scrolls the screen to this field, and gives it the focus. */
   attention?: number;
 }
 
@@ -62,10 +68,12 @@ export type InputBinding<Value> = Omit<InputProps<Value>, 'label'>;
 interface ControlProps {
   'aria-label': string;
   'aria-invalid': boolean;
-  'aria-describedby': string | undefined;
+  'aria-describedby'?: string;
+  /** A phone cannot refer to other views, so it is given their words. */
+  accessibilityHint?: string;
 }
 
-export const useInputStyles = makeStyles(({ colors, target, fontSize }) => ({
+export const useInputStyles = makeStyles(({ colors, target, fontSize, fontScale }) => ({
   box: {
     minHeight: target,
     flexDirection: 'row',
@@ -89,15 +97,39 @@ export const useInputStyles = makeStyles(({ colors, target, fontSize }) => ({
     borderRadius: RADIUS,
     color: colors.text,
     fontFamily: fonts.regular,
-    fontSize,
+    fontSize: enlarged(fontSize, fontScale),
   },
 }));
+
+export function FieldLabel({
+  label,
+  mark,
+  markId,
+}: Pick<FieldProps, 'label' | 'mark'> & { markId?: string }): ReactNode {
+  const t = useStrings();
+  const stacked = useHasLargeText();
+  return (
+    <Row justify="space-between" align="baseline" gap={stacked ? 'xs' : 'md'} wrap={stacked}>
+      <Text variant="strong">{label}</Text>
+      {mark && (
+        <Column>
+          <Text id={markId} variant="small" color="muted">
+            {t(mark)}
+          </Text>
+        </Column>
+      )}
+    </Row>
+  );
+}
 
 interface Props extends FieldProps {
   /** For a control that shows its label itself. */
   unlabelled?: boolean;
   children: (control: ControlProps) => ReactNode;
 }
+
+const joined = (parts: unknown[], separator: string): string | undefined =>
+  parts.filter(Boolean).join(separator) || undefined;
 
 /** A control with its label above and its hint and error below. */
 export function Field({
@@ -112,6 +144,7 @@ export function Field({
   children,
 }: Props): ReactNode {
   const t = useStrings();
+  const markId = useId();
   const notesId = useId();
   const hasNotes = Boolean(error) || Boolean(hint);
   const notes = hasNotes && (
@@ -135,24 +168,17 @@ export function Field({
   );
 
   return (
-    <Revealed on={attention}>
-      {!unlabelled && (
-        <Row justify="space-between" align="baseline">
-          <Text variant="strong">{label}</Text>
-          {mark && (
-            <Column>
-              <Text variant="small" color="muted">
-                {t(mark)}
-              </Text>
-            </Column>
-          )}
-        </Row>
-      )}
+    <Revealed on={attention} takesFocus>
+      {!unlabelled && <FieldLabel label={label} mark={mark} markId={markId} />}
       {notesFirst && notes}
       {children({
         'aria-label': about ? `${label} (${about})` : label,
         'aria-invalid': Boolean(error),
-        'aria-describedby': hasNotes ? notesId : undefined,
+        ...(isWebBuild
+          ? {
+              'aria-describedby': joined([mark && !unlabelled && markId, hasNotes && notesId], ' '),
+            }
+          : { accessibilityHint: joined([mark && t(mark), error, hint], '. ') }),
       })}
       {!notesFirst && notes}
     </Revealed>

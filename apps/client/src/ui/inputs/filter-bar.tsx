@@ -15,7 +15,9 @@ const useStrings = defineStrings('filter-bar', {
   clear: 'Clear filters',
 });
 
-const useStyles = makeStyles(() => ({ filter: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' } }));
+const useStyles = makeStyles(({ fontScale }) => ({
+  filter: { flexGrow: 1, flexBasis: 170 * fontScale, maxWidth: '100%' },
+}));
 
 interface Props {
   /** How many are set. */

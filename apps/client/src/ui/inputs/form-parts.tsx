@@ -5,7 +5,7 @@ import { Column } from '../layout/layout';
 import { Text } from '../text';
 import { makeStyles, space, STRIPE, type Tone } from '../theme';
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, fontScale }) => ({
   heading: {
     gap: space.xs,
     marginTop: space.sm,
@@ -23,7 +23,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   entryBody: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg, padding: space.lg },
   whole: { width: '100%' },
-  short: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  short: { flexGrow: 1, flexShrink: 1, flexBasis: 180 * fontScale },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -35,7 +35,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
   },
   divided: { borderTopWidth: 1 },
-  who: { flexGrow: 100, flexShrink: 1, flexBasis: 200, gap: space.xs },
+  who: { flexGrow: 100, flexShrink: 1, flexBasis: 200 * fontScale, gap: space.xs },
   mark: {
     flexGrow: 1,
     flexShrink: 1,

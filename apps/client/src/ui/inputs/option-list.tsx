@@ -49,7 +49,11 @@ export function OptionList<Value extends string>({ label, options, row }: Props<
           icon: option.icon,
           ...row(option),
         })}
-        empty={<Text color="muted">{t('noMatches')}</Text>}
+        empty={
+          <Text color="muted" aria-live="polite">
+            {t('noMatches')}
+          </Text>
+        }
       />
     </>
   );

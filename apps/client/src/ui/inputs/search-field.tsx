@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../button';
+import { keptOnEnter } from '../focus/keys';
 import { Icon } from '../icon';
 import { useStrings } from '../strings';
 import { space, useTheme } from '../theme';
@@ -26,6 +27,7 @@ export function SearchField({
         <Icon glyph={Search} />
       </View>
       <TextInput
+        {...keptOnEnter}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -94,6 +94,7 @@ export function Select<Value extends string>({
           <Touchable
             {...control}
             aria-label={`${label}: ${shown}`}
+            aria-haspopup="dialog"
             onPress={() => void open()}
             style={styles.opener}
           >

@@ -1,3 +1,5 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useRef, useState, type ReactNode } from 'react';
 import {
   Image,
@@ -6,16 +8,22 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { Button } from '../button';
+import Svg, { Path, Rect, Text as DrawnText } from 'react-native-svg';
+import { Button, useBusyPress } from '../button';
 import { defineStrings } from '../language/define-strings';
 import { Dialog } from '../overlays/dialog';
-import { Text } from '../text';
+import { Text, TextLimit } from '../text';
 import { makeStyles, RADIUS, space, useTheme } from '../theme';
+import { TextField } from './text-field';
 
 const useStrings = defineStrings('signature', {
   pad: 'Signature pad',
   how: 'Sign on the line with a finger, pen or mouse.',
+  type: 'Type my name instead',
+  draw: 'Draw instead',
+  name: 'Your full name',
+  nameHint: 'It counts as your signature, and is marked as typed.',
+  typed: 'Signed by typing',
   cancel: 'Cancel',
   clear: 'Clear',
   done: 'Done',
@@ -37,7 +45,7 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     left: space.xl,
     right: space.xl,
-    bottom: '22%',
+    top: '78%',
     borderTopWidth: 1,
     borderColor: colors.inputBorder,
   },
@@ -53,6 +61,23 @@ const penOnly: object | false = Platform.OS === 'web' && {
 async function pngOf(drawing: Svg): Promise<Uint8Array> {
   const base64 = await new Promise<string>((resolve) => drawing.toDataURL(resolve));
   return Uint8Array.from(atob(base64.replace(/\s/g, '')), (byte) => byte.charCodeAt(0));
+}
+
+/** The image itself says that it was typed, so every screen and PDF that shows it does too. */
+function TypedName({ name, width }: { name: string; width: number }): ReactNode {
+  const t = useStrings();
+  const { ink: fill } = useTheme().colors;
+  const centered = { x: width / 2, textAnchor: 'middle', fontFamily: 'Arial', fill } as const;
+  return (
+    <>
+      <DrawnText {...centered} y={36} fontSize={Math.min(30, (1.3 * width) / name.length)}>
+        {name}
+      </DrawnText>
+      <DrawnText {...centered} y={62} fontSize={15}>
+        {t('typed')}
+      </DrawnText>
+    </>
+  );
 }
 
 interface Props {
@@ -77,13 +102,23 @@ export function SignatureDialog({
   const t = useStrings();
   const styles = useStyles();
   const { colors } = useTheme();
-  const height = Math.round(Math.min(220, useWindowDimensions().height * 0.35));
+  const [typed, setTyped] = useState<string>();
+  const isDrawn = typed === undefined;
+  const name = typed?.trim();
+  const room = useWindowDimensions().height * 0.35;
+  const height = isDrawn ? Math.round(Math.min(220, room)) : 72;
   const [width, setWidth] = useState(0);
   const [path, setPath] = useState('');
   const drawing = useRef<Svg>(null);
   // If the phone is turned midway, the strokes shrink to fit instead of being cut off.
   const [extent, setExtent] = useState({ x: 0, y: 0 });
   const scale = Math.min(1, width / extent.x || 1, height / extent.y);
+
+  // A stray tap is not a signature.
+  const isSigned = isDrawn ? path.includes('L') : Boolean(name);
+  const [done, saving] = useBusyPress(
+    () => isSigned && drawing.current && pngOf(drawing.current).then(onSigned),
+  );
 
   function draw(step: 'M' | 'L', { nativeEvent }: GestureResponderEvent): void {
     const x = Math.min(nativeEvent.locationX, width) / scale;
@@ -100,9 +135,9 @@ export function SignatureDialog({
         accessible
         role="img"
         aria-label={t('pad')}
-        style={[{ height }, penOnly]}
+        style={[{ height }, isDrawn && penOnly]}
         onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={() => isDrawn}
         onResponderTerminationRequest={() => false}
         onResponderGrant={(event) => draw('M', event)}
         onResponderMove={(event) => draw('L', event)}
@@ -110,8 +145,9 @@ export function SignatureDialog({
         <View style={styles.untouchable}>
           <Svg ref={drawing} width={width} height={height}>
             <Rect width={width} height={height} fill={colors.onInk} />
+            {name ? <TypedName name={name} width={width} /> : null}
             <Path
-              d={path}
+              d={isDrawn ? path : ''}
               transform={`scale(${scale})`}
               fill="none"
               stroke={colors.ink}
@@ -120,7 +156,15 @@ export function SignatureDialog({
               strokeLinejoin="round"
             />
           </Svg>
-          <View style={styles.line} />
+          {isDrawn && (
+            <View style={styles.line}>
+              <TextLimit scale={1}>
+                <Text variant="small" color="inkRaised" centered>
+                  {t('how')}
+                </Text>
+              </TextLimit>
+            </View>
+          )}
         </View>
       </View>
     </View>
@@ -129,26 +173,43 @@ export function SignatureDialog({
   return (
     <Dialog
       title={title}
+      message={statement}
       // The pad lies outside the dialog's scrolling part, which on iOS would take over a stroke.
       actions={
         <>
           {pad}
           <Button grow label={t('cancel')} onPress={onCancel} />
-          <Button grow label={t('clear')} disabled={path === ''} onPress={() => setPath('')} />
+          {isDrawn && (
+            <Button grow label={t('clear')} disabled={path === ''} onPress={() => setPath('')} />
+          )}
           <Button
             grow
             variant="primary"
             label={t('done')}
-            // A stray tap is not a signature.
-            disabled={!path.includes('L')}
-            onPress={() => drawing.current && pngOf(drawing.current).then(onSigned)}
+            disabled={!isSigned}
+            busy={saving}
+            onPress={done}
           />
         </>
       }
     >
       {children}
-      {statement !== undefined && <Text>{statement}</Text>}
-      <Text color="muted">{t('how')}</Text>
+      {!isDrawn && (
+        <TextField
+          label={t('name')}
+          hint={t('nameHint')}
+          value={typed}
+          onChange={setTyped}
+          onSubmit={done}
+          attention={1}
+        />
+      )}
+      <Button
+        variant="quiet"
+        label={t(isDrawn ? 'type' : 'draw')}
+        icon={isDrawn ? Keyboard : PenLine}
+        onPress={() => setTyped(isDrawn ? '' : undefined)}
+      />
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { IconButton } from '../button';
+import { keptOnEnter } from '../focus/keys';
 import { useStrings } from '../strings';
 import { fonts, space } from '../theme';
 import { Field, useInputStyles, type InputProps } from './field';
@@ -80,6 +81,7 @@ export function TextField({
           <TextInput
             {...control}
             {...KINDS[kind]}
+            {...keptOnEnter}
             ref={input}
             value={value}
             onChangeText={onChange}

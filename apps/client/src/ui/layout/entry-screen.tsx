@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HazardBand, TagMark } from '../brand';
+import { useScreenFocus } from '../focus/focus';
 import { usePageTitle } from '../navigation/page-title';
 import { OverlayHost } from '../overlays/overlay-host';
 import { useStrings } from '../strings';
@@ -46,6 +47,7 @@ export function EntryScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const atDesk = useTheme().layout === 'desk';
+  const focus = useScreenFocus();
   usePageTitle(title);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
@@ -66,7 +68,7 @@ export function EntryScreen({
             <HazardBand />
           </View>
           <View role="main" style={[styles.main, { paddingBottom: space.xl + insets.bottom }]}>
-            <View style={styles.form}>
+            <View {...focus} style={styles.form}>
               <Column gap="sm">
                 <Text variant="display" level={1}>
                   {title}

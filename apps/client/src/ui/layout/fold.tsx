@@ -26,7 +26,6 @@ const useStyles = makeStyles(({ colors, target }) => ({
     gap: space.md,
     paddingLeft: space.lg,
     paddingVertical: space.sm,
-    outlineOffset: -3,
   },
   body: { gap: space.lg, padding: space.lg, borderTopWidth: 1, borderColor: colors.line },
   nested: { gap: space.sm, padding: space.sm, backgroundColor: colors.page },

@@ -1,15 +1,17 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { use, useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { IconButton } from '../button';
+import { useScreenFocus } from '../focus/focus';
 import { PaneContext } from '../lists/list-detail';
 import { usePageTitle } from '../navigation/page-title';
 import { useStrings } from '../strings';
-import { Text } from '../text';
+import { Text, TextLimit } from '../text';
 import { FORM_WIDTH, makeStyles, space, useTheme } from '../theme';
 import { Column, Row } from './layout';
+import { PINNED_SCALE, useIsCramped } from './room';
 import { Scroller } from './scroller';
 
 const useStyles = makeStyles(({ colors, gutter }) => ({
@@ -28,6 +30,7 @@ const useStyles = makeStyles(({ colors, gutter }) => ({
   withBack: { paddingLeft: gutter - space.md },
   form: { maxWidth: FORM_WIDTH + 2 * gutter },
   filled: { flex: 1 },
+  notice: { maxHeight: 140 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
   actions: { gap: space.md, paddingHorizontal: gutter, paddingVertical: space.md },
 }));
@@ -75,9 +78,13 @@ export function Screen({
   const hasBack = parent !== undefined && pane !== 'detail';
   const leave = useLeave(parent ?? '/');
   usePageTitle(pane === 'list' ? undefined : title);
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const focus = useScreenFocus(pane !== 'list', id);
+  const cramped = useIsCramped();
+  const headerScrolls = cramped && kind !== 'fill';
 
-  return (
-    <View style={styles.screen}>
+  const header = (
+    <TextLimit scale={cramped && !headerScrolls ? 1.25 : Infinity}>
       <View style={[styles.header, hasBack && styles.withBack]}>
         {hasBack && <IconButton label={t('back')} icon={ArrowLeft} onPress={leave} />}
         <Column gap="none" grow>
@@ -94,18 +101,33 @@ export function Screen({
         {actionsOnTop && <Row gap="sm">{actions}</Row>}
         {pane === 'detail' && <IconButton label={t('close')} icon={X} onPress={leave} />}
       </View>
+    </TextLimit>
+  );
 
+  return (
+    <View {...focus} style={styles.screen}>
+      {!headerScrolls && header}
       {kind === 'fill' ? (
         <View style={styles.filled}>{children}</View>
       ) : (
-        <Scroller kind={kind}>{children}</Scroller>
+        <Scroller kind={kind} head={headerScrolls && header}>
+          {children}
+        </Scroller>
       )}
 
       {notice || (actions && !actionsOnTop) ? (
         <View style={styles.footer}>
           <View style={[styles.actions, styles.form]}>
-            {notice}
-            {!actionsOnTop && <Row wrap>{actions}</Row>}
+            <TextLimit scale={PINNED_SCALE}>
+              {notice && cramped ? (
+                <ScrollView tabIndex={0} style={styles.notice}>
+                  {notice}
+                </ScrollView>
+              ) : (
+                notice
+              )}
+              {!actionsOnTop && <Row wrap>{actions}</Row>}
+            </TextLimit>
           </View>
         </View>
       ) : null}

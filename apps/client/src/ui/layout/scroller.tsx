@@ -1,6 +1,7 @@
 import { useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RevealContext } from '../inputs/field';
+import { useStrings } from '../strings';
 import { FORM_WIDTH, makeStyles, space } from '../theme';
 
 const useStyles = makeStyles(({ gutter }) => ({
@@ -12,8 +13,10 @@ const useStyles = makeStyles(({ gutter }) => ({
 /** The body of a screen or a pane. It scrolls to whatever inside it asks to be revealed. */
 export function Scroller({
   kind,
+  head,
   children,
-}: PropsWithChildren<{ kind: 'wide' | 'form' }>): ReactNode {
+}: PropsWithChildren<{ kind: 'wide' | 'form'; head?: ReactNode }>): ReactNode {
+  const t = useStrings();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -24,9 +27,18 @@ export function Scroller({
     );
   }, []);
   return (
-    <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false} style={[styles.content, styles[kind]]}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+    <ScrollView
+      ref={scroller}
+      role="group"
+      aria-label={t('scroller')}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View ref={content} collapsable={false}>
+        {head}
+        <View style={[styles.content, styles[kind]]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </View>
     </ScrollView>
   );

@@ -4,9 +4,15 @@ import { Row } from '../layout/layout';
 import { Text } from '../text';
 import { makeStyles, RADIUS, space, useTheme, type Tone } from '../theme';
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ fontScale }) => ({
   group: { gap: space.xs },
-  side: { flexGrow: 1, flexBasis: 130, gap: 2, padding: space.md, borderRadius: RADIUS },
+  side: {
+    flexGrow: 1,
+    flexBasis: 130 * fontScale,
+    gap: 2,
+    padding: space.md,
+    borderRadius: RADIUS,
+  },
 }));
 
 interface Props {

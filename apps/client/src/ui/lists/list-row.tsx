@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '../icon';
 import { Stripe } from '../layout/card';
 import { Column, Row } from '../layout/layout';
+import { useHasLargeText } from '../layout/room';
 import { Text } from '../text';
 import { makeStyles, space, STRIPE, type Tone } from '../theme';
 import { Touchable } from '../touchable';
@@ -28,6 +29,7 @@ export interface RowContent {
   checked?: boolean;
   /** A control of its own, at the row's end. */
   accessory?: ReactNode;
+  ref?: Ref<View>;
 }
 
 const useStyles = makeStyles(({ colors, target }) => ({
@@ -53,6 +55,7 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
     content;
   const { picture, checked } = content;
   const isCheckbox = checked !== undefined;
+  const plain = useHasLargeText();
   const body = (
     <>
       {isCheckbox && (
@@ -63,7 +66,7 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
         />
       )}
       {picture}
-      {icon && <Icon glyph={icon} color="primary" size={24} />}
+      {icon && !plain && <Icon glyph={icon} color="primary" size={24} />}
       <Column gap="xs" grow>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
@@ -86,6 +89,7 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
   );
   return (
     <View
+      ref={content.ref}
       role="listitem"
       style={[styles.item, !first && styles.divided, (selected ?? checked) && styles.selected]}
     >
@@ -94,10 +98,11 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
           href={href}
           onPress={onPress}
           style={styles.row}
+          {...(selected && { 'aria-current': true, accessibilityState: { selected } })}
           {...(isCheckbox && { role: 'checkbox', 'aria-checked': checked })}
         >
           {body}
-          {!accessory && !isCheckbox && <Icon glyph={ChevronRight} />}
+          {!accessory && !isCheckbox && !plain && <Icon glyph={ChevronRight} />}
         </Touchable>
       ) : (
         <View style={styles.row}>{body}</View>

@@ -1,7 +1,8 @@
 import { PAGE_SIZE } from '@safety/contract';
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../button';
+import { focusWithin } from '../focus/focus';
 import { Card, Section } from '../layout/card';
 import { Column } from '../layout/layout';
 import { Loaded, type Source } from '../status/states';
@@ -38,6 +39,16 @@ export function List<Item extends { id: string }>({
   const roomy = useTheme().layout === 'desk' && pane === 'whole';
   const [limit, setLimit] = useState(PAGE_SIZE);
 
+  // After "Load more", reading goes on from the first item that it added.
+  const firstAdded = limit > PAGE_SIZE ? source.data?.[limit - PAGE_SIZE] : undefined;
+  const arrived = firstAdded && limit;
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (arrived && ref.current) focusWithin(ref.current);
+  }, [arrived]);
+  const contentOf = (item: Item): RowContent =>
+    item === firstAdded ? { ...row(item), ref } : row(item);
+
   function draw(all: readonly Item[]): ReactNode {
     if (all.length === 0) return empty;
     const items = all.slice(0, limit);
@@ -49,11 +60,11 @@ export function List<Item extends { id: string }>({
       <>
         <Card flush>
           {columns && roomy ? (
-            <Table label={label} items={items} columns={columns} row={row} />
+            <Table label={label} items={items} columns={columns} row={contentOf} />
           ) : (
             <View role="list" aria-label={label}>
               {items.map((item, index) => (
-                <ListRow key={item.id} content={row(item)} first={index === 0} />
+                <ListRow key={item.id} content={contentOf(item)} first={index === 0} />
               ))}
             </View>
           )}

@@ -34,7 +34,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.sm,
   },
   wrap: { flexWrap: 'wrap' },
-  link: { flexShrink: 1 },
+  // Room for the focus ring.
+  link: { flexShrink: 1, margin: -6, padding: 6 },
 }));
 
 interface Props<Item> {
@@ -53,7 +54,7 @@ export function Table<Item extends { id: string }>({
   const styles = useStyles();
 
   function drawRow(item: Item): ReactNode {
-    const { title, icon, picture, tone, href, onPress } = row(item);
+    const { title, icon, picture, tone, href, onPress, ref } = row(item);
     const open = onPress ?? (href ? () => router.push(href) : undefined);
     const heading = <Text variant="strong">{title}</Text>;
     const cells = columns.map(({ title: key, cell, weight = 1 }) => {
@@ -61,6 +62,7 @@ export function Table<Item extends { id: string }>({
       return (
         <View
           key={key}
+          ref={cell ? undefined : ref}
           role={cell ? 'cell' : 'rowheader'}
           style={[styles.cell, cell && styles.wrap, { flex: weight }]}
         >

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { tabStop } from '../focus/keys';
 import { formatCount } from '../format';
 import { Text } from '../text';
 import { makeStyles, RADIUS, space } from '../theme';
 import { Touchable } from '../touchable';
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ colors, target, fontScale }) => ({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tab: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 130 * fontScale,
     minHeight: target,
     padding: space.md,
     backgroundColor: colors.surface,
@@ -46,6 +47,7 @@ export function CountTabs<Value extends string>({
         <Touchable
           key={option.value}
           role="radio"
+          tabIndex={tabStop(options, value, option)}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
           style={[styles.tab, option.value === value && styles.chosen]}

@@ -1,14 +1,16 @@
 import { router, usePathname } from 'expo-router';
 import Menu from 'lucide-react-native/icons/menu';
 import { Fragment, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { TagMark } from '../brand';
+import { hasMouse } from '../focus/keys';
+import { SkipLink } from '../focus/skip-link';
 import { Icon, type Glyph } from '../icon';
 import { Section } from '../layout/card';
 import { Screen } from '../layout/screen';
 import { List } from '../lists/list';
 import { useStrings } from '../strings';
-import { Text } from '../text';
+import { Text, TextLimit } from '../text';
 import { makeStyles, space, useTheme } from '../theme';
 import { Touchable } from '../touchable';
 
@@ -28,12 +30,10 @@ export interface Destination {
 
 const TABS = 4;
 const MORE = '/more';
-/** With a mouse, the sidebar's rows close up so that an admin's many destinations fit. */
-const hasMouse = Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
 
-const useStyles = makeStyles(({ colors, layout }) => ({
+const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   tabs: { flexDirection: 'row', backgroundColor: colors.ink },
-  side: { width: layout === 'desk' ? 236 : 96, backgroundColor: colors.ink },
+  side: { width: (layout === 'desk' ? 236 : 96) * fontScale, backgroundColor: colors.ink },
   brand: {
     minHeight: 68,
     flexDirection: 'row',
@@ -63,6 +63,7 @@ const useStyles = makeStyles(({ colors, layout }) => ({
         paddingRight: 4,
       } as const,
       desk: {
+        // With a mouse, the rows close up so that an admin's many destinations fit.
         ...(hasMouse ? { flexGrow: 1, minHeight: 27, maxHeight: 44 } : { minHeight: 44 }),
         flexDirection: 'row',
         gap: space.md,
@@ -109,7 +110,7 @@ function Item({ destination, current }: { destination: Destination; current: boo
           {label}
         </Text>
       ) : (
-        <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="tab" color={color} numberOfLines={1}>
           {tabLabel}
         </Text>
       )}
@@ -153,11 +154,15 @@ export function TabBar({ destinations }: { destinations: readonly Destination[] 
   const t = useStrings();
   const styles = useStyles();
   const { items, current } = useBar(destinations);
+  // The labels just fit the narrowest phone, so they grow only as the bar is wider than that.
+  const room = Math.max(1, useWindowDimensions().width / 360);
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.tabs}>
-      {items.map((tab) => (
-        <Item key={tab.href} destination={tab} current={tab === current} />
-      ))}
+      <TextLimit scale={room}>
+        {items.map((tab) => (
+          <Item key={tab.href} destination={tab} current={tab === current} />
+        ))}
+      </TextLimit>
     </View>
   );
 }
@@ -176,6 +181,7 @@ export function SideBar({
   const wide = useTheme().layout === 'desk';
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.side}>
+      <SkipLink />
       <View style={styles.brand}>
         <TagMark size={34} />
         {wide && (

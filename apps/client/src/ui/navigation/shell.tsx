@@ -1,12 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { OverlayHost } from '../overlays/overlay-host';
+import { TextLimit } from '../text';
 import { makeStyles, useTheme } from '../theme';
 import { SideBar, TabBar, type Destination } from './navigation-bar';
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   frame: { flex: 1, backgroundColor: colors.ink },
+  banners: { flexGrow: 0, maxHeight: '60%' },
   body: { flex: 1, flexDirection: layout === 'phone' ? 'column' : 'row' },
   main: { flex: 1, backgroundColor: colors.page },
 }));
@@ -39,7 +41,9 @@ export function Shell({ title, destinations, banners, children }: Props): ReactN
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <SafeAreaView style={styles.frame} edges={typing ? ['top', 'left', 'right'] : undefined}>
-        {banners}
+        <ScrollView style={styles.banners} bounces={false} keyboardShouldPersistTaps="always">
+          <TextLimit scale={1.25}>{banners}</TextLimit>
+        </ScrollView>
         <OverlayHost>
           <View style={styles.body}>
             {!onPhone && <SideBar title={title} destinations={destinations} />}

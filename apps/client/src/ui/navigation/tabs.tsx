@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { tabStop } from '../focus/keys';
 import { Text } from '../text';
 import { makeStyles, space } from '../theme';
 import { Touchable } from '../touchable';
@@ -39,6 +40,7 @@ export function Tabs<Value extends string>({
         <Touchable
           key={option.value}
           role="tab"
+          tabIndex={tabStop(options, value, option)}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           style={[styles.tab, option.value === value && styles.chosen]}

@@ -1,12 +1,13 @@
-import { use, type ReactNode } from 'react';
+import { use, useId, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../button';
 import { LanguageContext } from '../language/provider';
 import { Row } from '../layout/layout';
+import { PINNED_SCALE, useIsCramped } from '../layout/room';
 import { PaneContext } from '../lists/list-detail';
 import { Announced } from '../status/live-region';
 import { useStrings } from '../strings';
-import { Text } from '../text';
+import { Text, TextLimit } from '../text';
 import { makeStyles, RADIUS, space } from '../theme';
 import { OverlayContext, type Overlays } from './overlay-context';
 
@@ -35,11 +36,14 @@ export function useOverlays(): Overlays {
 /** Shown with `useOverlays().ask`. */
 export function Dialog({
   title,
+  message,
   actions,
   notice,
   children,
 }: {
   title: string;
+  /** A screen reader says it with the title. */
+  message?: string;
   actions: ReactNode;
   /** A message that must be seen from the actions, such as why saving failed. */
   notice?: ReactNode;
@@ -49,21 +53,38 @@ export function Dialog({
   // A screen reader must be told, since `InLanguage` can give a dialog another than the app's.
   const language = use(LanguageContext);
   const spoken = { lang: language, accessibilityLanguage: language };
+  const messageId = useId();
+  const cramped = useIsCramped();
+  const heading = (
+    <Text variant="title" level={1}>
+      {title}
+    </Text>
+  );
   return (
-    <View {...spoken} role="dialog" aria-label={title} tabIndex={-1} style={styles.dialog}>
+    <View
+      {...spoken}
+      role="dialog"
+      aria-label={title}
+      aria-describedby={message && messageId}
+      tabIndex={-1}
+      style={styles.dialog}
+    >
       <Announced words={title} />
-      <Text variant="title" level={1}>
-        {title}
-      </Text>
+      {!cramped && heading}
       <ScrollView
+        tabIndex={cramped ? 0 : undefined}
         style={styles.scroller}
         contentContainerStyle={styles.body}
         keyboardShouldPersistTaps="handled"
       >
+        {cramped && heading}
+        {message ? <Text id={messageId}>{message}</Text> : null}
         <PaneContext value="list">{children}</PaneContext>
       </ScrollView>
-      {notice}
-      <Row wrap>{actions}</Row>
+      <TextLimit scale={PINNED_SCALE}>
+        {notice}
+        <Row wrap>{actions}</Row>
+      </TextLimit>
     </View>
   );
 }
@@ -84,6 +105,7 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
     const answer = await ask<boolean>((close) => (
       <Dialog
         title={title}
+        message={message}
         actions={
           <>
             <Button grow label={cancelLabel} onPress={() => close(false)} />
@@ -95,9 +117,7 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
             />
           </>
         }
-      >
-        {message ? <Text>{message}</Text> : null}
-      </Dialog>
+      />
     ));
     return answer ?? false;
   };

@@ -1,19 +1,20 @@
-/** Escape dismisses the dialog. Focus moves into it, and afterwards back to where it was. */
+import { enter } from '../focus/keeper.web';
+
+const open = new Set<() => void>();
+
+/** The focus moves into the dialog, and Escape dismisses it while it is the one in front. */
 export function takeDismissKey(dismiss: () => void): () => void {
-  const opener = document.activeElement as HTMLElement | null;
-  const depth = document.querySelectorAll('[role=dialog]').length;
-  const dialogs = (): NodeListOf<HTMLElement> => document.querySelectorAll('[role=dialog]');
-  requestAnimationFrame(() => {
-    const dialog = [...dialogs()].at(-1);
-    if (!dialog?.contains(document.activeElement)) dialog?.focus();
-  });
-  const onKey = ({ key }: KeyboardEvent): void => {
-    if (key === 'Escape' && dialogs().length <= depth + 1) dismiss();
+  open.add(dismiss);
+  requestAnimationFrame(() =>
+    document.querySelectorAll<HTMLElement>('[role=dialog]').forEach(enter),
+  );
+  const onKey = ({ key, repeat }: KeyboardEvent): void => {
+    if (key === 'Escape' && !repeat && [...open].at(-1) === dismiss) dismiss();
   };
   // In the capture phase, because text inputs keep their keys to themselves.
   document.addEventListener('keydown', onKey, true);
   return () => {
+    open.delete(dismiss);
     document.removeEventListener('keydown', onKey, true);
-    requestAnimationFrame(() => document.activeElement === document.body && opener?.focus());
   };
 }

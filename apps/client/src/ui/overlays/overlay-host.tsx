@@ -1,6 +1,7 @@
 import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LiveRegion } from '../status/live-region';
 import { Notice } from '../status/notice';
 import { makeStyles, RADIUS, space, type Tone } from '../theme';
 import { takeDismissKey } from './dismiss-key';
@@ -101,13 +102,13 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
             {element}
           </View>
         ))}
-        {toast && (
-          <View style={styles.toasts}>
+        <LiveRegion style={styles.toasts}>
+          {toast && (
             <View style={styles.toast}>
               <Notice {...toast} />
             </View>
-          </View>
-        )}
+          )}
+        </LiveRegion>
       </View>
     </OverlayContext>
   );

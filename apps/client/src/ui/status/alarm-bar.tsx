@@ -7,7 +7,7 @@ import { makeStyles, space, STRIPE, useTheme, type Tone } from '../theme';
 import { Touchable } from '../touchable';
 import { LiveRegion } from './live-region';
 
-const useStyles = makeStyles(({ colors, gutter, layout }) => ({
+const useStyles = makeStyles(({ colors, gutter, layout, fontScale }) => ({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -22,7 +22,7 @@ const useStyles = makeStyles(({ colors, gutter, layout }) => ({
   },
   summary: {
     flexGrow: 1000,
-    flexBasis: 190,
+    flexBasis: 190 * fontScale,
     minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,12 +74,12 @@ export function AlarmBar(props: Props): ReactNode {
             words={title}
             urgency="assertive"
           >
-            <Text variant="strong" color={color} maxFontSizeMultiplier={1.5}>
+            <Text variant="strong" color={color}>
               {title}
             </Text>
           </LiveRegion>
           {detail ? (
-            <Text variant="stamp" color={color} maxFontSizeMultiplier={1.5}>
+            <Text variant="stamp" color={color}>
               {detail}
             </Text>
           ) : null}

@@ -14,15 +14,18 @@ export function Announced({ words }: { words: string }): null {
 }
 
 interface Props extends ViewProps {
-  /** What its children say. */
-  words: string;
+  /**
+   * What its children say. Leave it out to hold the place of a message that comes and goes: a
+   * browser announces what is put into a region, but only an alert when the region itself is new.
+   */
+  words?: string;
   urgency?: 'polite' | 'assertive';
 }
 
 export function LiveRegion({ words, urgency = 'polite', children, ...props }: Props): ReactNode {
   return (
     <View {...props} aria-live={isWebBuild ? urgency : undefined}>
-      <Announced words={words} />
+      {words !== undefined && <Announced words={words} />}
       {children}
     </View>
   );

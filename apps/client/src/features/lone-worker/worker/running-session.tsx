@@ -27,11 +27,7 @@ function StandingCard({ view }: { view: StandingView }): ReactNode {
       </Row>
       {dueAt !== undefined && view.standing !== 'helpUnsent' && (
         <Column gap="none">
-          <Text
-            variant="countdown"
-            color={now < dueAt ? 'text' : 'danger'}
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text variant="countdown" color={now < dueAt ? 'text' : 'danger'}>
             {formatSpan(now, dueAt)}
           </Text>
           <Text color="muted">
