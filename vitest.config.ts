@@ -4,8 +4,6 @@ import { defineConfig } from 'vitest/config';
 const MOCKING = ['apps/*/src/**/{from-a,on}-device.test.ts'];
 
 const common = {
-  // Each runs a server or two, and PostgreSQL allows 100 connections by default.
-  maxWorkers: 3,
   testTimeout: 120_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000, interval: 20 } },
@@ -17,6 +15,8 @@ const common = {
 export default defineConfig({
   test: {
     globalSetup: 'testing/template-database.ts',
+    // Each runs a server or two, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -3,10 +3,10 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { watch } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import getPort from 'get-port';
 import { buildCourseHost } from '../scripts/course-host';
 import { spawnExpo } from '../scripts/expo';
 import { copyVendorFiles } from '../scripts/vendor-files';
+import { freePort } from './free-port';
 
 const WATCHED = [
   'apps/server/src',
@@ -21,7 +21,7 @@ await Promise.all([copyVendorFiles(), buildCourseHost()]);
 // esbuild prints what is wrong, and the next save tries again.
 watch('apps/course-host/src', () => void buildCourseHost().catch(() => undefined));
 
-const metroPort = String(await getPort());
+const metroPort = String(await freePort());
 const metroUrl = `http://localhost:${metroPort}`;
 const metro = spawnExpo(['start', '--localhost', '--port', metroPort], {
   EXPO_UNSTABLE_HEADLESS: '1',

@@ -4,10 +4,11 @@ import { startMailServer, type ReceivedMail } from '../dev/mail-server';
 export async function openMailbox() {
   const unread: ReceivedMail[] = [];
   const state = { refusing: false };
-  const server = await startMailServer((mail) => {
+  function receive(mail: ReceivedMail) {
     if (state.refusing) throw new Error('Try again later');
     unread.push(mail);
-  });
+  }
+  const server = await startMailServer(receive);
 
   /** Waits for the oldest unread mail to this address whose subject matches. */
   async function next(to: string, subject = /./) {
@@ -24,5 +25,5 @@ export async function openMailbox() {
     throw new Error(`No mail came for ${to}.`);
   }
 
-  return Object.assign(state, server, { unread, next });
+  return Object.assign(state, server, { unread, receive, next });
 }

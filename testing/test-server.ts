@@ -4,10 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { acceptInvitation, createClient, createUser, putTeam } from '@safety/contract';
 import { createLog, createServer, foundOrganization, parseSettings } from '@safety/server';
-import getPort from 'get-port';
 import { actAs } from '../dev/act-as';
 import { ruleBasedAssistant as assistant } from '../dev/assistant';
 import { createScratchDatabase } from '../dev/databases';
+import { freePort } from '../dev/free-port';
 import { openMailbox } from './mailbox';
 
 /** Follows real time until it is set or moved; `set` stops it. */
@@ -24,7 +24,23 @@ function createClock() {
 
 const ZONE = 'America/Vancouver';
 
-const uniqueAddress = (role: string) => `${role}-${randomBytes(4).toString('hex')}@example.com`;
+/**
+ * Makes addresses for the fixtures' people. Their invitations go straight into the mailbox, since SMTP
+ * took most of the time that an organization needs. All later mail to them goes the real way.
+ */
+function addressMaker({ mailer }, mailbox) {
+  const uninvited = new Set<string>();
+  const { send } = mailer;
+  mailer.send = async (mail) => {
+    const to = mail.to.address;
+    return uninvited.delete(to) ? mailbox.receive({ ...mail, to }) : send(mail);
+  };
+  return (role: string) => {
+    const address = `${role}-${randomBytes(4).toString('hex')}@example.com`;
+    uninvited.add(address);
+    return address;
+  };
+}
 
 /** The real server on a free port, with a database, a file store and a mailbox of its own. */
 export async function startTestServer({ environment = {}, ...options } = {}) {
@@ -34,8 +50,8 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
   const logLines: string[] = [];
   const env = {
     DATABASE_URL: database.url,
-    PORT: String(await getPort()),
-    COURSE_PORT: String(await getPort()),
+    PORT: String(await freePort()),
+    COURSE_PORT: String(await freePort()),
     SECRET_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'safety@example.com',
@@ -58,6 +74,7 @@ export async function startTestServer({ environment = {}, ...options } = {}) {
   });
   const url = settings.PUBLIC_URL;
   const stranger = createClient({ serverUrl: url });
+  const uniqueAddress = addressMaker(services, mailbox);
 
   /** The admin of a new organization that has nobody else. */
   async function createAdmin({ name = 'Ridgeline', timeZone = ZONE, plan = 'pro' } = {}) {

@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { login } from '@safety/contract';
 import { test } from '@safety/testing/server-test';
-import getPort from 'get-port';
 import { describe, expect } from 'vitest';
 import { createLog, createServer, parseSettings } from '.';
+import { freePort } from '../../../dev/free-port';
 
 const start = async (environment) =>
   createServer({ settings: parseSettings(environment), log: createLog('error') });
@@ -23,7 +23,7 @@ describe('a server that cannot start says what to do', () => {
   });
 
   test('about a database that does not answer', async ({ server: { env } }) => {
-    const DATABASE_URL = `postgres://127.0.0.1:${await getPort()}/safety`;
+    const DATABASE_URL = `postgres://127.0.0.1:${await freePort()}/safety`;
     await expect(start({ ...env, DATABASE_URL })).rejects.toThrow(
       'start PostgreSQL, or correct DATABASE_URL',
     );
@@ -78,7 +78,7 @@ describe('create-org', () => {
   });
 
   test('creates nothing if the invitation cannot be mailed', async ({ server }) => {
-    const env = { ...server.env, SMTP_URL: `smtp://127.0.0.1:${await getPort()}` };
+    const env = { ...server.env, SMTP_URL: `smtp://127.0.0.1:${await freePort()}` };
     expect((await createOrg(env, 'cleo@example.com')).output).toMatch(
       /Nothing was created.*check SMTP_URL/,
     );

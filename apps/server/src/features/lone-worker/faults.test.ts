@@ -11,10 +11,10 @@ import {
   loneSession,
 } from '@safety/testing/lone-worker';
 import { startTestServer } from '@safety/testing/test-server';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { createLog, createServer, parseSettings, sweep } from '../..';
 import { startMailServer } from '../../../../../dev/mail-server';
+import { freePort } from '../../../../../dev/free-port';
 
 /** A server of the test's own, with a session whose alert is due at `alertAt`. */
 async function watching(options) {
@@ -85,7 +85,7 @@ test(
 
 test('two servers raise and mail each alert once', async () => {
   const { server, org, alertAt } = await watching();
-  const ports = { PORT: await getPort(), COURSE_PORT: await getPort() };
+  const ports = { PORT: await freePort(), COURSE_PORT: await freePort() };
   const second = await createServer({
     settings: parseSettings({ ...server.env, ...ports }),
     log: createLog('error'),
@@ -105,7 +105,7 @@ test('two servers raise and mail each alert once', async () => {
 });
 
 test('with SMTP down the inbox has the alert, the timeline says so, and the mail follows', async () => {
-  const port = await getPort();
+  const port = await freePort();
   const { server, org, alertAt } = await watching();
   await expect
     .poll(() => server.sql('select from graphile_worker.jobs where run_at <= now()'))

@@ -2,9 +2,9 @@ import { createCourseTicket, getPlan, updateUser } from '@safety/contract';
 import { HOUR } from '@safety/domain';
 import { assignedCourse, publishCourse, quizFiles } from '@safety/testing/courses';
 import { refusal, test } from '@safety/testing/server-test';
-import getPort from 'get-port';
 import { expect } from 'vitest';
 import { createLog, createServer, parseSettings } from '../..';
+import { freePort } from '../../../../../dev/free-port';
 
 async function filesUrlFor(org) {
   const { course } = await assignedCourse(org, {
@@ -73,7 +73,7 @@ test("a deactivated person's ticket stops working", async ({ org }) => {
 test('the server says what to do about a course port that is busy, or an origin that is shared', async ({
   server,
 }) => {
-  const PORT = String(await getPort());
+  const PORT = String(await freePort());
   const start = (changes) =>
     createServer({
       settings: parseSettings({ ...server.env, PORT, ...changes }),
