@@ -54,7 +54,10 @@ const field = z.enum(
 export const importChoicesSchema = z.object({
   sheet: text(200).optional(),
   dateOrder: z
-    .enum(['day-first', 'month-first'], saying('Choose day-first or month-first.'))
+    .enum(
+      ['day-first', 'month-first', 'year-first'],
+      saying('Choose day-first, month-first or year-first.'),
+    )
     .optional(),
   datesAre: z.enum(['completion', 'expiry'], saying('Choose completion or expiry.')).optional(),
   /** By the column's letter. A column that is not named goes by its heading. */

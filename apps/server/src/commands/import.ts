@@ -16,7 +16,7 @@ import { StartupError } from '../core/program';
 import { runImport } from '../features/imports';
 
 const USAGE = `Usage: npm run admin -- import people|certificates|assets FILE [--dry-run] [--org NAME]
-  [--sheet NAME] [--date-order day-first|month-first] [--dates-are completion|expiry]
+  [--sheet NAME] [--date-order day-first|month-first|year-first] [--dates-are completion|expiry]
   [--column LETTER=FIELD]... [--verified]`;
 
 const [flag, string] = [{ type: 'boolean' }, { type: 'string' }] as const;

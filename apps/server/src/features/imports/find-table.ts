@@ -11,8 +11,7 @@ import {
   matrixHeading,
   recognise,
 } from './sheets/headings';
-import { MAX_ROWS } from './sheets/read-sheets';
-import { overLimit, BadFile } from './sheets/bad-file';
+import { BadFile, MAX_ROWS, overLimit } from './sheets/bad-file';
 import { isDate } from './sheets/words';
 
 export interface Grid {

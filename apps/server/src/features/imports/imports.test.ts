@@ -10,6 +10,7 @@ import { refusal, test } from '@safety/testing/server-test';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
+import { makeZip } from '../../../../../dev/make-zip';
 
 const reasonsOf = ({ rejected }) =>
   Object.fromEntries(rejected.map(({ cell, reason }) => [cell, reason]));
@@ -333,6 +334,25 @@ test('the sample files import as they are', async ({ server, org: { admin } }) =
   }
 });
 
+/** A workbook of one person, with `xml` after that row. */
+async function workbookWith(xml) {
+  const parts = unzipSync(await writeExcelFile([['Name'], ['Al Bell']]).toBuffer());
+  const path = 'xl/worksheets/sheet1.xml';
+  parts[path] = Buffer.from(
+    Buffer.from(parts[path]).toString().replace('</sheetData>', `${xml}$&`),
+  );
+  return makeZip(parts);
+}
+
+test('a workbook is read past megabytes of spaces and of text', async ({ org: { admin } }) => {
+  const long = `<c r="A3" t="inlineStr"><is><t>${'x'.repeat(40 * api.MB)}</t></is></c>`;
+  const file = await workbookWith(`${' '.repeat(40 * api.MB)}<row r="3">${long}</row>`);
+  expect(await importFile(admin, 'people', file)).toMatchObject({
+    created: 1,
+    rejected: [{ cell: 'A3' }],
+  });
+});
+
 function bomb() {
   const zip = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(300_000) }));
   zip.writeUInt32LE(201 * api.MB, zip.indexOf('PK\x01\x02') + 24);
@@ -345,10 +365,12 @@ test.for([
   ['Its format is PNG', () => makeImage('png')],
   ['not a CSV or XLSX', () => ['<html><table>']],
   ['is no spreadsheet', () => zipSync({ 'notes.txt': strToU8('hello') })],
-  ['Row 3 has a quotation mark', () => ['Name', 'Al', '"Bo', 'Cy']],
+  ['Row 4 has a quotation mark', () => ['Name', 'Al', '', '"Bo', 'Cy']],
   ['limit of 20 MB', () => Buffer.alloc(api.MAX_IMPORT_BYTES + 1, 'a')],
   ['limit of 200 MB unpacked', bomb],
   ['limit of 200,000 rows', () => ['Name', 'a\n'.repeat(200_001)]],
+  // Cells without an address cannot be read, so these rows must have been counted beforehand.
+  ['limit of 200,000 rows', () => workbookWith('<row><c><v>1</v></c></row>'.repeat(300_000))],
 ])('a file is refused with its cause: %s', async ([cause, make], { org: { admin } }) => {
   const { status, message } = await refusal(importFile(admin, 'people', await make()));
   expect([status, message]).toEqual([cause.includes('limit') ? 413 : 422, saying(cause)]);

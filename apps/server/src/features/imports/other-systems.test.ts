@@ -74,6 +74,40 @@ test('dates that a spreadsheet has half converted are rejected', async ({ org: {
   expect(cellsOf(rejected)).toEqual(['C4', 'C5', 'C6', 'C7']);
 });
 
+test('dates that may begin with their year are a question, whatever one slip suggests', async ({
+  org: { admin },
+}) => {
+  const dates = ['27/02/30', '27/03/14', '28/11/01'];
+  const file = ['Name,Ticket,Expiry', ...dates.map((date, n) => `Wren Worker,T${n},${date}`)];
+  const [{ options }] = (await importFile(admin, 'certificates', file)).questions;
+  expect(options.map(({ label }) => label)).toEqual([
+    'Day first: 27 March 2014',
+    'Year first: 14 March 2027',
+  ]);
+  const result = await importFile(admin, 'certificates', file, options[1].answer);
+  expect(changesOf(result)).toEqual({
+    'Wren Worker: T1': '2027-03-14,Self-reported',
+    'Wren Worker: T2': '2028-11-01,Self-reported',
+  });
+  expect(cellsOf(result.rejected)).toEqual(['C2']);
+});
+
+test("a relative who gives someone's address or number is not taken for them", async ({
+  org: { admin },
+}) => {
+  const marc = { name: 'Marc Roy', email: 'roy@example.com', employeeNumber: '7', role: 'worker' };
+  await admin.call(createUser, { body: marc });
+  for (const kind of ['people', 'certificates']) {
+    const { changes, rejected } = await importFile(admin, kind, [
+      'Name,E-mail,Employee number,Ticket,Expiry',
+      'Marie Roy,roy@example.com,,H2S,2030-01-20',
+      '',
+      'Marie Roy,,7,Rigging,2030-01-20',
+    ]);
+    expect([changes, cellsOf(rejected)]).toEqual([[], ['B2', 'C4']]);
+  }
+});
+
 test("payroll's file makes no admin, demotes and drops nobody, and confuses no relatives", async ({
   org: { admin },
 }) => {
@@ -104,7 +138,7 @@ test("payroll's file makes no admin, demotes and drops nobody, and confuses no r
 
   const tickets = await importFile(admin, 'certificates', [
     'ID,Name,Ticket,Expiry',
-    '2,Mike Brown,H2S,2030-01-20',
+    '2,M. Brown,H2S,2030-01-20',
     '2,Michael Stone,Rigging,2030-01-20',
   ]);
   expect([tickets.created, cellsOf(tickets.rejected)]).toEqual([1, ['A3']]);

@@ -1,10 +1,10 @@
 import type { ImportField, User } from '@safety/contract';
-import { spellingKey } from '@safety/domain';
 import { phrase } from '@safety/language';
 import { selectUsers } from '../people';
 import type { ImportJob } from './importer';
 import { Rejection } from './ledger';
 import { closest, codeKey, Lookup, withRecordId } from './lookup';
+import { compareNames, firstNameFirst, nameKey } from './names';
 import type { SheetRow } from './sheets/header-row';
 import type { Table } from './table';
 
@@ -20,19 +20,8 @@ export interface Who {
 }
 
 const PEOPLE_AT_ONCE = 5000;
-const SUFFIX = /^(jr|sr|ii|iii|iv|phd|md|p\.? ?eng|crsp|csp)\.?$/i;
 export const NO_VALUE =
   /^(n\/[ad]|na|null|none|s\/[on]|aucune?|sans objet|ningun[oa]|no aplica|\p{Pd}+)$/iu;
-
-/** Turns "Last, First" around. */
-export function firstNameFirst(name: string): string {
-  const parts = name.replace(/\s+/g, ' ').split(/ ?, ?/);
-  const [last, first, ...more] = parts.filter((part) => !SUFFIX.test(part));
-  if (!last || !first || more.length > 0) return parts.join(', ');
-  return [first, last, ...parts.filter((part) => SUFFIX.test(part))].join(' ');
-}
-
-export const nameKey = (name: string): string => spellingKey(firstNameFirst(name));
 
 /** A cell's text, or nothing where a person has typed "n/a" or the like. */
 export function valueIn(table: Table, row: SheetRow, field: ImportField): string {
@@ -64,28 +53,21 @@ export function whoField(table: Table, row: SheetRow): ImportField | undefined {
   return WHO_FIELDS.find((field) => table.text(row, field).replace(NO_VALUE, ''));
 }
 
-const wordsOf = (name: string): string[] =>
-  firstNameFirst(name)
-    .split(/[\s,-]+/, 20)
-    .map(spellingKey)
-    .filter(Boolean);
-
 /**
- * Whether a row's name may be that of the person whom its address or number finds. "Mike Brown" is
- * Michael J. Brown, but not Susan Brown. With `renames`, a surname may be new.
+ * Whether a row's name may be that of the person whom its address or number finds. With `renames`,
+ * a surname may be new. A first name may be only if address and number both agree.
  */
 function mayBe({ name, email, employeeNumber }: Who, user: User, renames: boolean): boolean {
-  if (!name || name === user.name || nameKey(name) === nameKey(user.name)) return true;
-  const [given, stored] = [wordsOf(name), wordsOf(user.name)];
-  if (!given.some((word) => stored.includes(word))) return false;
-  const within = (some: string[], all: string[]): boolean =>
-    some.every((a) => all.some((b) => a.startsWith(b.slice(0, 2)) || b.startsWith(a)));
-  if (within(given, stored) || within(stored, given)) return true;
+  const likeness = name ? compareNames(name, user.name) : 'same';
+  if (likeness === 'same') return true;
+  if (likeness === 'unrelated') return false;
   const agreeing = [
     [email, user.email],
     [codeKey(employeeNumber), codeKey(user.employeeNumber)],
   ].flatMap(([a, b]) => (a && b ? a === b : []));
-  return agreeing.every(Boolean) && (agreeing.length === 2 || (renames && given[0] === stored[0]));
+  return (
+    agreeing.every(Boolean) && (agreeing.length === 2 || (renames && likeness === 'new surname'))
+  );
 }
 
 /** The organization's people, by each thing that a spreadsheet knows them by. */

@@ -24,3 +24,10 @@ const LIMITS = {
 export function overLimit(max: number, unit: keyof typeof LIMITS): BadFile {
   return new BadFile(phrase(LIMITS[unit], { max }), true);
 }
+
+export const MAX_ROWS = 200_000;
+
+/** Stops the reading of a sheet. It leaves room for titles and totals, which `findTable` takes out. */
+export function checkRowsRead(count: number): void {
+  if (count > MAX_ROWS + 1000) throw overLimit(MAX_ROWS, 'rows');
+}

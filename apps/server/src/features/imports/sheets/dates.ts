@@ -23,7 +23,7 @@ const FILLERS = /(?<=\d)((st|nd|rd|th|er|r?o)\b|°)|\b(of|le|el|del?)\b/g;
 
 const NOT_A_DATE = 'This is not a date. Write it like 2027-03-14.';
 const NO_SUCH_DAY = 'This date does not exist.';
-const WHOLE_YEAR = 'The year is unclear. Write it with four digits.';
+export const WHOLE_YEAR = 'The year is unclear. Write it with four digits.';
 
 function monthOf(word: string): string | undefined {
   const fits = MONTHS.flatMap((names, index) =>
@@ -38,9 +38,10 @@ function dayOf(year: string, month: string, day: string): CalendarDate | undefin
   return new Date(date).toJSON()?.startsWith(`${date}T`) ? date : undefined;
 }
 
-const eitherWay = (date?: CalendarDate): DateReadings => ({
+const inAnyOrder = (date?: CalendarDate): DateReadings => ({
   'day-first': date,
   'month-first': date,
+  'year-first': date,
 });
 
 function readingsOf(text: string): DateReadings | Sentence {
@@ -53,11 +54,12 @@ function readingsOf(text: string): DateReadings | Sentence {
   const word = [a, b].find((part) => !/^\d/.test(part));
   const month = word ? monthOf(word) : b;
   if (!month) return NOT_A_DATE;
-  if (/^\d{4}$/.test(a)) return eitherWay(dayOf(a, month, c));
-  // 27-03-14 is year first in some places. 00 to 03 is how Excel shows a formula on an empty cell.
-  if (/^\d\d-\d\d-\d\d$/.test(text) || /^0[0-3]$/.test(c)) return WHOLE_YEAR;
-  if (word) return eitherWay(dayOf(c, month, word === a ? b : a));
-  return { 'day-first': dayOf(c, b, a), 'month-first': dayOf(c, a, b) };
+  if (/^\d{4}$/.test(a)) return inAnyOrder(dayOf(a, month, c));
+  const yearFirst = word ? undefined : dayOf(a, b, c);
+  // A year of 00 to 03 is how Excel shows a formula on an empty cell.
+  if (/^0[0-3]$/.test(c)) return yearFirst ? { 'year-first': yearFirst } : WHOLE_YEAR;
+  if (word) return inAnyOrder(dayOf(c, month, word === a ? b : a));
+  return { 'day-first': dayOf(c, b, a), 'month-first': dayOf(c, a, b), 'year-first': yearFirst };
 }
 
 /** Every way to read a cell as a date, or the reason why there is none. */
@@ -65,7 +67,7 @@ export function readDate(cell: string): DateReadings | Sentence {
   const folded = foldText(cell.slice(0, 100).normalize('NFKC')).replace(/\p{Pd}/gu, '-');
   const readings = readingsOf(folded.replace(TIME, '').replace(WEEKDAY, '').replace(FILLERS, ''));
   if (typeof readings === 'string') return readings;
-  const date = readings['day-first'] ?? readings['month-first'];
+  const date = readings['day-first'] ?? readings['month-first'] ?? readings['year-first'];
   if (!date) return NO_SUCH_DAY;
   if (date < '1904') {
     return 'A date before 1904 is what a spreadsheet makes of an empty cell or a small number.';

@@ -3,16 +3,18 @@ import { MAX_IMPORT_BYTES, MB, type ImportKind } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
 import { phrase } from '@safety/language';
 import { fileTypeFromFile } from 'file-type';
-import { forkModule } from '../../../core/fork-module';
+import { ProcessPool, TooMuchWork } from '../../../core/process-pool';
+import { BadFile, overLimit } from './bad-file';
 import type { Sheet, SheetRow } from './header-row';
-import type { ReaderMessage } from './sheet-reader';
-import { overLimit, BadFile } from './bad-file';
+import type { FileToRead, ReaderMessage } from './sheet-reader';
 
-export const MAX_ROWS = 200_000;
+const reader = new ProcessPool<FileToRead, ReaderMessage>(1, {
+  name: 'sheet-reader',
+  besideUrl: import.meta.url,
+  timeLimitMs: 5 * MINUTE,
+});
 
-async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
-  const { size } = await stat(path);
-  if (size > MAX_IMPORT_BYTES) throw overLimit(MAX_IMPORT_BYTES / MB, 'megabytes');
+async function formatOf(path: string): Promise<FileToRead['format']> {
   const { ext = '', mime = '' } = (await fileTypeFromFile(path)) ?? {};
   if (ext === 'zip' || /^xl[st][xm]$/.test(ext)) return 'xlsx';
   if (ext === 'cfb') {
@@ -32,21 +34,24 @@ async function formatOf(path: string): Promise<'csv' | 'xlsx'> {
  * hold up a check-in or use up the server's memory.
  */
 export async function readSheets(kind: ImportKind, path: string): Promise<Sheet[]> {
-  const args = [kind, await formatOf(path), path, String(MAX_ROWS)];
-  const reader = forkModule('sheet-reader', import.meta.url, { args, timeout: 5 * MINUTE });
+  const { size } = await stat(path);
+  if (size > MAX_IMPORT_BYTES) throw overLimit(MAX_IMPORT_BYTES / MB, 'megabytes');
+  const file = { kind, path, format: await formatOf(path) };
+
   const sheets = new Map<string, SheetRow[]>();
-  await new Promise<void>((resolve, reject) => {
-    reader.on('message', (message: ReaderMessage) => {
-      if ('refusal' in message) return reject(new BadFile(message.refusal, message.tooLarge));
-      const { name, rows } = message.part;
-      if (!sheets.get(name)?.push(...rows) && rows.length > 0) sheets.set(name, rows);
-      if (message.last) resolve();
-    });
-    reader.on('error', reject).on('close', (code, signal) => {
-      const tooMuch = 'The file takes too long or too much memory to read. Save one sheet as CSV.';
-      reject(signal ? new BadFile(tooMuch, true) : new Error(`The reader ended with ${code}.`));
-    });
+  function onPart(message: ReaderMessage): boolean {
+    if ('refusal' in message) return true;
+    const { name, rows } = message.part;
+    if (!sheets.get(name)?.push(...rows) && rows.length > 0) sheets.set(name, rows);
+    return message.last;
+  }
+  const last = await reader.ask(file, { onPart }).catch((error: unknown) => {
+    const tooMuch = 'The file takes too long or too much memory to read. Save one sheet as CSV.';
+    throw error instanceof TooMuchWork ? new BadFile(tooMuch, true) : error;
   });
+  // The process waits for the file's next preview, unless it now holds much memory.
+  if (size > MB) reader.dismissIdle();
+  if ('refusal' in last) throw new BadFile(last.refusal, last.tooLarge);
   if (sheets.size === 0) throw new BadFile('The file is empty.');
   return [...sheets].map(([name, rows]) => ({ name, rows }));
 }

@@ -37,6 +37,10 @@ describe('a date', () => {
     });
   });
 
+  test.each(['27/03/14', '27-03-14', '27.3.14'])('%s may begin with its year', (text) => {
+    expect(readDate(text)).toEqual({ 'day-first': '2014-03-27', 'year-first': '2027-03-14' });
+  });
+
   test.each([
     ['soon', 'not a date'],
     ['booked Feb 12', 'not a date'],
@@ -50,7 +54,6 @@ describe('a date', () => {
     ['1/0/1900', 'does not exist'],
     ['1902-12-30', 'before 1904'],
     ['30-Dec-00', 'four digits'],
-    ['27-03-14', 'four digits'],
     ['9999-12-31', 'after the year'],
   ])('%s is refused', (text, reason) => {
     expect(readDate(text)).toContain(reason);
@@ -125,4 +128,10 @@ describe.each([
   test.each(Object.keys(SAVED_AS))('%s', (way) => {
     expect(read(kind, SAVED_AS[way](FILES[kind]))).toEqual([fields, ...FILES[kind].slice(1)]);
   });
+});
+
+test.each(['utf8', 'windows-1252'])('accents far down a file in %s are read', (encoding) => {
+  const names = ['Hélène Côté', 'Zoë O’Brien'];
+  const text = `Name,Job title\n${'Al Bell,Driver of the van\n'.repeat(20_000)}${names.join('\n')}`;
+  expect(read('people', iconv.encode(text, encoding)).slice(-2).flat()).toEqual(names);
 });

@@ -1,19 +1,29 @@
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { overLimit } from './bad-file';
+import { checkRowsRead, overLimit } from './bad-file';
 
 const MAX_UNPACKED_MB = 200;
+const ROW_WITH_A_VALUE = /(?<!>)<\/(?:\w+:)?[vt]>.*?(?:row>|$)/gs;
+/** Far more than any field takes, so a cell that is cut to this is still rejected. */
+const LONG_TEXT = 100_000;
+const LONG_TEXTS = new RegExp(`>[^<>]{${LONG_TEXT}}[^<]*`, 'g');
+
+/** read-excel-file answers only once it has read every row, which takes many times as long. */
+function countRows(xml: string): void {
+  const rows = xml.matchAll(ROW_WITH_A_VALUE);
+  for (let count = 1; !rows.next().done; count++) checkRowsRead(count);
+}
 
 /**
  * read-excel-file takes an error such as #N/A for an empty cell, which would turn an unknown expiry
- * into none; and it knows only one of the two spellings of a workbook that counts days from 1904.
+ * into none. It knows only one of the two spellings of a workbook that counts days from 1904. And it
+ * stalls on megabytes of spaces or text between two tags.
  */
-function mend(xml: Uint8Array): Buffer<ArrayBuffer> {
-  const text = Buffer.from(xml.buffer, xml.byteOffset, xml.length)
-    .toString('latin1')
+function mend(xml: string): string {
+  return xml
     .replace(/(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g, '$1str')
-    .replace(/(<(?:\w+:)?workbookPr\s[^<>]*?\bdate1904=["'])true/, '$11');
-  return Buffer.from(text, 'latin1');
+    .replace(/(<(?:\w+:)?workbookPr\s[^<>]*?\bdate1904=["'])true/, '$11')
+    .replace(LONG_TEXTS, (text) => text.replace(/[ \t\r\n]+/g, ' ').slice(0, LONG_TEXT));
 }
 
 function unpackAndMend(bytes: Buffer): Uint8Array {
@@ -26,7 +36,11 @@ function unpackAndMend(bytes: Buffer): Uint8Array {
       return /\.(xml|rels)$/.test(name);
     },
   });
-  for (const [name, xml] of Object.entries(parts)) parts[name] = mend(xml);
+  for (const [name, { buffer, byteOffset, length }] of Object.entries(parts)) {
+    const xml = Buffer.from(buffer, byteOffset, length).toString('latin1');
+    countRows(xml);
+    parts[name] = Buffer.from(mend(xml), 'latin1');
+  }
   return zipSync(parts, { level: 0 });
 }
 
@@ -39,8 +53,11 @@ function textOf(cell: unknown): string {
   return typeof cell === 'string' ? cell : typeof cell === 'boolean' ? `${cell}`.toUpperCase() : '';
 }
 
-export async function* readXlsx(bytes: Buffer): AsyncIterable<[sheet: string, cells: string[]]> {
+export async function readXlsx(
+  bytes: Buffer,
+  onRow: (cells: string[], number: number, sheet: string) => void,
+): Promise<void> {
   for (const { sheet, data } of await readExcelFile(Buffer.from(unpackAndMend(bytes).buffer))) {
-    for (const cells of data) yield [sheet, cells.map(textOf)];
+    for (const [index, cells] of data.entries()) onRow(cells.map(textOf), index + 1, sheet);
   }
 }
