@@ -39,9 +39,9 @@ export const userSchema = z.object({
   employeeNumber: z.string().nullable(),
   siteId: id.nullable(),
   /** That of their mails. Unless it is chosen, it follows the device that they last used. */
-  language: z.enum(LANGUAGES),
+  language: z.enum(LANGUAGES).default('en'),
   /** The app too is in `language`, on each of their devices. */
-  languageChosen: z.boolean(),
+  languageChosen: z.boolean().default(false),
 });
 export type User = z.infer<typeof userSchema>;
 

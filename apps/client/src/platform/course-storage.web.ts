@@ -7,8 +7,10 @@ import { downloadBlob } from './file-storage.web';
 
 type Courses = ReturnType<typeof openKeyValues<Blob>>;
 
-// Keys are [package, first byte], and in IndexedDB's order an array comes after every number.
-const partsOf = (packageId: string): IDBKeyRange => IDBKeyRange.bound([packageId], [packageId, []]);
+// A part's key starts with its package's id, and the keys sort as the parts follow each other.
+const keyOf = (packageId: string, start: number): string =>
+  `${packageId} ${String(start).padStart(12, '0')}`;
+const partsOf = (packageId: string): IDBKeyRange => IDBKeyRange.bound(packageId, `${packageId}~`);
 
 function withCourses<T>(userId: string, work: (courses: Courses) => Promise<T>): Promise<T> {
   const courses = openKeyValues<Blob>(`courses-${userId}`);
@@ -51,7 +53,8 @@ export async function keepCourse(
   const held = await keptContent(userId, index.packageId);
   for (const part of partsAfter(held.size, index.contentBytes, transfer)) {
     const bytes = await downloadBlob(part.size, part);
-    await withCourses(userId, (courses) => courses.write([[[index.packageId, part.start], bytes]]));
+    const key = keyOf(index.packageId, part.start);
+    await withCourses(userId, (courses) => courses.write([[key, bytes]]));
   }
 }
 
