@@ -41,6 +41,8 @@ export interface Command<E extends JsonEndpoint = JsonEndpoint> {
    * store still has the rows from before the restore.
    */
   againAfterRestore?(input: Input<E>, store: DeviceStore): boolean | Promise<boolean>;
+  /** Only a record's last confirmed entry is kept for that, since it holds all the earlier ones. */
+  lastSuffices?: boolean;
   /** What to store from the server's answer, in the transaction that removes the entry. */
   settle?(answer: Answer<E>, input: Input<E>): Change[];
 }

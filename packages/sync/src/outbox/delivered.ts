@@ -8,14 +8,14 @@ import { entrySchema, isFor, outbox, type Entry } from './entries';
 
 const KEPT_MS = 7 * DAY;
 
-/** The last entry that the server confirmed, for each command and record. */
+/** The entries that the server has confirmed. */
 const delivered = cachedCollection(
   'delivered',
   z.object({ id: z.string(), at: z.string(), entry: entrySchema }),
 );
 
-export function keepDelivered(entry: Entry, at: Instant): Change {
-  return put(delivered, { id: `${entry.command} ${entry.record}`, at, entry });
+export function keepDelivered({ lastSuffices }: Command, entry: Entry, at: Instant): Change {
+  return put(delivered, { id: lastSuffices ? entry.record : entry.id, at, entry });
 }
 
 export async function forgetOldDeliveries(store: DeviceStore, now: Instant): Promise<void> {

@@ -130,7 +130,7 @@ export class LaneSender {
         delivered: [
           remove(outbox, entry.id),
           ...(command.settle?.(answer, entry.input) ?? []),
-          ...(command.againAfterRestore ? [keepDelivered(entry, this.around.now())] : []),
+          ...(command.againAfterRestore ? [keepDelivered(command, entry, this.around.now())] : []),
         ],
       };
     } catch (error) {

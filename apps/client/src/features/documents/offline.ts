@@ -28,8 +28,8 @@ export const sendSignature = command({
   // Each signature is a record of its own, so one that is refused holds back no other.
   record: ({ body }) => body.fileKey,
   files: ({ body }) => [body.fileKey],
-  // An admin collects from anyone, also from people whose rows no pull brings to this device.
   againAfterRestore: () => true,
+  // An admin collects from anyone, also from people whose rows no pull brings to this device.
   settle: (signOff, { body }) => [(body.userId ? updateIfHeld : putIfNewer)(signOffs, signOff)],
 });
 

@@ -12,6 +12,7 @@ export const saveAttempt = command({
   // Saves may arrive in any order, so none need wait for another launch's.
   record: ({ params, body }) => body.save?.launchId ?? params.id,
   againAfterRestore: () => true,
+  lastSuffices: true,
   settle: ({ enrollment, progress }) => [
     putIfNewer(enrollments, enrollment),
     ...(progress ? [putIfNewer(courseProgress, progress)] : []),

@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import * as api from '@safety/contract';
-import { DAY } from '@safety/domain';
+import { assetContentOf, DAY } from '@safety/domain';
 import { outbox, put } from '@safety/sync';
 import { certificateInput, saveCertificate } from '@safety/testing/certificates';
 import { makeImage, storedKeys } from '@safety/testing/files';
@@ -17,6 +17,8 @@ import { networks, openDevice } from '@safety/testing/test-device';
 import { startTestServer } from '@safety/testing/test-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../../../dev/databases';
+import * as assets from '../../../../client/src/features/assets/offline';
+import { createAsset, editAsset } from '../../../../client/src/features/assets/writes';
 import * as certificates from '../../../../client/src/features/certificates/offline';
 import * as lone from '../../../../client/src/features/lone-worker/offline';
 import {
@@ -28,6 +30,7 @@ import { fileUpkeep } from '../../core/files/upkeep';
 
 const run = promisify(execFile);
 const features = [
+  assets.assetsOffline,
   certificates.certificatesOffline,
   forms.submissionsOffline,
   lone.loneWorkerOffline,
@@ -164,6 +167,39 @@ test('a device sends again what it synced after the backup, and a lone worker is
     { id: running, interval_min: 30, state: 'alert' },
   ]);
   expect(await inboxOf(supervisor)).toMatchObject([{ sessionId: running }]);
+});
+
+test('every edit of an asset is sent again, ahead of what depends on it', async () => {
+  const server = await start();
+  const { admin, supervisor } = await server.createOrg();
+  const template = await publishTemplate(admin);
+  const tablet = await openDevice(server, supervisor, features);
+  const { sync } = tablet;
+  const held = async () => (await pulled(tablet)) && sync.store.read(assets.assets);
+  const edit = async (id, changes) =>
+    editAsset(
+      sync,
+      (await held()).find((asset) => asset.id === id),
+      changes,
+    );
+  const truck = await createAsset(sync, { name: 'Truck' });
+  await held();
+  const restore = await backUp(server);
+
+  await edit(truck, { formTemplateIds: [template.id] });
+  await edit(truck, { tag: 'T-1' });
+  const crane = await createAsset(sync, { name: 'Crane' });
+  await createAsset(sync, { name: 'Hook', parentId: crane });
+  await queueForm(tablet, template, { notes: 'Fine' }, { assetId: crane });
+  await edit(crane, { tag: 'C-1' });
+  const contents = async () => new Map((await held()).map((one) => [one.id, assetContentOf(one)]));
+  const before = await contents();
+
+  await restore();
+  await pulled(tablet);
+  expect(await contents()).toEqual(before);
+  expect(sync.store.rows(outbox)).toEqual([]);
+  expect(await sync.store.read(forms.submissions)).toHaveLength(1);
 });
 
 test('what no device can send again is lost, but its files are never removed', async () => {
