@@ -42,7 +42,10 @@ test("a French office's own files", async ({ adminIn }) => {
     "Nom et prénom;Date d'embauche;Obtention SIMDUT;Expiration SIMDUT",
     "Côté, Hélène;2001-05-06;1er févr. 2020;N'expire pas",
     'Singh, Amar;2002-05-06;15 août 2020;15 déc. 2030',
+    'Wren Worker;2003-05-06;15 août 2020;N/D',
+    'Cole Colleague;2004-05-06;N/D;N/D',
   ]);
+  expect(matrix.rejected.map(({ cell }) => cell)).toEqual(['D4']);
   expect(valuesOf(matrix)).toEqual([
     '2020-02-01,Sans expiration,Autodéclaré',
     '2020-08-15,2030-12-15,Autodéclaré',

@@ -15,6 +15,9 @@ const NEVER_EXPIRES =
 const NOT_NEEDED =
   /^(n\/r|not (required|applicable|needed)|s[./] ?o\.?|non (requise?|applicable)|no (requerid[oa]|requiere))$/i;
 
+/** "Not available", in French and Spanish. Beside an issue date it must not pass for no expiry. */
+const NOT_KNOWN = /^n\/d$/i;
+
 /** What a row says of one certificate. What it leaves open is undefined. */
 export interface Given {
   name: string;
@@ -37,7 +40,9 @@ export function givenIn(
       ? undefined
       : column;
   };
-  const [issued, expires] = [filled(slot.issuedOn), filled(slot.expiresOn)];
+  const issued = filled(slot.issuedOn);
+  const isUnknown = issued && NOT_KNOWN.test(textAt(slot.expiresOn));
+  const expires = isUnknown ? slot.expiresOn : filled(slot.expiresOn);
   const dated = issued ?? expires;
   if (slot.name && !dated) return undefined;
   checkEarned(row, slot);

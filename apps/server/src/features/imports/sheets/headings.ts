@@ -205,8 +205,8 @@ export function matrixHeading(heading: string): { name: string; holds?: DateFiel
   if (date && name) return { name, holds: dateFieldOf(date) };
   for (const { index, 0: gap } of heading.slice(0, 300).matchAll(/[\s(:_\p{Pd}]+/gu)) {
     const rest = heading.slice(index + gap.length);
-    // In "Forklift training date", the training is part of the name.
-    const holds = /^(training|course|cert)/i.test(rest) ? undefined : dateFieldOf(rest);
+    // In "Forklift training date" and "Acoustic emission", the second word is part of the name.
+    const holds = /^(training|course|cert|emission$)/i.test(rest) ? undefined : dateFieldOf(rest);
     if (index > 0 && (holds ?? isBareDate(rest))) {
       return { name: heading.slice(0, index), holds };
     }

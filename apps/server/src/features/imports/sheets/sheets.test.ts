@@ -66,6 +66,8 @@ test.each([
   ['H2S Alive (date completed)', { name: 'H2S Alive', holds: 'issuedOn' }],
   ['Date d’expiration du SIMDUT', { name: 'SIMDUT', holds: 'expiresOn' }],
   ['Emisión: Trabajo en alturas', { name: 'Trabajo en alturas', holds: 'issuedOn' }],
+  ['SIMDUT (émission)', { name: 'SIMDUT', holds: 'issuedOn' }],
+  ['Acoustic Emission', { name: 'Acoustic Emission' }],
   ['Due diligence', { name: 'Due diligence' }],
   ['Forklift training date', { name: 'Forklift training' }],
 ])('the matrix heading %s', (heading, meaning) => {
