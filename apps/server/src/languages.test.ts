@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createUser, putPushToken } from '@safety/contract';
+import { createUser, getAlert, listAlertEvents, putPushToken } from '@safety/contract';
 import { addDays, dateIn } from '@safety/domain';
 import { CHECKS, fail } from '@safety/testing/actions';
 import { saveAsset } from '@safety/testing/assets';
@@ -79,14 +79,18 @@ test('an alarm reaches each responder in their language, on every channel', asyn
   for (const text of Object.values(texts)) expect(text).toMatch(SMS_ALPHABET);
 });
 
-test("an alert keeps its title's values apart, for the app and for each mail", async () => {
+test("an alert's title is written out, in the language of each request and each mail", async () => {
   const asset = await saveAsset(org.admin, { name: TYPED, serial: '' });
   const form = await publishTemplate(org.admin, { fields: CHECKS });
   await submit(worker, form, { brakes: fail() }, { assetId: asset.id });
-  expect((await inboxOf(french)).find(({ kind }) => kind === 'asset_stop')).toMatchObject({
-    title: '{{asset}} taken out of service',
-    titleValues: { asset: TYPED },
-  });
+  const { id, title } = (await inboxOf(french)).find(({ kind }) => kind === 'asset_stop');
+  const inFrench = server.callWith(french.token, 'fr');
+  const { items } = await inFrench(listAlertEvents, { params: { id }, query: {} });
+  expect([title, (await inFrench(getAlert, { params: { id } })).title, items[0].message]).toEqual([
+    `${TYPED} taken out of service`,
+    `Mise hors service de ${TYPED}`,
+    `Mise hors service de ${TYPED}`,
+  ]);
   const { subject } = await server.mailbox.next(french.email, /hors service/);
   expect(subject).toContain(`Mise hors service de ${TYPED}`);
   expect(await mailTo(spanish, /quedó fuera de servicio$/)).toContain(

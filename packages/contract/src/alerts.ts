@@ -1,4 +1,3 @@
-import type { RuleSentence } from '@safety/language';
 import { z } from 'zod';
 import { admins, endpoint, everyone, type SignedInAccess } from './core/endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery, text } from './core/schemas';
@@ -13,10 +12,8 @@ const alertSchema = z.object({
   id,
   /** `lone_worker`, `asset_stop` or `test`. Not an enum, so that an older app still shows a newer kind. */
   kind: z.string(),
-  /** What has happened, in English and without people's names. The app translates it. */
-  title: z.string<RuleSentence>(),
-  /** For the `{{placeholders}}` of the title, which the alert's events repeat. */
-  titleValues: z.record(z.string(), z.string()),
+  /** What has happened, in the request's language and without people's names. */
+  title: z.string(),
   /** Shown as a banner with sound, and also sent by SMS. */
   urgent: z.boolean(),
   state: z.enum(['open', 'acknowledged', 'closed']),
@@ -71,7 +68,7 @@ const alertEventSchema = z.object({
   id: z.string(),
   kind: z.enum(['raised', 'updated', 'escalated', 'reminded', 'acknowledged', 'closed']),
   at: instant,
-  message: z.string<RuleSentence>(),
+  message: z.string(),
   actorName: z.string().nullable(),
   deliveries: z.array(deliverySchema),
 });

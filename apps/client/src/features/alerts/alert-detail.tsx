@@ -3,16 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite } from '../../core';
 import { useLive } from '../../core/live';
-import {
-  Button,
-  Card,
-  Facts,
-  formatMoment,
-  Loaded,
-  Screen,
-  useOverlays,
-  useProblemText,
-} from '../../ui';
+import { Button, Card, Facts, formatMoment, Loaded, Screen, useOverlays } from '../../ui';
 import { ALERT_LOOKS, AlertBadge } from './alert-status';
 import { AlertTimeline } from './alert-timeline';
 import { CloseDialog, type ResumeQuestion } from './close-dialog';
@@ -88,7 +79,6 @@ export function AlertDetail({
   kinds: Partial<Record<string, KindParts>>;
 }): ReactNode {
   const t = useStrings();
-  const translate = useProblemText();
   const source = useApiQuery(getAlert, { params: { id } });
   useLive(getAlert);
   const alert = source.data;
@@ -96,7 +86,7 @@ export function AlertDetail({
 
   return (
     <Screen
-      title={alert ? translate({ message: alert.title, values: alert.titleValues }) : t('alert')}
+      title={alert?.title ?? t('alert')}
       subtitle={alert?.subjectName ?? undefined}
       parent="/alerts"
       actions={
@@ -111,7 +101,7 @@ export function AlertDetail({
           <>
             <Standing alert={loaded} />
             {parts?.details(loaded.recordId)}
-            <AlertTimeline alert={loaded} />
+            <AlertTimeline id={id} />
             {parts?.history?.(loaded.recordId)}
           </>
         )}

@@ -1,4 +1,4 @@
-import { listAlertEvents, type Alert, type Delivery } from '@safety/contract';
+import { listAlertEvents, type Delivery } from '@safety/contract';
 import Check from 'lucide-react-native/icons/check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useApiList } from '../../core';
 import { useLive } from '../../core/live';
-import { Badge, Column, formatMoment, List, Row, Section, Text, useProblemText } from '../../ui';
+import { Badge, Column, formatMoment, List, Row, Section, Text } from '../../ui';
 import { useStrings } from './strings';
 
 const LOOKS = {
@@ -46,9 +46,8 @@ function Deliveries({ deliveries }: { deliveries: readonly Delivery[] }): ReactN
   );
 }
 
-export function AlertTimeline({ alert: { id, titleValues } }: { alert: Alert }): ReactNode {
+export function AlertTimeline({ id }: { id: string }): ReactNode {
   const t = useStrings();
-  const translate = useProblemText();
   const source = useApiList(listAlertEvents, { params: { id }, query: {} });
   useLive(listAlertEvents);
   return (
@@ -57,10 +56,7 @@ export function AlertTimeline({ alert: { id, titleValues } }: { alert: Alert }):
         label={t('timeline')}
         source={source}
         row={({ kind, message, at, actorName, deliveries }) => ({
-          title:
-            kind === 'raised' || kind === 'updated'
-              ? translate({ message, values: titleValues })
-              : t(kind),
+          title: kind === 'raised' || kind === 'updated' ? message : t(kind),
           subtitle: actorName === null ? undefined : t('by', { name: actorName }),
           stamp: formatMoment(at),
           badges: deliveries.length > 0 && <Deliveries deliveries={deliveries} />,

@@ -8,7 +8,6 @@ import { useLive } from '../../core/live';
 import { isWebBuild } from '../../platform/build';
 import { askToNotify } from '../../platform/notifications';
 import { onDeviceToken, onNotificationTap, readPushToken } from '../../platform/push';
-import { useProblemText } from '../../ui';
 import { useBannerStrings } from './banner-strings';
 import { useChannelNames } from './notifications';
 
@@ -28,11 +27,7 @@ export function useAlarms(): { alarms: Alert[]; failing: boolean } {
 
 export function useHeadline(): (alert: Alert) => string {
   const t = useBannerStrings();
-  const translate = useProblemText();
-  return ({ subjectName: name, title: message, titleValues: values }) => {
-    const title = translate({ message, values });
-    return name === null ? title : t('about', { name, title });
-  };
+  return ({ subjectName: name, title }) => (name === null ? title : t('about', { name, title }));
 }
 
 /** Gives the server this phone's token at sign-in and when it changes. True while that fails. */

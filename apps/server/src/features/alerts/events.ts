@@ -1,6 +1,7 @@
 // Each statement takes any number of alerts, so that thousands raised together cost a few round trips.
 import type { AlertEvent } from '@safety/contract';
 import type { Instant } from '@safety/domain';
+import type { RuleSentence } from '@safety/language';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/connect';
 import { isReachable } from './responders';
@@ -39,7 +40,7 @@ export async function addRecipients(
 interface NewEvent {
   kind: AlertEvent['kind'];
   /** The default is the alert's title. */
-  message?: AlertEvent['message'];
+  message?: RuleSentence;
   /** Only for the timeline. */
   silent?: boolean;
 }

@@ -6,7 +6,7 @@ import { receiptTimers } from './receipts';
 import { reminderTimer } from './remind';
 import { routes } from './routes';
 
-export { alertedAbout, readableAlerts, readEvents as readAlertEvents } from './queries';
+export { alertedAbout, readableAlerts, readEvents as readAlertEvents, withTitle } from './queries';
 export { passOn, raiseAgain, raiseAlerts, lockAlertsAbout } from './raise';
 export { closeAlertsAbout } from './respond';
 export { isReachable, respondersOf } from './responders';

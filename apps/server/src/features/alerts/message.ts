@@ -1,5 +1,5 @@
 import type { Alert, AlertEvent } from '@safety/contract';
-import { phrase, type Sentence } from '@safety/language';
+import { phrase, type RuleSentence, type Sentence } from '@safety/language';
 import type { OrgContext } from '../../core/context';
 import type { Translate, Words } from '../../core/language';
 import { kindOf, selectAlerts } from './queries';
@@ -41,7 +41,7 @@ export async function composeMessage(
     .selectFrom('alertEvents')
     .select(['alertId', 'kind', 'message'])
     .where((eb) => eb.and({ orgId, id: eventId }))
-    .$narrowType<Pick<AlertEvent, 'message'>>()
+    .$narrowType<{ message: RuleSentence }>()
     .executeTakeFirstOrThrow();
   const alert = await selectAlerts(context)
     .where('id', '=', event.alertId)

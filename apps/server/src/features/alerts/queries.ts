@@ -1,4 +1,5 @@
 import type { Alert, AlertEvent, Delivery, Page } from '@safety/contract';
+import type { RuleSentence, Values } from '@safety/language';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Caller, CallerContext, OrgContext, Services } from '../../core/context';
 import { readPage } from '../../core/database/paging';
@@ -14,7 +15,17 @@ export function kindOf({ features }: Services, name: string): AlertKind | undefi
 const nameOf = (column: string): RawBuilder<string | null> =>
   sql`(select name from users where users.id = ${sql.ref(column)})`;
 
-type Selection = SelectQueryBuilder<DB, 'alerts', Alert>;
+/** A title is stored in English and apart from its values, which its alert's events share. */
+interface StoredAlert extends Alert {
+  title: RuleSentence;
+  titleValues: Record<string, string>;
+}
+
+type Selection = SelectQueryBuilder<DB, 'alerts', StoredAlert>;
+
+export function withTitle({ t }: CallerContext, { titleValues, ...alert }: StoredAlert): Alert {
+  return { ...alert, title: t(alert.title, titleValues) };
+}
 
 export function selectAlerts({ db, orgId }: Pick<OrgContext, 'db' | 'orgId'>): Selection {
   return db
@@ -32,7 +43,7 @@ export function selectAlerts({ db, orgId }: Pick<OrgContext, 'db' | 'orgId'>): S
       end`.as('state'),
     ])
     .where('orgId', '=', orgId)
-    .$narrowType<Pick<Alert, 'title' | 'titleValues'>>();
+    .$narrowType<Pick<StoredAlert, 'title' | 'titleValues'>>();
 }
 
 const inInbox = (caller: Caller): RawBuilder<boolean> =>
@@ -58,12 +69,13 @@ export function readableAlerts(context: CallerContext): Selection {
     .where((eb) => eb.or([inInbox(caller), isReadable(caller, 'subjectId')]));
 }
 
-export function readAlert(context: CallerContext, id: string): Promise<Alert> {
-  return readableAlerts(context).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+export async function readAlert(context: CallerContext, id: string): Promise<Alert> {
+  const alert = readableAlerts(context).where('id', '=', id);
+  return withTitle(context, await alert.executeTakeFirstOrThrow(notFound));
 }
 
 /** What most needs an answer comes first, so no number of other alerts can hide an alarm. */
-export function readInbox(
+export async function readInbox(
   context: CallerContext,
   cursor: string | undefined,
 ): Promise<Page<Alert>> {
@@ -72,11 +84,12 @@ export function readInbox(
     then 1 + 2 * urgent::int + (acknowledged_at is null)::int else 0 end`;
   const by = sql`${need} * 1e11 + extract(epoch from raised_at)`;
   const inbox = selectAlerts(context).where(inInbox(caller)).where(mayAnswer(caller));
-  return readPage(inbox, { by, id: 'id', direction: 'desc' }, cursor);
+  const page = await readPage(inbox, { by, id: 'id', direction: 'desc' }, cursor);
+  return { ...page, items: page.items.map((alert) => withTitle(context, alert)) };
 }
 
-export function readEvents(
-  { db, orgId }: OrgContext,
+export async function readEvents(
+  { db, orgId, t }: CallerContext,
   alertId: string,
   cursor: string | undefined,
 ): Promise<Page<AlertEvent>> {
@@ -85,6 +98,9 @@ export function readEvents(
     .select(['kind', 'at', 'message', nameOf('actorId').as('actorName')])
     .select([
       sql<string>`e.id::text`.as('id'),
+      sql<Values>`(
+        select title_values from alerts a where (a.org_id, a.id) = (e.org_id, e.alert_id)
+      )`.as('values'),
       sql<Delivery[]>`to_json(array(
         select json_build_object('id', d.id, 'userId', u.id, 'name', u.name,
           'channel', d.channel, 'result', d.result, 'error', d.error)
@@ -93,6 +109,8 @@ export function readEvents(
       ))`.as('deliveries'),
     ])
     .where((eb) => eb.and({ orgId, alertId }))
-    .$narrowType<Pick<AlertEvent, 'message'>>();
-  return readPage(events, { by: sql`e.id`, id: 'e.id', direction: 'desc' }, cursor);
+    .$narrowType<{ message: RuleSentence }>();
+  const page = await readPage(events, { by: sql`e.id`, id: 'e.id', direction: 'desc' }, cursor);
+  const items = page.items.map((event) => ({ ...event, message: t(event.message, event.values) }));
+  return { ...page, items };
 }

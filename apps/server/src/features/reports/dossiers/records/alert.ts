@@ -57,7 +57,7 @@ export async function alertPart(printing: Printing, alert: Alert): Promise<Conte
     stamp(time(at)),
     [
       strong(t(EVENTS[kind])),
-      aside(['raised', 'updated'].includes(kind) && t(message, alert.titleValues)),
+      aside(['raised', 'updated'].includes(kind) && message),
       aside(actorName && t('By {{name}}', { name: actorName })),
     ],
     toldOf(printing, deliveries),
@@ -65,7 +65,7 @@ export async function alertPart(printing: Printing, alert: Alert): Promise<Conte
   const outcome =
     alert.outcome && t('Outcome: {{outcome}}', { outcome: t(OUTCOMES[alert.outcome]) });
   return [
-    heading(t('Alert: {{title}}', { title: t(alert.title, alert.titleValues) })),
+    heading(t('Alert: {{title}}', { title: alert.title })),
     facts(t, [
       [EVENTS.raised, stamp(time(alert.raisedAt))],
       [EVENTS.acknowledged, step(alert.acknowledgedAt, alert.acknowledgedByName)],

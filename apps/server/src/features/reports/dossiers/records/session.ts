@@ -1,7 +1,7 @@
 import type { LoneEvent, LoneSession } from '@safety/contract';
 import type { Content } from 'pdfmake/interfaces';
 import { notFound } from '../../../../core/http/refusals';
-import { readableAlerts } from '../../../alerts';
+import { readableAlerts, withTitle } from '../../../alerts';
 import { filterSessions, readLoneEvents } from '../../../lone-worker';
 import { LONE_EVENT_WORDS } from '../../lone-events';
 import { timelineOf, type Dossier } from '../dossier';
@@ -77,7 +77,7 @@ export async function sessionDossier(printing: Printing, id: string): Promise<Do
     heading(t('Timeline')),
     table(t, ['Recorded (server)', 'Event', 'Tapped (device)'], [3.5, 4, 3.5], rows),
   ];
-  for (const alert of alerts) content.push(await alertPart(printing, alert));
+  for (const alert of alerts) content.push(await alertPart(printing, withTitle(printing, alert)));
 
   const date = printing.day(startedAt);
   const path = [t('Lone worker'), `${date} ${person}`];
