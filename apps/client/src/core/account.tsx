@@ -1,6 +1,6 @@
 import { accountFeed, organizationFeed, type Organization, type User } from '@safety/contract';
 import { dateIn, MINUTE, type CalendarDate, type Instant } from '@safety/domain';
-import { feedCollection, pullState } from '@safety/sync';
+import { feedCollection, outbox, pullState } from '@safety/sync';
 import {
   createContext,
   use,
@@ -68,7 +68,9 @@ export function AccountGate({
   const me = useRows(accounts)?.[0];
   const organization = useRows(organizations)?.[0];
   useKeptPlan(organization?.rowVersion);
-  useAppLanguage(useLanguageChoice(me) ?? deviceLanguage);
+  const language = useLanguageChoice(me) ?? deviceLanguage;
+  const isRead = [accounts, organizations, outbox].every((table) => sync.store.isLoaded(table));
+  const hasWords = useAppLanguage(isRead ? language : undefined);
   const today = useSyncExternalStore(
     everyMinute,
     () => organization && dateIn(organization.timeZone, sync.now()),
@@ -78,9 +80,9 @@ export function AccountGate({
     [me, organization, today],
   );
 
+  if (!hasWords) return null;
   if (pulled && account) return <AccountContext value={account}>{children}</AccountContext>;
-  const reading = !sync.store.isLoaded(accounts) || !sync.store.isLoaded(organizations);
-  return reading ? null : <FirstPull meanwhile={meanwhile}>{signOutButton}</FirstPull>;
+  return <FirstPull meanwhile={meanwhile}>{signOutButton}</FirstPull>;
 }
 
 function useAccount(): Account {

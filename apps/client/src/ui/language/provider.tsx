@@ -45,13 +45,19 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Keeps the whole app in this language while the caller is mounted. */
-export function useAppLanguage(language: Language): void {
+/**
+ * Keeps the whole app in this language while the caller is mounted. False until the language is
+ * known and its words have first arrived, so that no screen need open in another.
+ */
+export function useAppLanguage(language: Language | undefined): boolean {
   const ask = use(AskContext);
+  const [arrived, setArrived] = useState(false);
+  if (use(LanguageContext) === language && !arrived) setArrived(true);
   useEffect(() => {
-    ask(language);
+    ask(language ?? deviceLanguage);
     return () => ask(deviceLanguage);
   }, [ask, language]);
+  return arrived;
 }
 
 /** Shows one part of the app in a language of its own. */
