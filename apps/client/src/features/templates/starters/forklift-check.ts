@@ -5,7 +5,6 @@ import {
   is,
   number,
   optional,
-  remembered,
   section,
   select,
   signature,
@@ -25,10 +24,8 @@ export const FORKLIFT_CHECK: Starter = {
       help: 'Not needed if you started this form from the truck’s own page or label.',
     }),
     number('hour_meter', 'Hour meter', { min: 0 }),
-    select('power', 'Power', {
-      options: ['Electric', 'Propane', 'Diesel or gasoline'],
-      ...remembered,
-    }),
+    // Not remembered: the last truck's "Electric" would hide this one's propane check.
+    select('power', 'Power', { options: ['Electric', 'Propane', 'Diesel or gasoline'] }),
 
     section('walk_around', 'Walk around, with the key off', {
       help: 'If a critical check fails, do not drive the truck.',
