@@ -2,9 +2,10 @@ import { NoConnection, type Document, type DocumentRevision } from '@safety/cont
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { FileViewer, useDayText } from '../../core';
-import { Banner, Button, Empty, Failed, Inset, Loading, Screen } from '../../ui';
+import { Banner, Button, Empty, Failed, IconButton, Inset, Loading, Screen } from '../../ui';
 import { detailsHref } from './addresses';
 import { useOfflineCopies, useNewestCopy } from './data';
 import { Downloading } from './offline-status';
@@ -62,7 +63,7 @@ function Current({ document }: { document: Document }): ReactNode {
       subtitle={isOlder ? undefined : published}
       parent={`/folders/${folderId}`}
       notice={isOlder && progress && <Downloading {...progress} />}
-      accessory={<Button variant="quiet" label={t('details')} href={detailsHref(id)} />}
+      accessory={<IconButton label={t('details')} icon={Info} href={detailsHref(id)} />}
       actions={signButtons}
     >
       {archived && <Banner tone="muted" icon={Archive} message={t('isArchived')} />}

@@ -17,9 +17,10 @@ const useStyles = makeStyles(({ colors, gutter }) => ({
   inset: { padding: gutter },
   tools: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.lg,
+    columnGap: space.sm,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.line,
@@ -37,24 +38,33 @@ export function Thumbnail({ uri }: { uri: string | undefined }): ReactNode {
   return <Image aria-hidden source={uri ? { uri } : undefined} style={useStyles().thumbnail} />;
 }
 
-function ImageView({ uri, zoom, label, ...events }: PdfViewProps & { label: string }): ReactNode {
+function ImageView({
+  uri,
+  zoom,
+  label,
+  toolbar,
+  ...events
+}: PdfViewProps & { label: string }): ReactNode {
   const styles = useStyles();
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      <ScrollView>
-        <ScrollView horizontal tabIndex={0}>
-          <Image
-            accessible
-            aria-label={label}
-            source={{ uri }}
-            {...events}
-            resizeMode="contain"
-            style={{ width: width * zoom, height: height * zoom }}
-          />
+    <>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        <ScrollView>
+          <ScrollView horizontal tabIndex={0}>
+            <Image
+              accessible
+              aria-label={label}
+              source={{ uri }}
+              {...events}
+              resizeMode="contain"
+              style={{ width: width * zoom, height: height * zoom }}
+            />
+          </ScrollView>
         </ScrollView>
-      </ScrollView>
-    </View>
+      </View>
+      {toolbar()}
+    </>
   );
 }
 
@@ -88,27 +98,28 @@ export function FileView({ uri, type, label, onShown }: Props): ReactNode {
       </Inset>
     );
   }
-  const view = { uri, zoom, onLoad, onError };
+  const toolbar: PdfViewProps['toolbar'] = (control) => (
+    <View style={styles.tools}>
+      <IconButton
+        label={t('zoomOut')}
+        icon={ZoomOut}
+        disabled={zoom <= 1}
+        onPress={() => setZoom(zoom - 0.5)}
+      />
+      <Text variant="stamp">{t('zoom', { percent: zoom * 100 })}</Text>
+      <IconButton
+        label={t('zoomIn')}
+        icon={ZoomIn}
+        disabled={zoom >= MAX_ZOOM}
+        onPress={() => setZoom(zoom + 0.5)}
+      />
+      {control}
+    </View>
+  );
+  const view = { uri, zoom, toolbar, onLoad, onError };
   return (
     <View style={styles.fill}>
-      <View style={styles.fill}>
-        {isImage ? <ImageView {...view} label={label} /> : <PdfView {...view} />}
-      </View>
-      <View style={styles.tools}>
-        <IconButton
-          label={t('zoomOut')}
-          icon={ZoomOut}
-          disabled={zoom <= 1}
-          onPress={() => setZoom(zoom - 0.5)}
-        />
-        <Text variant="stamp">{t('zoom', { percent: zoom * 100 })}</Text>
-        <IconButton
-          label={t('zoomIn')}
-          icon={ZoomIn}
-          disabled={zoom >= MAX_ZOOM}
-          onPress={() => setZoom(zoom + 0.5)}
-        />
-      </View>
+      {isImage ? <ImageView {...view} label={label} /> : <PdfView {...view} />}
     </View>
   );
 }

@@ -15,18 +15,13 @@ const useStrings = defineStrings('page-counter', {
   range: 'Enter a number from 1 to {{pages}}.',
 });
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ target }) => ({
   counter: {
-    position: 'absolute',
-    right: space.xl,
-    bottom: space.md,
     minHeight: target,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     borderRadius: RADIUS,
-    backgroundColor: colors.ink,
   },
-  active: { backgroundColor: colors.inkRaised },
 }));
 
 function PageDialog({
@@ -73,7 +68,7 @@ interface Props {
   onGo: (page: number) => void;
 }
 
-/** Floats over a PDF of several pages, says which is in view, and offers to go to another. */
+/** Says which of a PDF's several pages is in view, and offers to go to another. */
 export function PageCounter({ page, pages, onGo }: Props): ReactNode {
   const kit = useKitStrings();
   const styles = useStyles();
@@ -84,8 +79,8 @@ export function PageCounter({ page, pages, onGo }: Props): ReactNode {
   }
   if (pages < 2) return null;
   return (
-    <Touchable onPress={() => void askForPage()} style={styles.counter} activeStyle={styles.active}>
-      <Text variant="stamp" color="onInk">
+    <Touchable onPress={() => void askForPage()} style={styles.counter}>
+      <Text variant="label" color="primary">
         {kit('page', { page, pages })}
       </Text>
     </Touchable>

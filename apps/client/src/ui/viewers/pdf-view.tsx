@@ -8,11 +8,13 @@ export interface PdfViewProps {
   /** A file on the device. */
   uri: string;
   zoom: number;
+  /** Draws the bar under the file, with any control that this kind of file adds. */
+  toolbar: (control?: ReactNode) => ReactNode;
   onLoad: () => void;
   onError: () => void;
 }
 
-export function PdfView({ uri, zoom, onLoad, onError }: PdfViewProps): ReactNode {
+export function PdfView({ uri, zoom, toolbar, onLoad, onError }: PdfViewProps): ReactNode {
   const { colors } = useTheme();
   const pdf = useRef<PdfRef>(null);
   const [place, setPlace] = useState({ page: 1, pages: 0 });
@@ -33,7 +35,7 @@ export function PdfView({ uri, zoom, onLoad, onError }: PdfViewProps): ReactNode
         onError={onError}
         style={{ flex: 1, backgroundColor: colors.page }}
       />
-      <PageCounter {...place} onGo={(page) => pdf.current?.setPage(page)} />
+      {toolbar(<PageCounter {...place} onGo={(page) => pdf.current?.setPage(page)} />)}
     </View>
   );
 }

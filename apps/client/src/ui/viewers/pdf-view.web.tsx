@@ -17,8 +17,6 @@ import type { PdfViewProps } from './pdf-view';
 
 const VENDOR = '/vendor/pdfjs';
 const PAGE_WIDTH = 900;
-/** Lets the last line scroll clear of the page counter. */
-const COUNTER_ROOM = 68;
 /** Phones refuse a larger canvas. */
 const MAX_CANVAS_WIDTH = 3000;
 
@@ -123,7 +121,11 @@ function pageInView({ children, scrollTop, scrollHeight, clientHeight }: HTMLEle
   return 1 + (Array.from(children) as HTMLElement[]).findIndex(reachesView);
 }
 
-function Pages({ zoom, ...props }: OpenPdf & Pick<PdfViewProps, 'zoom' | 'onError'>): ReactNode {
+function Pages({
+  zoom,
+  toolbar,
+  ...props
+}: OpenPdf & Omit<PdfViewProps, 'uri' | 'onLoad'>): ReactNode {
   const pages = props.pdf.numPages;
   const scroller = useRef<HTMLDivElement>(null);
   const [room, setRoom] = useState(0);
@@ -151,10 +153,11 @@ function Pages({ zoom, ...props }: OpenPdf & Pick<PdfViewProps, 'zoom' | 'onErro
           setPage(pageInView(currentTarget));
         }}
         style={{
-          position: 'absolute',
-          inset: 0,
+          position: 'relative',
+          flex: '1 1 0px',
+          contain: 'size',
           overflow: 'auto scroll',
-          padding: `${space.md}px ${space.md}px ${COUNTER_ROOM}px`,
+          padding: space.md,
         }}
       >
         {room > 0 &&
@@ -162,11 +165,13 @@ function Pages({ zoom, ...props }: OpenPdf & Pick<PdfViewProps, 'zoom' | 'onErro
             <Page key={index} page={index + 1} width={width} {...props} />
           ))}
       </div>
-      <PageCounter
-        page={page}
-        pages={pages}
-        onGo={(chosen) => scroller.current?.children[chosen - 1]?.scrollIntoView()}
-      />
+      {toolbar(
+        <PageCounter
+          page={page}
+          pages={pages}
+          onGo={(chosen) => scroller.current?.children[chosen - 1]?.scrollIntoView()}
+        />,
+      )}
     </View>
   );
 }
