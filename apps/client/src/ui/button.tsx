@@ -7,7 +7,7 @@ import { Text } from './text';
 import { makeStyles, RADIUS, space, useTheme } from './theme';
 import { Touchable } from './touchable';
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ colors, target, layout }) => ({
   base: {
     minHeight: target,
     maxWidth: '100%',
@@ -25,8 +25,16 @@ const useStyles = makeStyles(({ colors, target }) => ({
   caution: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.danger },
   quiet: {},
   filledActive: { opacity: 0.88 },
-  grow: { flexGrow: 1 },
-  large: { minHeight: 96, flexBasis: 140, flexDirection: 'column', gap: space.xs },
+  // It gets its margins by growing, so less padding keeps longer languages on one line.
+  grow: { flexGrow: 1, ...(layout === 'phone' && { paddingHorizontal: space.sm }) },
+  paired: layout === 'phone' ? { flexBasis: 130, alignSelf: 'stretch' } : {},
+  large: {
+    minHeight: 96,
+    flexBasis: 140,
+    alignSelf: 'stretch',
+    flexDirection: 'column',
+    gap: space.xs,
+  },
   disabled: { opacity: 0.5 },
   square: {
     width: target,
@@ -83,6 +91,8 @@ interface Props extends Action {
   busy?: boolean;
   /** Shares the width of its row. */
   grow?: boolean;
+  /** Two fit a phone's line in any language, because their labels wrap. */
+  paired?: boolean;
   /** For what must be hit first time, in gloves or in a hurry. */
   large?: boolean;
 }
@@ -95,6 +105,7 @@ export function Button({
   icon,
   disabled,
   grow,
+  paired,
   large,
   ...props
 }: Props): ReactNode {
@@ -113,6 +124,7 @@ export function Button({
         styles.base,
         styles[variant],
         grow && styles.grow,
+        paired && styles.paired,
         large && styles.large,
         disabled && styles.disabled,
       ]}

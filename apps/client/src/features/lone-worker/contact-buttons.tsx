@@ -29,6 +29,7 @@ export function ContactButtons({ contact: { name, phone }, text }: Props): React
     <>
       <OutsideLink
         grow
+        paired
         icon={Phone}
         label={t('call', { name })}
         href={`tel:${number}`}
@@ -37,6 +38,7 @@ export function ContactButtons({ contact: { name, phone }, text }: Props): React
       {text !== undefined && (
         <OutsideLink
           grow
+          paired
           icon={MessageSquare}
           label={t('text')}
           href={`sms:${number}?body=${encodeURIComponent(text)}`}

@@ -7,12 +7,20 @@ import { useWatchStrings } from '../watch-strings';
 import { useMonitor } from './monitor';
 
 /** Help asks no question first: it may be the only tap that the worker can make. */
-export function HelpButton({ large }: { large?: boolean }): ReactNode {
+export function HelpButton({ paired, large }: { paired?: boolean; large?: boolean }): ReactNode {
   const t = useWatchStrings();
   const { tap } = useMonitor();
   const help = (): Promise<void> => tap('help');
   return (
-    <Button grow large={large} variant="danger" icon={Siren} label={t('help')} onPress={help} />
+    <Button
+      grow
+      paired={paired}
+      large={large}
+      variant="danger"
+      icon={Siren}
+      label={t('help')}
+      onPress={help}
+    />
   );
 }
 
@@ -24,6 +32,7 @@ export function TapButtons({ large }: { large?: boolean }): ReactNode {
     <>
       <Button
         grow
+        paired
         large={large}
         variant="primary"
         icon={Check}
@@ -31,7 +40,7 @@ export function TapButtons({ large }: { large?: boolean }): ReactNode {
         disabled={!begun}
         onPress={checkIn}
       />
-      <HelpButton large={large} />
+      <HelpButton paired large={large} />
     </>
   );
 }
