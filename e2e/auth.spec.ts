@@ -91,6 +91,7 @@ test("on a shared tablet, the next person neither sees nor sends the last one's 
   await goOnline(page);
   await signIn(page, { ...org.colleague, password: await server.choosePassword(org.colleague) });
   await expect(text(page, 'Nothing waiting to sync')).toBeVisible();
+  await goTo(page, /Certific/);
   await expect(text(page, 'No certificates yet')).toBeVisible();
   await signOut(page);
   expect(await holders(org)).toEqual([]);

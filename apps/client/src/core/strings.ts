@@ -1,7 +1,9 @@
 import { defineStrings } from '../ui';
 
 export const useStrings = defineStrings('core', {
-  offline: 'Offline. Queued work will be sent later.',
+  offline: 'Offline. Nothing is queued.',
+  offlineQueue_one: 'Offline. {{count}} item will be sent later.',
+  offlineQueue_other: 'Offline. {{count}} items will be sent later.',
   queued: 'Queued',
   syncing: 'Syncing',
   synced: 'Synced',

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { protectStorage } from '../platform/storage-protection';
 import { Banner, Button, Card, Column, formatMoment, Notice, Row, Text } from '../ui';
 import { usePulledAt, useRows } from './rows';
@@ -13,7 +13,9 @@ import { useIsOffline, useSync, useSyncStatus } from './sync-context';
 export function OfflineBanner(): ReactNode {
   const t = useStrings();
   const offline = useIsOffline();
-  return offline && <Banner tone="warning" icon={WifiOff} message={t('offline')} />;
+  const count = useRows(outbox)?.filter(({ failure }) => !failure).length;
+  const message = count ? t('offlineQueue', { count }) : t('offline');
+  return offline && <Banner tone="warning" icon={WifiOff} message={message} />;
 }
 
 function SetAsideNotice(): ReactNode {
@@ -42,8 +44,8 @@ function UnprotectedNotice(): ReactNode {
   return isProtected === false && <Notice tone="muted" message={t('unprotected')} />;
 }
 
-/** How much is still unsent, how fresh the device's copy is, and "Sync now". */
-export function SyncSummary(): ReactNode {
+/** How much is unsent, how fresh the device's copy is, and "Sync now". Advice follows its children. */
+export function SyncSummary({ children }: PropsWithChildren): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const entries = useRows(outbox) ?? [];
@@ -56,7 +58,7 @@ export function SyncSummary(): ReactNode {
   const waiting = entries.length > 0;
 
   return (
-    <Column>
+    <>
       <Card tone={refused > 0 ? 'danger' : waiting ? 'primary' : 'valid'}>
         <Row justify="space-between" wrap>
           <Column gap="xs">
@@ -82,8 +84,9 @@ export function SyncSummary(): ReactNode {
           </Text>
         )}
       </Card>
-      {waiting && <UnprotectedNotice />}
       <SetAsideNotice />
-    </Column>
+      {children}
+      {waiting && <UnprotectedNotice />}
+    </>
   );
 }

@@ -7,7 +7,7 @@ import { DiscardButton, RefusalNotice } from '../../core/refusal-notice';
 import { Button, Notice, Row, Screen, useConfirm, useLeave } from '../../ui';
 import { useDirectory } from '../people';
 import { CertificateCard } from './certificate-card';
-import type { ShownCertificate } from './data';
+import { useCertificates, type ShownCertificate } from './data';
 import { useStrings } from './strings';
 import { VerdictButtons } from './verify/verdict-buttons';
 import { useCertificateWrite } from './writes';
@@ -17,6 +17,15 @@ interface Props {
   kind?: 'form';
   /** What later features add. */
   children?: ReactNode;
+}
+
+const lineageOf = ({ typeId, name }: ShownCertificate): string => typeId ?? name.toLowerCase();
+
+function isUncheckedRenewal(one: ShownCertificate, old: ShownCertificate): boolean {
+  const isLater =
+    (one.issuedOn ?? '') >= (old.issuedOn ?? '') &&
+    (one.expiresOn ?? '9999') > (old.expiresOn ?? '9999');
+  return lineageOf(one) === lineageOf(old) && isLater && !one.verifiedAt && !one.rejectedAt;
 }
 
 /** Whoever can read a certificate may change it, and anyone but its holder may judge it. */
@@ -30,6 +39,11 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
   const leave = useLeave(parent);
   const write = useCertificateWrite(userId, certificate);
   const editHref = `/certificates/${id}/edit`;
+  const renewalId = useCertificates(userId)?.find((other) =>
+    isUncheckedRenewal(other, certificate),
+  )?.id;
+  const successorId = supersededBy ?? renewalId;
+  const mayRenew = expiresOn !== null && !successorId && !rejectedAt;
 
   async function remove(): Promise<void> {
     const question = {
@@ -52,14 +66,16 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
       parent={parent}
       actions={
         <>
-          <Button grow variant="caution" label={t('delete')} icon={Trash} onPress={remove} />
-          <Button
-            grow
-            variant={isMine ? 'primary' : 'secondary'}
-            label={t('edit')}
-            icon={Pencil}
-            href={editHref}
-          />
+          <Button grow label={t('edit')} icon={Pencil} href={editHref} />
+          {mayRenew && (
+            <Button
+              grow
+              variant={certificate.status === 'valid' ? 'secondary' : 'primary'}
+              label={t('renew')}
+              icon={CalendarPlus}
+              href={`/certificates/new?renews=${id}`}
+            />
+          )}
         </>
       }
     >
@@ -77,9 +93,9 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
           {isMine && !supersededBy && <Button label={t('correct')} href={editHref} />}
         </Notice>
       )}
-      {supersededBy !== null && (
-        <Notice tone="muted" message={t('supersededNote')}>
-          <Button label={t('openRenewal')} href={`/certificates/${supersededBy}`} />
+      {successorId !== undefined && (
+        <Notice tone="muted" message={t(supersededBy ? 'supersededNote' : 'renewalWaits')}>
+          <Button label={t('openRenewal')} href={`/certificates/${successorId}`} />
         </Notice>
       )}
       <CertificateCard certificate={certificate}>
@@ -90,10 +106,10 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
         )}
       </CertificateCard>
       {fileKey !== null && <FileCard fileKey={fileKey} href={`/certificates/${id}/file`} />}
-      {expiresOn !== null && !supersededBy && !rejectedAt && (
-        <Button label={t('renew')} icon={CalendarPlus} href={`/certificates/new?renews=${id}`} />
-      )}
       {children}
+      <Row>
+        <Button variant="caution" label={t('delete')} icon={Trash} onPress={remove} />
+      </Row>
     </Screen>
   );
 }

@@ -1,9 +1,6 @@
-import { EXPIRING_WITHIN_DAYS as days } from '@safety/domain';
-import Award from 'lucide-react-native/icons/award';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useMe } from '../../core';
-import { Button, Empty, List, Section, type RowContent } from '../../ui';
+import { ListSection, type RowContent } from '../../ui';
 import { useCertificateRow } from './certificate-status';
 import { isCurrent, useCertificates, type ShownCertificate } from './data';
 import { useStrings } from './strings';
@@ -24,20 +21,5 @@ export function CertificatesNeedingAttention(): ReactNode {
     ...rowOf(one),
     ...(!isMine(one) && { subtitle: t('someoneElses'), href: `/certificates/${one.id}` }),
   });
-  const empty = all?.some(isMine) ? (
-    <Empty
-      icon={Award}
-      title={t('nothingExpiring', { days })}
-      message={t('nothingExpiringMessage', { days })}
-    />
-  ) : (
-    <Empty icon={Award} title={t('emptyTitle')} message={t('emptyMessage')}>
-      <Button label={t('add')} icon={Plus} href="/certificates/new" />
-    </Empty>
-  );
-  return (
-    <Section title={t('attention')}>
-      <List label={t('attention')} source={{ data }} row={row} empty={empty} />
-    </Section>
-  );
+  return <ListSection title={t('attention')} source={{ data }} row={row} />;
 }

@@ -29,6 +29,7 @@ export const useStrings = defineStrings('certificates', {
   upcomingNote: 'It counts from its issue date, which is still to come.',
   untypedNote: 'Its name matches none of the company’s types, so it meets no requirement.',
   supersededNote: 'A verified renewal has taken this one’s place.',
+  renewalWaits: 'A renewal has been added. It takes over once it is verified.',
   openRenewal: 'Open the renewal',
   renew: 'Add renewal',
   history: 'Earlier certificates',
@@ -62,6 +63,4 @@ export const useStrings = defineStrings('certificates', {
   refused: 'The server did not accept this change',
   deletionRefused: 'The server did not accept the deletion',
   attention: 'Certificates to look at',
-  nothingExpiring: 'Nothing expires in the next {{days}} days',
-  nothingExpiringMessage: 'A certificate shows here from {{days}} days before its expiry.',
 });

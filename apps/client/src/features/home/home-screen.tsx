@@ -1,6 +1,7 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
-import { formatDate, Screen, Section } from '../../ui';
+import { formatDate, IconButton, Screen, Section } from '../../ui';
 import { SideBySide } from '../../ui/layout/layout';
 import { MyActions } from '../actions';
 import { AssetNotices } from '../assets';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={t('title')}
       subtitle={`${name} · ${formatDate(today)}`}
+      accessory={<IconButton label={t('myQr')} icon={QrCode} href="/qr" />}
       actions={<StartFormButton />}
     >
       <SideBySide
@@ -38,9 +40,9 @@ export function HomeScreen(): ReactNode {
             <AssetNotices />
             <MyReadiness />
             <Reminders />
+            <DraftsToContinue />
             <AssignedForms />
             <MyActions />
-            <DraftsToContinue />
             <DocumentsToSign />
             <TrainingDue />
             <CertificatesNeedingAttention />
@@ -48,8 +50,8 @@ export function HomeScreen(): ReactNode {
         }
         second={
           <>
-            <FormsToFillIn />
             <WorkAloneLink />
+            <FormsToFillIn />
             <Section title={t('sync')}>
               <SyncSummary />
             </Section>

@@ -2,5 +2,6 @@ import { defineStrings } from '../../ui';
 
 export const useStrings = defineStrings('home', {
   title: 'Home',
+  myQr: 'Show my code',
   sync: 'This device',
 });

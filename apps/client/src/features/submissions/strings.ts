@@ -5,7 +5,7 @@ export const useStrings = defineStrings('submissions', {
   submission: 'Submission',
   form: 'Form',
   start: 'Start a form',
-  forms: 'Forms to fill in',
+  forms: 'Form shortcuts',
   noForms: 'No forms yet',
   noFormsMessage: 'The forms that your admin publishes show here and in Folders.',
   drafts: 'Drafts to continue',

@@ -52,24 +52,27 @@ export function SubmissionList({ pdf }: PdfSlot): ReactNode {
 
   const list = (
     <Screen title={t('title')} actions={<StartFormButton />}>
-      <SyncSummary />
-      <DraftsToContinue />
-      <Section title={t('submitted')}>
-        <List
-          label={t('submitted')}
-          source={source}
-          row={(form) => ({ ...rowOf(form), badges: <Badges form={form} />, ...linkTo(form.id) })}
-          columns={[
-            { title: t('form'), weight: 1.5 },
-            {
-              title: t('date'),
-              cell: ({ submittedAt }) => <Text variant="stamp">{formatMoment(submittedAt)}</Text>,
-            },
-            { title: t('state'), cell: (form) => <StateCell form={form} /> },
-          ]}
-          empty={<Empty icon={ClipboardList} title={t('emptyTitle')} message={t('emptyMessage')} />}
-        />
-      </Section>
+      <SyncSummary>
+        <DraftsToContinue />
+        <Section title={t('submitted')}>
+          <List
+            label={t('submitted')}
+            source={source}
+            row={(form) => ({ ...rowOf(form), badges: <Badges form={form} />, ...linkTo(form.id) })}
+            columns={[
+              { title: t('form'), weight: 1.5 },
+              {
+                title: t('date'),
+                cell: ({ submittedAt }) => <Text variant="stamp">{formatMoment(submittedAt)}</Text>,
+              },
+              { title: t('state'), cell: (form) => <StateCell form={form} /> },
+            ]}
+            empty={
+              <Empty icon={ClipboardList} title={t('emptyTitle')} message={t('emptyMessage')} />
+            }
+          />
+        </Section>
+      </SyncSummary>
     </Screen>
   );
   return (

@@ -62,7 +62,7 @@ export const useStrings = defineStrings('training', {
 
   offline: 'Offline use',
   download: 'Download for offline',
-  readyOffline: 'Ready offline',
+  readyOffline: 'Available offline',
   notOnDevice: 'Download the course ({{size}}) to take it where there is no signal.',
   onDevice: 'It takes {{size}} on this device. Signing out removes it.',
   otherVersionOnDevice:

@@ -73,7 +73,7 @@ function Actions({ training }: { training: Training }): ReactNode {
     <Button
       key="again"
       grow
-      variant={ended ? 'primary' : 'secondary'}
+      variant={ended && training.pass?.status !== 'valid' ? 'primary' : 'secondary'}
       label={retakeLabel}
       icon={RotateCcw}
       onPress={retake}

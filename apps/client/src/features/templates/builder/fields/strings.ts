@@ -49,7 +49,8 @@ export const useFieldStrings = defineStrings('builder-fields', {
   help: 'Help text',
   required: 'Required',
   remember: 'Start with the person’s last answer',
-  rememberHint: 'Turn this off for anything that must be looked at afresh each time.',
+  rememberHint:
+    'Turn this off for anything that must be looked at afresh, or that differs from one asset to the next.',
   critical: 'Critical',
   criticalHint: 'A Fail means that it is unsafe to use, and takes the form’s asset out of service.',
   min: 'Minimum',
