@@ -7,9 +7,11 @@ import { Gates } from '../features/auth/gates';
 import { HelpMeanwhile, LoneWorkerBar, MonitorProvider } from '../features/lone-worker';
 import { useDestinations } from '../navigation';
 import { ScreenStack, Shell } from '../ui';
+import { useIsTypingOnPhone } from '../ui/layout/room';
 import { LiveRegion } from '../ui/status/live-region';
 
 function App(): ReactNode {
+  const typing = useIsTypingOnPhone();
   return (
     <Shell
       title={useOrganization().name}
@@ -19,7 +21,7 @@ function App(): ReactNode {
           <LoneWorkerBar />
           <AlertBanner reminderHref="/lone-worker" />
           <LiveRegion>
-            <OfflineBanner />
+            {!typing && <OfflineBanner />}
             <UpdateBanner />
           </LiveRegion>
         </>

@@ -15,7 +15,7 @@ import { makeStyles, space, useTheme, type Tone } from '../theme';
 import { Touchable } from '../touchable';
 import { ControlGroup, Field, FieldLabel, useInputStyles, type InputProps } from './field';
 
-const useStyles = makeStyles(({ colors, fontScale }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   options: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
@@ -25,7 +25,7 @@ const useStyles = makeStyles(({ colors, fontScale }) => ({
     paddingVertical: space.sm,
   },
   verdict: {
-    flexBasis: 76 * fontScale,
+    minWidth: '29%',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.xs,

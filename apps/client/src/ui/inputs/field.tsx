@@ -44,7 +44,7 @@ export function Revealed({
 
 export interface FieldProps {
   label: string;
-  /** Tells a screen reader which it is, where a screen has the same label many times. */
+  /** Which of many with this label it is: for a screen reader, and for anyone sent here by an error. */
   about?: string;
   hint?: string;
   error?: string;
@@ -146,6 +146,7 @@ export function Field({
   const t = useStrings();
   const markId = useId();
   const notesId = useId();
+  const fullLabel = about ? `${label} (${about})` : label;
   const hasNotes = Boolean(error) || Boolean(hint);
   const notes = hasNotes && (
     <View id={notesId} style={{ gap: space.xs }}>
@@ -169,10 +170,10 @@ export function Field({
 
   return (
     <Revealed on={attention} takesFocus>
-      {!unlabelled && <FieldLabel label={label} mark={mark} markId={markId} />}
+      {!unlabelled && <FieldLabel label={error ? fullLabel : label} mark={mark} markId={markId} />}
       {notesFirst && notes}
       {children({
-        'aria-label': about ? `${label} (${about})` : label,
+        'aria-label': fullLabel,
         'aria-invalid': Boolean(error),
         ...(isWebBuild
           ? {

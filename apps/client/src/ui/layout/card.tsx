@@ -73,7 +73,7 @@ export function Facts({
           <View
             key={label}
             accessible
-            style={[styles.fact, value.length > 18 && { minWidth: 220 }]}
+            style={[styles.fact, /.{19}|\S{15}/.test(value) && { minWidth: 220 }]}
           >
             <Text variant="eyebrow" color="muted">
               {label}

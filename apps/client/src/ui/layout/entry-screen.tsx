@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HazardBand, TagMark } from '../brand';
 import { useScreenFocus } from '../focus/focus';
@@ -9,11 +9,13 @@ import { useStrings } from '../strings';
 import { Text } from '../text';
 import { makeStyles, space, useTheme } from '../theme';
 import { Column } from './layout';
+import { RevealingScrollView } from './scroller';
 
 const useStyles = makeStyles(({ colors, layout }) => {
   const atDesk = layout === 'desk';
   return {
     frame: { flex: 1, backgroundColor: colors.ink },
+    grown: { flexGrow: 1 },
     page: {
       flexGrow: 1,
       flexDirection: atDesk ? 'row' : 'column',
@@ -52,9 +54,9 @@ export function EntryScreen({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <OverlayHost>
-        <ScrollView
-          contentContainerStyle={styles.page}
-          keyboardShouldPersistTaps="handled"
+        <RevealingScrollView
+          contentContainerStyle={styles.grown}
+          contentStyle={styles.page}
           bounces={false}
         >
           <View role="banner" style={styles.panel}>
@@ -78,7 +80,7 @@ export function EntryScreen({
               {children}
             </View>
           </View>
-        </ScrollView>
+        </RevealingScrollView>
       </OverlayHost>
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,5 @@
 import { useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { RevealContext } from '../inputs/field';
 import { useStrings } from '../strings';
 import { FORM_WIDTH, makeStyles, space } from '../theme';
@@ -10,14 +10,12 @@ const useStyles = makeStyles(({ gutter }) => ({
   wide: { maxWidth: 1400 },
 }));
 
-/** The body of a screen or a pane. It scrolls to whatever inside it asks to be revealed. */
-export function Scroller({
-  kind,
-  head,
+/** Scrolls to whatever inside it asks to be revealed. */
+export function RevealingScrollView({
+  contentStyle,
   children,
-}: PropsWithChildren<{ kind: 'wide' | 'form'; head?: ReactNode }>): ReactNode {
-  const t = useStrings();
-  const styles = useStyles();
+  ...props
+}: ScrollViewProps & { contentStyle?: ViewStyle }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const reveal = useCallback((view: View) => {
@@ -27,19 +25,26 @@ export function Scroller({
     );
   }, []);
   return (
-    <ScrollView
-      ref={scroller}
-      role="group"
-      aria-label={t('scroller')}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-    >
-      <View ref={content} collapsable={false}>
-        {head}
-        <View style={[styles.content, styles[kind]]}>
-          <RevealContext value={reveal}>{children}</RevealContext>
-        </View>
+    <ScrollView {...props} ref={scroller} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false} style={contentStyle}>
+        <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>
+  );
+}
+
+/** The body of a screen or a pane. */
+export function Scroller({
+  kind,
+  head,
+  children,
+}: PropsWithChildren<{ kind: 'wide' | 'form'; head?: ReactNode }>): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  return (
+    <RevealingScrollView role="group" aria-label={t('scroller')} tabIndex={0}>
+      {head}
+      <View style={[styles.content, styles[kind]]}>{children}</View>
+    </RevealingScrollView>
   );
 }

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from '../layout/room';
 import { OverlayHost } from '../overlays/overlay-host';
 import { TextLimit } from '../text';
 import { makeStyles, useTheme } from '../theme';
@@ -12,18 +13,6 @@ const useStyles = makeStyles(({ colors, layout }) => ({
   body: { flex: 1, flexDirection: layout === 'phone' ? 'column' : 'row' },
   main: { flex: 1, backgroundColor: colors.page },
 }));
-
-function useKeyboardOpen(): boolean {
-  const [open, setOpen] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return open;
-}
 
 interface Props {
   title: string;

@@ -21,7 +21,8 @@ const useStyles = makeStyles(({ colors, layout }) => ({
   },
   toasts: {
     position: 'absolute',
-    top: 76,
+    // Over the title, since what a screen puts first under it is its most urgent notice.
+    top: space.xs,
     left: 0,
     right: 0,
     alignItems: 'center',

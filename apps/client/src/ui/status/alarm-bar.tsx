@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '../icon';
 import { Stripe } from '../layout/card';
+import { useIsTypingOnPhone } from '../layout/room';
 import { Text } from '../text';
 import { makeStyles, space, STRIPE, useTheme, type Tone } from '../theme';
 import { Touchable } from '../touchable';
@@ -28,6 +29,7 @@ const useStyles = makeStyles(({ colors, gutter, layout, fontScale }) => ({
     alignItems: 'center',
     gap: space.md,
   },
+  brief: { minHeight: 26 },
   words: { flex: 1 },
   pressed: { opacity: 0.88 },
   actions: {
@@ -58,6 +60,7 @@ export function AlarmBar(props: Props): ReactNode {
   const { label, tone, loud, icon, title, detail, href, children } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const brief = useIsTypingOnPhone();
   const color = loud ? 'onFill' : tone;
   return (
     <View
@@ -66,7 +69,11 @@ export function AlarmBar(props: Props): ReactNode {
       style={[styles.bar, { backgroundColor: colors[loud ? tone : (`${tone}Tint` as const)] }]}
     >
       <Stripe tone={tone} />
-      <Touchable href={href} style={styles.summary} activeStyle={styles.pressed}>
+      <Touchable
+        href={href}
+        style={[styles.summary, brief && styles.brief]}
+        activeStyle={styles.pressed}
+      >
         <Icon glyph={icon} color={color} size={26} />
         <View style={styles.words}>
           <LiveRegion
@@ -78,7 +85,7 @@ export function AlarmBar(props: Props): ReactNode {
               {title}
             </Text>
           </LiveRegion>
-          {detail ? (
+          {detail && !brief ? (
             <Text variant="stamp" color={color}>
               {detail}
             </Text>

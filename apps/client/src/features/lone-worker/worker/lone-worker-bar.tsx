@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui';
+import { useIsTypingOnPhone } from '../../../ui/layout/room';
 import { AlarmBar } from '../../../ui/status/alarm-bar';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
@@ -16,7 +17,8 @@ export function StandingButtons({
   const t = useWatchStrings();
   const { contacts, dismiss } = useMonitor();
   const helpText = useHelpText();
-  const contact = urgesCall && contacts?.find(({ phone }) => phone);
+  const givesWay = useIsTypingOnPhone() && standing !== 'helpUnsent';
+  const contact = urgesCall && !givesWay && contacts?.find(({ phone }) => phone);
   return (
     <>
       {standing === 'refused' || standing === 'stopped' ? (
