@@ -84,5 +84,5 @@ export const listSubmissions = endpoint({
   summary: 'The submissions that the caller may read, newest first, without their answers',
   access: everyone,
   query: submissionFilters.safeExtend({ ...pageQuery.shape, until: instant.optional() }),
-  response: pageOf(summarySchema),
+  response: pageOf(summarySchema.extend({ failedChecks: z.int() })),
 });

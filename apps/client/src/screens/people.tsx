@@ -23,7 +23,7 @@ import { ProfileScreen } from '../features/people/profile-screen';
 import { TeamScreen } from '../features/people/team-screen';
 import { PersonalData } from '../features/privacy/personal-data';
 import { WaitingRequestsNotice } from '../features/privacy/request-state';
-import { MemberReadinessBadge } from '../features/qualifications/person-readiness';
+import { useReadinessRow } from '../features/qualifications/person-readiness';
 import {
   WithFetchedReadiness,
   WithStoredReadiness,
@@ -41,6 +41,20 @@ function Profile(): ReactNode {
       <MyRecords />
       <PersonalData person={useMe()} />
     </ProfileScreen>
+  );
+}
+
+function Team(): ReactNode {
+  return (
+    <TeamScreen
+      readinessOf={useReadinessRow()}
+      badges={(member) => (
+        <>
+          <CertificateCounts userId={member.id} />
+          <MemberPassCount userId={member.id} />
+        </>
+      )}
+    />
   );
 }
 
@@ -75,17 +89,7 @@ export const peopleScreens = {
   '/profile/security': SecurityScreen,
   '/profile/security/mfa': MfaSetupScreen,
   '/profile/security/password': ChangePasswordScreen,
-  '/team': onlyFor(supervisors, () => (
-    <TeamScreen
-      badges={(member) => (
-        <>
-          <MemberReadinessBadge userId={member.id} />
-          <CertificateCounts userId={member.id} />
-          <MemberPassCount userId={member.id} />
-        </>
-      )}
-    />
-  )),
+  '/team': onlyFor(supervisors, Team),
   '/team/[id]': onlyFor(supervisors, () => (
     <MemberScreen>
       {(member) => (

@@ -14,7 +14,7 @@ export { EntryScreen } from './layout/entry-screen';
 export { Column, Row, SideBySide } from './layout/layout';
 export { Screen, useLeave } from './layout/screen';
 export { List, ListSection, type ListSource } from './lists/list';
-export { ListDetail, useSelection } from './lists/list-detail';
+export { ListDetail, useIsRoomy, useSelection } from './lists/list-detail';
 export type { RowContent } from './lists/list-row';
 export { MoreScreen, type Destination } from './navigation/navigation-bar';
 export { ScreenStack } from './navigation/screen-stack';

@@ -19,6 +19,7 @@ export const useStrings = defineStrings('ui', {
   clear: 'Clear {{label}}',
   clearSearch: 'Clear the search',
   choose: 'Choose',
+  all: 'All',
   search: 'Search',
   noMatches: 'Nothing matches. Try fewer words.',
   chooseDate: 'Choose a date',

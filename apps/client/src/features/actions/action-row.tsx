@@ -40,11 +40,18 @@ export function ActionBadges({ action }: { action: ShownAction }): ReactNode {
   );
 }
 
+/** A check's label alone, such as "Labels can be read", would say the opposite of what was found. */
+export function useActionTitle(): (action: ShownAction) => string {
+  const t = useRowStrings();
+  return ({ title, submissionId }) => (submissionId ? t('failedCheck', { title }) : title);
+}
+
 export function useActionRow(): (action: ShownAction) => RowContent {
   const t = useRowStrings();
+  const titleOf = useActionTitle();
   const today = useToday();
   return (action) => ({
-    title: action.title,
+    title: titleOf(action),
     subtitle: assetOf(action) ?? action.formTitle ?? undefined,
     stamp: action.closedAt
       ? t('closedAt', { time: formatMoment(action.closedAt) })

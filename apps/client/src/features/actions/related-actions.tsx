@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useIsOffline } from '../../core';
-import { List, Section, Text } from '../../ui';
+import { hrefOf } from '../../core/href';
+import { Button, List, Row, Section, Text } from '../../ui';
 import { useDirectory } from '../people';
 import { useActionRow } from './action-row';
+import { ACTIONS } from './addresses';
 import { useActions } from './data';
 import { useRowStrings } from './strings';
 
@@ -20,11 +22,23 @@ export function RelatedActions({ of, button }: Props): ReactNode {
   const people = useDirectory();
   const rowOf = useActionRow();
   if (!button && !source.error && !source.data?.length) return null;
+  // An asset gathers closed ones for years. They come last, so no further page has any other.
+  const hasPast = 'assetId' in of && source.data?.some(({ state }) => state === 'closed');
+  const shown = hasPast
+    ? {
+        ...source,
+        data: source.data?.filter(({ state }) => state !== 'closed'),
+        fetchMore: undefined,
+      }
+    : source;
+  const past = hasPast && (
+    <Button grow label={t('seeClosed')} href={hrefOf(ACTIONS, { ...of, state: 'closed' })} />
+  );
   return (
     <Section title={t('related')}>
       <List
         label={t('related')}
-        source={source}
+        source={shown}
         row={(action) => ({ ...rowOf(action), subtitle: people?.get(action.ownerId)?.name })}
         empty={null}
       />
@@ -33,7 +47,12 @@ export function RelatedActions({ of, button }: Props): ReactNode {
           {t('onlyOwn')}
         </Text>
       )}
-      {button}
+      {past || button ? (
+        <Row gap="sm" wrap>
+          {past}
+          {button}
+        </Row>
+      ) : null}
     </Section>
   );
 }

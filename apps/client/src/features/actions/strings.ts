@@ -5,6 +5,8 @@ export const useRowStrings = defineStrings('action-rows', {
   mine: 'My actions',
   toClose: 'Actions to close',
   related: 'Corrective actions',
+  failedCheck: 'Failed check: {{title}}',
+  seeClosed: 'Closed actions',
   seeAll: 'See all {{count}}',
   onlyOwn: 'Without a connection, only your own actions are shown.',
   open: 'Open',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite } from '../../core';
 import { useLive } from '../../core/live';
 import { Button, Card, Facts, formatMoment, Loaded, Screen, useOverlays } from '../../ui';
-import { ALERT_LOOKS, AlertBadge } from './alert-status';
+import { AlertBadge, lookOf } from './alert-status';
 import { AlertTimeline } from './alert-timeline';
 import { CloseDialog, type ResumeQuestion } from './close-dialog';
 import { useStrings } from './strings';
@@ -29,8 +29,8 @@ function Standing({ alert }: { alert: Alert }): ReactNode {
     { label: t('note'), value: alert.closingNote },
   ];
   return (
-    <Card tone={ALERT_LOOKS[alert.state].tone}>
-      <AlertBadge state={alert.state} />
+    <Card tone={lookOf(alert).tone}>
+      <AlertBadge alert={alert} />
       <Facts facts={facts} />
     </Card>
   );

@@ -14,7 +14,7 @@ import {
   useSelection,
 } from '../../ui';
 import { AlertDetail, type KindParts } from './alert-detail';
-import { ALERT_LOOKS, AlertBadge } from './alert-status';
+import { AlertBadge, lookOf } from './alert-status';
 import { useHeadline, usePushRegistration } from './data';
 import { NotificationsNotice } from './notifications';
 import { useStrings } from './strings';
@@ -30,14 +30,16 @@ export function AlertInbox({ kinds }: { kinds: Partial<Record<string, KindParts>
 
   const list = (
     <Screen title={t('title')} actions={useMe().role === 'admin' && <TestAlertButton />}>
+      <NotificationsNotice message={t('withoutNotifications')} />
+      {noPush && <Notice tone="warning" message={t('noPush')} />}
       <List
         label={t('title')}
         source={source}
         row={(alert) => ({
           title: headlineOf(alert),
           stamp: formatMoment(alert.raisedAt),
-          tone: ALERT_LOOKS[alert.state].tone,
-          badges: <AlertBadge state={alert.state} />,
+          tone: lookOf(alert).tone,
+          badges: <AlertBadge alert={alert} />,
           ...linkTo(alert.id),
         })}
         columns={[
@@ -46,13 +48,11 @@ export function AlertInbox({ kinds }: { kinds: Partial<Record<string, KindParts>
             title: t('raised'),
             cell: ({ raisedAt }) => <Text variant="stamp">{formatMoment(raisedAt)}</Text>,
           },
-          { title: t('status'), cell: ({ state }) => <AlertBadge state={state} /> },
+          { title: t('status'), cell: (alert) => <AlertBadge alert={alert} /> },
           { title: t('outcome'), weight: 1.3, cell: ({ outcome }) => outcome && t(outcome) },
         ]}
         empty={<Empty icon={Bell} title={t('emptyTitle')} message={t('emptyMessage')} />}
       />
-      <NotificationsNotice message={t('withoutNotifications')} />
-      {noPush && <Notice tone="warning" message={t('noPush')} />}
       {isWebBuild && (
         <Text variant="small" color="muted">
           {t('browserOnly')}

@@ -40,6 +40,16 @@ export function CloseDialog({ alert, resumeQuestion, close }: Props): ReactNode 
 
   return (
     <FormDialog title={t('close')} submitLabel={t('close')} form={form} close={close}>
+      {aboutSafety && (
+        <Choice
+          label={t('outcome')}
+          options={ALERT_OUTCOMES.filter((value) => value !== 'done').map((value) => ({
+            value,
+            label: t(value),
+          }))}
+          {...form.field('outcome')}
+        />
+      )}
       {resumeQuestion && (
         <Choice
           {...resume}
@@ -50,16 +60,6 @@ export function CloseDialog({ alert, resumeQuestion, close }: Props): ReactNode 
             value,
             label: resumeQuestion[value],
           }))}
-        />
-      )}
-      {aboutSafety && (
-        <Choice
-          label={t('outcome')}
-          options={ALERT_OUTCOMES.filter((value) => value !== 'done').map((value) => ({
-            value,
-            label: t(value),
-          }))}
-          {...form.field('outcome')}
         />
       )}
       <TextField label={t('note')} mark="optional" kind="paragraph" {...form.field('note')} />

@@ -81,10 +81,12 @@ export function ReturnButton({
 }): ReactNode {
   const t = useStrings();
   const sync = useSync();
-  const { ask } = useOverlays();
+  const { ask, toast } = useOverlays();
   const stopIds = stops.map((stop) => stop.id);
-  const save = (reason: string): Promise<void> =>
-    sync.enqueue(returnAsset, { params: { id }, body: { stopIds, reason, at: sync.now() } });
+  async function save(reason: string): Promise<void> {
+    await sync.enqueue(returnAsset, { params: { id }, body: { stopIds, reason, at: sync.now() } });
+    toast(t('returnSaved'));
+  }
   const open = (): void =>
     void ask((close) => (
       <ReasonDialog action="return" save={save} close={close}>

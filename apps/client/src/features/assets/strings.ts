@@ -77,6 +77,7 @@ export const useStrings = defineStrings('assets', {
   clears: 'This clears',
   returnReason: 'Why is it safe to use again?',
   returnHint: 'Say what was repaired or checked. It goes in the asset’s history.',
+  returnSaved: 'Return saved. It syncs by itself.',
   returnUnsent:
     'Your return to service has not been sent yet. Others may still see it as out of service.',
 

@@ -1,1 +1,2 @@
 export const ASSIGNMENTS = '/assignments';
+export const DUE = '/assignments/due';

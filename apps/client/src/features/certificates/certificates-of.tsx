@@ -82,10 +82,10 @@ export function PersonCertificates({ userId }: Props): ReactNode {
   );
 }
 
-const COUNTED = ['expired', 'expiring', 'valid', 'rejected', 'selfReported'] as const;
+const COUNTED = ['expired', 'expiring', 'rejected', 'selfReported'] as const;
 const LOOKS = { ...STATUS_LOOKS, ...VERDICT_LOOKS };
 
-/** How many of a member's certificates are in each status, and how many are not verified. */
+/** How many of a member's certificates need renewing or are not verified. */
 export function CertificateCounts({ userId }: Props): ReactNode {
   const t = useStrings();
   const held = useCertificates(userId)?.filter(isCurrent);

@@ -1,3 +1,9 @@
 export { CertificateBadges, certificateTone, useExpiryText } from './certificate-status';
 export { CertificatesNeedingAttention } from './certificates-needing-attention';
-export { useCertificates, useCertificateTypes, withStatus, type ShownCertificate } from './data';
+export {
+  awaitsVerdict,
+  useCertificates,
+  useCertificateTypes,
+  withStatus,
+  type ShownCertificate,
+} from './data';

@@ -6,7 +6,6 @@ export const useStrings = defineStrings('certificates', {
   certificates: 'Certificates',
   noCertificates: 'No certificates',
   noneOfTheirs: 'Add one for this person, or ask them to add their own.',
-  validCount: '{{count}} valid',
   expiringCount: '{{count}} expiring',
   expiredCount: '{{count}} expired',
   selfReportedCount: '{{count}} self-reported',

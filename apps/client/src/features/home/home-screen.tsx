@@ -19,6 +19,7 @@ import {
 import { TrainingDue } from '../training';
 import { FirstSteps } from './first-steps';
 import { useStrings } from './strings';
+import { TeamToday } from './team-today';
 
 export function HomeScreen(): ReactNode {
   const t = useStrings();
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
       accessory={<IconButton label={t('myQr')} icon={QrCode} href="/qr" />}
       actions={<StartFormButton />}
     >
+      <TeamToday />
       <SideBySide
         first={
           <>

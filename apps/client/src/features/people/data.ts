@@ -9,6 +9,7 @@ import {
 import { feedCollection } from '@safety/sync';
 import { useMe } from '../../core';
 import { useNamedRows, type NamedRows } from '../../core/named-rows';
+import type { Option } from '../../ui/inputs/option-list';
 
 const directory = feedCollection(directoryFeed);
 const members = feedCollection(membersFeed);
@@ -28,10 +29,12 @@ export function useManagedPeople(): NamedRows<DirectoryEntry> | undefined {
   return useNamedRows<DirectoryEntry>(useMe().role === 'admin' ? directory : members);
 }
 
-/** Every team for an admin, and otherwise those that the signed-in person supervises. */
-export function useManagedTeams(): Team[] | undefined {
+/** For a picker: every team for an admin, and otherwise those that the person supervises. */
+export function useTeamOptions(): Option<string>[] {
   const { id, role } = useMe();
-  return useTeams()?.all.filter(({ supervisorId }) => role === 'admin' || supervisorId === id);
+  return (useTeams()?.all ?? [])
+    .filter(({ supervisorId }) => role === 'admin' || supervisorId === id)
+    .map((team) => ({ value: team.id, label: team.name }));
 }
 
 /** Where the pages about people are, for the signed-in person's role. */

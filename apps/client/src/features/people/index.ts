@@ -2,7 +2,7 @@ export {
   editedFields,
   useDirectory,
   useManagedPeople,
-  useManagedTeams,
+  useTeamOptions,
   useMembers,
   usePeoplePath,
   useTeams,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { defineStrings, Loading, type InputBinding } from '../../ui';
 import { MultiSelect } from '../../ui/inputs/multi-select';
-import { useManagedPeople, useManagedTeams } from './data';
+import { useManagedPeople, useTeamOptions } from './data';
 import { usePersonOptions } from './person-options';
 
 const useStrings = defineStrings('people-and-teams', {
@@ -24,8 +24,8 @@ export function PeopleAndTeams({ people, teams, teamsHint, withDeactivated }: Pr
   const t = useStrings();
   const managed = useManagedPeople()?.all;
   const personOptions = usePersonOptions(managed, withDeactivated ? 'all' : undefined);
-  const teamOptions = useManagedTeams()?.map(({ id, name }) => ({ value: id, label: name }));
-  if (!managed || !teamOptions) return <Loading />;
+  const teamOptions = useTeamOptions();
+  if (!managed) return <Loading />;
   return (
     <>
       {teamOptions.length > 0 && (

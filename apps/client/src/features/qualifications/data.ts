@@ -7,8 +7,10 @@ import { certificates, enrollments, evidenceIn, requirements, signOffs } from '.
 export const useRequirements = (): readonly Requirement[] | undefined => useRows(requirements);
 
 /** Today, at `siteId` or else at their own site. Undefined if the device cannot tell, or they have left. */
-export function useReadiness(userId: string, siteId?: string | null): Readiness | undefined {
-  const person = useMembers()?.get(userId);
+type ReadinessOf = (userId: string, siteId?: string | null) => Readiness | undefined;
+
+export function useReadinessOf(): ReadinessOf {
+  const members = useMembers();
   const required = useRequirements();
   const asOf = { date: useToday(), timeZone: useOrganization().timeZone };
   const tables = {
@@ -16,7 +18,12 @@ export function useReadiness(userId: string, siteId?: string | null): Readiness 
     enrollments: useRows(enrollments),
     signOffs: useRows(signOffs),
   };
-  const evidence = evidenceIn(tables, userId);
-  if (!person?.active || !required || !evidence) return undefined;
-  return readiness(required, { ...person, siteId: siteId ?? person.siteId }, evidence, asOf);
+  return (userId, siteId) => {
+    const person = members?.get(userId);
+    const evidence = evidenceIn(tables, userId);
+    if (!person?.active || !required || !evidence) return undefined;
+    return readiness(required, { ...person, siteId: siteId ?? person.siteId }, evidence, asOf);
+  };
 }
+
+export const useReadiness: ReadinessOf = (userId, siteId) => useReadinessOf()(userId, siteId);

@@ -1,3 +1,4 @@
+export { useReadinessOf } from './data';
 export { MyReadiness } from './my-readiness';
 export { PersonReadiness } from './person-readiness';
 export { Reminders } from './reminders/reminders';

@@ -1,10 +1,11 @@
 import { isMet } from '@safety/domain';
 import type { ReactNode } from 'react';
-import { Column, Text } from '../../ui';
-import { useReadiness } from './data';
+import { Column, Text, type RowContent } from '../../ui';
+import { useReadiness, useReadinessOf } from './data';
+import { useStrings as useMatrixStrings } from './matrix/strings';
 import { RecordsAge } from './records-age';
 import { useStrings } from './strings';
-import { ReadinessBadge, useStateText } from './badges';
+import { ReadinessBadge, STATUS_LOOKS, useStateText } from './badges';
 
 interface Props {
   userId: string;
@@ -35,7 +36,18 @@ export function PersonReadiness({ userId, siteId }: Props): ReactNode {
 }
 
 /** For a list that gives the age of its records itself. */
-export function MemberReadinessBadge({ userId }: { userId: string }): ReactNode {
-  const readiness = useReadiness(userId);
-  return readiness && <ReadinessBadge status={readiness.status} />;
+export function useReadinessRow(): (userId: string) => Partial<RowContent> {
+  const t = useMatrixStrings();
+  const readinessOf = useReadinessOf();
+  return (userId) => {
+    const readiness = readinessOf(userId);
+    if (!readiness) return {};
+    const { status, standings } = readiness;
+    const names = standings.flatMap((one) => (isMet(one) ? [] : one.name)).join(', ');
+    return {
+      subtitle: names && t('lacks', { names }),
+      tone: STATUS_LOOKS[status].tone,
+      badges: <ReadinessBadge status={status} />,
+    };
+  };
 }

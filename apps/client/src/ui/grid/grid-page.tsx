@@ -1,6 +1,5 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row } from '../layout/layout';
 import { useIsCramped } from '../layout/room';
 import { space, useTheme } from '../theme';
 
@@ -17,16 +16,5 @@ export function GridPage({ children }: PropsWithChildren): ReactNode {
     <View style={{ flex: 1, gap: space.md, paddingVertical: space.md, paddingHorizontal }}>
       {children}
     </View>
-  );
-}
-
-/** Controls of equal width, as many to a line as fit. */
-export function GridFilters({ children }: PropsWithChildren): ReactNode {
-  return (
-    <Row gap="sm" align="flex-start" wrap>
-      {Children.map(children, (control) => (
-        <View style={{ flexGrow: 1, flexBasis: 160 }}>{control}</View>
-      ))}
-    </Row>
   );
 }

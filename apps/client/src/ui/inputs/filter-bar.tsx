@@ -1,12 +1,13 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { Children, use, useState, type ReactNode } from 'react';
+import { Children, isValidElement, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../button';
 import { defineStrings } from '../language/define-strings';
 import { Column, Row } from '../layout/layout';
-import { PaneContext } from '../lists/list-detail';
-import { makeStyles, useTheme } from '../theme';
+import { useIsRoomy } from '../lists/list-detail';
+import { makeStyles } from '../theme';
+import { UnchosenContext } from './select';
 
 const useStrings = defineStrings('filter-bar', {
   show: 'Filters',
@@ -16,43 +17,57 @@ const useStrings = defineStrings('filter-bar', {
 });
 
 const useStyles = makeStyles(({ fontScale }) => ({
-  filter: { flexGrow: 1, flexBasis: 170 * fontScale, maxWidth: '100%' },
+  filter: { flexGrow: 1, flexBasis: 150 * fontScale, maxWidth: '100%' },
+  set: { flexBasis: 210 * fontScale },
+  inLine: { maxWidth: 260 * fontScale },
+  search: { flexGrow: 1, flexBasis: 190 * fontScale, maxWidth: '100%' },
 }));
 
 interface Props {
   /** How many are set. */
   active: number;
   onClear: () => void;
+  /** Stands beside the button, where there is one. */
+  search?: ReactNode;
   /** One input for each filter. */
   children: ReactNode;
 }
 
-/** A list's filters: in a line above a table, and behind a button where there is less room. */
-export function FilterBar({ active, onClear, children }: Props): ReactNode {
+/** A list's filters, in a line above a table. With less room, those not set are behind a button. */
+export function FilterBar({ active, onClear, search, children }: Props): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const pane = use(PaneContext);
-  const roomy = useTheme().layout === 'desk' && pane === 'whole';
+  const roomy = useIsRoomy();
   const [open, setOpen] = useState(false);
   const closedLabel = active > 0 ? t('showActive', { count: active }) : t('show');
+  const shown = Children.map(children, (input) => {
+    if (!isValidElement<{ value?: unknown }>(input)) return null;
+    const isSet = Boolean(input.props.value);
+    if (!roomy && !open && !isSet) return null;
+    return (
+      <View style={[styles.filter, isSet && styles.set, roomy && styles.inLine]}>{input}</View>
+    );
+  });
   return (
     <Column>
       {!roomy && (
-        <Row wrap>
+        <Row gap="sm" wrap>
+          {search ? <View style={styles.search}>{search}</View> : null}
           <Button
-            grow
             label={open ? t('hide') : closedLabel}
             icon={ListFilter}
             onPress={() => setOpen(!open)}
           />
-          {active > 0 && <Button grow label={t('clear')} icon={X} onPress={onClear} />}
+          {active > 0 && <Button variant="quiet" label={t('clear')} icon={X} onPress={onClear} />}
         </Row>
       )}
-      {(roomy || open) && (
-        <Row wrap align="flex-start">
-          {Children.map(children, (input) => input && <View style={styles.filter}>{input}</View>)}
-        </Row>
-      )}
+      {shown?.length ? (
+        <UnchosenContext value="all">
+          <Row gap="sm" wrap align="flex-start">
+            {shown}
+          </Row>
+        </UnchosenContext>
+      ) : null}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../button';
 import { Icon } from '../icon';
@@ -60,6 +60,9 @@ export function usePick(): PickOne {
   return (question) => ask((close) => <Picker {...question} close={close} />);
 }
 
+/** What a `Select` says while nothing is chosen. */
+export const UnchosenContext = createContext<'choose' | 'all'>('choose');
+
 interface Props<Value> extends InputProps<Value | null> {
   options: readonly Option<Value>[];
   /** Whether a choice can be taken back, leaving none. */
@@ -80,7 +83,10 @@ export function Select<Value extends string>({
   const styles = { ...useInputStyles(), ...useStyles() };
   const pick = usePick();
   const { label } = field;
-  const shown = options.find((option) => option.value === value)?.label ?? t('choose');
+  const unchosen = use(UnchosenContext);
+  const shown =
+    options.find((option) => option.value === value)?.label ?? t(value ? 'choose' : unchosen);
+  const canClear = clearable && value !== null;
 
   async function open(): Promise<void> {
     const chosen = await pick({ label, options, value });
@@ -99,9 +105,9 @@ export function Select<Value extends string>({
             style={styles.opener}
           >
             <Text color={value === null ? 'muted' : 'text'}>{shown}</Text>
-            <Icon glyph={ChevronDown} />
+            {!canClear && <Icon glyph={ChevronDown} />}
           </Touchable>
-          {clearable && value !== null && (
+          {canClear && (
             <IconButton label={t('clear', { label })} icon={X} onPress={() => onChange(null)} />
           )}
         </View>

@@ -1,11 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { createContext, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import type { RowContent } from './list-row';
 
 /** Tells a screen whether it has the whole width, or is one of two side by side. */
 export const PaneContext = createContext<'whole' | 'list' | 'detail'>('whole');
+
+/** Whether this screen has the whole width of a desk. */
+export function useIsRoomy(): boolean {
+  const pane = use(PaneContext);
+  return useTheme().layout === 'desk' && pane === 'whole';
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@safety/contract';
-import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../button';
 import { focusWithin } from '../focus/focus';
@@ -7,8 +7,7 @@ import { Card, Section } from '../layout/card';
 import { Column } from '../layout/layout';
 import { Loaded, type Source } from '../status/states';
 import { useStrings } from '../strings';
-import { useTheme } from '../theme';
-import { PaneContext } from './list-detail';
+import { useIsRoomy } from './list-detail';
 import { ListRow, type RowContent } from './list-row';
 import { Table, type TableColumn } from './table';
 
@@ -35,8 +34,7 @@ export function List<Item extends { id: string }>({
   empty,
 }: Props<Item>): ReactNode {
   const t = useStrings();
-  const pane = use(PaneContext);
-  const roomy = useTheme().layout === 'desk' && pane === 'whole';
+  const roomy = useIsRoomy();
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   // After "Load more", reading goes on from the first item that it added.

@@ -7,6 +7,7 @@ import {
   listSubmissions,
   submissionNotesFeed,
 } from '@safety/contract';
+import { CHECKS, fail } from '@safety/testing/actions';
 import { makeImage } from '@safety/testing/files';
 import { field, publishTemplate, submissionOf, submit } from '@safety/testing/forms';
 import { change, openPuller, saveSite } from '@safety/testing/people';
@@ -39,6 +40,18 @@ test("the site is the person's unless one is given, and a repeat survives their 
   expect(await worker.call(createSubmission, { body })).toEqual(stored);
   expect(await refusal(submit(worker, form, {}, { ...body, siteId: closed.id }))).toMatchObject({
     status: 409,
+  });
+});
+
+test('the list says how many checks each form failed', async ({ org }) => {
+  const form = await publishTemplate(org.admin, { fields: CHECKS });
+  const pass = { result: 'pass' };
+  const sound = await submit(org.worker, form, { brakes: pass, horn: pass });
+  const broken = await submit(org.worker, form, { brakes: fail(), horn: fail() });
+  const { items } = await org.supervisor.call(listSubmissions, { query: {} });
+  expect(Object.fromEntries(items.map(({ id, failedChecks }) => [id, failedChecks]))).toEqual({
+    [sound.id]: 0,
+    [broken.id]: 2,
   });
 });
 

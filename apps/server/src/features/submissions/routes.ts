@@ -13,6 +13,11 @@ import { acceptSubmission } from './accept';
 import { addNote, readNotes } from './notes';
 import { filterSubmissions, readableSubmissions } from './queries';
 
+// Each opened an action, which is quicker to count than the answers are to read.
+const failedChecks = sql<number>`(
+  select count(*)::int from actions
+  where org_id = submissions.org_id and submission_id = submissions.id)`.as('failedChecks');
+
 export const routes = [
   route(createSubmission, (context, { body }) => acceptSubmission(context, body)),
 
@@ -21,7 +26,7 @@ export const routes = [
   ),
 
   route(listSubmissions, (context, { query }) => {
-    let chosen = filterSubmissions(context, query);
+    let chosen = filterSubmissions(context, query).select(failedChecks);
     if (query.until) chosen = chosen.where('submittedAt', '<=', query.until);
     return readPage(chosen, { by: sql`submitted_at`, id: 'id', direction: 'desc' }, query.cursor);
   }),

@@ -3,8 +3,8 @@ import OctagonX from 'lucide-react-native/icons/octagon-x';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../core';
 import { Button, Failed, Loading, Notice, Row, Screen, type Source } from '../../../ui';
-import { useRegister } from '../../assets';
-import { ActionBadges, assetOf } from '../action-row';
+import { ReturnButton, useRegister } from '../../assets';
+import { ActionBadges, assetOf, useActionTitle } from '../action-row';
 import { ACTIONS, completionHref } from '../addresses';
 import { useAction, type ShownAction } from '../data';
 import { LateCompletions } from '../late-completions';
@@ -17,16 +17,23 @@ import { Timeline } from './timeline';
 
 function StillStopped({ assetId }: { assetId: string }): ReactNode {
   const t = useStrings();
+  const supervises = useMe().role !== 'worker';
   const register = useRegister();
   const asset = register?.get(assetId);
-  if (!asset || !register?.stopsOf(assetId).length) return null;
+  const stops = register?.stopsOf(assetId);
+  if (!asset || !stops?.length) return null;
   const title = t('stillStopped', { name: assetTitle(asset) });
-  return <Notice tone="warning" icon={OctagonX} title={title} message={t('stillStoppedMessage')} />;
+  return (
+    <Notice tone="warning" icon={OctagonX} title={title} message={t('stillStoppedMessage')}>
+      {supervises && <ReturnButton id={assetId} stops={stops} />}
+    </Notice>
+  );
 }
 
 function Detail({ action }: { action: ShownAction }): ReactNode {
   const t = useStrings();
   const me = useMe();
+  const title = useActionTitle()(action);
   const { id, state, entry, assetId, sentBackReason } = action;
   const supervises = me.role !== 'worker';
   const isOpen = state === 'open' && !entry;
@@ -46,7 +53,7 @@ function Detail({ action }: { action: ShownAction }): ReactNode {
         </>
       );
   return (
-    <Screen title={action.title} subtitle={assetOf(action)} parent={ACTIONS} actions={buttons}>
+    <Screen title={title} subtitle={assetOf(action)} parent={ACTIONS} actions={buttons}>
       <Row gap="sm" wrap>
         <ActionBadges action={action} />
       </Row>

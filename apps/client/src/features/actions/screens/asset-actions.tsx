@@ -11,6 +11,6 @@ import { useStrings } from './strings';
 export function AssetActions({ id, retired }: Pick<Asset, 'id' | 'retired'>): ReactNode {
   const t = useStrings();
   const mayOpen = useMe().role !== 'worker' && !retired;
-  const button = <Button label={t('new')} icon={Plus} href={`${NEW_ACTION}?assetId=${id}`} />;
+  const button = <Button grow label={t('new')} icon={Plus} href={`${NEW_ACTION}?assetId=${id}`} />;
   return <RelatedActions of={{ assetId: id }} button={mayOpen && button} />;
 }

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FileField, useForm, useSync } from '../../../core';
 import { FormScreen } from '../../../core/form-screen';
 import { Card, Text, TextField, useLeave, useOverlays } from '../../../ui';
-import { assetOf } from '../action-row';
+import { assetOf, useActionTitle } from '../action-row';
 import { actionHref, photoHref } from '../addresses';
 import { useAction } from '../data';
 import { reportDone, type QueuedCompletion } from '../offline';
@@ -17,7 +17,8 @@ function CompletionForm({ action }: { action: Action }): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const { toast } = useOverlays();
-  const { id, round, title, note, sentBackReason } = action;
+  const title = useActionTitle()(action);
+  const { id, round, note, sentBackReason } = action;
   const leave = useLeave(actionHref(id));
   const form = useForm({
     schema,

@@ -37,7 +37,7 @@ export const useStrings = defineStrings('actions', {
   unsent: 'Your completion is saved on this device. Nobody else knows of it until it has synced.',
   stillStopped: '{{name}} is still out of service',
   stillStoppedMessage:
-    'Closing an action does not return it. A supervisor does that on the asset’s page.',
+    'Closing an action does not return it. A supervisor does that, once it is safe.',
 
   whatToDo: 'What needs doing?',
   details: 'Details',

@@ -6,7 +6,7 @@ import { useApiList } from '../../../core';
 import { useLive } from '../../../core/live';
 import { Button, Column, Empty, List, ListDetail, Screen, Text, useSelection } from '../../../ui';
 import { Tabs } from '../../../ui/navigation/tabs';
-import { ASSIGNMENTS } from '../addresses';
+import { ASSIGNMENTS, DUE } from '../addresses';
 import { AssignmentDetail } from './assignment-detail';
 import { useManageStrings } from './strings';
 import { AssignmentStatus, lookOf } from './tally';
@@ -78,13 +78,16 @@ export function AssignmentList(): ReactNode {
   const t = useManageStrings();
   const [status, setStatus] = useState<Status>('current');
   const { selectedId } = useSelection(ASSIGNMENTS);
-  const assign = (
-    <Button grow variant="primary" label={t('assignForm')} icon={Plus} href="/assignments/new" />
+  const actions = (
+    <>
+      <Button grow label={t('formsDue')} href={DUE} />
+      <Button grow variant="primary" label={t('assignForm')} icon={Plus} href="/assignments/new" />
+    </>
   );
   return (
     <ListDetail
       list={
-        <Screen title={t('title')} actions={assign}>
+        <Screen title={t('title')} actions={actions}>
           <Column>
             <Tabs
               label={t('show')}

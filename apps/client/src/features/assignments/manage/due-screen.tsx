@@ -1,11 +1,12 @@
 import { dutyFilters, getAssignmentTotals, listDuties, type DueForm } from '@safety/contract';
 import { DUTY_STATES } from '@safety/domain';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
-import { useApiList, useApiQuery } from '../../../core';
+import { useApiList, useApiQuery, useToday } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';
+import { hrefOf } from '../../../core/href';
 import {
   Badge,
   Column,
@@ -19,7 +20,7 @@ import {
   Text,
 } from '../../../ui';
 import { CountTabs } from '../../../ui/navigation/count-tabs';
-import { ASSIGNMENTS } from '../addresses';
+import { ASSIGNMENTS, DUE } from '../addresses';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';
 import { LOOKS } from './tally';
@@ -79,7 +80,11 @@ function DueForms({ query }: { query: z.output<typeof dutyFilters> }): ReactNode
 /** Every form that anyone owed in a range of days, over all assignments. */
 export function DueScreen(): ReactNode {
   const t = useManageStrings();
-  const { value, input } = useAddressFilters(dutyFilters);
+  const today = useToday();
+  const { value, typed, input } = useAddressFilters(dutyFilters);
+  if (!typed.from && !typed.to) {
+    return <Redirect href={hrefOf(DUE, { ...typed, from: today, to: today })} />;
+  }
   return (
     <Screen title={t('formsDue')} parent={ASSIGNMENTS}>
       <Row align="flex-start">

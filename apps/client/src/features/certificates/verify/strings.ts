@@ -5,6 +5,7 @@ export const useStrings = defineStrings('certificate-verification', {
   waiting: '{{count}} waiting',
   moreWaiting: 'More than {{count}} waiting',
 
+  queue: 'Longest waiting first',
   entered: 'Entered {{time}}',
   emptyTitle: 'Nothing to verify',
   emptyMessage:

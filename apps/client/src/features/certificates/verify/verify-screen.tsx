@@ -36,11 +36,17 @@ export function VerifyScreen(): ReactNode {
   const { id, revision, name, userId, fileKey } = open;
   const holder = directory?.get(userId)?.name ?? '';
   const count = source.data?.length ?? 0;
+  const waiting = t(source.fetchMore ? 'moreWaiting' : 'waiting', { count });
   return (
     <Screen
       title={t('title')}
       // The header never scrolls away, so the buttons always have their subject in view.
       subtitle={`${holder} · ${name}`}
+      accessory={
+        <Text variant="label" color="muted">
+          {waiting}
+        </Text>
+      }
       // New buttons for each, so that a double tap cannot verify the next one unseen.
       actions={<VerdictButtons key={`${id} ${revision}`} certificate={open} />}
     >
@@ -62,9 +68,7 @@ export function VerifyScreen(): ReactNode {
         noFile={<Empty icon={FileX} title={t('noFileTitle')} message={t('noFileMessage')} />}
       >
         <Button label={t('correct')} icon={Pencil} href={`/certificates/${id}/edit`} />
-        <Section title={t(source.fetchMore ? 'moreWaiting' : 'waiting', { count })}>
-          {queue}
-        </Section>
+        <Section title={t('queue')}>{queue}</Section>
       </BesideFile>
     </Screen>
   );

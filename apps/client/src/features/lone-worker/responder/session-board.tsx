@@ -6,7 +6,6 @@ import { useApiList, useMe } from '../../../core';
 import { useLive, useNow } from '../../../core/live';
 import {
   Badge,
-  Choice,
   Empty,
   formatMoment,
   List,
@@ -18,6 +17,7 @@ import {
   type InputBinding,
 } from '../../../ui';
 import { formatTime } from '../../../ui/format';
+import { Tabs } from '../../../ui/navigation/tabs';
 import { useDirectory, usePersonOptions } from '../../people';
 import { useStrings } from '../strings';
 import { useSessionStatus } from './session-status';
@@ -99,7 +99,7 @@ export function SessionBoard({ accessory, pdf }: Props): ReactNode {
       accessory={accessory({ status, userId })}
     >
       {!isWorker && (
-        <Choice
+        <Tabs
           label={t('show')}
           options={STATUSES.map((value) => ({ value, label: t(value) }))}
           value={status}

@@ -2,12 +2,11 @@ import { calendarDate, MATRIX_STATUSES, type MatrixFilter } from '@safety/contra
 import { jobTitleKey } from '@safety/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useToday } from '../../../core';
-import { Column, DateField, Field, SearchField, Select } from '../../../ui';
-import { GridFilters } from '../../../ui/grid/grid-page';
+import { DateField, Field, SearchField, Select, useIsRoomy } from '../../../ui';
 import { FilterBar } from '../../../ui/inputs/filter-bar';
 import type { Option } from '../../../ui/inputs/option-list';
 import { useSiteOptions } from '../../organization';
-import { useManagedTeams } from '../../people';
+import { useTeamOptions } from '../../people';
 import { useJobTitles } from '../job-titles';
 import { clearFilter, setFilter, useFilter } from './address';
 import { useStrings } from './strings';
@@ -54,11 +53,10 @@ function LapsedBy(): ReactNode {
 
 type Chosen = Extract<keyof MatrixFilter, 'teamId' | 'siteId' | 'jobTitle' | 'status'>;
 
-/** On a phone, all but the search are behind a button. */
-export function Filters({ folded }: { folded: boolean }): ReactNode {
+export function Filters(): ReactNode {
   const t = useStrings();
+  const roomy = useIsRoomy();
   const filter = useFilter();
-  const teams = useManagedTeams();
   const titles = new Map(useJobTitles());
   if (filter.jobTitle) {
     const key = jobTitleKey(filter.jobTitle);
@@ -66,7 +64,7 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
   }
 
   const options: Record<Chosen, Option<string>[]> = {
-    teamId: teams?.map(({ id, name }) => ({ value: id, label: name })) ?? [],
+    teamId: useTeamOptions(),
     siteId: useSiteOptions('all'),
     jobTitle: [...titles.values()].map(({ title, people }) => ({
       value: title,
@@ -76,34 +74,20 @@ export function Filters({ folded }: { folded: boolean }): ReactNode {
     status: MATRIX_STATUSES.map((value) => ({ value, label: t(value) })),
   };
   const names = Object.keys(options) as Chosen[];
-  const selects = names.map((name) => (
-    <Select
-      key={name}
-      label={t(name)}
-      clearable={false}
-      options={[{ value: '', label: t('all') }, ...options[name]]}
-      value={filter[name] ?? ''}
-      onChange={(value) => setFilter({ [name]: value === '' ? undefined : value })}
-    />
-  ));
-  if (!folded) {
-    return (
-      <GridFilters>
-        <Field label={t('name')}>{() => <Search label={t('search')} />}</Field>
-        {selects}
-        <LapsedBy />
-      </GridFilters>
-    );
-  }
-
   const count = ([...names, 'date', 'lacking'] as const).filter((name) => filter[name]).length;
   return (
-    <Column>
-      <Search label={t('searchByName')} />
-      <FilterBar active={count} onClear={clearFilter}>
-        {selects}
-        <LapsedBy />
-      </FilterBar>
-    </Column>
+    <FilterBar active={count} onClear={clearFilter} search={<Search label={t('searchByName')} />}>
+      {roomy && <Field label={t('name')}>{() => <Search label={t('search')} />}</Field>}
+      {names.map((name) => (
+        <Select
+          key={name}
+          label={t(name)}
+          options={options[name]}
+          value={filter[name] ?? null}
+          onChange={(value) => setFilter({ [name]: value ?? undefined })}
+        />
+      ))}
+      <LapsedBy />
+    </FilterBar>
   );
 }

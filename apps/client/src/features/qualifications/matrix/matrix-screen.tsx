@@ -10,7 +10,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useApiQuery, useMe, useToday } from '../../../core';
 import { useRefreshOnReturn } from '../../../core/refresh-on-return';
-import { Button, Column, Empty, formatDate, Loaded, Screen } from '../../../ui';
+import { Button, Column, Empty, formatDate, Loaded, Screen, useIsRoomy } from '../../../ui';
 import { GridPage, useRoomForGrid } from '../../../ui/grid/grid-page';
 import { useRequirements } from '../data';
 import { clearFilter, matrixHref, useFilter } from './address';
@@ -50,6 +50,7 @@ function Matrix({ accessory }: Props): ReactNode {
   const filter = useFilter();
   const { date = today } = filter;
   const asList = !useRoomForGrid();
+  const roomy = useIsRoomy();
   const include = asList ? undefined : ('userIds' as const);
   const source = useApiQuery(getMatrixTotals, { query: { ...filter, include } });
   useRefreshOnReturn(getMatrixTotals);
@@ -74,14 +75,14 @@ function Matrix({ accessory }: Props): ReactNode {
       subtitle={date > today ? t('later', { date: formatDate(date) }) : t('today')}
       accessory={accessory(filter)}
       actions={
-        !asList &&
+        roomy &&
         Object.values(filter).some(Boolean) && (
           <Button grow label={t('clear')} icon={X} onPress={clearFilter} />
         )
       }
     >
       <Page>
-        <Filters folded={asList} />
+        <Filters />
         <Loaded source={source}>{draw}</Loaded>
       </Page>
     </Screen>

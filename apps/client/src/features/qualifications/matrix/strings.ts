@@ -8,7 +8,6 @@ export const useStrings = defineStrings('matrix', {
   searchByName: 'Search by name',
   name: 'Name',
   clear: 'Clear filters',
-  all: 'All',
   teamId: 'Team',
   siteId: 'Site',
   jobTitle: 'Job title',

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useForm, useMe, useToday } from '../../../core';
 import { Button, Choice, DateField, Screen, Select, Text } from '../../../ui';
 import { SideBySide } from '../../../ui/layout/layout';
-import { useSites } from '../../organization';
+import { useSiteOptions } from '../../organization';
 import { PeopleAndTeams } from '../../people';
 import { WhatItHolds } from './pack-size';
 import { useStrings } from './strings';
@@ -18,7 +18,7 @@ export function PackScreen({ own }: { own?: boolean }): ReactNode {
   const t = useStrings();
   const today = useToday();
   const isAdmin = useMe().role === 'admin';
-  const sites = useSites()?.all.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  const sites = useSiteOptions('all');
   const title = t(own ? 'mine' : 'pack');
   const pack = usePack(`${title} ${today}.zip`);
   const initial: PackScope = own

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useApiList, useToday } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';
 import { useRefreshOnReturn } from '../../../core/refresh-on-return';
-import { DateField, List, Text } from '../../../ui';
+import { DateField, List, Select, Text } from '../../../ui';
 import {
   CertificateBadges,
   certificateTone,
@@ -17,7 +17,7 @@ import {
   useExpiryText,
   withStatus,
 } from '../../certificates';
-import { AnyOf, ReportFrame } from './report-frame';
+import { ReportFrame } from './report-frame';
 import { useStrings } from './strings';
 
 function Results({ query, empty }: { query: CertificateFilters; empty: ReactNode }): ReactNode {
@@ -60,14 +60,14 @@ export function CertificateReport(): ReactNode {
   const t = useStrings();
   const filters = useAddressFilters(certificateFilters);
   const { input } = filters;
-  const choices = {
-    typeId: useCertificateTypes()?.all,
-    status: CERTIFICATE_STATUSES.map((id) => ({ id, name: t(id) })),
-    verification: VERIFICATIONS.map((id) => ({ id, name: t(id) })),
+  const options = {
+    typeId: useCertificateTypes()?.all.map(({ id, name }) => ({ value: id, label: name })) ?? [],
+    status: CERTIFICATE_STATUSES.map((value) => ({ value, label: t(value) })),
+    verification: VERIFICATIONS.map((value) => ({ value, label: t(value) })),
   };
   const inputs = [
     ...(['typeId', 'status', 'verification'] as const).map((name) => (
-      <AnyOf key={name} label={t(name)} choices={choices[name]} {...input(name)} />
+      <Select key={name} label={t(name)} options={options[name]} {...input(name)} />
     )),
     ...(['expiresFrom', 'expiresTo'] as const).map((name) => (
       <DateField key={name} label={t(name)} {...input(name)} />

@@ -7,10 +7,10 @@ import {
 import type { ReactNode } from 'react';
 import { useApiList } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';
-import { compareNames, DateField, List } from '../../../ui';
+import { compareNames, DateField, List, Select } from '../../../ui';
 import { useDirectory, usePeoplePath } from '../../people';
 import { TrainingBadges, useCourses, useDescribed, useTrainingListing } from '../../training';
-import { AnyOf, ReportFrame } from './report-frame';
+import { ReportFrame } from './report-frame';
 import { useStrings } from './strings';
 
 function Results({ query, empty }: { query: CourseResultFilters; empty: ReactNode }): ReactNode {
@@ -45,13 +45,13 @@ function Results({ query, empty }: { query: CourseResultFilters; empty: ReactNod
 export function CourseReport(): ReactNode {
   const t = useStrings();
   const filters = useAddressFilters(courseResultFilters);
-  const courses = useCourses()
-    ?.map(({ id, title }) => ({ id, name: title }))
-    .sort((a, b) => compareNames(a.name, b.name));
-  const results = COURSE_RESULTS.map((id) => ({ id, name: t(`result_${id}`) }));
+  const courses = (useCourses() ?? [])
+    .map(({ id, title }) => ({ value: id, label: title }))
+    .sort((a, b) => compareNames(a.label, b.label));
+  const results = COURSE_RESULTS.map((value) => ({ value, label: t(`result_${value}`) }));
   const inputs = [
-    <AnyOf key="course" label={t('courseId')} choices={courses} {...filters.input('courseId')} />,
-    <AnyOf key="result" label={t('result')} choices={results} {...filters.input('result')} />,
+    <Select key="course" label={t('courseId')} options={courses} {...filters.input('courseId')} />,
+    <Select key="result" label={t('result')} options={results} {...filters.input('result')} />,
     <DateField key="from" label={t('passedFrom')} {...filters.input('passedFrom')} />,
     <DateField key="to" label={t('passedTo')} {...filters.input('passedTo')} />,
   ];

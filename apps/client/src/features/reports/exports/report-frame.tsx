@@ -3,27 +3,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../core';
 import type { AddressFilters } from '../../../core/address-filters';
-import { Button, Empty, Notice, Screen, Select, type InputProps } from '../../../ui';
+import { Button, Empty, Notice, Screen, Select } from '../../../ui';
 import { FilterBar } from '../../../ui/inputs/filter-bar';
-import { useSites } from '../../organization';
-import { useManagedTeams } from '../../people';
+import { useSiteOptions } from '../../organization';
+import { useTeamOptions } from '../../people';
 import { ExportButton } from './export-action';
 import { useStrings } from './strings';
-
-interface AnyOfProps extends InputProps<string | null> {
-  choices: readonly { id: string; name: string }[] | undefined;
-  /** What to call it when nothing is chosen. */
-  unset?: string;
-}
-
-export function AnyOf({ choices = [], unset, value, ...input }: AnyOfProps): ReactNode {
-  const t = useStrings();
-  const options = [{ id: '', name: unset ?? t('all') }, ...choices].map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
-  return <Select {...input} clearable={false} options={options} value={value ?? ''} />;
-}
 
 interface Props<Filters> {
   kind: 'certificates' | 'courses';
@@ -42,8 +27,8 @@ export function ReportFrame<Filters extends HolderFilters>({
 }: Props<Filters>): ReactNode {
   const t = useStrings();
   const isAdmin = useMe().role === 'admin';
-  const sites = useSites()?.all;
-  const teams = useManagedTeams();
+  const sites = useSiteOptions('all');
+  const teams = useTeamOptions();
   const showAll = <Button label={t('showAll')} onPress={clear} />;
   const empty =
     active > 0 ? (
@@ -63,13 +48,17 @@ export function ReportFrame<Filters extends HolderFilters>({
     >
       <FilterBar active={active} onClear={clear}>
         {inputs}
-        <AnyOf label={t('team')} choices={teams} {...input('teamId')} />
-        <AnyOf label={t('site')} choices={sites} {...input('siteId')} />
-        <AnyOf
+        <Select label={t('team')} options={teams} {...input('teamId')} />
+        {sites.length > 0 && <Select label={t('site')} options={sites} {...input('siteId')} />}
+        <Select
           label={t('show')}
-          unset={t(`${kind}Current`)}
-          choices={[{ id: 'past', name: t(`${kind}Past`) }]}
+          clearable={false}
+          options={[
+            { value: '', label: t(`${kind}Current`) },
+            { value: 'past', label: t(`${kind}Past`) },
+          ]}
           {...input('include')}
+          value={input('include').value ?? ''}
         />
       </FilterBar>
       {value ? (

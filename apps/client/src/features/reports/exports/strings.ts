@@ -49,7 +49,6 @@ export const useStrings = defineStrings('exports', {
   failed: 'No file was saved. {{reason}}',
 
   ofYourTeams: 'You and your teams',
-  all: 'All',
   team: 'Team',
   site: 'Site',
   show: 'Show',

@@ -4,12 +4,9 @@ import {
   getExpiryOverview,
   getReadinessOverview,
 } from '@safety/contract';
-import { MINUTE } from '@safety/domain';
-import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import { useMe, useOrganization, useSync, useToday } from '../../../core';
-import { every } from '../../../core/live';
+import type { ReactNode } from 'react';
+import { useMe, useOrganization, useToday } from '../../../core';
+import { useFreshFigures } from '../../../core/refresh-on-return';
 import { Column, formatDate, Screen } from '../../../ui';
 import { ChartGrid } from '../../../ui/charts/chart-card';
 import { Headlines } from '../../../ui/charts/headlines';
@@ -22,29 +19,11 @@ import { useStrings } from './strings';
 
 const SOURCES = [getReadinessOverview, getExpiryOverview, getAssignmentTotals, getActionOverview];
 
-/** Counts again on each return to the screen, and every minute while it is in front. */
-function useFreshFigures(): void {
-  const queries = useQueryClient();
-  const sync = useSync();
-  useFocusEffect(
-    useCallback(() => {
-      function refresh(): void {
-        void sync.pull();
-        for (const { path } of SOURCES) {
-          void queries.invalidateQueries({ queryKey: [path] }, { cancelRefetch: false });
-        }
-      }
-      refresh();
-      return every(MINUTE, refresh);
-    }, [queries, sync]),
-  );
-}
-
 export function OverviewScreen(): ReactNode {
   const t = useStrings();
   const { name } = useOrganization();
   const scope = useMe().role === 'admin' ? name : t('yourTeams');
-  useFreshFigures();
+  useFreshFigures(SOURCES);
   return (
     <Screen title={t('title')} subtitle={`${scope} · ${formatDate(useToday())}`}>
       <Column gap="lg">

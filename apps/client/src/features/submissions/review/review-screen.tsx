@@ -1,16 +1,19 @@
 import {
   listSubmissions,
   submissionFilters,
+  type Answer,
   type SubmissionFilters,
-  type SubmissionSummary,
 } from '@safety/contract';
+import { assetTitle } from '@safety/domain';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useApiList } from '../../../core';
 import { useAddressFilters } from '../../../core/address-filters';
 import { useLive } from '../../../core/live';
 import {
+  Badge,
   Button,
   Empty,
   formatMoment,
@@ -21,13 +24,17 @@ import {
   Text,
   useSelection,
 } from '../../../ui';
+import { useRegister } from '../../assets';
 import { useSites } from '../../organization';
 import { useDirectory } from '../../people';
+import { useDetailStrings } from '../detail/strings';
 import { SubmissionDetail, type PdfSlot } from '../detail/submission-detail';
 import { SubmissionFilterBar } from './filters';
 import { useReviewStrings } from './strings';
 
 const REVIEW = '/review';
+
+type Listed = Answer<typeof listSubmissions>['items'][number];
 
 function Results({ query, empty }: { query: SubmissionFilters; empty: ReactNode }): ReactNode {
   const t = useReviewStrings();
@@ -36,8 +43,18 @@ function Results({ query, empty }: { query: SubmissionFilters; empty: ReactNode 
   const people = useDirectory();
   const sites = useSites();
   const { linkTo } = useSelection(REVIEW);
-  const personOf = (form: SubmissionSummary): string | undefined => people?.get(form.userId)?.name;
-  const siteOf = (form: SubmissionSummary): string | undefined => sites?.get(form.siteId)?.name;
+  const register = useRegister();
+  const words = useDetailStrings();
+  const personOf = (form: Listed): string | undefined => people?.get(form.userId)?.name;
+  const siteOf = (form: Listed): string | undefined => sites?.get(form.siteId)?.name;
+  function assetOf(form: Listed): string | undefined {
+    const asset = register?.get(form.assetId);
+    return asset && assetTitle(asset);
+  }
+  const failuresOf = ({ failedChecks: count }: Listed): ReactNode =>
+    count > 0 && (
+      <Badge label={words('failedChecks', { count })} icon={TriangleAlert} tone="warning" />
+    );
   return (
     <List
       key={JSON.stringify(query)}
@@ -45,18 +62,23 @@ function Results({ query, empty }: { query: SubmissionFilters; empty: ReactNode 
       source={source}
       row={(form) => ({
         title: form.title,
-        subtitle: [personOf(form), siteOf(form)].filter(Boolean).join(' · '),
+        subtitle: [assetOf(form), personOf(form), siteOf(form)].filter(Boolean).join(' · '),
+        tone: form.failedChecks > 0 ? 'warning' : undefined,
+        badges: failuresOf(form),
         stamp: formatMoment(form.submittedAt),
         ...linkTo(form.id),
       })}
       columns={[
-        { title: t('form'), weight: 1.5 },
+        { title: t('form'), weight: 1.3 },
+        { title: t('asset'), cell: assetOf },
         { title: t('person'), cell: personOf },
         { title: t('site'), cell: siteOf },
         {
           title: t('submitted'),
+          weight: 1.2,
           cell: ({ submittedAt }) => <Text variant="stamp">{formatMoment(submittedAt)}</Text>,
         },
+        { title: t('checks'), weight: 1.2, cell: failuresOf },
       ]}
       empty={empty}
     />

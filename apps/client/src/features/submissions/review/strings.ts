@@ -5,6 +5,8 @@ export const useReviewStrings = defineStrings('review', {
   list: 'Submitted forms',
   form: 'Form',
   person: 'Person',
+  asset: 'Asset',
+  checks: 'Checks',
   site: 'Site',
   from: 'From',
   to: 'To',
