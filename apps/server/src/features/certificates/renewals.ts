@@ -31,7 +31,7 @@ export function renewalOf(old: string, date: RawBuilder<unknown>): RawBuilder<st
   )`;
 }
 
-/** Works out anew which certificates of these lineages are superseded. Call it under a lock of turns.ts. */
+/** Works out anew which certificates of these lineages are superseded. Call it under a lock of locks.ts. */
 export async function settleRenewals(
   { db, orgId, actorId, now }: OrgContext,
   lineages: readonly Lineage[],

@@ -6,10 +6,12 @@ import {
   getFileInfo,
   getPlan,
   getUser,
+  listActionEvents,
   login,
   requestDeletion,
   updateProfile,
 } from '@safety/contract';
+import { openByHand, reportDone } from '@safety/testing/actions';
 import { saveCertificate } from '@safety/testing/certificates';
 import { makeImage } from '@safety/testing/files';
 import { change } from '@safety/testing/people';
@@ -134,6 +136,17 @@ test('a photo that is also the file of a kept certificate stays only as that', a
   await admin.call(approveDeletion, { params: { id }, body: { records: 'named' } });
   expect(await admin.call(getFileInfo, { params: { key } })).toMatchObject({ key });
   expect((await refusal(colleague.call(getFileInfo, { params: { key } }))).status).toBe(404);
+});
+
+test("the photo of someone's finished work stays in the action's timeline", async ({ org }) => {
+  const { admin, worker } = org;
+  const action = await openByHand(admin, worker);
+  const photoKey = await worker.upload(await makeImage());
+  await reportDone(worker, action, { photoKey });
+  const { id } = await worker.call(requestDeletion, { body: {} });
+  await admin.call(approveDeletion, { params: { id }, body: { records: 'named' } });
+  const { items } = await admin.call(listActionEvents, { params: { id: action.id }, query: {} });
+  expect(items.find(({ kind }) => kind === 'completed')).toMatchObject({ photoKey });
 });
 
 test('if one rule fails, nothing is erased', async ({ server, org }) => {

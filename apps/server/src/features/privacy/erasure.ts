@@ -5,8 +5,8 @@ import { eraseLooseFiles } from '../../core/files/erase-files';
 import { recordHistory, scrubHistory } from '../../core/history';
 import { changePerson } from '../people';
 
-/** No record of the person keeps these in its history, whichever feature wrote it. */
-const PERSONAL_FIELDS = ['email', 'phone', 'photoKey', 'location', 'lastLocation'];
+/** No record of the person keeps these in its history. Not `photoKey`: an action's shows the work. */
+const PERSONAL_FIELDS = ['email', 'phone', 'location', 'lastLocation'];
 
 /** For this feature's table and core's. They run last, and clear up after the others. */
 export const closingRules: Feature['erase'] = {
