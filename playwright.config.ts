@@ -2,6 +2,26 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from '@safety/testing/chromium';
 
+// Each new window would otherwise start processes for its address bar, and a spare one.
+const COSTLY = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'];
+// Chromium reads only the last --disable-features, so ours repeats what we need of Playwright's.
+const DISRUPTIVE = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+const args = [
+  '--disable-gpu',
+  '--use-fake-device-for-media-stream',
+  `--disable-features=${[...COSTLY, ...DISRUPTIVE].join()}`,
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './testing/template-database.ts',
@@ -16,5 +36,9 @@ export default defineConfig({
     { name: 'month', testDir: 'e2e/month' },
     { name: 'features', testIgnore: 'e2e/month/*' },
   ],
-  use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: { ...launchOptions, args },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

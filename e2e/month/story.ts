@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { watchedDevices, type DeviceOptions } from '../support/devices';
-import { button, field, goTo, heading } from '../support/steps';
+import { button, field, goTo, heading, wake } from '../support/steps';
 import { test as base, expect } from '../support/test';
 
 export { expect };
@@ -47,7 +47,10 @@ export const test = base.extend<Fixtures, Cast>({
     use(async (day, time) => {
       const instant = Date.parse(`2026-06-${String(day).padStart(2, '0')}T${time}-07:00`);
       server.clock.advance(instant - Date.parse(server.clock.now()));
-      for (const page of [desk, tablet, phone]) await page.clock.setSystemTime(instant);
+      for (const page of [desk, tablet, phone]) {
+        await page.clock.setSystemTime(instant);
+        await wake(page);
+      }
     }),
 
   noProblems: [

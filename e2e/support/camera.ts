@@ -2,7 +2,6 @@ import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { launchOptions } from '@safety/testing/chromium';
 import sharp from 'sharp';
 import { test as base } from './test';
 
@@ -38,13 +37,10 @@ export const test = base.extend<{ camera: Camera }, { cameraFile: string }>({
   ],
 
   launchOptions: [
-    ({ cameraFile }, use) =>
+    ({ launchOptions, cameraFile }, use) =>
       use({
         ...launchOptions,
-        args: [
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${cameraFile}`,
-        ],
+        args: [...launchOptions.args, `--use-file-for-fake-video-capture=${cameraFile}`],
       }),
     { scope: 'worker' },
   ],

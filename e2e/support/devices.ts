@@ -8,6 +8,15 @@ export interface DeviceOptions extends BrowserContextOptions {
   device?: keyof typeof DEVICES;
 }
 
+/** Keeping the app for offline use is a fifth of a short test's work, so it waits for `goOffline`. */
+function putOffInstalling() {
+  if (window !== top || !navigator.serviceWorker) return;
+  const { serviceWorker } = navigator;
+  const register = serviceWorker.register.bind(serviceWorker);
+  const asked = new Promise((resolve) => (window.installApp = resolve));
+  serviceWorker.register = (...args) => asked.then(() => register(...args));
+}
+
 /** Opens devices, and collects their console errors and requests to outside hosts as `problems`. */
 export function watchedDevices(browser: Browser, baseURL: string, courseMayLogErrors = false) {
   const contexts: BrowserContext[] = [];
@@ -42,6 +51,7 @@ export function watchedDevices(browser: Browser, baseURL: string, courseMayLogEr
       });
       contexts.push(context);
       watch(context);
+      await context.addInitScript(putOffInstalling);
       return context.newPage();
     },
     pages: () => contexts.flatMap((context) => context.pages()),

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 export const DEVICES = {
   phone: { viewport: { width: 375, height: 760 }, hasTouch: true },
@@ -9,6 +9,7 @@ export const DEVICES = {
 
 async function photograph(page: Page, path: string) {
   const original = page.viewportSize();
+  const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   for (const [device, colorScheme] of [
     ['phone', 'light'],
     ['phone', 'dark'],
@@ -21,16 +22,18 @@ async function photograph(page: Page, path: string) {
     await page.screenshot({ path: `${path}-${device}-${colorScheme}.png` });
   }
   await page.setViewportSize(original);
+  await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
 }
 
 /** Checks the screen with axe. With SCREENSHOTS set to a folder, a named screen is also saved there in each size. */
 export async function checkScreen(page: Page, name?: string) {
   if (name && process.env.SCREENSHOTS) await photograph(page, `${process.env.SCREENSHOTS}/${name}`);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ preload: false, iframes: false })
-    .analyze();
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`),
-  ).toEqual([]);
+  // Loading axe costs as much as running it, so a page loads it once.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => {
+    const options = { preload: false, iframes: false, resultTypes: ['violations'] };
+    const { violations } = await window.axe.run(options);
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
+  });
+  expect(violations).toEqual([]);
 }

@@ -62,8 +62,9 @@ export async function tick(page: Page, opener: string, name: string) {
 export const wake = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-/** Waits until the app is installed for offline use, then cuts the network. */
+/** Lets the app install itself for offline use, then cuts the network. */
 export async function goOffline(page: Page, banner = /^Offline\./) {
+  await page.evaluate(() => window.installApp());
   await expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
