@@ -139,6 +139,28 @@ test('a broken download goes on where it stopped, and its course asks before the
   await expect(link(page, 'Resume')).toBeVisible();
 });
 
+test('a download that an earlier release kept in one piece still plays', async ({
+  org,
+  openAs,
+}) => {
+  const made = await assignedCourse(org);
+  const page = await openAs(org.worker);
+  await openCourse(page, made);
+  await download(page);
+  await page.evaluate(async (name) => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open(name));
+    const values = database.transaction('values', 'readwrite').objectStore('values');
+    const { key, value } = await done(values.openCursor());
+    values.clear();
+    await done(values.put(value, String(key).slice(0, 36)));
+  }, `courses-${org.worker.id}`);
+  await goOffline(page);
+  await link(page, 'Start course').click();
+  await expect(button(inCourse(page), 'Turn the page')).toBeVisible();
+});
+
 test.describe(() => {
   // The browser logs each of the course's tries that it blocks.
   test.use({ courseMayLogErrors: true });
