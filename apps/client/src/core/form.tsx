@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { Notice, useErrorText, useProblemText, type InputBinding } from '../ui';
+import { Revealed } from '../ui/inputs/field';
 import { IncomingFiles } from './files/incoming-files';
 
 interface FormOptions<Values, Output> {
@@ -108,6 +109,10 @@ export function useForm<Values extends FieldValues, Output>({
     reset: () => reset(),
     submitting: isSubmitting,
     unsaved: isDirty && !isSubmitting && !isSubmitSuccessful,
-    notice: errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null,
+    notice: errors.root?.message ? (
+      <Revealed on={errors.root.message}>
+        <Notice tone="danger" message={errors.root.message} />
+      </Revealed>
+    ) : null,
   };
 }

@@ -105,7 +105,7 @@ export function SignatureDialog({
   const [typed, setTyped] = useState<string>();
   const isDrawn = typed === undefined;
   const name = typed?.trim();
-  const room = useWindowDimensions().height * 0.35;
+  const room = Math.max(126, useWindowDimensions().height * 0.28);
   const height = isDrawn ? Math.round(Math.min(220, room)) : 72;
   const [width, setWidth] = useState(0);
   const [path, setPath] = useState('');

@@ -72,7 +72,7 @@ export function EntryScreen({
           <View role="main" style={[styles.main, { paddingBottom: space.xl + insets.bottom }]}>
             <View {...focus} style={styles.form}>
               <Column gap="sm">
-                <Text variant="display" level={1}>
+                <Text variant={atDesk || title.length <= 20 ? 'display' : 'title'} level={1}>
                   {title}
                 </Text>
                 {message ? <Text color="muted">{message}</Text> : null}

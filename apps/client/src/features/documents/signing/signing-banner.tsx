@@ -1,8 +1,9 @@
 import type { Document } from '@safety/contract';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
 import { SyncBadge, useDayText } from '../../../core';
-import { Banner, Button, Column } from '../../../ui';
+import { Banner, Button, Column, IconButton } from '../../../ui';
 import { detailsHref } from '../addresses';
 import { changesSince } from './changes';
 import { useSigningStrings } from './strings';
@@ -13,6 +14,7 @@ export function SigningBanner({ document }: { document: Document }): ReactNode {
   const t = useSigningStrings();
   const dayText = useDayText();
   const signer = useSigner(document);
+  const [hidden, hide] = useState<string>();
   if (!signer) return null;
   const { name, isMe, signOff, hasSigned } = signer;
 
@@ -30,10 +32,15 @@ export function SigningBanner({ document }: { document: Document }): ReactNode {
   const { changes, isCut } = changesSince(document, signOff?.signedRevision);
   const request = isMe ? t('readThenSign') : t('handOver', { name });
   const message = changes && !isCut ? `${request} ${t('changes', { changes })}` : request;
+  if (message === hidden) return null;
   const revisions = `${detailsHref(document.id)}?view=revisions`;
   return (
     <Banner tone="primary" icon={PenLine} message={message}>
-      {isCut && <Button variant="quiet" label={t('allChanges')} href={revisions} />}
+      {isCut ? (
+        <Button variant="quiet" label={t('allChanges')} href={revisions} />
+      ) : (
+        <IconButton label={t('hide')} icon={X} onPress={() => hide(message)} />
+      )}
     </Banner>
   );
 }

@@ -10,6 +10,7 @@ export const useSigningStrings = defineStrings('document-signing', {
   readThenSign: 'Read this, then sign it.',
   handOver: 'Hand this device to {{name}} to read and sign.',
   changes: 'What changed: {{changes}}',
+  hide: 'Hide this note',
   allChanges: 'What changed',
   youSigned: 'You signed this revision on {{date}}.',
   theySigned: '{{name}} signed this revision on {{date}}.',

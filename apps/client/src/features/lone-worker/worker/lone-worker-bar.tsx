@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../ui';
 import { useIsTypingOnPhone } from '../../../ui/layout/room';
 import { AlarmBar } from '../../../ui/status/alarm-bar';
-import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
 import { useMonitor } from './monitor';
+import { CallButtons } from './responders';
 import { useStanding, type StandingView } from './standing';
-import { TapButtons, useHelpText } from './tap-buttons';
+import { TapButtons } from './tap-buttons';
 
 export function StandingButtons({
   view: { standing, urgesCall },
@@ -15,10 +15,8 @@ export function StandingButtons({
   view: StandingView;
 }): ReactNode {
   const t = useWatchStrings();
-  const { contacts, dismiss } = useMonitor();
-  const helpText = useHelpText();
+  const { dismiss } = useMonitor();
   const givesWay = useIsTypingOnPhone() && standing !== 'helpUnsent';
-  const contact = urgesCall && !givesWay && contacts?.find(({ phone }) => phone);
   return (
     <>
       {standing === 'refused' || standing === 'stopped' ? (
@@ -26,7 +24,7 @@ export function StandingButtons({
       ) : (
         <TapButtons />
       )}
-      {contact && <ContactButtons contact={contact} text={helpText} />}
+      {urgesCall && !givesWay && <CallButtons />}
     </>
   );
 }

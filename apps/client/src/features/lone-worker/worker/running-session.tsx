@@ -10,7 +10,7 @@ import { NotificationsNotice } from '../../alerts';
 import { SessionFacts } from '../session-facts';
 import { useStrings } from '../strings';
 import { useMonitor } from './monitor';
-import { Responders } from './responders';
+import { CallButtons, Responders } from './responders';
 import type { StandingView } from './standing';
 import { TapButtons } from './tap-buttons';
 
@@ -41,16 +41,27 @@ function StandingCard({ view }: { view: StandingView }): ReactNode {
 }
 
 /** The buttons stay put while the card scrolls away, so what became of a tap is said beside them. */
-function StandingLine({ view: { tone, icon, title } }: { view: StandingView }): ReactNode {
+function StandingLine({
+  view: { tone, icon, title, urgesCall },
+}: {
+  view: StandingView;
+}): ReactNode {
   return (
-    <Row gap="sm">
-      <Icon glyph={icon} color={tone} />
-      <Column grow>
-        <Text variant="strong" color={tone}>
-          {title}
-        </Text>
-      </Column>
-    </Row>
+    <Column gap="sm">
+      <Row gap="sm">
+        <Icon glyph={icon} color={tone} />
+        <Column grow>
+          <Text variant="strong" color={tone}>
+            {title}
+          </Text>
+        </Column>
+      </Row>
+      {urgesCall && (
+        <Row wrap>
+          <CallButtons />
+        </Row>
+      )}
+    </Column>
   );
 }
 
