@@ -71,6 +71,22 @@ test('acceptance 2: a certificate stays unless its deletion is confirmed', async
   await expect.poll(() => onServer(org.worker)).toEqual([]);
 });
 
+test('a certificate says that its renewal waits, and offers no second one', async ({
+  org,
+  openAs,
+}) => {
+  await saveCertificate(org.worker, { name: 'Rigging', expiresOn: inDays(org, 10) });
+  const page = await openAs(org.worker);
+  await link(page, 'Rigging').click();
+  await expect(link(page, 'Add renewal')).toBeInViewport();
+  await link(page, 'Add renewal').click();
+  await field(page, 'Issue date').fill(inDays(org, 0));
+  await field(page, 'Expiry date').fill(inDays(org, 365));
+  await button(page, 'Save').click();
+  await expect(link(page, 'Open the renewal')).toBeVisible();
+  await expect(link(page, 'Add renewal')).toBeHidden();
+});
+
 test('adding with a photo, editing and deleting work offline, across a reload', async ({
   org,
   openAs,

@@ -41,7 +41,14 @@ test('the app follows a French browser, until Spanish is chosen for screens and 
   await goOffline(page, /^Hors ligne\./);
   await radio(page, 'Español').click();
   await expect(heading(page, 'Perfil')).toBeVisible();
+  await page.addInitScript(() => {
+    window.titles = new Set();
+    const note = () =>
+      document.querySelectorAll('h1').forEach((h) => window.titles.add(h.textContent));
+    new MutationObserver(note).observe(document, { subtree: true, childList: true });
+  });
   await page.reload();
+  await expect.poll(() => page.evaluate(() => [...window.titles])).toEqual(['Perfil']);
   await link(page.getByRole('navigation'), 'Inicio').click();
   await expect(item(page, 'First aid')).toContainText(/15 ago\.? 2021/);
   await expect(page.locator('html')).toHaveAttribute('lang', /^es/);

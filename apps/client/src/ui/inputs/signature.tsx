@@ -18,7 +18,7 @@ import { TextField } from './text-field';
 
 const useStrings = defineStrings('signature', {
   pad: 'Signature pad',
-  how: 'Sign on the line with a finger, pen or mouse.',
+  how: 'Sign on the line.',
   type: 'Type my name instead',
   draw: 'Draw instead',
   name: 'Your full name',
