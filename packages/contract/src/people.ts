@@ -75,12 +75,15 @@ export const personDetailsSchema = z.object({
 });
 export type NewUser = z.output<typeof personDetailsSchema>;
 
+/** All the teams that they are to be on. */
+const teamIds = z.array(id).max(1000).optional();
+
 export const createUser = endpoint({
   method: 'POST',
   path: '/users',
   summary: 'Add a person. One who has an e-mail address is mailed an invitation',
   access: admins,
-  body: personDetailsSchema,
+  body: personDetailsSchema.extend({ teamIds }),
   response: userSchema,
 });
 
@@ -95,7 +98,7 @@ export const updateUser = endpoint({
   summary: 'Change, deactivate or reactivate a person. A field that is left out stays as it is',
   access: admins,
   params: idParams,
-  body: userChangesSchema,
+  body: userChangesSchema.extend({ teamIds }),
   response: userSchema,
 });
 

@@ -41,6 +41,14 @@ export const putCertificateType = endpoint({
   response: certificateTypeSchema,
 });
 
+export const listUntypedNames = endpoint({
+  method: 'GET',
+  path: '/certificate-names',
+  summary: 'The 200 commonest names of certificates that have no type, on one page',
+  access: admins,
+  response: pageOf(z.object({ name: z.string(), count: z.int() })),
+});
+
 export const listCertificateTypes = endpoint({
   method: 'GET',
   path: '/certificate-types',

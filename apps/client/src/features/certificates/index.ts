@@ -7,3 +7,4 @@ export {
   withStatus,
   type ShownCertificate,
 } from './data';
+export { TypeField } from './types/type-field';

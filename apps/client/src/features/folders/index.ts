@@ -1,4 +1,5 @@
 export { folders, pathFinder } from './data';
 export type { ItemLook } from './entry-list';
+export { FolderField } from './folder-field';
 export { pathText } from './places';
 export { useFolderOptions } from './use-folder-options';

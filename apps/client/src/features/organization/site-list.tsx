@@ -1,31 +1,12 @@
-import { putSite, type Site } from '@safety/contract';
+import type { Site } from '@safety/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
-import { useApiWrite, useForm } from '../../core';
-import { FormDialog } from '../../core/form-dialog';
-import { Badge, Button, Checkbox, Empty, List, Screen, TextField, useOverlays } from '../../ui';
+import type { ReactNode } from 'react';
+import { Badge, Button, Empty, List, Screen, useOverlays } from '../../ui';
 import { useSites } from './data';
+import { SiteDialog } from './site-dialog';
 import { useStrings } from './strings';
-
-function SiteDialog({ site, close }: { site?: Site; close: () => void }): ReactNode {
-  const t = useStrings();
-  const write = useApiWrite();
-  const [id] = useState(() => site?.id ?? uuid());
-  const form = useForm({
-    schema: putSite.body,
-    initial: { name: site?.name ?? '', closed: site?.closed ?? false },
-    save: (body) => write(putSite, { params: { id }, body }).then(close),
-  });
-  return (
-    <FormDialog title={t(site ? 'editSite' : 'addSite')} form={form} close={close}>
-      <TextField label={t('name')} onSubmit={form.submit} {...form.field('name')} />
-      {site && <Checkbox label={t('closed')} hint={t('closedHint')} {...form.field('closed')} />}
-    </FormDialog>
-  );
-}
 
 export function SiteList(): ReactNode {
   const t = useStrings();

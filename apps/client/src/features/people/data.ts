@@ -40,6 +40,10 @@ export function useTeamOptions(): Option<string>[] {
 /** Where the pages about people are, for the signed-in person's role. */
 export const usePeoplePath = (): string => (useMe().role === 'admin' ? '/people' : '/team');
 
+export function useTeamsOf(userId: string): Team[] | undefined {
+  return useTeams()?.all.filter(({ memberIds }) => memberIds.includes(userId));
+}
+
 export function useTeamsLedBy(userId: string | undefined): Team[] | undefined {
   return useTeams()?.all.filter(({ supervisorId }) => supervisorId === userId);
 }
@@ -54,7 +58,7 @@ export function editedFields<Values extends object>(
   saved: Values,
 ): Partial<Values> {
   const edits = Object.entries(saved).filter(
-    ([name, value]) => value !== opened[name as keyof Values],
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name as keyof Values]),
   );
   return Object.fromEntries(edits) as Partial<Values>;
 }

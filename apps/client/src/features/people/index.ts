@@ -7,6 +7,7 @@ export {
   usePeoplePath,
   useTeams,
 } from './data';
+export { useJobTitles } from './job-titles';
 export { PeopleAndTeams } from './people-and-teams';
 export { PersonAvatar } from './person-avatar';
 export { usePersonOptions } from './person-options';

@@ -1,4 +1,5 @@
 import { listUsers, ROLES, type Input } from '@safety/contract';
+import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -64,7 +65,16 @@ export function PeopleList({ accessory, children }: Props): ReactNode {
       title={t('people')}
       accessory={accessory({ ...filter, search })}
       actions={
-        <Button grow variant="primary" label={t('addPerson')} icon={UserPlus} href="/people/new" />
+        <>
+          <Button grow label={t('import')} icon={FileUp} href="/imports/new?kind=people" />
+          <Button
+            grow
+            variant="primary"
+            label={t('addPerson')}
+            icon={UserPlus}
+            href="/people/new"
+          />
+        </>
       }
     >
       {children}

@@ -6,7 +6,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Badge, Card, Column, Facts, Row, Text } from '../../ui';
 import { useSites } from '../organization';
-import { namesOf, useTeams, useTeamsLedBy } from './data';
+import { namesOf, useTeamsLedBy, useTeamsOf } from './data';
 import { PersonAvatar } from './person-avatar';
 import { useStrings } from './strings';
 
@@ -22,7 +22,7 @@ export function PersonStatus({ person }: { person: Member }): ReactNode {
 export function PersonCard({ person, children }: PropsWithChildren<{ person: Member }>): ReactNode {
   const t = useStrings();
   const site = useSites()?.get(person.siteId);
-  const teams = useTeams()?.all.filter(({ memberIds }) => memberIds.includes(person.id));
+  const teams = useTeamsOf(person.id);
   const led = useTeamsLedBy(person.id);
   const facts = [
     { label: t('role'), value: t(person.role) },

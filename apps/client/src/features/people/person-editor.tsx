@@ -2,7 +2,6 @@ import {
   createUser,
   getUser,
   IMAGE_TYPES,
-  personDetailsSchema,
   ROLES,
   updateUser,
   type NewUser,
@@ -13,13 +12,21 @@ import { useState, type ReactNode } from 'react';
 import { FileField, useApiQuery, useApiWrite, useForm, useMe, useSync } from '../../core';
 import { FormScreen } from '../../core/form-screen';
 import { Choice, Loaded, Notice, Screen, Select, TextField, useLeave } from '../../ui';
+import { MultiSelect } from '../../ui/inputs/multi-select';
 import { currentLanguage } from '../../ui/language/current';
-import { useSiteOptions } from '../organization';
-import { editedFields, namesOf, useTeamsLedBy } from './data';
+import { useAddSite, useSiteOptions } from '../organization';
+import { editedFields, namesOf, useTeams, useTeamsLedBy, useTeamsOf } from './data';
+import { JobTitleField } from './job-title-field';
 import { LANGUAGE_OPTIONS } from './language-choice';
 import { useStrings } from './strings';
 
-function useSave(existing: User | undefined, parent: string): (details: NewUser) => Promise<void> {
+type Person = User & { teamIds: string[] };
+type Details = NewUser & { teamIds?: string[] };
+
+function useSave(
+  existing: Person | undefined,
+  parent: string,
+): (details: Details) => Promise<void> {
   const { files } = useSync();
   const write = useApiWrite();
   const leave = useLeave(parent);
@@ -35,13 +42,15 @@ function useSave(existing: User | undefined, parent: string): (details: NewUser)
   };
 }
 
-function Editor({ existing }: { existing?: User }): ReactNode {
+function Editor({ existing }: { existing?: Person }): ReactNode {
   const t = useStrings();
   const parent = existing ? `/people/${existing.id}` : '/people';
   const teams = namesOf(useTeamsLedBy(existing?.id));
   const sites = useSiteOptions([existing?.siteId]);
+  const addSite = useAddSite();
+  const allTeams = useTeams()?.all.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   const form = useForm({
-    schema: personDetailsSchema,
+    schema: createUser.body,
     initial: {
       name: existing?.name ?? '',
       email: existing?.email ?? '',
@@ -49,6 +58,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
       jobTitle: existing?.jobTitle ?? '',
       employeeNumber: existing?.employeeNumber ?? '',
       siteId: existing?.siteId ?? null,
+      teamIds: existing?.teamIds ?? [],
       phone: existing?.phone ?? '',
       language: existing?.language ?? currentLanguage(),
       photoKey: existing?.photoKey ?? null,
@@ -87,7 +97,7 @@ function Editor({ existing }: { existing?: User }): ReactNode {
       {role === 'worker' && teams !== '' && (
         <Notice tone="warning" message={t('leavesTeams', { teams })} />
       )}
-      <TextField label={t('jobTitle')} mark="optional" {...form.field('jobTitle')} />
+      <JobTitleField {...form.field('jobTitle')} />
       <TextField
         kind="verbatim"
         label={t('employeeNumber')}
@@ -97,10 +107,19 @@ function Editor({ existing }: { existing?: User }): ReactNode {
       <Select
         label={t('site')}
         mark="optional"
-        hint={sites.length === 0 ? t('noSitesHint') : undefined}
         options={sites}
+        add={addSite}
         {...form.field('siteId')}
       />
+      {allTeams.length > 0 && (
+        <MultiSelect
+          label={t('teams')}
+          mark="optional"
+          chooseLabel={t('chooseTeams')}
+          options={allTeams}
+          {...form.field('teamIds')}
+        />
+      )}
       <TextField kind="phone" label={t('phone')} mark="optional" {...form.field('phone')} />
       <Choice
         label={t('language')}
@@ -126,8 +145,9 @@ export function EditPerson(): ReactNode {
   const t = useStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   const source = useApiQuery(getUser, { params: { id } });
+  const teamIds = useTeamsOf(id)?.map((team) => team.id);
   if (source.data?.anonymous) return <Redirect href={`/people/${id}`} />;
-  if (source.data) return <Editor existing={source.data} />;
+  if (source.data && teamIds) return <Editor existing={{ ...source.data, teamIds }} />;
   return (
     <Screen kind="form" title={t('editPerson')} parent="/people">
       <Loaded source={source}>{() => null}</Loaded>

@@ -1,26 +1,17 @@
-import { deleteTeam, listSupervisors, putTeam, type Team } from '@safety/contract';
+import { deleteTeam, putTeam, type Team } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useApiQuery, useApiWrite, useForm } from '../../core';
+import { useApiWrite, useForm } from '../../core';
 import { FormScreen } from '../../core/form-screen';
-import {
-  Button,
-  Empty,
-  Loaded,
-  Loading,
-  Screen,
-  Select,
-  TextField,
-  useConfirm,
-  useLeave,
-} from '../../ui';
+import { Button, Empty, Loading, Screen, TextField, useConfirm, useLeave } from '../../ui';
 import { MultiSelect } from '../../ui/inputs/multi-select';
 import { useDirectory, useTeams } from './data';
 import { usePersonOptions } from './person-options';
 import { useSaveTeam } from './save-team';
 import { useStrings } from './strings';
+import { SupervisorField } from './supervisor-field';
 
 const TEAMS = '/organization/teams';
 
@@ -47,8 +38,6 @@ function Editor({ team }: { team?: Team }): ReactNode {
   const t = useStrings();
   const saveTeam = useSaveTeam(team);
   const leave = useLeave(TEAMS);
-  const supervisors = useApiQuery(listSupervisors, {});
-  const supervisorOptions = usePersonOptions(supervisors.data?.items);
   const people = usePersonOptions(useDirectory()?.all, team?.memberIds);
   const form = useForm({
     schema: putTeam.body,
@@ -69,17 +58,7 @@ function Editor({ team }: { team?: Team }): ReactNode {
       actions={team && <DeleteButton team={team} />}
     >
       <TextField label={t('name')} {...form.field('name')} />
-      <Loaded source={supervisors}>
-        {() => (
-          <Select
-            label={t('supervisor')}
-            hint={t('teamSupervisorHint')}
-            clearable={false}
-            options={supervisorOptions}
-            {...form.field('supervisorId')}
-          />
-        )}
-      </Loaded>
+      <SupervisorField {...form.field('supervisorId')} />
       <MultiSelect
         label={t('members')}
         chooseLabel={t('chooseMembers')}

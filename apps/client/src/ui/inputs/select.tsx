@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,11 +25,18 @@ const useStyles = makeStyles(() => ({
   },
 }));
 
+/** A way to make the option that is missing, without leaving the form. */
+export interface Adder<Value> {
+  label: string;
+  make: () => Promise<Value | undefined>;
+}
+
 interface PickerProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value?: Value | null;
-  close: (chosen?: Value) => void;
+  add?: Adder<Value>;
+  close: (chosen?: Value | Adder<Value>) => void;
 }
 
 /** A dialog for choosing one of many. */
@@ -36,11 +44,18 @@ function Picker<Value extends string>({
   label,
   options,
   value,
+  add,
   close,
 }: PickerProps<Value>): ReactNode {
   const t = useStrings();
+  const actions = (
+    <>
+      <Button grow label={t('cancel')} onPress={() => close()} />
+      {add && <Button grow label={add.label} icon={Plus} onPress={() => close(add)} />}
+    </>
+  );
   return (
-    <Dialog title={label} actions={<Button grow label={t('cancel')} onPress={() => close()} />}>
+    <Dialog title={label} actions={actions}>
       <OptionList
         label={label}
         options={options}
@@ -57,7 +72,14 @@ type PickOne = <Value extends string>(
 /** Returns a function that shows a `Picker`, and resolves with what is chosen. */
 export function usePick(): PickOne {
   const { ask } = useOverlays();
-  return (question) => ask((close) => <Picker {...question} close={close} />);
+  return async <Value extends string>(question: Omit<PickerProps<Value>, 'close'>) => {
+    const { add, options } = question;
+    if (add && options.length === 0) return add.make();
+    const chosen = await ask<Value | Adder<Value>>((close) => (
+      <Picker {...question} close={close} />
+    ));
+    return typeof chosen === 'object' ? chosen.make() : chosen;
+  };
 }
 
 /** What a `Select` says while nothing is chosen. */
@@ -65,6 +87,7 @@ export const UnchosenContext = createContext<'choose' | 'all'>('choose');
 
 interface Props<Value> extends InputProps<Value | null> {
   options: readonly Option<Value>[];
+  add?: Adder<Value>;
   /** Whether a choice can be taken back, leaving none. */
   clearable?: boolean;
   /** For a filter, whose value says what it is. */
@@ -76,6 +99,7 @@ export function Select<Value extends string>({
   value,
   onChange,
   options,
+  add,
   clearable = true,
   ...field
 }: Props<Value>): ReactNode {
@@ -89,7 +113,7 @@ export function Select<Value extends string>({
   const canClear = clearable && value !== null;
 
   async function open(): Promise<void> {
-    const chosen = await pick({ label, options, value });
+    const chosen = await pick({ label, options, value, add });
     if (chosen !== undefined) onChange(chosen);
   }
 

@@ -3,6 +3,7 @@ import {
   listCertificates,
   listCertificatesToVerify,
   listCertificateTypes,
+  listUntypedNames,
   putCertificate,
   putCertificateType,
   rejectCertificate,
@@ -51,6 +52,14 @@ export const routes = [
   writeRoute(putCertificateType, (tx, { params, body }) =>
     saveCertificateType(tx, { ...params, ...body }),
   ),
+
+  route(listUntypedNames, async ({ db, orgId }) => {
+    const { rows } = await sql<{ name: string; count: number }>`
+      select mode() within group (order by name) as name, count(*)::integer from certificates
+      where org_id = ${orgId} and type_id is null and not deleted
+      group by lineage order by count desc, lineage limit 200`.execute(db);
+    return { items: rows, nextCursor: null };
+  }),
 
   route(listCertificateTypes, (context, { query }) =>
     readPage(selectTypes(context), { by: sql`lower(name)`, id: 'id' }, query.cursor),

@@ -3,6 +3,7 @@ import {
   getCertificate,
   listCertificates,
   listCertificatesToVerify,
+  listUntypedNames,
   rejectCertificate,
 } from '@safety/contract';
 import { addDays, dateIn, DAY } from '@safety/domain';
@@ -188,6 +189,17 @@ describe('renewals', () => {
     await startRenewals.run(server.services);
     expect(await renewalOf(org, old)).toBe(renewal.id);
   });
+});
+
+test('names are listed, commonest first, until a type takes them', async ({ org: { admin } }) => {
+  for (const name of ['First aid', 'H2S Alive', 'H2S ALIVE', 'H2S Alive']) {
+    await saveCertificate(admin, { name });
+  }
+  const untyped = async () => (await admin.call(listUntypedNames, {})).items;
+  const gas = { name: 'H2S Alive', count: 3 };
+  expect(await untyped()).toEqual([gas, { name: 'First aid', count: 1 }]);
+  await saveType(admin);
+  expect(await untyped()).toEqual([gas]);
 });
 
 test('a batch is stored with types, renewals and history, and may leave blanks', async ({

@@ -3,7 +3,7 @@ import { eraseAttachments } from '../../core/files/erase-files';
 import { scrubHistory } from '../../core/history';
 import { changePerson } from './changes';
 import { photoFiles } from './photos';
-import { leaveTeams } from './teams';
+import { setTeamsOf } from './teams';
 
 const NO_CONTACT = { email: null, phone: null, photoKey: null };
 
@@ -21,7 +21,7 @@ const NO_IDENTITY = {
 export const erase: Feature['erase'] = {
   // Deactivation, which comes first, has already taken away the teams that they supervised.
   teams: 'kept',
-  teamMembers: (context, { userId }) => leaveTeams(context, userId),
+  teamMembers: (context, { userId }) => setTeamsOf(context, userId, []),
   async users(context, { userId, records, anonymousName: name }) {
     const blanks = records === 'anonymous' ? { ...NO_IDENTITY, name } : NO_CONTACT;
     await changePerson(context, userId, blanks);

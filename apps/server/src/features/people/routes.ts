@@ -16,7 +16,7 @@ import { forbidden } from '../../core/http/refusals';
 import { route, writeRoute } from '../../core/http/route';
 import { addPerson, changePerson } from './changes';
 import { attachPhoto } from './photos';
-import { removeTeam, saveTeam } from './teams';
+import { removeTeam, saveTeam, setTeamsOf } from './teams';
 import { findUsers, lockPeople, readUser, selectSupervisors } from './users';
 
 async function update(tx: CallerContext, id: string, changes: UserChanges): Promise<User> {
@@ -29,13 +29,20 @@ async function update(tx: CallerContext, id: string, changes: UserChanges): Prom
 }
 
 export const routes = [
-  writeRoute(createUser, async (tx, { body }) => {
+  writeRoute(createUser, async (tx, { body: { teamIds, ...details } }) => {
     const id = randomUUID();
-    await attachPhoto(tx, id, body);
-    return addPerson(tx, { language: tx.t.language, ...body }, id);
+    await lockPeople(tx);
+    await attachPhoto(tx, id, details);
+    const person = await addPerson(tx, { language: tx.t.language, ...details }, id);
+    if (teamIds) await setTeamsOf(tx, id, teamIds);
+    return person;
   }),
 
-  writeRoute(updateUser, (tx, { params, body }) => update(tx, params.id, body)),
+  writeRoute(updateUser, async (tx, { params: { id }, body: { teamIds, ...changes } }) => {
+    const person = await update(tx, id, changes);
+    if (teamIds && !person.anonymous) await setTeamsOf(tx, id, teamIds);
+    return person;
+  }),
 
   writeRoute(updateProfile, (tx, { body }) => update(tx, tx.caller.id, body)),
 

@@ -1,5 +1,6 @@
 import {
   certificatesFeed,
+  createUser,
   deleteTeam,
   listSupervisors,
   membersFeed,
@@ -30,6 +31,23 @@ test("a team takes only an active supervisor, and no other organization's people
     { id: org.admin.id },
     { id: org.supervisor.id },
   ]);
+});
+
+test('a person is put on teams as they are added or changed', async ({ server, org }) => {
+  const pull = await openPuller(server, org.supervisor);
+  const members = async () => (await pull(teamsFeed))[0].memberIds.sort();
+  const add = (teamIds) =>
+    org.admin.call(createUser, {
+      body: { name: 'Kai Lam', role: 'worker', employeeNumber: '7', teamIds },
+    });
+  const rival = await server.createOrg();
+  expect((await refusal(add([rival.team.id]))).fields).toHaveProperty('teamIds');
+
+  const hire = await add([org.team.id]);
+  await change(org.admin, hire, { jobTitle: 'Rigger' });
+  expect(await members()).toEqual([org.worker.id, hire.id].sort());
+  await change(org.admin, hire, { teamIds: [] });
+  expect(await members()).toEqual([org.worker.id]);
 });
 
 test('a demoted supervisor loses the team, and a later promotion does not bring it back', async ({

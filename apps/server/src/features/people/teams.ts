@@ -113,10 +113,24 @@ export async function vacateTeams(
   }
 }
 
-export async function leaveTeams(context: OrgContext, userId: string): Promise<void> {
-  const teams = await selectTeams(context).where('id', 'in', teamIdsOf(context, userId)).execute();
+/** Puts a person on these teams and no others. The caller has taken its turn on `people`. */
+export async function setTeamsOf(
+  context: OrgContext,
+  userId: string,
+  teamIds: readonly string[],
+): Promise<void> {
+  const teams = await selectTeams(context)
+    .where('deleted', '=', false)
+    .where((eb) => eb.or([isAnyOf('id', teamIds), eb('id', 'in', teamIdsOf(context, userId))]))
+    .execute();
+  if (teamIds.some((id) => !teams.some((team) => team.id === id))) {
+    throw invalid({ teamIds: 'Choose teams that you look after.' });
+  }
   for (const team of teams) {
-    const memberIds = team.memberIds.filter((id) => id !== userId);
-    await writeTeam(context, team, { ...team, memberIds });
+    const others = team.memberIds.filter((id) => id !== userId);
+    const memberIds = teamIds.includes(team.id) ? [...others, userId] : others;
+    if (memberIds.length !== team.memberIds.length) {
+      await writeTeam(context, team, { ...team, memberIds });
+    }
   }
 }

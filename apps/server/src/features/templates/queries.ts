@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { templatesFeed, type FormTemplate, type TemplateWrite } from '@safety/contract';
 import type { FieldDef } from '@safety/domain';
@@ -44,6 +45,20 @@ function contentOf({ title, language, fields }: TemplateWrite): unknown {
   return JSON.parse(JSON.stringify({ title, language, fields }, withoutNulls));
 }
 
+/** An open draft that kept the old title takes the new one, and so is not behind the new version. */
+async function renameDraft(
+  { db, orgId }: OrgContext,
+  { id: templateId, version, title: was }: FormTemplate,
+  title: string,
+): Promise<void> {
+  const content = sql<string>`content || ${jsonb({ title })}`;
+  await db
+    .updateTable('templateDrafts')
+    .set({ id: randomUUID(), baseVersion: version + 1, content })
+    .where((eb) => eb.and({ orgId, templateId, state: 'open', baseVersion: version, title: was }))
+    .execute();
+}
+
 export async function saveTemplate(
   context: OrgContext,
   id: string,
@@ -73,6 +88,9 @@ export async function saveTemplate(
       .insertInto('templateVersions')
       .values({ ...heading, orgId, templateId: id, fields: jsonb(fields), publishedAt: now })
       .execute();
+    const isRename =
+      current && isDeepStrictEqual(contentOf({ ...current, title }), contentOf(write));
+    if (isRename) await renameDraft(context, current, title);
   }
   const action = unchanged ? 'moved' : 'published';
   await recordHistory(context, { kind: 'template', recordId: id, action, data: row });

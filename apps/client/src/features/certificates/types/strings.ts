@@ -20,6 +20,13 @@ export const useStrings = defineStrings('certificate-types', {
   emptyTitle: 'No certificate types yet',
   emptyMessage:
     'Add the tickets that your work calls for. Every certificate with that name gets the type, and can then meet a requirement.',
+  untyped: 'Certificates with no type',
+  untypedMessage: 'These meet no requirement. Choose one to give it a type.',
+  certificates_one: '{{count}} certificate',
+  certificates_other: '{{count}} certificates',
+  noTypeYet_one: '{{count}} on record, with no type yet',
+  noTypeYet_other: '{{count}} on record, with no type yet',
+  whichType: 'Which type is “{{name}}”?',
   noMatchTitle: 'No type matches',
   noMatchMessage: 'Try fewer words, or add the type.',
 });

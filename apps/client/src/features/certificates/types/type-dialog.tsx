@@ -17,30 +17,31 @@ const schema = z.preprocess(
   putCertificateType.body,
 );
 
-export function TypeDialog({
-  type,
-  close,
-}: {
+interface Props {
   type?: CertificateType;
-  close: () => void;
-}): ReactNode {
+  /** What a new one starts with. */
+  name?: string;
+  close: (savedId?: string) => void;
+}
+
+export function TypeDialog({ type, name = '', close }: Props): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
   const [id] = useState(() => type?.id ?? uuid());
   const form = useForm({
     schema,
     initial: {
-      name: type?.name ?? '',
+      name: type?.name ?? name,
       spellings: type?.spellings.join('\n') ?? '',
       topic: type?.topic ?? '',
       validMonths: String(type?.validMonths ?? ''),
       retired: type?.retired ?? false,
     },
-    save: (body) => write(putCertificateType, { params: { id }, body }).then(close),
+    save: (body) => write(putCertificateType, { params: { id }, body }).then(() => close(id)),
   });
   return (
     <FormDialog title={t(type ? 'edit' : 'add')} form={form} close={close}>
-      <TextField label={t('name')} {...form.field('name')} />
+      <TextField label={t('name')} onSubmit={form.submit} {...form.field('name')} />
       <TextField
         kind="paragraph"
         label={t('spellings')}

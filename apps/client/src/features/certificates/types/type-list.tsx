@@ -8,6 +8,7 @@ import { Badge, Button, Empty, List, Screen, SearchField, Text, useOverlays } fr
 import { useCertificateTypes } from '../data';
 import { useStrings } from './strings';
 import { TypeDialog } from './type-dialog';
+import { UntypedNames } from './untyped-names';
 
 export function CertificateTypeList(): ReactNode {
   const t = useStrings();
@@ -63,6 +64,7 @@ export function CertificateTypeList(): ReactNode {
         ]}
         empty={<Empty icon={Tag} title={t(`${empty}Title`)} message={t(`${empty}Message`)} />}
       />
+      <UntypedNames />
     </Screen>
   );
 }

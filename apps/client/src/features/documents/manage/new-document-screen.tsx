@@ -5,8 +5,8 @@ import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { useApiWrite, useForm } from '../../../core';
 import type { PickedUpload } from '../../../platform/choose-upload';
-import { Choice, Select, TextField } from '../../../ui';
-import { useFolderOptions } from '../../folders';
+import { Choice, TextField } from '../../../ui';
+import { FolderField } from '../../folders';
 import { PublishScreen } from './publish-screen';
 import { useManageStrings } from './strings';
 import { usePublishing } from './use-publishing';
@@ -26,7 +26,6 @@ const titleOf = ({ name }: PickedUpload): string =>
 export function NewDocumentScreen(): ReactNode {
   const t = useManageStrings();
   const { folderId = null } = useLocalSearchParams<{ folderId?: string }>();
-  const folders = useFolderOptions() ?? [];
   const write = useApiWrite();
   const publishing = usePublishing();
   const [id] = useState(() => uuid());
@@ -61,7 +60,7 @@ export function NewDocumentScreen(): ReactNode {
         options={KINDS.map((value) => ({ value, label: t(value) }))}
         {...form.field('kind')}
       />
-      <Select label={t('folder')} options={folders} clearable={false} {...form.field('folderId')} />
+      <FolderField label={t('folder')} {...form.field('folderId')} />
     </PublishScreen>
   );
 }

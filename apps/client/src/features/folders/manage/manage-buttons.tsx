@@ -1,13 +1,11 @@
-import { MAX_FOLDER_DEPTH, putFolder, type Folder } from '@safety/contract';
+import { MAX_FOLDER_DEPTH, type Folder } from '@safety/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { v4 as uuid } from 'uuid';
-import { useApiWrite } from '../../../core';
-import { Button, IconButton, useOverlays } from '../../../ui';
+import { Button, IconButton } from '../../../ui';
 import { useMenu, type MenuAction } from '../../../ui/overlays/menu';
-import { NameDialog } from './name-dialog';
+import { useAddFolder } from '../folder-field';
 import { useManageStrings } from './strings';
 import { useManagedFolder, useManageMenu, type Managed } from './use-manage-menu';
 
@@ -28,21 +26,13 @@ interface Props {
 /** An admin's main actions on the Folders screen. */
 export function FolderActions({ path, additions }: Props): ReactNode {
   const t = useManageStrings();
-  const write = useApiWrite();
-  const { ask } = useOverlays();
   const menu = useMenu();
   const manage = useManageMenu();
   const managed = useManagedFolder();
   const folder = path.at(-1);
+  const addFolder = useAddFolder(folder?.id);
 
-  function addFolder(): void {
-    const params = { id: uuid() };
-    const save = (name: string): Promise<Folder> =>
-      write(putFolder, { params, body: { name, parentId: folder?.id } });
-    void ask((close) => <NameDialog title={t('newFolder')} save={save} close={close} />);
-  }
-
-  const newFolder = { label: t('newFolder'), icon: FolderPlus, onPress: addFolder };
+  const newFolder = { label: t('newFolder'), icon: FolderPlus, onPress: () => void addFolder() };
   if (!folder) return <Button grow variant="primary" {...newFolder} />;
   const choices = path.length < MAX_FOLDER_DEPTH ? [...additions, newFolder] : additions;
   return (

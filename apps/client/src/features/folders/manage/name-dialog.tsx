@@ -1,7 +1,7 @@
 import { label } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useForm } from '../../../core';
+import { useForm } from '../../../core/form';
 import { FormDialog } from '../../../core/form-dialog';
 import { TextField } from '../../../ui';
 import { useManageStrings } from './strings';
@@ -13,7 +13,7 @@ interface Props {
   name?: string;
   hint?: string;
   save: (name: string) => Promise<unknown>;
-  close: () => void;
+  close: (saved?: true) => void;
 }
 
 export function NameDialog({ title, name = '', hint, save, close }: Props): ReactNode {
@@ -23,7 +23,7 @@ export function NameDialog({ title, name = '', hint, save, close }: Props): Reac
     initial: { name },
     async save(typed) {
       if (typed.name !== name) await save(typed.name);
-      close();
+      close(true);
     },
   });
   return (

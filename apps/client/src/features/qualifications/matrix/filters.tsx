@@ -6,8 +6,7 @@ import { DateField, Field, SearchField, Select, useIsRoomy } from '../../../ui';
 import { FilterBar } from '../../../ui/inputs/filter-bar';
 import type { Option } from '../../../ui/inputs/option-list';
 import { useSiteOptions } from '../../organization';
-import { useTeamOptions } from '../../people';
-import { useJobTitles } from '../job-titles';
+import { useJobTitles, useTeamOptions } from '../../people';
 import { clearFilter, setFilter, useFilter } from './address';
 import { useStrings } from './strings';
 

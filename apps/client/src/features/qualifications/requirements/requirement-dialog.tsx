@@ -6,8 +6,9 @@ import { z } from 'zod';
 import { useApiWrite, useForm } from '../../../core';
 import { FormDialog } from '../../../core/form-dialog';
 import { Choice, Select, TextField, useOverlays, type InputBinding } from '../../../ui';
-import { useSiteOptions } from '../../organization';
-import { useJobTitles } from '../job-titles';
+import { TypeField } from '../../certificates';
+import { useAddSite, useSiteOptions } from '../../organization';
+import { useJobTitles } from '../../people';
 import { useStrings } from './strings';
 import { useTargets } from './targets';
 
@@ -72,7 +73,13 @@ export function RequirementDialog({ close }: { close: () => void }): ReactNode {
   });
   const { values } = form;
   const sites = useSiteOptions();
+  const addSite = useAddSite();
   const targets = useTargets(values.kind);
+  const target = {
+    label: t(`${values.kind}Target`),
+    options: targets ?? [],
+    ...form.field('targetId'),
+  };
 
   return (
     <FormDialog title={t('add')} form={form} close={close}>
@@ -85,9 +92,10 @@ export function RequirementDialog({ close }: { close: () => void }): ReactNode {
       {values.audience === 'aSite' && (
         <Select
           label={t('site')}
-          hint={t(sites.length === 0 ? 'noSites' : 'siteHint')}
+          hint={t('siteHint')}
           clearable={false}
           options={sites}
+          add={addSite}
           {...form.field('siteId')}
         />
       )}
@@ -100,13 +108,15 @@ export function RequirementDialog({ close }: { close: () => void }): ReactNode {
           form.field('kind').onChange(chosen);
         }}
       />
-      <Select
-        label={t(`${values.kind}Target`)}
-        hint={t(`${values.kind}${targets?.length === 0 ? 'None' : 'Hint'}`)}
-        clearable={false}
-        options={targets ?? []}
-        {...form.field('targetId')}
-      />
+      {values.kind === 'certificate' ? (
+        <TypeField hint={t('certificateHint')} {...target} />
+      ) : (
+        <Select
+          hint={t(`${values.kind}${targets?.length === 0 ? 'None' : 'Hint'}`)}
+          clearable={false}
+          {...target}
+        />
+      )}
     </FormDialog>
   );
 }

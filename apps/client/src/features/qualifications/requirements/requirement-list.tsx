@@ -26,7 +26,7 @@ import {
 } from '../../../ui';
 import { useSites } from '../../organization';
 import { useRequirements } from '../data';
-import { useJobTitles } from '../job-titles';
+import { useJobTitles } from '../../people';
 import { matrixHref } from '../matrix/address';
 import { RequirementDialog } from './requirement-dialog';
 import { useStrings } from './strings';
@@ -120,7 +120,6 @@ export function RequirementList(): ReactNode {
   const add = (): void => void ask((close) => <RequirementDialog close={close} />);
   return (
     <Screen
-      kind="form"
       title={t('title')}
       subtitle={t('subtitle')}
       parent="/organization"

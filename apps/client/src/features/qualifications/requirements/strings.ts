@@ -47,7 +47,6 @@ export const useStrings = defineStrings('requirements', {
   jobTitleHint: 'Capitals, accents and spaces make no difference.',
   site: 'Site',
   siteHint: 'For the people of this site, and for anyone who is scanned or signs on there.',
-  noSites: 'There are no sites yet. Add one under Organization.',
   kind: 'What they need',
   certificate: 'Certificate',
   course: 'Course',
@@ -58,8 +57,7 @@ export const useStrings = defineStrings('requirements', {
   certificateHint: 'It counts once a supervisor or admin has verified it.',
   courseHint: 'It is assigned to them now, and to anyone who joins them later.',
   procedureHint: 'They are asked to sign it now, and again after each new revision.',
-  certificateNone: 'There are no certificate types yet. Add one under Organization.',
-  courseNone: 'There are no courses yet. Upload one under Training.',
+  courseNone: 'There are no courses yet. Upload one under Courses.',
   procedureNone: 'There are no procedures yet. Upload one under Folders.',
 
   remove: 'Remove',

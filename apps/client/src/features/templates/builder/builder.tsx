@@ -122,13 +122,17 @@ export function Builder({ saver, saved }: { saver: DraftSaver; saved: SaveState 
               onPress={actions.showMenu}
             />
           </Row>
-          <Button
-            grow
-            variant="primary"
-            label={t('publish')}
-            disabled={!hasDraft || saved.status === 'clash'}
-            onPress={publish}
-          />
+          {!hasDraft && published?.retired === false ? (
+            <Button grow variant="primary" {...actions.assign} />
+          ) : (
+            <Button
+              grow
+              variant="primary"
+              label={t('publish')}
+              disabled={!hasDraft || saved.status === 'clash'}
+              onPress={publish}
+            />
+          )}
         </>
       }
     >

@@ -2,7 +2,7 @@ import type { DraftContent } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { Card, Select, SideBySide, TextField, useProblemText } from '../../../ui';
 import type { FieldProps } from '../../../ui/inputs/field';
-import { useFolderOptions } from '../../folders';
+import { FolderField } from '../../folders';
 import type { Editor, EditorState } from './model/editor';
 import type { Faults } from './model/verdict';
 import { useStrings } from './strings';
@@ -37,7 +37,6 @@ interface Props {
 export function FormSettings({ editor, content, faults, pointer }: Props): ReactNode {
   const t = useStrings();
   const problemText = useProblemText();
-  const folders = useFolderOptions();
   const [typingCode, setTypingCode] = useState(false);
   const byCode = typingCode || !LANGUAGES.some(({ value }) => value === content.language);
 
@@ -66,11 +65,8 @@ export function FormSettings({ editor, content, faults, pointer }: Props): React
       <SideBySide
         gap="lg"
         first={
-          <Select
+          <FolderField
             label={t('folder')}
-            hint={folders?.length === 0 ? t('noFolders') : undefined}
-            options={folders ?? []}
-            clearable={false}
             value={content.folderId}
             onChange={(folderId) => editor.edit({ folderId })}
             {...marks('folderId')}

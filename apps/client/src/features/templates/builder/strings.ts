@@ -24,7 +24,6 @@ export const useStrings = defineStrings('builder', {
   history: 'History',
   title: 'Title',
   folder: 'Folder',
-  noFolders: 'There are no folders yet. Make one under Folders; this draft will wait.',
   language: 'Language',
   otherLanguage: 'Another language',
   languageCode: 'Language code',

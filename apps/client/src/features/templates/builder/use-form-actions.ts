@@ -12,7 +12,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiWrite } from '../../../core';
 import { useConfirm, useOverlays } from '../../../ui';
-import { useMenu } from '../../../ui/overlays/menu';
+import { useMenu, type MenuAction } from '../../../ui/overlays/menu';
 import { openBuilder, useAuthorship, useStartForm } from './data';
 import type { DraftSaver } from './model/draft-saver';
 import { useStrings } from './strings';
@@ -22,6 +22,7 @@ export interface FormActions {
   /** Starts a new form from what is on screen, and opens it. */
   duplicate: () => Promise<void>;
   restore: () => Promise<void>;
+  assign: MenuAction;
   /** Offers everything but publishing. */
   showMenu: () => Promise<void>;
 }
@@ -109,16 +110,17 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
     await saver.refresh();
   }
 
+  const assign = {
+    label: t('assign'),
+    icon: CalendarCheck,
+    href: `/assignments/new?templateId=${saver.id}`,
+  };
+
   function showMenu(): Promise<void> {
     const { draftId, edited, bench } = saver.state;
     const filing = bench.published?.retired
       ? { label: t('restore'), icon: ArchiveRestore, onPress: restore }
       : { label: t('retire'), icon: Archive, onPress: retire };
-    const assign = {
-      label: t('assign'),
-      icon: CalendarCheck,
-      href: `/assignments/new?templateId=${saver.id}`,
-    };
     return menu(t('more'), [
       ...(bench.published?.retired === false ? [assign] : []),
       { label: t('duplicate'), icon: Copy, onPress: duplicate },
@@ -127,5 +129,5 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
     ]);
   }
 
-  return { publish, duplicate, restore, showMenu };
+  return { publish, duplicate, restore, assign, showMenu };
 }

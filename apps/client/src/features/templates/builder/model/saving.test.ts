@@ -174,6 +174,24 @@ test('a version published meanwhile is replaced only knowingly', async ({ server
   expect(await publish({ baseVersion: 2 })).toMatchObject({ version: 3, title: 'Mine' });
 });
 
+test('a draft follows a rename, unless it has a title of its own', async ({ server, org }) => {
+  const { admin } = org;
+  const template = await publishTemplate(admin);
+  const { saver } = await openBuilder(server, admin, template);
+  saver.change({ ...saver.state.content, language: 'fr' });
+  await saver.flush();
+  await publishTemplate(admin, { ...template, title: 'Renamed' });
+
+  const reopened = await openBuilder(server, admin, template);
+  expect(reopened.saver.state).toMatchObject({
+    content: { title: 'Renamed', language: 'fr' },
+    baseVersion: 2,
+  });
+  await reopened.retitle('Mine');
+  await publishTemplate(admin, { ...template, title: 'Renamed again' });
+  expect(await draftTitle(admin, template)).toBe('Mine');
+});
+
 test('the list has every form, by its state', async ({ server, org: { admin } }) => {
   await (
     await openBuilder(server, admin, await publishTemplate(admin, { title: 'Échelle' }))

@@ -1,7 +1,7 @@
 import { jobTitlesInUse, type JobTitleInUse } from '@safety/domain';
 import { useMemo } from 'react';
 import { compareNames } from '../../ui';
-import { useManagedPeople } from '../people';
+import { useManagedPeople } from './data';
 
 /** Of the active people whom the signed-in person looks after, in order and by `jobTitleKey`. */
 export function useJobTitles(): Map<string, JobTitleInUse> | undefined {
