@@ -61,8 +61,7 @@ test('Anne rebuilds the paper hazard assessment, and assigns it daily', async ({
   await answer(desk, 'Publish');
   await expect(text(desk, 'Published by Anne Tremblay')).toBeVisible();
 
-  await button(desk, 'More actions').click();
-  await pick(desk, 'Assign to people');
+  await link(desk, 'Assign to people').click();
   await tick(desk, 'Choose teams', 'Yard crew');
   await button(desk, 'Assign').click();
   await expect(button(desk, 'More actions')).toBeVisible();

@@ -37,6 +37,7 @@ test('Wren leaves: her phone and her code stop working, and her records stay', a
 
   const record = await readPdf((await save(button(desk, 'Training record as PDF'))).bytes);
   expect(record.text).toMatch(/Forklift licence.*Confined spaces.*Lockout/);
-  await goTo(desk, 'History');
+  await goTo(desk, 'Reports');
+  await link(desk, 'History').click();
   await expect(item(desk, 'Anne Tremblay deactivated Wren Walker')).toBeVisible();
 });

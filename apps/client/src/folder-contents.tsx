@@ -1,7 +1,6 @@
 import type { Document, FormTemplate } from '@safety/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useMemo, type ReactNode } from 'react';
@@ -14,12 +13,11 @@ import { Downloading } from './features/documents/offline-status';
 import { FolderScreen } from './features/folders/folder-screen';
 import { useAllTemplates } from './features/templates';
 import { useTemplateLook } from './template-look';
-import { Button, defineStrings, Row } from './ui';
+import { Button, defineStrings } from './ui';
 
 const useStrings = defineStrings('folder-contents', {
   upload: 'Upload document',
   newForm: 'New form',
-  allForms: 'All forms',
   archive: 'Archive',
 });
 
@@ -41,14 +39,9 @@ function useItems(): Item[] | undefined {
   );
 }
 
-function AdminLinks(): ReactNode {
+function ArchiveLink(): ReactNode {
   const t = useStrings();
-  return (
-    <Row gap="none" wrap>
-      <Button variant="quiet" label={t('allForms')} icon={ClipboardList} href="/templates" />
-      <Button variant="quiet" label={t('archive')} icon={Archive} href="/folders/archive" />
-    </Row>
-  );
+  return <Button variant="quiet" label={t('archive')} icon={Archive} href="/folders/archive" />;
 }
 
 /** The Folders screen, filled with the documents and forms that `folders` may not import. */
@@ -65,7 +58,7 @@ export function FolderContents({ isArchive = false }: { isArchive?: boolean }): 
     [documentLook, templateLook],
   );
   const action = useMemo(
-    () => (id ? <KeepFolderButton id={id} copies={copies} /> : isAdmin && <AdminLinks />),
+    () => (id ? <KeepFolderButton id={id} copies={copies} /> : isAdmin && <ArchiveLink />),
     [id, copies, isAdmin],
   );
 

@@ -7,17 +7,17 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Folder from 'lucide-react-native/icons/folder';
 import Forklift from 'lucide-react-native/icons/forklift';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Library from 'lucide-react-native/icons/library';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -40,6 +40,7 @@ const useStrings = defineStrings('navigation', {
   profile: 'Profile',
   supervise: 'Supervise',
   overview: 'Overview',
+  overviewTab: 'Overview',
   alerts: 'Alerts',
   team: 'Team',
   matrix: 'Training matrix',
@@ -49,15 +50,25 @@ const useStrings = defineStrings('navigation', {
   review: 'Form review',
   reviewTab: 'Form review',
   reports: 'Reports',
-  administer: 'Administer',
+  workforce: 'Workforce',
+  fieldWork: 'Field work',
+  company: 'Company',
   people: 'People',
-  imports: 'Import',
-  history: 'History',
+  courses: 'Courses',
+  forms: 'Forms',
   organization: 'Organization',
 });
 
 /** One's own records, which give way in the bar to the work of supervising. */
 const PERSONAL = ['/submissions', '/certificates', '/qr', '/lone-worker', '/profile'];
+
+/** An admin's bar holds the office's work, by subject. All else is under More. */
+const OFFICE = [
+  [undefined, ['/', '/overview', '/alerts']],
+  ['workforce', ['/people', '/matrix', '/verify', '/training/courses']],
+  ['fieldWork', ['/folders', '/templates', '/assignments', '/review', '/actions', '/equipment']],
+  ['company', ['/reports', '/organization']],
+] as const;
 
 /** Where this person can go. A phone has tabs for the first four that are not under More. */
 export function useDestinations(): Destination[] {
@@ -65,7 +76,7 @@ export function useDestinations(): Destination[] {
   const { role } = useMe();
   const forEveryone: Destination[] = [
     { href: '/', label: t('home'), icon: House },
-    { href: '/folders', also: '/templates', label: t('folders'), icon: Folder },
+    { href: '/folders', label: t('folders'), icon: Folder },
     { href: '/submissions', label: t('submissions'), icon: ClipboardList },
     {
       href: '/certificates',
@@ -90,24 +101,35 @@ export function useDestinations(): Destination[] {
   if (role === 'worker') return forEveryone;
 
   const forSupervisors = [
-    { href: '/overview', label: t('overview'), icon: ChartColumn },
+    { href: '/overview', label: t('overview'), tabLabel: t('overviewTab'), icon: ChartColumn },
     { href: '/alerts', label: t('alerts'), icon: Bell },
     { href: '/team', label: t('team'), icon: Users },
     { href: '/matrix', label: t('matrix'), tabLabel: t('matrixTab'), icon: Grid3x3 },
     { href: '/verify', label: t('verify'), icon: BadgeCheck },
     { href: '/assignments', label: t('assignments'), icon: CalendarCheck },
     { href: '/review', label: t('review'), tabLabel: t('reviewTab'), icon: ClipboardCheck },
-    { href: '/reports', label: t('reports'), icon: FileDown },
-  ].map((destination) => ({ ...destination, group: t('supervise') }));
-  const forAdmins = [
-    { href: '/people', label: t('people'), icon: IdCard },
-    { href: '/imports', label: t('imports'), icon: FileUp },
-    { href: '/history', label: t('history'), icon: ScrollText },
-    { href: '/organization', label: t('organization'), icon: Building2 },
-  ].map((destination) => ({ ...destination, group: t('administer') }));
-  return [
-    ...forEveryone.map((one) => ({ ...one, underMore: PERSONAL.includes(one.href) })),
-    ...forSupervisors,
-    ...(role === 'admin' ? forAdmins : []),
+    { href: '/reports', also: '/history', label: t('reports'), icon: FileDown },
   ];
+  if (role === 'supervisor') {
+    return [
+      ...forEveryone.map((one) => ({ ...one, underMore: PERSONAL.includes(one.href) })),
+      ...forSupervisors.map((one) => ({ ...one, group: t('supervise') })),
+    ];
+  }
+
+  const all = [
+    ...forSupervisors,
+    ...forEveryone,
+    { href: '/people', label: t('people'), icon: IdCard },
+    { href: '/training/courses', label: t('courses'), icon: Library },
+    { href: '/templates', label: t('forms'), icon: ClipboardPen },
+    { href: '/organization', also: '/imports', label: t('organization'), icon: Building2 },
+  ];
+  const inBar = OFFICE.flatMap(([subject, hrefs]) =>
+    hrefs
+      .flatMap((href) => all.filter((one) => one.href === href))
+      .map((one) => ({ ...one, group: subject && t(subject) })),
+  );
+  const rest = all.filter(({ href }) => !inBar.some((one) => one.href === href));
+  return [...inBar, ...rest.map((one) => ({ ...one, underMore: true }))];
 }

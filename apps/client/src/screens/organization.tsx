@@ -4,7 +4,7 @@ import { onlyFor } from '../core/only-for';
 import { MfaPolicy } from '../features/auth/mfa-policy';
 import { UninvitedNotice } from '../features/auth/uninvited-notice';
 import { CertificateTypeList } from '../features/certificates/types/type-list';
-import { ImportList } from '../features/imports/import-list';
+import { ImportList, useImportLink } from '../features/imports/import-list';
 import { ImportScreen } from '../features/imports/import-screen';
 import { useStatusLink } from '../features/operations/status-link';
 import { StatusScreen } from '../features/operations/status-screen';
@@ -25,6 +25,7 @@ function Organization(): ReactNode {
     useTeamsLink(),
     useCertificateTypesLink(),
     useRequirementsLink(),
+    useImportLink(),
     useRequestsLink(),
     useStatusLink(),
   ];

@@ -75,6 +75,10 @@ export const peopleScreens = {
           </WithFetchedReadiness>
           <PersonCertificates userId={person.id} />
           <TrainingRecordPdf person={person} />
+        </>
+      )}
+      oversight={(person) => (
+        <>
           <PersonHistory userId={person.id} />
           <PersonalData person={person} />
         </>

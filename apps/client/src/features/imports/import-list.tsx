@@ -9,12 +9,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useApiList } from '../../core';
 import { useLive } from '../../core/live';
-import { Badge, Empty, formatMoment, List, Screen, Section, Text } from '../../ui';
+import { Badge, Empty, formatMoment, List, Screen, Section, Text, type RowContent } from '../../ui';
 import { useDirectory } from '../people';
 import { useCountsText } from './outcome';
 import { useStrings } from './strings';
 
 const ICONS = { people: IdCard, certificates: Award, assets: Forklift };
+
+/** The row that leads here from Organization. */
+export function useImportLink(): RowContent {
+  const t = useStrings();
+  return { title: t('title'), subtitle: t('summary'), icon: FileUp, href: '/imports' };
+}
 
 function Result({ run }: { run: ImportRun }): ReactNode {
   const t = useStrings();
@@ -40,7 +46,7 @@ export function ImportList({ children }: PropsWithChildren): ReactNode {
     userId ? (directory?.get(userId)?.name ?? '') : t('commandLine');
 
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} parent="/organization">
       {children}
       <List
         label={t('title')}

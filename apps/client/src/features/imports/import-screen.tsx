@@ -8,11 +8,12 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { UploadField } from '../../core/files/upload-field';
 import { useDownload } from '../../core/files/use-download';
 import { useUpload } from '../../core/files/use-upload';
-import { Button, Checkbox, Notice, Progress, Screen, useLeave } from '../../ui';
+import { Button, Checkbox, Notice, Progress, Row, Screen, useLeave } from '../../ui';
 import { Paid } from '../organization';
 import { Columns, Questions } from './choices';
 import { Outcome, useCountsText } from './outcome';
@@ -20,6 +21,10 @@ import { useStrings } from './strings';
 import { useImport } from './use-import';
 
 const IMPORTS = '/imports';
+const BY_HAND: Partial<Record<ImportKind, string>> = {
+  people: '/people/new',
+  assets: '/equipment/new',
+};
 // Systems disagree about a CSV file's type. Windows calls it an Excel file.
 const TYPES = [
   'text/*',
@@ -112,12 +117,17 @@ function Importing({ kind, afterPeople }: Props & { kind: ImportKind }): ReactNo
     >
       {kind === 'assets' ? <Paid feature={t('assets')}>{picker}</Paid> : picker}
       {!file && (
-        <Button
-          variant="quiet"
-          label={t('sample')}
-          icon={Download}
-          onPress={() => download(getImportSample, { params: { kind } }, sample)}
-        />
+        <Row gap="sm" justify="center" wrap>
+          <Button
+            variant="quiet"
+            label={t('sample')}
+            icon={Download}
+            onPress={() => download(getImportSample, { params: { kind } }, sample)}
+          />
+          {kind in BY_HAND && (
+            <Button variant="quiet" label={t('byHand')} icon={Plus} href={BY_HAND[kind]} />
+          )}
+        </Row>
       )}
       <Questions questions={questions} choices={choices} onChange={preview} />
       {columns.length > 0 && (

@@ -2,13 +2,14 @@ import { defineStrings } from '../../ui';
 
 export const useStrings = defineStrings('imports', {
   title: 'Import',
+  summary: 'People, certificates and assets from spreadsheets',
   people: 'People',
   certificates: 'Certificates',
   assets: 'Assets',
   peopleTitle: 'Import people',
   certificatesTitle: 'Import certificates',
   assetsTitle: 'Import assets',
-  peopleAbout: 'One row for each person. Start here: the other two refer to them.',
+  peopleAbout: 'One row for each person. Bring them in before certificates and assets.',
   certificatesAbout:
     'One row for each, or a matrix with people down the side and certificates across.',
   assetsAbout: 'One row for each. Columns that are not known become the asset’s fields.',
@@ -30,6 +31,7 @@ export const useStrings = defineStrings('imports', {
   spreadsheetHint: 'CSV or XLSX, up to 20 MB and 200,000 rows. Your own headings will do.',
   choose: 'Choose a file',
   sample: 'Download a sample',
+  byHand: 'Add one by hand',
   sampleName: '{{kind}} sample.csv',
   tooLarge: 'The file is over the limit of 20 MB. Import it in parts.',
   reading: 'Reading the file',

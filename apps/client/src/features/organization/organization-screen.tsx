@@ -14,6 +14,7 @@ import {
   Screen,
   Section,
   Select,
+  SideBySide,
   TextField,
   useOverlays,
   type RowContent,
@@ -53,6 +54,32 @@ function DetailsDialog({ close }: { close: () => void }): ReactNode {
   );
 }
 
+function Details(): ReactNode {
+  const t = useStrings();
+  const { ask } = useOverlays();
+  const { name, timeZone } = useOrganization();
+  return (
+    <Section title={t('details')}>
+      <Card>
+        <Facts
+          facts={[
+            { label: t('name'), value: name },
+            // The spaces let a narrow screen break the line between words.
+            { label: t('timeZone'), value: zoneName(timeZone).replaceAll('/', ' / ') },
+          ]}
+        />
+        <Row>
+          <Button
+            label={t('editDetails')}
+            icon={Pencil}
+            onPress={() => void ask((close) => <DetailsDialog close={close} />)}
+          />
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
 interface Props {
   /** Screens of later features that belong under this one. */
   links: RowContent[];
@@ -62,8 +89,6 @@ interface Props {
 
 export function OrganizationScreen({ links, children }: Props): ReactNode {
   const t = useStrings();
-  const { ask } = useOverlays();
-  const { name, timeZone } = useOrganization();
   const count = useSites()?.all.filter(({ closed }) => !closed).length;
   const sites = {
     title: t('sites'),
@@ -74,28 +99,17 @@ export function OrganizationScreen({ links, children }: Props): ReactNode {
   const data = [sites, ...links].map((link) => ({ ...link, id: link.title }));
 
   return (
-    <Screen kind="form" title={t('title')}>
-      <List label={t('title')} source={{ data }} row={(link) => link} empty={null} />
-      <Section title={t('details')}>
-        <Card>
-          <Facts
-            facts={[
-              { label: t('name'), value: name },
-              // The spaces let a narrow screen break the line between words.
-              { label: t('timeZone'), value: zoneName(timeZone).replaceAll('/', ' / ') },
-            ]}
-          />
-          <Row>
-            <Button
-              label={t('editDetails')}
-              icon={Pencil}
-              onPress={() => void ask((close) => <DetailsDialog close={close} />)}
-            />
-          </Row>
-        </Card>
-      </Section>
-      <Subscription />
-      {children}
+    <Screen title={t('title')}>
+      <SideBySide
+        first={<List label={t('title')} source={{ data }} row={(link) => link} empty={null} />}
+        second={
+          <>
+            <Details />
+            <Subscription />
+            {children}
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -46,10 +46,11 @@ function Actions({ person: { id, name, active } }: { person: User }): ReactNode 
 interface Props {
   account: (person: User) => ReactNode;
   records: (person: User) => ReactNode;
+  oversight: (person: User) => ReactNode;
 }
 
 /** An admin's page about one person. */
-export function PersonScreen({ account, records }: Props): ReactNode {
+export function PersonScreen({ account, records, oversight }: Props): ReactNode {
   const t = useStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   const source = useApiQuery(getUser, { params: { id } });
@@ -71,6 +72,7 @@ export function PersonScreen({ account, records }: Props): ReactNode {
               </>
             }
             second={records(person)}
+            last={oversight(person)}
           />
         )}
       </Loaded>

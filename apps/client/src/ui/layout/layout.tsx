@@ -35,19 +35,33 @@ export function Row({ children, wrap, ...props }: Props & { wrap?: boolean }): R
 interface SideBySideProps {
   first: ReactNode;
   second: ReactNode;
+  /** What matters least. At a desk it is under the first. */
+  last?: ReactNode;
   /** The first one's width, as a multiple of the second's. */
   weight?: number;
   gap?: keyof typeof space;
 }
 
 /** Two columns at a desk, and one after the other elsewhere. */
-export function SideBySide({ first, second, weight = 1, gap = 'xl' }: SideBySideProps): ReactNode {
+export function SideBySide({
+  first,
+  second,
+  last,
+  weight = 1,
+  gap = 'xl',
+}: SideBySideProps): ReactNode {
   const atDesk = useTheme().layout === 'desk';
   const spaced = { gap: space[gap] };
   return (
     <View style={[spaced, atDesk && { flexDirection: 'row' }]}>
-      <View style={[spaced, atDesk && { flex: weight }]}>{first}</View>
-      <View style={[spaced, atDesk && { flex: 1 }]}>{second}</View>
+      <View style={[spaced, atDesk && { flex: weight }]}>
+        {first}
+        {atDesk && last}
+      </View>
+      <View style={[spaced, atDesk && { flex: 1 }]}>
+        {second}
+        {!atDesk && last}
+      </View>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -23,6 +24,9 @@ interface Report extends Pick<RowContent, 'icon' | 'href'> {
   /** The filters under which nothing is left out. */
   all?: object;
 }
+
+const PACK = { id: 'auditPack', icon: FolderArchive, href: '/reports/audit-pack' } as const;
+const HISTORY = { id: 'history', icon: ScrollText, href: '/history' } as const;
 
 const REPORTS: Report[] = [
   { id: 'people', icon: IdCard, href: '/people' },
@@ -60,13 +64,8 @@ export function ReportsScreen(): ReactNode {
       <Section title={t('evidence')}>
         <List
           label={t('evidence')}
-          source={{ data: [{ id: '/reports/audit-pack' }] }}
-          row={({ id }) => ({
-            title: t('auditPack'),
-            subtitle: t('auditPackAbout'),
-            icon: FolderArchive,
-            href: id,
-          })}
+          source={{ data: role === 'admin' ? [PACK, HISTORY] : [PACK] }}
+          row={({ id, ...link }) => ({ ...link, title: t(id), subtitle: t(`${id}About`) })}
           empty={null}
         />
       </Section>

@@ -5,6 +5,8 @@ export const useStrings = defineStrings('exports', {
   evidence: 'For an auditor',
   auditPack: 'Audit pack',
   auditPackAbout: 'A period’s records in one zip, with their files and an index',
+  history: 'History',
+  historyAbout: 'Who changed what, and when',
   spreadsheets: 'Spreadsheets',
   spreadsheetsAbout: 'Export a whole list from here, or open it to filter it first.',
   locked: 'Needs the Pro plan',
@@ -88,5 +90,5 @@ export const useStrings = defineStrings('exports', {
   coursesCurrent: 'Active people',
   coursesPast: 'Also deactivated people',
   coursesEmpty: 'No course results yet',
-  coursesEmptyMessage: 'Assign a course under Training, and its results appear here.',
+  coursesEmptyMessage: 'Assign a course, and its results appear here.',
 });

@@ -71,7 +71,7 @@ export function HistoryScreen(): ReactNode {
   return (
     <ListDetail
       list={
-        <Screen title={t('title')} subtitle={t('subtitle')}>
+        <Screen title={t('title')} subtitle={t('subtitle')} parent="/reports">
           <HistoryFilterBar {...filters} />
           {filters.value ? (
             <Entries query={filters.value} empty={empty} />

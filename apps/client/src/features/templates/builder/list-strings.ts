@@ -1,7 +1,7 @@
 import { defineStrings } from '../../../ui';
 
 export const useListStrings = defineStrings('template-list', {
-  allForms: 'All forms',
+  title: 'Forms',
   newForm: 'New form',
   search: 'Search forms',
   show: 'Show',

@@ -48,8 +48,7 @@ export function TemplateList(): ReactNode {
 
   return (
     <Screen
-      title={t('allForms')}
-      parent="/folders"
+      title={t('title')}
       actions={
         <Button grow variant="primary" label={t('newForm')} icon={Plus} href="/templates/new" />
       }
@@ -63,7 +62,7 @@ export function TemplateList(): ReactNode {
       />
       <List
         key={`${show} ${search}`}
-        label={t('allForms')}
+        label={t('title')}
         source={source}
         row={(form) => ({
           title: form.title.trim() || t('untitled'),

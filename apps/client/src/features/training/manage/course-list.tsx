@@ -37,7 +37,7 @@ export function CourseList(): ReactNode {
   const list = (
     <Screen
       title={t('title')}
-      parent="/training"
+      parent={isAdmin ? undefined : '/training'}
       actions={
         isAdmin && (
           <Button
