@@ -142,7 +142,7 @@ test('she sets requirements, and the matrix shows the gaps', async ({ desk }) =>
 
   await goTo(desk, 'Home');
   await expect(text(desk, '5 of 8 done')).toBeVisible();
-  await link(desk, 'Set requirements').click();
+  await link(list(desk, 'First steps'), 'Set requirements').click();
   await button(desk, 'Add requirement').click();
   await select(desk, 'Certificate type', 'First aid');
   await answer(desk, 'Save');

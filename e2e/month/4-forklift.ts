@@ -49,6 +49,17 @@ test('Anne publishes a starter check, and Sam puts it on the forklift', async ({
   await expect(item(tablet, 'Added')).toContainText('By Sam Okafor');
 });
 
+test('the first steps leave Home once a lapsed invitation is sent again', async ({ desk }) => {
+  await goTo(desk, 'Home');
+  await expect(text(desk, '7 of 8 done')).toBeVisible();
+  await link(desk, 'Invite everyone').click();
+  await button(desk, 'Invite them').click();
+  await answer(desk, 'Send');
+  await goTo(desk, 'Home');
+  await expect(text(desk, 'The first steps are done.')).toBeVisible();
+  await expect(list(desk, 'First steps')).toBeHidden();
+});
+
 test('Wren scans its label offline, and its brakes fail', async ({ june, tablet, phone }) => {
   // A label holds the address of the asset's page, which Sam has open.
   const label = renderSVG(tablet.url(), { border: 4 });
