@@ -15,7 +15,7 @@ import { Choice, Loaded, Notice, Screen, Select, TextField, useLeave } from '../
 import { MultiSelect } from '../../ui/inputs/multi-select';
 import { currentLanguage } from '../../ui/language/current';
 import { useAddSite, useSiteOptions } from '../organization';
-import { editedFields, namesOf, useTeams, useTeamsLedBy, useTeamsOf } from './data';
+import { editedFields, namesOf, useTeamOptions, useTeamsLedBy, useTeamsOf } from './data';
 import { JobTitleField } from './job-title-field';
 import { LANGUAGE_OPTIONS } from './language-choice';
 import { useStrings } from './strings';
@@ -48,7 +48,7 @@ function Editor({ existing }: { existing?: Person }): ReactNode {
   const teams = namesOf(useTeamsLedBy(existing?.id));
   const sites = useSiteOptions([existing?.siteId]);
   const addSite = useAddSite();
-  const allTeams = useTeams()?.all.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  const allTeams = useTeamOptions();
   const form = useForm({
     schema: createUser.body,
     initial: {
