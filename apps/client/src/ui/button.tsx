@@ -163,3 +163,9 @@ export function IconButton({
     </Touchable>
   );
 }
+
+/** For a screen's header. On a phone it is only its icon, which leaves the title its line. */
+export function HeaderButton(props: Action & { icon: Glyph }): ReactNode {
+  const onPhone = useTheme().layout === 'phone';
+  return onPhone ? <IconButton {...props} /> : <Button {...props} variant="quiet" />;
+}

@@ -1,4 +1,4 @@
-export { Button, IconButton } from './button';
+export { Button, HeaderButton, IconButton } from './button';
 export { compareNames, formatDate, formatMoment, formatSize } from './format';
 export { Icon } from './icon';
 export { Checkbox, Choice } from './inputs/choices';

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { FileViewer, useDayText } from '../../core';
-import { Banner, Button, Empty, Failed, IconButton, Inset, Loading, Screen } from '../../ui';
+import { Banner, Button, Empty, Failed, HeaderButton, Inset, Loading, Screen } from '../../ui';
 import { detailsHref } from './addresses';
 import { useOfflineCopies, useNewestCopy } from './data';
 import { Downloading } from './offline-status';
@@ -63,7 +63,7 @@ function Current({ document }: { document: Document }): ReactNode {
       subtitle={isOlder ? undefined : published}
       parent={`/folders/${folderId}`}
       notice={isOlder && progress && <Downloading {...progress} />}
-      accessory={<IconButton label={t('details')} icon={Info} href={detailsHref(id)} />}
+      accessory={<HeaderButton label={t('details')} icon={Info} href={detailsHref(id)} />}
       actions={signButtons}
     >
       {archived && <Banner tone="muted" icon={Archive} message={t('isArchived')} />}

@@ -1,7 +1,7 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
-import { formatDate, IconButton, Screen, Section } from '../../ui';
+import { formatDate, HeaderButton, Screen, Section } from '../../ui';
 import { SideBySide } from '../../ui/layout/layout';
 import { MyActions } from '../actions';
 import { AssetNotices } from '../assets';
@@ -29,7 +29,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={t('title')}
       subtitle={`${name} · ${formatDate(today)}`}
-      accessory={<IconButton label={t('myQr')} icon={QrCode} href="/qr" />}
+      accessory={<HeaderButton label={t('myQr')} icon={QrCode} href="/qr" />}
       actions={<StartFormButton />}
     >
       <TeamToday />
