@@ -35,7 +35,7 @@
         box-shadow: inset 0 0 0 5px light-dark(#ffffff, #0d1319);
       }
       /* These are not controls: they hold the focus only so that reading goes on from there. */
-      :is(h1, h2):focus-visible {
+      :is(h1, h2, [role='dialog']):focus-visible {
         outline: none;
       }
       div[tabindex='-1']:not([role='radio']):focus-visible {

@@ -58,14 +58,18 @@ export function Text({
   color = 'text',
   level,
   centered,
+  numberOfLines,
   ...props
 }: Props): ReactNode {
   const face = useStyles()[variant];
   const theme = useTheme();
+  // Enlarged text gets no more width on a phone, so it gets more lines.
+  const stretch = theme.layout === 'phone' ? theme.fontScale : 1;
   const text = (
     <NativeText
       {...props}
       {...(level && { role: 'heading', 'aria-level': level })}
+      numberOfLines={numberOfLines && Math.round(numberOfLines * stretch)}
       maxFontSizeMultiplier={growthOf(face.fontSize, theme)}
       style={[face, { color: theme.colors[color] }, centered && { textAlign: 'center' }]}
     />

@@ -17,6 +17,7 @@ import {
   type InputProps,
 } from '../../ui';
 import { Revealed } from '../../ui/inputs/field';
+import { useHasLargeText } from '../../ui/layout/room';
 import { useStrings } from './strings';
 
 const rowSchema = z.object({ key: z.string(), name: z.string().trim(), value: z.string() });
@@ -58,12 +59,14 @@ export function FieldsEditor({
 }: InputProps<FieldRow[]>): ReactNode {
   const t = useStrings();
   const problemText = useProblemText();
+  const stacked = useHasLargeText();
+  const Pair = stacked ? Column : Row;
   const problems = error ? check(fieldRowsSchema, rows).problems : undefined;
 
   function input(row: FieldRow, index: number, part: 'name' | 'value'): ReactNode {
     const problem = problems?.[`${index}.${part}`];
     return (
-      <Column grow>
+      <Column grow={!stacked}>
         <TextField
           kind={part === 'name' ? 'text' : 'growing'}
           label={t(part === 'name' ? 'fieldName' : 'fieldValue', { number: index + 1 })}
@@ -85,10 +88,10 @@ export function FieldsEditor({
         </Text>
         {rows.map((row, index) => (
           <Row key={row.key} gap="xs" align="flex-end">
-            <Row gap="sm" align="flex-start" grow>
+            <Pair gap="sm" align="stretch" grow>
               {input(row, index, 'name')}
               {input(row, index, 'value')}
-            </Row>
+            </Pair>
             <IconButton
               label={t('removeField', { number: index + 1 })}
               icon={X}

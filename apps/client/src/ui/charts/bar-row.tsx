@@ -30,10 +30,11 @@ export function totalOf<Key extends string>(bar: Bar<Key>, series: readonly Seri
   return series.reduce((sum, { key }) => sum + bar.counts[key], 0);
 }
 
-const useStyles = makeStyles(({ colors, target, layout }) => ({
-  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
+const useStyles = makeStyles(({ colors, target, layout, fontScale }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderColor: colors.line },
   whole: {
     flex: 1,
+    minWidth: fontScale > 1.2 && layout === 'phone' ? '100%' : 0,
     minHeight: target,
     justifyContent: 'center',
     gap: space.xs,
@@ -70,11 +71,11 @@ interface Props<Key extends string> {
 
 export function BarRow<Key extends string>({ bar, series, longest, scale }: Props<Key>): ReactNode {
   const styles = useStyles();
-  const { colors, layout, fontSize } = useTheme();
+  const { colors, layout, fontSize, fontScale } = useTheme();
   const { label, note, counts, href } = bar;
   const spare = scale === 'count' ? longest - totalOf(bar, series) : 0;
   // The same in every row, so that the figures stand in columns.
-  const digits = Math.max(3, formatCount(longest).length) * fontSize * 0.5;
+  const digits = Math.max(3, formatCount(longest).length) * fontSize * fontScale * 0.5;
   const minWidth = layout === 'phone' ? Math.max(48, digits + space.sm) : digits + 40;
 
   function part({ key, tone }: Series<Key>): ReactNode {

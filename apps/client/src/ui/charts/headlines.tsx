@@ -11,9 +11,9 @@ import { Touchable } from '../touchable';
 /** Two, three or all to a line. */
 const WIDTHS = { phone: '40%', tablet: '30%', desk: '15%' } as const;
 
-const useStyles = makeStyles(({ colors, layout }) => ({
+const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   all: { flexDirection: 'row', flexWrap: 'wrap', gap: layout === 'phone' ? space.sm : space.md },
-  item: { flexGrow: 1, flexBasis: WIDTHS[layout] },
+  item: { flexGrow: 1, flexBasis: WIDTHS[layout], minWidth: Math.min(110 * fontScale, 280) },
   tag: {
     flexGrow: 1,
     gap: 2,

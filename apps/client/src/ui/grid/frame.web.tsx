@@ -1,6 +1,32 @@
-import type { FocusEvent, PropsWithChildren, ReactNode } from 'react';
+import type { FocusEvent, KeyboardEvent, PropsWithChildren, ReactNode } from 'react';
+import { land } from '../focus/keeper.web';
 import { BoxLooks } from './box-looks.web';
 import type { FrameProps } from './frame-props';
+
+const MOVES: Record<string, [down: number, across: number]> = {
+  ArrowUp: [-1, 0],
+  ArrowDown: [1, 0],
+  ArrowLeft: [0, -1],
+  ArrowRight: [0, 1],
+};
+
+/** An arrow goes to the next box that can be pressed. Where none is drawn, it scrolls as usual. */
+function move(event: KeyboardEvent<HTMLElement>): void {
+  const step = MOVES[event.key];
+  const from = (event.target as Element).closest('.grid-box');
+  if (!step || !from || event.altKey) return;
+  const rows = [...event.currentTarget.querySelectorAll('[role=row]')].map((row) => [
+    ...row.querySelectorAll('.grid-box'),
+  ]);
+  const y = rows.findIndex((boxes) => boxes.includes(from));
+  const x = rows[y]?.indexOf(from) ?? 0;
+  for (let far = 1, box; (box = rows[y + far * step[0]]?.[x + far * step[1]]); far++) {
+    const control = box.querySelector<HTMLElement>('a, button');
+    if (!control) continue;
+    event.preventDefault();
+    return land(control, true);
+  }
+}
 
 /** Scrolls both ways, under a head that stays in view. */
 export function Frame({
@@ -19,6 +45,7 @@ export function Frame({
       aria-label={label}
       aria-rowcount={rowCount}
       tabIndex={0}
+      onKeyDown={move}
       onScroll={({ currentTarget: { scrollLeft, scrollTop } }) =>
         onScroll({ x: scrollLeft, y: scrollTop })
       }

@@ -4,7 +4,9 @@ import { Text } from '../text';
 import { makeStyles, RADIUS, space, STRIPE, stripeColor, useTheme, type Tone } from '../theme';
 import { Column, Row } from './layout';
 
-const useStyles = makeStyles(({ colors }) => ({
+const LONG_FACT = 220;
+
+const useStyles = makeStyles(({ colors, fontScale }) => ({
   card: {
     backgroundColor: colors.surface,
     borderWidth: 1,
@@ -16,7 +18,7 @@ const useStyles = makeStyles(({ colors }) => ({
   striped: { paddingLeft: space.lg + STRIPE },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: STRIPE },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
-  fact: { flexGrow: 1, flexBasis: '40%', minWidth: 130, gap: 2 },
+  fact: { flexGrow: 1, flexBasis: '40%', minWidth: Math.min(130 * fontScale, LONG_FACT), gap: 2 },
 }));
 
 /** The band of colour down a tag's edge. Words beside it always say the same. */
@@ -73,7 +75,7 @@ export function Facts({
           <View
             key={label}
             accessible
-            style={[styles.fact, /.{19}|\S{15}/.test(value) && { minWidth: 220 }]}
+            style={[styles.fact, /.{19}|\S{15}/.test(value) && { minWidth: LONG_FACT }]}
           >
             <Text variant="eyebrow" color="muted">
               {label}

@@ -6,6 +6,7 @@ import { makeStyles, RADIUS, space, type Tone } from '../theme';
 import { Touchable } from '../touchable';
 import { Stripe } from './card';
 import { Column, Row } from './layout';
+import { useHasLargeText } from './room';
 
 const useStyles = makeStyles(({ colors, target }) => ({
   card: {
@@ -51,6 +52,7 @@ interface Props {
 /** A card that shows its children once its title is pressed. */
 export function Fold({ title, icon, leading, open, nested, ...props }: Props): ReactNode {
   const styles = useStyles();
+  const plain = useHasLargeText();
   return (
     <View
       role="group"
@@ -58,9 +60,13 @@ export function Fold({ title, icon, leading, open, nested, ...props }: Props): R
       style={[styles.card, leading && styles.spaced, open && styles.open]}
     >
       <View style={leading && styles.tinted}>
-        <Row gap="none">
-          <Touchable aria-expanded={open} onPress={props.onToggle} style={styles.opener}>
-            <Icon glyph={icon} color="primary" />
+        <Row gap="none" justify="flex-end" wrap={plain}>
+          <Touchable
+            aria-expanded={open}
+            onPress={props.onToggle}
+            style={[styles.opener, plain && { minWidth: '100%' }]}
+          >
+            {!plain && <Icon glyph={icon} color="primary" />}
             <Column gap="none" grow>
               <Text variant={leading ? 'heading' : 'strong'} numberOfLines={3}>
                 {title}

@@ -12,7 +12,13 @@ interface Props {
 }
 
 function styleOf({ gap = 'md', align, justify, grow }: Omit<Props, 'children'>): ViewStyle {
-  return { gap: space[gap], alignItems: align, justifyContent: justify, ...(grow && { flex: 1 }) };
+  return {
+    gap: space[gap],
+    alignItems: align,
+    justifyContent: justify,
+    maxWidth: '100%',
+    ...(grow && { flex: 1 }),
+  };
 }
 
 export function Column({ children, ...props }: Props): ReactNode {

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tabs } from '../navigation/tabs';
+import { TextLimit } from '../text';
 import { makeStyles, space, useTheme } from '../theme';
+import { PINNED_SCALE } from './room';
 import { Scroller } from './scroller';
 
 const useStyles = makeStyles(({ colors, gutter, target, layout }) => ({
@@ -67,8 +69,10 @@ export function Panes<Name extends string>({
     <View style={styles.panes}>
       <View style={styles.main}>
         <View style={styles.bar}>
-          <View style={styles.status}>{status}</View>
-          {!atDesk && tabs}
+          <TextLimit scale={PINNED_SCALE.bars}>
+            <View style={styles.status}>{status}</View>
+            {!atDesk && tabs}
+          </TextLimit>
         </View>
         {body(atDesk ? main : current)}
       </View>

@@ -4,7 +4,7 @@ import { useTheme } from '../theme';
 import { isKeyboardOpen, watchKeyboard } from './keyboard';
 
 /** How far text grows in what stays put while the rest scrolls, so that the rest keeps some room. */
-export const PINNED_SCALE = 1.5;
+export const PINNED_SCALE = { actions: 1.5, bars: 1.25 };
 
 export const useKeyboardOpen = (): boolean => useSyncExternalStore(watchKeyboard, isKeyboardOpen);
 

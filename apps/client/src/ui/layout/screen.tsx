@@ -10,8 +10,8 @@ import { usePageTitle } from '../navigation/page-title';
 import { useStrings } from '../strings';
 import { Text, TextLimit } from '../text';
 import { FORM_WIDTH, makeStyles, space } from '../theme';
-import { Column, Row } from './layout';
-import { PINNED_SCALE, useIsCramped } from './room';
+import { Row } from './layout';
+import { PINNED_SCALE, useHasLargeText, useIsCramped } from './room';
 import { Scroller } from './scroller';
 
 const useStyles = makeStyles(({ colors, gutter }) => ({
@@ -28,6 +28,8 @@ const useStyles = makeStyles(({ colors, gutter }) => ({
     borderColor: colors.line,
   },
   withBack: { paddingLeft: gutter - space.md },
+  stacked: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  wideTitle: { minWidth: 250 },
   form: { maxWidth: FORM_WIDTH + 2 * gutter },
   filled: { flex: 1 },
   notice: { maxHeight: 140 },
@@ -83,11 +85,12 @@ export function Screen({
   const cramped = useIsCramped();
   const headerScrolls = cramped && kind !== 'fill';
 
+  const stacked = useHasLargeText() && kind !== 'fill';
   const header = (
-    <TextLimit scale={cramped && !headerScrolls ? 1.25 : Infinity}>
-      <View style={[styles.header, hasBack && styles.withBack]}>
+    <TextLimit scale={cramped && !headerScrolls ? PINNED_SCALE.bars : Infinity}>
+      <View style={[styles.header, hasBack && styles.withBack, stacked && styles.stacked]}>
         {hasBack && <IconButton label={t('back')} icon={ArrowLeft} onPress={leave} />}
-        <Column gap="none" grow>
+        <View style={[styles.filled, stacked && styles.wideTitle]}>
           <Text variant="title" level={pane === 'detail' ? 2 : 1} numberOfLines={3}>
             {title}
           </Text>
@@ -96,7 +99,7 @@ export function Screen({
               {subtitle}
             </Text>
           ) : null}
-        </Column>
+        </View>
         {accessory}
         {actionsOnTop && <Row gap="sm">{actions}</Row>}
         {pane === 'detail' && <IconButton label={t('close')} icon={X} onPress={leave} />}
@@ -118,7 +121,7 @@ export function Screen({
       {notice || (actions && !actionsOnTop) ? (
         <View style={styles.footer}>
           <View style={[styles.actions, styles.form]}>
-            <TextLimit scale={PINNED_SCALE}>
+            <TextLimit scale={PINNED_SCALE.actions}>
               {notice && cramped ? (
                 <ScrollView tabIndex={0} style={styles.notice}>
                   {notice}

@@ -9,13 +9,13 @@ import { Touchable } from '../touchable';
 
 const useStrings = defineStrings('breadcrumbs', { label: 'Where you are' });
 
-const useStyles = makeStyles(({ target }) => ({
+const useStyles = makeStyles(({ target, fontScale }) => ({
   // The links' padding hangs outside, so that their words line up with the screen's content.
   strip: { marginTop: -space.md, marginHorizontal: -space.sm },
   trail: { alignItems: 'center' },
   step: {
     minHeight: target,
-    maxWidth: 220,
+    maxWidth: Math.min(220 * fontScale, 300),
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: RADIUS,

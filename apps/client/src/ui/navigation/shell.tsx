@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useKeyboardOpen } from '../layout/room';
+import { useKeyboardOpen, PINNED_SCALE } from '../layout/room';
 import { OverlayHost } from '../overlays/overlay-host';
 import { TextLimit } from '../text';
 import { makeStyles, useTheme } from '../theme';
@@ -31,7 +31,7 @@ export function Shell({ title, destinations, banners, children }: Props): ReactN
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <SafeAreaView style={styles.frame} edges={typing ? ['top', 'left', 'right'] : undefined}>
         <ScrollView style={styles.banners} bounces={false} keyboardShouldPersistTaps="always">
-          <TextLimit scale={1.25}>{banners}</TextLimit>
+          <TextLimit scale={PINNED_SCALE.bars}>{banners}</TextLimit>
         </ScrollView>
         <OverlayHost>
           <View style={styles.body}>

@@ -81,7 +81,7 @@ export function Dialog({
         {message ? <Text id={messageId}>{message}</Text> : null}
         <PaneContext value="list">{children}</PaneContext>
       </ScrollView>
-      <TextLimit scale={PINNED_SCALE}>
+      <TextLimit scale={PINNED_SCALE.actions}>
         {notice}
         <Row wrap>{actions}</Row>
       </TextLimit>

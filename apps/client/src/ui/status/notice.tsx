@@ -5,7 +5,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Icon, type Glyph } from '../icon';
 import { Column, Row } from '../layout/layout';
-import { Text } from '../text';
+import { PINNED_SCALE } from '../layout/room';
+import { Text, TextLimit } from '../text';
 import { makeStyles, RADIUS, space, useTheme, type Tone } from '../theme';
 import { LiveRegion } from './live-region';
 
@@ -79,12 +80,14 @@ export function Banner({ tone, message, icon, children }: Props): ReactNode {
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon glyph={icon ?? GLYPHS[tone]} color={tone} size={18} />
-      <Column grow>
-        <Text variant="label" color={tone}>
-          {message}
-        </Text>
-      </Column>
-      {children}
+      <TextLimit scale={PINNED_SCALE.bars}>
+        <Column grow>
+          <Text variant="label" color={tone}>
+            {message}
+          </Text>
+        </Column>
+        {children}
+      </TextLimit>
     </LiveRegion>
   );
 }

@@ -4,9 +4,10 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Image, ScrollView, View } from 'react-native';
 import { IconButton } from '../button';
+import { PINNED_SCALE } from '../layout/room';
 import { Notice } from '../status/notice';
 import { useStrings } from '../strings';
-import { Text } from '../text';
+import { Text, TextLimit } from '../text';
 import { makeStyles, RADIUS, space } from '../theme';
 import { PdfView, type PdfViewProps } from './pdf-view';
 
@@ -100,20 +101,22 @@ export function FileView({ uri, type, label, onShown }: Props): ReactNode {
   }
   const toolbar: PdfViewProps['toolbar'] = (control) => (
     <View style={styles.tools}>
-      <IconButton
-        label={t('zoomOut')}
-        icon={ZoomOut}
-        disabled={zoom <= 1}
-        onPress={() => setZoom(zoom - 0.5)}
-      />
-      <Text variant="stamp">{t('zoom', { percent: zoom * 100 })}</Text>
-      <IconButton
-        label={t('zoomIn')}
-        icon={ZoomIn}
-        disabled={zoom >= MAX_ZOOM}
-        onPress={() => setZoom(zoom + 0.5)}
-      />
-      {control}
+      <TextLimit scale={PINNED_SCALE.bars}>
+        <IconButton
+          label={t('zoomOut')}
+          icon={ZoomOut}
+          disabled={zoom <= 1}
+          onPress={() => setZoom(zoom - 0.5)}
+        />
+        <Text variant="stamp">{t('zoom', { percent: zoom * 100 })}</Text>
+        <IconButton
+          label={t('zoomIn')}
+          icon={ZoomIn}
+          disabled={zoom >= MAX_ZOOM}
+          onPress={() => setZoom(zoom + 0.5)}
+        />
+        {control}
+      </TextLimit>
     </View>
   );
   const view = { uri, zoom, toolbar, onLoad, onError };

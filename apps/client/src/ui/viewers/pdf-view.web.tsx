@@ -126,6 +126,7 @@ function Pages({
   toolbar,
   ...props
 }: OpenPdf & Omit<PdfViewProps, 'uri' | 'onLoad'>): ReactNode {
+  const t = useStrings();
   const pages = props.pdf.numPages;
   const scroller = useRef<HTMLDivElement>(null);
   const [room, setRoom] = useState(0);
@@ -147,6 +148,8 @@ function Pages({
     <View style={{ flex: 1 }} onLayout={measure}>
       <div
         ref={scroller}
+        role="group"
+        aria-label={t('scroller')}
         tabIndex={0}
         onScroll={({ currentTarget }) => {
           fractionRead.current = currentTarget.scrollTop / currentTarget.scrollHeight;
