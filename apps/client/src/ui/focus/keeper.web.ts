@@ -37,7 +37,7 @@ export function land(element: HTMLElement, reveal = false): void {
   if (reveal && element.matches(':focus-visible')) element.scrollIntoView({ block: 'nearest' });
 }
 
-function restore(place: HTMLElement): void {
+function restore(place: HTMLElement, reordered = false): void {
   const trail = visits.get(place)?.trail ?? [];
   const last = trail[0]?.element;
   if (last && isUsable(last)) return land(last, true);
@@ -53,7 +53,7 @@ function restore(place: HTMLElement): void {
       (sibling) => sibling.textContent && isUsable(sibling),
     );
     // Never on another button, which a second press of Enter would set off.
-    if (nearest) return land(nearest.matches('button') ? parent : nearest);
+    if (nearest) return land(nearest.matches('button') ? parent : nearest, reordered);
   }
   land(place.role === 'dialog' ? place : (place.querySelector<HTMLElement>('h1, h2') ?? place));
 }
@@ -65,16 +65,20 @@ export function enter(place: HTMLElement): void {
   if (isUsable(place) && !(stays && isUsable(active))) restore(place);
 }
 
-function recover(): void {
+function recover(reordered: boolean): void {
   const active = document.activeElement === document.body ? holder : document.activeElement;
+  if (reordered && holder === document.activeElement) land(holder, true);
   if (!active || isUsable(active)) return;
   const [latest] = [...document.querySelectorAll<HTMLElement>(PLACES)]
     .filter(isUsable)
     .sort((a, b) => (visits.get(b)?.at ?? 0) - (visits.get(a)?.at ?? 0));
-  if (latest) restore(latest);
+  if (latest) restore(latest, reordered);
 }
 
-const changes = new MutationObserver(() => requestAnimationFrame(recover));
+const changes = new MutationObserver((records) => {
+  const reordered = records.some(({ removedNodes }) => removedNodes[0]?.isConnected);
+  requestAnimationFrame(() => recover(reordered));
+});
 
 /** Calling it again changes nothing. */
 export function keepFocus(): void {
