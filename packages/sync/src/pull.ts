@@ -1,4 +1,4 @@
-import { getChanges, type Call } from '@safety/contract';
+import { getChanges, type Answer, type Call } from '@safety/contract';
 import { z } from 'zod';
 import { cachedCollection, FEED, put, putIfNewer, remove } from './store/collection';
 import type { DeviceStore } from './store/device-store';
@@ -17,6 +17,11 @@ export const pullState = cachedCollection(
   }),
 );
 
+interface Arrival {
+  page: Answer<typeof getChanges>;
+  clockOffsetMs: number;
+}
+
 const nameOf = ({ table, id }: RowKey): string => `${table} ${id}`;
 
 /** Returns a function that brings the device's copy of every feed up to date. */
@@ -30,11 +35,15 @@ export function createPull(
   let nextPage: string | undefined;
   let unconfirmed = new Map<string, RowKey & { json: string }>();
 
+  async function ask(cursor: string | undefined): Promise<Arrival> {
+    const page = await call(getChanges, { query: { cursor } });
+    return { page, clockOffsetMs: Date.parse(page.serverTime) - Date.now() };
+  }
+
   return async () => {
-    for (;;) {
-      const [state] = await store.read(pullState);
-      const page = await call(getChanges, { query: { cursor: nextPage ?? state?.cursor } });
-      const clockOffsetMs = Date.parse(page.serverTime) - Date.now();
+    const [state] = await store.read(pullState);
+    for (let coming = ask(nextPage ?? state?.cursor); ; ) {
+      const { page, clockOffsetMs } = await coming;
       if (page.afresh) {
         const held = await store.scan(FEED);
         unconfirmed = new Map(held.map((row) => [nameOf(row), row]));
@@ -49,6 +58,9 @@ export function createPull(
       });
       for (const change of changes) unconfirmed.delete(nameOf(change));
       if (page.more) {
+        // The next page travels while this one is written. Its failure is met when its turn comes.
+        coming = ask(page.cursor);
+        coming.catch(() => undefined);
         await store.write(changes);
         nextPage = page.cursor;
         continue;
