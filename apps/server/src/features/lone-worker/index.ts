@@ -12,7 +12,7 @@ export const loneWorker: Feature = {
   routes,
   feeds: [sessionSource],
   alertKinds: [loneWorkerAlert],
-  start: (services) => Promise.resolve(startTimers(services, 1, [sweepTimer])),
+  start: (services) => Promise.resolve(startTimers(services, 2, [sweepTimer])),
   erase: {
     loneSessions: ({ db }, { userId }) =>
       db

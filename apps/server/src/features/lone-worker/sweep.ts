@@ -7,7 +7,7 @@ import { raiseAlerts } from '../alerts';
 export const LONE_WORKER_ALERT = { name: 'lone_worker', urgent: true };
 
 /** So that after a long stop the first alerts go out while the rest are being raised. */
-const PER_TRANSACTION = 2500;
+const PER_TRANSACTION = 1000;
 /** Every server sweeps each second, and they need not all write that down. */
 const NOTE_EVERY_MS = 5 * SECOND;
 
@@ -50,8 +50,11 @@ export async function advanceSessions(
 }
 
 export async function sweep(services: Services): Promise<void> {
-  for (let moved = PER_TRANSACTION; moved === PER_TRANSACTION;) {
-    moved = await inTransaction(services, ({ db, clock }) => advanceSessions({ db, now: clock() }));
+  const batch = (): Promise<number> =>
+    inTransaction(services, ({ db, clock }) => advanceSessions({ db, now: clock() }));
+  // A backlog is worked off on two connections, which pass over each other's rows as two servers do.
+  for (let moved = [await batch()]; moved.includes(PER_TRANSACTION);) {
+    moved = await Promise.all([batch(), batch()]);
   }
 }
 
