@@ -42,7 +42,7 @@ export function createPull(
 
   return async () => {
     const [state] = await store.read(pullState);
-    for (let coming = ask(nextPage ?? state?.cursor); ; ) {
+    for (let coming = ask(nextPage ?? state?.cursor); ;) {
       const { page, clockOffsetMs } = await coming;
       if (page.afresh) {
         const held = await store.scan(FEED);
