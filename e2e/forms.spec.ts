@@ -104,12 +104,12 @@ test('acceptance 3: a form with every type of field is queued offline, survives 
   };
   expect(stored).toMatchObject([{ values }]);
   const headers = { authorization: `Bearer ${org.supervisor.token}` };
-  const [photo, attachment, signature] = await Promise.all(
+  const [tagPhoto, attachment, signature] = await Promise.all(
     [stored[0].values.photo, stored[0].attachments[0], stored[0].values.signed].map(async (key) =>
       sharp(await (await fetch(`${server.url}/api/files/${key}`, { headers })).arrayBuffer()),
     ),
   );
-  expect((await photo.stats()).channels).not.toEqual((await attachment.stats()).channels);
+  expect((await tagPhoto.stats()).channels).not.toEqual((await attachment.stats()).channels);
   expect((await signature.metadata()).format).toBe('png');
   const [red] = (await signature.stats()).channels;
   expect([red.min < 50, red.mean > 200], 'dark ink on white').toEqual([true, true]);
