@@ -28,7 +28,12 @@ test('the app follows a French browser, until Spanish is chosen for screens and 
     await button(page, 'Se connecter').click();
   }
 
-  await page.goto('/');
+  const slowWords = new Promise(
+    (arrive) => void page.route('**/screens-*.js', arrive, { times: 1 }),
+  );
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await (await slowWords).continue();
   await signInWith('not the password');
   await expect(page.getByRole('alert')).toHaveText('Courriel ou mot de passe incorrect.');
   await signInWith(password);

@@ -1,3 +1,4 @@
+import { SECOND } from '@safety/domain';
 import type { Language } from '@safety/language';
 import {
   createContext,
@@ -28,6 +29,17 @@ function useLoaded(wanted: Language, onLoad?: (language: Language) => void): Lan
   return loaded;
 }
 
+/** Words that are slow to arrive must not keep "I need help" off the screen. */
+function useOutOfPatience(waiting: boolean): boolean {
+  const [out, setOut] = useState(false);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setOut(true), 2 * SECOND);
+    return () => clearTimeout(timer);
+  }, [waiting]);
+  return out;
+}
+
 function adopt(language: Language): void {
   setCurrentLanguage(language);
   declarePageLanguage(currentLocale());
@@ -37,10 +49,11 @@ function adopt(language: Language): void {
 export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
   const [wanted, ask] = useState(deviceLanguage);
   const language = useLoaded(wanted, adopt);
-  if (!language) return null;
+  const outOfPatience = useOutOfPatience(!language);
+  if (!language && !outOfPatience) return null;
   return (
     <AskContext value={ask}>
-      <LanguageContext value={language}>{children}</LanguageContext>
+      <LanguageContext value={language ?? 'en'}>{children}</LanguageContext>
     </AskContext>
   );
 }
@@ -57,7 +70,7 @@ export function useAppLanguage(language: Language | undefined): boolean {
     ask(language ?? deviceLanguage);
     return () => ask(deviceLanguage);
   }, [ask, language]);
-  return arrived;
+  return useOutOfPatience(!arrived) || arrived;
 }
 
 /** Shows one part of the app in a language of its own. */
