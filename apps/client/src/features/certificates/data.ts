@@ -27,12 +27,6 @@ function soonestFirst(a: ShownCertificate, b: ShownCertificate): number {
 
 export const isCurrent = ({ supersededBy }: ShownCertificate): boolean => supersededBy === null;
 
-/** It is in To verify, for anyone but its holder. A correction that is on its way takes it out. */
-export function awaitsVerdict(certificate: ShownCertificate): boolean {
-  const { verifiedAt, rejectedAt, entry } = certificate;
-  return isCurrent(certificate) && !verifiedAt && !rejectedAt && !entry;
-}
-
 export function withStatus(row: Held, today: CalendarDate): ShownCertificate {
   return { ...row, status: certificateStatus(row.expiresOn, today) };
 }

@@ -1,10 +1,4 @@
 export { CertificateBadges, certificateTone, useExpiryText } from './certificate-status';
 export { CertificatesNeedingAttention } from './certificates-needing-attention';
-export {
-  awaitsVerdict,
-  useCertificates,
-  useCertificateTypes,
-  withStatus,
-  type ShownCertificate,
-} from './data';
+export { useCertificates, useCertificateTypes, withStatus, type ShownCertificate } from './data';
 export { TypeField } from './types/type-field';

@@ -1,18 +1,24 @@
-import { getAssignmentTotals, listAlerts, listLoneSessions, type Member } from '@safety/contract';
+import {
+  getAssignmentTotals,
+  listAlerts,
+  listCertificatesToVerify,
+  listLoneSessions,
+  type Member,
+} from '@safety/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ComponentProps, ReactNode } from 'react';
 import { useApiList, useApiQuery, useIsOffline, useMe, useToday } from '../../core';
 import { hrefOf } from '../../core/href';
 import { useFreshFigures } from '../../core/refresh-on-return';
 import { defineStrings, Notice, Section, type ListSource } from '../../ui';
 import { Headline, Headlines } from '../../ui/charts/headlines';
-import { awaitsVerdict, useCertificates } from '../certificates';
-import { useMembers } from '../people';
+import { useDirectory, useMembers } from '../people';
 import { useReadinessOf } from '../qualifications';
 
 const useStrings = defineStrings('team-today', {
@@ -31,7 +37,7 @@ const useStrings = defineStrings('team-today', {
 
 type Figure = ComponentProps<typeof Headline>;
 
-const SOURCES = [getAssignmentTotals, listLoneSessions];
+const SOURCES = [getAssignmentTotals, listCertificatesToVerify, listLoneSessions];
 const NAMED = 2;
 
 function someOf(names: readonly string[]): string {
@@ -39,44 +45,62 @@ function someOf(names: readonly string[]): string {
   return names.length > NAMED ? `${first} +${names.length - NAMED}` : first;
 }
 
-/** Whether what was counted in the first page may go on in the next. */
-const runsOn = ({ data, fetchMore }: ListSource<unknown>, counted: readonly unknown[]): boolean =>
-  fetchMore !== undefined && counted.length === data?.length;
-
-function useFetchedFigures(): Record<'alerts' | 'alone' | 'forms', Figure> {
+function useFetchedFigures(): Figure[] {
   const t = useStrings();
   const me = useMe();
+  const directory = useDirectory();
   const today = useToday();
   const days = { from: today, to: today };
   const inbox = useApiList(listAlerts, { query: {} });
   const board = useApiList(listLoneSessions, { query: {} });
+  const queue = useApiList(listCertificatesToVerify, { query: {} });
   const totals = useApiQuery(getAssignmentTotals, { query: days }).data;
   useFreshFigures(SOURCES);
 
+  /** Only the first page is counted. */
+  const noteOn = ({ fetchMore }: ListSource<unknown>, note: string): string =>
+    fetchMore ? t('orMore') : note;
   const alerts = inbox.data?.filter(({ state }) => state !== 'closed') ?? [];
-  const unanswered = alerts.filter(({ state }) => state === 'open').length;
+  const unanswered = t('unanswered', {
+    count: alerts.filter(({ state }) => state === 'open').length,
+  });
   const sessions = board.data?.filter(({ userId }) => userId !== me.id) ?? [];
   const late = sessions.filter(({ state }) => state !== 'active');
-  const names = someOf((late.length > 0 ? late : sessions).map(({ userName }) => userName));
-  const allWell = board.fetchMore ? t('orMore') : names;
-  return {
-    alerts: {
+  const namesIn = (rows: readonly { userId: string }[] = []): string =>
+    someOf(
+      [...new Set(rows.map(({ userId }) => userId))].flatMap(
+        (id) => directory?.get(id)?.name ?? [],
+      ),
+    );
+  return [
+    {
       label: t('alerts'),
       count: alerts.length,
-      note: runsOn(inbox, alerts) ? t('orMore') : t('unanswered', { count: unanswered }),
+      note: alerts.length === inbox.data?.length ? noteOn(inbox, unanswered) : unanswered,
       icon: BellRing,
       tone: alerts.some(({ urgent }) => urgent) ? 'danger' : 'warning',
       href: '/alerts',
     },
-    alone: {
+    {
       label: t('alone'),
       count: sessions.length,
-      note: late.length > 0 ? t('inTrouble', { names }) : allWell,
-      icon: ShieldCheck,
+      note:
+        late.length > 0
+          ? t('inTrouble', { names: namesIn(late) })
+          : noteOn(board, namesIn(sessions)),
+      icon: late.length > 0 ? Timer : ShieldCheck,
       tone: late.length > 0 ? 'danger' : 'primary',
       href: '/lone-worker/sessions',
     },
-    forms: {
+    {
+      label: t('verify'),
+      count: queue.data?.length,
+      note: noteOn(queue, namesIn(queue.data)),
+      icon: BadgeCheck,
+      tone: 'warning',
+      href: '/verify',
+    },
+    {
       label: t('forms'),
       count: totals?.open,
       note: t('ofDue', { count: totals?.due ?? 0 }),
@@ -84,42 +108,27 @@ function useFetchedFigures(): Record<'alerts' | 'alone' | 'forms', Figure> {
       tone: 'primary',
       href: hrefOf('/assignments/due', { ...days, state: 'open' }),
     },
-  };
+  ];
 }
 
-function useStoredFigures(crew: readonly Member[]): Figure[] {
-  const t = useStrings();
+function useNotReady(crew: readonly Member[]): Figure {
   const readinessOf = useReadinessOf();
-  const ids = new Set(crew.map(({ id }) => id));
-  const waiting = useCertificates()?.filter((one) => ids.has(one.userId) && awaitsVerdict(one));
-  const holders = new Set(waiting?.map(({ userId }) => userId));
   const notReady = crew.filter(({ id }) => readinessOf(id)?.status === 'notReady');
-  return [
-    {
-      label: t('notReady'),
-      count: notReady.length,
-      note: someOf(notReady.map(({ name }) => name)),
-      icon: OctagonX,
-      tone: 'danger',
-      href: '/team',
-    },
-    {
-      label: t('verify'),
-      count: waiting?.length,
-      note: someOf(crew.filter(({ id }) => holders.has(id)).map(({ name }) => name)),
-      icon: BadgeCheck,
-      tone: 'warning',
-      href: '/verify',
-    },
-  ];
+  return {
+    label: useStrings()('notReady'),
+    count: notReady.length,
+    note: someOf(notReady.map(({ name }) => name)),
+    icon: OctagonX,
+    tone: 'danger',
+    href: '/team',
+  };
 }
 
 function Figures({ crew }: { crew: readonly Member[] }): ReactNode {
   const t = useStrings();
   const offline = useIsOffline();
-  const stored = useStoredFigures(crew);
-  const { alerts, alone, forms } = useFetchedFigures();
-  const figures = (offline ? stored : [alerts, alone, ...stored, forms]).filter((one) => one.count);
+  const fetched = useFetchedFigures();
+  const figures = [useNotReady(crew), ...(offline ? [] : fetched)].filter(({ count }) => count);
   if (figures.length === 0 && !offline) return null;
   return (
     <Section title={t('title')}>

@@ -31,7 +31,7 @@ export function MyReadiness(): ReactNode {
     (one) => isMet(one) && certificates?.some(({ id, entry }) => entry && id === one.evidenceId),
   );
   return (
-    <Section title={t('readiness')}>
+    <Section title={t('myReadiness')}>
       <ReadinessSummary readiness={readiness}>
         {readiness.status === 'unset' && me.role === 'admin' && (
           <Row>

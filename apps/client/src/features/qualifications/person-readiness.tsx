@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Text, type RowContent } from '../../ui';
 import { useReadiness, useReadinessOf } from './data';
 import { useStrings as useMatrixStrings } from './matrix/strings';
-import { RecordsAge } from './records-age';
+import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { ReadinessBadge, STATUS_LOOKS, useStateText } from './badges';
 
@@ -13,7 +13,7 @@ interface Props {
   siteId?: string | null;
 }
 
-/** From the device, with the age of its records. Nothing for a person whose records it lacks. */
+/** From the device. Nothing for a person whose records it lacks. */
 export function PersonReadiness({ userId, siteId }: Props): ReactNode {
   const t = useStrings();
   const stateText = useStateText();
@@ -30,7 +30,7 @@ export function PersonReadiness({ userId, siteId }: Props): ReactNode {
             </Text>
           ),
       )}
-      <RecordsAge />
+      <StaleRecordsAge />
     </Column>
   );
 }

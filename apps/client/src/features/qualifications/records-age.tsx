@@ -3,18 +3,15 @@ import { useIsBehind, usePulledAt } from '../../core';
 import { formatMoment, Text } from '../../ui';
 import { useStrings } from './strings';
 
-export function RecordsAge(): ReactNode {
+/** Only while the device cannot bring its records up to date. */
+export function StaleRecordsAge(): ReactNode {
   const t = useStrings();
+  const behind = useIsBehind();
   const pulledAt = usePulledAt();
-  if (!pulledAt) return null;
+  if (!behind || !pulledAt) return null;
   return (
     <Text variant="small" color="muted">
       {t('asOf', { time: formatMoment(pulledAt) })}
     </Text>
   );
-}
-
-/** Only while the device cannot bring its records up to date. */
-export function StaleRecordsAge(): ReactNode {
-  return useIsBehind() && <RecordsAge />;
 }

@@ -2,6 +2,7 @@ import { defineStrings } from '../../ui';
 
 export const useStrings = defineStrings('qualifications', {
   readiness: 'Readiness',
+  myReadiness: 'My readiness',
   ready: 'Ready',
   notReady: 'Not ready',
   unset: 'No requirements set',

@@ -20,7 +20,7 @@ const useStyles = makeStyles(({ colors }) => ({
   option: {
     flexGrow: 1,
     maxWidth: '100%',
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

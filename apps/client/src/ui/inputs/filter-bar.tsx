@@ -17,10 +17,9 @@ const useStrings = defineStrings('filter-bar', {
 });
 
 const useStyles = makeStyles(({ fontScale }) => ({
-  filter: { flexGrow: 1, flexBasis: 150 * fontScale, maxWidth: '100%' },
-  set: { flexBasis: 210 * fontScale },
+  filter: { flexGrow: 1, flexBasis: 190 * fontScale, maxWidth: '100%' },
   inLine: { maxWidth: 260 * fontScale },
-  search: { flexGrow: 1, flexBasis: 190 * fontScale, maxWidth: '100%' },
+  unset: { flexBasis: 150 * fontScale },
 }));
 
 interface Props {
@@ -45,14 +44,14 @@ export function FilterBar({ active, onClear, search, children }: Props): ReactNo
     const isSet = Boolean(input.props.value);
     if (!roomy && !open && !isSet) return null;
     return (
-      <View style={[styles.filter, isSet && styles.set, roomy && styles.inLine]}>{input}</View>
+      <View style={[styles.filter, roomy && [styles.inLine, !isSet && styles.unset]]}>{input}</View>
     );
   });
   return (
     <Column>
       {!roomy && (
         <Row gap="sm" wrap>
-          {search ? <View style={styles.search}>{search}</View> : null}
+          {search ? <View style={styles.filter}>{search}</View> : null}
           <Button
             label={open ? t('hide') : closedLabel}
             icon={ListFilter}

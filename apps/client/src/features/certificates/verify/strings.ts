@@ -17,7 +17,7 @@ export const useStrings = defineStrings('certificate-verification', {
   reject: 'Reject',
   rejectTitle: 'Reject “{{name}}”',
   reason: 'Reason',
-  reasonHint: 'Its holder reads this, so say what to correct.',
-  verifiedToast: '“{{name}}” is verified.',
-  rejectedToast: '“{{name}}” is rejected.',
+  reasonHint: '{{holder}} reads this, so say what to correct.',
+  verifiedToast: '{{holder}}: “{{name}}” is verified.',
+  rejectedToast: '{{holder}}: “{{name}}” is rejected.',
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../../core';
 import { FormDialog } from '../../../core/form-dialog';
 import { Button, TextField, useOverlays } from '../../../ui';
+import { useDirectory } from '../../people';
 import type { ShownCertificate } from '../data';
 import { useStrings } from './strings';
 
@@ -12,18 +13,21 @@ interface Props {
   certificate: ShownCertificate;
 }
 
+const useHolder = ({ userId }: ShownCertificate): string => useDirectory()?.get(userId)?.name ?? '';
+
 function RejectDialog({ certificate, close }: Props & { close: () => void }): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
   const { toast } = useOverlays();
   const { id, name, revision } = certificate;
+  const holder = useHolder(certificate);
   const form = useForm({
     schema: rejectCertificate.body,
     initial: { reason: '', revision },
     async save(body) {
       await write(rejectCertificate, { params: { id }, body });
       close();
-      toast(t('rejectedToast', { name }));
+      toast(t('rejectedToast', { holder, name }));
     },
   });
   return (
@@ -37,7 +41,7 @@ function RejectDialog({ certificate, close }: Props & { close: () => void }): Re
       <TextField
         kind="paragraph"
         label={t('reason')}
-        hint={t('reasonHint')}
+        hint={t('reasonHint', { holder })}
         {...form.field('reason')}
       />
     </FormDialog>
@@ -50,10 +54,11 @@ export function VerdictButtons({ certificate }: Props): ReactNode {
   const write = useApiWrite();
   const { ask, toast } = useOverlays();
   const { id, name, revision, verifiedAt, rejectedAt } = certificate;
+  const holder = useHolder(certificate);
 
   async function verify(): Promise<void> {
     await write(verifyCertificate, { params: { id }, body: { revision } });
-    toast(t('verifiedToast', { name }));
+    toast(t('verifiedToast', { holder, name }));
   }
   const reject = (): void =>
     void ask((close) => <RejectDialog certificate={certificate} close={close} />);

@@ -8,9 +8,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useApiQuery, useMe, useToday } from '../../../core';
+import { useApiQuery, useIsOffline, useMe, useToday } from '../../../core';
 import { useRefreshOnReturn } from '../../../core/refresh-on-return';
-import { Button, Column, Empty, formatDate, Loaded, Screen, useIsRoomy } from '../../../ui';
+import { Button, Column, Empty, formatDate, Loaded, Notice, Screen, useIsRoomy } from '../../../ui';
 import { GridPage, useRoomForGrid } from '../../../ui/grid/grid-page';
 import { useRequirements } from '../data';
 import { clearFilter, matrixHref, useFilter } from './address';
@@ -36,6 +36,17 @@ function NoRequirements(): ReactNode {
         )}
       </Empty>
     </Screen>
+  );
+}
+
+function OfflineWayOut(): ReactNode {
+  const t = useStrings();
+  const offline = useIsOffline();
+  if (useMe().role !== 'supervisor' || !offline) return null;
+  return (
+    <Notice tone="primary" message={t('teamOffline')}>
+      <Button label={t('openTeam')} href="/team" />
+    </Notice>
   );
 }
 
@@ -84,6 +95,7 @@ function Matrix({ accessory }: Props): ReactNode {
       <Page>
         <Filters />
         <Loaded source={source}>{draw}</Loaded>
+        {!source.data && <OfflineWayOut />}
       </Page>
     </Screen>
   );

@@ -40,6 +40,8 @@ export const useStrings = defineStrings('matrix', {
   noRequirementsOther: 'Once an admin has set requirements, the matrix shows who meets them.',
   requirements: 'Requirements',
   setRequirements: 'Set requirements',
+  teamOffline: 'Team shows who is ready, without a connection too.',
+  openTeam: 'Open Team',
   noMatches: 'Nobody matches',
   noMatchesMessage: 'Change the filters, or clear them to see everyone.',
 });
