@@ -32,6 +32,7 @@ const useStrings = defineStrings('navigation', {
   certificatesTab: 'Certificates',
   qr: 'My QR',
   scan: 'Scan QR',
+  scanTab: 'Scan QR',
   training: 'Training',
   assets: 'Assets',
   actions: 'Actions',
@@ -62,6 +63,8 @@ const useStrings = defineStrings('navigation', {
 /** One's own records, which give way in the bar to the work of supervising. */
 const PERSONAL = ['/submissions', '/certificates', '/qr', '/lone-worker', '/profile'];
 
+const SUPERVISOR_TABS = ['/', '/folders', '/scan', '/team'];
+
 /** An admin's bar holds the office's work, by subject. All else is under More. */
 const OFFICE = [
   [undefined, ['/', '/overview', '/alerts']],
@@ -85,7 +88,7 @@ export function useDestinations(): Destination[] {
       icon: Award,
     },
     { href: '/qr', label: t('qr'), icon: QrCode },
-    { href: '/scan', label: t('scan'), icon: ScanLine },
+    { href: '/scan', label: t('scan'), tabLabel: t('scanTab'), icon: ScanLine },
     { href: '/training', label: t('training'), icon: GraduationCap },
     // Metro keeps /assets for itself.
     { href: '/equipment', label: t('assets'), icon: Forklift },
@@ -111,10 +114,11 @@ export function useDestinations(): Destination[] {
     { href: '/reports', also: '/history', label: t('reports'), icon: FileDown },
   ];
   if (role === 'supervisor') {
+    const rank = ({ href }: Destination): number => (SUPERVISOR_TABS.includes(href) ? 0 : 1);
     return [
       ...forEveryone.map((one) => ({ ...one, underMore: PERSONAL.includes(one.href) })),
       ...forSupervisors.map((one) => ({ ...one, group: t('supervise') })),
-    ];
+    ].sort((a, b) => rank(a) - rank(b));
   }
 
   const all = [

@@ -22,6 +22,9 @@ const useStyles = makeStyles(({ fontScale }) => ({
   unset: { flexBasis: 150 * fontScale },
 }));
 
+const hasValue = (input: ReactNode): boolean =>
+  isValidElement<{ value?: unknown }>(input) && Boolean(input.props.value);
+
 interface Props {
   /** How many are set. */
   active: number;
@@ -39,10 +42,11 @@ export function FilterBar({ active, onClear, search, children }: Props): ReactNo
   const roomy = useIsRoomy();
   const [open, setOpen] = useState(false);
   const closedLabel = active > 0 ? t('showActive', { count: active }) : t('show');
+  // A single filter that is in view has its own way to be cleared.
+  const offersClear = active > (Children.toArray(children).some(hasValue) ? 1 : 0);
   const shown = Children.map(children, (input) => {
-    if (!isValidElement<{ value?: unknown }>(input)) return null;
-    const isSet = Boolean(input.props.value);
-    if (!roomy && !open && !isSet) return null;
+    const isSet = hasValue(input);
+    if (!input || !(roomy || open || isSet)) return null;
     return (
       <View style={[styles.filter, roomy && [styles.inLine, !isSet && styles.unset]]}>{input}</View>
     );
@@ -57,7 +61,7 @@ export function FilterBar({ active, onClear, search, children }: Props): ReactNo
             icon={ListFilter}
             onPress={() => setOpen(!open)}
           />
-          {active > 0 && <Button variant="quiet" label={t('clear')} icon={X} onPress={onClear} />}
+          {offersClear && <Button variant="quiet" label={t('clear')} icon={X} onPress={onClear} />}
         </Row>
       )}
       {shown?.length ? (
