@@ -13,7 +13,17 @@ import type { ReactNode } from 'react';
 import { UploadField } from '../../core/files/upload-field';
 import { useDownload } from '../../core/files/use-download';
 import { useUpload } from '../../core/files/use-upload';
-import { Button, Checkbox, Notice, Progress, Row, Screen, useLeave } from '../../ui';
+import {
+  Button,
+  Checkbox,
+  Empty,
+  Notice,
+  Progress,
+  Row,
+  Screen,
+  SideBySide,
+  useLeave,
+} from '../../ui';
 import { Paid } from '../organization';
 import { Columns, Questions } from './choices';
 import { Outcome, useCountsText } from './outcome';
@@ -109,12 +119,8 @@ function Importing({ kind, afterPeople }: Props & { kind: ImportKind }): ReactNo
     />
   );
 
-  return (
-    <Screen
-      {...frame}
-      notice={upload.progress ?? (running ? <Running {...progress} /> : failure)}
-      actions={upload.cancelButton ?? confirm}
-    >
+  const settings = (
+    <>
       {kind === 'assets' ? <Paid feature={t('assets')}>{picker}</Paid> : picker}
       {!file && (
         <Row gap="sm" justify="center" wrap>
@@ -141,7 +147,22 @@ function Importing({ kind, afterPeople }: Props & { kind: ImportKind }): ReactNo
           onChange={(verified) => preview({ ...choices, verified })}
         />
       )}
-      {settled && <Outcome title={t('preview')} result={settled} />}
+    </>
+  );
+  const outcome = settled ? (
+    <Outcome title={t('preview')} result={settled} />
+  ) : (
+    <Empty icon={FileSpreadsheet} title={t('noPreview')} message={t('noPreviewMessage')} />
+  );
+
+  return (
+    <Screen
+      {...frame}
+      kind="wide"
+      notice={upload.progress ?? (running ? <Running {...progress} /> : failure)}
+      actions={upload.cancelButton ?? confirm}
+    >
+      <SideBySide first={settings} second={outcome} weight={0.8} />
     </Screen>
   );
 }

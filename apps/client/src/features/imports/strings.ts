@@ -81,6 +81,8 @@ export const useStrings = defineStrings('imports', {
   extra: 'A field of the asset',
   ignored: 'Left out',
 
+  noPreview: 'You see a preview first',
+  noPreviewMessage: 'Choose a file and answer any questions about it, and its rows show here.',
   preview: 'Preview: nothing is stored yet',
   show: 'Show',
   createdTab: 'New',

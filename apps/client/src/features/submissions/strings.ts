@@ -7,7 +7,7 @@ export const useStrings = defineStrings('submissions', {
   start: 'Start a form',
   forms: 'Form shortcuts',
   noForms: 'No forms yet',
-  noFormsMessage: 'The forms that your admin publishes show here and in Folders.',
+  noFormsMessage: 'Published forms show here and in Folders.',
   drafts: 'Drafts to continue',
   draft: 'Draft',
   submitted: 'Submitted',
