@@ -50,7 +50,7 @@ test('she imports the crew list, and gives Sam the team', async ({ server, desk,
       'Bell, Al;al@;;;;;',
     ]),
   );
-  await expect(item(desk, 'cell B7')).toContainText('Enter an e-mail address');
+  await expect(item(desk, 'cell B7')).toContainText(/Enter an e-mail address.*Bell, Al/);
   await expect(text(desk, 'Left out: Does.')).toBeVisible();
   const rejected = await save(button(desk, 'Download rejected rows'));
   expect(String(rejected.bytes)).toContain('"Bell, Al",al@');

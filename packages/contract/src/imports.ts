@@ -78,6 +78,8 @@ export type ImportQuestion = z.output<typeof questionSchema>;
 const remarkSchema = z.object({
   /** As the spreadsheet numbers it. */
   row: z.int(),
+  /** The person or asset that the row names, as it is written there. */
+  name: z.string(),
   /** Such as C5. */
   cell: z.string(),
   column: z.string(),

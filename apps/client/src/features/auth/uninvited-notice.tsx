@@ -5,8 +5,8 @@ import { useApiQuery, useApiWrite } from '../../core';
 import { Button, defineStrings, Notice, useConfirm } from '../../ui';
 
 const useStrings = defineStrings('uninvited', {
-  message_one: '{{count}} person has an e-mail address, but no password and no open invitation.',
-  message_other: '{{count}} people have an e-mail address, but no password and no open invitation.',
+  message_one: '{{count}} person with an e-mail address still needs an invitation.',
+  message_other: '{{count}} people with an e-mail address still need an invitation.',
   invite: 'Invite them',
   question_one: 'Send {{count}} invitation?',
   question_other: 'Send {{count}} invitations?',

@@ -39,10 +39,10 @@ function Remarks({
     <List
       label={label}
       source={numbered(remarks)}
-      row={({ value, reason, ...place }) => ({
+      row={({ name, value, reason, ...place }) => ({
         title: value || t('emptyCell'),
         subtitle: reason,
-        stamp: t('cell', place),
+        stamp: [t('cell', place), name !== value && name].filter(Boolean).join(' · '),
         tone,
       })}
       empty={<Text color="muted">{t('noRows')}</Text>}

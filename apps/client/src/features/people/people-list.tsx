@@ -107,16 +107,16 @@ export function PeopleList({ accessory, children }: Props): ReactNode {
             href: `/people/${person.id}`,
           })}
           columns={[
-            { title: t('name'), weight: 1.4 },
+            { title: t('name'), weight: 1.6 },
             {
               title: t('number'),
-              weight: 0.7,
+              weight: 0.8,
               cell: ({ employeeNumber }) => <Text variant="stamp">{employeeNumber}</Text>,
             },
             { title: t('jobTitle'), weight: 1.2, cell: ({ jobTitle }) => jobTitle },
             { title: t('site'), weight: 1.2, cell: ({ siteId }) => sites?.get(siteId)?.name },
-            { title: t('role'), weight: 0.8, cell: ({ role }) => t(role) },
-            { title: t('status'), cell: (person) => <PersonStatus person={person} /> },
+            { title: t('role'), weight: 1.1, cell: ({ role }) => t(role) },
+            { title: t('status'), weight: 1.3, cell: (person) => <PersonStatus person={person} /> },
           ]}
           empty={
             <Empty icon={SearchX} title={t('nobodyFound')} message={t('nobodyFoundMessage')} />

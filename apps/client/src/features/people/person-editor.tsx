@@ -11,7 +11,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FileField, useApiQuery, useApiWrite, useForm, useMe, useSync } from '../../core';
 import { FormScreen } from '../../core/form-screen';
-import { Choice, Loaded, Notice, Screen, Select, TextField, useLeave } from '../../ui';
+import { Choice, Loaded, Notice, Screen, Select, SideBySide, TextField, useLeave } from '../../ui';
 import { MultiSelect } from '../../ui/inputs/multi-select';
 import { currentLanguage } from '../../ui/language/current';
 import { useAddSite, useSiteOptions } from '../organization';
@@ -97,19 +97,17 @@ function Editor({ existing }: { existing?: Person }): ReactNode {
       {role === 'worker' && teams !== '' && (
         <Notice tone="warning" message={t('leavesTeams', { teams })} />
       )}
-      <JobTitleField {...form.field('jobTitle')} />
-      <TextField
-        kind="verbatim"
-        label={t('employeeNumber')}
-        mark="optional"
-        {...form.field('employeeNumber')}
-      />
-      <Select
-        label={t('site')}
-        mark="optional"
-        options={sites}
-        add={addSite}
-        {...form.field('siteId')}
+      <SideBySide
+        first={<JobTitleField {...form.field('jobTitle')} />}
+        second={
+          <Select
+            label={t('site')}
+            mark="optional"
+            options={sites}
+            add={addSite}
+            {...form.field('siteId')}
+          />
+        }
       />
       {allTeams.length > 0 && (
         <MultiSelect
@@ -120,7 +118,19 @@ function Editor({ existing }: { existing?: Person }): ReactNode {
           {...form.field('teamIds')}
         />
       )}
-      <TextField kind="phone" label={t('phone')} mark="optional" {...form.field('phone')} />
+      <SideBySide
+        first={
+          <TextField
+            kind="verbatim"
+            label={t('employeeNumber')}
+            mark="optional"
+            {...form.field('employeeNumber')}
+          />
+        }
+        second={
+          <TextField kind="phone" label={t('phone')} mark="optional" {...form.field('phone')} />
+        }
+      />
       <Choice
         label={t('language')}
         hint={t(existing?.languageChosen ? 'languageChosenHint' : 'languageForMails')}

@@ -78,7 +78,7 @@ export const useStrings = defineStrings('training', {
   removeMessage: 'Your progress is kept. You will need a connection to open the course.',
 
   topics: 'Training Topics',
-  noTopicsMessage: 'Topics show here once a supervisor or admin assigns a course under Training.',
+  noTopicsMessage: 'Topics show here once a supervisor or admin assigns a course.',
   requiredCount: '{{met}} of {{total}} required',
   passCount_one: '{{passed}} of {{count}} course passed',
   passCount_other: '{{passed}} of {{count}} courses passed',

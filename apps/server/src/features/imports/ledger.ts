@@ -123,10 +123,17 @@ export class Ledger {
     };
   }
 
-  private remark({ number, cells }: SheetRow, place: Place, reason: Words): ImportRemark {
+  private remark(row: SheetRow, place: Place, reason: Words): ImportRemark {
+    const { number, cells } = row;
+    const text = (field: ImportField): string => this.table.text(row, field).slice(0, 100);
     const { index = 0 } = (typeof place === 'string' ? this.table.column(place) : place) ?? {};
     return {
       row: number,
+      name:
+        text('asset') ||
+        text('tag') ||
+        text('person') ||
+        `${text('firstName')} ${text('lastName')}`.trim(),
       cell: `${letterOf(index)}${number}`,
       column: this.table.columns[index]?.heading || letterOf(index),
       value: cells[index]?.slice(0, 200) ?? '',
