@@ -68,7 +68,11 @@ export function SessionSummary({
           <NameAndPhone name={session.userName} phone={session.userPhone} />
           <Badge {...statusOf(session)} />
         </Row>
-        <ContactButtons contact={{ name: session.userName, phone: session.userPhone }} />
+        {session.userPhone !== null && (
+          <Row>
+            <ContactButtons contact={{ name: session.userName, phone: session.userPhone }} />
+          </Row>
+        )}
         <SessionFacts session={session} />
       </Card>
       <Section title={t('position')}>

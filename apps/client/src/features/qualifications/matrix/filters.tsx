@@ -29,9 +29,9 @@ function useTyped(
   return [typed ?? applied, (text) => setTyped(text ?? '')];
 }
 
-function Search({ label }: { label: string }): ReactNode {
+function Search(): ReactNode {
   const [value, onChange] = useTyped('search', (text) => text.length <= 200);
-  return <SearchField label={label} value={value} onChange={onChange} />;
+  return <SearchField label={useStrings()('search')} value={value} onChange={onChange} />;
 }
 
 function LapsedBy(): ReactNode {
@@ -75,8 +75,8 @@ export function Filters(): ReactNode {
   const names = Object.keys(options) as Chosen[];
   const count = ([...names, 'date', 'lacking'] as const).filter((name) => filter[name]).length;
   return (
-    <FilterBar active={count} onClear={clearFilter} search={<Search label={t('searchByName')} />}>
-      {roomy && <Field label={t('name')}>{() => <Search label={t('search')} />}</Field>}
+    <FilterBar active={count} onClear={clearFilter} search={<Search />}>
+      {roomy && <Field label={t('name')}>{() => <Search />}</Field>}
       {names.map((name) => (
         <Select
           key={name}

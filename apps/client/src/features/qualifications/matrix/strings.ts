@@ -5,7 +5,6 @@ export const useStrings = defineStrings('matrix', {
   today: 'Today, with each person at their own site',
   later: 'On {{date}}, if nothing is renewed by then',
   search: 'Search',
-  searchByName: 'Search by name',
   name: 'Name',
   clear: 'Clear filters',
   teamId: 'Team',
