@@ -46,6 +46,7 @@ test('acceptance 12: a folder of 60 items shows 25, and Load more adds 25 each t
       await button(page, 'Load more').click();
     }
     await expect(rows).toHaveCount(60);
+    await expect(rows.nth(50).getByRole('link')).toBeFocused();
     await expect(rows.first()).toContainText('Winter');
     await expect(rows.last()).toContainText('Talk 58');
     await expect(button(page, 'Load more')).toBeHidden();

@@ -2,6 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { DateField, FileView, Notice, Text, TextField } from '../src/ui';
+import { TextLimit } from '../src/ui/text';
+import { createTheme, ThemeContext } from '../src/ui/theme';
 
 test("the system's date picker opens on the field's day and gives back the day picked", async () => {
   const onChange = jest.fn();
@@ -37,4 +39,25 @@ test('a screen reader is told of errors, notices and live text, once each', () =
   expect(
     AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words),
   ).toEqual(['Name. Required', 'Not saved. The disk is full.', 'Monitored', 'Help NOT sent']);
+});
+
+test('a field that is pointed at takes the screen reader, which is given its notes', () => {
+  const notes = { mark: 'required', error: 'Too long', hint: 'As on the card' };
+  render(<TextField label="Name" value="" onChange={jest.fn()} attention={1} {...notes} />);
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
+  expect(screen.getByHintText('Required. Too long. As on the card')).toHaveAccessibleName('Name');
+});
+
+test('the system enlarges text, and the app only limits by how much', () => {
+  render(
+    <ThemeContext value={createTheme('light', 'phone', 2)}>
+      <Text>Free</Text>
+      <TextLimit scale={1.25}>
+        <Text>In a bar</Text>
+      </TextLimit>
+    </ThemeContext>,
+  );
+  expect(screen.getByText('Free')).toHaveStyle({ fontSize: 17 });
+  expect(screen.getByText('Free')).toHaveProp('maxFontSizeMultiplier', 2);
+  expect(screen.getByText('In a bar')).toHaveProp('maxFontSizeMultiplier', 1.25);
 });

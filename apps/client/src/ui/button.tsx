@@ -1,13 +1,14 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { PINNED_SCALE } from './layout/room';
 import { OverlayContext } from './overlays/overlay-context';
 import { useErrorText } from './status/error-text';
 import { Text } from './text';
 import { makeStyles, RADIUS, space, useTheme } from './theme';
 import { Touchable } from './touchable';
 
-const useStyles = makeStyles(({ colors, target, layout }) => ({
+const useStyles = makeStyles(({ colors, target, layout, fontScale }) => ({
   base: {
     minHeight: target,
     maxWidth: '100%',
@@ -27,7 +28,10 @@ const useStyles = makeStyles(({ colors, target, layout }) => ({
   filledActive: { opacity: 0.88 },
   // It gets its margins by growing, so less padding keeps longer languages on one line.
   grow: { flexGrow: 1, ...(layout === 'phone' && { paddingHorizontal: space.sm }) },
-  paired: layout === 'phone' ? { flexBasis: 130, alignSelf: 'stretch' } : {},
+  paired:
+    layout === 'phone' && fontScale <= PINNED_SCALE.bars
+      ? { flexBasis: 130, alignSelf: 'stretch' }
+      : {},
   large: {
     minHeight: 96,
     flexBasis: 140,

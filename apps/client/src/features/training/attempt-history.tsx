@@ -26,7 +26,7 @@ export function AttemptHistory({ attempts }: Pick<Training, 'attempts'>): ReactN
           title: t('attemptNumber', { number }),
           stamp: completedAt ? result : t('startedOnDate', { date }),
           tone: OUTCOME_LOOKS[look].tone,
-          accessory: <Badge label={words[look]} {...OUTCOME_LOOKS[look]} />,
+          badges: <Badge label={words[look]} {...OUTCOME_LOOKS[look]} />,
         };
       }}
       empty={<Text color="muted">{t('noAttempts')}</Text>}

@@ -7,10 +7,10 @@ import { Touchable } from '../touchable';
 
 const HEIGHTS = { phone: 64, tablet: 120, desk: 120 };
 
-const useStyles = makeStyles(({ colors, layout }) => ({
+const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   chart: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   // On a phone the columns go on to a second line, so that each stays wide enough for a thumb.
-  item: layout === 'phone' ? { minWidth: '14.2%' } : { flex: 1 },
+  item: layout === 'phone' ? { minWidth: `${99.5 / Math.round(7 / fontScale)}%` } : { flex: 1 },
   link: { flexGrow: 1, paddingVertical: space.xs },
   plot: {
     flexGrow: 1,

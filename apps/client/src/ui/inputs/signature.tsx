@@ -67,13 +67,14 @@ async function pngOf(drawing: Svg): Promise<Uint8Array> {
 function TypedName({ name, width }: { name: string; width: number }): ReactNode {
   const t = useStrings();
   const { ink: fill } = useTheme().colors;
-  const centered = { x: width / 2, textAnchor: 'middle', fontFamily: 'Arial', fill } as const;
+  const transform = `translate(${width / 2} 36)`;
+  const centered = { transform, textAnchor: 'middle', fontFamily: 'Arial', fill } as const;
   return (
     <>
-      <DrawnText {...centered} y={36} fontSize={Math.min(30, (1.3 * width) / name.length)}>
+      <DrawnText {...centered} fontSize={Math.min(30, (1.3 * width) / name.length)}>
         {name}
       </DrawnText>
-      <DrawnText {...centered} y={62} fontSize={15}>
+      <DrawnText {...centered} dy={26} fontSize={15}>
         {t('typed')}
       </DrawnText>
     </>

@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { use, useCallback, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { isWebBuild } from '../../platform/build';
 import { IconButton } from '../button';
 import { useScreenFocus } from '../focus/focus';
 import { PaneContext, useIsRoomy } from '../lists/list-detail';
@@ -83,11 +84,12 @@ export function Screen({
   const { id } = useLocalSearchParams<{ id?: string }>();
   const focus = useScreenFocus(pane !== 'list', id);
   const cramped = useIsCramped();
-  const headerScrolls = cramped && kind !== 'fill';
-
+  // Zoom can leave a viewer no height. A phone cannot scroll around one, and has no zoom.
+  const overflows = cramped && isWebBuild;
   const stacked = useHasLargeText() && kind !== 'fill';
+
   const header = (
-    <TextLimit scale={cramped && !headerScrolls ? PINNED_SCALE.bars : Infinity}>
+    <TextLimit scale={cramped && kind === 'fill' ? PINNED_SCALE.bars : Infinity}>
       <View style={[styles.header, hasBack && styles.withBack, stacked && styles.stacked]}>
         {hasBack && <IconButton label={t('back')} icon={ArrowLeft} onPress={leave} />}
         <View style={[styles.filled, stacked && styles.wideTitle]}>
@@ -109,13 +111,18 @@ export function Screen({
 
   return (
     <View {...focus} style={styles.screen}>
-      {!headerScrolls && header}
       {kind === 'fill' ? (
-        <View style={styles.filled}>{children}</View>
+        <View style={[styles.filled, overflows && { overflowY: 'auto' }]}>
+          {header}
+          <View style={[styles.filled, overflows && { minHeight: 400 }]}>{children}</View>
+        </View>
       ) : (
-        <Scroller kind={kind} head={headerScrolls && header}>
-          {children}
-        </Scroller>
+        <>
+          {!cramped && header}
+          <Scroller kind={kind} head={cramped && header}>
+            {children}
+          </Scroller>
+        </>
       )}
 
       {notice || (actions && !actionsOnTop) ? (

@@ -53,7 +53,7 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
   const styles = useStyles();
   const { title, subtitle, stamp, icon, badges, tone, href, onPress, selected, accessory } =
     content;
-  const { picture, checked } = content;
+  const { picture, checked, ref } = content;
   const isCheckbox = checked !== undefined;
   const plain = useHasLargeText();
   const body = (
@@ -89,7 +89,7 @@ export function ListRow({ content, first }: { content: RowContent; first: boolea
   );
   return (
     <View
-      ref={content.ref}
+      ref={ref}
       role="listitem"
       style={[styles.item, !first && styles.divided, (selected ?? checked) && styles.selected]}
     >

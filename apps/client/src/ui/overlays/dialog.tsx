@@ -1,5 +1,6 @@
 import { use, useId, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { isWebBuild } from '../../platform/build';
 import { Button } from '../button';
 import { LanguageContext } from '../language/provider';
 import { Row } from '../layout/layout';
@@ -55,10 +56,14 @@ export function Dialog({
   const spoken = { lang: language, accessibilityLanguage: language };
   const messageId = useId();
   const cramped = useIsCramped();
+  // Under zoom, tall actions such as a signature pad can leave the rest no height.
+  const overflows = cramped && isWebBuild;
   const heading = (
-    <Text variant="title" level={1}>
-      {title}
-    </Text>
+    <TextLimit scale={PINNED_SCALE.actions}>
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+    </TextLimit>
   );
   return (
     <View
@@ -67,13 +72,13 @@ export function Dialog({
       aria-label={title}
       aria-describedby={message && messageId}
       tabIndex={-1}
-      style={styles.dialog}
+      style={[styles.dialog, overflows && { overflowY: 'auto' }]}
     >
       <Announced words={title} />
       {!cramped && heading}
       <ScrollView
         tabIndex={cramped ? 0 : undefined}
-        style={styles.scroller}
+        style={[styles.scroller, overflows && { minHeight: 88 }]}
         contentContainerStyle={styles.body}
         keyboardShouldPersistTaps="handled"
       >
