@@ -55,16 +55,17 @@ export async function apiPipeline(
   const admit = createAdmission(api, services, authenticate);
 
   api.setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
+  // Compiled at first use: all of them at once were half of the time that a server takes to open.
   api.setValidatorCompiler<z.ZodType>(({ schema }) => {
-    const compiled = z.compile(schema);
+    let compiled: z.ZodType | undefined;
     return (input: unknown) => {
-      const { value, problems } = check(compiled, input);
+      const { value, problems } = check((compiled ??= z.compile(schema)), input);
       return problems ? { error: invalid(problems) } : { value };
     };
   });
   api.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    const compiled = z.compile(schema);
-    return (answer) => JSON.stringify(compiled.parse(answer));
+    let compiled: z.ZodType | undefined;
+    return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
   });
   api.addHook('onResponse', (request, reply, done) => {
     // The route's pattern, not the address, which may hold a secret or a search for a name.
