@@ -2,6 +2,7 @@ import { compilePublished } from '@safety/domain';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FormFields, FormPreview, FormState } from '../src/features/templates';
 import { fieldViews } from '../src/features/templates/fields';
+import { MemoryKeeper } from '../src/features/templates/memory-keeper';
 
 const field = (key, type, more = {}) => ({ key, label: key, type, required: false, ...more });
 const inputs = Object.values(fieldViews).map((view) => jest.spyOn(view, 'Input'));
