@@ -119,11 +119,11 @@ test('the web view has no file access, heeds only the host page, and many saves 
   expect(sessions.state.sync.store.rows(outbox)).toHaveLength(1);
 
   // A tab leads where it says, though the course takes a moment to close.
-  fireEvent.press(screen.getByText('Folders'), { preventDefault: jest.fn(), nativeEvent: {} });
+  fireEvent.press(screen.getByText('More'), { preventDefault: jest.fn(), nativeEvent: {} });
   await waitFor(() => expect(postMessage).toHaveBeenLastCalledWith('{"type":"close"}'));
   await say({ type: 'closed' });
   await act(() => jest.advanceTimersByTimeAsync(100));
-  expect(screen).toHavePathname('/folders');
+  expect(screen).toHavePathname('/more');
   screen.unmount();
   await sessions.signOut();
   expect(sessions.state.unsent).toBe(1);
