@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import type { ImportKind } from '@safety/contract';
 import { phrase } from '@safety/language';
 import { detect } from 'chardet';
@@ -34,23 +33,12 @@ function separatorOf(kind: ImportKind, text: string): string | undefined {
   return trials.sort(bestFirst)[0]?.delimiter;
 }
 
-/** chardet takes seconds over a large file, so it gets the start and each byte's first line after it. */
-function sampleOf(bytes: Buffer): Buffer {
-  const endOfLine = (at: number): number => bytes.indexOf('\n', at) + 1 || bytes.length;
-  const rest = endOfLine(SAMPLE_SIZE);
-  const starts = Array.from({ length: 256 }, (_, byte) => bytes.indexOf(byte, rest))
-    .filter((at) => at >= 0)
-    .map((at) => bytes.lastIndexOf('\n', at) + 1);
-  const lines = [...new Set(starts)].map((start) => bytes.subarray(start, endOfLine(start)));
-  return Buffer.concat([bytes.subarray(0, rest), ...lines]);
-}
-
 export function readCsv(
   kind: ImportKind,
   bytes: Buffer,
   onRow: (cells: string[], number: number) => void,
 ): void {
-  const text = iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : (detect(sampleOf(bytes)) ?? 'utf8'));
+  const text = iconv.decode(bytes, detect(bytes) ?? 'utf8');
   if (text.slice(0, 100).includes('\0') || /^\s*[<{]|^\s*\[\s*[{["]/.test(text.slice(0, 100))) {
     throw new BadFile('This is not a CSV or XLSX file. Save it as one of those.');
   }
