@@ -62,7 +62,7 @@ export function OwingList({ document, search }: { document: Document; search: st
         { title: t('name') },
         { title: t('jobTitle'), cell: ({ jobTitle }) => jobTitle },
         { title: t('lastSigned'), cell: lastSigned },
-        { title: t('status'), weight: 1.2, cell: lastCell },
+        { title: t('status'), weight: 1.5, cell: lastCell },
       ]}
       empty={<Text color="muted">{t(search ? 'noMatches' : 'nobodyOwes')}</Text>}
     />
