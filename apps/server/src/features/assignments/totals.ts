@@ -62,12 +62,17 @@ async function eachOwed(
       ]),
     )
     .execute();
-  for (let first = 0; first < assignments.length; first += ASSIGNMENTS_AT_ONCE) {
-    const asked = assignments
-      .slice(first, first + ASSIGNMENTS_AT_ONCE)
-      .map((assignment) => ({ assignment, periods: periodsDueIn(assignment, range, today) }));
-    (await readDuties(context, asked)).forEach(visit);
+  const waiting = [...assignments];
+  async function takeBatches(): Promise<void> {
+    while (waiting.length > 0) {
+      const asked = waiting
+        .splice(0, ASSIGNMENTS_AT_ONCE)
+        .map((assignment) => ({ assignment, periods: periodsDueIn(assignment, range, today) }));
+      (await readDuties(context, asked)).forEach(visit);
+    }
   }
+  // The database reads one batch while another is counted. More would take others' connections.
+  await Promise.all([takeBatches(), takeBatches()]);
   return assignments;
 }
 
