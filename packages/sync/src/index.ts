@@ -22,6 +22,6 @@ export {
   type Change,
   type Collection,
 } from './store/collection';
-export { DeviceStore, NotSaved, setAside } from './store/device-store';
+export { DeviceStore, NotSaved, setAside, type Lookup } from './store/device-store';
 export { alone, type Disk, type DiskChange, type Peers } from './store/disk';
 export { Sync, type OfflineFeature, type SyncOptions, type SyncStatus } from './sync';

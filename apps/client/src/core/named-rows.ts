@@ -1,6 +1,6 @@
-import type { Collection } from '@safety/sync';
+import type { Collection, Lookup } from '@safety/sync';
 import { compareNames } from '../ui';
-import { useRows } from './rows';
+import { useLookup } from './rows';
 
 interface Named {
   id: string;
@@ -20,14 +20,16 @@ export const isStillOffered = (id: string, also: StillOffered = []): boolean =>
   also === 'all' || also.includes(id);
 
 // A table may have 10,000 rows and a reader in every row of a list, so they share one index.
-const indexes = new WeakMap<readonly Named[], NamedRows<Named>>();
+const indexes = new WeakMap<Lookup<Named>, NamedRows<Named>>();
 
-function indexOf<Row extends Named>(rows: readonly Row[]): NamedRows<Row> {
+function indexOf<Row extends Named>(rows: Lookup<Row>): NamedRows<Row> {
   if (!indexes.has(rows)) {
-    const byId = new Map(rows.map((row) => [row.id, row]));
+    let sorted: Row[] | undefined;
     indexes.set(rows, {
-      all: [...rows].sort((a, b) => compareNames(a.name, b.name)),
-      get: (id) => byId.get(id ?? ''),
+      get all() {
+        return (sorted ??= [...rows.all()].sort((a, b) => compareNames(a.name, b.name)));
+      },
+      get: (id) => rows.get(id ?? ''),
     });
   }
   return indexes.get(rows) as NamedRows<Row>;
@@ -37,6 +39,6 @@ function indexOf<Row extends Named>(rows: readonly Row[]): NamedRows<Row> {
 export function useNamedRows<Row extends Named>(
   collection: Collection<Row>,
 ): NamedRows<Row> | undefined {
-  const rows = useRows(collection);
+  const rows = useLookup(collection);
   return rows && indexOf(rows);
 }

@@ -8,6 +8,7 @@ import {
   type Command,
   type DeviceStore,
   type Entry,
+  type Lookup,
 } from '@safety/sync';
 import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSync } from './sync-context';
@@ -33,6 +34,13 @@ export function useRows<Row extends { id: string }>(
   collection: Collection<Row>,
 ): readonly Row[] | undefined {
   return useStored(collection, (store) => store.rows(collection));
+}
+
+/** As `useRows`, for a large table of which a screen may need only a few rows. */
+export function useLookup<Row extends { id: string }>(
+  collection: Collection<Row>,
+): Lookup<Row> | undefined {
+  return useStored(collection, (store) => store.lookup(collection));
 }
 
 /** One row, kept current. Undefined while it is read from the disk; null if there is none. */

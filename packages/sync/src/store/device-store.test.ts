@@ -5,7 +5,7 @@ import { test } from '@safety/testing/server-test';
 import { createStorage, networks } from '@safety/testing/test-device';
 import { expect } from 'vitest';
 import { z } from 'zod';
-import { FileTooLarge, ownCollection, put, setAside } from '..';
+import { cachedCollection, FileTooLarge, ownCollection, put, setAside } from '..';
 import { arrived, namesOn, open, save } from '../fixtures.test-support';
 
 const drafts = ownCollection('drafts', z.object({ id: z.string(), photo: z.string().optional() }));
@@ -24,6 +24,33 @@ test('a corrupt draft is set aside, and the others open', async ({ server, org }
   expect(await store.read(setAside)).toEqual([
     { id: 'own/drafts/torn', json: '{"id":"to', acknowledged: false },
   ]);
+});
+
+test('a lookup parses only the rows asked for, and is renewed by a change', async ({
+  server,
+  org,
+}) => {
+  const parsed: string[] = [];
+  const schema = z.object({ id: z.string(), parentId: z.string().optional() });
+  const parts = cachedCollection(
+    'parts',
+    schema.refine(({ id }) => parsed.push(id)),
+  );
+  const { store } = (await open(server, org.worker)).sync;
+  const hook = { id: 'hook', parentId: 'crane' };
+  await store.write([{ id: 'crane' }, hook, { id: 'truck' }].map((row) => put(parts, row)));
+  expect(store.lookup(parts)).toBeUndefined();
+  await store.load(parts);
+
+  const lookup = store.lookup(parts);
+  expect(lookup?.get('hook')).toEqual(hook);
+  expect(lookup?.mentioning('crane')).toEqual([{ id: 'crane' }, hook]);
+  expect(parsed).toEqual(['hook', 'crane']);
+  expect(store.lookup(parts)).toBe(lookup);
+
+  await store.write([put(parts, { ...hook, parentId: 'truck' })]);
+  expect(store.lookup(parts)).not.toBe(lookup);
+  expect(store.lookup(parts)?.mentioning('crane')).toEqual([{ id: 'crane' }]);
 });
 
 test('a store written by a later release is left untouched', async ({ server, org }) => {

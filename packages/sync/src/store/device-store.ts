@@ -30,9 +30,18 @@ export class NotSaved extends Error {
   }
 }
 
+/** Ways into a table that parse only the rows asked for. */
+export interface Lookup<Row> {
+  all: () => readonly Row[];
+  get: (id: string) => Row | undefined;
+  /** The rows that have this record's id anywhere in them. */
+  mentioning: (id: string) => Row[];
+}
+
 interface View {
   parsed: Map<string, Identified | undefined>;
   rows?: readonly Identified[];
+  lookup?: Lookup<Identified>;
 }
 
 /**
@@ -88,11 +97,25 @@ export class DeviceStore {
   rows<Row extends Identified>(collection: Collection<Row>): readonly Row[] | undefined {
     const view = this.views.get(collection.table);
     if (!view) return undefined;
-    view.rows ??= this.memory
-      .getRowIds(collection.table)
-      .map((id) => this.get(collection, id))
-      .filter((row) => row !== undefined);
+    view.rows ??= this.getEach(collection, this.memory.getRowIds(collection.table));
     return view.rows as readonly Row[];
+  }
+
+  /** The same object until the table changes; undefined until it is loaded. */
+  lookup<Row extends Identified>(collection: Collection<Row>): Lookup<Row> | undefined {
+    const { table } = collection;
+    const view = this.views.get(table);
+    if (!view) return undefined;
+    view.lookup ??= {
+      all: () => this.rows(collection) ?? [],
+      get: (id) => this.get(collection, id),
+      mentioning: (other) =>
+        this.getEach(
+          collection,
+          this.memory.getRowIds(table).filter((id) => this.json({ table, id })?.includes(other)),
+        ),
+    };
+    return view.lookup as Lookup<Row>;
   }
 
   /** A row of a table that is loaded. */
@@ -165,6 +188,10 @@ export class DeviceStore {
     return this.queue(work);
   }
 
+  private getEach<Row extends Identified>(collection: Collection<Row>, ids: string[]): Row[] {
+    return ids.map((id) => this.get(collection, id)).filter((row) => row !== undefined);
+  }
+
   private json({ table, id }: RowKey): string | undefined {
     return this.memory.getCell(table, id, 'json') as string | undefined;
   }
@@ -218,6 +245,7 @@ export class DeviceStore {
         const view = this.views.get(table);
         if (!view || json === (this.json({ table, id }) ?? null)) continue;
         view.rows = undefined;
+        view.lookup = undefined;
         view.parsed.delete(id);
         if (json === null) this.memory.delRow(table, id);
         else this.memory.setCell(table, id, 'json', json);

@@ -2,6 +2,7 @@ import { outbox } from '@safety/sync';
 import { useMemo } from 'react';
 import { useMe, useRows } from '../../core';
 import { isStillOffered, type StillOffered } from '../../core/named-rows';
+import { useLookup } from '../../core/rows';
 import type { Option } from '../../ui/inputs/option-list';
 import { assetOptions } from './listing';
 import { assets, stops } from './offline';
@@ -10,7 +11,7 @@ import { buildRegister, type Register } from './register';
 /** Undefined while it is read. It reads every asset from the disk, so Home asks only when it must. */
 export function useRegister(): Register | undefined {
   const { id: myId } = useMe();
-  const stored = useRows(assets);
+  const stored = useLookup(assets);
   const storedStops = useRows(stops);
   const entries = useRows(outbox);
   return useMemo(

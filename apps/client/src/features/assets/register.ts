@@ -6,7 +6,7 @@ import {
   withParts,
   type AssetContent,
 } from '@safety/domain';
-import { entriesOf, type Entry } from '@safety/sync';
+import { entriesOf, type Entry, type Lookup } from '@safety/sync';
 import { returnAsset, saveAsset, stopAsset } from './offline';
 
 type EditEntry = Entry<Input<typeof putAsset>>;
@@ -23,10 +23,13 @@ export interface ShownStop extends Pick<AssetStop, 'id' | 'assetId' | 'userId' |
 }
 
 export interface Register {
+  /** The first use parses every asset, which a screen about one of them should not wait for. */
   all: readonly ShownAsset[];
   get: (id: string | null | undefined) => ShownAsset | undefined;
   /** The asset and those that it is part of, nearest first. */
   lineOf: (id: string | null) => ShownAsset[];
+  /** Those directly below it. */
+  subAssetsOf: (id: string) => ShownAsset[];
   /** The stops that keep it out of service, oldest first. */
   stopsOf: (id: string) => readonly ShownStop[];
   /** Its sub-assets, at any depth, that are out of service and not retired. */
@@ -79,16 +82,19 @@ function add<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
 
 /** Every asset and its service status, as this device knows them. */
 export function buildRegister(
-  stored: readonly Asset[],
+  stored: Lookup<Asset>,
   storedStops: readonly AssetStop[],
   entries: readonly Entry[],
   myId: string,
 ): Register {
-  const byId = new Map<string, ShownAsset>(stored.map((row) => [row.id, row]));
+  const edited = new Map<string, ShownAsset>();
+  const get: Register['get'] = (id) => (id ? (edited.get(id) ?? stored.get(id)) : undefined);
   for (const entry of entriesOf(saveAsset, entries)) {
-    byId.set(entry.record, withEdit(byId.get(entry.record), entry));
+    edited.set(entry.record, withEdit(get(entry.record), entry));
   }
-  const get: Register['get'] = (id) => byId.get(id ?? '');
+  const withEdited = (rows: readonly ShownAsset[]): ShownAsset[] => [
+    ...new Map([...rows.map((row) => [row.id, row] as const), ...edited]).values(),
+  ];
 
   function lineOf(id: string | null): ShownAsset[] {
     const line: ShownAsset[] = [];
@@ -107,10 +113,14 @@ export function buildRegister(
     if (asset && !asset.retired) for (const parent of above) add(below, parent.id, asset);
   }
 
+  let all: ShownAsset[] | undefined;
   return {
-    all: [...byId.values()],
+    get all() {
+      return (all ??= withEdited(stored.all()));
+    },
     get,
     lineOf,
+    subAssetsOf: (id) => withEdited(stored.mentioning(id)).filter((one) => one.parentId === id),
     stopsOf: (id) => stops.get(id) ?? [],
     stoppedBelow: (id) => below.get(id) ?? [],
     stoppedAbove: (id) => lineOf(id).find((one) => one.id !== id && stops.has(one.id)),

@@ -1,6 +1,6 @@
 import { assetHref } from '@safety/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Button, List, Section, Text, type RowContent } from '../../ui';
 import { useAssetRow } from './asset-status';
 import { listingOf } from './listing';
@@ -17,7 +17,7 @@ export function SubAssets({
 }: AssetProps & { linkTo?: LinkTo }): ReactNode {
   const t = useStrings();
   const rowOf = useAssetRow(register);
-  const subAssets = register.all.filter(({ parentId }) => parentId === asset.id);
+  const subAssets = useMemo(() => register.subAssetsOf(asset.id), [register, asset.id]);
   const href = `${ASSETS}/new?parentId=${asset.id}`;
   return (
     <Section
