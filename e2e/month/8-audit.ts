@@ -17,6 +17,8 @@ const EVIDENCE = {
   'Forms/Forklift pre-use check/2026-06-10 Wren Walker.pdf':
     /FL-02.*1 failed check.*The pedal goes to the floor/,
   'Corrective actions/2026-06-10 Brakes.pdf': /master cylinder.*closed By Sam Okafor/i,
+  'Out of service/2026-06-10 Yard forklift (FL-02).pdf':
+    /10 Jun 2026 07:.*By Wren Walker.*check: Brakes.*11 Jun 2026.*Returned to service By Sam Okafor.*tested under load/,
   'Procedures/Lockout/Revision 1 signatures/Lockout.pdf': /^Isolate, then lock$/,
   'Procedures/Lockout/Revision 2 signatures.pdf':
     /Test before you touch.*Wren Walker.*José Núñez Collected by Sam Okafor/,
@@ -62,7 +64,8 @@ test('the audit pack holds the month’s evidence', async ({ desk }) => {
   await field(desk, 'From').fill('2026-06-22');
   await expect(text(desk, /^8 records/)).toBeVisible();
   await field(desk, 'From').fill('2026-06-01');
-  await expect(text(desk, /^12 records/)).toBeVisible();
+  await expect(text(desk, /^13 records/)).toBeVisible();
+  await expect(text(desk, 'Times out of service')).toBeVisible();
   const { files, index } = await unpack((await save(button(desk, 'Download zip'))).bytes);
   await expect(text(desk, 'every file was read')).toBeVisible();
   await checkScreen(desk, 'audit-pack');

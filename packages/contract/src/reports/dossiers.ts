@@ -24,7 +24,14 @@ export const getLoneSessionPdf = endpoint({
   summary: "A session's timeline as a PDF, with those of its alerts that the caller may read",
 });
 
-export const PACK_KINDS = ['training', 'submissions', 'procedures', 'sessions', 'actions'] as const;
+export const PACK_KINDS = [
+  'training',
+  'submissions',
+  'procedures',
+  'sessions',
+  'actions',
+  'stops',
+] as const;
 export type PackKind = (typeof PACK_KINDS)[number];
 
 /** `files` and `bytes` are those of the source files. */

@@ -4,8 +4,8 @@ import { routes } from './routes';
 import { stopAlert } from './service';
 
 export { lockAssets } from './checks';
-export { selectAssets } from './queries';
-export { stopAsset } from './service';
+export { findAsset, selectAssets } from './queries';
+export { readStop, selectStops, stopAsset } from './service';
 export { storeAssets } from './store';
 
 export const assets: Feature = {

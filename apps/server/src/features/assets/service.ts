@@ -11,7 +11,10 @@ import { conflict, notFound } from '../../core/http/refusals';
 import { closeAlertsAbout, raiseAlerts } from '../alerts';
 import { findAsset } from './queries';
 
-function selectStops({ db, orgId }: OrgContext): SelectQueryBuilder<DB, 'assetStops', AssetStop> {
+export function selectStops({
+  db,
+  orgId,
+}: OrgContext): SelectQueryBuilder<DB, 'assetStops', AssetStop> {
   return db.selectFrom('assetStops').selectAll().where('orgId', '=', orgId);
 }
 

@@ -10,7 +10,7 @@ export const useStrings = defineStrings('dossiers', {
   packIntro: 'One zip with a PDF of each record, its source files, and an index.',
   mine: 'My records',
   mineIntro:
-    'Your training record, the forms you submitted, the procedures you signed, and your lone-worker sessions and corrective actions, in one zip.',
+    'Your training record, the forms you submitted, the procedures you signed, your lone-worker sessions and corrective actions, and the assets you took out of service, in one zip.',
   getMine: 'Download my records',
 
   whose: 'Whose records',
@@ -30,6 +30,7 @@ export const useStrings = defineStrings('dossiers', {
   procedures: 'Signed procedures',
   sessions: 'Lone-worker sessions',
   actions: 'Corrective actions',
+  stops: 'Times out of service',
   sourceFiles: 'Source files',
   records_one: '{{count}} record',
   records_other: '{{count}} records',

@@ -9,8 +9,6 @@ export type Column<Row> = readonly [heading: string, cell: (row: Row) => Cell];
 
 export const day = (date: CalendarDate | null | undefined): Cell => (date ? { date } : null);
 
-export const STATUS_WORDS = { valid: 'Valid', expiring: 'Expiring', expired: 'Expired' } as const;
-
 /** The words for a column's cells. Translating is too slow to do for each. */
 export function translated<Key extends string>(
   t: Translate,

@@ -6,6 +6,7 @@ import type { CallerContext } from '../../../../core/context';
 import { isAnyOf } from '../../../../core/database/sql';
 import { invalid } from '../../../../core/http/refusals';
 import { filterActions } from '../../../actions';
+import { selectStops } from '../../../assets';
 import { isReadable, resolvePeople } from '../../../people';
 import { filterSubmissions } from '../../../submissions';
 import { siteName } from '../printing';
@@ -15,7 +16,7 @@ const SIGNATURES_A_SHEET = 200;
 export const VISIT_HOURS = 12;
 
 export interface Choice extends Record<
-  'training' | 'submissions' | 'sessions' | 'actions',
+  'training' | 'submissions' | 'sessions' | 'actions' | 'stops',
   string[]
 > {
   procedures: { signatureIds: string[]; sheet: number }[];
@@ -56,6 +57,21 @@ async function peopleOf(
   if (!userIds.every((id) => found.has(id)))
     throw invalid({ userIds: 'Choose people whom you look after.' });
   return [...found];
+}
+
+/** A stop's site is its form's. Without one, it goes by who made it and where its asset was checked. */
+function isStopAt(
+  context: CallerContext,
+  siteId: string,
+  based: string[],
+  submissions: string[],
+): RawBuilder<boolean> {
+  const { orgId } = context;
+  const formsThere = filterSubmissions(context, { siteId }).clearSelect().select('id');
+  const site = sql`select site_id from submissions where org_id = ${orgId} and id = asset_stops.submission_id`;
+  const checked = sql`select asset_id from submissions where org_id = ${orgId} and ${isAnyOf('id', submissions)}`;
+  return sql`(submission_id in ${formsThere}
+    or ((${site}) is null and (${isAnyOf('userId', based)} or asset_id in (${checked}))))`;
 }
 
 export async function choose(context: CallerContext, scope: PackScope): Promise<Choice> {
@@ -121,6 +137,14 @@ export async function choose(context: CallerContext, scope: PackScope): Promise<
     )
     .where('startedAt', '<', end)
     .where(sql<boolean>`(ended_at < ${start}) is not true`);
+  const stops = selectStops(context)
+    .where((eb) =>
+      siteId
+        ? isStopAt(context, siteId, people, submissions)
+        : eb.or([isAnyOf('userId', people), isAnyOf('returnedBy', people)]),
+    )
+    .where('at', '<', end)
+    .where(sql<boolean>`(returned_at < ${start}) is not true`);
   return {
     training,
     submissions,
@@ -129,5 +153,6 @@ export async function choose(context: CallerContext, scope: PackScope): Promise<
     actions: await idsOf(
       actions.where(sql<boolean>`(closed_at < ${start}) is not true`).orderBy('openedAt'),
     ),
+    stops: await idsOf(stops.orderBy('at')),
   };
 }

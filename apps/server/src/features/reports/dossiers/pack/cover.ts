@@ -24,6 +24,7 @@ const KINDS: Record<PackKind, [name: Sentence, rule: Sentence]> = {
   ],
   sessions: ['Lone worker', 'Sessions that ran during the period.'],
   actions: ['Corrective actions', 'Open at some time in the period.'],
+  stops: ['Out of service', 'Each time that an asset was out of service during the period.'],
 };
 
 /** These records name no site, so a site's pack says whose it has. */
@@ -33,6 +34,8 @@ const OF_A_SITE: Partial<Record<PackKind, Sentence>> = {
   procedures: 'Of the same people as the training records.',
   sessions:
     'A session records no site. These are all the sessions of those based at the site today, and a visitor’s within {{hours}} hours of a form that they submitted or signed there.',
+  stops:
+    'Those that came from a form at the site. Where no site is recorded, those reported by someone based there today, or of an asset on one of this pack’s forms.',
 };
 
 async function whoseRecords(printing: Printing, scope: PackScope): Promise<string> {

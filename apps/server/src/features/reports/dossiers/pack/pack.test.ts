@@ -7,9 +7,11 @@ import {
   makeAuditPack,
   MB,
   PACK_LIMITS,
+  returnAssetToService,
   sizeAuditPack,
 } from '@safety/contract';
 import { openByHand, reportDone } from '@safety/testing/actions';
+import { returnInput, saveAsset, takeOutOfService } from '@safety/testing/assets';
 import { saveCertificate } from '@safety/testing/certificates';
 import { packOf, readPdf } from '@safety/testing/dossiers';
 import { ask, bytesOf, reading } from '@safety/testing/exports';
@@ -68,6 +70,7 @@ test('a pack holds each kind of record with its files, as counted, and the histo
   await reportDone(worker, await openByHand(supervisor, worker), {
     photoKey: await worker.upload(await makeImage()),
   });
+  await takeOutOfService(worker, await saveAsset(admin), { at: '2024-05-02T18:00:00.000Z' });
   const body = { of: 'people', teamIds: [team.id] };
 
   const pack = await packOf(server, supervisor, body);
@@ -86,6 +89,7 @@ test('a pack holds each kind of record with its files, as counted, and the histo
     'Lone worker/DAY Wren Worker.pdf',
     'Corrective actions/DAY Repaint the walkway.pdf',
     'Corrective actions/DAY Repaint the walkway/Reported done.jpg',
+    'Out of service/2024-05-02 Forklift.pdf',
     'About this pack.pdf',
     'Index.csv',
   ]);
@@ -101,13 +105,13 @@ test('a pack holds each kind of record with its files, as counted, and the histo
   );
 
   expect(await supervisor.call(sizeAuditPack, { body })).toMatchObject({
-    records: 5,
+    records: 6,
     files: 5,
     over: null,
   });
   expect(await progressOf(supervisor, pack)).toEqual({
-    records: 5,
-    done: 5,
+    records: 6,
+    done: 6,
     problems: 0,
     finished: true,
   });
@@ -117,7 +121,7 @@ test('a pack holds each kind of record with its files, as counted, and the histo
       pack.id,
     ),
   ).toMatchObject([
-    { action: 'started', actor_id: supervisor.id, data: { teamIds: [team.id], records: 5 } },
+    { action: 'started', actor_id: supervisor.id, data: { teamIds: [team.id], records: 6 } },
     { action: 'finished', data: { indexSha256: sha256(files.get('Index.csv')) } },
   ]);
 
@@ -300,6 +304,82 @@ test("a site's pack has a visitor's sessions around their forms there, and says 
   );
   // The form is another team's, so it shows the supervisor no visit.
   expect(listed(await packOf(server, supervisor, body), 'Lone-worker session')).toEqual([based]);
+});
+
+const june = (day) => `2024-06-${day}T15:00:00.000Z`;
+
+function returnOn(at, person, stop) {
+  const { params, body } = returnInput(stop);
+  return person.call(returnAssetToService, { params, body: { ...body, at } });
+}
+
+test('a time out of service says who, when and why, and claims no return while another fault stood', async ({
+  server,
+  org: { admin, supervisor, worker, colleague },
+}) => {
+  const asset = await saveAsset(admin);
+  const brakes = await takeOutOfService(worker, asset, { at: june(10) });
+  const fork = await takeOutOfService(colleague, asset, { at: june(11), reason: 'Cracked fork' });
+  await returnOn(june(12), supervisor, brakes);
+  await returnOn(june(14), supervisor, fork);
+  await takeOutOfService(worker, { id: randomUUID() }, { at: june(20) });
+
+  const pack = await packOf(server, admin, { of: 'all' });
+  const textOf = async (path) => (await readPdf(pack.files.get(path))).text;
+  const [first, second, third] = await Promise.all(
+    listed(pack, 'Time out of service', 'File').map(textOf),
+  );
+  expect(first).toContain('Cleared, but another fault kept it out of service By Sam Supervisor');
+  expect(first).not.toContain('Returned to service');
+  expect(second).toContain(
+    '11 Jun 2024 08:00:00 PDT Taken out of service By Cole Colleague Reason: Cracked fork ' +
+      '14 Jun 2024 08:00:00 PDT Returned to service By Sam Supervisor Reason: New pads fitted',
+  );
+  expect(third).toMatch(/not reached the server.*Still out of service/);
+  expect(await textOf('About this pack.pdf')).toContain('Out of service 3');
+});
+
+test("times out of service follow a pack's period, people and site, and its maker's rights", async ({
+  server,
+  org: { admin, supervisor, worker, colleague, team },
+}) => {
+  const [quarry, yard] = await Promise.all(
+    ['Quarry', 'Yard'].map((name) => saveSite(admin, { name })),
+  );
+  await change(admin, worker, { siteId: yard.id });
+  await change(admin, colleague, { siteId: yard.id });
+  const [forklift, ladder] = [await saveAsset(admin), await saveAsset(admin, { name: 'Ladder' })];
+  const place = { ...on(june(10)), siteId: quarry.id, assetId: forklift.id };
+  const form = await submit(colleague, await publishTemplate(admin), {}, place);
+  const failed = await takeOutOfService(colleague, forklift, {
+    at: june(10),
+    submissionId: form.id,
+  });
+  await returnOn(june(12), supervisor, failed);
+  const byHand = await takeOutOfService(admin, forklift, { at: june(15) });
+  const bent = await takeOutOfService(worker, ladder, { at: june(20) });
+
+  for (const [maker, body, stops] of [
+    [admin, { of: 'all', from: '2024-06-12', to: '2024-06-14' }, [failed]],
+    [admin, { of: 'all', from: '2024-06-21' }, [byHand, bent]],
+    [admin, { of: 'people', teamIds: [team.id] }, [bent]],
+    [admin, { of: 'people', userIds: [supervisor.id] }, [failed]],
+    [admin, { of: 'site', siteId: quarry.id }, [failed, byHand]],
+    [admin, { of: 'site', siteId: quarry.id, from: '2024-06-11' }, [failed]],
+    [admin, { of: 'site', siteId: yard.id }, [bent]],
+    [supervisor, { of: 'site', siteId: quarry.id }, []],
+    [worker, { of: 'all' }, [bent]],
+  ]) {
+    const found = listed(await packOf(server, maker, body), 'Time out of service');
+    expect(found, JSON.stringify(body)).toEqual(stops.map(({ id }) => id));
+  }
+
+  async function failedFor(maker) {
+    const { files } = await packOf(server, maker, { of: 'me' });
+    return (await readPdf(files.get('Out of service/2024-06-10 Forklift.pdf'))).text;
+  }
+  expect(await failedFor(colleague)).toContain('Quarry');
+  expect(await failedFor(supervisor)).not.toContain('Quarry');
 });
 
 test('names are readable, safe on Windows, and never the same twice', () => {

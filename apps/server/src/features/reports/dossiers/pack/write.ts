@@ -9,6 +9,7 @@ import type { Printing } from '../printing';
 import { actionDossier } from '../records/action';
 import { procedureDossier } from '../records/procedure';
 import { sessionDossier } from '../records/session';
+import { stopDossier } from '../records/stop';
 import { submissionDossier } from '../records/submission';
 import { trainingDossier } from '../records/training';
 import type { Archive } from './archive';
@@ -23,6 +24,7 @@ function* readersOf(printing: Printing, { scope, choice }: Pack): Iterable<Read>
   for (const sheet of choice.procedures) yield () => procedureDossier(printing, sheet);
   for (const id of choice.sessions) yield () => sessionDossier(printing, id);
   for (const id of choice.actions) yield () => actionDossier(printing, id);
+  for (const id of choice.stops) yield () => stopDossier(printing, id);
 }
 
 function report(

@@ -1,24 +1,32 @@
 import type { PackScope } from '@safety/contract';
-import { certificateStatus, type CertificateStatus } from '@safety/domain';
-import type { Sentence } from '@safety/language';
+import { certificateStatus, type QualificationKind, type QualificationState } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
+import { STATE_WORDS } from '../../state-words';
 import type { Sources } from '../dossier';
 import { aside, muted, stamp, strong, table, type Tone } from '../layout';
 import { namesOf, type Printing } from '../printing';
 
 export type Period = Pick<PackScope, 'from' | 'to'>;
 
-export type Status = [word: Sentence, tone: Tone];
-
-export const STATUSES: Record<CertificateStatus | 'upcoming', Status> = {
-  valid: ['Valid', 'valid'],
-  expiring: ['Expiring', 'warning'],
-  expired: ['Expired', 'danger'],
-  upcoming: ['Not issued yet', 'warning'],
+const TONES: Record<QualificationState, Tone> = {
+  valid: 'valid',
+  expiring: 'warning',
+  upcoming: 'warning',
+  unverified: 'warning',
+  expired: 'danger',
+  rejected: 'danger',
+  revised: 'danger',
+  missing: 'danger',
 };
 
-export const statusOf = ({ t }: Printing, [word, tone]: Status): Content => strong(t(word), tone);
+export function statusOf(
+  { t }: Printing,
+  state: QualificationState,
+  kind: QualificationKind = 'certificate',
+): Content {
+  return strong(t(STATE_WORDS[kind][state]), TONES[state]);
+}
 
 /** The certificate's dates cover some day of the period. */
 export const inForce = ({ from, to }: Period): RawBuilder<boolean> =>
@@ -73,7 +81,7 @@ export async function certificatesOf(
       [strong(name), aside(issuer), aside(!fileKey && t('No file attached'))],
       issuedOn ? stamp(date(issuedOn)) : muted(t('Not given')),
       expiresOn ? stamp(date(expiresOn)) : muted(t('No expiry')),
-      statusOf(printing, certificate.supersededBy ? ['Superseded', 'muted'] : STATUSES[status]),
+      certificate.supersededBy ? strong(t('Superseded'), 'muted') : statusOf(printing, status),
       verdict,
     ];
   });

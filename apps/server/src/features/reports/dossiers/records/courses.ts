@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
 import { aside, muted, strong, table } from '../layout';
 import type { Printing } from '../printing';
-import { STATUSES, statusOf } from './certificates';
+import { statusOf } from './certificates';
 
 const ATTEMPTS: Record<Attempt['outcome'], Sentence> = {
   open: 'Attempt {{number}}: started {{date}}, not finished',
@@ -48,7 +48,7 @@ export async function coursesOf(printing: Printing, userId: string): Promise<Con
         [strong(title), aside(topic), aside(withdrawn && t('No longer assigned'))],
         pass
           ? [
-              statusOf(printing, STATUSES[pass.status]),
+              statusOf(printing, pass.status),
               t('Passed {{date}}', { date: date(pass.passedOn) }),
               aside(
                 pass.goodThrough && t('Good through {{date}}', { date: date(pass.goodThrough) }),

@@ -1,44 +1,27 @@
-import {
-  isMet,
-  type QualificationKind,
-  type QualificationState,
-  type Readiness,
-  type RequirementStanding,
-} from '@safety/domain';
+import { isMet, type QualificationKind, type Readiness } from '@safety/domain';
 import type { Sentence } from '@safety/language';
 import type { Content } from 'pdfmake/interfaces';
 import { notFound } from '../../../../core/http/refusals';
 import { isReadable } from '../../../people';
 import { readinessOf } from '../../../qualifications';
+import { READINESS_WORDS } from '../../state-words';
 import { Sources, type Dossier } from '../dossier';
 import { aside, facts, heading, stamp, strong, table, tag } from '../layout';
 import { placeOf, type Printing } from '../printing';
-import { certificatesOf, STATUSES, statusOf, type Period, type Status } from './certificates';
+import { certificatesOf, statusOf, type Period } from './certificates';
 import { coursesOf } from './courses';
 import { selectSignatures } from './procedure';
 
-const KINDS: Record<QualificationKind, Record<'name' | 'valid' | 'missing', Sentence>> = {
-  certificate: { name: 'Certificate', valid: 'Valid', missing: 'Missing' },
-  course: { name: 'Course', valid: 'Passed', missing: 'Course not passed' },
-  procedure: { name: 'Procedure', valid: 'Signed', missing: 'Not signed' },
+const KINDS: Record<QualificationKind, Sentence> = {
+  certificate: 'Certificate',
+  course: 'Course',
+  procedure: 'Procedure',
 };
-
-const STATES: Record<Exclude<QualificationState, 'missing'>, Status> = {
-  ...STATUSES,
-  unverified: ['Awaiting verification', 'warning'],
-  rejected: ['Rejected', 'danger'],
-  revised: ['New revision not signed', 'danger'],
-};
-
-function stateOf({ kind, state }: RequirementStanding): Status {
-  if (state !== 'valid' && state !== 'missing') return STATES[state];
-  return [KINDS[kind][state], state === 'valid' ? 'valid' : 'danger'];
-}
 
 function readinessPart(printing: Printing, { status, date, standings }: Readiness): Content {
   const { t } = printing;
-  if (status === 'unset')
-    return tag('muted', t('No requirements set'), t('There is nothing to check against.'));
+  const verdict = t(READINESS_WORDS[status]);
+  if (status === 'unset') return tag('muted', verdict, t('There is nothing to check against.'));
   const met = t('Requirements met on {{date}}: {{met}} of {{total}}.', {
     date: printing.date(date),
     met: standings.filter(isMet).length,
@@ -46,12 +29,12 @@ function readinessPart(printing: Printing, { status, date, standings }: Readines
   });
   const rows = standings.map((one) => [
     one.name,
-    t(KINDS[one.kind].name),
-    statusOf(printing, stateOf(one)),
+    t(KINDS[one.kind]),
+    statusOf(printing, one.state, one.kind),
     one.goodThrough ? stamp(printing.date(one.goodThrough)) : '',
   ]);
   return [
-    status === 'ready' ? tag('valid', t('Ready'), met) : tag('danger', t('Not ready'), met),
+    tag(status === 'ready' ? 'valid' : 'danger', verdict, met),
     heading(t('Requirements')),
     table(t, ['Requirement', 'Kind', 'Status', 'Good through'], [5.6, 2.4, 4, 2.8], rows),
   ];

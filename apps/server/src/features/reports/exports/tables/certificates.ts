@@ -12,8 +12,9 @@ import { readPage } from '../../../../core/database/paging';
 import type { DB } from '../../../../core/database/tables';
 import { route } from '../../../../core/http/route';
 import { readableCertificates } from '../../../certificates';
+import { STATUS_WORDS } from '../../state-words';
 import { inBatches } from '../batches';
-import { day, nameOf, notImported, STATUS_WORDS, translated } from '../columns';
+import { day, nameOf, notImported, translated } from '../columns';
 import { exportRoute, table } from '../export-route';
 import { holders, type Holder } from '../holders';
 

@@ -13,8 +13,9 @@ import { isWithinDays } from '../../../../core/database/sql';
 import type { DB } from '../../../../core/database/tables';
 import { route } from '../../../../core/http/route';
 import { selectEnrollments } from '../../../training';
+import { STATUS_WORDS } from '../../state-words';
 import { inBatches, mapBatches } from '../batches';
-import { day, STATUS_WORDS, timeColumn, translated, yesOrNo } from '../columns';
+import { day, timeColumn, translated, yesOrNo } from '../columns';
 import { exportRoute, table } from '../export-route';
 import { holders, type Holder } from '../holders';
 

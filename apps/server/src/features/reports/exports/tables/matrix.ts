@@ -1,30 +1,9 @@
 import { exportMatrix, type MatrixRow, type MatrixTotals } from '@safety/contract';
-import type { QualificationKind, QualificationState } from '@safety/domain';
-import type { Sentence } from '@safety/language';
 import type { Translate } from '../../../../core/language';
 import { matrixBatches, matrixTotals } from '../../../qualifications';
-import { day, STATUS_WORDS, translated, type Column } from '../columns';
+import { READINESS_WORDS, STATE_WORDS } from '../../state-words';
+import { day, translated, type Column } from '../columns';
 import { exportRoute, table } from '../export-route';
-
-const READINESS_WORDS = {
-  ready: 'Ready',
-  notReady: 'Not ready',
-  unset: 'No requirements set',
-} as const;
-
-const certificate = {
-  ...STATUS_WORDS,
-  upcoming: 'Not issued yet',
-  unverified: 'Awaiting verification',
-  rejected: 'Rejected',
-  revised: 'New revision not signed',
-  missing: 'Missing',
-} as const;
-const STATE_WORDS: Record<QualificationKind, Record<QualificationState, Sentence>> = {
-  certificate,
-  course: { ...certificate, valid: 'Passed', missing: 'Not passed' },
-  procedure: { ...certificate, valid: 'Signed', missing: 'Not signed' },
-};
 
 function columnsFor(
   t: Translate,
