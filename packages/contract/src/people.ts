@@ -1,3 +1,4 @@
+import { isPhoneNumber } from '@safety/domain';
 import { LANGUAGES } from '@safety/language';
 import { z } from 'zod';
 import { admins, endpoint, everyone, ROLES } from './core/endpoint';
@@ -8,7 +9,7 @@ import { done, id, idParams, label, pageOf, pageQuery, text } from './core/schem
 export const emailAddress = z.string().trim().toLowerCase().max(254).check(z.email());
 
 const phoneNumber = text(40).refine(
-  (number) => /^\+?[\d ().-]+$/.test(number) && /^\d{5,15}$/.test(number.replace(/\D/g, '')),
+  isPhoneNumber,
   saying('Enter a phone number, such as +1 604 555 0100.'),
 );
 

@@ -8,6 +8,7 @@ export * from './forms';
 export * from './lone-worker';
 export * from './organization/plan';
 export * from './qualifications';
+export * from './text/phone';
 export * from './text/search';
 export * from './time/calendar';
 export * from './time/instants';

@@ -1,4 +1,5 @@
 import type { Contact } from '@safety/contract';
+import { callHref, textHref } from '@safety/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ComponentProps, type ReactNode } from 'react';
@@ -24,7 +25,6 @@ interface Props {
 export function ContactButtons({ contact: { name, phone }, text }: Props): ReactNode {
   const t = useWatchStrings();
   if (!phone) return null;
-  const number = phone.replace(/[^\d+]/g, '');
   return (
     <>
       <OutsideLink
@@ -32,7 +32,7 @@ export function ContactButtons({ contact: { name, phone }, text }: Props): React
         paired
         icon={Phone}
         label={t('call', { name })}
-        href={`tel:${number}`}
+        href={callHref(phone)}
         fallback={phone}
       />
       {text !== undefined && (
@@ -41,7 +41,7 @@ export function ContactButtons({ contact: { name, phone }, text }: Props): React
           paired
           icon={MessageSquare}
           label={t('text')}
-          href={`sms:${number}?body=${encodeURIComponent(text)}`}
+          href={`${textHref(phone)}?body=${encodeURIComponent(text)}`}
           fallback={phone}
         />
       )}

@@ -1,4 +1,5 @@
 import type { Member } from '@safety/contract';
+import { callHref, textHref } from '@safety/domain';
 import { useLocalSearchParams } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -17,7 +18,6 @@ export function MemberScreen({ children }: { children: (member: Member) => React
   const freshness = useFreshness();
   const members = useMembers();
   const member = members?.get(id);
-  const number = member?.phone?.replace(/[^\d+]/g, '');
 
   return (
     <Screen title={member?.name ?? t('member')} subtitle={freshness} parent="/team">
@@ -29,10 +29,15 @@ export function MemberScreen({ children }: { children: (member: Member) => React
         <SideBySide
           first={
             <PersonCard person={member}>
-              {number !== undefined && (
+              {member.phone !== null && (
                 <>
-                  <Button grow label={t('call')} icon={Phone} href={`tel:${number}`} />
-                  <Button grow label={t('text')} icon={MessageSquare} href={`sms:${number}`} />
+                  <Button grow label={t('call')} icon={Phone} href={callHref(member.phone)} />
+                  <Button
+                    grow
+                    label={t('text')}
+                    icon={MessageSquare}
+                    href={textHref(member.phone)}
+                  />
                 </>
               )}
             </PersonCard>

@@ -1,4 +1,5 @@
 import type { Delivery } from '@safety/contract';
+import { withoutExtension } from '@safety/domain';
 import type { Services } from '../../core/context';
 import type { Senders } from '../../ports/senders';
 import type { Message } from './message';
@@ -65,7 +66,7 @@ export function channelsOf({ push, sms }: Senders): Channel[] {
         sms &&
         (async (_, { address }, { headline, standing, link }, signal) => {
           const text = plainPunctuation(`${headline}. ${standing} ${link}`);
-          await sms.send({ to: address, text }, signal);
+          await sms.send({ to: withoutExtension(address), text }, signal);
           return 'sent';
         }),
     },

@@ -63,6 +63,13 @@ test('the local push sender leaves one alert in the inbox', async () => {
   expect([print.mock.calls.length, (await inboxOf(org.supervisor)).length]).toEqual([2, 1]);
 });
 
+test('a text goes to the number without its extension', async () => {
+  await org.supervisor.call(updateProfile, { body: { phone: '604-555-0102 ext. 12' } });
+  await help();
+  await deliveriesDone(server, org.id);
+  expect(sms.send.mock.lastCall[0].to).toBe('604-555-0102');
+});
+
 test('each channel and each device is retried apart from the others', async () => {
   await org.supervisor.call(updateProfile, { body: { phone: '+1 604 555 0100' } });
   await Promise.all([phoneOf(org.supervisor, 'hangs'), phoneOf(org.supervisor, 'works')]);
