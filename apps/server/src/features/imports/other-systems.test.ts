@@ -144,6 +144,46 @@ test("payroll's file makes no admin, demotes and drops nobody, and confuses no r
   expect([tickets.created, cellsOf(tickets.rejected)]).toEqual([1, ['A3']]);
 });
 
+test('a phone keeps its extension', async ({ org: { admin } }) => {
+  const result = await importFile(admin, 'people', ['Name,Phone', 'Wren Worker,604-555-0102 x12']);
+  expect(changesOf(result)).toEqual({ 'Wren Worker': '604-555-0102 x12' });
+});
+
+test('a department is the team of those who have none, and moves others only if the admin says so', async ({
+  org: { admin },
+}) => {
+  await admin.call(createUser, { body: { name: 'Al Bell', role: 'worker' } });
+  const preview = (file, columns?) => importFile(admin, 'people', file, { dryRun: true, columns });
+  const file = ['Name,Dept.', 'Al Bell,Shipping', 'Wren Worker,Shipping'];
+
+  const result = await preview(file);
+  expect(changesOf(result)).toEqual({ 'Al Bell': 'Shipping', 'Wren Worker': '' });
+  expect(cellsOf(result.notes)).toEqual(['B2', 'B3']);
+  expect(changesOf(await preview(file, { B: 'teams' }))['Wren Worker']).toBe('Shipping');
+  const both = ['Nom,Département,Équipes', 'Wren Worker,Expédition,Quai'];
+  expect(changesOf(await preview(both))).toEqual({ 'Wren Worker': 'Quai' });
+});
+
+test('an expiry that is no date is rejected with what would be taken', async ({
+  org: { admin },
+}) => {
+  const { created, rejected } = await importFile(admin, 'certificates', [
+    'Name,Ticket,Issued,Expiry',
+    'Wren Worker,H2S,,June 2027',
+    'Wren Worker,CPR,,N/A',
+    'Wren Worker,Rigging,June 2020,',
+    'Wren Worker,WHMIS,,No expiry',
+    'Wren Worker,SIMDUT,,Sans expiration',
+    'Wren Worker,Alturas,,Sin vencimiento',
+  ]);
+  expect(created).toBe(3);
+  expect(rejected.map(({ reason }) => reason)).toEqual([
+    expect.stringMatching(/2027-03-14, or “No expiry”/),
+    expect.stringMatching(/2027-03-14, or “No expiry”/),
+    'This is not a date. Write it like 2027-03-14.',
+  ]);
+});
+
 test('a second list that counts from 1 overwrites no asset, and a lone cell is pointed out', async ({
   org: { admin },
 }) => {

@@ -4,7 +4,13 @@ import type { Sentence } from '@safety/language';
 import type { Translate } from '../../../core/language';
 import type { ImportJob } from '../importer';
 import { Rejection } from '../ledger';
-import { readDate, WHOLE_YEAR, type DateOrder, type DateReadings } from '../sheets/dates';
+import {
+  NOT_A_DATE,
+  readDate,
+  WHOLE_YEAR,
+  type DateOrder,
+  type DateReadings,
+} from '../sheets/dates';
 import type { SheetRow } from '../sheets/header-row';
 import type { Column } from '../table';
 
@@ -68,7 +74,8 @@ function likelySwapped(known: Map<string, DateReadings | Sentence>): string[] {
 
 export interface Calendar {
   question?: ImportQuestion;
-  dateAt: (row: SheetRow, column: Column) => CalendarDate;
+  /** `advice` is the reason given for a cell that is no date at all. */
+  dateAt: (row: SheetRow, column: Column, advice?: Sentence) => CalendarDate;
 }
 
 /**
@@ -107,8 +114,9 @@ export async function readCalendar(
   const order = choices.dateOrder ?? (mayBeYearFirst ? undefined : shown);
   return {
     question: order ? undefined : example && askOrder(t, example),
-    dateAt(row, column) {
+    dateAt(row, column, advice = NOT_A_DATE) {
       const readings = known.get(row.cells[column.index] ?? '') ?? {};
+      if (readings === NOT_A_DATE) throw new Rejection(column, advice);
       if (typeof readings === 'string') throw new Rejection(column, readings);
       const read = order ?? (readings['day-first'] ? 'day-first' : 'month-first');
       if (readings[read]) return readings[read];

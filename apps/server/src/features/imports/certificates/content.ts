@@ -12,6 +12,7 @@ import { checkEarned } from './results';
 
 const NEVER_EXPIRES =
   /^(never( expires)?|no expir(y|ation)( date)?|does not expire|non.?expiring|lifetime|permanente?|jamais|[àa] vie|illimit[ée]e?|n['’]expire pas|(sans |aucune |pas d['’])(date d['’])?(expiration|[ée]ch[ée]ance)|nunca|de por vida|(indefinid|vitalici)[oa]|no (vence|caduca|expira)|sin (fecha de )?(vencimiento|caducidad))$/i;
+const NOT_AN_EXPIRY = 'Write a whole date, like 2027-03-14, or “No expiry” if it never expires.';
 const NOT_NEEDED =
   /^(n\/r|not (required|applicable|needed)|s[./] ?o\.?|non (requise?|applicable)|no (requerid[oa]|requiere))$/i;
 
@@ -62,7 +63,8 @@ export function givenIn(
     name,
     issuer: issuer && checked(label, issuer, 'issuer'),
     issuedOn,
-    expiresOn: expires && (NEVER_EXPIRES.test(textAt(expires)) ? null : dateAt(row, expires)),
+    expiresOn:
+      expires && (NEVER_EXPIRES.test(textAt(expires)) ? null : dateAt(row, expires, NOT_AN_EXPIRY)),
   };
 }
 

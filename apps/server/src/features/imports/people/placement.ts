@@ -9,6 +9,7 @@ import { checked, Rejection } from '../ledger';
 import { Lookup } from '../lookup';
 import { valueIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
+import { isDepartment } from '../sheets/headings';
 import { BadFile } from '../sheets/bad-file';
 
 const MAX_NEW = 2000;
@@ -36,6 +37,8 @@ export class Placement {
   private readonly added = new Set<Site | Team>();
   private readonly sites: Map<string | null, Site>;
   private readonly teams: Set<Team>;
+  /** A team decides who is alerted for someone, so payroll's departments take nobody off theirs. */
+  private readonly keepsTeams: boolean;
 
   private constructor(
     private readonly job: ImportJob,
@@ -44,6 +47,8 @@ export class Placement {
   ) {
     this.sites = new Map(sites.map((site) => [site.id, site]));
     this.teams = new Set(teams);
+    const column = job.table.column('teams');
+    this.keepsTeams = column?.fixed === false && isDepartment(column.heading);
     for (const site of sites) this.sitesByName.add(keyOf(site.name), site);
     for (const team of teams) {
       this.teamsByName.add(keyOf(team.name), team);
@@ -68,13 +73,18 @@ export class Placement {
 
   /** Where a row puts someone who is now at `current`. */
   wanted(row: SheetRow, current: Place): Place {
-    const { table } = this.job;
+    const { table, ledger } = this.job;
     const [site, teams] = [valueIn(table, row, 'site'), valueIn(table, row, 'teams')];
     const names = this.teamsByName.get(keyOf(teams))[0] ? [teams] : namesIn(teams);
     const listed = [...new Map(names.filter(Boolean).map((name) => [keyOf(name), name])).values()];
+    const stays = this.keepsTeams && current.teams.length > 0;
+    if (stays && teams && !current.teams.some(({ name }) => keyOf(name) === keyOf(teams))) {
+      ledger.note(row, 'teams', 'They stay on their teams. To move them, head this column “Team”.');
+    }
     return {
       site: site ? this.siteNamed(site) : current.site,
-      teams: teams ? listed.flatMap((name) => this.teamsNamed(name, current)) : current.teams,
+      teams:
+        teams && !stays ? listed.flatMap((name) => this.teamsNamed(name, current)) : current.teams,
     };
   }
 

@@ -21,7 +21,7 @@ const WEEKDAY =
   /^(le |el )?(mon|tue|wed|thu|fri|sat|sun|lun|mardi|mer|jeu|ven|sam|dim|martes|mie|jue|vie|sab|dom)[a-z]*\W+/;
 const FILLERS = /(?<=\d)((st|nd|rd|th|er|r?o)\b|°)|\b(of|le|el|del?)\b/g;
 
-const NOT_A_DATE = 'This is not a date. Write it like 2027-03-14.';
+export const NOT_A_DATE = 'This is not a date. Write it like 2027-03-14.';
 const NO_SUCH_DAY = 'This date does not exist.';
 export const WHOLE_YEAR = 'The year is unclear. Write it with four digits.';
 

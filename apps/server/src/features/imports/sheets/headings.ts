@@ -34,6 +34,7 @@ const EMAIL =
   'email|emailaddress|mail|courriel|adressecourriel|adressedecourriel|adresseemail|adressemail|correo|correoelectronico|direcciondecorreo';
 const HOLDER =
   'assignedto|assigneduser|assignee|checkedoutto|issuedto|custodian|operator|holder|assignea|attribuea|affectea|operateur|asignadoa|operador';
+const DEPARTMENT = '|home department|dept name|, departement, departamento, depto, dpto';
 
 type Headings = Partial<Record<ImportField, string>>;
 
@@ -67,7 +68,8 @@ const HEADINGS: Record<ImportKind, Headings> = {
     site: `|work|job|home site|location name|, location description, branch, depot, chantier,
       lieu de travail, etablissement, succursale, sitio, obra, centro|lugar de trabajo, sede,
       sucursal, ubicacion`,
-    teams: 'teams, team|crew name|, equipe, equipo, cuadrilla|cuadrillas',
+    teams: `teams, team|crew name|, equipe|equipes, equipo|equipos, cuadrilla|cuadrillas,
+      ${DEPARTMENT}`,
     role: '|user|app role, access level',
     active: `active, is active, |employment|employee|position|active status, actif, activo,
       statut |demploi|delemploye, etat, estatus|estado|situacion laboral|delempleado|`,
@@ -144,11 +146,18 @@ const DICTIONARIES = {
   assets: dictionaryOf(HEADINGS.assets, { ...FIELD_HEADINGS, person: ASSIGNED_TO }),
 };
 
+const withoutRemark = (heading: string): string => heading.replace(/[([].*/s, '');
+
 /** What a heading names, also when a remark follows it in brackets. */
 export function recognise(kind: ImportKind, heading: string): Recognised | undefined {
   const find = (text: string): Recognised | undefined => DICTIONARIES[kind].get(headingKey(text));
-  return heading.length > 100 ? undefined : (find(heading) ?? find(heading.replace(/[([].*/s, '')));
+  return heading.length > 100 ? undefined : (find(heading) ?? find(withoutRemark(heading)));
 }
+
+const DEPARTMENTS = new Set(spellings(DEPARTMENT));
+
+export const isDepartment = (heading: string): boolean =>
+  [heading, withoutRemark(heading)].some((text) => DEPARTMENTS.has(headingKey(text)));
 
 /** The mark as it ends this heading, in whichever language, if it does. */
 export function markOn(heading: string, mark: Sentence): string | undefined {
@@ -159,11 +168,11 @@ const ABOUT_THE_PERSON = new Set(
   spellings(`|dateof|date birth|hire|hired|rehire|seniority|start|started|joined|termination|review|leaving|enrolled|enrolment|enrollment|assigned |date|on,
     dob, birthday, last login|access, |datede|dated naissance|embauche|anciennete|inscription|entree|depart,
     |fechade|fecha nacimiento|ingreso|contratacion|antiguedad|inscripcion|alta|baja,
-    departamento, area, empresa, turno, jefe, capataz, observaciones, comentarios, notas, direccion,
+    area, empresa, turno, jefe, capataz, observaciones, comentarios, notas, direccion,
     sexo, edad, dni, curp, rfc, service, entreprise, employeur, quart, adresse, sexe,
-    departement, superviseur, contremaitre, commentaires, remarques, gender, age, compliant, complete,
+    superviseur, contremaitre, commentaires, remarques, gender, age, compliant, complete,
     cert|certificate|card number, provider, score, days left|remaining,
-    |last updated|reviewed|modified, department, dept, division, company, employer, shift, supervisor,
+    |last updated|reviewed|modified, division, company, employer, shift, supervisor,
     |line manager, foreman, notes, note, comments, comment, remarks, address, total, compliance, number`),
 );
 
