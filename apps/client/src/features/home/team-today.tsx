@@ -23,9 +23,11 @@ import { useReadinessOf } from '../qualifications';
 
 const useStrings = defineStrings('team-today', {
   title: 'Your team',
+  adminTitle: 'Needs attention',
   alerts: 'Alerts to close',
   alone: 'Working alone',
   notReady: 'Not ready',
+  teamNotReady: 'Not ready on your team',
   verify: 'Certificates to verify',
   forms: 'Forms not done yet',
   unanswered: 'Not acknowledged: {{count}}',
@@ -111,11 +113,11 @@ function useFetchedFigures(): Figure[] {
   ];
 }
 
-function useNotReady(crew: readonly Member[]): Figure {
+function useNotReady(crew: readonly Member[], label: string): Figure {
   const readinessOf = useReadinessOf();
   const notReady = crew.filter(({ id }) => readinessOf(id)?.status === 'notReady');
   return {
-    label: useStrings()('notReady'),
+    label,
     count: notReady.length,
     note: someOf(notReady.map(({ name }) => name)),
     icon: OctagonX,
@@ -128,13 +130,17 @@ function Figures({ crew }: { crew: readonly Member[] }): ReactNode {
   const t = useStrings();
   const offline = useIsOffline();
   const fetched = useFetchedFigures();
-  const figures = [useNotReady(crew), ...(offline ? [] : fetched)].filter(({ count }) => count);
+  // What the server counts for an admin is the whole organization.
+  const isAdmin = useMe().role === 'admin';
+  const title = t(isAdmin ? 'adminTitle' : 'title');
+  const notReady = useNotReady(crew, t(isAdmin ? 'teamNotReady' : 'notReady'));
+  const figures = [notReady, ...(offline ? [] : fetched)].filter(({ count }) => count);
   if (figures.length === 0 && !offline) return null;
   return (
-    <Section title={t('title')}>
+    <Section title={title}>
       {offline && <Notice tone="warning" icon={BellOff} message={t('deaf')} />}
       {figures.length > 0 && (
-        <Headlines label={t('title')}>
+        <Headlines label={title}>
           {figures.map((figure) => (
             <Headline key={figure.label} {...figure} />
           ))}
