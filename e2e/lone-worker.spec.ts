@@ -233,6 +233,46 @@ test('a session from another device reminds, outlasts the plan, and ends', async
   await expect(item(page, 'Checked in')).toBeVisible();
 });
 
+test('an alarm outlasts a reload with no signal, until the server says that it is closed', async ({
+  server,
+  org,
+  openAs,
+}) => {
+  const session = loneSession(server, org.worker);
+  await session.start();
+  await session.help();
+  const page = await openAs(org.supervisor);
+  await expect(alarmBanner(page)).toContainText('Wren Worker: Needs help');
+  await goOffline(page);
+  await page.reload();
+  await expect(alarmBanner(page)).toContainText(/Wren Worker: Needs help.*May be out of date/);
+  await checkScreen(page, 'alarm-offline');
+  await close(org.supervisor, (await inboxOf(org.supervisor))[0].id, { resume: true });
+  await goOnline(page);
+  await expect(alarmBanner(page)).toBeHidden();
+});
+
+test('Sign in gives the deadline in the worker’s language, not the device’s', async ({
+  server,
+  org: { worker },
+  openAs,
+}) => {
+  await loneSession(server, worker).start();
+  const page = await openAs(worker);
+  await goTo(page, 'Profile');
+  await radio(page, 'Français').click();
+  await expect(button(page, 'J’ai besoin d’aide')).toBeVisible();
+  await server.sql('delete from sessions where user_id = $1', worker.id);
+  await page.reload();
+  await expect(button(page, 'Se connecter')).toBeVisible();
+  await expect(link(page, 'Appeler Sam')).toBeVisible();
+  await checkScreen(page, 'lone-signed-out-french');
+  await page.getByRole('alert').getByRole('button').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  // The warning that the sign-in has ended is left, and is announced as an error is.
+  await expect(page.getByRole('alert')).toHaveCount(1);
+});
+
 test('an admin watches the board and sends a test alert', async ({ server, org, openAs }) => {
   await loneSession(server, org.colleague).start({ intervalMin: 60, note: 'Meter readings' });
   const session = loneSession(server, org.worker);

@@ -8,7 +8,7 @@ export const lifeline: SignedInAccess = { ...everyone, withoutMfa: true, unlimit
 export const ALERT_OUTCOMES = ['safe', 'assisted', 'emergency', 'false_alarm', 'done'] as const;
 export type AlertOutcome = (typeof ALERT_OUTCOMES)[number];
 
-const alertSchema = z.object({
+export const alertSchema = z.object({
   id,
   /** `lone_worker`, `asset_stop` or `test`. Not an enum, so that an older app still shows a newer kind. */
   kind: z.string(),

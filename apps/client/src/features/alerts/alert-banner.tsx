@@ -47,6 +47,7 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
   const { id, state, raisedAt, acknowledgedByName: name } = first;
   const href = `/alerts?id=${id}`;
   const standing = name ? t('takenBy', { name }) : t('since', { time: formatTime(raisedAt) });
+  const more = others.length > 0 && t('more', { count: others.length });
   return (
     <>
       <AlarmBar
@@ -55,9 +56,7 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
         loud={state === 'open'}
         icon={Siren}
         title={headlineOf(first)}
-        detail={
-          others.length > 0 ? `${standing} · ${t('more', { count: others.length })}` : standing
-        }
+        detail={[standing, more, failing && t('lastKnown')].filter(Boolean).join(' · ')}
         href={href}
       >
         {allowSound && <Button grow label={t('allowSound')} onPress={allowSound} />}

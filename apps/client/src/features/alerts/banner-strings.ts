@@ -7,6 +7,7 @@ export const useBannerStrings = defineStrings('alert-banner', {
   since: 'Since {{time}}',
   takenBy: '{{name}} is on it',
   more: '+{{count}} more',
+  lastKnown: 'May be out of date',
   open: 'Open',
   allowSound: 'Turn on sound',
   unanswered: 'Nobody has acknowledged this alert yet.',

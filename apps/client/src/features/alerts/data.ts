@@ -1,9 +1,11 @@
-import { listAlerts, putPushToken, type Alert } from '@safety/contract';
+import { alertSchema, listAlerts, putPushToken, type Alert } from '@safety/contract';
 import { MINUTE, SECOND } from '@safety/domain';
+import { cachedCollection, put } from '@safety/sync';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useMe, useSync } from '../../core';
+import { z } from 'zod';
+import { useMe, useRow, useSync } from '../../core';
 import { useLive } from '../../core/live';
 import { isWebBuild } from '../../platform/build';
 import { askToNotify } from '../../platform/notifications';
@@ -11,18 +13,35 @@ import { onDeviceToken, onNotificationTap, readPushToken } from '../../platform/
 import { useBannerStrings } from './banner-strings';
 import { useChannelNames } from './notifications';
 
-/** The urgent alerts that are not closed, unanswered ones first. It also keeps the inbox current. */
+const knownAlarms = cachedCollection(
+  'alarms',
+  z.object({ id: z.literal('mine'), items: z.array(alertSchema) }),
+);
+
+const alarmsIn = ({ items }: { items: Alert[] }): Alert[] =>
+  items.filter(({ urgent, state }) => urgent && state !== 'closed');
+
+/**
+ * The urgent alerts that are not closed, unanswered ones first: while `failing`, as the device last
+ * heard of them. It also keeps the inbox current.
+ */
 export function useAlarms(): { alarms: Alert[]; failing: boolean } {
-  const { call } = useSync();
+  const { call, store } = useSync();
   const isResponder = useMe().role !== 'worker';
+  const known = useRow(knownAlarms, 'mine');
   useLive(listAlerts);
-  const { data, isError } = useQuery({
+  const { data, isError, isFetched } = useQuery({
     queryKey: [listAlerts.path, 'alarms', isResponder],
     queryFn: () => call(listAlerts, { query: {} }, { timeoutMs: 9 * SECOND }),
+    select: alarmsIn,
     enabled: isResponder,
   });
-  const alarms = data?.items.filter(({ urgent, state }) => urgent && state !== 'closed') ?? [];
-  return { alarms, failing: isError };
+  useEffect(() => {
+    if (data) store.write([put(knownAlarms, { id: 'mine', items: data })]).catch(() => undefined);
+  }, [data, store]);
+  if (data) return { alarms: data, failing: isError };
+  // The server is tried first, or each start would sound an alarm that has since been closed.
+  return { alarms: isFetched ? (known?.items ?? []) : [], failing: isFetched };
 }
 
 export function useHeadline(): (alert: Alert) => string {

@@ -1,7 +1,9 @@
 import type { Contact } from '@safety/contract';
 import type { Instant } from '@safety/domain';
-import { useEffect } from 'react';
+import type { Language } from '@safety/language';
+import { use, useEffect } from 'react';
 import { vault } from '../../../platform/vault';
+import { LanguageContext } from '../../../ui/language/provider';
 
 /** What Sign in must still be able to say after a sign-out has cleared the account's store. */
 export interface SignInNote {
@@ -10,17 +12,21 @@ export interface SignInNote {
   contact: Contact | null;
 }
 
+/** With the language in which its worker reads the app. */
+export type KeptNote = SignInNote & { language: Language };
+
 const KEY = 'lone-worker';
 
-export async function readSignInNote(): Promise<SignInNote | null> {
-  return JSON.parse((await vault.read(KEY)) ?? 'null') as SignInNote | null;
+export async function readSignInNote(): Promise<KeptNote | null> {
+  return JSON.parse((await vault.read(KEY)) ?? 'null') as KeptNote | null;
 }
 
 export const dropSignInNote = (): Promise<void> => vault.remove(KEY);
 
 /** Written ahead of time, since a sign-out can come at any moment. Undefined leaves it as it is. */
 export function useKeptSignInNote(note: SignInNote | null | undefined): void {
-  const json = note && JSON.stringify(note);
+  const language = use(LanguageContext);
+  const json = note && JSON.stringify({ ...note, language });
   useEffect(() => {
     if (json === undefined) return;
     (json ? vault.write(KEY, json) : dropSignInNote()).catch(() => undefined);

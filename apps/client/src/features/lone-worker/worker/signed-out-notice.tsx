@@ -2,9 +2,10 @@ import { alertTime } from '@safety/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, formatMoment, Notice } from '../../../ui';
 import { formatTime } from '../../../ui/format';
+import { useAppLanguage } from '../../../ui/language/provider';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
-import { dropSignInNote, readSignInNote, type SignInNote } from './sign-in-note';
+import { dropSignInNote, readSignInNote, type KeptNote } from './sign-in-note';
 
 const WORDS = {
   helpUnsent: ['helpUnsent', 'signedOutHelp'],
@@ -16,8 +17,10 @@ const WORDS = {
 /** For Sign in: the deadline that is still running, and someone to call. */
 export function SignedOutNotice(): ReactNode {
   const t = useWatchStrings();
-  const [note, setNote] = useState<SignInNote | null>(null);
+  const [note, setNote] = useState<KeptNote | null>(null);
   useEffect(() => void readSignInNote().then(setNote, () => undefined), []);
+  // The whole screen follows, since signing in is what the notice asks of the worker.
+  useAppLanguage(note?.language);
   if (!note) return null;
 
   const { state, dueAt, contact } = note;
