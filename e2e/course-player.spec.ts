@@ -54,6 +54,8 @@ test('a course of several parts plays offline, and completes when all do', async
 
   await button(inCourse(page), 'Onward').click();
   await expect(inCourse(page).frameLocator('iframe').getByText('Bytes 234')).toBeVisible();
+  const host = page.frameLocator('iframe').locator('html');
+  expect(await host.evaluate(({ lang }) => [lang, document.title])).toEqual(['en', 'Part 2']);
   await button(page, 'Contents · 2 of 3').click();
   await expect(item(page, 'Part 2')).toContainText('Completed');
   await checkScreen(page, 'training-contents');

@@ -11,7 +11,9 @@ async function obey(message: MessageToHost): Promise<void> {
   closeItem = undefined;
   if (message.type === 'close') return tellApp({ type: 'closed' });
 
-  const { launch, source } = message;
+  const { launch, source, language } = message;
+  document.documentElement.lang = language;
+  document.title = launch.item.title;
   if (source.relay) relayFiles(source.relay);
   const url = source.filesUrl + launch.item.href;
   // A frame does not say when it shows an error page, which must not count as a viewed asset.

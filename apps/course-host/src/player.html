@@ -1,9 +1,9 @@
 <!doctype html>
-<html lang="en" data-app-origin="%APP_ORIGIN%">
+<html data-app-origin="%APP_ORIGIN%">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Course</title>
+    <title></title>
     <style>
       html,
       body,

@@ -24,7 +24,8 @@ export interface CourseSource {
 }
 
 export type MessageToHost =
-  { type: 'launch'; launch: CourseLaunch; source: CourseSource } | { type: 'close' };
+  | { type: 'launch'; launch: CourseLaunch; source: CourseSource; language: string }
+  | { type: 'close' };
 
 /** The course shares the host page's origin and can send any of these, so the app trusts none. */
 export const messageFromHostSchema = z.discriminatedUnion('type', [

@@ -9,6 +9,7 @@ import { SECOND, type ItemProgress, type ScormData } from '@safety/domain';
 import { coalesce } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
 import { ObservableState } from '../../../core/observable';
+import { currentLanguage } from '../../../ui/language/current';
 import type { LaunchReport } from '../attempts';
 
 /** A course that hangs must not keep the learner on its screen. */
@@ -129,6 +130,7 @@ export class Playback extends ObservableState<PlaybackState> {
     this.host.send({
       type: 'launch',
       source: this.host.source,
+      language: currentLanguage(),
       launch: {
         launchId: this.launch.launchId,
         standard: contents.standard,
