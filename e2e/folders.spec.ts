@@ -1,5 +1,5 @@
 import { makeImage, makePdf } from '@safety/testing/files';
-import { saveDocument, saveFolder } from '@safety/testing/folders';
+import { askFor, saveDocument, saveFolder } from '@safety/testing/folders';
 import { publishTemplate } from '@safety/testing/forms';
 import { checkScreen } from './support/screens';
 import {
@@ -12,6 +12,7 @@ import {
   heading,
   item,
   link,
+  list,
   text,
 } from './support/steps';
 import { expect, test } from './support/test';
@@ -185,4 +186,10 @@ test("a Wi-Fi portal's page is not kept as a document, nor as its next version",
   await expect(item(page, 'Lockout')).toContainText('Available offline');
   await open(page, 'Lockout');
   await expect(sheet(page, 'Page 1 of 1')).toContainText('Second edition');
+});
+
+test('Home asks for a signature that no requirement calls for', async ({ org, openAs }) => {
+  await askFor(org.admin, await saveDocument(org.admin), { userIds: [org.worker.id] });
+  const page = await openAs(org.worker);
+  await expect(list(page, 'To read and sign')).toContainText(/Lockout.*Available offline/);
 });

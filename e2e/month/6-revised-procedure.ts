@@ -31,9 +31,9 @@ test('Anne revises the lockout procedure, and Wren must sign again', async ({
   await button(desk, 'Ask to sign').click();
   await expect(text(desk, '0 of 5 have signed revision 2')).toBeVisible();
 
-  const toSign = list(phone, 'To read and sign');
+  const toSign = list(phone, 'Reasons');
   await sync(phone);
-  await expect(list(phone, 'Reasons')).toContainText('New revision not signed');
+  await expect(toSign).toContainText('New revision not signed');
   await expect(toSign).toContainText('What changed: Test before you touch.');
   await link(toSign, 'Lockout').click();
   await expect(group(phone, 'Page 1 of 1')).toContainText('Isolate, then lock');
@@ -52,7 +52,7 @@ test('Anne revises the lockout procedure, and Wren must sign again', async ({
 test('José, who has no e-mail, signs on Sam’s tablet', async ({ june, desk, tablet }) => {
   await june(18, '07:05');
   await sync(tablet);
-  await expect(list(tablet, 'To read and sign')).toContainText(/Revision 2.*Available offline/);
+  await expect(list(tablet, 'Reasons')).toContainText(/Available offline.*Revision 2/);
   await link(list(tablet, 'Signatures to collect'), 'Lockout').click();
   await link(tablet, 'Details').click();
   await link(item(tablet, 'José Núñez'), 'Collect').click();

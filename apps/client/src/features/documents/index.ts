@@ -1,3 +1,3 @@
 export { signingHref } from './addresses';
 export { useDocuments, useSignOffs } from './sign-offs';
-export { DocumentsToSign } from './signing/documents-to-sign';
+export { DocumentsToSign, SigningNotes } from './signing/documents-to-sign';

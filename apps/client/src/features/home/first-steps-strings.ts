@@ -19,7 +19,8 @@ export const useStrings = defineStrings('first-steps', {
   assets: 'Bring in your assets',
   assetsWhy: 'Each gets a QR label and a history of its checks.',
   invitations: 'Invite everyone',
-  invitationsWhy: 'Each person with an e-mail address gets a link to sign in.',
+  invitationsWhy:
+    'Each person with an e-mail address gets a link to sign in. If it lapses unused, send another.',
   hide: 'Hide',
   hideQuestion: 'Hide the first steps for good?',
   hideMessage: 'They leave every admin’s Home. All that you have set up stays.',

@@ -1,3 +1,4 @@
+import { isMet } from '@safety/domain';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { SyncSummary, useMe, useToday } from '../../core';
@@ -9,28 +10,37 @@ import { AssignedForms } from '../assignments';
 import { CertificatesNeedingAttention } from '../certificates';
 import { DocumentsToSign } from '../documents';
 import { CheckInDue, WorkAloneLink } from '../lone-worker';
-import { MyReadiness, Reminders } from '../qualifications';
+import { MyReadiness, Reminders, useReadinessOf } from '../qualifications';
 import {
   DraftsToContinue,
   FailedSubmissions,
   FormsToFillIn,
   StartFormButton,
+  useHasForms,
 } from '../submissions';
 import { TrainingDue } from '../training';
 import { FirstSteps } from './first-steps';
 import { useStrings } from './strings';
 import { TeamToday } from './team-today';
 
+/** A required procedure is listed under Readiness. */
+function OtherDocumentsToSign(): ReactNode {
+  const standings = useReadinessOf()(useMe().id)?.standings ?? [];
+  const lacked = standings.filter((one) => !isMet(one));
+  return <DocumentsToSign except={lacked.map(({ targetId }) => targetId)} />;
+}
+
 export function HomeScreen(): ReactNode {
   const t = useStrings();
   const { name } = useMe();
   const today = useToday();
+  const hasForms = useHasForms();
   return (
     <Screen
       title={t('title')}
       subtitle={`${name} · ${formatDate(today)}`}
       accessory={<HeaderButton label={t('myQr')} icon={QrCode} href="/qr" />}
-      actions={<StartFormButton />}
+      actions={hasForms && <StartFormButton />}
     >
       <TeamToday />
       <SideBySide
@@ -45,7 +55,7 @@ export function HomeScreen(): ReactNode {
             <DraftsToContinue />
             <AssignedForms />
             <MyActions />
-            <DocumentsToSign />
+            <OtherDocumentsToSign />
             <TrainingDue />
             <CertificatesNeedingAttention />
           </>

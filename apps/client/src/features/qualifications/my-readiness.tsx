@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SyncBadge, useMe } from '../../core';
 import { Button, List, Notice, Row, Section } from '../../ui';
 import { useCertificates } from '../certificates';
-import { useSignOffs } from '../documents';
+import { SigningNotes, useSignOffs } from '../documents';
 import { useTrainingOf } from '../training';
 import { useReadiness } from './data';
 import { ownHref, stepFor } from './next-step';
@@ -52,7 +52,14 @@ export function MyReadiness(): ReactNode {
               tone: 'danger',
               // Asking again would have them do it twice.
               subtitle: t(entry ? 'unsent' : stepFor(reason)),
-              badges: entry ? <SyncBadge entry={entry} /> : <StateBadge standing={reason} />,
+              badges: entry ? (
+                <SyncBadge entry={entry} />
+              ) : (
+                <>
+                  <StateBadge standing={reason} />
+                  {reason.kind === 'procedure' && <SigningNotes documentId={reason.id} />}
+                </>
+              ),
               href: entry ? undefined : ownHref(reason, me.id),
             };
           }}

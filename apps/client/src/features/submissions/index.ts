@@ -1,4 +1,4 @@
 export { newFormHref, submissionHref } from './addresses';
 export { useSyncedForms, useUnsentForms, type SentForm } from './data';
 export { DraftsToContinue, FailedSubmissions } from './sections';
-export { FormsToFillIn, StartFormButton } from './start-form';
+export { FormsToFillIn, StartFormButton, useHasForms } from './start-form';

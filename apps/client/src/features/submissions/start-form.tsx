@@ -2,13 +2,18 @@ import { router } from 'expo-router';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useMe } from '../../core';
 import { Button, Empty, List, Section } from '../../ui';
 import { usePick } from '../../ui/inputs/select';
+import { useTemplates } from '../templates';
 import { newFormHref } from './addresses';
 import { useTemplatesByUse } from './data';
 import { useStrings } from './strings';
 
 const FORMS_ON_HOME = 4;
+
+/** True also while they are read from the disk, so that the main action does not jump in. */
+export const useHasForms = (): boolean => useTemplates()?.length !== 0;
 
 /** Offers every form, whichever folder it is in. */
 export function StartFormButton(): ReactNode {
@@ -38,13 +43,18 @@ export function StartFormButton(): ReactNode {
 export function FormsToFillIn(): ReactNode {
   const t = useStrings();
   const data = useTemplatesByUse()?.slice(0, FORMS_ON_HOME);
+  const isAdmin = useMe().role === 'admin';
   return (
     <Section title={t('forms')}>
       <List
         label={t('forms')}
         source={{ data }}
         row={({ id, title }) => ({ title, icon: ClipboardPen, href: newFormHref(id) })}
-        empty={<Empty icon={ClipboardPen} title={t('noForms')} message={t('noFormsMessage')} />}
+        empty={
+          <Empty icon={ClipboardPen} title={t('noForms')} message={t('noFormsMessage')}>
+            {isAdmin && <Button label={t('buildForm')} icon={Plus} href="/templates/new" />}
+          </Empty>
+        }
       />
     </Section>
   );

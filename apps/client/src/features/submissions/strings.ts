@@ -8,6 +8,7 @@ export const useStrings = defineStrings('submissions', {
   forms: 'Form shortcuts',
   noForms: 'No forms yet',
   noFormsMessage: 'Published forms show here and in Folders.',
+  buildForm: 'Build a form',
   drafts: 'Drafts to continue',
   draft: 'Draft',
   submitted: 'Submitted',

@@ -19,7 +19,7 @@ import { useSentForms, type SentSummary } from './data';
 import { SubmissionDetail, type PdfSlot } from './detail/submission-detail';
 import { NoteBadges } from './note-badges';
 import { DraftsToContinue, useSentRow } from './sections';
-import { StartFormButton } from './start-form';
+import { StartFormButton, useHasForms } from './start-form';
 import { useStrings } from './strings';
 
 function Badges({ form }: { form: SentSummary }): ReactNode {
@@ -49,9 +49,10 @@ export function SubmissionList({ pdf }: PdfSlot): ReactNode {
   const source = useSentForms();
   const rowOf = useSentRow();
   const { selectedId, linkTo } = useSelection(SUBMISSIONS);
+  const hasForms = useHasForms();
 
   const list = (
-    <Screen title={t('title')} actions={<StartFormButton />}>
+    <Screen title={t('title')} actions={hasForms && <StartFormButton />}>
       <SyncSummary>
         <DraftsToContinue />
         <Section title={t('submitted')}>

@@ -1,7 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../core';
-import { ListSection } from '../../../ui';
+import { ListSection, Text } from '../../../ui';
 import { documentHref } from '../addresses';
 import { signOffs } from '../offline';
 import { OfflineBadge } from '../offline-status';
@@ -35,7 +35,30 @@ function OwedSection({ title, data, describe }: Props): ReactNode {
 const countWithoutSignIn = ({ byMembers }: Owed): number =>
   byMembers.filter(({ email }) => !email).length;
 
-function OwedSections(): ReactNode {
+/** For a list of another feature that asks the signed-in person to sign this document. */
+export function SigningNotes({ documentId }: { documentId: string }): ReactNode {
+  const t = useSigningStrings();
+  const owed = useOwed()?.find(({ id, byMe }) => id === documentId && byMe);
+  if (!owed) return null;
+  const { changes } = changesSince(owed, owed.byMe?.signedRevision);
+  return (
+    <>
+      <OfflineBadge document={owed} />
+      {changes !== '' && (
+        <Text variant="small">
+          {t('revisionWithChanges', { revision: owed.revision, changes })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface Listed {
+  /** The documents that the screen already asks this person to sign. */
+  except: readonly string[];
+}
+
+function OwedSections({ except }: Listed): ReactNode {
   const t = useSigningStrings();
   const all = useOwed() ?? [];
 
@@ -48,7 +71,7 @@ function OwedSections(): ReactNode {
     <>
       <OwedSection
         title={t('toSign')}
-        data={all.filter(({ byMe }) => byMe)}
+        data={all.filter(({ id, byMe }) => byMe && !except.includes(id))}
         describe={describeMine}
       />
       <OwedSection
@@ -61,12 +84,12 @@ function OwedSections(): ReactNode {
 }
 
 /** For Home. The documents are read from the disk only if someone has been asked to sign. */
-export function DocumentsToSign(): ReactNode {
+export function DocumentsToSign({ except }: Listed): ReactNode {
   const anyAsked = useRows(signOffs)?.some(({ asked }) => asked);
   return (
     <>
       <RefusedSignatures />
-      {anyAsked && <OwedSections />}
+      {anyAsked && <OwedSections except={except} />}
     </>
   );
 }
