@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import { getSubmission, listSubmissions } from '@safety/contract';
 import { field as define, publishTemplate } from '@safety/testing/forms';
 import { spoiltWords } from './support/layout';
-import { button, field, heading, item, link, radio, text } from './support/steps';
+import { announced, button, field, heading, item, link, radio, text } from './support/steps';
 import { expect, test } from './support/test';
 
 const FORM = {
@@ -76,6 +76,14 @@ test('a form is filled in, signed and submitted by keyboard alone', async ({
 
   await press(link(page, FORM.title), heading(page, FORM.title));
   await press(button(page, 'Close'), link(page, FORM.title));
+});
+
+test('the builder says where a field has moved to', async ({ org, openAs }) => {
+  const { id } = await publishTemplate(org.admin, FORM);
+  const page = await openAs(org.admin, { device: 'desk' });
+  await page.goto(`/templates/${id}`);
+  await button(page, 'Move Place down').press('Enter');
+  await expect(announced(page, 'Place is now number 3 of 4.')).toBeAttached();
 });
 
 test('every destination holds at 360 px with the browser’s font size doubled', async ({

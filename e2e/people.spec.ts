@@ -5,6 +5,7 @@ import { saveRequirement } from '@safety/testing/requirements';
 import { attach, photo } from './support/files';
 import { checkScreen } from './support/screens';
 import {
+  announced,
   answer,
   button,
   field,
@@ -35,6 +36,7 @@ test("an admin's changes to the organization, its teams and its plan reach a wor
   await field(desk, 'Name').fill('Boreal Rigging');
   await desk.getByRole('button', { name: 'Time zone:' }).click();
   await desk.getByRole('searchbox').fill('st johns');
+  await expect(announced(desk, 'Matches: 1')).toBeAttached();
   await answer(desk, 'America/St Johns');
   await answer(desk, 'Save');
   await open(desk, 'Sites');

@@ -17,6 +17,25 @@ test('Sign in shows why it failed above the keyboard', async ({ org, newDevice }
   await expect(page.getByRole('alert')).toBeInViewport(whole);
 });
 
+test('a toast rests above the actions, takes no tap, and stays behind', async ({ org, openAs }) => {
+  await publishTemplate(org.admin, { title: 'Sling', fields: [define('Tag', 'text')] });
+  const page = await openAs(org.worker, { viewport });
+  await link(page, 'Sling').click();
+  await field(page, 'Tag').fill('S-14');
+  await page.clock.install();
+  await button(page, 'Save draft').click();
+  const toast = page.getByRole('status').filter({ hasText: 'Draft saved' });
+  await expect(toast).toHaveCSS('pointer-events', 'none');
+  const { y, height } = await toast.boundingBox();
+  expect(y).toBeGreaterThan(viewport.height / 2);
+  expect(y + height).toBeLessThan((await button(page, 'Submit').boundingBox()).y);
+
+  await page.clock.runFor(600);
+  await link(page, 'Folders').click();
+  await expect(heading(page, 'Folders')).toBeFocused();
+  expect(await toast.count()).toBe(0);
+});
+
 test('in French, offline and with a stuck check-in, a form and a call for help have room', async ({
   server,
   org: { admin, supervisor, worker },

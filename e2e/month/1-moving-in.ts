@@ -59,7 +59,7 @@ test('she imports the crew list, and gives Sam the team', async ({ server, desk,
   await item(desk, 'Does').click();
   await answer(desk, 'Job title');
   await expect(item(desk, 'Does')).toContainText('Job title');
-  await radio(desk, '4 New').click();
+  await desk.getByRole('tab', { name: '4 New' }).click();
   await expect(item(desk, 'Hélène Côté')).toContainText('Job title: Welder');
   await checkScreen(desk, 'import-preview');
   await button(desk, 'Import 4 records').click();
@@ -142,6 +142,8 @@ test('she sets requirements, and the matrix shows the gaps', async ({ desk }) =>
 
   await goTo(desk, 'Home');
   await expect(text(desk, '5 of 8 done')).toBeVisible();
+  await expect(link(desk, 'Build a form')).toBeVisible();
+  await expect(button(desk, 'Start a form')).toBeHidden();
   await link(list(desk, 'First steps'), 'Set requirements').click();
   await button(desk, 'Add requirement').click();
   await select(desk, 'Certificate type', 'First aid');
@@ -175,6 +177,9 @@ test('she sets requirements, and the matrix shows the gaps', async ({ desk }) =>
   await expect(desk.getByRole('columnheader', { name: 'First aid' })).toContainText('4 of 5');
   await expect(link(desk, 'Kai Lam, Forklift licence: Expired on 2 May 2026')).toBeVisible();
   await expect(link(desk, 'Hélène Côté, First aid: Expires on 12 Jun 2026')).toBeVisible();
+  await expect(desk.getByRole('rowheader', { name: 'Kai Lam' })).toContainText(
+    /Not ready: .*Forklift licence/,
+  );
   await checkScreen(desk, 'matrix');
   await field(desk, 'Lapsed by').fill('2026-06-30');
   await expect(desk).toHaveURL(/date=2026-06-30/);

@@ -48,7 +48,8 @@ test('Wren is hired, and her phone says what she lacks', async ({ june, server, 
 
 test('with no signal, she enters her tickets and signs the procedure', async ({ phone }) => {
   const reasons = list(phone, 'Reasons');
-  await expect(list(phone, 'To read and sign')).toContainText('Available offline');
+  await expect(item(reasons, 'Lockout')).toContainText('Available offline');
+  await expect(list(phone, 'To read and sign')).toBeHidden();
   await goOffline(phone);
   for (const name of ['First aid', 'Forklift licence']) {
     await link(reasons, name).click();
@@ -69,7 +70,6 @@ test('with no signal, she enters her tickets and signs the procedure', async ({ 
   await phone.goto('/');
   await expect(text(phone, '3 unsynced items')).toBeVisible();
   await expect(text(phone, 'From records of')).toBeVisible();
-  await expect(list(phone, 'To read and sign')).toBeHidden();
   await checkScreen(phone, 'home-offline');
   await goOnline(phone);
   await expect(reasons.getByRole('listitem')).toHaveText([
@@ -91,6 +91,7 @@ test('she is Ready once Sam has checked them', async ({ tablet, phone }) => {
   await expect(tablet.getByRole('img', { name: 'Forklift licence' })).toBeAttached();
   await link(tablet, 'Correct the details').click();
   await field(tablet, 'Expiry date').fill('2027-10-15');
+  await expect(link(tablet.getByRole('navigation'), 'To verify')).toHaveAttribute('aria-current');
   await button(tablet, 'Save and verify').click();
   await expect(text(tablet, 'Nothing to verify')).toBeVisible();
 

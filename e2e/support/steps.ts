@@ -19,6 +19,9 @@ export const text = (page: Page, words: string | RegExp) =>
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
+export const announced = (page: Page, words: string) =>
+  page.locator('[aria-live]').getByText(words, { exact: true });
+
 export async function signIn(page: Page, { email, password }) {
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);

@@ -22,6 +22,8 @@ export const useStrings = defineStrings('ui', {
   all: 'All',
   search: 'Search',
   noMatches: 'Nothing matches. Try fewer words.',
+  found: 'Matches: {{count}}',
+  foundMore: 'Matches: more than {{count}}',
   chooseDate: 'Choose a date',
   showPassword: 'Show what I type',
   hidePassword: 'Hide what I type',

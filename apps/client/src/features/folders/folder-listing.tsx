@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useMe } from '../../core';
 import { Column, Empty, SearchField, Section } from '../../ui';
+import { useAnnounceFound } from '../../ui/lists/found';
 import { EntryList, type ItemLook } from './entry-list';
 import type { Filed, FolderTree } from './folder-tree';
 import { useStrings } from './strings';
@@ -43,6 +44,7 @@ export function FolderListing<Item extends Filed>({
     if (search) return tree.search(search, isArchive);
     return isArchive && !folderId ? tree.archive() : tree.entriesIn(folderId);
   }, [tree, folderId, isArchive, search]);
+  useAnnounceFound(search, entries.length);
 
   // Kept between keystrokes, so that a letter shows before the rows are drawn again.
   const listing = useMemo(

@@ -10,7 +10,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useDownload } from '../../core/files/use-download';
 import { Button, formatDate, List, Notice, Section, Text } from '../../ui';
-import { CountTabs } from '../../ui/navigation/count-tabs';
+import { Tabs } from '../../ui/navigation/tabs';
 import { useStrings } from './strings';
 
 type Counts = Pick<ImportResult, ImportChange['outcome']>;
@@ -100,7 +100,7 @@ export function Outcome({ title, result }: { title: string; result: ImportResult
   return (
     <>
       <Section title={title}>
-        <CountTabs label={t('show')} options={tabs} value={tab} onChange={setTab} />
+        <Tabs label={t('show')} options={tabs} value={tab} onChange={setTab} />
         {tab === 'rejected' && key && (
           <Notice tone="warning" message={t('withoutRejected', { count })}>
             <Button

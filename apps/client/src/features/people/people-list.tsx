@@ -96,6 +96,7 @@ export function PeopleList({ accessory, children }: Props): ReactNode {
         />
         <List
           key={`${view} ${search}`}
+          search={search}
           label={t('people')}
           source={source}
           row={(person) => ({

@@ -14,6 +14,7 @@ import {
   type RowContent,
 } from '../../ui';
 import { SEARCH_FROM } from '../../ui/inputs/search-field';
+import { useAnnounceFound } from '../../ui/lists/found';
 import { useMembers, useTeamsLedBy } from './data';
 import { useFreshness } from './freshness';
 import { PersonAvatar } from './person-avatar';
@@ -31,17 +32,14 @@ interface Props {
 function Members({
   team,
   search,
+  found,
   readinessOf,
   badges,
-}: Props & { team: Team; search: string }): ReactNode {
+}: Props & { team: Team; search: string; found: Member[] | undefined }): ReactNode {
   const t = useStrings();
   const ids = new Set(team.memberIds);
-  const matches = matcherFor(search);
-  const data = useMembers()
-    ?.all.filter(
-      ({ id, active, name, jobTitle }) =>
-        active && ids.has(id) && matches(foldText(`${name} ${jobTitle ?? ''}`)),
-    )
+  const data = found
+    ?.filter(({ id }) => ids.has(id))
     .map((member): Listed => ({ ...member, ...readinessOf(member.id) }))
     .sort((a, b) => Number(b.tone === 'danger') - Number(a.tone === 'danger'));
   const status = (member: Listed): ReactNode => (
@@ -83,18 +81,24 @@ export function TeamScreen(props: Props): ReactNode {
   const teams = useTeamsLedBy(useMe().id);
   const freshness = useFreshness();
   const [search, setSearch] = useState('');
-  const size = teams?.flatMap(({ memberIds }) => memberIds).length ?? 0;
+  const ids = new Set(teams?.flatMap(({ memberIds }) => memberIds));
+  const matches = matcherFor(search);
+  const found = useMembers()?.all.filter(
+    ({ id, active, name, jobTitle }) =>
+      active && ids.has(id) && matches(foldText(`${name} ${jobTitle ?? ''}`)),
+  );
+  useAnnounceFound(search, found?.length);
   return (
     <Screen title={t('team')} subtitle={freshness}>
       {!teams && <Loading />}
       {teams?.length === 0 && (
         <Empty icon={Users} title={t('noOwnTeam')} message={t('noOwnTeamMessage')} />
       )}
-      {(size >= SEARCH_FROM || search !== '') && (
+      {(ids.size >= SEARCH_FROM || search !== '') && (
         <SearchField label={t('searchTeam')} value={search} onChange={setSearch} />
       )}
       {teams?.map((team) => (
-        <Members key={team.id} team={team} search={search} {...props} />
+        <Members key={team.id} team={team} search={search} found={found} {...props} />
       ))}
     </Screen>
   );

@@ -41,6 +41,7 @@ export function OptionList<Value extends string>({ label, options, row }: Props<
       )}
       <List
         key={search}
+        search={search}
         label={label}
         source={{ data: all.filter(({ folded }) => matches(folded)) }}
         row={(option) => ({
@@ -49,11 +50,7 @@ export function OptionList<Value extends string>({ label, options, row }: Props<
           icon: option.icon,
           ...row(option),
         })}
-        empty={
-          <Text color="muted" aria-live="polite">
-            {t('noMatches')}
-          </Text>
-        }
+        empty={<Text color="muted">{t('noMatches')}</Text>}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { IconButton } from '../button';
 import { useScreenFocus } from '../focus/focus';
 import { PaneContext, useIsRoomy } from '../lists/list-detail';
 import { usePageTitle } from '../navigation/page-title';
+import { ToastArea } from '../overlays/toast';
 import { useStrings } from '../strings';
 import { Text, TextLimit } from '../text';
 import { FORM_WIDTH, makeStyles, space } from '../theme';
@@ -112,17 +113,17 @@ export function Screen({
   return (
     <View {...focus} style={styles.screen}>
       {kind === 'fill' ? (
-        <View style={[styles.filled, overflows && { overflowY: 'auto' }]}>
+        <ToastArea style={[styles.filled, overflows && { overflowY: 'auto' }]}>
           {header}
           <View style={[styles.filled, overflows && { minHeight: 400 }]}>{children}</View>
-        </View>
+        </ToastArea>
       ) : (
-        <>
+        <ToastArea style={styles.filled}>
           {!cramped && header}
           <Scroller kind={kind} head={cramped && header}>
             {children}
           </Scroller>
-        </>
+        </ToastArea>
       )}
 
       {notice || (actions && !actionsOnTop) ? (

@@ -7,6 +7,7 @@ import { Card, Section } from '../layout/card';
 import { Column } from '../layout/layout';
 import { Loaded, type Source } from '../status/states';
 import { useStrings } from '../strings';
+import { useAnnounceFound } from './found';
 import { useIsRoomy } from './list-detail';
 import { ListRow, type RowContent } from './list-row';
 import { Table, type TableColumn } from './table';
@@ -23,6 +24,8 @@ interface Props<Item> {
   /** With columns, the list is a table where there is room for one. */
   columns?: readonly TableColumn<Item>[];
   empty: ReactNode;
+  /** What was typed to find these items. A screen reader is then told how many there are. */
+  search?: string;
 }
 
 /** Shows 25 items, and 25 more for each "Load more". Give it a new `key` to start again from 25. */
@@ -32,10 +35,12 @@ export function List<Item extends { id: string }>({
   row,
   columns,
   empty,
+  search,
 }: Props<Item>): ReactNode {
   const t = useStrings();
   const roomy = useIsRoomy();
   const [limit, setLimit] = useState(PAGE_SIZE);
+  useAnnounceFound(search, source.data?.length, Boolean(source.fetchMore));
 
   // After "Load more", reading goes on from the first item that it added.
   const firstAdded = limit > PAGE_SIZE ? source.data?.[limit - PAGE_SIZE] : undefined;

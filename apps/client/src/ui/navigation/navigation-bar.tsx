@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import Menu from 'lucide-react-native/icons/menu';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { TagMark } from '../brand';
 import { hasMouse } from '../focus/keys';
@@ -128,32 +128,37 @@ function inGroups(all: readonly Destination[]): [string | undefined, Destination
   return headings.map((heading) => [heading, all.filter(({ group }) => group === heading)]);
 }
 
+/** Those that have a place in the bar, and those that are left for More. */
+function useSplit(destinations: readonly Destination[]): Record<'shown' | 'rest', Destination[]> {
+  const onPhone = useTheme().layout === 'phone';
+  const shown = destinations.filter((one) => !one.underMore).slice(0, onPhone ? TABS : undefined);
+  return { shown, rest: destinations.filter((one) => !shown.includes(one)) };
+}
+
 interface Bar {
   items: Destination[];
   current: Destination | undefined;
-  /** Those that are left for More. */
-  rest: Destination[];
 }
 
-function useBar(destinations: readonly Destination[]): Bar {
+/** A screen that many lead to, such as a form, leaves marked the place from which it was opened. */
+export function useBar(destinations: readonly Destination[]): Bar {
   const t = useStrings();
-  const onPhone = useTheme().layout === 'phone';
-  const isHere = leadsTo(usePathname());
-  const shown = destinations.filter((one) => !one.underMore).slice(0, onPhone ? TABS : undefined);
-  const rest = destinations.filter((one) => !shown.includes(one));
+  const pathname = usePathname();
+  const { shown, rest } = useSplit(destinations);
   const more = { href: MORE, label: t('more'), icon: Menu, group: shown.at(-1)?.group };
-  return {
-    items: rest.length > 0 ? [...shown, more] : shown,
-    current: shown.find(isHere) ?? more,
-    rest,
-  };
+  const items = rest.length > 0 ? [...shown, more] : shown;
+
+  const isUnderMore = [more, ...rest].some(({ href }) => href === pathname);
+  const here = isUnderMore ? MORE : shown.find(leadsTo(pathname))?.href;
+  const [marked, setMarked] = useState(here);
+  if (here && here !== marked) setMarked(here);
+  return { items, current: items.find(({ href }) => href === marked) };
 }
 
 /** A phone's bottom tabs. */
-export function TabBar({ destinations }: { destinations: readonly Destination[] }): ReactNode {
+export function TabBar({ items, current }: Bar): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const { items, current } = useBar(destinations);
   // The labels just fit the narrowest phone, so they grow only as the bar is wider than that.
   const room = Math.max(1, useWindowDimensions().width / 360);
   return (
@@ -168,16 +173,9 @@ export function TabBar({ destinations }: { destinations: readonly Destination[] 
 }
 
 /** A tablet's rail, or a desk's sidebar. */
-export function SideBar({
-  destinations,
-  title,
-}: {
-  destinations: readonly Destination[];
-  title: string;
-}): ReactNode {
+export function SideBar({ items, current, title }: Bar & { title: string }): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const { items, current } = useBar(destinations);
   const wide = useTheme().layout === 'desk';
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.side}>
@@ -215,7 +213,7 @@ export function SideBar({
 /** The destinations that the bar has no room for. */
 export function MoreScreen({ destinations }: { destinations: readonly Destination[] }): ReactNode {
   const t = useStrings();
-  const { rest } = useBar(destinations);
+  const { rest } = useSplit(destinations);
   return (
     <Screen title={t('more')} kind="form">
       {inGroups(rest).map(([heading, listed]) => {

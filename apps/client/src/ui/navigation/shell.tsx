@@ -5,7 +5,7 @@ import { useKeyboardOpen, PINNED_SCALE } from '../layout/room';
 import { OverlayHost } from '../overlays/overlay-host';
 import { TextLimit } from '../text';
 import { makeStyles, useTheme } from '../theme';
-import { SideBar, TabBar, type Destination } from './navigation-bar';
+import { SideBar, TabBar, useBar, type Destination } from './navigation-bar';
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   frame: { flex: 1, backgroundColor: colors.ink },
@@ -27,6 +27,7 @@ export function Shell({ title, destinations, banners, children }: Props): ReactN
   const styles = useStyles();
   const onPhone = useTheme().layout === 'phone';
   const typing = useKeyboardOpen();
+  const bar = useBar(destinations);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <SafeAreaView style={styles.frame} edges={typing ? ['top', 'left', 'right'] : undefined}>
@@ -35,11 +36,11 @@ export function Shell({ title, destinations, banners, children }: Props): ReactN
         </ScrollView>
         <OverlayHost>
           <View style={styles.body}>
-            {!onPhone && <SideBar title={title} destinations={destinations} />}
+            {!onPhone && <SideBar title={title} {...bar} />}
             <View role="main" style={styles.main}>
               {children}
             </View>
-            {onPhone && !typing && <TabBar destinations={destinations} />}
+            {onPhone && !typing && <TabBar {...bar} />}
           </View>
         </OverlayHost>
       </SafeAreaView>

@@ -6,13 +6,19 @@ export interface Overlays {
   ask: <T>(draw: (close: (result?: T) => void) => ReactNode) => Promise<T | undefined>;
   /** Says for a few seconds how something went. */
   toast: (message: string, tone?: Tone) => void;
+  /** Tells a screen reader of a change that others can see for themselves. */
+  announce: (words: string) => void;
 }
 
 function missingHost(): never {
   throw new Error('Dialogs and toasts need an OverlayHost.');
 }
 
-export const OverlayContext = createContext<Overlays>({ ask: missingHost, toast: missingHost });
+export const OverlayContext = createContext<Overlays>({
+  ask: missingHost,
+  toast: missingHost,
+  announce: missingHost,
+});
 
 /** What must agree before Escape or Android's Back button dismisses the dialog around it. */
 export const DismissGuardsContext = createContext(new Set<() => Promise<boolean>>());

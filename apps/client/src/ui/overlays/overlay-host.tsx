@@ -1,11 +1,20 @@
+import { SECOND } from '@safety/domain';
 import { useGlobalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LiveRegion } from '../status/live-region';
-import { Notice } from '../status/notice';
-import { makeStyles, RADIUS, space, type Tone } from '../theme';
+import { makeStyles, space, type Tone } from '../theme';
+import { Announcer } from './announcer';
 import { takeDismissKey } from './dismiss-key';
 import { DismissGuardsContext, OverlayContext, type Overlays } from './overlay-context';
+import { ToastAreaContext, ToastLayer, type Area, type Toast } from './toast';
 
 /** Good news is glanced at. Anything else has to be read. */
 const toastMs = (tone: Tone): number => (tone === 'valid' ? 3500 : 7000);
@@ -19,22 +28,6 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     padding: space.md,
     backgroundColor: colors.scrim,
   },
-  toasts: {
-    position: 'absolute',
-    // Over the title, since what a screen puts first under it is its most urgent notice.
-    top: space.xs,
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    pointerEvents: 'none',
-  },
-  toast: {
-    width: '100%',
-    maxWidth: 480,
-    borderRadius: RADIUS,
-    boxShadow: `0 4px 16px ${colors.scrim}`,
-  },
 }));
 
 const covered = { inert: true, 'aria-hidden': true };
@@ -46,12 +39,18 @@ const covered = { inert: true, 'aria-hidden': true };
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const [dialogs, setDialogs] = useState<{ id: number; element: ReactNode }[]>([]);
-  const [toast, setToast] = useState<{ message: string; tone: Tone }>();
+  const [toast, setToast] = useState<Toast>();
+  const [announced, announce] = useState<string>();
 
-  useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(undefined), toastMs(toast.tone));
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const host = useRef<View>(null);
+  const [area, setArea] = useState<Area>();
+  const drawToastsIn = useCallback((view: View) => {
+    if (!host.current) return;
+    view.measureLayout(host.current, (left, top, width, height) => {
+      // A screen that has been hidden meanwhile has no size.
+      if (height > 0) setArea({ left, top, width, height });
+    });
+  }, []);
 
   // A browser's Back button changes the screen under a dialog, which must not act on the next one.
   const [dismissals] = useState(() => new Set<() => void>());
@@ -59,9 +58,24 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { id: selected } = useGlobalSearchParams<{ id?: string }>();
   useEffect(() => () => dismissals.forEach((dismiss) => dismiss()), [dismissals, path, selected]);
 
+  useEffect(() => {
+    if (!toast) return;
+    const hide = (): void => setToast((shown) => (shown === toast ? undefined : shown));
+    const timers = [
+      setTimeout(hide, toastMs(toast.tone)),
+      // It outlasts the change of screen that its own action makes, but no later one.
+      setTimeout(() => dismissals.add(hide), SECOND / 2),
+    ];
+    return () => {
+      timers.forEach(clearTimeout);
+      dismissals.delete(hide);
+    };
+  }, [toast, dismissals]);
+
   const overlays = useMemo(
     (): Overlays => ({
       toast: (message, tone = 'valid') => setToast({ message, tone }),
+      announce,
       ask: (draw) =>
         new Promise((resolve) => {
           const close: Parameters<typeof draw>[0] = (result) => {
@@ -88,10 +102,10 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
   return (
     <OverlayContext value={overlays}>
-      <View style={styles.fill}>
+      <View ref={host} collapsable={false} style={styles.fill}>
         {/* A phone would otherwise make this view only when covered, and move every screen into it. */}
         <View collapsable={false} style={styles.fill} {...(dialogs.length > 0 && covered)}>
-          {children}
+          <ToastAreaContext value={drawToastsIn}>{children}</ToastAreaContext>
         </View>
         {dialogs.map(({ id, element }, index) => (
           <View
@@ -103,13 +117,9 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
             {element}
           </View>
         ))}
-        <LiveRegion style={styles.toasts}>
-          {toast && (
-            <View style={styles.toast}>
-              <Notice {...toast} />
-            </View>
-          )}
-        </LiveRegion>
+        {/* A dialog's own actions may lie where the screen has its toasts. */}
+        <ToastLayer toast={toast} area={toast && dialogs.length === 0 ? area : undefined} />
+        <Announcer words={announced} setWords={announce} />
       </View>
     </OverlayContext>
   );

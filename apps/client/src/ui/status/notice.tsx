@@ -49,7 +49,7 @@ export function Notice({
   const { colors } = useTheme();
   return (
     <LiveRegion
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
       words={title ? `${title}. ${message}` : message}
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >

@@ -19,7 +19,7 @@ import {
   Screen,
   Text,
 } from '../../../ui';
-import { CountTabs } from '../../../ui/navigation/count-tabs';
+import { Tabs } from '../../../ui/navigation/tabs';
 import { ASSIGNMENTS, DUE } from '../addresses';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';
@@ -36,7 +36,7 @@ function DueForms({ query }: { query: z.output<typeof dutyFilters> }): ReactNode
   return (
     <Column>
       {totals && (
-        <CountTabs
+        <Tabs
           label={t('show')}
           options={(['due', ...DUTY_STATES] as const).map((value) => ({
             value,

@@ -39,6 +39,7 @@ export function CertificateTypeList(): ReactNode {
       {all?.length ? <SearchField label={t('search')} value={search} onChange={setSearch} /> : null}
       <List
         key={search}
+        search={search}
         label={t('title')}
         source={{ data }}
         row={(type) => ({

@@ -50,6 +50,7 @@ export function OwingList({ document, search }: { document: Document; search: st
   return (
     <List
       key={search}
+      search={search}
       label={t('owing')}
       source={source}
       row={(person) => ({

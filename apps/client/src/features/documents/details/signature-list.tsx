@@ -36,6 +36,7 @@ export function SignatureList({ documentId, ...query }: Props): ReactNode {
   return (
     <List
       key={query.search}
+      search={query.search}
       label={t('signed')}
       source={source}
       row={rowOf}

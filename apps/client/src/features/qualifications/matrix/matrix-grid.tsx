@@ -7,7 +7,7 @@ import { useDirectory, usePeoplePath } from '../../people';
 import { useEvidenceOpener } from '../evidence-dialog';
 import { STATE_LOOKS, STATUS_LOOKS, useStateText } from '../badges';
 import { setFilter, useFilter } from './address';
-import { standingIn, useRowsInView } from './rows';
+import { lackedBy, standingIn, useRowsInView } from './rows';
 import { useStrings } from './strings';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -38,7 +38,9 @@ function useDescribe(columns: MatrixTotals['columns']): Describe {
           ...opener({ id, name }, standing),
         };
       }
-      const note = row && t(row.status);
+      // The columns that say why may be out of view.
+      const names = row && lackedBy(row, columns);
+      const note = names ? t('notReadyFor', { names }) : row && t(row.status);
       return {
         heading: {
           title: name,

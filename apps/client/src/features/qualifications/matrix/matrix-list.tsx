@@ -7,7 +7,7 @@ import { usePeoplePath } from '../../people';
 import { useEvidenceOpener } from '../evidence-dialog';
 import { ReadinessBadge, STATE_LOOKS, StateBadge, STATUS_LOOKS } from '../badges';
 import { useFilter } from './address';
-import { standingIn } from './rows';
+import { lackedBy, standingIn } from './rows';
 import { useStrings } from './strings';
 
 interface Props {
@@ -60,8 +60,8 @@ export function MatrixList({ columns }: MatrixTotals): ReactNode {
       source={source}
       row={(person) => {
         const standings = columns.flatMap((column) => standingIn(person, column) ?? []);
-        const lacked = standings.filter((one) => !isMet(one)).map(({ name }) => name);
-        const lacks = lacked.length > 0 && t('lacks', { names: lacked.join(', ') });
+        const names = lackedBy(person, columns);
+        const lacks = names && t('lacks', { names });
         return {
           title: person.name,
           subtitle: [person.jobTitle, lacks].filter(Boolean).join('\n'),

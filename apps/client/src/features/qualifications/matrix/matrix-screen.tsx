@@ -12,6 +12,7 @@ import { useApiQuery, useIsOffline, useMe, useToday } from '../../../core';
 import { useRefreshOnReturn } from '../../../core/refresh-on-return';
 import { Button, Column, Empty, formatDate, Loaded, Notice, Screen, useIsRoomy } from '../../../ui';
 import { GridPage, useRoomForGrid } from '../../../ui/grid/grid-page';
+import { useAnnounceFound } from '../../../ui/lists/found';
 import { useRequirements } from '../data';
 import { clearFilter, matrixHref, useFilter } from './address';
 import { Filters } from './filters';
@@ -66,6 +67,7 @@ function Matrix({ accessory }: Props): ReactNode {
   const source = useApiQuery(getMatrixTotals, { query: { ...filter, include } });
   useRefreshOnReturn(getMatrixTotals);
   useRefreshOnReturn(listMatrix);
+  useAnnounceFound(filter.search, source.data?.people);
 
   const Rows = asList ? MatrixList : MatrixGrid;
   const draw = (totals: MatrixTotals): ReactNode => (

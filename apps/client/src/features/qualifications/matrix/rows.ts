@@ -1,5 +1,10 @@
 import { listMatrix, PAGE_SIZE, type MatrixRow } from '@safety/contract';
-import type { CalendarDate, NamedQualification, RequirementStanding } from '@safety/domain';
+import {
+  isMet,
+  type CalendarDate,
+  type NamedQualification,
+  type RequirementStanding,
+} from '@safety/domain';
 import { useQueries } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { useSync } from '../../../core';
@@ -16,6 +21,15 @@ export function standingIn(
 ): RequirementStanding | undefined {
   const cell = cells.find(({ targetId }) => targetId === column.targetId);
   return cell && { ...column, ...cell };
+}
+
+/** The names of what keeps a person from being ready. */
+export function lackedBy(row: MatrixRow, columns: readonly NamedQualification[]): string {
+  const unmet = new Set(row.cells.filter((cell) => !isMet(cell)).map(({ targetId }) => targetId));
+  return columns
+    .filter(({ targetId }) => unmet.has(targetId))
+    .map(({ name }) => name)
+    .join(', ');
 }
 
 interface RowsInView {

@@ -18,6 +18,7 @@ export const useStrings = defineStrings('matrix', {
 
   ready: 'Ready',
   notReady: 'Not ready',
+  notReadyFor: 'Not ready: {{names}}',
   expiring: 'Expiring soon',
   unset: 'No requirements',
   readyCount: '{{count}} ready',

@@ -62,6 +62,7 @@ export function TemplateList(): ReactNode {
       />
       <List
         key={`${show} ${search}`}
+        search={search}
         label={t('title')}
         source={source}
         row={(form) => ({

@@ -55,6 +55,7 @@ export function CourseList(): ReactNode {
       )}
       <List
         key={search}
+        search={search}
         label={t('title')}
         source={{ data }}
         row={(course) => ({

@@ -7,6 +7,7 @@ import { Button, Row } from '../../../../ui';
 import { usePick } from '../../../../ui/inputs/select';
 import type { Editor } from '../model/editor';
 import { peersOf } from '../model/outline';
+import { useAnnouncePlace } from './announce-place';
 import { AddFieldButton } from './field-types';
 import { useFieldStrings } from './strings';
 
@@ -21,6 +22,7 @@ export interface FieldInPlace {
 export function FieldActions({ editor, field, siblings, groupId }: FieldInPlace): ReactNode {
   const t = useFieldStrings();
   const pick = usePick();
+  const announcePlace = useAnnouncePlace(editor, field);
 
   const isSection = field.type === 'section';
   const peers = peersOf(field, siblings);
@@ -41,6 +43,7 @@ export function FieldActions({ editor, field, siblings, groupId }: FieldInPlace)
     if (whole) editor.move(field, Number(to) - from);
     else editor.moveAlone(field.id, Number(to) - from);
     editor.pointAt(field.id);
+    announcePlace();
   }
 
   const moveButton = (how: Parameters<typeof move>[0]): ReactNode => (

@@ -9,6 +9,7 @@ import type { Editor, EditorState } from '../model/editor';
 import { everyField, peersOf, takesAnswer } from '../model/outline';
 import { fieldsOn } from '../model/pages';
 import { mistakesIn, type Verdict } from '../model/verdict';
+import { useAnnouncePlace } from './announce-place';
 import { ConditionSentence } from './condition-words';
 import { FieldSettings } from './field-settings';
 import { AddFieldButton, TYPE_ICONS } from './field-types';
@@ -44,6 +45,11 @@ const FieldCard = memo(function FieldCard({
     field.required && takesAnswer(type) && t('required'),
     field.critical && type === 'check' && t('critical'),
   ];
+  const announcePlace = useAnnouncePlace(editor, field);
+  function move(by: number): void {
+    editor.move(field, by);
+    announcePlace();
+  }
   return (
     <Revealed on={props.reveal}>
       <Fold
@@ -73,13 +79,13 @@ const FieldCard = memo(function FieldCard({
               label={t('moveUp', { label })}
               icon={ArrowUp}
               disabled={props.first}
-              onPress={() => editor.move(field, -1)}
+              onPress={() => move(-1)}
             />
             <IconButton
               label={t('moveDown', { label })}
               icon={ArrowDown}
               disabled={props.last}
-              onPress={() => editor.move(field, 1)}
+              onPress={() => move(1)}
             />
           </>
         }

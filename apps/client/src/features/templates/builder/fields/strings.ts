@@ -42,6 +42,7 @@ export const useFieldStrings = defineStrings('builder-fields', {
   delete: 'Delete',
   moveUp: 'Move {{label}} up',
   moveDown: 'Move {{label}} down',
+  movedTo: '{{label}} is now number {{place}} of {{all}}.',
   unlabelled: 'New field',
 
   label: 'Label',
