@@ -70,6 +70,7 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
     >
       <List
         key={`${filter} ${search === ''}`}
+        search={search}
         label={t('title')}
         source={{ data }}
         row={(asset) => ({ ...rowOf(asset, true), ...linkTo(asset.id) })}
