@@ -15,7 +15,7 @@ import { makeStyles, space, useTheme, type Tone } from '../theme';
 import { Touchable } from '../touchable';
 import { ControlGroup, Field, FieldLabel, useInputStyles, type InputProps } from './field';
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   options: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
@@ -24,6 +24,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  even: { flexBasis: layout === 'phone' ? 140 * fontScale : 'auto' },
   verdict: {
     minWidth: '29%',
     justifyContent: 'center',
@@ -48,14 +49,26 @@ interface OptionProps {
   children: ReactNode;
 }
 
-function Option({ checked, invalid, children, ...props }: OptionProps): ReactNode {
+function Option({
+  checked,
+  invalid,
+  even,
+  children,
+  ...props
+}: OptionProps & { even?: boolean }): ReactNode {
   const styles = useStyles();
   const input = useInputStyles();
   return (
     <Touchable
       {...props}
       aria-checked={checked}
-      style={[input.box, styles.option, invalid && input.invalid, checked && styles.chosen]}
+      style={[
+        input.box,
+        styles.option,
+        even && styles.even,
+        invalid && input.invalid,
+        checked && styles.chosen,
+      ]}
       activeStyle={checked ? styles.chosen : undefined}
     >
       <Icon
@@ -126,6 +139,8 @@ interface ChoiceProps<Value> extends Omit<InputProps<Value>, 'value'> {
   options: readonly { value: Value; label: string; look?: Look }[];
   /** With it, a choice can be taken back. */
   onClear?: () => void;
+  /** For short labels: on a phone they stand in columns of one width. */
+  even?: boolean;
 }
 
 /** One of a few options, all in view. */
@@ -134,6 +149,7 @@ export function Choice<Value extends string>({
   onChange,
   options,
   onClear,
+  even,
   ...field
 }: ChoiceProps<Value>): ReactNode {
   const t = useStrings();
@@ -156,7 +172,7 @@ export function Choice<Value extends string>({
                   {option.label}
                 </Verdict>
               ) : (
-                <Option key={option.value} {...radio}>
+                <Option key={option.value} {...radio} even={even}>
                   <Text>{option.label}</Text>
                 </Option>
               );

@@ -58,6 +58,7 @@ function IntervalField(field: InputBinding<string>): ReactNode {
   return (
     <>
       <Choice
+        even
         label={t('interval')}
         options={[...usual, { value: 'other', label: t('other') }]}
         value={typing ? 'other' : field.value}
