@@ -247,6 +247,9 @@ test('an alarm outlasts a reload with no signal, until the server says that it i
   await page.reload();
   await expect(alarmBanner(page)).toContainText(/Wren Worker: Needs help.*May be out of date/);
   await checkScreen(page, 'alarm-offline');
+  await button(page, 'Silence').click();
+  await expect(button(page, 'Silence')).toBeHidden();
+  await expect(alarmBanner(page)).toContainText('Needs help');
   await close(org.supervisor, (await inboxOf(org.supervisor))[0].id, { resume: true });
   await goOnline(page);
   await expect(alarmBanner(page)).toBeHidden();

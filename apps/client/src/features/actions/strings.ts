@@ -1,6 +1,6 @@
 import { defineStrings } from '../../ui';
 
-/** What Home and other features' screens draw. The rest loads with the Actions screens. */
+/** What Home and other features' screens draw. */
 export const useRowStrings = defineStrings('action-rows', {
   mine: 'My actions',
   toClose: 'Actions to close',

@@ -35,7 +35,11 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
   useNotificationTaps(reminderHref);
 
   const unanswered = alarms.find(({ state }) => state === 'open');
-  const allowSound = useSiren(unanswered !== undefined);
+  // With no connection an alarm cannot be acknowledged, and its siren would drown a phone call.
+  const [silenced, setSilenced] = useState(false);
+  if (silenced && !failing) setSilenced(false);
+  const sounding = unanswered !== undefined && !silenced;
+  const allowSound = useSiren(sounding);
   const title = unanswered && headlineOf(unanswered);
   useEffect(() => {
     if (title) notifyIfHidden({ title, body: t('unanswered') });
@@ -60,6 +64,9 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
         href={href}
       >
         {allowSound && <Button grow label={t('allowSound')} onPress={allowSound} />}
+        {sounding && failing && !allowSound && (
+          <Button grow label={t('silence')} onPress={() => setSilenced(true)} />
+        )}
         <Button grow label={t('open')} href={href} />
       </AlarmBar>
       {cannotCheck}

@@ -1,6 +1,5 @@
 import { defineStrings } from '../../ui';
 
-/** What is drawn on every screen. The rest loads with the inbox. */
 export const useBannerStrings = defineStrings('alert-banner', {
   alarm: 'Alarm',
   about: '{{name}}: {{title}}',
@@ -10,6 +9,7 @@ export const useBannerStrings = defineStrings('alert-banner', {
   lastKnown: 'May be out of date',
   open: 'Open',
   allowSound: 'Turn on sound',
+  silence: 'Silence',
   unanswered: 'Nobody has acknowledged this alert yet.',
   deaf: 'Alerts cannot be checked right now. Still trying.',
   alarmsChannel: 'Alerts and check-in reminders',

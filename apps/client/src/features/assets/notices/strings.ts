@@ -1,6 +1,6 @@
 import { defineStrings } from '../../../ui';
 
-/** What Home and a linked form draw. The rest loads with the Assets screens. */
+/** What Home and a linked form draw. */
 export const useNoticeStrings = defineStrings('asset-notices', {
   asset: 'Asset',
   open: 'Open asset',
