@@ -20,7 +20,7 @@ async function offlineDevice(server, person) {
     await sync.store.load(table);
   device.network = networks.down;
   const register = () =>
-    buildRegister(rows(offline.assets), rows(offline.stops), rows(outbox), person.id);
+    buildRegister(sync.store.lookup(offline.assets), rows(offline.stops), rows(outbox), person.id);
   return Object.assign(device, {
     rows,
     register,
