@@ -18,6 +18,9 @@ const DISRUPTIVE = [
 ];
 const args = [
   '--disable-gpu',
+  // A page lives for seconds, too short to repay optimizing its code.
+  '--js-flags=--max-lazy --no-opt --no-maglev',
+  '--force-prefers-reduced-motion',
   '--use-fake-device-for-media-stream',
   `--disable-features=${[...COSTLY, ...DISRUPTIVE].join()}`,
 ];

@@ -8,7 +8,7 @@ import { generateSW } from 'workbox-build';
 import serverPackage from '../apps/server/package.json';
 import integrationsPackage from '../integrations/package.json';
 import { buildCourseHost } from './course-host';
-import { CLIENT, runExpo } from './expo';
+import { CLIENT, exportBundles } from './expo';
 import { copyVendorFiles } from './vendor-files';
 
 const WEB = join(CLIENT, 'dist');
@@ -40,7 +40,7 @@ await buildForNode('integrations', integrationsPackage.dependencies, [
 
 await buildCourseHost();
 await copyVendorFiles();
-await runExpo(['export', '--platform', 'web']);
+await exportBundles(['--platform', 'web']);
 
 // A new release takes over once every tab of the old one is closed, so that no open tab loses its code.
 const { warnings } = await generateSW({

@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { LANGUAGES } from '@safety/language';
 import { APP_LINK_PATHS } from '@safety/server';
-import { runExpo } from './expo';
+import { exportBundles, runExpo } from './expo';
 
 const HOST = 'safety.example.com';
 const SETTINGS = { EXPO_PUBLIC_SERVER_URL: `https://${HOST}`, APP_ID: 'com.example.safety' };
@@ -80,8 +80,8 @@ deepStrictEqual(
 const folder = await mkdtemp(join(tmpdir(), 'safety-bundles-'));
 try {
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await runExpo(
-    ['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', folder],
+  await exportBundles(
+    [...platforms, '--no-bytecode', '--no-minify', '--output-dir', folder],
     SETTINGS,
   );
 } finally {

@@ -1,5 +1,6 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -26,4 +27,10 @@ export function spawnExpo(args: string[], env?: NodeJS.ProcessEnv): ChildProcess
 /** Answers what the command printed. */
 export async function runExpo(args: string[], env?: NodeJS.ProcessEnv): Promise<string> {
   return (await promisify(execFile)(process.execPath, [CLI, ...args], optionsWith(env))).stdout;
+}
+
+/** Metro would leave one of two cores idle. */
+export function exportBundles(args: string[], env?: NodeJS.ProcessEnv): Promise<string> {
+  const workers = Math.min(availableParallelism(), 8);
+  return runExpo(['export', '--max-workers', String(workers), ...args], env);
 }

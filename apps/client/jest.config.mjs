@@ -21,8 +21,11 @@ const project = (platform) => ({
   ],
 });
 
+const SAME_ON_BOTH = ['/form-renders.test', '/grid.test', '/language.test'];
+
 export default {
-  projects: [project('ios'), project('android')],
+  projects: [project('ios'), { ...project('android'), testPathIgnorePatterns: SAME_ON_BOTH }],
   maxWorkers: 2,
-  testTimeout: 120_000,
+  // The first test to draw a screen also compiles React Native.
+  testTimeout: 300_000,
 };
