@@ -265,6 +265,15 @@ test('Sign in gives the deadline in the worker’s language, not the device’s'
   await goTo(page, 'Profile');
   await radio(page, 'Français').click();
   await expect(button(page, 'J’ai besoin d’aide')).toBeVisible();
+  // Sign in's note is stored just after the screen is drawn, and a reload would cut that short.
+  const storedNote = () =>
+    new Promise((resolve) => {
+      indexedDB.open('vault').onsuccess = ({ target: { result } }) => {
+        const reading = result.transaction('values').objectStore('values').get('lone-worker');
+        reading.onsuccess = () => resolve(reading.result);
+      };
+    });
+  await expect.poll(() => page.evaluate(storedNote)).toContain('"language":"fr"');
   await server.sql('delete from sessions where user_id = $1', worker.id);
   await page.reload();
   await expect(button(page, 'Se connecter')).toBeVisible();
