@@ -255,8 +255,7 @@ test('an alarm outlasts a reload with no signal, until the server says that it i
   await expect(alarmBanner(page)).toBeHidden();
 });
 
-// Fails now and then under load: Sign in stays in the device's language. The cause is not known.
-test.fixme('Sign in gives the deadline in the worker’s language, not the device’s', async ({
+test('Sign in gives the deadline in the worker’s language, not the device’s', async ({
   server,
   org: { worker },
   openAs,
@@ -274,9 +273,11 @@ test.fixme('Sign in gives the deadline in the worker’s language, not the devic
         reading.onsuccess = () => resolve(reading.result);
       };
     });
-  await expect.poll(() => page.evaluate(storedNote)).toContain('"language":"fr"');
+  await expect.poll(() => page.evaluate(storedNote)).toMatch(/Sam.*"language":"fr"/);
+  // With the app closed, only its next start can meet the refusal.
+  await page.goto('about:blank');
   await server.sql('delete from sessions where user_id = $1', worker.id);
-  await page.reload();
+  await page.goto('/profile');
   await expect(button(page, 'Se connecter')).toBeVisible();
   await expect(link(page, 'Appeler Sam')).toBeVisible();
   await checkScreen(page, 'lone-signed-out-french');

@@ -37,7 +37,7 @@ const MonitorContext = createContext<Monitor | null>(null);
 function signInNoteOf({ session, unsent, refusal, contacts }: Monitor): SignInNote | null {
   const note = {
     dueAt: session?.dueAt ?? null,
-    contact: contacts?.find(({ phone }) => phone) ?? null,
+    contact: contacts && (contacts.find(({ phone }) => phone) ?? null),
   };
   if (unsent.includes('help')) return { ...note, state: 'helpUnsent' };
   if (session) return { ...note, state: session.state === 'alert' ? 'alert' : 'running' };

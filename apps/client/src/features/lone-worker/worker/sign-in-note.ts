@@ -9,7 +9,8 @@ import { LanguageContext } from '../../../ui/language/provider';
 export interface SignInNote {
   state: 'helpUnsent' | 'starting' | 'alert' | 'running';
   dueAt: Instant | null;
-  contact: Contact | null;
+  /** Undefined until the responders are known. The stored one then stays. */
+  contact?: Contact | null;
 }
 
 /** With the language in which its worker reads the app. */
@@ -29,6 +30,15 @@ export function useKeptSignInNote(note: SignInNote | null | undefined): void {
   const json = note && JSON.stringify({ ...note, language });
   useEffect(() => {
     if (json === undefined) return;
-    (json ? vault.write(KEY, json) : dropSignInNote()).catch(() => undefined);
+    if (json === null) return void dropSignInNote().catch(() => undefined);
+    let isLatest = true;
+    readSignInNote()
+      .catch(() => null)
+      .then((stored) => {
+        const kept = { contact: stored?.contact, ...(JSON.parse(json) as KeptNote) };
+        return isLatest ? vault.write(KEY, JSON.stringify(kept)) : undefined;
+      })
+      .catch(() => undefined);
+    return () => void (isLatest = false);
   }, [json]);
 }
