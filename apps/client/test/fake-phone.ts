@@ -60,6 +60,10 @@ jest.mock('expo-file-system', () => {
     get size() {
       return contents.get(this.uri).length;
     }
+    get md5() {
+      return this.exists ? jest.requireActual('crypto').hash('md5', contents.get(this.uri)) : null;
+    }
+    bytes = async () => Uint8Array.from(Buffer.from(contents.get(this.uri)));
     write = (bytes) => void contents.set(this.uri, bytes);
     delete = () => void contents.delete(this.uri);
     copy = async (target) => target.write(contents.get(this.uri));

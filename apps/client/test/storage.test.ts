@@ -1,5 +1,6 @@
 import { mkdir } from '@dr.pogodin/react-native-fs';
 import { NoConnection } from '@safety/contract';
+import { HOUR } from '@safety/domain';
 import { contents, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { openDisk } from '../src/platform/disk';
@@ -45,12 +46,27 @@ test('on iOS the store is kept out of backups, and opens even if that fails', as
 
 test("a picked file is copied out of the cache, into the account's own folder", async () => {
   contents.set('file:///cache/image.jpg', 'bytes');
-  expect(await openFileStorage('a').add('k', 'file:///cache/image.jpg', 'image/jpeg')).toBe(5);
-  expect((await lendFile('a', 'k')).uri).toBe('file:///documents/files/a/k');
-  expect([await openFileStorage('a').has('k'), await openFileStorage('b').has('k')]).toEqual([
-    true,
-    false,
-  ]);
+  const files = openFileStorage('c');
+  expect(await files.add('k', 'file:///cache/image.jpg', 'image/jpeg')).toBe(5);
+  expect((await lendFile('c', 'k')).uri).toBe('file:///documents/files/c/k');
+  expect([await files.has('k'), await openFileStorage('b').has('k')]).toEqual([true, false]);
+});
+
+test('new files that a power cut emptied or lost are put back, however much later', async () => {
+  const bytes = Uint8Array.of(1, 2, 3);
+  const path = (key) => `file:///documents/files/d/${key}`;
+  const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+  const before = openFileStorage('d');
+  await before.add('old', bytes);
+  now.mockReturnValue(HOUR);
+  for (const key of ['zeroed', 'lost', 'removed']) await before.add(key, bytes);
+  await before.remove('removed');
+
+  contents.clear();
+  contents.set(path('zeroed'), new Uint8Array(3));
+  now.mockRestore();
+  expect(await openFileStorage('d').has('lost')).toBe(true);
+  expect(Object.fromEntries(contents)).toEqual({ [path('zeroed')]: bytes, [path('lost')]: bytes });
 });
 
 test('an upload is a PUT straight from the file, and a broken one is no connection', async () => {

@@ -1,7 +1,8 @@
-import { NoConnection, type RawAnswer } from '@safety/contract';
+import { MAX_ATTACHMENT_BYTES, NoConnection, type RawAnswer } from '@safety/contract';
 import type { FileStorage, Transfer } from '@safety/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
+import { openSpareCopies } from './spare-copies';
 
 // Worked out on each use, because iOS moves the app's folders when the app is updated.
 const folderOf = (userId: string): Directory => new Directory(Paths.document, 'files', userId);
@@ -43,16 +44,23 @@ export function openFileStorage(userId: string): FileStorage {
   folderOf(userId).create({ intermediates: true, idempotent: true });
   const fileOf = (key: string): File => new File(folderOf(userId), key);
   const discard = (file: File): void => (file.exists ? file.delete() : undefined);
+  const spares = openSpareCopies(userId, fileOf);
 
   return {
     async add(key, source) {
       const file = fileOf(key);
       if (typeof source === 'string') await new File(source).copy(file);
       else file.write(source);
+      // A larger file is about to be refused, and may not fit in memory.
+      if (file.size <= MAX_ATTACHMENT_BYTES) await spares.keep(key);
       return file.size;
     },
-    has: (key) => Promise.resolve(fileOf(key).exists),
-    remove: (key) => Promise.resolve(discard(fileOf(key))),
+    has: (key) => spares.restored.then(() => fileOf(key).exists),
+    async remove(key) {
+      await spares.restored;
+      await spares.drop(key);
+      discard(fileOf(key));
+    },
     upload: (key, transfer) => uploadFrom(fileOf(key).uri, transfer),
     async download({ key, size }, transfer) {
       const partial = new File(Paths.cache, uuid());

@@ -82,17 +82,17 @@ export class DeviceFiles {
   /** Keeps a new file under a key of its own, whatever it was called. */
   async add(source: string | Uint8Array, type: string, maxBytes: number): Promise<FileInfo> {
     const key = uuid();
-    const size = await this.fileStorage.add(key, source, type).catch((cause: unknown) => {
-      throw new NotSaved(cause);
-    });
     try {
+      const size = await this.fileStorage.add(key, source, type).catch((cause: unknown) => {
+        throw new NotSaved(cause);
+      });
       if (size > maxBytes) throw new FileTooLarge(maxBytes);
       await this.note({ key, type, size }, false);
+      return { key, type, size };
     } catch (error) {
-      await this.fileStorage.remove(key);
+      await this.fileStorage.remove(key).catch(() => undefined);
       throw error;
     }
-    return { key, type, size };
   }
 
   /** Makes sure that the file is on the device, downloading it if need be. Callers share one download. */
