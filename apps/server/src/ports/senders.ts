@@ -29,7 +29,7 @@ export interface PushSender {
 }
 
 export interface SmsSender {
-  /** `to` is the number as it was typed into the person's record, less any extension. */
+  /** `to` is the number as it was typed into the person's record. It has no extension. */
   send(message: { to: string; text: string }, signal: AbortSignal): Promise<void>;
 }
 

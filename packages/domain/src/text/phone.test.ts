@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { callHref, isPhoneNumber, textHref, withoutExtension } from './phone';
+import { callHref, isPhoneNumber, takesTexts, textHref } from './phone';
 
 test.each([
   'x12',
@@ -14,12 +14,13 @@ test.each([
   const phone = `604-555-0102${extension}`;
   expect(isPhoneNumber(phone)).toBe(true);
   expect(callHref(phone)).toBe('tel:6045550102,12');
-  expect(textHref(phone)).toBe('sms:6045550102');
-  expect(withoutExtension(phone)).toBe('604-555-0102');
+  expect(takesTexts(phone)).toBe(false);
 });
 
-test('a number without an extension is dialled whole', () => {
-  expect(callHref('+1 (604) 555-0102')).toBe('tel:+16045550102');
+test('a number without an extension is dialled whole, and takes texts', () => {
+  const phone = '+1 (604) 555-0102';
+  expect([callHref(phone), textHref(phone)]).toEqual(['tel:+16045550102', 'sms:+16045550102']);
+  expect(takesTexts(phone)).toBe(true);
 });
 
 test.each(['x12345', '12 x3456', '604-555-0102 x', '604-555-0102 or 0103', '555-0102, 555-0103'])(

@@ -6,13 +6,16 @@ export function isPhoneNumber(text: string): boolean {
   return /^\d{5,15}$/.test(number.replace(/\D/g, ''));
 }
 
-export const withoutExtension = (phone: string): string => phone.replace(PHONE, '$1');
+const extensionOf = (phone: string): string | undefined => PHONE.exec(phone)?.[2];
 
-const digitsOf = (phone: string): string => withoutExtension(phone).replace(/[^\d+]/g, '');
+/** A text to a number with an extension would go to the switchboard, and never reach the person. */
+export const takesTexts = (phone: string): boolean => extensionOf(phone) === undefined;
+
+const digitsOf = (phone: string): string => phone.replace(PHONE, '$1').replace(/[^\d+]/g, '');
 
 /** At a comma, a phone's dialler pauses before it keys the rest. */
 export function callHref(phone: string): string {
-  const extension = PHONE.exec(phone)?.[2];
+  const extension = extensionOf(phone);
   return `tel:${digitsOf(phone)}${extension ? `,${extension}` : ''}`;
 }
 

@@ -1,5 +1,5 @@
 import type { Contact } from '@safety/contract';
-import { callHref, textHref } from '@safety/domain';
+import { callHref, takesTexts, textHref } from '@safety/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ComponentProps, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ export function ContactButtons({ contact: { name, phone }, text }: Props): React
         href={callHref(phone)}
         fallback={phone}
       />
-      {text !== undefined && (
+      {text !== undefined && takesTexts(phone) && (
         <OutsideLink
           grow
           paired

@@ -1,5 +1,5 @@
 import type { Member } from '@safety/contract';
-import { callHref, textHref } from '@safety/domain';
+import { callHref, takesTexts, textHref } from '@safety/domain';
 import { useLocalSearchParams } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -32,12 +32,14 @@ export function MemberScreen({ children }: { children: (member: Member) => React
               {member.phone !== null && (
                 <>
                   <Button grow label={t('call')} icon={Phone} href={callHref(member.phone)} />
-                  <Button
-                    grow
-                    label={t('text')}
-                    icon={MessageSquare}
-                    href={textHref(member.phone)}
-                  />
+                  {takesTexts(member.phone) && (
+                    <Button
+                      grow
+                      label={t('text')}
+                      icon={MessageSquare}
+                      href={textHref(member.phone)}
+                    />
+                  )}
                 </>
               )}
             </PersonCard>

@@ -1,5 +1,5 @@
 import type { Delivery } from '@safety/contract';
-import { withoutExtension } from '@safety/domain';
+import { takesTexts } from '@safety/domain';
 import type { Services } from '../../core/context';
 import type { Senders } from '../../ports/senders';
 import type { Message } from './message';
@@ -65,8 +65,9 @@ export function channelsOf({ push, sms }: Senders): Channel[] {
       send:
         sms &&
         (async (_, { address }, { headline, standing, link }, signal) => {
+          if (!takesTexts(address)) return 'no_address';
           const text = plainPunctuation(`${headline}. ${standing} ${link}`);
-          await sms.send({ to: withoutExtension(address), text }, signal);
+          await sms.send({ to: address, text }, signal);
           return 'sent';
         }),
     },
