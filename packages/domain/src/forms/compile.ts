@@ -1,5 +1,6 @@
 import { definitionProblems, inputProblem, placeFields, type Placed } from './definitions';
 import type { FieldDef, Problem } from './field';
+import { isRemembered } from './field-rules';
 import { compileFormula, type Formula } from './formula';
 import { MAX_ROWS } from './readers';
 
@@ -23,6 +24,8 @@ export interface CompiledForm {
   fields: ReadonlyMap<string, FieldDef>;
   /** Every field and column by key, each after those that it needs. */
   steps: ReadonlyMap<string, Step>;
+  /** The fields that open with the person's last answer. */
+  remembered: readonly FieldDef[];
 }
 
 export type Compiled =
@@ -49,6 +52,20 @@ function sortByNeed(all: ReadonlyMap<string, Step>): {
   }
   for (const key of all.keys()) visit(key);
   return { sorted, circular };
+}
+
+/** Leaves out what decides whether a check is shown: the last truck's "Electric" would hide this one's propane check. */
+function rememberedFields(sorted: ReadonlyMap<string, Step>): FieldDef[] {
+  const deciding = new Set<string>();
+  const fields: FieldDef[] = [];
+  for (const { field, group, needs, needsInRow } of [...sorted.values()].reverse()) {
+    if (field.type === 'check' || deciding.has(field.key)) {
+      for (const need of [...needs, ...needsInRow]) deciding.add(need);
+    } else if (!group && isRemembered(field.type) && field.remember !== false) {
+      fields.push(field);
+    }
+  }
+  return fields;
 }
 
 const formulaText = ({ type, formula }: FieldDef): string | undefined =>
@@ -115,9 +132,8 @@ export function compileForm(definitions: readonly FieldDef[]): Compiled {
     problems[`${path}.formula`] ??= { message: 'This formula depends on its own result.' };
   }
   if (Object.keys(problems).length > 0) return { problems };
-  return {
-    form: { fields: new Map(definitions.map((field) => [field.key, field])), steps: sorted },
-  };
+  const fields = new Map(definitions.map((field) => [field.key, field]));
+  return { form: { fields, steps: sorted, remembered: rememberedFields(sorted) } };
 }
 
 /** For a published version, which was checked before it was stored. */

@@ -102,6 +102,26 @@ test('a multi-select is remembered; a check, a row and a crew never are', () => 
   expect(rememberedAnswers(form, values)).toEqual({ multiselect: ['Dust'] });
 });
 
+test('an answer that decides whether a check is shown is not remembered', () => {
+  const ticked = (key) => ({ showIf: { key, test: 'answered' } });
+  const keys = ['direct', 'chained', 'ofGroup', 'ofColumn', 'ofSection', 'ofText'];
+  const form = compilePublished([
+    ...keys.map((key) => field(key, 'checkbox')),
+    field('tank', 'check', ticked('direct')),
+    field('between', 'text', ticked('chained')),
+    field('hose', 'check', ticked('between')),
+    field('legs', 'group', {
+      ...ticked('ofGroup'),
+      fields: [field('leg', 'check', ticked('ofColumn'))],
+    }),
+    field('note', 'text', ticked('ofText')),
+    field('propane', 'section', ticked('ofSection')),
+    field('valve', 'check'),
+  ]);
+  const values = Object.fromEntries(keys.map((key) => [key, true]));
+  expect(rememberedAnswers(form, values)).toEqual({ ofText: true });
+});
+
 const INSPECTION = [
   field('brakes', 'check', { label: 'Brakes', critical: true }),
   field('damage', 'photo', { showIf: { key: 'brakes', test: 'is', value: ['na'] } }),

@@ -6,7 +6,7 @@ import { FormFields } from './form-fields';
 import { FormState } from './form-state';
 import { MemoryKeeper } from './memory-keeper';
 
-const NO_FIELDS: CompiledForm = { fields: new Map(), steps: new Map() };
+const NO_FIELDS: CompiledForm = { fields: new Map(), steps: new Map(), remembered: [] };
 const files: FormFiles = {};
 
 /** Leaves out each condition that is wrong, and each field or column with any other problem. */

@@ -24,7 +24,6 @@ export const FORKLIFT_CHECK: Starter = {
       help: 'Not needed if you started this form from the truck’s own page or label.',
     }),
     number('hour_meter', 'Hour meter', { min: 0 }),
-    // Not remembered: the last truck's "Electric" would hide this one's propane check.
     select('power', 'Power', { options: ['Electric', 'Propane', 'Diesel or gasoline'] }),
 
     section('walk_around', 'Walk around, with the key off', {

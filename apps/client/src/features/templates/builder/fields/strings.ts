@@ -51,7 +51,7 @@ export const useFieldStrings = defineStrings('builder-fields', {
   required: 'Required',
   remember: 'Start with the person’s last answer',
   rememberHint:
-    'Turn this off for anything that must be looked at afresh, or that differs from one asset to the next.',
+    'Turn this off for anything that must be looked at afresh, or that differs from one asset to the next. An answer that shows or hides a check always starts blank.',
   critical: 'Critical',
   criticalHint: 'A Fail means that it is unsafe to use, and takes the form’s asset out of service.',
   min: 'Minimum',
