@@ -108,6 +108,23 @@ test("a relative who gives someone's address or number is not taken for them", a
   }
 });
 
+test('a son with a middle name is not taken for his father, whose address he gives', async ({
+  org: { admin },
+}) => {
+  const people = (row) => importFile(admin, 'people', ['Name,E-mail,Employee number', row]);
+  await people('José García,garcia@example.com,7');
+  expect(cellsOf((await people('José Luis García,garcia@example.com,8')).rejected)).toEqual(['B2']);
+
+  await people('José Luis García,,8');
+  const tickets = await importFile(admin, 'certificates', [
+    'Name,E-mail,Employee number,Ticket,Expiry',
+    'José Luis García,garcia@example.com,,H2S,2030-01-20',
+    'José A. García,garcia@example.com,,CPR,2030-01-20',
+    'José Luis García,garcia@example.com,7,Rigging,2030-01-20',
+  ]);
+  expect([tickets.created, cellsOf(tickets.rejected)]).toEqual([2, ['B2']]);
+});
+
 test("payroll's file makes no admin, demotes and drops nobody, and confuses no relatives", async ({
   org: { admin },
 }) => {

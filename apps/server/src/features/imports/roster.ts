@@ -108,7 +108,8 @@ export class Roster {
     const found = byId ?? byEmail ?? byNumber;
     // A shared address or a slip of one digit must not put one person's records under another's name.
     const isOther = (user: User): boolean =>
-      user !== found || (!byId && !mayBe(who, user, renames || user === byEmail));
+      user !== found ||
+      (!byId && (!mayBe(who, user, renames || user === byEmail) || this.isRelative(who, user)));
     if (byEmail && isOther(byEmail)) {
       throw new Rejection(
         'email',
@@ -121,6 +122,14 @@ export class Roster {
       throw new Rejection('employeeNumber', reason);
     }
     return found;
+  }
+
+  /** José Luis García may be José García, unless he has another number or is on the roster himself. */
+  private isRelative({ name, employeeNumber }: Who, user: User): boolean {
+    if (!name || name === user.name || nameKey(name) === nameKey(user.name)) return false;
+    return employeeNumber && user.employeeNumber
+      ? codeKey(employeeNumber) !== codeKey(user.employeeNumber)
+      : this.byName.get(nameKey(name)).length > 0;
   }
 
   /** The only person of this name who has no other address or number. */
