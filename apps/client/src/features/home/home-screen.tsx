@@ -23,11 +23,19 @@ import { FirstSteps } from './first-steps';
 import { useStrings } from './strings';
 import { TeamToday } from './team-today';
 
-/** A required procedure is listed under Readiness. */
-function OtherDocumentsToSign(): ReactNode {
+/** Leaves out what Readiness already asks for. */
+function OtherThingsToDo(): ReactNode {
   const standings = useReadinessOf()(useMe().id)?.standings ?? [];
   const lacked = standings.filter((one) => !isMet(one));
-  return <DocumentsToSign except={lacked.map(({ targetId }) => targetId)} />;
+  const asked = lacked.map(({ targetId }) => targetId);
+  const voided = lacked.filter(({ state }) => state === 'expired' || state === 'rejected');
+  return (
+    <>
+      <DocumentsToSign except={asked} />
+      <TrainingDue except={asked} />
+      <CertificatesNeedingAttention except={voided.flatMap(({ evidenceId }) => evidenceId ?? [])} />
+    </>
+  );
 }
 
 export function HomeScreen(): ReactNode {
@@ -55,9 +63,7 @@ export function HomeScreen(): ReactNode {
             <DraftsToContinue />
             <AssignedForms />
             <MyActions />
-            <OtherDocumentsToSign />
-            <TrainingDue />
-            <CertificatesNeedingAttention />
+            <OtherThingsToDo />
           </>
         }
         second={

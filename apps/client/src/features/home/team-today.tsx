@@ -150,9 +150,9 @@ function Figures({ crew }: { crew: readonly Member[] }): ReactNode {
   );
 }
 
-/** What the people whom the signed-in person supervises need of them. */
+/** What the people whom the signed-in person supervises, or an admin's organization, need of them. */
 export function TeamToday(): ReactNode {
   const me = useMe();
   const crew = useMembers()?.all.filter(({ id, active }) => active && id !== me.id);
-  return crew?.length ? <Figures crew={crew} /> : null;
+  return crew && (crew.length > 0 || me.role === 'admin') && <Figures crew={crew} />;
 }

@@ -4,7 +4,7 @@ import { SyncBadge, useMe } from '../../core';
 import { Button, List, Notice, Row, Section } from '../../ui';
 import { useCertificates } from '../certificates';
 import { SigningNotes, useSignOffs } from '../documents';
-import { useTrainingOf } from '../training';
+import { useTrainingListing, useTrainingOf } from '../training';
 import { useReadiness } from './data';
 import { ownHref, stepFor } from './next-step';
 import { ReadinessSummary } from './readiness-card';
@@ -19,9 +19,11 @@ export function MyReadiness(): ReactNode {
   const me = useMe();
   const readiness = useReadiness(me.id);
   const certificates = useCertificates(me.id);
+  const training = useTrainingOf(me.id);
+  const listing = useTrainingListing();
   const unsent = unsentEvidence({
     certificates,
-    training: useTrainingOf(me.id),
+    training,
     signOffs: useSignOffs()?.filter(({ userId }) => userId === me.id),
   });
   if (!readiness) return null;
@@ -47,11 +49,13 @@ export function MyReadiness(): ReactNode {
           source={{ data: reasons }}
           row={(reason) => {
             const entry = unsent.get(reason.id);
+            const taken = training?.find(({ course }) => course.id === reason.id);
             return {
               title: reason.name,
               tone: 'danger',
               // Asking again would have them do it twice.
               subtitle: t(entry ? 'unsent' : stepFor(reason)),
+              stamp: taken && listing.row(taken).stamp,
               badges: entry ? (
                 <SyncBadge entry={entry} />
               ) : (

@@ -52,10 +52,16 @@ export function TrainingList({
   );
 }
 
+interface DueProps extends Extras {
+  /** The courses that the screen already asks this person to take. */
+  except?: readonly string[];
+}
+
 /** The signed-in person's courses that are still to be taken or renewed. Nothing if there are none. */
-export function TrainingDue(extras: Extras): ReactNode {
+export function TrainingDue({ except = [], ...extras }: DueProps): ReactNode {
   const t = useStrings();
-  return (
-    <TrainingList {...extras} title={t('toDo')} data={useTrainingOf(useMe().id)?.filter(isToDo)} />
+  const due = useTrainingOf(useMe().id)?.filter(
+    (training) => isToDo(training) && !except.includes(training.course.id),
   );
+  return <TrainingList {...extras} title={t('toDo')} data={due} />;
 }
