@@ -3,7 +3,7 @@ import { admins, endpoint, everyone, type SignedInAccess } from './core/endpoint
 import { done, id, idParams, instant, pageOf, pageQuery, text } from './core/schemas';
 
 /** For the calls that someone's safety hangs on. A sign-in is all that they ask for. */
-export const lifeline: SignedInAccess = { ...everyone, withoutMfa: true, unlimited: true };
+export const lifeline: SignedInAccess = { ...everyone, withoutMfa: true, vital: true };
 
 export const ALERT_OUTCOMES = ['safe', 'assisted', 'emergency', 'false_alarm', 'done'] as const;
 export type AlertOutcome = (typeof ALERT_OUTCOMES)[number];

@@ -21,6 +21,8 @@ export interface Services {
   log: Logger;
   db: Database;
   pool: Pool;
+  /** Connections that only vital requests take, when the others are in use. */
+  reserve: { db: Database; pool: Pool };
   files: FileStore;
   mailer: Mailer;
   tokens: Tokens;

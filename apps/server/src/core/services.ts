@@ -32,6 +32,7 @@ export async function openServices(
   return {
     db,
     pool,
+    reserve: connect(settings.DATABASE_URL, log, 2),
     settings,
     clock,
     log,
@@ -44,6 +45,6 @@ export async function openServices(
   };
 }
 
-export async function closeServices({ pool }: Services): Promise<void> {
-  await pool.end();
+export async function closeServices({ pool, reserve }: Services): Promise<void> {
+  await Promise.all([pool.end(), reserve.pool.end()]);
 }

@@ -10,8 +10,8 @@ export interface SignedInAccess {
   paid?: boolean;
   /** Overrides what `worksWithoutMfa` would say. Alerts and every outbox command must be open. */
   withoutMfa?: boolean;
-  /** Neither counted toward a signed-in caller's rate limit nor stopped by it. */
-  unlimited?: boolean;
+  /** Free of a signed-in caller's rate limit, and never kept waiting by other requests' connections. */
+  vital?: boolean;
 }
 
 export const everyone: SignedInAccess = { roles: ROLES };
@@ -56,6 +56,9 @@ export function worksWithoutMfa({ method, access }: Endpoint): boolean {
   if (access === 'public') return true;
   return access.withoutMfa ?? (method !== 'GET' && access.roles.includes('worker'));
 }
+
+export const isVital = ({ access }: Endpoint): boolean =>
+  access !== 'public' && Boolean(access.vital);
 
 /** Why this person may not make the call, or null if they may. Server and screens both ask here. */
 export function accessRefusal(

@@ -39,6 +39,9 @@ export function createPool(url: string, log: Logger, config: pg.PoolConfig): pg.
   return pool;
 }
 
+export const isUsedUp = ({ totalCount, idleCount, waitingCount, options }: pg.Pool): boolean =>
+  totalCount - idleCount + waitingCount >= options.max;
+
 export function connect(url: string, log: Logger, max = 10): { db: Database; pool: pg.Pool } {
   const pool = createPool(url, log, {
     max,

@@ -1,7 +1,8 @@
-import { accessRefusal, worksWithoutMfa, type Endpoint } from '@safety/contract';
+import { accessRefusal, isVital, worksWithoutMfa, type Endpoint } from '@safety/contract';
 import { phrase } from '@safety/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Services } from '../context';
+import { isUsedUp } from '../database/connect';
 import { forbidden, planRequired, Refusal } from './refusals';
 
 declare module 'fastify' {
@@ -17,6 +18,13 @@ export type Authenticate = (services: Services, token: string) => Promise<Caller
 const STRANGER_LIMIT_PER_MIN = 1200;
 
 type Admit = (endpoint: Endpoint, request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+
+/** A call for help must not wait behind reports, or behind requests that wait for an import. */
+export function servicesFor(endpoint: Endpoint, services: Services): Services {
+  return isVital(endpoint) && isUsedUp(services.pool)
+    ? { ...services, ...services.reserve }
+    : services;
+}
 
 /** Decides, before any of the body is read, whether a request may go on. */
 export function createAdmission(
@@ -34,10 +42,12 @@ export function createAdmission(
   return async (endpoint, request, reply) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const caller =
-      endpoint.access !== 'public' && token ? await authenticate(services, token) : null;
+      endpoint.access !== 'public' && token
+        ? await authenticate(servicesFor(endpoint, services), token)
+        : null;
     request.caller = caller;
 
-    const unlimited = caller && endpoint.access !== 'public' && endpoint.access.unlimited;
+    const unlimited = caller && isVital(endpoint);
     const limit = unlimited ? undefined : await (caller ? countUser : countStranger)(request);
     if (limit && !limit.isAllowed && limit.isExceeded) {
       void reply.header('retry-after', limit.ttlInSeconds);

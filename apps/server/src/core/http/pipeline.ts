@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Services } from '../context';
 import { askedLanguage } from './accept-language';
-import { createAdmission, type Authenticate } from './admission';
+import { createAdmission, servicesFor, type Authenticate } from './admission';
 import { answerError } from './errors';
 import { routeSchema, serveOpenApi } from './openapi';
 import { invalid, notFound } from './refusals';
@@ -91,7 +91,7 @@ export async function apiPipeline(
       async handler(request, reply) {
         const { caller, params, query } = request;
         const context = {
-          ...services,
+          ...servicesFor(endpoint, services),
           now: services.clock(),
           t: askedLanguage(request),
           caller,
