@@ -3,6 +3,7 @@ import { EXPIRING_WITHIN_DAYS, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../../core/context';
 import { isAnyOf, jsonb } from '../../../core/database/sql';
+import { databaseZone } from '../../../core/database/time-zone';
 
 /** For more people than this, reading the whole organization's records is quicker than finding theirs. */
 const FEW = 2000;
@@ -16,11 +17,13 @@ interface Holdings {
 
 /** `isMet(standingOn(…))` for everyone at once. A test holds the two to the same answers. */
 export async function readHoldings(
-  { db, orgId, caller }: CallerContext,
+  context: CallerContext,
   columns: readonly Requirement[],
   userIds: readonly string[],
   date: CalendarDate,
 ): Promise<Map<string, Holdings>> {
+  const { db, orgId, caller } = context;
+  const zone = await databaseZone(context, caller.timeZone);
   const theirs = sql`org_id = ${orgId} and ${userIds.length > FEW || isAnyOf('userId', userIds)}`;
   const { rows } = await sql<Holdings>`
     with wanted as materialized (
@@ -40,7 +43,7 @@ export async function readHoldings(
         and (issued_on is null or issued_on <= ${date})
       union all
       select user_id, digit, coalesce(
-        ((passed_at at time zone ${caller.timeZone}) + make_interval(months => months))::date,
+        ((passed_at at time zone ${zone}) + make_interval(months => months))::date,
         'infinity')
       from enrollments join wanted on course_id = target_id
       where ${theirs} and passed_at is not null

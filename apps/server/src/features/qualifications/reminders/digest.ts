@@ -64,7 +64,7 @@ export const digestMail = job(
     const isTheirs = isAnyOf('userId', [...people.keys()]);
 
     const near = await db
-      .selectFrom(lapsing(orgId, timeZone))
+      .selectFrom(await lapsing(services, orgId, timeZone))
       .selectAll()
       .where(isTheirs)
       .where('expiresOn', '>=', addDays(today, -NOTICE_DAYS))

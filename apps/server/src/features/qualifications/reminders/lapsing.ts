@@ -1,6 +1,8 @@
 import type { Reminder } from '@safety/contract';
 import type { CalendarDate } from '@safety/domain';
 import { sql, type AliasedRawBuilder } from 'kysely';
+import type { Services } from '../../../core/context';
+import { databaseZone } from '../../../core/database/time-zone';
 import { renewalOf } from '../../certificates';
 
 /** How many days before an expiry each reminder is due. */
@@ -18,7 +20,12 @@ interface Lapsing {
 }
 
 /** The certificates and course passes that have an expiry and are still to be renewed. */
-export function lapsing(orgId: string, timeZone: string): AliasedRawBuilder<Lapsing, 'lapsing'> {
+export async function lapsing(
+  services: Services,
+  orgId: string,
+  timeZone: string,
+): Promise<AliasedRawBuilder<Lapsing, 'lapsing'>> {
+  const zone = await databaseZone(services, timeZone);
   // A verified renewal that is issued later settles the matter, unless it leaves a gap.
   return sql<Lapsing>`(
     select 'certificate'::reminder_kind as kind, id as record_id, user_id, name as title,
@@ -31,7 +38,7 @@ export function lapsing(orgId: string, timeZone: string): AliasedRawBuilder<Laps
       (passed_on + make_interval(months => valid_months))::date, passed_on
     from enrollments e
     join courses c on (c.org_id, c.id) = (e.org_id, e.course_id),
-    lateral (select (passed_at at time zone ${timeZone})::date as passed_on) pass
+    lateral (select (passed_at at time zone ${zone})::date as passed_on) pass
     where e.org_id = ${orgId} and passed_at is not null and valid_months is not null
       and not withdrawn and not retired
   )`.as('lapsing');

@@ -34,7 +34,7 @@ async function mailReminders(services: Services, orgId: string, userId: string):
   // While mail was down, a record may have been renewed, corrected or deleted.
   const expiries = new Map(owed.map(({ recordId, expiresOn }) => [recordId, expiresOn]));
   const records = await db
-    .selectFrom(lapsing(orgId, person.timeZone))
+    .selectFrom(await lapsing(services, orgId, person.timeZone))
     .selectAll()
     .where('userId', '=', userId)
     .where(isAnyOf('recordId', [...expiries.keys()]))

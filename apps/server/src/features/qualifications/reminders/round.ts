@@ -20,7 +20,7 @@ async function raiseReminders(
     with raised as (
       insert into reminders (org_id, user_id, kind, record_id, expires_on, due_on, owes_mail)
       select users.org_id, user_id, kind, record_id, expires_on, due_on, email is not null
-      from ${lapsing(orgId, timeZone)}
+      from ${await lapsing(context, orgId, timeZone)}
       join users on users.org_id = ${orgId} and users.id = user_id and active,
       lateral (
         select max(expires_on - days) as due_on from unnest(${STEPS}::int[]) as days
