@@ -174,6 +174,28 @@ test('it counts for everyone who signed on, and their devices hear of it', async
   });
 });
 
+test('a device hears of a form that counts for an assignment from a restored backup', async ({
+  server,
+  org,
+  form,
+}) => {
+  const { admin, worker } = org;
+  const { id } = await assign(admin, form, { userIds: [worker.id] });
+  await server.sql(
+    `begin;
+     create temporary table dumped on commit drop as
+       select * from assignment_stints where assignment_id = '${id}';
+     delete from assignment_stints where assignment_id = '${id}';
+     update dumped set xid = '9000000000000';
+     insert into assignment_stints table dumped;
+     commit`,
+  );
+  const workerHas = await openPuller(server, worker);
+  expect(await workerHas(assignedFormsFeed)).toMatchObject([{ doneAsOf: null }]);
+  await submit(worker, form, {}, on(2));
+  expect(await workerHas(assignedFormsFeed)).toMatchObject([{ doneAsOf: march(2) }]);
+});
+
 test('nothing is due while the form is retired, or after the end', async ({
   server,
   org,

@@ -17,6 +17,12 @@ const latestCredit = sql<{ submittedAt: Instant }>`(
   order by c.submitted_at desc limit 1
 )`;
 
+/** A restored row keeps a transaction id of its old cluster, which may be ahead of all of this one's. */
+const lastChange = sql<string>`coalesce((
+  select max(stamp) from unnest(array[s.xid, latest.xid]) stamp
+  where stamp < pg_snapshot_xmax(pg_current_snapshot())
+), s.xid)`;
+
 /** By the zone data that the supervisor's figures use, which PostgreSQL and a device may not share. */
 function doneAsOf(context: CallerContext): RawBuilder<CalendarDate | null> {
   const today = todayOf(context);
@@ -43,7 +49,7 @@ export const assignedFormSource = feedSource(assignedFormsFeed, (context) =>
     .select(['s.id', 'a.templateId', 'a.repeat', 'a.weekdays', 'a.startsOn', 'a.dueOn'])
     .select(['a.assignedAt', 'latest.submittedAt as lastSubmittedAt'])
     .select(doneAsOf(context).as('doneAsOf'))
-    .select(sql<string>`greatest(s.xid, latest.xid)`.as('xid'))
+    .select(lastChange.as('xid'))
     .select(sql<boolean>`s.ended_on is not null`.as('gone'))
     .where('s.orgId', '=', context.orgId)
     .where('s.userId', '=', context.caller.id),
