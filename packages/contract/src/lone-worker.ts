@@ -80,7 +80,8 @@ export const startLoneSession = endpoint({
 });
 export type LoneStart = z.output<typeof startLoneSession.body>;
 
-const location = positionSchema.partial({ at: true }).nullish();
+// A position that makes no sense is left out. It must not stop the message.
+const location = positionSchema.partial({ at: true }).nullish().catch(null).optional();
 
 /** `id` names the tap, so that it counts once however often it is sent. `at` is its time. */
 const tapSchema = z.object({ id, sessionId: id, at: instant, location });
@@ -100,8 +101,7 @@ export const callForHelp = endpoint({
   path: '/lone/help',
   summary: 'Raise an alert now, even if the session is unknown or has ended',
   access: lifeline,
-  // A position that makes no sense is left out. It must not stop the call.
-  body: tapSchema.extend({ location: location.catch(null).optional() }),
+  body: tapSchema,
   response: sessionSchema,
 });
 

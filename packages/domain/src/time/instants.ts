@@ -14,9 +14,9 @@ export function later(instant: Instant, byMs: number): Instant {
   return toInstant(Date.parse(instant) + byMs);
 }
 
-/** A device's clock may run fast, but nothing happens after the server has heard of it. */
+/** A device's clock may be wrong, but nothing happens after the server has heard of it, or before 1970. */
 export function capAt(deviceTime: string, now: Instant): Instant {
-  return toInstant(Math.min(Date.parse(deviceTime), Date.parse(now)));
+  return toInstant(Math.min(Math.max(Date.parse(deviceTime), 0), Date.parse(now)));
 }
 
 /** The time of an edit. It follows the version that it changes, even if the clock was set back. */

@@ -31,3 +31,10 @@ test('an edit made with the clock at 1970 still follows the version that it chan
     '2027-03-01T10:00:00.001Z',
   );
 });
+
+test.each(['0000-01-01T00:00:00+01:00', '0001-01-01T00:00:00Z'])(
+  'the time %s of an unset clock is taken as 1970',
+  (time) => {
+    expect(capAt(time, '2027-03-01T00:00:00.000Z')).toBe('1970-01-01T00:00:00.000Z');
+  },
+);

@@ -108,6 +108,28 @@ describe('starting', () => {
   });
 });
 
+test('a senseless position refuses neither a check-in nor the end', async ({ session }) => {
+  await session.start();
+  const location = { lat: null, lng: null };
+  expect((await session.checkIn({ location })).lastLocation).toBeNull();
+  expect((await session.end({ location })).state).toBe('ended');
+});
+
+test('help gets through while other requests hold every connection', async ({
+  server,
+  org,
+  session,
+}) => {
+  const { pool } = server.services;
+  const held = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
+  try {
+    await session.help();
+    expect(await inboxOf(org.supervisor)).toMatchObject([{ sessionId: session.id }]);
+  } finally {
+    for (const connection of held) connection.release();
+  }
+});
+
 test('a lapsed plan stops new sessions, and nothing else', async ({ server, org, session }) => {
   await session.start();
   await org.admin.call(putPlan, { body: { plan: 'pro', planActive: false } });

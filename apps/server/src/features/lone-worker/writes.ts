@@ -67,8 +67,8 @@ export async function keepPosition(
 ): Promise<void> {
   if (!location) return;
   const position = { ...location, at: capAt(location.at ?? at, now) };
-  // No fix is from before 1970, and a year before 0 would make the whole board unreadable.
-  if (position.at < (session.lastLocation?.at ?? toInstant(0))) return;
+  // A fix at time zero comes from an unset clock, and its age is unknown.
+  if (position.at < (session.lastLocation?.at ?? toInstant(1))) return;
   await db
     .updateTable('loneSessions')
     .set({ lastLocation: jsonb(position) })
