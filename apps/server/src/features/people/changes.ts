@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type NewUser, type User, type UserChanges } from '@safety/contract';
 import type { OrgContext } from '../../core/context';
+import { checkReferences } from '../../core/database/references';
 import { violates } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
-import { conflict, invalid, Refusal } from '../../core/http/refusals';
+import { conflict, Refusal } from '../../core/http/refusals';
 import { keepAnAdmin } from './last-admin';
 import { lockPeople, readUser, searchTextOf } from './users';
 
@@ -15,9 +16,6 @@ function explainViolation(error: unknown): never {
   if (violates(error, 'users_employee_number_key')) {
     const employeeNumber = 'Someone already has this employee number.';
     throw new Refusal(409, 'employee_number_taken', employeeNumber, { employeeNumber });
-  }
-  if (violates(error, 'users_site_fkey')) {
-    throw invalid({ siteId: 'Choose a site of this organization.' });
   }
   throw error;
 }
@@ -50,6 +48,7 @@ export async function addPerson(
   details: NewUser,
   id: string = randomUUID(),
 ): Promise<User> {
+  await checkReferences(context, details);
   await context.db
     .insertInto('users')
     .values({ ...details, id, orgId: context.orgId, searchText: searchTextOf(details) })
@@ -73,6 +72,7 @@ export async function changePerson(
   if (before.anonymous) throw conflict('This person was made anonymous and cannot be changed.');
 
   const after = { ...before, ...changes };
+  await checkReferences(context, changes);
   await keepAnAdmin(context, before, after);
   await context.db
     .updateTable('users')

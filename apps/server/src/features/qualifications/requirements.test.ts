@@ -218,3 +218,8 @@ test('an export gets the filtered rows in batches, and an overview its counts', 
   });
   expect((await readinessCounts(contextOf(server, org, supervisor), {})).all).toEqual(counts(1, 1));
 });
+
+test('nobody is Ready for a site that does not exist', async ({ org: { admin, worker } }) => {
+  const { fields } = await refusal(askReadiness(admin, worker, { siteId: randomUUID() }));
+  expect(fields).toHaveProperty('siteId');
+});

@@ -6,6 +6,7 @@ import {
   listUserSignatures,
   putRequirement,
 } from '@safety/contract';
+import { checkReferences } from '../../core/database/references';
 import { route, writeRoute } from '../../core/http/route';
 import { checkReadable, isReadable } from '../people';
 import { matrixPage } from './matrix/rows';
@@ -20,6 +21,7 @@ export const routes = [
 
   route(getReadiness, async (context, { params: { id }, query }) => {
     await checkReadable(context, id);
+    await checkReferences(context, query);
     return readinessOf(context, id, query.siteId ?? null, query.date);
   }),
 

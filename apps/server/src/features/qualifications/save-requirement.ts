@@ -1,7 +1,7 @@
 import type { Requirement, RequirementWrite } from '@safety/contract';
 import { appliesTo } from '@safety/domain';
 import type { OrgContext } from '../../core/context';
-import { violates } from '../../core/database/sql';
+import { checkReferences } from '../../core/database/references';
 import { recordHistory } from '../../core/history';
 import { invalid, notFound } from '../../core/http/refusals';
 import { lockPeople } from '../people';
@@ -22,6 +22,7 @@ export async function saveRequirement(
 ): Promise<Requirement> {
   const { db, orgId } = context;
   const { kind, targetId, jobTitle, siteId } = write;
+  await checkReferences(context, write);
   await lockPeople(context);
   // Held, so that a revision published at this moment finds the requirement and restamps it.
   await db
@@ -50,11 +51,7 @@ export async function saveRequirement(
     .values({ ...values, orgId, id })
     .onConflict((row) => row.columns(['orgId', 'id']).doUpdateSet(values))
     .returning('rowVersion')
-    .executeTakeFirstOrThrow()
-    .catch((error: unknown) => {
-      if (!violates(error, 'requirements_site_fkey')) throw error;
-      throw invalid({ siteId: 'Choose a site of this organization.' });
-    });
+    .executeTakeFirstOrThrow();
   const saved = await selectRequirements(context).where('id', '=', id).executeTakeFirstOrThrow();
   if (saved.retired) throw invalid({ targetId: 'This is retired or archived. Choose another.' });
   await recordHistory(context, {

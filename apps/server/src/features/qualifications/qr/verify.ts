@@ -4,7 +4,8 @@ import { certificateStatus, SECOND, type CalendarDate } from '@safety/domain';
 import type { Sentence } from '@safety/language';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../../core/context';
-import { invalid, Refusal } from '../../../core/http/refusals';
+import { checkReferences } from '../../../core/database/references';
+import { Refusal } from '../../../core/http/refusals';
 import { readUser } from '../../people';
 import { readinessOf } from '../readiness';
 import { trustedClaims } from './codes';
@@ -54,9 +55,7 @@ export async function verifyCode(
   siteId: string | null,
 ): Promise<QrVerification> {
   const { now } = context;
-  if ((await ifKnown(context, 'sites', siteId)) !== siteId) {
-    throw invalid({ siteId: 'This site does not exist.' });
-  }
+  await checkReferences(context, { siteId });
   const claims = trustedClaims(context, code);
   const userId = await ifKnown(context, 'users', claims?.userId);
   const scan = { id: randomUUID(), at: now, userId, siteId };
