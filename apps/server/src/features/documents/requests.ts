@@ -4,7 +4,7 @@ import type { CallerContext, OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict } from '../../core/http/refusals';
-import { lockPeople, resolvePeople } from '../people';
+import { lockPeople, requiredOf, resolvePeople } from '../people';
 import { readDocument } from './queries';
 
 async function record(
@@ -103,12 +103,18 @@ export async function withdraw(
 ): Promise<void> {
   const { db, orgId } = context;
   await lockPeople(context);
-  await readDocument(context, documentId);
+  const { archived } = await readDocument(context, documentId);
+  // They would be Not ready, and nothing would ask them to sign.
+  const among = everyone ? undefined : userIds;
+  const bound = archived ? [] : await requiredOf(context, { documentId }, among);
+  if (among && bound.length > 0) {
+    throw conflict('This procedure is required of them. You can change that under Requirements.');
+  }
   const people = await db
     .updateTable('signOffs')
     .set({ askedByName: false })
     .where((eb) => eb.and({ orgId, documentId, askedByName: true }))
-    .$if(!everyone, (all) => all.where(isAnyOf('userId', userIds)))
+    .where((eb) => (among ? isAnyOf('userId', among) : eb.not(isAnyOf('userId', bound))))
     .returning('userId as id')
     .execute();
   await record(context, documentId, 'withdrawn', 'userIds', people);

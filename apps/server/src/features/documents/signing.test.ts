@@ -14,6 +14,7 @@ import {
 import { makeImage, makePdf } from '@safety/testing/files';
 import { askFor, revise, saveDocument, sign } from '@safety/testing/folders';
 import { change, openPuller } from '@safety/testing/people';
+import { saveRequirement } from '@safety/testing/requirements';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -49,6 +50,18 @@ test('a request to a team follows its members, and one by name outlasts it', asy
   await admin.call(deleteTeam, { params: { id: team.id } });
   expect(await pull(signOffsFeed)).toMatchObject([{ asked: false }]);
   expect(await progress(admin, document)).toMatchObject({ asked: 1, teamIds: [] });
+});
+
+test('those of whom a procedure is required go on being asked', async ({ org }) => {
+  const { admin, worker, colleague } = org;
+  const document = await saveDocument(admin);
+  await change(admin, worker, { jobTitle: 'Welder' });
+  await saveRequirement(admin, 'procedure', document, { jobTitle: 'Welder' });
+  await askFor(admin, document, { userIds: [colleague.id] });
+
+  expect((await refusal(withdraw(admin, document, { userIds: [worker.id] }))).status).toBe(409);
+  await withdraw(admin, document, { everyone: true });
+  expect(await owing(admin, document)).toEqual(['Wren Worker']);
 });
 
 test('someone who joins a team while it is being asked is not missed', async ({ org }) => {

@@ -27,3 +27,4 @@ export const people: Feature = {
   onPersonChanged: vacateTeams,
   erase,
 };
+export { requiredOf } from './required-of';

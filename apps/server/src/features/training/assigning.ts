@@ -1,10 +1,10 @@
 import type { CourseAssignment } from '@safety/contract';
-import { appliesTo, type CalendarDate } from '@safety/domain';
+import type { CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import type { CallerContext, OrgContext } from '../../core/context';
 import { recordHistory } from '../../core/history';
 import { conflict, notFound } from '../../core/http/refusals';
-import { isReadable, resolvePeople } from '../people';
+import { isReadable, requiredOf, resolvePeople } from '../people';
 import { holdCourse } from './courses';
 import { selectEnrollments } from './enrollments';
 
@@ -49,24 +49,6 @@ export async function assign(
   return userIds.length;
 }
 
-async function isRequired(
-  { db, orgId }: OrgContext,
-  courseId: string,
-  userId: string,
-): Promise<boolean> {
-  const person = await db
-    .selectFrom('users')
-    .select(['jobTitle', 'siteId', 'active'])
-    .where((eb) => eb.and({ orgId, id: userId }))
-    .executeTakeFirstOrThrow();
-  const audiences = await db
-    .selectFrom('requirements')
-    .select(['jobTitle', 'siteId'])
-    .where((eb) => eb.and({ orgId, courseId, deleted: false }))
-    .execute();
-  return person.active && audiences.some((audience) => appliesTo(audience, person));
-}
-
 export async function withdraw(context: CallerContext, id: string): Promise<void> {
   const { db, orgId, caller, now } = context;
   const { userId, courseId, withdrawn } = await selectEnrollments(context)
@@ -76,7 +58,7 @@ export async function withdraw(context: CallerContext, id: string): Promise<void
     .executeTakeFirstOrThrow(notFound);
   if (withdrawn) return;
   // They would be Not ready, with no way to mend it.
-  if (await isRequired(context, courseId, userId))
+  if ((await requiredOf(context, { courseId }, [userId])).length > 0)
     throw conflict('This course is required of them. An admin can change that under Requirements.');
   await db
     .updateTable('enrollments')

@@ -31,7 +31,7 @@ export const useDetailStrings = defineStrings('document-details', {
   withdrawQuestion: 'Stop asking {{name}} to sign?',
   withdrawAllQuestion: 'Stop asking everyone to sign?',
   withdrawMessage:
-    'Signatures already given stay on record. A requirement that names this document still holds.',
+    'Signatures already given stay on record. Anyone of whom this document is required is still asked.',
 
   search: 'Search by name or job title',
   noMatches: 'Nobody matches. Try fewer words.',
