@@ -6,6 +6,7 @@ import {
   requestDeletion,
   withdrawDeletion,
 } from '@safety/contract';
+import { importFile } from '@safety/testing/imports';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -49,6 +50,30 @@ test('only the person withdraws their request, and then it cannot be approved', 
   expect(
     (await refusal(org.admin.call(approveDeletion, { params, body: { records: 'named' } }))).status,
   ).toBe(409);
+});
+
+test('an import puts back nothing that was erased', async ({
+  org: { admin, worker, colleague },
+}) => {
+  const payroll = ['Name,Employee number,Phone,Status', 'Wren Worker,7,604 555 0100,active'];
+  await importFile(admin, 'people', payroll);
+  for (const [person, records] of [
+    [worker, 'named'],
+    [colleague, 'anonymous'],
+  ]) {
+    await admin.call(approveDeletion, { params: await ask(person), body: { records } });
+  }
+
+  const tickets = ['Person ID,Certificate,Expiry', `${colleague.id},H2S,2099-01-20`];
+  const refused = {
+    created: 0,
+    updated: 0,
+    rejected: [{ reason: expect.stringContaining('erased') }],
+  };
+  expect(await importFile(admin, 'people', payroll)).toMatchObject(refused);
+  expect(
+    await importFile(admin, 'certificates', tickets, { columns: { A: 'personId' } }),
+  ).toMatchObject(refused);
 });
 
 test('of two decisions at once, one stands', async ({ org: { admin, worker } }) => {

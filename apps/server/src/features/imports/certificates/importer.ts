@@ -53,16 +53,14 @@ async function* readHeld({ context }: ImportJob, userIds: string[]): AsyncIterab
   }
 }
 
-type Holder = Pick<User, 'id' | 'name'>;
-
-async function findHolders(job: ImportJob): Promise<{ row: SheetRow; holder: Holder }[]> {
+async function findHolders(job: ImportJob): Promise<{ row: SheetRow; holder: User }[]> {
   const { table, ledger } = job;
   const roster = await Roster.read(job);
-  const found: { row: SheetRow; holder: Holder }[] = [];
+  const found: { row: SheetRow; holder: User }[] = [];
   await ledger.each(table.grid.rows, (row) =>
     ledger.attempt(row, () => {
       const holder = roster.find(whoIn(table, row));
-      if (holder) return found.push({ row, holder: { id: holder.id, name: holder.name } });
+      if (holder) return found.push({ row, holder });
       const field = whoField(table, row);
       if (field) throw new Rejection(field, 'There is no such person. Add or import them first.');
       throw new Rejection(table.column(...WHO_FIELDS) ?? 'person', 'Say whose certificate it is.');
@@ -116,7 +114,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   }
 
   const changed: Held[] = [];
-  function enter(row: SheetRow, holder: Holder, slot: Slot): void {
+  function enter(row: SheetRow, holder: User, slot: Slot): void {
     const given = givenIn(job, calendar, row, slot);
     if (!given) return;
     const before = match(row, holder.id, given);
@@ -138,6 +136,9 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     const vouched = choices.verified && holder.id !== context.actorId;
     const stands = same && before.verdict !== 'Self-reported';
     const verdict = stands ? before.verdict : vouched ? 'Verified' : 'Self-reported';
+    if (holder.anonymous && !(same && verdict === before.verdict)) {
+      throw new Rejection(place, 'This person has been erased, so their records are closed.');
+    }
     const { id, name } = before ?? { id: newId(), name: given.name };
     const after = {
       id,

@@ -41,8 +41,23 @@ async function takenElsewhere({ context }: ImportJob, entries: Entry[]): Promise
   return new Set(taken.map(({ email }) => email));
 }
 
+async function everErased({ context: { db, orgId } }: ImportJob): Promise<Set<string>> {
+  const approved = await db
+    .selectFrom('deletionRequests')
+    .select('userId')
+    .where((eb) => eb.and({ orgId, state: 'approved' }))
+    .execute();
+  return new Set(approved.map(({ userId }) => userId));
+}
+
 /** What only an admin on that person's own page may do. */
-function guard(before: User, after: PersonToStore): void {
+function guard(before: User, after: PersonToStore, wasErased: boolean): void {
+  const undone = (['email', 'phone', 'active'] as const).find((key) => before[key] !== after[key]);
+  if (wasErased && !before.active && undone) {
+    const reason =
+      "This person's details were erased. If they are back, reactivate them under People.";
+    throw new Rejection(undone, reason);
+  }
   const changed = (['email', 'role', 'active'] as const).find((key) => before[key] !== after[key]);
   if (before.role === 'admin' && changed) {
     const reason =
@@ -74,6 +89,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
     }),
   );
   const taken = await takenElsewhere(job, entries);
+  const erased = await everErased(job);
 
   function byName({ row, who }: Entry): User | undefined {
     const found = roster.byNameAlone(who);
@@ -118,7 +134,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       const details = before?.anonymous ? was : detailsIn(table, row, who, was);
       const after = { ...details, siteId: to.site?.id ?? null };
       if (taken.has(after.email)) throw new Rejection('email', 'Someone already has this address.');
-      if (before) guard(before, after);
+      if (before) guard(before, after, erased.has(before.id));
       claim(row, after);
       if (!before?.anonymous) after.language = languageFor(row, before) ?? was.language;
       const described = before && describePerson(t, before, from);

@@ -8,8 +8,7 @@ import { BadFile, overLimit } from './bad-file';
 import type { Sheet, SheetRow } from './header-row';
 import type { FileToRead, ReaderMessage } from './sheet-reader';
 
-// Several, so that one organization's slow file does not hold up another's.
-const reader = new ProcessPool<FileToRead, ReaderMessage>(3, {
+const reader = new ProcessPool<FileToRead, ReaderMessage>(1, {
   name: 'sheet-reader',
   besideUrl: import.meta.url,
   timeLimitMs: 5 * MINUTE,
