@@ -26,8 +26,8 @@ const organizationSchema = z.object({
   id,
   name: z.string(),
   timeZone: z.string(),
-  /** Its admins' Home still shows the first steps. A copy that a device stored earlier lacks it. */
-  firstStepsOpen: z.boolean().default(false),
+  /** Its admins' Home still shows the first steps. */
+  firstStepsOpen: z.boolean(),
   rowVersion,
 });
 export type Organization = z.infer<typeof organizationSchema>;

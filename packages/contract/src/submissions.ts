@@ -21,8 +21,7 @@ const summarySchema = z.object({
   title: z.string(),
   userId: id,
   assetId: id.nullable(),
-  // The default reads rows that a device stored before submissions had sites.
-  siteId: id.nullable().default(null),
+  siteId: id.nullable(),
   /** The other states exist only on a device. */
   state: z.literal('synced'),
   createdAt: instant,

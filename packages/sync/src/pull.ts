@@ -10,7 +10,7 @@ export const pullState = cachedCollection(
   z.object({
     id: z.literal('pull'),
     cursor: z.string(),
-    database: z.string().optional(),
+    database: z.string(),
     pulledAt: z.string(),
     /** The server's clock minus the device's. */
     clockOffsetMs: z.number(),
@@ -47,7 +47,7 @@ export function createPull(
       if (page.afresh) {
         const held = await store.scan(FEED);
         unconfirmed = new Map(held.map((row) => [nameOf(row), row]));
-        if (state?.database && state.database !== page.database) await onRestored();
+        if (state && state.database !== page.database) await onRestored();
       }
 
       const changes = page.changes.map(({ feed, id, row }) => {

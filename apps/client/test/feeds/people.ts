@@ -18,7 +18,12 @@ export function rows({ ID }) {
     siteId: ID,
   };
   return {
-    organization: { name: 'Ridgeline', timeZone: 'America/Vancouver', rowVersion: 1 },
+    organization: {
+      name: 'Ridgeline',
+      timeZone: 'America/Vancouver',
+      firstStepsOpen: false,
+      rowVersion: 1,
+    },
     sites: { name: 'North yard', closed: false },
     account: person,
     directory: person,

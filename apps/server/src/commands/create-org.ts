@@ -11,7 +11,7 @@ import {
 } from '@safety/contract';
 import { LANGUAGES, type Language } from '@safety/language';
 import { z } from 'zod';
-import { inTransaction, type Services } from '../core/context';
+import { inTransaction, systemContext, type Services } from '../core/context';
 import { inLanguage } from '../core/language';
 import { StartupError } from '../core/program';
 import { auth, sendInvitation } from '../features/auth';
@@ -53,13 +53,7 @@ export function foundOrganization(
 ): Promise<User> {
   // No server may be running yet to work off a queued mail, so the invitation is sent from here.
   const features = services.features.filter((feature) => feature !== auth);
-  const context = {
-    ...services,
-    features,
-    orgId: randomUUID(),
-    actorId: null,
-    now: services.clock(),
-  };
+  const context = systemContext({ ...services, features }, randomUUID());
   return inTransaction(context, async (tx) => {
     await createOrganization(tx, organization);
     const admin = await addPerson(tx, createUser.body.parse({ ...person, role: 'admin' }));

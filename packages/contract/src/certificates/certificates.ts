@@ -13,7 +13,6 @@ import {
   text,
 } from '../core/schemas';
 
-// The defaults let a device read the rows that it stored before those fields existed.
 export const certificateSchema = z.object({
   id,
   userId: id,
@@ -24,17 +23,17 @@ export const certificateSchema = z.object({
   expiresOn: calendarDate.nullable(),
   fileKey: id.nullable(),
   /** Follows from the name. */
-  typeId: id.nullable().default(null),
+  typeId: id.nullable(),
   /** Moves on with each change of content and each rejection. */
-  revision: z.int().default(1),
+  revision: z.int(),
   /** Null while the certificate is self-reported or rejected. */
   verifiedAt: instant.nullable(),
-  verifiedBy: id.nullable().default(null),
-  rejectedAt: instant.nullable().default(null),
-  rejectedBy: id.nullable().default(null),
-  rejectionReason: z.string().nullable().default(null),
+  verifiedBy: id.nullable(),
+  rejectedAt: instant.nullable(),
+  rejectedBy: id.nullable(),
+  rejectionReason: z.string().nullable(),
   /** The verified renewal that has taken its place. */
-  supersededBy: id.nullable().default(null),
+  supersededBy: id.nullable(),
   updatedAt: instant,
   deleted: z.boolean(),
   rowVersion,

@@ -23,7 +23,7 @@ export interface ItemProgress {
   data: ScormData;
   sequence: number;
   launchId: string;
-  /** Each launch's last word. A launch may correct itself, but cannot take back another's result. */
+  /** Each launch's last word. A launch may correct its own, but not another's. */
   results: Record<string, DatedResult & { sequence: number }>;
 }
 

@@ -3,7 +3,7 @@ import type { Delivery } from '@safety/contract';
 import { later, MINUTE, SECOND } from '@safety/domain';
 import type { Language } from '@safety/language';
 import { sql, type Updateable } from 'kysely';
-import type { Services } from '../../core/context';
+import { systemContext, type Services } from '../../core/context';
 import type { AlertDeliveries } from '../../core/database/tables';
 import { inLanguage } from '../../core/language';
 import type { Timer } from '../../core/timers';
@@ -58,7 +58,7 @@ async function send(
   const { orgId, eventId, name, language, [channel.address]: address } = claimed;
   if (!channel.send) return 'not_set_up';
   if (!address) return 'no_address';
-  const context = { ...services, orgId, actorId: null, now: services.clock() };
+  const context = systemContext(services, orgId);
   const message = await composeMessage(context, eventId, inLanguage[language]);
   return channel.send(services, { name, address }, { ...message, deliveryId: claimed.id }, signal);
 }

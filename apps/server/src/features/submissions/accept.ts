@@ -22,8 +22,10 @@ import { assetOf, namesOfSigners, siteOf } from './references';
 /** Of what was sent. What the server adds to it, such as times and names, may differ on each arrival. */
 function fingerprintOf(userId: string, write: SubmissionWrite, values: FormValues): string {
   const { templateId, templateVersion, assetId, attachments, siteId } = write;
-  const content = [userId, templateId, templateVersion, assetId, values, [...new Set(attachments)]];
-  return sha256(JSON.stringify(siteId ? [...content, siteId] : content));
+  const files = [...new Set(attachments)];
+  return sha256(
+    JSON.stringify([userId, templateId, templateVersion, assetId, values, files, siteId]),
+  );
 }
 
 function readRepeat(context: CallerContext, id: string, fingerprint: string): Promise<Submission> {

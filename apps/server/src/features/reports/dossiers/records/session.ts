@@ -1,4 +1,5 @@
 import type { LoneEvent, LoneSession } from '@safety/contract';
+import { coordinatesText } from '@safety/domain';
 import type { Content } from 'pdfmake/interfaces';
 import { notFound } from '../../../../core/http/refusals';
 import { readableAlerts, withTitle } from '../../../alerts';
@@ -27,10 +28,9 @@ function eventOf({ t }: Printing, { kind, actorName }: LoneEvent): Content {
 
 function positionOf({ t, time }: Printing, { lastLocation }: LoneSession): Content {
   if (!lastLocation) return t('No position is held');
-  const { lat, lng, accuracy, at } = lastLocation;
+  const { accuracy, at } = lastLocation;
   return [
-    // With dots in every language, as a map takes them.
-    stamp(`${lat.toFixed(5)}, ${lng.toFixed(5)}`),
+    stamp(coordinatesText(lastLocation)),
     aside(time(at)),
     accuracy ? aside(t('Within {{metres}} m', { metres: Math.round(accuracy) })) : [],
   ];

@@ -58,7 +58,7 @@ export const courseResults = exportRoute(
     const { t } = context;
     const words = translated(t, { ...RESULT_WORDS, ...STATUS_WORDS, never: NO_EXPIRY });
     const [answer, mark] = [yesOrNo(t), t.decimalMark()];
-    // Scripts know the English heading, but as a sentence it is a check's result.
+    // As a sentence, "Pass" is a check's result, which other languages say differently.
     const passHeading = t.language === 'en' ? 'Pass' : t('Status of the pass');
     const calendar = { timeZone, today: todayOf(context) };
     const attemptText = ({ number, outcome, score, startedAt, completedAt }: Attempt): string =>
