@@ -47,6 +47,10 @@ jest.mock('expo-file-system', () => {
   const contents = new Map();
   class Directory {
     create = jest.fn();
+    get exists() {
+      return [...contents.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+    delete = () => contents.forEach((_, uri) => uri.startsWith(this.uri) && contents.delete(uri));
     constructor(...parts) {
       const path = parts.map((part) => part.uri?.replace(/\/$/, '') ?? part).join('/');
       this.uri = this instanceof File ? path : `${path}/`;

@@ -1,6 +1,7 @@
 import { worksWithoutMfa } from '@safety/contract';
 import { pullState } from '@safety/sync';
 import { registerTaskAsync } from 'expo-background-task';
+import { contents } from 'expo-file-system';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform, Share } from 'react-native';
@@ -58,6 +59,14 @@ test('a phone names itself, opens the authenticator app and shares recovery code
   await saveText('Codes', 'abcd');
   expect(open).toHaveBeenCalledWith('otpauth://totp/Ridgeline');
   expect(share.mock.calls[0][0].message).toBe('abcd');
+});
+
+test('a sign-out removes exports and original photos from the cache', async () => {
+  const others = 'file:///cache/fonts/plex.ttf';
+  for (const uri of ['file:///cache/shared/1/People.csv', 'file:///cache/Camera/1.jpg', others])
+    contents.set(uri, 'bytes');
+  await sessions.signOut();
+  expect([...contents.keys()]).toEqual([others]);
 });
 
 describe('when sign-ins follow one another', () => {

@@ -1,7 +1,8 @@
 import { mkdir } from '@dr.pogodin/react-native-fs';
 import { NoConnection } from '@safety/contract';
 import { HOUR } from '@safety/domain';
-import { contents, File } from 'expo-file-system';
+import { NotSaved } from '@safety/sync';
+import { contents, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { openDisk } from '../src/platform/disk';
 import { lendFile, openFileStorage } from '../src/platform/file-storage';
@@ -79,6 +80,14 @@ test('an upload is a PUT straight from the file, and a broken one is no connecti
     expect.objectContaining({ httpMethod: 'PUT', headers: transfer.headers }),
   );
   await expect(openFileStorage('a').upload('k', transfer)).rejects.toThrow(NoConnection);
+});
+
+test('a download to a full disk is not blamed on the connection', async () => {
+  Paths.availableDiskSpace = 3;
+  await expect(openFileStorage('a').download({ key: 'k', size: 4 }, transfer)).rejects.toThrow(
+    NotSaved,
+  );
+  delete Paths.availableDiskSpace;
 });
 
 test('a download is kept only if it is whole', async () => {

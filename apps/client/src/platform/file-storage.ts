@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_BYTES, NoConnection, type RawAnswer } from '@safety/contract';
-import type { FileStorage, Transfer } from '@safety/sync';
+import { NotSaved, type FileStorage, type Transfer } from '@safety/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
 import { openSpareCopies } from './spare-copies';
@@ -32,6 +32,8 @@ export async function downloadTo(
   size: number,
   { url, headers, signal, onProgress }: Transfer,
 ): Promise<void> {
+  // Each failure of the download itself looks alike, and passes for a lost connection.
+  if (Paths.availableDiskSpace < size) throw new NotSaved('The disk is full.');
   await File.downloadFileAsync(url, file, {
     headers,
     signal,

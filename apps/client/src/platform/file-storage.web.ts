@@ -1,5 +1,6 @@
-import { NoConnection, type RawAnswer } from '@safety/contract';
+import { NoConnection, readAnswer, type RawAnswer } from '@safety/contract';
 import type { FileStorage, Transfer } from '@safety/sync';
+import { z } from 'zod';
 import { openKeyValues } from './key-values.web';
 
 const blobsOf = (userId: string): ReturnType<typeof openKeyValues<Blob>> =>
@@ -39,7 +40,9 @@ export async function uploadFrom(uri: string, transfer: Transfer): Promise<RawAn
 /** The browser writes a large answer to its disk as it arrives, so it is never held in memory. */
 export async function downloadBlob(size: number, transfer: Transfer): Promise<Blob> {
   const { status, blob } = await exchange('GET', transfer);
-  if (status !== 200 || blob.size !== size) throw new NoConnection();
+  // Throws the server's refusal, or NoConnection for a Wi-Fi portal's page.
+  if (status !== 200) readAnswer(z.never(), { status, body: await blob.text() });
+  if (blob.size !== size) throw new NoConnection();
   return blob;
 }
 

@@ -9,7 +9,7 @@ export async function saveFile(
   type: string,
   bytes: ReadableStream<Uint8Array>,
 ): Promise<void> {
-  // The app that takes it may read it after the sheet has closed, so the system is left to clear it.
+  // The app that takes it may read it after the sheet has closed, so it stays until sign-out.
   const folder = new Directory(Paths.cache, 'shared', uuid());
   folder.create({ intermediates: true });
   const file = fileIn(folder, name.replace(/[\\/:*?"<>|%#]/g, '-'));

@@ -13,6 +13,7 @@ import { advanceAge, freshAge, HOUR, SECOND, SESSION_LIFETIME_MS } from '@safety
 import { outbox, serialQueue, Sync, type OfflineFeature } from '@safety/sync';
 import { v4 as uuid } from 'uuid';
 import { Observable } from '../../core/observable';
+import { clearCache } from '../../platform/clear-cache';
 import { deviceName } from '../../platform/device-name';
 import { openDisk } from '../../platform/disk';
 import { openPeers } from '../../platform/peers';
@@ -210,7 +211,7 @@ export class Sessions extends Observable {
     // Neither a full nor a failing disk may keep someone signed in.
     await Promise.allSettled([
       unsentCounts.set(userId, sync.store.rows(outbox)?.length ?? 0),
-      sync.close('own work'),
+      sync.close('own work').finally(clearCache),
     ]);
   }
 
