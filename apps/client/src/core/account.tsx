@@ -14,7 +14,7 @@ import { deviceLanguage } from '../ui/language/current';
 import { useAppLanguage } from '../ui/language/provider';
 import { useKeptPlan } from './known-plan';
 import { useLanguageChoice } from './language-choice';
-import { every } from './live';
+import { every } from '../platform/wake';
 import { useRow, useRows } from './rows';
 import { useStrings } from './strings';
 import { useSync, useSyncStatus } from './sync-context';

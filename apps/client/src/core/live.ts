@@ -2,20 +2,10 @@ import type { Endpoint } from '@safety/contract';
 import { SECOND, toInstant, type Instant } from '@safety/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import { onWake } from '../platform/wake';
+import { every } from '../platform/wake';
 import { useSync } from './sync-context';
 
 const LIVE_MS = 10 * SECOND;
-
-/** Calls `tick` at this interval and whenever the app wakes, until the returned function is called. */
-export function every(ms: number, tick: () => void): () => void {
-  const timer = setInterval(tick, ms);
-  const stopWaking = onWake(tick);
-  return () => {
-    clearInterval(timer);
-    stopWaking();
-  };
-}
 
 /** The server's time, rounded down to `stepMs`, kept current. */
 export function useNow(stepMs = SECOND): Instant {

@@ -4,7 +4,7 @@ import { outbox } from '@safety/sync';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { every } from './live';
+import { every } from '../platform/wake';
 import { useRows } from './rows';
 import { useSync } from './sync-context';
 

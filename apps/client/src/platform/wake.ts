@@ -19,3 +19,13 @@ export function onWake(listener: () => void): () => void {
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
+
+/** Calls `tick` at this interval and whenever the app wakes, until the returned function is called. */
+export function every(ms: number, tick: () => void): () => void {
+  const timer = setInterval(tick, ms);
+  const stopWaking = onWake(tick);
+  return () => {
+    clearInterval(timer);
+    stopWaking();
+  };
+}

@@ -3,7 +3,7 @@ import { useGlobalSearchParams } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useIsOffline } from '../../core';
-import { every } from '../../core/live';
+import { every } from '../../platform/wake';
 import { playAlarm } from '../../platform/alarm-sound';
 import { notifyIfHidden } from '../../platform/notifications';
 import { Banner, Button } from '../../ui';

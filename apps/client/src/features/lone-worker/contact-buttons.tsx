@@ -2,19 +2,9 @@ import type { Contact } from '@safety/contract';
 import { callHref, takesTexts, textHref } from '@safety/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { openOutside } from '../../platform/outside-links';
-import { Button } from '../../ui';
+import type { ReactNode } from 'react';
+import { OutsideLink } from '../../ui';
 import { useWatchStrings } from './watch-strings';
-
-type LinkProps = ComponentProps<typeof Button> & { href: string; fallback: string };
-
-/** On a device that cannot follow the link, such as a tablet with no dialler, it shows `fallback`. */
-export function OutsideLink({ fallback, label, ...button }: LinkProps): ReactNode {
-  const [failed, setFailed] = useState(false);
-  const open = (): void => void openOutside(button.href).catch(() => setFailed(true));
-  return <Button {...button} label={failed ? fallback : label} onPress={open} />;
-}
 
 interface Props {
   contact: Omit<Contact, 'id'>;

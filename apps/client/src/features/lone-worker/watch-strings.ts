@@ -1,6 +1,6 @@
 import { defineStrings } from '../../ui';
 
-/** What is drawn on every screen and on Sign in. The rest loads with the feature's own screens. */
+/** What is drawn on every screen and on Sign in. */
 export const useWatchStrings = defineStrings('lone-watch', {
   title: 'Lone Worker',
   workAlone: 'Working alone? Start a session',

@@ -5,7 +5,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { Button, Empty, Loading, Screen, SideBySide } from '../../ui';
+import { Empty, Loading, OutsideLink, Screen, SideBySide } from '../../ui';
 import { useMembers } from './data';
 import { useFreshness } from './freshness';
 import { PersonCard } from './person-card';
@@ -31,13 +31,20 @@ export function MemberScreen({ children }: { children: (member: Member) => React
             <PersonCard person={member}>
               {member.phone !== null && (
                 <>
-                  <Button grow label={t('call')} icon={Phone} href={callHref(member.phone)} />
+                  <OutsideLink
+                    grow
+                    label={t('call')}
+                    icon={Phone}
+                    href={callHref(member.phone)}
+                    fallback={member.phone}
+                  />
                   {takesTexts(member.phone) && (
-                    <Button
+                    <OutsideLink
                       grow
                       label={t('text')}
                       icon={MessageSquare}
                       href={textHref(member.phone)}
+                      fallback={member.phone}
                     />
                   )}
                 </>

@@ -51,11 +51,12 @@ export function setCurrentLanguage(language: Language): void {
 /** The app's language in the device's region, which decides how dates and numbers are written. */
 export const currentLocale = (): string => (region ? `${shown}-${region}` : shown);
 
-/** Keeps what is costly to make, such as an `Intl` format, until the locale changes. */
+/** Keeps what is costly to make, such as an `Intl` format, until the locale or the time zone changes. */
 export function perLocale<T>(make: (locale: string) => T): () => T {
-  let kept: { language: Language; value: T } | undefined;
+  let kept: { key: string; value: T } | undefined;
   return () => {
-    if (kept?.language !== shown) kept = { language: shown, value: make(currentLocale()) };
+    const key = `${shown} ${new Date().getTimezoneOffset()}`;
+    if (kept?.key !== key) kept = { key, value: make(currentLocale()) };
     return kept.value;
   };
 }

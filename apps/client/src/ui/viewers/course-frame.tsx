@@ -16,7 +16,7 @@ export interface CourseFrameProps {
 const LOADABLE = /^(https?|about|blob|data):/;
 const OPENABLE = /^(https?|mailto|tel):/;
 
-function openOutside(url: string): false {
+function handToSystem(url: string): false {
   if (OPENABLE.test(url)) Linking.openURL(url).catch(() => undefined);
   return false;
 }
@@ -40,9 +40,9 @@ export function CourseFrame({ url, label, onMessage, onError }: CourseFrameProps
       // What the list turns away would be handed to the system, so everything is judged below instead.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) =>
-        LOADABLE.test(request.url) || openOutside(request.url)
+        LOADABLE.test(request.url) || handToSystem(request.url)
       }
-      onOpenWindow={({ nativeEvent }) => void openOutside(nativeEvent.targetUrl)}
+      onOpenWindow={({ nativeEvent }) => void handToSystem(nativeEvent.targetUrl)}
       allowFileAccess={false}
       allowFileAccessFromFileURLs={false}
       allowUniversalAccessFromFileURLs={false}

@@ -5,8 +5,19 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useApiQuery, useMe } from '../../../core';
 import { useLive, useNow } from '../../../core/live';
-import { Badge, Button, Card, Column, formatMoment, Loaded, Row, Section, Text } from '../../../ui';
-import { ContactButtons, OutsideLink } from '../contact-buttons';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  formatMoment,
+  Loaded,
+  OutsideLink,
+  Row,
+  Section,
+  Text,
+} from '../../../ui';
+import { ContactButtons } from '../contact-buttons';
 import { NameAndPhone } from '../name-and-phone';
 import { SessionFacts } from '../session-facts';
 import { useStrings } from '../strings';

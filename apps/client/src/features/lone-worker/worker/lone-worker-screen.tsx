@@ -10,6 +10,7 @@ import { useMonitor } from './monitor';
 import { RunningSession } from './running-session';
 import { useStanding } from './standing';
 import { StartForm, type StartValues } from './start-form';
+import { HelpButton } from './tap-buttons';
 
 function NotMonitoredNotice(): ReactNode {
   const t = useWatchStrings();
@@ -30,7 +31,7 @@ export function LoneWorkerScreen(): ReactNode {
   const t = useStrings();
   const plan = usePlan();
   const view = useStanding();
-  const { session } = useMonitor();
+  const { session, refusal } = useMonitor();
   const isWorker = useMe().role === 'worker';
   const [typed, setTyped] = useState<StartValues>({ intervalMin: '60', note: '', endsAt: null });
   if (session === undefined) return null;
@@ -51,8 +52,10 @@ export function LoneWorkerScreen(): ReactNode {
       </StartForm>
     );
   }
+  // Whoever counted on being watched can still call for help.
+  const help = (refusal ?? plan?.plan === 'pro') && <HelpButton />;
   return (
-    <Screen kind="form" title={t('title')} subtitle={t('notMonitored')}>
+    <Screen kind="form" title={t('title')} subtitle={t('notMonitored')} actions={help}>
       <NotMonitoredNotice />
       <Paid feature={t('title')} />
       <BoardLink />

@@ -3,8 +3,10 @@ import { repeatsCall } from '@safety/domain';
 import type { Failure } from '@safety/sync';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useSync } from '../../../core';
+import { useMe, useSync } from '../../../core';
+import { useLanguageChoice } from '../../../core/language-choice';
 import { StayAwake } from '../../../platform/stay-awake';
+import { deviceLanguage } from '../../../ui/language/current';
 import type { MessageKind } from '../offline';
 import { useResponders, useRunningSession } from './confirmed';
 import { useMessages } from './messages';
@@ -95,7 +97,9 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
       return dropRefused();
     },
   };
-  useKeptSignInNote(session === undefined ? undefined : signInNoteOf(monitor));
+  // Not the language on screen, which is English for as long as the chosen one is slow to arrive.
+  const language = useLanguageChoice(useMe()) ?? deviceLanguage;
+  useKeptSignInNote(session === undefined ? undefined : signInNoteOf(monitor), language);
   return (
     <MonitorContext value={monitor}>
       {unsent.includes('help') && <StayAwake />}

@@ -4,7 +4,7 @@ import { ownCollection, put, type Change } from '@safety/sync';
 import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 import { useRow, useSync } from '../../../core';
-import { every } from '../../../core/live';
+import { every } from '../../../platform/wake';
 import { watchLocation, type Fix, type LocationProblem } from '../../../platform/location';
 
 const REPORT_EVERY_MS = 30 * SECOND;
@@ -30,7 +30,8 @@ function useIsCarried(session: LoneSession | null | undefined): boolean {
 
 /** Shares the position while a session runs. `latest` answers at once with whatever there is. */
 export function usePosition(session: LoneSession | null | undefined): {
-  state: LocationState;
+  /** Absent while no session runs. */
+  state?: LocationState;
   latest: () => Position | null;
 } {
   const sync = useSync();
@@ -65,5 +66,6 @@ export function usePosition(session: LoneSession | null | undefined): {
     };
   }, [sessionId, sync]);
 
-  return { state: sessionId ? state : 'elsewhere', latest: () => latest.current };
+  const elsewhere = session ? 'elsewhere' : undefined;
+  return { state: sessionId ? state : elsewhere, latest: () => latest.current };
 }

@@ -3,7 +3,8 @@ import { alertTime, reminderTimes, SECOND } from '@safety/domain';
 import { pullState } from '@safety/sync';
 import { useEffect } from 'react';
 import { useRow, useSync } from '../../../core';
-import { dismissReminders, setReminders } from '../../../platform/notifications';
+import { dismissReminders, openAlarmSettings, setReminders } from '../../../platform/notifications';
+import { onWake } from '../../../platform/wake';
 import { formatTime } from '../../../ui/format';
 import { useNotifications } from '../../alerts';
 import { useWatchStrings } from '../watch-strings';
@@ -22,20 +23,24 @@ export function useReminders(session: LoneSession | null | undefined): void {
   const clockShift = Math.round((useRow(pullState, 'pull')?.clockOffsetMs ?? 0) / (10 * SECOND));
 
   useEffect(() => {
-    if (dueAt === undefined) return;
-    const now = Date.parse(sync.now());
+    if (dueAt === undefined) return undefined;
     const reminderAt = (at: string, due: string): Parameters<typeof setReminders>[0][number] => {
       const alert = alertTime(due);
       const warning = isEndTime ? 'endReminder' : 'reminder';
       return {
-        inMs: Date.parse(at) - now,
+        inMs: Date.parse(at) - Date.parse(sync.now()),
         title: t(isEndTime ? 'endTime' : 'due'),
         body: t(at < alert ? warning : 'tooLate', { alert: formatTime(alert) }),
       };
     };
-    const all = dueAt ? reminderTimes(dueAt).map((at) => reminderAt(at, dueAt)) : [];
-    // It fails without permission, which the screen shows, and is tried again when that changes.
-    setReminders(all.filter(({ inMs }) => inMs > 0)).catch(() => undefined);
+    const schedule = (): void => {
+      const all = dueAt ? reminderTimes(dueAt).map((at) => reminderAt(at, dueAt)) : [];
+      // It fails without permission, which the screen shows, and is tried again when that changes.
+      setReminders(all.filter(({ inMs }) => inMs > 0)).catch(() => undefined);
+    };
+    schedule();
+    // Android decides whether one is exact as it is set, and the worker may just have allowed that.
+    return dueAt && openAlarmSettings ? onWake(schedule) : undefined;
   }, [dueAt, isEndTime, clockShift, permission, sync, t]);
 
   const isOver = session === null;

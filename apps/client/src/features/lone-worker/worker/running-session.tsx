@@ -106,6 +106,7 @@ function Ending(): ReactNode {
 function LocationNotice(): ReactNode {
   const t = useStrings();
   const { state } = useMonitor().position;
+  if (!state) return null;
   const isProblem = state === 'refused' || state === 'unavailable';
   return (
     <Notice tone={isProblem ? 'warning' : 'muted'} icon={MapPin} message={t(`location_${state}`)}>
@@ -149,7 +150,7 @@ export function RunningSession({
             <Button label={t('openSettings')} onPress={openAlarmSettings} />
           </Notice>
         )}
-        {session && <LocationNotice />}
+        <LocationNotice />
         {isWebBuild && <Notice tone="muted" message={t('browserOnly')} />}
       </Section>
       {!callFirst && responders}

@@ -1,9 +1,8 @@
 import type { Contact } from '@safety/contract';
 import type { Instant } from '@safety/domain';
 import type { Language } from '@safety/language';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { vault } from '../../../platform/vault';
-import { LanguageContext } from '../../../ui/language/provider';
 
 /** What Sign in must still be able to say after a sign-out has cleared the account's store. */
 export interface SignInNote {
@@ -25,8 +24,7 @@ export async function readSignInNote(): Promise<KeptNote | null> {
 export const dropSignInNote = (): Promise<void> => vault.remove(KEY);
 
 /** Written ahead of time, since a sign-out can come at any moment. Undefined leaves it as it is. */
-export function useKeptSignInNote(note: SignInNote | null | undefined): void {
-  const language = use(LanguageContext);
+export function useKeptSignInNote(note: SignInNote | null | undefined, language: Language): void {
   const json = note && JSON.stringify({ ...note, language });
   useEffect(() => {
     if (json === undefined) return;

@@ -1,5 +1,6 @@
-import { alertTime } from '@safety/domain';
+import { alertTime, SECOND } from '@safety/domain';
 import { useEffect, useState, type ReactNode } from 'react';
+import { every } from '../../../platform/wake';
 import { Button, formatMoment, Notice } from '../../../ui';
 import { formatTime } from '../../../ui/format';
 import { useAppLanguage } from '../../../ui/language/provider';
@@ -12,6 +13,7 @@ const WORDS = {
   starting: ['starting', 'signedOutStarting'],
   alert: ['signedOutRunning', 'signedOutAlert'],
   running: ['signedOutRunning', 'signedOutDue'],
+  late: ['signedOutRunning', 'tooLate'],
 } as const;
 
 /** For Sign in: the deadline that is still running, and someone to call. */
@@ -19,12 +21,15 @@ export function SignedOutNotice(): ReactNode {
   const t = useWatchStrings();
   const [note, setNote] = useState<KeptNote | null>(null);
   useEffect(() => void readSignInNote().then(setNote, () => undefined), []);
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => every(10 * SECOND, () => setNow(Date.now())), []);
   // The whole screen follows, since signing in is what the notice asks of the worker.
   useAppLanguage(note?.language);
   if (!note) return null;
 
   const { state, dueAt, contact } = note;
-  const [title, message] = WORDS[state];
+  const isLate = state === 'running' && dueAt && Date.parse(alertTime(dueAt)) <= now;
+  const [title, message] = WORDS[isLate ? 'late' : state];
   const times = dueAt
     ? { due: formatMoment(dueAt), alert: formatTime(alertTime(dueAt)) }
     : undefined;
