@@ -1,4 +1,4 @@
-import { answer, button, field, goTo, heading, link, signIn } from './support/steps';
+import { answer, button, field, goTo, heading, link, signIn, text } from './support/steps';
 import { expect, test } from './support/test';
 
 test('the web app can be installed', async ({ org, openAs }) => {
@@ -44,6 +44,50 @@ test("the browser's Back retraces every step, and asks before it loses typing", 
     await page.goBack();
   }
   await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('a form keeps its typing under other screens, and a slow save leaves those alone', async ({
+  org,
+  openAs,
+}) => {
+  const page = await openAs(org.admin, { device: 'desk' });
+  let held;
+  await page.route('**/api/users', (route) =>
+    route.request().method() === 'POST' ? (held = route) : route.fallback(),
+  );
+  async function startAdding(name) {
+    await goTo(page, 'People');
+    await link(page, 'Add person').click();
+    await field(page, 'Name').fill(name);
+  }
+  async function save() {
+    held = undefined;
+    await button(page, 'Save').click();
+    await expect.poll(() => Boolean(held)).toBe(true);
+  }
+
+  await startAdding('Ines Okafor');
+  const trail = ['Profile', 'Folders', 'Profile', 'Folders', 'Profile', 'Folders'];
+  for (const name of trail) await goTo(page, name);
+  for (const name of trail.toReversed()) {
+    await expect(heading(page, name)).toBeVisible();
+    await page.goBack();
+  }
+  await save();
+  await goTo(page, 'Folders');
+  await Promise.all([page.waitForResponse(/changes/), held.continue()]);
+  await goTo(page, 'Profile');
+  await page.goBack();
+  await expect(heading(page, 'Folders')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Ines Okafor')).toBeVisible();
+
+  await startAdding('Never Saved');
+  await save();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'People')).toBeVisible();
+  await held.abort();
+  await expect(text(page, /^Saving your last change failed/).first()).toBeVisible();
 });
 
 test('an unknown address leads back to Home', async ({ org, openAs }) => {

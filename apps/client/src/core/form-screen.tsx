@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Screen, useUnsavedGuard } from '../ui';
+import { Button, Notice, Screen, useUnsavedGuard } from '../ui';
 import type { FormStatus } from './form';
 
 interface Props {
@@ -11,17 +11,20 @@ interface Props {
   submitLabel: string;
   /** Buttons that go before the one that submits. */
   actions?: ReactNode;
+  kind?: 'form' | 'wide';
+  /** Why it cannot be submitted yet. */
+  obstacle?: string;
   children: ReactNode;
 }
 
 /** A form that fills a screen. It asks before what was typed is lost. */
-export function FormScreen({ form, submitLabel, actions, ...screen }: Props): ReactNode {
+export function FormScreen({ form, submitLabel, actions, obstacle, ...screen }: Props): ReactNode {
   useUnsavedGuard(form.unsaved);
   return (
     <Screen
-      {...screen}
       kind="form"
-      notice={form.notice}
+      {...screen}
+      notice={obstacle ? <Notice tone="muted" message={obstacle} /> : form.notice}
       actions={
         <>
           {actions}
@@ -29,6 +32,7 @@ export function FormScreen({ form, submitLabel, actions, ...screen }: Props): Re
             grow
             variant="primary"
             label={submitLabel}
+            disabled={Boolean(obstacle)}
             busy={form.submitting}
             onPress={form.submit}
           />

@@ -1,5 +1,5 @@
 import { ApiError, check } from '@safety/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   useForm as useHookForm,
   useWatch,
@@ -10,9 +10,10 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { Notice, useErrorText, useProblemText, type InputBinding } from '../ui';
+import { Notice, useErrorText, useOverlays, useProblemText, type InputBinding } from '../ui';
 import { Revealed } from '../ui/inputs/field';
 import { IncomingFiles } from './files/incoming-files';
+import { useStrings } from './strings';
 
 interface FormOptions<Values, Output> {
   /** The contract's schema, so that the form and the server judge alike. */
@@ -43,6 +44,20 @@ interface Form<Values> extends FormStatus {
   reset: () => void;
 }
 
+/** A form may be closed while it is saving. Returns a function that then tells of a failure. */
+function useLateFailure(): (reason: string) => void {
+  const t = useStrings();
+  const { toast } = useOverlays();
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+  return (reason) => {
+    if (!isOpen.current) toast(t('lateFailure', { reason }), 'danger');
+  };
+}
+
 export function useForm<Values extends FieldValues, Output>({
   schema,
   initial,
@@ -51,6 +66,7 @@ export function useForm<Values extends FieldValues, Output>({
 }: FormOptions<Values, Output>): Form<Values> {
   const problemText = useProblemText();
   const errorText = useErrorText();
+  const tellIfClosed = useLateFailure();
   const { control, formState, handleSubmit, reset, setError, setValue } = useHookForm<
     Values,
     unknown,
@@ -83,8 +99,9 @@ export function useForm<Values extends FieldValues, Output>({
       await save(output);
     } catch (error) {
       const fields = (error instanceof ApiError && error.fields) || {};
-      if (!pointAtFirst(fields))
-        return setError('root', { message: explain?.(error) ?? errorText(error) });
+      const reason = explain?.(error) ?? errorText(error);
+      tellIfClosed(reason);
+      if (!pointAtFirst(fields)) return setError('root', { message: reason });
       for (const [name, message] of Object.entries(fields))
         setError(name as Path<Values>, { message });
     }

@@ -4,6 +4,7 @@ export { FileCard } from './files/file-card';
 export { FileField } from './files/file-field';
 export { FileViewer } from './files/file-viewer';
 export { useForm } from './form';
+export { StaleRecordsAge } from './records-age';
 export { useEntries, usePulledAt, useRow, useRows } from './rows';
 export { SyncBadge } from './sync-badge';
 export { useIsBehind, useIsOffline, useSync, useSyncStatus } from './sync-context';

@@ -1,5 +1,10 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { isWebBuild } from '../platform/build';
+import { onWake } from '../platform/wake';
+
+// By itself the library hears only a browser's events, and would never read anything again on a phone.
+if (!isWebBuild) focusManager.setEventListener(onWake);
 
 /** Belongs inside `SyncContext`, so that one account's answers are not kept for the next. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {

@@ -15,6 +15,7 @@ export const useStrings = defineStrings('core', {
   refused_one: '{{count}} was refused and needs your attention.',
   refused_other: '{{count}} were refused and need your attention.',
   updatedAt: 'Updated {{time}}',
+  asOf: 'From records of {{time}}',
   pullFailed: 'The latest changes could not be fetched or stored.',
   unprotected:
     'This browser may clear unsent work if the device runs short of space. Sync soon, or install the app from the browser’s menu.',
@@ -22,6 +23,7 @@ export const useStrings = defineStrings('core', {
     '{{count}} saved item could not be read and was set aside. Your other work is safe.',
   setAside_other:
     '{{count}} saved items could not be read and were set aside. Your other work is safe.',
+  lateFailure: 'Saving your last change failed. {{reason}}',
   understood: 'Understood',
   retry: 'Retry',
   discard: 'Discard change',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useIsBehind, usePulledAt } from '../../core';
-import { Card, Facts, formatMoment, Row, Text } from '../../ui';
+import { StaleRecordsAge } from '../../core';
+import { Card, Facts, Row } from '../../ui';
 import { useCertificateTypes } from '../certificates';
 import { useDirectory } from '../people';
 import { AssetBadges, STATUS_LOOKS, statusOf } from './asset-status';
@@ -10,19 +10,6 @@ import { OperatorNotice } from './notices/operator-notice';
 import type { AssetProps } from './register';
 import { StopButton } from './service-buttons';
 import { useStrings } from './strings';
-
-/** "In service" may have stopped being true since the device last heard. */
-function StatusAge(): ReactNode {
-  const t = useStrings();
-  const behind = useIsBehind();
-  const pulledAt = usePulledAt();
-  if (!behind || !pulledAt) return null;
-  return (
-    <Text variant="small" color="muted">
-      {t('asOf', { time: formatMoment(pulledAt) })}
-    </Text>
-  );
-}
 
 export function AssetCard({
   asset,
@@ -42,7 +29,7 @@ export function AssetCard({
     <Card tone={STATUS_LOOKS[status].tone}>
       <Row gap="sm" wrap>
         <AssetBadges asset={asset} register={register} />
-        <StatusAge />
+        <StaleRecordsAge />
       </Row>
       <Facts
         facts={[

@@ -1,11 +1,11 @@
 import { assetContentSchema, supervisors } from '@safety/contract';
 import { assetHref, assetTitle, BLANK_ASSET, type AssetContent } from '@safety/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useMe, useSync } from '../../core';
 import { FormScreen } from '../../core/form-screen';
 import { onlyFor } from '../../core/only-for';
-import { TextField, useLeave } from '../../ui';
+import { TextField, useLeave, useReplace } from '../../ui';
 import { fieldRowsSchema, FieldsEditor, type FieldRow } from './fields-editor';
 import { useFieldText } from './notices/change-text';
 import type { Register, ShownAsset } from './register';
@@ -35,6 +35,7 @@ function Editor({ register, existing, parent }: Props): ReactNode {
   const cameFrom = opened ?? parent;
   const back = cameFrom ? assetHref(cameFrom.id) : ASSETS;
   const leave = useLeave(back);
+  const replace = useReplace();
 
   /** A value that was not touched keeps its type. */
   const fieldsOf = (rows: FieldRow[]): AssetContent['fields'] =>
@@ -75,7 +76,7 @@ function Editor({ register, existing, parent }: Props): ReactNode {
       const values = { ...rest, fields: fieldsOf(fields) };
       if (opened) return editAsset(sync, opened, values, existing).then(leave);
       const id = await createAsset(sync, values);
-      return parent ? leave() : router.replace(assetHref(id));
+      return parent ? leave() : replace(assetHref(id));
     },
   });
   const tag = form.values.tag.trim();

@@ -26,7 +26,6 @@ export const useStrings = defineStrings('assets', {
   subStopped: 'Sub-asset out of service',
   parentStopped: 'Parent out of service',
   retired: 'Retired',
-  asOf: 'Last synced {{time}}',
 
   name: 'Name',
   tag: 'Tag',

@@ -7,11 +7,21 @@ import {
   type NewUser,
   type User,
 } from '@safety/contract';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FileField, useApiQuery, useApiWrite, useForm, useMe, useSync } from '../../core';
 import { FormScreen } from '../../core/form-screen';
-import { Choice, Loaded, Notice, Screen, Select, SideBySide, TextField, useLeave } from '../../ui';
+import {
+  Choice,
+  Loaded,
+  Notice,
+  Screen,
+  Select,
+  SideBySide,
+  TextField,
+  useLeave,
+  useReplace,
+} from '../../ui';
 import { MultiSelect } from '../../ui/inputs/multi-select';
 import { currentLanguage } from '../../ui/language/current';
 import { useAddSite, useSiteOptions } from '../organization';
@@ -30,6 +40,7 @@ function useSave(
   const { files } = useSync();
   const write = useApiWrite();
   const leave = useLeave(parent);
+  const replace = useReplace();
   const [opened] = useState(existing);
   return async (details) => {
     if (details.photoKey) await files.send(details.photoKey);
@@ -38,7 +49,7 @@ function useSave(
       return leave();
     }
     const { id } = await write(createUser, { body: details });
-    router.replace(`/people/${id}`);
+    replace(`/people/${id}`);
   };
 }
 

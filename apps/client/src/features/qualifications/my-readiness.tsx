@@ -1,6 +1,6 @@
 import { isMet } from '@safety/domain';
 import type { ReactNode } from 'react';
-import { SyncBadge, useMe } from '../../core';
+import { StaleRecordsAge, SyncBadge, useMe } from '../../core';
 import { Button, List, Notice, Row, Section } from '../../ui';
 import { useCertificates } from '../certificates';
 import { SigningNotes, useSignOffs } from '../documents';
@@ -8,7 +8,6 @@ import { useTrainingListing, useTrainingOf } from '../training';
 import { useReadiness } from './data';
 import { ownHref, stepFor } from './next-step';
 import { ReadinessSummary } from './readiness-card';
-import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { unsentEvidence } from './unsent-evidence';
 import { StateBadge } from './badges';

@@ -1,9 +1,9 @@
 import { isMet } from '@safety/domain';
 import type { ReactNode } from 'react';
+import { StaleRecordsAge } from '../../core';
 import { Column, Text, type RowContent } from '../../ui';
 import { useReadiness, useReadinessOf } from './data';
 import { useStrings as useMatrixStrings } from './matrix/strings';
-import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { ReadinessBadge, STATUS_LOOKS, useStateText } from './badges';
 

@@ -1,7 +1,7 @@
 import { getReadiness, type User } from '@safety/contract';
 import { isMet, type Readiness } from '@safety/domain';
 import type { ReactNode } from 'react';
-import { useApiQuery, useMe } from '../../core';
+import { StaleRecordsAge, useApiQuery, useMe } from '../../core';
 import { Loaded, Section, type Source } from '../../ui';
 import type { RequiredItem } from '../training';
 import { useReadiness } from './data';
@@ -9,7 +9,6 @@ import { useEvidenceOpener } from './evidence-dialog';
 import { useEvidenceStrings } from './evidence-strings';
 import { ownHref } from './next-step';
 import { ReadinessCard } from './readiness-card';
-import { StaleRecordsAge } from './records-age';
 import { useStrings } from './strings';
 import { STATE_LOOKS, StateBadge } from './badges';
 

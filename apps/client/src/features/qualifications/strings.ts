@@ -12,7 +12,6 @@ export const useStrings = defineStrings('qualifications', {
   atSite: '{{summary}} for {{site}}',
   reasons: 'Reasons',
   reason: '{{name}}: {{state}}',
-  asOf: 'From records of {{time}}',
   setRequirements: 'Set requirements',
   unconfirmed: 'A change on this device counts only once the server has confirmed it.',
   unsent: 'Saved on this device. It cannot count until it has synced.',

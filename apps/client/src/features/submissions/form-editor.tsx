@@ -1,9 +1,8 @@
 import { MAX_JSON_BYTES } from '@safety/contract';
 import { MAX_SIGNATURES } from '@safety/domain';
 import { NotSaved } from '@safety/sync';
-import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import {
   Button,
   formatMoment,
@@ -15,9 +14,10 @@ import {
   useLeave,
   useOverlays,
   useProblemText,
+  useReplace,
   useUnsavedGuard,
 } from '../../ui';
-import { guardTabClose } from '../../ui/navigation/browser-exits';
+import { useTabCloseGuard } from '../../ui/navigation/unsaved-guard';
 import { AssistantButton } from '../assistant';
 import { FormFields, type FormFiles } from '../templates';
 import { draftHref, fileHref, SUBMISSIONS } from './addresses';
@@ -37,7 +37,7 @@ function unlessNotSaved(error: unknown): false {
 /** Asks before a reload cuts off a write. It is apart from the editor, since each key redraws it. */
 function WriteGuard({ form }: { form: DraftForm }): ReactNode {
   const writing = useSyncExternalStore(form.subscribe, () => form.keeper.hasUnsavedEdits);
-  useEffect(() => (writing ? guardTabClose() : undefined), [writing]);
+  useTabCloseGuard(writing);
   return null;
 }
 
@@ -47,6 +47,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
   const confirm = useConfirm();
   const { ask, toast } = useOverlays();
   const leave = useLeave(SUBMISSIONS);
+  const replace = useReplace();
   const { keeper, subscribe } = form;
   const standing = useSyncExternalStore(subscribe, () => keeper.standing);
   const failed = useSyncExternalStore(subscribe, () => keeper.failed);
@@ -76,7 +77,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
     if (!(await form.submit(say).catch(unlessNotSaved))) return;
     if (form.failsCriticalCheck) await ask((close) => <TagOutDialog form={form} close={close} />);
     toast(t('syncsItself'));
-    router.replace(SUBMISSIONS);
+    replace(SUBMISSIONS);
   }
 
   async function discard(): Promise<void> {
@@ -89,7 +90,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
     if (await confirm(question)) await keeper.discard().then(leave);
   }
 
-  const saveAsNew = async (): Promise<void> => router.replace(draftHref(await keeper.saveAsNew()));
+  const saveAsNew = async (): Promise<void> => replace(draftHref(await keeper.saveAsNew()));
 
   const notice =
     standing === 'gone' ? (

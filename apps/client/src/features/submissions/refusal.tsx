@@ -1,9 +1,8 @@
 import type { FieldDef } from '@safety/domain';
 import type { Entry } from '@safety/sync';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSync } from '../../core';
-import { Button, Notice, useFailureText } from '../../ui';
+import { Button, Notice, useFailureText, useReplace } from '../../ui';
 import { decimalMark } from '../../ui/language/current';
 import { draftHref } from './addresses';
 import { reopenAsDraft } from './drafts/stored-drafts';
@@ -20,6 +19,7 @@ export function Refusal({ entry, fields }: Props): ReactNode {
   const t = useStrings();
   const sync = useSync();
   const failureText = useFailureText();
+  const replace = useReplace();
   if (!entry.failure) return null;
 
   const details = Object.entries(entry.failure.fields ?? {}).map(([path, message]) => {
@@ -27,7 +27,7 @@ export function Refusal({ entry, fields }: Props): ReactNode {
     return field ? t('refusedAnswer', { label: field.label, message }) : message;
   });
   const reopen = async (): Promise<void> =>
-    router.replace(draftHref(await reopenAsDraft(sync, entry, decimalMark())));
+    replace(draftHref(await reopenAsDraft(sync, entry, decimalMark())));
 
   return (
     <Notice

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../button';
+import { Button, IconButton, useBusyPress } from '../button';
 import { Icon } from '../icon';
 import { Dialog, useOverlays } from '../overlays/dialog';
 import { useStrings } from '../strings';
@@ -112,10 +112,10 @@ export function Select<Value extends string>({
     options.find((option) => option.value === value)?.label ?? t(value ? 'choose' : unchosen);
   const canClear = clearable && value !== null;
 
-  async function open(): Promise<void> {
+  const [open] = useBusyPress(async () => {
     const chosen = await pick({ label, options, value, add });
     if (chosen !== undefined) onChange(chosen);
-  }
+  });
 
   return (
     <Field {...field}>
@@ -125,7 +125,7 @@ export function Select<Value extends string>({
             {...control}
             aria-label={`${label}: ${shown}`}
             aria-haspopup="dialog"
-            onPress={() => void open()}
+            onPress={open}
             style={styles.opener}
           >
             <Text color={value === null ? 'muted' : 'text'}>{shown}</Text>

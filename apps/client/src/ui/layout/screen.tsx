@@ -1,12 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { use, useCallback, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { isWebBuild } from '../../platform/build';
 import { IconButton } from '../button';
 import { useScreenFocus } from '../focus/focus';
 import { PaneContext, useIsRoomy } from '../lists/list-detail';
+import { useLeave } from '../navigation/leave';
 import { usePageTitle } from '../navigation/page-title';
 import { ToastArea } from '../overlays/toast';
 import { useStrings } from '../strings';
@@ -38,16 +39,6 @@ const useStyles = makeStyles(({ colors, gutter }) => ({
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
   actions: { gap: space.md, paddingHorizontal: gutter, paddingVertical: space.md },
 }));
-
-/** Returns a function that leaves this screen: back if there is a way back, else to `parent`. */
-export function useLeave(parent: string): () => void {
-  const pane = use(PaneContext);
-  return useCallback(() => {
-    if (pane === 'detail') router.setParams({ id: undefined });
-    else if (router.canGoBack()) router.back();
-    else router.replace(parent);
-  }, [pane, parent]);
-}
 
 interface Props {
   title: string;

@@ -8,7 +8,7 @@ export function guardBrowserBack(mayLeave: () => Promise<boolean>): () => void {
   if (!('navigation' in window)) return () => undefined;
   const release = (): void => navigation.removeEventListener('navigate', ask);
   function ask(event: NavigateEvent): void {
-    if (event.navigationType !== 'traverse' || !event.cancelable) return;
+    if (event.navigationType !== 'traverse' || !event.cancelable || event.defaultPrevented) return;
     event.preventDefault();
     const { key } = event.destination;
     void mayLeave().then((leave) => {

@@ -1,16 +1,17 @@
 import { Stack } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
+import { useNavigationState, usePreventRemoveContext } from 'expo-router/react-navigation';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTheme } from '../theme';
 
 const KEPT_SCREENS = 6;
 
-/** A day at a desk piles up hundreds of screens for Back. Only the latest few stay drawn. */
+/** A day at a desk piles up hundreds of screens for Back. The latest few stay drawn, and any with unsaved work. */
 function IfRecent({ routeKey, children }: PropsWithChildren<{ routeKey: string }>): ReactNode {
   const buried = useNavigationState(({ routes }) =>
     routes.slice(0, -KEPT_SCREENS).some(({ key }) => key === routeKey),
   );
-  return buried ? null : children;
+  const unsaved = usePreventRemoveContext().preventedRoutes[routeKey]?.preventRemove;
+  return buried && !unsaved ? null : children;
 }
 
 export function ScreenStack(): ReactNode {

@@ -1,9 +1,9 @@
-import { use, useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useConfirm } from '../overlays/dialog';
 import { DismissGuardsContext } from '../overlays/overlay-context';
 import { useStrings } from '../strings';
 import { useBeforeLeaving } from './before-leaving';
-import { guardTabClose } from './browser-exits';
+import { guardBrowserBack, guardTabClose } from './browser-exits';
 
 function useDiscardQuestion(): () => Promise<boolean> {
   const t = useStrings();
@@ -18,6 +18,10 @@ function useDiscardQuestion(): () => Promise<boolean> {
     });
 }
 
+export function useTabCloseGuard(unsaved: boolean): void {
+  useEffect(() => (unsaved ? guardTabClose() : undefined), [unsaved]);
+}
+
 /** While `unsaved`, asks before a dialog is dismissed. Returns what its Cancel button does. */
 export function useDialogCancel(unsaved: boolean, close: () => void): () => void {
   const mayDiscard = useDiscardQuestion();
@@ -26,11 +30,14 @@ export function useDialogCancel(unsaved: boolean, close: () => void): () => void
     if (unsaved) guards.add(mayDiscard);
     return () => void guards.delete(mayDiscard);
   });
+  const onBrowserBack = useEffectEvent(mayDiscard);
+  useEffect(() => (unsaved ? guardBrowserBack(() => onBrowserBack()) : undefined), [unsaved]);
+  useTabCloseGuard(unsaved);
   return () => (unsaved ? void mayDiscard().then((discard) => discard && close()) : close());
 }
 
 /** While `unsaved`, asks before the screen is left or the browser's tab is closed. */
 export function useUnsavedGuard(unsaved: boolean): void {
   useBeforeLeaving(unsaved, useDiscardQuestion());
-  useEffect(() => (unsaved ? guardTabClose() : undefined), [unsaved]);
+  useTabCloseGuard(unsaved);
 }

@@ -18,6 +18,12 @@ export function PdfView({ uri, zoom, toolbar, onLoad, onError }: PdfViewProps): 
   const { colors } = useTheme();
   const pdf = useRef<PdfRef>(null);
   const [place, setPlace] = useState({ page: 1, pages: 0 });
+  // iOS goes back to the `page` prop whenever another prop changes, as on zooming.
+  const [chosen, setChosen] = useState(1);
+  function goTo(page: number): void {
+    setChosen(page);
+    pdf.current?.setPage(page);
+  }
   return (
     <View style={{ flex: 1 }}>
       <Pdf
@@ -25,6 +31,7 @@ export function PdfView({ uri, zoom, toolbar, onLoad, onError }: PdfViewProps): 
         source={{ uri }}
         trustAllCerts={false}
         fitPolicy={0}
+        page={chosen}
         scale={zoom}
         maxScale={4}
         onLoadComplete={(pages) => {
@@ -35,7 +42,7 @@ export function PdfView({ uri, zoom, toolbar, onLoad, onError }: PdfViewProps): 
         onError={onError}
         style={{ flex: 1, backgroundColor: colors.page }}
       />
-      {toolbar(<PageCounter {...place} onGo={(page) => pdf.current?.setPage(page)} />)}
+      {toolbar(<PageCounter {...place} onGo={goTo} />)}
     </View>
   );
 }

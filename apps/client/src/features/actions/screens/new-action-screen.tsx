@@ -1,6 +1,6 @@
 import { IMAGE_TYPES, openAction } from '@safety/contract';
 import { defaultDueOn } from '@safety/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import {
@@ -13,7 +13,7 @@ import {
   useToday,
 } from '../../../core';
 import { FormScreen } from '../../../core/form-screen';
-import { DateField, Notice, Select, TextField } from '../../../ui';
+import { DateField, Notice, Select, TextField, useReplace } from '../../../ui';
 import { useAssetOptions } from '../../assets';
 import { useSiteOptions } from '../../organization';
 import { useDirectory, usePersonOptions } from '../../people';
@@ -24,6 +24,7 @@ type Chosen = Record<'photoKey' | 'ownerId' | 'dueOn' | 'assetId' | 'siteId', st
 
 export function NewActionScreen(): ReactNode {
   const t = useStrings();
+  const replace = useReplace();
   const { id: ownerId, siteId } = useMe();
   const { files } = useSync();
   const write = useApiWrite();
@@ -41,7 +42,7 @@ export function NewActionScreen(): ReactNode {
     async save(body) {
       if (body.photoKey) await files.send(body.photoKey);
       await write(openAction, { body });
-      router.replace(actionHref(id));
+      replace(actionHref(id));
     },
   });
   return (

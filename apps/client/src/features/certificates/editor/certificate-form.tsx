@@ -2,16 +2,8 @@ import { calendarDate, certificateDetailsSchema, VIEWABLE_TYPES } from '@safety/
 import { addMonths, typeFinder, type CalendarDate } from '@safety/domain';
 import { useState, type ReactNode } from 'react';
 import { FileField, FileViewer, useForm, useMe } from '../../../core';
-import {
-  Button,
-  Column,
-  DateField,
-  Notice,
-  Screen,
-  TextField,
-  useLeave,
-  useUnsavedGuard,
-} from '../../../ui';
+import { FormScreen } from '../../../core/form-screen';
+import { Column, DateField, Notice, TextField, useLeave } from '../../../ui';
 import { BesideFile } from '../../../ui/viewers/beside-file';
 import { useDirectory } from '../../people';
 import { useCertificateTypes, type ShownCertificate } from '../data';
@@ -49,7 +41,6 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
     },
     save: (details) => write(details).then(onSaved).then(leave),
   });
-  useUnsavedGuard(form.unsaved);
   const { name, issuedOn, expiresOn, fileKey } = form.values;
 
   const [checksFile] = useState(!isMine && fileKey !== null);
@@ -122,21 +113,14 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
     </>
   );
   return (
-    <Screen
+    <FormScreen
       kind={checksFile ? 'wide' : 'form'}
       title={title}
       subtitle={isMine ? undefined : holder?.name}
       parent={parent}
-      notice={fileUnseen ? <Notice tone="muted" message={t('fileUnseen')} /> : form.notice}
-      actions={
-        <Button
-          grow
-          variant="primary"
-          label={t(isMine ? 'save' : 'saveAndVerify')}
-          disabled={fileUnseen}
-          onPress={form.submit}
-        />
-      }
+      form={form}
+      submitLabel={t(isMine ? 'save' : 'saveAndVerify')}
+      obstacle={fileUnseen ? t('fileUnseen') : undefined}
     >
       {checksFile ? (
         <BesideFile
@@ -146,6 +130,6 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
       ) : (
         fields
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -15,7 +15,7 @@ import { useDetailStrings } from './strings';
 const VIEWS = ['owing', 'signed', 'revisions'] as const;
 
 /** Reads the figures again on return, after a new revision, and when a signature leaves this device. */
-function useFreshFigures(revision: number): void {
+function useFreshSignatures(revision: number): void {
   const queries = useQueryClient();
   const focused = useIsFocused();
   const unsent = useEntries(sendSignature).length;
@@ -29,7 +29,7 @@ export function SigningRecords({ document }: { document: Document }): ReactNode 
   const t = useDetailStrings();
   const { id, archived, revisions } = document;
   const progress = useApiQuery(getSigningProgress, { params: { id } });
-  useFreshFigures(document.revision);
+  useFreshSignatures(document.revision);
   const params = useLocalSearchParams<{ view?: string }>();
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed.trim());

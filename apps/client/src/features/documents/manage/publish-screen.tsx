@@ -1,5 +1,5 @@
 import { VIEWABLE_TYPES } from '@safety/contract';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { UploadField } from '../../../core/files/upload-field';
@@ -19,14 +19,15 @@ interface Props extends ComponentProps<typeof Screen> {
 export function PublishScreen({ publishing, form, children, ...screen }: Props): ReactNode {
   const t = useManageStrings();
   const { toast } = useOverlays();
+  const inFront = useIsFocused();
   const { upload, published } = publishing;
   // Leaving ends an upload, so the guard stays up until the file is published.
   useUnsavedGuard((form.unsaved || form.submitting) && !published);
   useEffect(() => {
-    if (!published) return;
+    if (!published || !inFront) return;
     toast(t('published', { revision: published.revision }));
     router.dismissTo(detailsHref(published.id));
-  }, [published, toast, t]);
+  }, [published, inFront, toast, t]);
 
   return (
     <Screen

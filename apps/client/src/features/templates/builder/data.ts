@@ -1,5 +1,4 @@
 import { saveTemplateDraft, type DraftContent } from '@safety/contract';
-import { router } from 'expo-router';
 import { v4 as uuid } from 'uuid';
 import { useApiWrite } from '../../../core';
 import { formatMoment } from '../../../ui';
@@ -16,7 +15,7 @@ export function useStartForm(): (content: DraftContent) => Promise<string> {
   };
 }
 
-export const openBuilder = (id: string): void => router.replace(`/templates/${id}`);
+export const builderHref = (id: string): string => `/templates/${id}`;
 
 /** Who and when, ready for a sentence. */
 export function useAuthorship(): (of: { by: string | null; at: string }) => {

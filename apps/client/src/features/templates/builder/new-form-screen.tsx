@@ -13,12 +13,13 @@ import {
   Screen,
   Section,
   Text,
+  useReplace,
   useSelection,
 } from '../../../ui';
 import { currentLanguage, decimalMark } from '../../../ui/language/current';
 import { FormPreview } from '../form-preview';
 import { STARTERS_IN } from '../starters/translated';
-import { openBuilder, useStartForm } from './data';
+import { builderHref, useStartForm } from './data';
 import { BLANK_FORM, draftOf, type Definition } from './model/convert';
 import { useStrings } from './strings';
 
@@ -27,11 +28,14 @@ export function NewFormScreen(): ReactNode {
   const folderId = idSchema.safeParse(useLocalSearchParams().folderId).data ?? null;
   const { selectedId, linkTo } = useSelection('/templates/new');
   const startForm = useStartForm();
+  const replace = useReplace();
   const language = currentLanguage();
   const starters = STARTERS_IN[language];
   const starter = starters.find(({ id }) => id === selectedId);
   const start = (form: Definition): Promise<void> =>
-    startForm({ ...draftOf(form, decimalMark()), language, folderId }).then(openBuilder);
+    startForm({ ...draftOf(form, decimalMark()), language, folderId })
+      .then(builderHref)
+      .then(replace);
 
   const list = (
     <Screen kind="form" title={t('newForm')} parent="/templates">

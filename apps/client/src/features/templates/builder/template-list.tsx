@@ -4,14 +4,14 @@ import {
   type TemplateFilter,
   type TemplateSummary,
 } from '@safety/contract';
-import { useFocusEffect } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApiList, useRows } from '../../../core';
+import { useRefreshOnReturn } from '../../../core/refresh-on-return';
 import { Badge, Button, Empty, List, Screen, SearchField, Text } from '../../../ui';
 import { Tabs } from '../../../ui/navigation/tabs';
 import { folders, pathFinder, pathText } from '../../folders';
@@ -40,9 +40,8 @@ export function TemplateList(): ReactNode {
   const [show, setShow] = useState<TemplateFilter>('current');
   const [search, setSearch] = useState('');
   const source = useApiList(listTemplates, { query: { show, search } });
-  const { refetch } = source;
   // Drafts are saved while this screen waits under the builder.
-  useFocusEffect(useCallback(() => void refetch?.(), [refetch]));
+  useRefreshOnReturn(listTemplates);
   const pathTo = pathFinder(useRows(folders) ?? []);
   const folderOf = ({ folderId }: TemplateSummary): string => pathText(pathTo(folderId));
 

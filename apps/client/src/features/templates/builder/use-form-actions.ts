@@ -11,9 +11,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiWrite } from '../../../core';
-import { useConfirm, useOverlays } from '../../../ui';
+import { useConfirm, useOverlays, useReplace } from '../../../ui';
 import { useMenu, type MenuAction } from '../../../ui/overlays/menu';
-import { openBuilder, useAuthorship, useStartForm } from './data';
+import { builderHref, useAuthorship, useStartForm } from './data';
 import type { DraftSaver } from './model/draft-saver';
 import { useStrings } from './strings';
 
@@ -32,6 +32,7 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
   const authorship = useAuthorship();
   const write = useApiWrite();
   const startForm = useStartForm();
+  const replace = useReplace();
   const confirm = useConfirm();
   const menu = useMenu();
   const { toast } = useOverlays();
@@ -73,7 +74,7 @@ export function useFormActions(saver: DraftSaver, content: DraftContent): FormAc
       title: t('copyOf', { title: content.title || t('untitled') }),
     });
     await (saver.state.status === 'clash' ? saver.resolve('theirs') : saver.flush());
-    openBuilder(id);
+    replace(builderHref(id));
     toast(t('copied'));
   }
 

@@ -4,7 +4,7 @@ import { useStateOf } from '../../../core/observable';
 import { onWake } from '../../../platform/wake';
 import { useConfirm } from '../../../ui';
 import { useBeforeLeaving } from '../../../ui/navigation/before-leaving';
-import { guardTabClose } from '../../../ui/navigation/browser-exits';
+import { useTabCloseGuard } from '../../../ui/navigation/unsaved-guard';
 import type { DraftSaver } from './model/draft-saver';
 import type { SaveState } from './model/save-state';
 import { useStrings } from './strings';
@@ -24,7 +24,7 @@ export function useSaving(saver: DraftSaver): SaveState {
     return onWake(() => void saver.refresh());
   }, [saver, focused]);
 
-  useEffect(() => (unsaved ? guardTabClose() : undefined), [unsaved]);
+  useTabCloseGuard(unsaved);
   useBeforeLeaving(unsaved, async () => {
     await saver.flush();
     const { status, kept, content } = saver.state;

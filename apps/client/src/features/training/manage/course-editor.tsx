@@ -1,6 +1,6 @@
 import { courseDetailsSchema, MAX_PACKAGE_BYTES, putCourse, type Course } from '@safety/contract';
 import { MINUTE } from '@safety/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useEffect, useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -64,9 +64,10 @@ function Editor({ course }: { course?: Course }): ReactNode {
   });
   // Leaving ends an upload, so the guard stays up until the course is saved.
   useUnsavedGuard((form.unsaved || form.submitting) && !saved);
+  const inFront = useIsFocused();
   useEffect(() => {
-    if (saved) router.dismissTo(`${COURSES}?id=${id}`);
-  }, [saved, id]);
+    if (saved && inFront) router.dismissTo(`${COURSES}?id=${id}`);
+  }, [saved, inFront, id]);
 
   const checking = form.submitting && form.values.packageKey;
   const notice = checking ? <Progress label={t('checking')} fraction={1} /> : form.notice;

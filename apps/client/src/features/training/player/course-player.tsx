@@ -4,7 +4,7 @@ import { useMe } from '../../../core';
 import { useStateOf } from '../../../core/observable';
 import { Button, Notice, Screen, useConfirm, useLeave } from '../../../ui';
 import { useBeforeLeaving } from '../../../ui/navigation/before-leaving';
-import { guardTabClose } from '../../../ui/navigation/browser-exits';
+import { useTabCloseGuard } from '../../../ui/navigation/unsaved-guard';
 import { ContentsBar } from './contents-bar';
 import { Playback, type PlaybackOptions } from './playback';
 import { Stage } from './stage';
@@ -38,7 +38,7 @@ function useOrderlyExit(playback: Playback): void {
   useEffect(() => playback.setInSight(focused), [focused, playback]);
   // A closing tab hears nothing more from its frames, so all that it can do is ask first.
   const unfinished = (phase === 'playing' && !finished) || notSaved;
-  useEffect(() => (unfinished ? guardTabClose() : undefined), [unfinished]);
+  useTabCloseGuard(unfinished);
 }
 
 export function CoursePlayer({ title, subtitle, parent, ...options }: Props): ReactNode {

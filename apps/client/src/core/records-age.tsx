@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useIsBehind, usePulledAt } from '../../core';
-import { formatMoment, Text } from '../../ui';
+import { formatMoment, Text } from '../ui';
+import { usePulledAt } from './rows';
 import { useStrings } from './strings';
+import { useIsBehind } from './sync-context';
 
 /** Only while the device cannot bring its records up to date. */
 export function StaleRecordsAge(): ReactNode {
