@@ -16,6 +16,7 @@ import {
   link,
   setDiskFull,
   text,
+  wake,
 } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -208,4 +209,48 @@ test('a certificate that the server refuses says why, and can be mended', async 
   await answer(page, 'Remove');
   await button(page, 'Save').click();
   await expect.poll(() => onServer(org.worker)).toMatchObject([{ name: 'Rigging', fileKey: null }]);
+});
+
+test("when two people work on one certificate, neither's change is lost or vouched for unseen", async ({
+  org: { worker, supervisor },
+  openAs,
+}) => {
+  const { id } = await saveCertificate(worker, { expiresOn: '2097-06-01' });
+  const elsewhere = (changes) =>
+    saveCertificate(worker, { id, expiresOn: '2087-06-01', ...changes });
+  const page = await openAs(worker);
+  async function editIssuer(issuer) {
+    await link(page, 'Edit').click();
+    await field(page, 'Issuer').fill(issuer);
+  }
+  await page.goto(`/certificates/${id}`);
+  await editIssuer('Mine');
+  await elsewhere();
+  await wake(page);
+  await expect(page.getByText('1 Jun 2087').first()).toBeAttached();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => onServer(worker))
+    .toMatchObject([{ issuer: 'Mine', expiresOn: '2087-06-01' }]);
+
+  await goOffline(page);
+  await editIssuer('Mine again');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Queued')).toBeVisible();
+  await elsewhere({ issuer: 'Later' });
+  await goOnline(page);
+  await expect(text(page, 'Your change to “First aid” was replaced')).toBeVisible();
+  await checkScreen(page, 'certificate-lost-change');
+
+  const tablet = await openAs(supervisor);
+  await goTo(tablet, 'To verify');
+  await expect(text(tablet, 'Later')).toBeVisible();
+  await button(page, 'Apply mine again').click();
+  await expect.poll(() => onServer(worker)).toMatchObject([{ issuer: 'Mine again' }]);
+  await wake(tablet);
+  await expect(button(tablet, 'Verify')).toBeHidden();
+  await checkScreen(tablet, 'verify-changed');
+  await button(tablet, 'It has just changed. Check it again').click();
+  await button(tablet, 'Verify').click();
+  await expect(text(tablet, 'Nothing to verify')).toBeVisible();
 });

@@ -106,6 +106,10 @@ export class Sync {
     return new Sync(store, options);
   }
 
+  get userId(): string {
+    return this.options.userId;
+  }
+
   /**
    * The time by the server's clock, as far as the device knows it. It is never before the last
    * pull, so a clock that is set back cannot make an expired certificate valid.

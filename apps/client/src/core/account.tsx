@@ -9,18 +9,18 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { every } from '../platform/wake';
 import { Button, EntryScreen, formatDate, Loading, Notice } from '../ui';
 import { deviceLanguage } from '../ui/language/current';
 import { useAppLanguage } from '../ui/language/provider';
 import { useKeptPlan } from './known-plan';
 import { useLanguageChoice } from './language-choice';
-import { every } from '../platform/wake';
 import { useRow, useRows } from './rows';
 import { useStrings } from './strings';
 import { useSync, useSyncStatus } from './sync-context';
 
 const accounts = feedCollection(accountFeed);
-const organizations = feedCollection(organizationFeed);
+export const organizations = feedCollection(organizationFeed);
 
 interface Account {
   me: User;
@@ -29,6 +29,9 @@ interface Account {
 }
 
 const AccountContext = createContext<Account | null>(null);
+
+/** For what is also drawn before the first pull. Elsewhere there is `useMe`. */
+export const useStoredMe = (): User | undefined => useRows(accounts)?.[0];
 
 const everyMinute = (onTick: () => void): (() => void) => every(MINUTE, onTick);
 
@@ -65,7 +68,7 @@ export function AccountGate({
 }: PropsWithChildren<{ meanwhile: ReactNode; signOutButton: ReactNode }>): ReactNode {
   const sync = useSync();
   const pulled = useRow(pullState, 'pull');
-  const me = useRows(accounts)?.[0];
+  const me = useStoredMe();
   const organization = useRows(organizations)?.[0];
   useKeptPlan(organization?.rowVersion);
   const language = useLanguageChoice(me) ?? deviceLanguage;

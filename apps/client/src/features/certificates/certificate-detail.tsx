@@ -8,7 +8,9 @@ import { Button, Notice, Row, Screen, useConfirm, useLeave } from '../../ui';
 import { useDirectory } from '../people';
 import { CertificateCard } from './certificate-card';
 import { useCertificates, type ShownCertificate } from './data';
+import { LostChanges } from './lost-changes';
 import { useStrings } from './strings';
+import { useSecondLook } from './verify/second-look';
 import { VerdictButtons } from './verify/verdict-buttons';
 import { useCertificateWrite } from './writes';
 
@@ -38,6 +40,7 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
   const parent = isMine ? '/certificates' : '/';
   const leave = useLeave(parent);
   const write = useCertificateWrite(userId, certificate);
+  const secondLook = useSecondLook(certificate);
   const editHref = `/certificates/${id}/edit`;
   const renewalId = useCertificates(userId)?.find((other) =>
     isUncheckedRenewal(other, certificate),
@@ -79,6 +82,7 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
         </>
       }
     >
+      <LostChanges certificateId={id} />
       {entry && (
         <RefusalNotice entry={entry} title={t(certificate.deleted ? 'deletionRefused' : 'refused')}>
           <DiscardButton entries={[entry]} />
@@ -101,7 +105,7 @@ export function CertificateDetail({ certificate, kind, children }: Props): React
       <CertificateCard certificate={certificate}>
         {!isMine && !entry && (
           <Row wrap>
-            <VerdictButtons certificate={certificate} />
+            <VerdictButtons certificate={certificate} secondLook={secondLook} />
           </Row>
         )}
       </CertificateCard>

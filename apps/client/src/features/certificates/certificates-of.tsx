@@ -21,11 +21,13 @@ import { useStrings } from './strings';
 
 interface Props {
   userId: string;
+  /** The person was made anonymous, so nothing can be added. */
+  closed?: boolean;
 }
 
 type Lists = Record<'current' | 'superseded', ListSource<ShownCertificate>>;
 
-function Certificates({ userId, current, superseded }: Props & Lists): ReactNode {
+function Certificates({ userId, closed, current, superseded }: Props & Lists): ReactNode {
   const t = useStrings();
   const rowOf = useCertificateRow();
   const row = (certificate: ShownCertificate): RowContent => ({
@@ -41,7 +43,9 @@ function Certificates({ userId, current, superseded }: Props & Lists): ReactNode
           row={row}
           empty={<Empty icon={Award} title={t('emptyTitle')} message={t('noneOfTheirs')} />}
         />
-        <Button label={t('add')} icon={Plus} href={`/certificates/new?userId=${userId}`} />
+        {!closed && (
+          <Button label={t('add')} icon={Plus} href={`/certificates/new?userId=${userId}`} />
+        )}
       </Section>
       <ListSection title={t('history')} source={superseded} row={row} />
     </>
@@ -65,20 +69,20 @@ function useListed(userId: string, only: keyof Lists): ListSource<ShownCertifica
   return { ...source, data: source.data?.map((row) => withStatus(row, today)) };
 }
 
-function FromServer({ userId }: Props): ReactNode {
+function FromServer({ userId, closed }: Props): ReactNode {
   const current = useListed(userId, 'current');
   const superseded = useListed(userId, 'superseded');
-  return <Certificates userId={userId} current={current} superseded={superseded} />;
+  return <Certificates userId={userId} closed={closed} current={current} superseded={superseded} />;
 }
 
 /** Where the device holds a person's records, it also has the changes that are still on their way. */
-export function PersonCertificates({ userId }: Props): ReactNode {
+export function PersonCertificates({ userId, closed }: Props): ReactNode {
   const members = useMembers();
   if (!members) return null;
   return members.get(userId) ? (
     <MemberCertificates userId={userId} />
   ) : (
-    <FromServer key={userId} userId={userId} />
+    <FromServer key={userId} userId={userId} closed={closed} />
   );
 }
 

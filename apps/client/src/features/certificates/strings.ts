@@ -61,5 +61,10 @@ export const useStrings = defineStrings('certificates', {
     '{{holder}} will no longer hold “{{name}}”. Your company’s history keeps a record of it.',
   refused: 'The server did not accept this change',
   deletionRefused: 'The server did not accept the deletion',
+  lostChange: 'Your change to “{{name}}” was replaced',
+  lostDeletion: '“{{name}}” was not deleted',
+  lostMessage: 'A later change was made on another device.',
+  keepTheirs: 'Keep the later change',
+  applyMine: 'Apply mine again',
   attention: 'Certificates to look at',
 });

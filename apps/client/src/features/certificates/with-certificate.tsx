@@ -19,6 +19,8 @@ export function NoCertificate({ source }: { source: Source<unknown> }): ReactNod
 
 interface Props {
   id: string;
+  /** A form stays, with what was typed, if the certificate is deleted meanwhile. */
+  isForm?: boolean;
   children: (certificate: ShownCertificate) => ReactNode;
 }
 
@@ -32,10 +34,13 @@ function FromServer({ id, held, children }: Props & { held?: ShownCertificate })
 }
 
 /** Draws a screen about a certificate, from the device or else from the server, or says that it is gone. */
-export function WithCertificate({ id, children }: Props): ReactNode {
+export function WithCertificate({ id, isForm, children }: Props): ReactNode {
   const { role } = useMe();
   const all = useCertificates();
-  const held = all?.find((certificate) => certificate.id === id);
+  const found = all?.find((certificate) => certificate.id === id);
+  const [opened, setOpened] = useState<ShownCertificate>();
+  if (isForm && found && !opened) setOpened(found);
+  const held = found ?? opened;
   // It stays true when a pull brings the row, or a form would be drawn anew and lose what was typed.
   const [asksServer, setAsksServer] = useState(false);
   if (all && !held && role !== 'worker' && !asksServer) setAsksServer(true);

@@ -7,7 +7,7 @@ import { SideBySide } from '../../ui/layout/layout';
 import { MyActions } from '../actions';
 import { AssetNotices } from '../assets';
 import { AssignedForms } from '../assignments';
-import { CertificatesNeedingAttention } from '../certificates';
+import { CertificatesNeedingAttention, LostChanges } from '../certificates';
 import { DocumentsToSign } from '../documents';
 import { CheckInDue, WorkAloneLink } from '../lone-worker';
 import { MyReadiness, Reminders, useReadinessOf } from '../qualifications';
@@ -58,6 +58,7 @@ export function HomeScreen(): ReactNode {
             <FirstSteps />
             <FailedSubmissions />
             <AssetNotices />
+            <LostChanges />
             <MyReadiness />
             <Reminders />
             <DraftsToContinue />

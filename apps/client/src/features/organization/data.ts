@@ -5,7 +5,7 @@ import { useRow } from '../../core';
 import { knownPlan } from '../../core/known-plan';
 import { useNamedRows, type NamedRows } from '../../core/named-rows';
 
-const sites = feedCollection(sitesFeed);
+export const sites = feedCollection(sitesFeed);
 
 /** Every site, closed ones too. */
 export const useSites = (): NamedRows<Site> | undefined => useNamedRows(sites);

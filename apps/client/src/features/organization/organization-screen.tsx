@@ -3,6 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useApiQuery, useApiWrite, useForm, useOrganization } from '../../core';
+import { organizations } from '../../core/account';
+import { useOverLatest } from '../../core/edits';
 import { FormDialog } from '../../core/form-dialog';
 import {
   Button,
@@ -28,13 +30,15 @@ const zoneName = (zone: string): string => zone.replaceAll('_', ' ');
 function DetailsDialog({ close }: { close: () => void }): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
-  const { name, timeZone } = useOrganization();
+  const organization = useOrganization();
+  const { name, timeZone } = organization;
+  const overLatest = useOverLatest(organizations, organization);
   const zones = useApiQuery(listTimeZones, {});
   const initial: { name: string; timeZone: string | null } = { name, timeZone };
   const form = useForm({
     schema: putOrganization.body,
     initial,
-    save: (body) => write(putOrganization, { body }).then(close),
+    save: async (saved) => write(putOrganization, { body: await overLatest(saved) }).then(close),
   });
   return (
     <FormDialog title={t('editDetails')} form={form} close={close}>

@@ -2,9 +2,11 @@ import { putSite, type Site } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useApiWrite, useForm } from '../../core';
+import { useOverLatest } from '../../core/edits';
 import { FormDialog } from '../../core/form-dialog';
 import { Checkbox, TextField, useOverlays } from '../../ui';
 import type { Adder } from '../../ui/inputs/select';
+import { sites } from './data';
 import { useStrings } from './strings';
 
 interface Props {
@@ -15,11 +17,15 @@ interface Props {
 export function SiteDialog({ site, close }: Props): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
+  const overLatest = useOverLatest(sites, site);
   const [id] = useState(() => site?.id ?? uuid());
   const form = useForm({
     schema: putSite.body,
     initial: { name: site?.name ?? '', closed: site?.closed ?? false },
-    save: (body) => write(putSite, { params: { id }, body }).then(() => close(id)),
+    async save(saved) {
+      await write(putSite, { params: { id }, body: await overLatest(saved) });
+      close(id);
+    },
   });
   return (
     <FormDialog title={t(site ? 'editSite' : 'addSite')} form={form} close={close}>

@@ -51,14 +51,3 @@ export function useTeamsLedBy(userId: string | undefined): Team[] | undefined {
 export function namesOf(named: readonly { name: string }[] = []): string {
   return named.map(({ name }) => name).join(', ');
 }
-
-/** Only what was edited is sent, so that a form left open cannot undo someone else's change. */
-export function editedFields<Values extends object>(
-  opened: Values,
-  saved: Values,
-): Partial<Values> {
-  const edits = Object.entries(saved).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name as keyof Values]),
-  );
-  return Object.fromEntries(edits) as Partial<Values>;
-}

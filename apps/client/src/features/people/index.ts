@@ -1,5 +1,4 @@
 export {
-  editedFields,
   useDirectory,
   useManagedPeople,
   useTeamOptions,

@@ -10,6 +10,7 @@ import {
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FileField, useApiQuery, useApiWrite, useForm, useMe, useSync } from '../../core';
+import { editedFields } from '../../core/edits';
 import { FormScreen } from '../../core/form-screen';
 import {
   Choice,
@@ -25,7 +26,7 @@ import {
 import { MultiSelect } from '../../ui/inputs/multi-select';
 import { currentLanguage } from '../../ui/language/current';
 import { useAddSite, useSiteOptions } from '../organization';
-import { editedFields, namesOf, useTeamOptions, useTeamsLedBy, useTeamsOf } from './data';
+import { namesOf, useTeamOptions, useTeamsLedBy, useTeamsOf } from './data';
 import { JobTitleField } from './job-title-field';
 import { LANGUAGE_OPTIONS } from './language-choice';
 import { useStrings } from './strings';

@@ -1,9 +1,9 @@
 import { IMAGE_TYPES, updateProfile } from '@safety/contract';
 import { useState, type ReactNode } from 'react';
 import { FileField, useApiWrite, useForm, useMe, useSync } from '../../core';
+import { editedFields } from '../../core/edits';
 import { FormScreen } from '../../core/form-screen';
 import { TextField, useLeave } from '../../ui';
-import { editedFields } from './data';
 import { useStrings } from './strings';
 
 export function ProfileEditor(): ReactNode {

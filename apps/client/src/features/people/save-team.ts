@@ -2,7 +2,8 @@ import { putTeam, type Input, type Team } from '@safety/contract';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useApiWrite, useSync } from '../../core';
-import { editedFields, teams } from './data';
+import { editedFields } from '../../core/edits';
+import { teams } from './data';
 
 type Details = Input<typeof putTeam>['body'];
 

@@ -48,7 +48,7 @@ export const useStrings = defineStrings('people', {
   deactivate: 'Deactivate',
   deactivateQuestion: 'Deactivate {{name}}?',
   deactivateMessage:
-    'They are signed out everywhere and cannot sign in. Their records stay, and you can reactivate them.',
+    'They are signed out everywhere and cannot sign in. Their open actions go to a supervisor. Their records stay, and you can reactivate them.',
   deactivateSelfMessage: 'You are signed out at once, and only another admin can reactivate you.',
   reactivate: 'Reactivate',
   supervises: 'Supervises',
@@ -82,11 +82,14 @@ export const useStrings = defineStrings('people', {
   promote: 'Choose a worker',
   promoteQuestion: 'Make {{name}} a supervisor?',
   promoteMessage: 'They can then check QR codes, and see the records of the teams you give them.',
+  promoteNeedsEmail:
+    'Give {{name}} an e-mail address first. Without one they cannot sign in or get alerts.',
   makeSupervisor: 'Make supervisor',
   chooseMembers: 'Choose members',
   delete: 'Delete',
   deleteTeamQuestion: 'Delete {{name}}?',
-  deleteTeamMessage: 'Its people and their records stay. They leave its supervisor’s Team screen.',
+  deleteTeamMessage:
+    'Its people and their records stay. They leave its supervisor’s Team screen, and no longer owe the forms and signatures that were asked of the team. This cannot be undone.',
   teamGone: 'This team is not here',
   teamGoneMessage: 'It may have been deleted. Go back to see the others.',
 

@@ -1,7 +1,7 @@
-import { listSupervisors, updateUser } from '@safety/contract';
+import { getUser, listSupervisors, updateUser } from '@safety/contract';
 import type { ReactNode } from 'react';
-import { useApiQuery, useApiWrite } from '../../core';
-import { Loaded, Select, useConfirm, type InputBinding } from '../../ui';
+import { useApiQuery, useApiWrite, useSync } from '../../core';
+import { Loaded, Select, useConfirm, useOverlays, type InputBinding } from '../../ui';
 import { usePick } from '../../ui/inputs/select';
 import { useDirectory } from './data';
 import { usePersonOptions } from './person-options';
@@ -13,6 +13,8 @@ export function SupervisorField(field: InputBinding<string | null>): ReactNode {
   const pick = usePick();
   const confirm = useConfirm();
   const write = useApiWrite();
+  const { call } = useSync();
+  const { toast } = useOverlays();
   const source = useApiQuery(listSupervisors, {});
   const supervisors = usePersonOptions(source.data?.items);
   const ids = new Set(supervisors.map(({ value }) => value));
@@ -22,13 +24,16 @@ export function SupervisorField(field: InputBinding<string | null>): ReactNode {
     const id = await pick({ label: t('promote'), options: workers });
     const worker = workers.find(({ value }) => value === id);
     if (!worker) return undefined;
+    const params = { id: worker.value };
+    if (!(await call(getUser, { params })).email)
+      return void toast(t('promoteNeedsEmail', { name: worker.label }), 'danger');
     const agreed = await confirm({
       title: t('promoteQuestion', { name: worker.label }),
       message: t('promoteMessage'),
       confirmLabel: t('makeSupervisor'),
     });
     if (!agreed) return undefined;
-    await write(updateUser, { params: { id: worker.value }, body: { role: 'supervisor' } });
+    await write(updateUser, { params, body: { role: 'supervisor' } });
     return id;
   }
 

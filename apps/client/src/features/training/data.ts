@@ -12,7 +12,7 @@ import { compareNames } from '../../ui';
 import { courseProgress, enrollments, saveAttempt } from './offline';
 import { withUnsent, type OwnRecords } from './unsent';
 
-const courses = feedCollection(coursesFeed);
+export const courses = feedCollection(coursesFeed);
 const coursePackages = feedCollection(coursePackagesFeed);
 
 export const useCourses = (): readonly Course[] | undefined => useRows(courses);

@@ -4,7 +4,7 @@ import {
   type Certificate,
   type CertificateWrite,
 } from '@safety/contract';
-import { typeFinder } from '@safety/domain';
+import { sameCertificate, typeFinder } from '@safety/domain';
 import { todayOf, type CallerContext } from '../../core/context';
 import { attachFiles } from '../../core/files/attachments';
 import { judgeWrite } from '../../core/history';
@@ -15,9 +15,6 @@ import { settleRenewals } from './renewals';
 import { lockHolder, lockCertificate } from './locks';
 import { selectTypes } from './types';
 import { NO_VERDICT, recordVerdict } from './verdicts';
-
-/** What a verifier vouches for. Changing any of it makes a new revision, which nobody has checked. */
-const CONTENT = ['name', 'issuer', 'issuedOn', 'expiresOn', 'fileKey', 'deleted'] as const;
 
 async function checkMayWriteFor({ db, orgId, caller }: CallerContext, id: string): Promise<void> {
   const holder = await db
@@ -67,7 +64,7 @@ export async function saveCertificate(
 
   await lockHolder(context, userId);
   const today = todayOf(context);
-  const isRevised = CONTENT.some((key) => write[key] !== current?.[key]);
+  const isRevised = !current || !sameCertificate(write, current);
   const values = {
     ...write,
     updatedAt,

@@ -2,9 +2,10 @@ import { assignAction, closeAction, sendActionBack, type Action } from '@safety/
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../../core';
+import { editedFields } from '../../../core/edits';
 import { FormDialog } from '../../../core/form-dialog';
 import { Button, DateField, Select, TextField, useOverlays } from '../../../ui';
-import { editedFields, useDirectory, usePersonOptions } from '../../people';
+import { useDirectory, usePersonOptions } from '../../people';
 import { useStrings } from './strings';
 
 interface DialogProps {

@@ -16,7 +16,7 @@ function Renewal({ id }: { id: string }): ReactNode {
   const { toast } = useOverlays();
   const me = useMe();
   return (
-    <WithCertificate id={id}>
+    <WithCertificate id={id} isForm>
       {(old) => (
         <CertificateForm
           title={shared('renew')}
@@ -58,7 +58,7 @@ export function EditCertificate(): ReactNode {
   const t = useStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <WithCertificate id={id}>
+    <WithCertificate id={id} isForm>
       {(existing) => (
         <CertificateForm title={t('editTitle')} userId={existing.userId} existing={existing} />
       )}

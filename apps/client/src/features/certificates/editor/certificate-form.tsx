@@ -1,7 +1,13 @@
-import { calendarDate, certificateDetailsSchema, VIEWABLE_TYPES } from '@safety/contract';
+import {
+  calendarDate,
+  certificateDetailsSchema,
+  VIEWABLE_TYPES,
+  type CertificateDetails,
+} from '@safety/contract';
 import { addMonths, typeFinder, type CalendarDate } from '@safety/domain';
 import { useState, type ReactNode } from 'react';
 import { FileField, FileViewer, useForm, useMe } from '../../../core';
+import { editedFields } from '../../../core/edits';
 import { FormScreen } from '../../../core/form-screen';
 import { Column, DateField, Notice, TextField, useLeave } from '../../../ui';
 import { BesideFile } from '../../../ui/viewers/beside-file';
@@ -30,6 +36,10 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
   const parent = isMine ? '/certificates' : '/';
   const leave = useLeave(parent);
   const write = useCertificateWrite(userId, existing);
+  const [opened] = useState(existing);
+  // What was not touched here must not undo a correction that has arrived since.
+  const withLatest = (details: CertificateDetails): CertificateDetails =>
+    opened && existing ? { ...existing, ...editedFields(opened, details) } : details;
   const form = useForm({
     schema: certificateDetailsSchema(existing),
     initial: {
@@ -39,7 +49,7 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
       expiresOn: existing?.expiresOn ?? null,
       fileKey: existing?.fileKey ?? null,
     },
-    save: (details) => write(details).then(onSaved).then(leave),
+    save: (details) => write(withLatest(details)).then(onSaved).then(leave),
   });
   const { name, issuedOn, expiresOn, fileKey } = form.values;
 

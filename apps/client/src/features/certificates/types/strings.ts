@@ -8,6 +8,10 @@ export const useStrings = defineStrings('certificate-types', {
   name: 'Name',
   spellings: 'Other spellings',
   spellingsHint: 'One on each line. Capitals, accents and punctuation make no difference.',
+  dropQuestion: 'Remove “{{spellings}}”?',
+  dropMessage:
+    'Certificates that are spelled so lose this type, and no longer meet its requirements.',
+  drop: 'Remove',
   topic: 'Topic',
   validMonths: 'Months of validity',
   validMonthsHint: 'For suggesting an expiry date. Leave it empty if it never lapses.',

@@ -1,10 +1,13 @@
 import { putCertificateType, type CertificateType } from '@safety/contract';
+import { typeFinder } from '@safety/domain';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { useApiWrite, useForm } from '../../../core';
+import { useOverLatest } from '../../../core/edits';
 import { FormDialog } from '../../../core/form-dialog';
-import { Checkbox, TextField } from '../../../ui';
+import { Checkbox, TextField, useConfirm } from '../../../ui';
+import { certificateTypes } from '../offline';
 import { useStrings } from './strings';
 
 const schema = z.preprocess(
@@ -27,6 +30,8 @@ interface Props {
 export function TypeDialog({ type, name = '', close }: Props): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
+  const confirm = useConfirm();
+  const overLatest = useOverLatest(certificateTypes, type);
   const [id] = useState(() => type?.id ?? uuid());
   const form = useForm({
     schema,
@@ -37,7 +42,18 @@ export function TypeDialog({ type, name = '', close }: Props): ReactNode {
       validMonths: String(type?.validMonths ?? ''),
       retired: type?.retired ?? false,
     },
-    save: (body) => write(putCertificateType, { params: { id }, body }).then(() => close(id)),
+    async save(saved) {
+      const stillMatches = typeFinder([saved]);
+      const spellings = type?.spellings.filter((one) => !stillMatches(one)).join(', ') ?? '';
+      const question = { title: t('dropQuestion', { spellings }), message: t('dropMessage') };
+      if (
+        spellings &&
+        !(await confirm({ ...question, confirmLabel: t('drop'), destructive: true }))
+      )
+        return;
+      await write(putCertificateType, { params: { id }, body: await overLatest(saved) });
+      close(id);
+    },
   });
   return (
     <FormDialog title={t(type ? 'edit' : 'add')} form={form} close={close}>

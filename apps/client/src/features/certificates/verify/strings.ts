@@ -13,6 +13,7 @@ export const useStrings = defineStrings('certificate-verification', {
   noFileTitle: 'No photo or PDF',
   noFileMessage: 'Ask to see the certificate itself before you verify it.',
   correct: 'Correct the details',
+  changed: 'It has just changed. Check it again',
   verify: 'Verify',
   reject: 'Reject',
   rejectTitle: 'Reject “{{name}}”',

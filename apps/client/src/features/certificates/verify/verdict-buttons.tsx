@@ -1,6 +1,7 @@
 import { rejectCertificate, verifyCertificate } from '@safety/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useApiWrite, useForm } from '../../../core';
 import { FormDialog } from '../../../core/form-dialog';
@@ -49,7 +50,10 @@ function RejectDialog({ certificate, close }: Props & { close: () => void }): Re
 }
 
 /** Each names the revision on screen. One that was verified by mistake can still be rejected. */
-export function VerdictButtons({ certificate }: Props): ReactNode {
+export function VerdictButtons({
+  certificate,
+  secondLook,
+}: Props & { secondLook?: () => void }): ReactNode {
   const t = useStrings();
   const write = useApiWrite();
   const { ask, toast } = useOverlays();
@@ -63,6 +67,17 @@ export function VerdictButtons({ certificate }: Props): ReactNode {
   const reject = (): void =>
     void ask((close) => <RejectDialog certificate={certificate} close={close} />);
 
+  if (secondLook) {
+    return (
+      <Button
+        grow
+        variant="caution"
+        label={t('changed')}
+        icon={TriangleAlert}
+        onPress={secondLook}
+      />
+    );
+  }
   return (
     <>
       {!rejectedAt && (

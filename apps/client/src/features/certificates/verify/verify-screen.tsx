@@ -8,6 +8,7 @@ import { Revealed } from '../../../ui/inputs/field';
 import { BesideFile } from '../../../ui/viewers/beside-file';
 import { useDirectory } from '../../people';
 import { CertificateCard } from '../certificate-card';
+import { useSecondLook } from './second-look';
 import { useStrings } from './strings';
 import { useQueue } from './use-queue';
 import { VerdictButtons } from './verdict-buttons';
@@ -16,6 +17,7 @@ export function VerifyScreen(): ReactNode {
   const t = useStrings();
   const directory = useDirectory();
   const { source, open, choose } = useQueue();
+  const secondLook = useSecondLook(open);
 
   const queue = (
     <List
@@ -48,11 +50,11 @@ export function VerifyScreen(): ReactNode {
         </Text>
       }
       // New buttons for each, so that a double tap cannot verify the next one unseen.
-      actions={<VerdictButtons key={`${id} ${revision}`} certificate={open} />}
+      actions={<VerdictButtons key={id} certificate={open} secondLook={secondLook} />}
     >
       <BesideFile
         details={
-          <Revealed on={id}>
+          <Revealed on={`${id} ${revision}`}>
             <Column>
               <Column gap="none">
                 <Text variant="heading" level={2}>

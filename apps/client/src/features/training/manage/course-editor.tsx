@@ -6,11 +6,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { useApiWrite, useForm } from '../../../core';
+import { useOverLatest } from '../../../core/edits';
 import { UploadField, uploadSchema } from '../../../core/files/upload-field';
 import { useUpload } from '../../../core/files/use-upload';
 import type { PickedUpload } from '../../../platform/choose-upload';
 import { Button, Progress, Screen, TextField, useUnsavedGuard } from '../../../ui';
-import { useCourse } from '../data';
+import { courses, useCourse } from '../data';
 import { NoCourse } from '../no-course';
 import { useStrings } from '../strings';
 import { useManageStrings } from './strings';
@@ -34,6 +35,7 @@ function Editor({ course }: { course?: Course }): ReactNode {
   const words = useStrings();
   const write = useApiWrite();
   const upload = useUpload();
+  const overLatest = useOverLatest(courses, course);
   const [id] = useState(() => course?.id ?? uuid());
   const [saved, setSaved] = useState(false);
   const pickedZip = uploadSchema(MAX_PACKAGE_BYTES, t('tooLarge'));
@@ -51,10 +53,10 @@ function Editor({ course }: { course?: Course }): ReactNode {
       validMonths: String(course?.validMonths ?? ''),
     },
     async save({ packageKey: zip, ...details }) {
-      const body = {
+      const body = await overLatest({
         ...details,
         packageKey: typeof zip === 'string' ? zip : (await upload.send(zip)).key,
-      };
+      });
       await write(putCourse, { params: { id }, body }, { timeoutMs: UNPACKING_TIMEOUT_MS }).catch(
         upload.forgetIfRefused,
       );
