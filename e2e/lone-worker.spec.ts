@@ -18,6 +18,7 @@ import {
   radio,
   setDiskFull,
   signIn,
+  signOut,
   text,
   wake,
 } from './support/steps';
@@ -153,10 +154,7 @@ test('the worker is told only what the server has confirmed, with no signal, spa
   await expect(loneBar(page)).toContainText('Help NOT sent');
   await page.reload();
   await expect(loneBar(page)).toContainText('Help NOT sent');
-  await expect(link(loneBar(page), 'Call Sam Supervisor')).toHaveAttribute(
-    'href',
-    'tel:+16045550100',
-  );
+  await expect(link(loneBar(page), 'Call Sam')).toHaveAttribute('href', 'tel:+16045550100');
   await expect(link(loneBar(page), 'Text')).toHaveAttribute(
     'href',
     /^sms:\+16045550100.*need%20help/,
@@ -184,7 +182,7 @@ test('the worker is told only what the server has confirmed, with no signal, spa
   await expect(
     text(page, /^Sign in and check in by .*\d:\d\d, or an alert is raised at/),
   ).toBeVisible();
-  await expect(link(page, 'Call Sam Supervisor')).toBeVisible();
+  await expect(link(page, 'Call Sam')).toBeVisible();
   await checkScreen(page, 'lone-signed-out');
 
   await signIn(page, org.worker);
@@ -194,6 +192,9 @@ test('the worker is told only what the server has confirmed, with no signal, spa
   await endSignIns();
   await goOnline(page);
   await expect(text(page, 'It goes out when you sign in again. Call someone now.')).toBeVisible();
+  await signIn(page, { ...org.colleague, password: await server.choosePassword(org.colleague) });
+  await signOut(page);
+  await expect(text(page, 'Wren Worker: Help NOT sent')).toBeVisible();
   await signIn(page, org.worker);
   await expect(loneBar(page)).toContainText('Alert raised');
 });
@@ -247,8 +248,13 @@ test('an alarm outlasts a reload with no signal, until the server says that it i
   await page.reload();
   await expect(alarmBanner(page)).toContainText(/Wren Worker: Needs help.*May be out of date/);
   await checkScreen(page, 'alarm-offline');
+  await link(alarmBanner(page), 'Open').last().click();
+  await expect(link(page, 'Call Wren Worker')).toBeVisible();
+  await expect(text(page, /^This needs a connection/)).toHaveCount(1);
+  await checkScreen(page, 'alert-offline');
   await button(page, 'Silence').click();
   await expect(button(page, 'Silence')).toBeHidden();
+  await goTo(page, 'Home');
   await expect(alarmBanner(page)).toContainText('Needs help');
   await close(org.supervisor, (await inboxOf(org.supervisor))[0].id, { resume: true });
   await goOnline(page);
@@ -269,7 +275,7 @@ test('Sign in gives the deadline in the worker’s language, not the device’s'
   const storedNote = () =>
     new Promise((resolve) => {
       indexedDB.open('vault').onsuccess = ({ target: { result } }) => {
-        const reading = result.transaction('values').objectStore('values').get('lone-worker');
+        const reading = result.transaction('values').objectStore('values').get('lone-worker-notes');
         reading.onsuccess = () => resolve(reading.result);
       };
     });

@@ -45,7 +45,8 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
     if (title) notifyIfHidden({ title, body: t('unanswered') });
   }, [title, unanswered?.round, t]);
 
-  const [first, ...others] = alarms.filter(({ id }) => id !== idOnScreen);
+  const maySilence = sounding && failing;
+  const [first, ...others] = alarms.filter(({ id }) => maySilence || id !== idOnScreen);
   const cannotCheck = failing && !offline && <Banner tone="warning" message={t('deaf')} />;
   if (!first) return cannotCheck;
   const { id, state, raisedAt, acknowledgedByName: name } = first;
@@ -64,10 +65,10 @@ export function AlertBanner({ reminderHref }: { reminderHref: string }): ReactNo
         href={href}
       >
         {allowSound && <Button grow label={t('allowSound')} onPress={allowSound} />}
-        {sounding && failing && !allowSound && (
+        {maySilence && !allowSound && (
           <Button grow label={t('silence')} onPress={() => setSilenced(true)} />
         )}
-        <Button grow label={t('open')} href={href} />
+        {id !== idOnScreen && <Button grow label={t('open')} href={href} />}
       </AlarmBar>
       {cannotCheck}
     </>

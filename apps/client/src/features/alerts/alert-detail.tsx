@@ -7,12 +7,13 @@ import { Button, Card, Facts, formatMoment, Loaded, Screen, useOverlays } from '
 import { AlertBadge, lookOf } from './alert-status';
 import { AlertTimeline } from './alert-timeline';
 import { CloseDialog, type ResumeQuestion } from './close-dialog';
+import { useKnownAlarms } from './data';
 import { useStrings } from './strings';
 
 /** What the feature that raises a kind of alert adds to its page. */
 export interface KindParts {
   /** What a responder needs in order to act. */
-  details: (recordId: string) => ReactNode;
+  details: (recordId: string, subjectId: string | null) => ReactNode;
   history?: (recordId: string) => ReactNode;
   resumeQuestion?: ResumeQuestion;
 }
@@ -81,7 +82,8 @@ export function AlertDetail({
   const t = useStrings();
   const source = useApiQuery(getAlert, { params: { id } });
   useLive(getAlert);
-  const alert = source.data;
+  const known = useKnownAlarms()?.find((alarm) => alarm.id === id);
+  const alert = source.data ?? (source.error ? known : undefined);
   const parts = alert && kinds[alert.kind];
 
   return (
@@ -96,11 +98,11 @@ export function AlertDetail({
         )
       }
     >
-      <Loaded source={source}>
+      <Loaded source={{ ...source, data: alert }}>
         {(loaded) => (
           <>
             <Standing alert={loaded} />
-            {parts?.details(loaded.recordId)}
+            {parts?.details(loaded.recordId, loaded.subjectId)}
             <AlertTimeline id={id} />
             {parts?.history?.(loaded.recordId)}
           </>

@@ -10,6 +10,7 @@ export interface ResumeQuestion {
   label: string;
   resume: string;
   stop: string;
+  advice: (recordId: string) => ReactNode;
 }
 
 interface Props {
@@ -50,6 +51,7 @@ export function CloseDialog({ alert, resumeQuestion, close }: Props): ReactNode 
           {...form.field('outcome')}
         />
       )}
+      {resumeQuestion?.advice(alert.recordId)}
       {resumeQuestion && (
         <Choice
           {...resume}

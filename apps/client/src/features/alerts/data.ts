@@ -18,6 +18,9 @@ const knownAlarms = cachedCollection(
   z.object({ id: z.literal('mine'), items: z.array(alertSchema) }),
 );
 
+/** As the device last heard of them. */
+export const useKnownAlarms = (): Alert[] | undefined => useRow(knownAlarms, 'mine')?.items;
+
 const alarmsIn = ({ items }: { items: Alert[] }): Alert[] =>
   items.filter(({ urgent, state }) => urgent && state !== 'closed');
 
@@ -28,7 +31,7 @@ const alarmsIn = ({ items }: { items: Alert[] }): Alert[] =>
 export function useAlarms(): { alarms: Alert[]; failing: boolean } {
   const { call, store } = useSync();
   const isResponder = useMe().role !== 'worker';
-  const known = useRow(knownAlarms, 'mine');
+  const known = useKnownAlarms();
   useLive(listAlerts);
   const { data, isError, isFetched } = useQuery({
     queryKey: [listAlerts.path, 'alarms', isResponder],
@@ -41,7 +44,7 @@ export function useAlarms(): { alarms: Alert[]; failing: boolean } {
   }, [data, store]);
   if (data) return { alarms: data, failing: isError };
   // The server is tried first, or each start would sound an alarm that has since been closed.
-  return { alarms: isFetched ? (known?.items ?? []) : [], failing: isFetched };
+  return { alarms: isFetched ? (known ?? []) : [], failing: isFetched };
 }
 
 export function useHeadline(): (alert: Alert) => string {

@@ -15,13 +15,15 @@ interface Props {
 export function ContactButtons({ contact: { name, phone }, text }: Props): ReactNode {
   const t = useWatchStrings();
   if (!phone) return null;
+  // Beside Text, a long name would wrap until the bar covered the screen.
+  const [short = name] = text !== undefined && name.length > 12 ? name.split(' ') : [];
   return (
     <>
       <OutsideLink
         grow
         paired
         icon={Phone}
-        label={t('call', { name })}
+        label={t('call', { name: short })}
         href={callHref(phone)}
         fallback={phone}
       />

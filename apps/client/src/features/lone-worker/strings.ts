@@ -28,7 +28,7 @@ export const useStrings = defineStrings('lone-worker', {
   endDuringAlert: 'Your responders will be told. The alert stays open until one of them closes it.',
   checkInPassedOn: 'Your check-in at {{time}} is with your responders.',
   endPassedOn:
-    'Your request to end is with your responders. The session ends when one of them closes the alert.',
+    'Your request to end is with your responders. They either end the session or go on monitoring you, so keep an eye on this screen.',
   keepSession: 'Keep it running',
   responders: 'Your responders',
   device: 'This device',
@@ -69,6 +69,8 @@ export const useStrings = defineStrings('lone-worker', {
   finishedAt: 'Asked to end',
   none: 'None',
   afterClosing: 'Their session',
+  askedToEnd: '{{name}} asked to end the session at {{time}}.',
+  lastKnown: 'Last known: {{status}}',
   resume: 'Keep monitoring',
   stop: 'End the session',
   openAlert: 'Open the alert',

@@ -61,6 +61,7 @@ export const useWatchStrings = defineStrings('lone-watch', {
     'You are working alone, and monitoring goes on after you sign out. Unless you end the session first, a missed check-in raises an alert.',
   signOutUnsent:
     'Your last lone-worker message has NOT been sent, and will not be while you are signed out.',
+  whose: '{{name}}: {{title}}',
   signedOutRunning: 'A lone-worker session was still running',
   signedOutDue: 'Sign in and check in by {{due}}, or an alert is raised at {{alert}}.',
   signedOutAlert: 'An alert was open. Sign in to see who has answered it, or call.',

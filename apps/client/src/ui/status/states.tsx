@@ -1,5 +1,5 @@
 import { NoConnection } from '@safety/contract';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../button';
 import { Icon, type Glyph } from '../icon';
@@ -92,15 +92,19 @@ export interface Source<T> {
   refetch?: () => unknown;
 }
 
-export function Failed({ error, refetch }: Omit<Source<unknown>, 'data'>): ReactNode {
+export function Failed({ data, error, refetch }: Partial<Source<unknown>>): ReactNode {
   const t = useStrings();
-  const errorText = useErrorText();
+  const reason = useErrorText()(error);
+  const message = data === undefined ? reason : `${reason} ${t('mayBeOld')}`;
   return (
-    <Notice tone={error instanceof NoConnection ? 'warning' : 'danger'} message={errorText(error)}>
+    <Notice tone={error instanceof NoConnection ? 'warning' : 'danger'} message={message}>
       {refetch && <Button label={t('tryAgain')} onPress={refetch} />}
     </Notice>
   );
 }
+
+/** A part further out already says that there is no connection. */
+const ToldOfflineContext = createContext(false);
 
 /** Draws loading, error and content. Data that could not be refreshed stays, under the error. */
 export function Loaded<T>({
@@ -110,11 +114,13 @@ export function Loaded<T>({
   source: Source<T>;
   children: (data: T) => ReactNode;
 }): ReactNode {
-  const { data, error, refetch } = source;
+  const { data, error } = source;
+  const isOffline = error instanceof NoConnection;
+  const told = use(ToldOfflineContext);
   return (
-    <>
-      {error ? <Failed error={error} refetch={refetch} /> : data === undefined && <Loading />}
+    <ToldOfflineContext value={told || isOffline}>
+      {error ? !(told && isOffline) && <Failed {...source} /> : data === undefined && <Loading />}
       {data !== undefined && children(data)}
-    </>
+    </ToldOfflineContext>
   );
 }

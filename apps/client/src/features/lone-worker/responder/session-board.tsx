@@ -30,10 +30,10 @@ type Status = (typeof STATUSES)[number];
 
 function Sessions({ status, userId }: { status: Status; userId?: string }): ReactNode {
   const t = useStrings();
-  const statusOf = useSessionStatus(useNow(5 * SECOND));
   const { linkTo } = useSelection(PATH);
   const source = useApiList(listLoneSessions, { query: { status, userId } });
   useLive(listLoneSessions);
+  const statusOf = useSessionStatus(useNow(5 * SECOND), Boolean(source.error));
   const past = status === 'past';
   const stamp = (at: string | null): ReactNode =>
     at && <Text variant="stamp">{formatMoment(at)}</Text>;

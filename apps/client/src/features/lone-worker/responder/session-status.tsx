@@ -26,13 +26,17 @@ function statusOf(
   return state === 'active' && now >= dueAt ? 'late' : state;
 }
 
-/** Returns a function that gives a session's badge. */
+/** Returns a function that gives a session's badge. `isStale` says that it could not be read again. */
 export function useSessionStatus(
   now: Instant,
+  isStale: boolean,
 ): (session: LoneSession) => ComponentProps<typeof Badge> {
   const t = useStrings();
   return (session) => {
     const status = statusOf(session, now);
-    return { ...LOOKS[status], label: t(status) };
+    const badge = { ...LOOKS[status], label: t(status) };
+    if (!isStale || status === 'ended') return badge;
+    const tone = status === 'active' ? 'muted' : badge.tone;
+    return { ...badge, tone, label: t('lastKnown', { status: badge.label }) };
   };
 }

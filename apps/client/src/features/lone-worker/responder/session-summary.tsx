@@ -17,6 +17,7 @@ import {
   Section,
   Text,
 } from '../../../ui';
+import { useMembers } from '../../people';
 import { ContactButtons } from '../contact-buttons';
 import { NameAndPhone } from '../name-and-phone';
 import { SessionFacts } from '../session-facts';
@@ -49,20 +50,36 @@ function LastPosition({ session, now }: { session: LoneSession; now: Instant }):
   );
 }
 
+/** From the device's copy of the team, since a call often gets through where data do not. */
+function StoredContact({ id }: { id?: string | null }): ReactNode {
+  const member = useMembers()?.get(id);
+  if (!member?.phone) return null;
+  return (
+    <Card>
+      <NameAndPhone {...member} />
+      <Row>
+        <ContactButtons contact={member} />
+      </Row>
+    </Card>
+  );
+}
+
 /** Who, doing what, where, and how to reach them. */
 export function SessionSummary({
   id,
+  workerId,
   linkToAlert,
 }: {
   id: string;
+  workerId?: string | null;
   linkToAlert?: boolean;
 }): ReactNode {
   const t = useStrings();
   const me = useMe();
   const now = useNow(5 * SECOND);
-  const statusOf = useSessionStatus(now);
   const source = useApiQuery(getLoneSession, { params: { id } });
   useLive(getLoneSession);
+  const statusOf = useSessionStatus(now, Boolean(source.error));
 
   const draw = (session: LoneSession): ReactNode => (
     <>
@@ -93,5 +110,10 @@ export function SessionSummary({
       </Section>
     </>
   );
-  return <Loaded source={source}>{draw}</Loaded>;
+  return (
+    <>
+      <Loaded source={source}>{draw}</Loaded>
+      {!source.data && Boolean(source.error) && <StoredContact id={workerId} />}
+    </>
+  );
 }

@@ -3,7 +3,8 @@ import { repeatsCall } from '@safety/domain';
 import type { Failure } from '@safety/sync';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useMe, useSync } from '../../../core';
+import { useSync } from '../../../core';
+import { useStoredMe } from '../../../core/account';
 import { useLanguageChoice } from '../../../core/language-choice';
 import { StayAwake } from '../../../platform/stay-awake';
 import { deviceLanguage } from '../../../ui/language/current';
@@ -97,9 +98,11 @@ export function MonitorProvider({ children }: PropsWithChildren): ReactNode {
       return dropRefused();
     },
   };
+  const me = useStoredMe();
   // Not the language on screen, which is English for as long as the chosen one is slow to arrive.
-  const language = useLanguageChoice(useMe()) ?? deviceLanguage;
-  useKeptSignInNote(session === undefined ? undefined : signInNoteOf(monitor), language);
+  const language = useLanguageChoice(me) ?? deviceLanguage;
+  const worker = { userId: sync.userId, name: me?.name ?? session?.userName ?? '', language };
+  useKeptSignInNote(session === undefined ? undefined : signInNoteOf(monitor), worker);
   return (
     <MonitorContext value={monitor}>
       {unsent.includes('help') && <StayAwake />}

@@ -1,3 +1,4 @@
+import type { LoneSession } from '@safety/contract';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -117,6 +118,10 @@ function LocationNotice(): ReactNode {
   );
 }
 
+/** A session's start also counts as a check-in, and help may have started it. */
+const hasCheckedInSinceAlarm = ({ alarmAt, lastCheckIn, startedAt }: LoneSession): boolean =>
+  alarmAt !== null && lastCheckIn > alarmAt && lastCheckIn !== startedAt;
+
 export function RunningSession({
   view,
   footer,
@@ -135,7 +140,7 @@ export function RunningSession({
     >
       {children}
       <StandingCard view={view} />
-      {session?.alarmAt && session.lastCheckIn > session.alarmAt ? (
+      {session && hasCheckedInSinceAlarm(session) ? (
         <Notice
           tone="primary"
           message={t('checkInPassedOn', { time: formatTime(session.lastCheckIn) })}

@@ -1,6 +1,7 @@
 import type { Contact } from '@safety/contract';
 import type { Instant } from '@safety/domain';
 import type { Language } from '@safety/language';
+import { serialQueue } from '@safety/sync';
 import { useEffect } from 'react';
 import { vault } from '../../../platform/vault';
 
@@ -12,31 +13,39 @@ export interface SignInNote {
   contact?: Contact | null;
 }
 
-/** With the language in which its worker reads the app. */
-export type KeptNote = SignInNote & { language: Language };
-
-const KEY = 'lone-worker';
-
-export async function readSignInNote(): Promise<KeptNote | null> {
-  return JSON.parse((await vault.read(KEY)) ?? 'null') as KeptNote | null;
+interface Worker {
+  userId: string;
+  name: string;
+  language: Language;
 }
 
-export const dropSignInNote = (): Promise<void> => vault.remove(KEY);
+export type KeptNote = SignInNote & Worker;
+
+const KEY = 'lone-worker-notes';
+const inTurn = serialQueue();
+
+/** One for each worker who has left a session on this device, the latest first. */
+export async function readSignInNotes(): Promise<KeptNote[]> {
+  return JSON.parse((await vault.read(KEY)) ?? '[]') as KeptNote[];
+}
+
+/** Replaces or drops this worker's note, and answers all that there are then. */
+export function keepSignInNote(userId: string, note: KeptNote | null): Promise<KeptNote[]> {
+  return inTurn(async () => {
+    const stored = await readSignInNotes();
+    const own = stored.find((one) => one.userId === userId);
+    const others = stored.filter((one) => one !== own);
+    const notes = note ? [{ contact: own?.contact, ...note }, ...others] : others;
+    if (note ?? own) await vault.write(KEY, JSON.stringify(notes));
+    return notes;
+  });
+}
 
 /** Written ahead of time, since a sign-out can come at any moment. Undefined leaves it as it is. */
-export function useKeptSignInNote(note: SignInNote | null | undefined, language: Language): void {
-  const json = note && JSON.stringify({ ...note, language });
+export function useKeptSignInNote(note: SignInNote | null | undefined, worker: Worker): void {
+  const { userId } = worker;
+  const json = note !== undefined && JSON.stringify(note && { ...note, ...worker });
   useEffect(() => {
-    if (json === undefined) return;
-    if (json === null) return void dropSignInNote().catch(() => undefined);
-    let isLatest = true;
-    readSignInNote()
-      .catch(() => null)
-      .then((stored) => {
-        const kept = { contact: stored?.contact, ...(JSON.parse(json) as KeptNote) };
-        return isLatest ? vault.write(KEY, JSON.stringify(kept)) : undefined;
-      })
-      .catch(() => undefined);
-    return () => void (isLatest = false);
-  }, [json]);
+    if (json) keepSignInNote(userId, JSON.parse(json) as KeptNote | null).catch(() => undefined);
+  }, [userId, json]);
 }

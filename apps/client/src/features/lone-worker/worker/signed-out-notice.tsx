@@ -6,7 +6,7 @@ import { formatTime } from '../../../ui/format';
 import { useAppLanguage } from '../../../ui/language/provider';
 import { ContactButtons } from '../contact-buttons';
 import { useWatchStrings } from '../watch-strings';
-import { dropSignInNote, readSignInNote, type KeptNote } from './sign-in-note';
+import { keepSignInNote, readSignInNotes, type KeptNote } from './sign-in-note';
 
 const WORDS = {
   helpUnsent: ['helpUnsent', 'signedOutHelp'],
@@ -16,33 +16,38 @@ const WORDS = {
   late: ['signedOutRunning', 'tooLate'],
 } as const;
 
-/** For Sign in: the deadline that is still running, and someone to call. */
+/** For Sign in: each deadline that is still running, and someone to call. */
 export function SignedOutNotice(): ReactNode {
   const t = useWatchStrings();
-  const [note, setNote] = useState<KeptNote | null>(null);
-  useEffect(() => void readSignInNote().then(setNote, () => undefined), []);
+  const [notes, setNotes] = useState<KeptNote[]>([]);
+  useEffect(() => void readSignInNotes().then(setNotes, () => undefined), []);
   const [now, setNow] = useState(Date.now);
   useEffect(() => every(10 * SECOND, () => setNow(Date.now())), []);
   // The whole screen follows, since signing in is what the notice asks of the worker.
-  useAppLanguage(note?.language);
-  if (!note) return null;
+  useAppLanguage(notes[0]?.language);
 
-  const { state, dueAt, contact } = note;
-  const isLate = state === 'running' && dueAt && Date.parse(alertTime(dueAt)) <= now;
-  const [title, message] = WORDS[isLate ? 'late' : state];
-  const times = dueAt
-    ? { due: formatMoment(dueAt), alert: formatTime(alertTime(dueAt)) }
-    : undefined;
-  return (
-    <Notice tone="danger" title={t(title)} message={t(message, times)}>
-      {contact && (
-        <ContactButtons contact={contact} text={state === 'helpUnsent' ? t('helpText') : ''} />
-      )}
-      <Button
-        variant="quiet"
-        label={t('dismiss')}
-        onPress={() => dropSignInNote().then(() => setNote(null))}
-      />
-    </Notice>
-  );
+  return notes.map(({ userId, name, state, dueAt, contact }) => {
+    const isLate = state === 'running' && dueAt && Date.parse(alertTime(dueAt)) <= now;
+    const [title, message] = WORDS[isLate ? 'late' : state];
+    const times = dueAt
+      ? { due: formatMoment(dueAt), alert: formatTime(alertTime(dueAt)) }
+      : undefined;
+    return (
+      <Notice
+        key={userId}
+        tone="danger"
+        title={t('whose', { name, title: t(title) })}
+        message={t(message, times)}
+      >
+        {contact && (
+          <ContactButtons contact={contact} text={state === 'helpUnsent' ? t('helpText') : ''} />
+        )}
+        <Button
+          variant="quiet"
+          label={t('dismiss')}
+          onPress={() => keepSignInNote(userId, null).then(setNotes)}
+        />
+      </Notice>
+    );
+  });
 }
