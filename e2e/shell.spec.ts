@@ -46,7 +46,7 @@ test("the browser's Back retraces every step, and asks before it loses typing", 
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
-test('a form keeps its typing under other screens, and a slow save leaves those alone', async ({
+test('the sidebar asks before it loses typing, and a slow save leaves other screens alone', async ({
   org,
   openAs,
 }) => {
@@ -67,20 +67,21 @@ test('a form keeps its typing under other screens, and a slow save leaves those 
   }
 
   await startAdding('Ines Okafor');
-  const trail = ['Profile', 'Folders', 'Profile', 'Folders', 'Profile', 'Folders'];
-  for (const name of trail) await goTo(page, name);
-  for (const name of trail.toReversed()) {
-    await expect(heading(page, name)).toBeVisible();
-    await page.goBack();
-  }
+  await goTo(page, 'Reports');
+  await answer(page, 'Keep editing');
   await save();
   await goTo(page, 'Folders');
   await Promise.all([page.waitForResponse(/changes/), held.continue()]);
-  await goTo(page, 'Profile');
+  await goTo(page, 'Reports');
   await page.goBack();
   await expect(heading(page, 'Folders')).toBeVisible();
   await page.goBack();
   await expect(heading(page, 'Ines Okafor')).toBeVisible();
+
+  await startAdding('Given Up');
+  await goTo(page, 'Reports');
+  await answer(page, 'Discard');
+  await expect(heading(page, 'Reports')).toBeVisible();
 
   await startAdding('Never Saved');
   await save();

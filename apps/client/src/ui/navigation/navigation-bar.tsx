@@ -1,4 +1,5 @@
 import { router, usePathname } from 'expo-router';
+import { usePreventRemoveContext } from 'expo-router/react-navigation';
 import Menu from 'lucide-react-native/icons/menu';
 import { Fragment, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -84,7 +85,9 @@ const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   current: { backgroundColor: colors.inkRaised, borderColor: colors.signal },
 }));
 
-function goTo(href: string): void {
+function goTo(href: string, hasUnsaved: boolean): void {
+  // A screen is asked before it is replaced, but not before it is covered.
+  if (hasUnsaved) return router.replace(href);
   // A browser's Back retraces every step. On a phone, a destination starts again from its top.
   if (Platform.OS === 'web') return router.navigate(href);
   router.dismissTo('/');
@@ -96,10 +99,11 @@ function Item({ destination, current }: { destination: Destination; current: boo
   const { href, label, tabLabel = label, icon } = destination;
   const color = current ? 'onInk' : 'onInkMuted';
   const wide = useTheme().layout === 'desk';
+  const hasUnsaved = Object.keys(usePreventRemoveContext().preventedRoutes).length > 0;
   return (
     <Touchable
       href={href}
-      onPress={() => goTo(href)}
+      onPress={() => goTo(href, hasUnsaved)}
       {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
       style={[styles.item, current && styles.current]}
       activeStyle={styles.raised}

@@ -17,7 +17,7 @@ interface Props extends Omit<PlaybackOptions, 'learner'> {
 }
 
 /** Some courses report only as they unload, so however the screen is left, the course is closed first. */
-function useOrderlyExit(playback: Playback): void {
+function useOrderlyExit(playback: Playback, progress: PlaybackOptions['progress']): void {
   const t = usePlayerStrings();
   const confirm = useConfirm();
   const focused = useIsFocused();
@@ -35,7 +35,7 @@ function useOrderlyExit(playback: Playback): void {
     if (!leaves) await playback.open();
     return leaves;
   });
-  useEffect(() => playback.setInSight(focused), [focused, playback]);
+  useEffect(() => playback.setInSight(focused, progress), [focused, playback, progress]);
   // A closing tab hears nothing more from its frames, so all that it can do is ask first.
   const unfinished = (phase === 'playing' && !finished) || notSaved;
   useTabCloseGuard(unfinished);
@@ -48,7 +48,7 @@ export function CoursePlayer({ title, subtitle, parent, ...options }: Props): Re
   const [playback] = useState(() => new Playback({ ...options, learner: { id, name } }));
   const [tries, setTries] = useState(0);
   const { item, finished, exited, notSaved } = useStateOf(playback);
-  useOrderlyExit(playback);
+  useOrderlyExit(playback, options.progress);
   useEffect(() => {
     if (exited) leave();
   }, [exited, leave]);

@@ -42,15 +42,8 @@ export class Playback extends ObservableState<PlaybackState> {
   private inSight = true;
 
   constructor(private readonly options: PlaybackOptions) {
-    const [last] = [...options.progress.values()].sort((a, b) => b.sequence - a.sequence);
-    super({
-      phase: 'starting',
-      item: last?.item ?? 0,
-      finished: false,
-      exited: false,
-      notSaved: false,
-    });
-    for (const { item, data } of options.progress.values()) this.latestData.set(item, data);
+    super({ phase: 'starting', item: 0, finished: false, exited: false, notSaved: false });
+    this.resumeFrom(options.progress);
   }
 
   receive(raw: unknown, host: NonNullable<Playback['host']>): void {
@@ -79,9 +72,12 @@ export class Playback extends ObservableState<PlaybackState> {
   }
 
   /** Under another screen the course would otherwise play on, sound and all. */
-  setInSight(inSight: boolean): void {
+  setInSight(inSight: boolean, progress: PlaybackOptions['progress']): void {
     if (inSight === this.inSight) return;
     this.inSight = inSight;
+    // Another player may have gone further meanwhile.
+    if (inSight && this.state.phase === 'closed' && this.unsaved.size === 0)
+      this.resumeFrom(progress);
     void this.reopen();
   }
 
@@ -119,6 +115,12 @@ export class Playback extends ObservableState<PlaybackState> {
     await this.close();
     this.launchItem();
   });
+
+  private resumeFrom(progress: PlaybackOptions['progress']): void {
+    const [last] = [...progress.values()].sort((a, b) => b.sequence - a.sequence);
+    if (last) this.update({ item: last.item });
+    for (const { item, data } of progress.values()) this.latestData.set(item, data);
+  }
 
   private launchItem(): void {
     if (!this.inSight) return;
