@@ -201,6 +201,14 @@ test('acceptance 5: a ÷ b shows 2.5, and is blank with a warning when b is 0', 
   await expect(text(page, 'From last time')).toBeVisible();
   await page.getByRole('radio', { name: 'Yard' }).click();
   await expect(text(page, 'From last time')).toBeHidden();
+
+  await button(page, 'Back').click();
+  await button(page, 'Start a form').click();
+  await answer(page, TITLE);
+  await expect(text(page, /^You also have a draft of this form/)).toBeVisible();
+  await checkScreen(page, 'form-with-draft');
+  await button(page, 'Open the draft').click();
+  await expect(field(page, 'Load (t)')).toHaveValue('10');
 });
 
 test('acceptance 6: a file is removed only when that is confirmed', async ({ org, openAs }) => {

@@ -2,6 +2,7 @@ import { admins, supervisors } from '@safety/contract';
 import type { ReactNode } from 'react';
 import { useMe } from '../core';
 import { onlyFor } from '../core/only-for';
+import { useUnsentStopWarning } from '../features/assets/sign-out-warning';
 import { AccountAccess } from '../features/auth/account-access';
 import { ChangePasswordScreen } from '../features/auth/security/change-password-screen';
 import { MfaSetupScreen } from '../features/auth/security/mfa-setup-screen';
@@ -36,8 +37,9 @@ import { PersonHistory } from '../features/reports/history/links';
 import { MemberPassCount, MemberTopics, PersonTopics } from '../features/training/topics';
 
 function Profile(): ReactNode {
+  const warning = [useSignOutWarning(), useUnsentStopWarning()].filter(Boolean).join('\n\n');
   return (
-    <ProfileScreen signOut={<SignOutButton warning={useSignOutWarning()} />}>
+    <ProfileScreen signOut={<SignOutButton warning={warning} />}>
       <MyRecords />
       <PersonalData person={useMe()} />
     </ProfileScreen>
@@ -73,7 +75,7 @@ export const peopleScreens = {
           <WithFetchedReadiness person={person}>
             {(required) => <PersonTopics userId={person.id} required={required} />}
           </WithFetchedReadiness>
-          <PersonCertificates userId={person.id} />
+          <PersonCertificates userId={person.id} closed={person.anonymous} />
           <TrainingRecordPdf person={person} />
         </>
       )}

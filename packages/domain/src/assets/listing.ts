@@ -1,4 +1,4 @@
-import { foldText } from '../text/search';
+import { foldText, matcherFor } from '../text/search';
 import type { AssetContent } from './content';
 
 export interface AssetListing {
@@ -14,6 +14,17 @@ export function assetListing({ name, tag, serial, fields }: AssetContent): Asset
     text: `${title} ${foldText([serial, ...Object.values(fields)].join(' '))}`,
     place: title.replace(/\d+/g, (digits) => digits.padStart(12, '0')),
   };
+}
+
+/** An asset is found by its listing's text, or by the name of the person who has it. */
+export function assetMatcherFor(
+  search: string,
+  people: readonly { id: string; name: string }[],
+): (text: string, asset: AssetContent) => boolean {
+  const matches = matcherFor(search);
+  const named = search ? people.filter(({ name }) => matches(foldText(name))) : [];
+  const holders = new Set<string | null>(named.map(({ id }) => id));
+  return (text, { assignedUserId }) => matches(text) || holders.has(assignedUserId);
 }
 
 export const byAssetPlace = (a: { place: string }, b: { place: string }): number =>

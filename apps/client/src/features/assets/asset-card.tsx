@@ -19,6 +19,7 @@ export function AssetCard({
   const t = useStrings();
   const fieldText = useFieldText();
   const holder = useDirectory()?.get(asset.assignedUserId);
+  const holderName = holder?.active === false ? t('leaver', { name: holder.name }) : holder?.name;
   const required = useCertificateTypes()?.get(asset.requiredTypeId);
   const fields = Object.entries(asset.fields).map(([label, value]) => ({
     label,
@@ -35,7 +36,7 @@ export function AssetCard({
         facts={[
           { label: t('tag'), value: asset.tag },
           { label: t('serial'), value: asset.serial },
-          { label: t('assignedTo'), value: asset.assignedUserId ? holder?.name : t('nobody') },
+          { label: t('assignedTo'), value: asset.assignedUserId ? holderName : t('nobody') },
           { label: t('requires'), value: required?.name },
         ]}
       />

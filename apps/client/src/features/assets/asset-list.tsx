@@ -1,8 +1,8 @@
 import {
   ASSET_VIEW_NAMES,
+  assetMatcherFor,
   assetTitle,
   isInAssetView,
-  matcherFor,
   type AssetView,
 } from '@safety/domain';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -59,8 +59,8 @@ const Results = memo(function Results({ register, filter, search }: Query): Reac
       ),
     [register, filter, myId],
   );
-  const matches = matcherFor(search);
-  const data = index.filter(({ text }) => matches(text)).map(({ asset }) => asset);
+  const matches = assetMatcherFor(search, directory?.all ?? []);
+  const data = index.filter(({ text, asset }) => matches(text, asset)).map(({ asset }) => asset);
   const emptyMessage = t(role === 'worker' ? 'emptyForWorker' : 'emptyMessage');
 
   return (

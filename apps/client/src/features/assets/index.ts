@@ -1,4 +1,5 @@
 export { assetHrefOf } from '@safety/domain';
+export { AssetName } from './asset-name';
 export { useAssetOptions, useRegister } from './data';
 export { assetOptions } from './listing';
 export { AssetBanner } from './notices/asset-banner';

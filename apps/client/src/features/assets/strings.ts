@@ -35,6 +35,7 @@ export const useStrings = defineStrings('assets', {
   serialIs: 'Serial {{serial}}',
   assignedTo: 'Assigned to',
   with: 'With {{name}}',
+  leaver: '{{name}} (deactivated)',
   nobody: 'Nobody',
   partOf: 'Part of',
   partOfName: 'Part of {{name}}',
@@ -120,6 +121,8 @@ export const useStrings = defineStrings('assets', {
   reason: 'Reason',
   stoppedAt: 'Taken out',
   open: 'Open asset',
+  signOutUnsentStop:
+    'You have taken an asset out of service, and nobody else knows yet. That is not sent while you are signed out, so tell your supervisor.',
   closingHint: 'Closing this alert does not return it to service. Do that on the asset’s page.',
   notArrived: 'The asset itself is still on its way from that device.',
 });

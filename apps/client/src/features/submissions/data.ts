@@ -32,7 +32,7 @@ export interface SentForm extends Omit<Submission, 'userId' | 'siteId' | 'state'
   entry?: Entry<QueuedForm>;
 }
 
-export type SentSummary = Pick<SentForm, 'id' | 'title' | 'submittedAt' | 'entry'>;
+export type SentSummary = Pick<SentForm, 'id' | 'title' | 'assetId' | 'submittedAt' | 'entry'>;
 
 const notes = feedCollection(submissionNotesFeed);
 

@@ -25,6 +25,7 @@ import { AssetField } from './asset-link/asset-field';
 import { CriticalAdvice, TagOutDialog } from './asset-link/tag-out';
 import { AttachmentsField } from './attachments-field';
 import type { DraftForm } from './drafts/draft-form';
+import { EarlierDraft } from './drafts/earlier-draft';
 import { SignerReadiness, SiteField } from './drafts/site-field';
 import { useStrings } from './strings';
 
@@ -129,6 +130,7 @@ export function FormEditor({ form }: { form: DraftForm }): ReactNode {
       actions={actions}
     >
       <WriteGuard form={form} />
+      <EarlierDraft keeper={keeper} />
       <AssetField form={form} />
       <AssistantButton state={form} keeper={keeper} />
       <SiteField form={form} />

@@ -2,13 +2,25 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { SyncBadge } from '../../core';
 import { Badge, formatMoment, ListSection, useFailureText, type RowContent } from '../../ui';
+import { AssetName } from '../assets';
 import { draftHref, submissionHref } from './addresses';
 import { useDrafts, useUnsentForms, type SentSummary } from './data';
+import { NoteBadges } from './note-badges';
 import { useStrings } from './strings';
 
 export function toneOf({ entry }: SentSummary): RowContent['tone'] {
   if (!entry) return 'valid';
   return entry.failure ? 'danger' : 'primary';
+}
+
+export function SentBadges({ form: { id, assetId, entry } }: { form: SentSummary }): ReactNode {
+  return (
+    <>
+      <SyncBadge entry={entry} />
+      {assetId ? <AssetName id={assetId} /> : null}
+      <NoteBadges submissionId={id} />
+    </>
+  );
 }
 
 export function useSentRow(): (form: SentSummary) => RowContent {
@@ -18,7 +30,7 @@ export function useSentRow(): (form: SentSummary) => RowContent {
     subtitle: form.entry?.failure ? failureText(form.entry.failure) : undefined,
     stamp: formatMoment(form.submittedAt),
     tone: toneOf(form),
-    badges: <SyncBadge entry={form.entry} />,
+    badges: <SentBadges form={form} />,
     href: submissionHref(form.id),
   });
 }
@@ -29,11 +41,16 @@ export function DraftsToContinue(): ReactNode {
     <ListSection
       title={t('drafts')}
       source={{ data: useDrafts() }}
-      row={({ id, title, updatedAt }) => ({
+      row={({ id, title, assetId, updatedAt }) => ({
         title,
         stamp: t('savedAt', { time: formatMoment(updatedAt) }),
         tone: 'warning',
-        badges: <Badge label={t('draft')} icon={PencilLine} tone="warning" />,
+        badges: (
+          <>
+            <Badge label={t('draft')} icon={PencilLine} tone="warning" />
+            {assetId !== null && <AssetName id={assetId} />}
+          </>
+        ),
         href: draftHref(id),
       })}
     />

@@ -29,6 +29,8 @@ export const useStrings = defineStrings('submissions', {
   tooLargeMessage:
     'A form holds {{size}} of text and {{signatures}} signatures. This one is still a draft: shorten the longest answers, or move some rows to a second form.',
   saveDraft: 'Save draft',
+  hasDraft: 'You also have a draft of this form, saved {{time}}.',
+  openDraft: 'Open the draft',
   draftSaved: 'Draft saved on this device.',
   submit: 'Submit',
   syncsItself: 'Saved. It syncs by itself whenever there is a connection.',

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
-import { SyncBadge, SyncSummary } from '../../core';
+import { SyncSummary } from '../../core';
 import {
   Column,
   Empty,
@@ -17,19 +17,9 @@ import {
 import { SUBMISSIONS } from './addresses';
 import { useSentForms, type SentSummary } from './data';
 import { SubmissionDetail, type PdfSlot } from './detail/submission-detail';
-import { NoteBadges } from './note-badges';
-import { DraftsToContinue, useSentRow } from './sections';
+import { DraftsToContinue, SentBadges, useSentRow } from './sections';
 import { StartFormButton, useHasForms } from './start-form';
 import { useStrings } from './strings';
-
-function Badges({ form }: { form: SentSummary }): ReactNode {
-  return (
-    <>
-      <SyncBadge entry={form.entry} />
-      <NoteBadges submissionId={form.id} />
-    </>
-  );
-}
 
 function StateCell({ form }: { form: SentSummary }): ReactNode {
   const failureText = useFailureText();
@@ -37,7 +27,7 @@ function StateCell({ form }: { form: SentSummary }): ReactNode {
   return (
     <Column gap="xs" grow>
       <Row gap="sm" wrap>
-        <Badges form={form} />
+        <SentBadges form={form} />
       </Row>
       {entry?.failure && <Text variant="small">{failureText(entry.failure)}</Text>}
     </Column>
@@ -59,7 +49,7 @@ export function SubmissionList({ pdf }: PdfSlot): ReactNode {
           <List
             label={t('submitted')}
             source={source}
-            row={(form) => ({ ...rowOf(form), badges: <Badges form={form} />, ...linkTo(form.id) })}
+            row={(form) => ({ ...rowOf(form), ...linkTo(form.id) })}
             columns={[
               { title: t('form'), weight: 1.5 },
               {

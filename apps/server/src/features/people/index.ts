@@ -6,6 +6,7 @@ import { routes } from './routes';
 import { vacateTeams } from './teams';
 
 export { addPerson, changePerson } from './changes';
+export { requiredOf } from './required-of';
 export { resolvePeople } from './resolve';
 export { checkReadable, inWorkingSet, isReadable, wasOnTheirTeams } from './scope';
 export { storePeople, type PersonToStore } from './store-many';
@@ -17,6 +18,7 @@ export {
   matchesSearch,
   NAME_ORDER,
   readUser,
+  selectDirectory,
   selectUsers,
 } from './users';
 
@@ -27,4 +29,3 @@ export const people: Feature = {
   onPersonChanged: vacateTeams,
   erase,
 };
-export { requiredOf } from './required-of';

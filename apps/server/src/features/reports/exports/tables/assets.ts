@@ -1,9 +1,9 @@
 import { exportAssets, type Asset } from '@safety/contract';
 import {
   assetListing,
+  assetMatcherFor,
   byAssetPlace,
   isInAssetView,
-  matcherFor,
   spellingKey,
   type AssetView,
 } from '@safety/domain';
@@ -19,6 +19,7 @@ import type { CallerContext } from '../../../../core/context';
 import { isAnyOf } from '../../../../core/database/sql';
 import { inEveryLanguage } from '../../../../core/language';
 import { selectAssets } from '../../../assets';
+import { selectDirectory } from '../../../people';
 import { BATCH, inPages } from '../batches';
 import { nameOf, notImported, translated, type Column } from '../columns';
 import { exportRoute, table } from '../export-route';
@@ -56,14 +57,14 @@ async function survey(
   { show, search = '' }: { show?: AssetView; search?: string },
   stops: Map<string, boolean>,
 ): Promise<{ ids: string[]; fieldNames: string[] }> {
-  const matches = matcherFor(search);
+  const matches = assetMatcherFor(search, search ? await selectDirectory(context).execute() : []);
   const found = [];
   const names = new Set<string>();
   for await (const batch of inPages(selectAssets(context), { by: sql`id`, id: 'id' })) {
     for (const asset of batch) {
       const { text, place } = assetListing(asset);
       const standing = { stopped: stops.get(asset.id) ?? false, myId: context.caller.id };
-      if (!matches(text) || (show && !isInAssetView(show, asset, standing))) continue;
+      if (!matches(text, asset) || (show && !isInAssetView(show, asset, standing))) continue;
       found.push({ id: asset.id, place });
       for (const name of Object.keys(asset.fields)) names.add(name);
     }
