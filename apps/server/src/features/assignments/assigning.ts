@@ -36,6 +36,17 @@ async function checkTerms(context: CallerContext, terms: Terms): Promise<void> {
     const day = terms[name];
     if (day && day < todayOf(context)) throw invalid({ [name]: 'Choose today or a later day.' });
   }
+  // Each form that they missed would be counted twice.
+  const { rows: twins } = await sql`
+    select from assignments
+    where (org_id, template_id, repeat) = (${orgId}, ${terms.templateId}, ${terms.repeat})
+      and ended_on is null and repeat <> 'once' and (repeat <> 'daily' or weekdays && ${terms.weekdays})
+      and (team_ids && ${terms.teamIds} or user_ids && ${terms.userIds})`.execute(db);
+  if (twins.length > 0) {
+    throw conflict(
+      'Some of them already have this form on this schedule. Leave them out, or end that assignment first.',
+    );
+  }
 }
 
 /** Call it in a transaction. */

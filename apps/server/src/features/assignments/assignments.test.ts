@@ -254,6 +254,50 @@ test('a one-off needs a form made after it, and stays current until that comes',
   ]);
 });
 
+test('an overdue one-off is owed again when its form is restored', async ({
+  server,
+  org,
+  form,
+}) => {
+  const { admin, worker } = org;
+  const once = await assign(admin, form, { userIds: [worker.id], repeat: 'once', dueOn: march(3) });
+  server.clock.set(noon(5));
+  for (const retired of [true, false])
+    await admin.call(fileTemplate, { params: form, body: { ...form, retired } });
+  expect(await (await openPuller(server, worker))(assignedFormsFeed)).toHaveLength(1);
+  server.clock.set(noon(6));
+  await submit(worker, form, {}, on(6));
+  expect(await figures(admin, once)).toBe('2: 1/1');
+});
+
+test('an assignment ends with its last team, unless it also names people', async ({
+  org: { admin, colleague, team },
+  form,
+}) => {
+  await assign(admin, form, { teamIds: [team.id] });
+  const { id } = await assign(admin, form, {
+    teamIds: [team.id],
+    userIds: [colleague.id],
+    repeat: 'weekly',
+  });
+  await admin.call(deleteTeam, { params: team });
+  expect(await list(admin, listAssignments, undefined, { status: 'current' })).toMatchObject([
+    { id },
+  ]);
+});
+
+test('nobody is given a form twice for the same days', async ({
+  org: { admin, supervisor, team },
+  form,
+}) => {
+  const forDays = (by, ...weekdays) => assign(by, form, { teamIds: [team.id], weekdays });
+  const first = await forDays(admin, 1, 2);
+  await forDays(supervisor, 6);
+  expect((await refusal(forDays(supervisor, 2, 3))).status).toBe(409);
+  await admin.call(endAssignment, { params: first });
+  expect((await forDays(supervisor, 2, 3)).weekdays).toEqual([2, 3]);
+});
+
 test('assigning is safe to repeat, and bad terms are refused on their field', async ({
   server,
   org,

@@ -1,31 +1,32 @@
-import { dateIn } from '@safety/domain';
+import { dateIn, type CalendarDate } from '@safety/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrgContext } from '../../core/context';
 import { isAnyOf } from '../../core/database/sql';
 import type { PersonChange } from '../../core/feature';
+import { recordHistory } from '../../core/history';
+import { timeZoneOf } from '../organization';
 import { lockPeople } from '../people';
+
+const todayIn = async (context: OrgContext): Promise<CalendarDate> =>
+  dateIn(await timeZoneOf(context), context.now);
 
 /**
  * Starts and ends stints so that the open ones say whom the chosen assignments (`a`) apply to now.
- * It has no history of its own: each follows from a change that has.
+ * An overdue one-off goes only to those who had it before. It has no history of its own: each
+ * follows from a change that has.
  */
 export async function redrawStints(
   context: OrgContext,
   chosen: RawBuilder<boolean>,
   onlyUserIds?: readonly string[],
 ): Promise<void> {
-  const { db, orgId, now } = context;
-  const { timeZone } = await db
-    .selectFrom('organizations')
-    .select('timeZone')
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const { db, orgId } = context;
   const concerned = onlyUserIds ? isAnyOf('userId', onlyUserIds) : sql`true`;
   // Changes to people and teams take the same turn, so neither misses the other.
   await lockPeople(context);
   await sql`
     with chosen as (
-      select a.*, t.retired, ${dateIn(timeZone, now)}::date as today
+      select a.*, t.retired, ${await todayIn(context)}::date as today
       from assignments a
       join templates t on (t.org_id, t.id) = (a.org_id, a.template_id)
       where a.org_id = ${orgId} and ${chosen}
@@ -51,9 +52,11 @@ export async function redrawStints(
         and s.team_id is not distinct from gone.team_id and s.ended_on is null
     )
     insert into assignment_stints (org_id, assignment_id, user_id, team_id, started_on)
-    select a.org_id, a.id, user_id, team_id, a.today
+    select a.org_id, a.id, user_id, team_id, least(a.today, a.due_on)
     from (table wanted except table held) added join chosen a on a.id = added.assignment_id
-    where a.due_on is null or a.due_on >= a.today`.execute(db);
+    where a.due_on is null or a.due_on >= a.today or user_id in (
+      select s.user_id from assignment_stints s where (s.org_id, s.assignment_id) = (a.org_id, a.id)
+    )`.execute(db);
 }
 
 export async function followPerson(
@@ -65,8 +68,23 @@ export async function followPerson(
   }
 }
 
-export function followTeam(context: OrgContext, teamId: string, userIds: string[]): Promise<void> {
-  return redrawStints(context, sql`a.ended_on is null and ${teamId} = any(a.team_ids)`, userIds);
+/** An assignment ends with the last of its teams, unless it also names people. */
+export async function followTeam(
+  context: OrgContext,
+  teamId: string,
+  userIds: string[],
+): Promise<void> {
+  const ofTeam = sql<boolean>`a.ended_on is null and ${teamId} = any(a.team_ids)`;
+  await redrawStints(context, ofTeam, userIds);
+  const data = { endedOn: await todayIn(context) };
+  const { rows } = await sql<{ id: string }>`
+    update assignments a set ended_on = ${data.endedOn}
+    where a.org_id = ${context.orgId} and ${ofTeam} and a.user_ids = '{}' and not exists (
+      select from teams where org_id = a.org_id and id = any(a.team_ids) and not deleted
+    )
+    returning a.id`.execute(context.db);
+  for (const { id } of rows)
+    await recordHistory(context, { kind: 'assignment', recordId: id, action: 'ended', data });
 }
 
 export function followRetirement(context: OrgContext, templateId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { afterAlertClosed, ageText, coordinatesText, mapUrl, type Instant } from
 import type { Values } from '@safety/language';
 import type { AlertKind } from '../../core/feature';
 import type { Translate } from '../../core/language';
+import { timeZoneOf } from '../organization';
 import { readSession } from './queries';
 import { LONE_WORKER_ALERT } from './sweep';
 import { changeSession, logEvent } from './writes';
@@ -21,18 +22,14 @@ export const loneWorkerAlert: AlertKind = {
   ...LONE_WORKER_ALERT,
 
   async describe(context, id, t) {
-    const { db, orgId, now } = context;
+    const { now } = context;
     const session = await readSession(context, id);
     const { note, userPhone, startedAt, lastCheckIn, lastLocation, alarmAt } = session;
     const heard =
       lastCheckIn === startedAt
         ? 'No check-in since the start: {{time}}, {{age}} ago'
         : 'Last check-in: {{time}}, {{age}} ago';
-    const { timeZone } = await db
-      .selectFrom('organizations')
-      .select('timeZone')
-      .where('id', '=', orgId)
-      .executeTakeFirstOrThrow();
+    const timeZone = await timeZoneOf(context);
     const format = { timeZone, dateStyle: 'medium', timeStyle: 'short' } as const;
     const when = (at: Instant): Values => ({
       time: `${new Date(at).toLocaleString(t.locale, format)} (${timeZone})`,

@@ -4,7 +4,7 @@ import type { Feature } from '../../core/feature';
 import { routes } from './routes';
 import { siteSource } from './sites';
 
-export { createOrganization, endFirstSteps } from './queries';
+export { createOrganization, endFirstSteps, timeZoneOf } from './queries';
 export { saveSite } from './sites';
 
 export const organization: Feature = {

@@ -38,3 +38,13 @@ export async function changeOrganization(
   await recordHistory(context, { kind: 'organization', recordId: orgId, action: 'changed', data });
   return changed;
 }
+
+/** For work that has no caller, whose own `timeZone` would say it. */
+export async function timeZoneOf({ db, orgId }: OrgContext): Promise<string> {
+  const { timeZone } = await db
+    .selectFrom('organizations')
+    .select('timeZone')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return timeZone;
+}
