@@ -15,13 +15,15 @@ import { expect } from 'vitest';
 const save = ({ admin, team }, changes) =>
   admin.call(putTeam, { params: { id: team.id }, body: { ...team, ...changes } });
 
-test("a team takes only an active supervisor, and no other organization's people", async ({
+test("a team takes only an active supervisor with an address, and no other organization's people", async ({
   server,
   org,
 }) => {
   const rival = await server.createOrg();
   await change(org.admin, org.colleague, { role: 'supervisor', active: false });
-  for (const { id } of [org.worker, org.colleague, rival.supervisor]) {
+  const unreachable = await org.addPerson('supervisor', 'Lee Chen');
+  await change(org.admin, unreachable, { email: null });
+  for (const { id } of [org.worker, org.colleague, unreachable, rival.supervisor]) {
     expect((await refusal(save(org, { supervisorId: id }))).fields).toHaveProperty('supervisorId');
   }
   expect((await refusal(save(org, { memberIds: [rival.worker.id] }))).fields).toHaveProperty(

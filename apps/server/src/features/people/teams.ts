@@ -37,7 +37,7 @@ function findTeam(context: OrgContext, id: string): Promise<Team | undefined> {
 
 async function checkPeople(context: OrgContext, { supervisorId, memberIds }: Team): Promise<void> {
   if (!(await selectSupervisors(context).where('id', '=', supervisorId).executeTakeFirst())) {
-    throw invalid({ supervisorId: 'Choose an active supervisor or admin of this organization.' });
+    throw invalid({ supervisorId: 'Choose a supervisor or admin who has an e-mail address.' });
   }
   const members = await selectDirectory(context)
     .where(isAnyOf('id', memberIds))
@@ -107,7 +107,7 @@ export async function vacateTeams(
   context: OrgContext,
   { before, after }: PersonChange,
 ): Promise<void> {
-  if (!before || (after.active && after.role !== 'worker')) return;
+  if (!before || (after.active && after.email && after.role !== 'worker')) return;
   for (const team of await selectTeams(context).where('supervisorId', '=', after.id).execute()) {
     await writeTeam(context, team, { ...team, supervisorId: null });
   }

@@ -20,7 +20,10 @@ export function selectDirectory({ db, orgId }: InOrg): Selection<DirectoryEntry>
 
 /** Those who can be given a team. */
 export function selectSupervisors(context: InOrg): Selection<DirectoryEntry> {
-  return selectDirectory(context).where('active', '=', true).where('role', '!=', 'worker');
+  return selectDirectory(context)
+    .where('active', '=', true)
+    .where('role', '!=', 'worker')
+    .where('email', 'is not', null);
 }
 
 export function selectUsers(context: InOrg): Selection<User> {
