@@ -258,6 +258,18 @@ test("a deactivated owner's actions go to their supervisor, and then to an admin
   expect((await actionsOf(admin)).map(({ ownerId }) => ownerId)).toEqual([admin.id, admin.id]);
 });
 
+test('what a leaver completed stays theirs, unless it is sent back', async ({
+  org: { admin, supervisor, worker },
+}) => {
+  const action = await openByHand(supervisor, worker);
+  await reportDone(worker, action);
+  await step(admin, updateUser, worker, { active: false });
+  const { ownerId, round } = await read(admin, action);
+  expect(ownerId).toBe(worker.id);
+  await step(supervisor, sendActionBack, action, { note: 'Still worn', round });
+  expect(await read(admin, action)).toMatchObject({ state: 'open', ownerId: supervisor.id });
+});
+
 test("a form may name a retired asset, but not an unknown one or another organization's", async ({
   org: { admin, worker },
   server,

@@ -7,12 +7,13 @@ import type { DB } from '../../core/database/tables';
 import { attachFiles } from '../../core/files/attachments';
 import { findWrite } from '../../core/history';
 import { conflict, forbidden, invalid, notFound } from '../../core/http/refusals';
+import { readUser } from '../people';
 import { chaseAfresh, checkDueOn } from './chase';
 import { recordEvents } from './events';
 import { tell } from './mail';
 import { checkOwner } from './owners';
 import { actionFiles, hasOwned, mayRead, readableAction, selectActions } from './queries';
-import { changeOfHands } from './transfer';
+import { changeOfHands, transferActions } from './transfer';
 
 const MOVED_ON = 'This action has changed since you opened it. Look at it again.';
 
@@ -142,4 +143,6 @@ export async function sendBack(
   });
   await recordEvents(context, [{ action, kind: 'reopened', data: { note } }]);
   await tell(context, 'reopened', [[action.ownerId, id]]);
+  const owner = await readUser(context, action.ownerId);
+  await transferActions(context, { before: owner, after: owner });
 }

@@ -25,7 +25,8 @@ export async function transferActions(
   // Nobody chose the successor, who is told even if they made the change to the person.
   const context = { ...given, actorId: null };
   const { db, orgId } = context;
-  const orphaned = sql<boolean>`(${sql.lit(!canOwn)} and owner_id = ${after.id})`;
+  // What they have completed stays under their name, unless it is sent back.
+  const orphaned = sql<boolean>`(${sql.lit(!canOwn)} and owner_id = ${after.id} and state = 'open')`;
   const groups = await db
     .selectFrom('actions')
     .select(['openedBy', 'supervisorId', orphaned.as('orphaned')])

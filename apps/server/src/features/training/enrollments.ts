@@ -30,6 +30,7 @@ export function enrollmentsInCourse(
     .innerJoin('users', 'users.id', 'userId')
     .where('courseId', '=', courseId)
     .where((eb) => eb('withdrawn', '=', false).or('state', '!=', 'not_started'))
+    .where((eb) => eb('active', '=', true).or('passedAt', 'is not', null))
     .where(isReadable(context.caller, 'userId'));
   return readPage(listed, { by: sql`lower(users.name)`, id: 'enrollments.id' }, cursor);
 }
