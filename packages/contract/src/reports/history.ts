@@ -42,7 +42,10 @@ const values = z.array(z.union([z.string(), z.number(), z.boolean()]));
 
 const changeSchema = z.object({
   field: z.string(),
-  /** A `custom` field was named by a user. For `members`, `from` was removed and `to` was added. */
+  /**
+   * A `custom` field was named by a user. For `members`, `from` was removed and `to` was added. A
+   * `file` is its key if it is a certificate's, and otherwise `true`.
+   */
   type: z.enum(['standard', 'custom', 'file', 'members']),
   /** What the record held until then. Absent where the entry replaces nothing. */
   from: values.optional(),

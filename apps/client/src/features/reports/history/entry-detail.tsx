@@ -1,4 +1,5 @@
 import { getHistoryEntry, type HistoryChange, type HistoryDetail } from '@safety/contract';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../../core';
 import {
@@ -15,6 +16,7 @@ import {
   Text,
 } from '../../../ui';
 import { Comparison } from '../../../ui/lists/comparison';
+import { fileHref } from '../../submissions';
 import { HISTORY, iconOf, recordHref } from './kinds';
 import { RecordHistory } from './links';
 import { useStrings } from './strings';
@@ -72,6 +74,20 @@ function Changes({ entry: { kind, changes, lost } }: { entry: HistoryDetail }): 
   );
 }
 
+function FileButtons({ changes }: Pick<HistoryDetail, 'changes'>): ReactNode {
+  const t = useStrings();
+  const file = changes.find(({ type }) => type === 'file');
+  return (['from', 'to'] as const).map((side) => {
+    const [key] = file?.[side] ?? [];
+    const label = t(side === 'from' ? 'viewEarlierFile' : 'viewFile');
+    return (
+      typeof key === 'string' && (
+        <Button key={side} label={label} icon={Paperclip} href={fileHref(key)} />
+      )
+    );
+  });
+}
+
 function Entry({ entry }: { entry: HistoryDetail }): ReactNode {
   const t = useStrings();
   const wording = useWording();
@@ -100,6 +116,7 @@ function Entry({ entry }: { entry: HistoryDetail }): ReactNode {
       <Changes entry={entry} />
       <Row gap="sm" wrap>
         {href !== undefined && <Button label={t('openRecord')} icon={iconOf(entry)} href={href} />}
+        <FileButtons changes={changes} />
         <RecordHistory recordId={entry.record.id} />
       </Row>
     </>

@@ -38,6 +38,8 @@ export const useStrings = defineStrings('history', {
   noChanges: 'It was saved with the values that it already had.',
   none: 'None',
   file: 'A file',
+  viewFile: 'View the file',
+  viewEarlierFile: 'View the earlier file',
   otherFile: 'Another file',
   openRecord: 'Open the record',
 });

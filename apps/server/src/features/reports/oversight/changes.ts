@@ -95,9 +95,10 @@ function compare(field: string, before: Given, after: Given, custom = false): Hi
 }
 
 /** Nothing, if all that changed is ids that have no name. */
-function withNames(change: HistoryChange, names: Names): HistoryChange | [] {
+function withNames(change: HistoryChange, names: Names, kind: string): HistoryChange | [] {
   function shown(value: Values[number]): Values[number] | [] {
-    if (change.type === 'file') return true;
+    // Nothing else leads to the scan of a certificate that was replaced or deleted.
+    if (change.type === 'file') return kind === 'certificate' ? value : true;
     if (!isId(value)) return value;
     const isTyped = change.type === 'custom' || OUTSIDE_IDS.has(change.field);
     return names.get(value)?.name ?? (isTyped ? value : []);
@@ -117,5 +118,5 @@ export async function readChanges(context: OrgContext, row: Row): Promise<Histor
   });
   const ids = changes.flatMap(({ from = [], to }) => [...from, ...to]).filter(isId);
   const names = await readNames(context, ids);
-  return changes.flatMap((change) => withNames(change, names));
+  return changes.flatMap((change) => withNames(change, names, row.kind));
 }

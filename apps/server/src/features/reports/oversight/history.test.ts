@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   approveDeletion,
+  getFileInfo,
   getHistoryEntry,
   listHistory,
   putTeam,
@@ -8,6 +9,7 @@ import {
 } from '@safety/contract';
 import { saveAsset, takeOutOfService } from '@safety/testing/assets';
 import { saveCertificate } from '@safety/testing/certificates';
+import { makeImage } from '@safety/testing/files';
 import { change, saveSite } from '@safety/testing/people';
 import { refusal, test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
@@ -52,6 +54,14 @@ test('an edit shows what it replaced, and one that lost is not taken for that', 
     action: 'deleted',
     record: { name: 'First aid', deleted: true },
   });
+});
+
+test("a deleted certificate's scan can still be opened", async ({ org: { admin, worker } }) => {
+  const key = await worker.upload(await makeImage());
+  const { id } = await saveCertificate(worker, { fileKey: key });
+  await saveCertificate(worker, { id, deleted: true });
+  expect(changesOf((await details(admin, { recordId: id })).at(-1)).fileKey).toEqual([key]);
+  expect(await admin.call(getFileInfo, { params: { key } })).toMatchObject({ key });
 });
 
 test('ids become names, and an earlier value is found behind other changes', async ({ org }) => {

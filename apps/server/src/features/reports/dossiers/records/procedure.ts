@@ -7,7 +7,7 @@ import { notFound } from '../../../../core/http/refusals';
 import { documentFiles } from '../../../documents';
 import { isReadable } from '../../../people';
 import { ERASED, Sources, type Dossier } from '../dossier';
-import { aside, facts, heading, muted, stamp, strong, table } from '../layout';
+import { aside, facts, heading, muted, stamp, strong, table, tag } from '../layout';
 import { namesOf, type Printing } from '../printing';
 
 interface Signature {
@@ -16,6 +16,7 @@ interface Signature {
   title: string;
   revision: number;
   latest: number;
+  archived: boolean;
   userId: string;
   signer: string;
   collector: string | null;
@@ -43,6 +44,7 @@ export function selectSignatures({
       'title',
       's.revision',
       'd.revision as latest',
+      'archived',
       'userId',
       's.fileKey',
     ])
@@ -69,7 +71,7 @@ export async function procedureDossier(
     .orderBy('signedAt')
     .execute();
   if (!signatures[0]) throw notFound();
-  const { documentId, title, revision, latest } = signatures[0];
+  const { documentId, title, revision, latest, archived } = signatures[0];
   const published = await db
     .selectFrom('documentRevisions')
     .selectAll()
@@ -93,6 +95,7 @@ export async function procedureDossier(
     [stamp(time(signedAt)), aside(t('Received {{time}}', { time: time(receivedAt) }))],
   ]);
   const content = [
+    archived ? tag('muted', t('Archived'), t('This procedure is no longer in use.')) : [],
     facts(t, [
       [
         'Revision',

@@ -31,7 +31,7 @@ function readinessPart(printing: Printing, { status, date, standings }: Readines
     one.name,
     t(KINDS[one.kind]),
     statusOf(printing, one.state, one.kind),
-    one.goodThrough ? stamp(printing.date(one.goodThrough)) : '',
+    one.goodThrough && one.state !== 'rejected' ? stamp(printing.date(one.goodThrough)) : '',
   ]);
   return [
     tag(status === 'ready' ? 'valid' : 'danger', verdict, met),
@@ -47,8 +47,8 @@ async function proceduresOf(printing: Printing, userId: string): Promise<Content
     .orderBy('title')
     .orderBy('revision', 'desc')
     .execute();
-  const rows = signatures.map(({ title, revision, latest, signedAt, collector }) => [
-    strong(title),
+  const rows = signatures.map(({ title, revision, latest, archived, signedAt, collector }) => [
+    [strong(title), archived ? aside(t('Archived')) : []],
     [
       t('Revision {{revision}}', { revision }),
       aside(
