@@ -48,12 +48,19 @@ export function MyReadiness(): ReactNode {
           source={{ data: reasons }}
           row={(reason) => {
             const entry = unsent.get(reason.id);
+            const step = stepFor(reason);
             const taken = training?.find(({ course }) => course.id === reason.id);
             return {
               title: reason.name,
               tone: 'danger',
               // Asking again would have them do it twice.
-              subtitle: t(entry ? 'unsent' : stepFor(reason)),
+              subtitle: t(
+                entry
+                  ? 'unsent'
+                  : step === 'awaitIt' && me.role === 'admin'
+                    ? 'adminAwaitsIt'
+                    : step,
+              ),
               stamp: taken && listing.row(taken).stamp,
               badges: entry ? (
                 <SyncBadge entry={entry} />

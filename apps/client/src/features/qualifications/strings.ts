@@ -37,6 +37,8 @@ export const useStrings = defineStrings('qualifications', {
 
   addIt: 'Add your certificate.',
   renewIt: 'Add the renewed certificate.',
+  adminAwaitsIt:
+    'It counts once another admin has verified it, or the supervisor of a team that you are on.',
   awaitIt: 'It counts once a supervisor has verified it.',
   correctIt: 'See why, and correct it.',
   checkIt: 'It counts from its issue date.',

@@ -23,7 +23,8 @@ export const useManageStrings = defineStrings('document-management', {
   revise: 'New revision',
   reviseTitle: 'Publish revision {{revision}}',
   note: 'What changed',
-  noteHint: 'Readers see this. Everyone who is asked to sign will be asked again.',
+  noteHint:
+    'Readers see this. Everyone who is asked to sign will be asked again. Those of whom it is required are Not ready until they sign.',
   meanwhile: 'Revision {{revision}} was published while this was open',
 
   ask: 'Ask to sign',
