@@ -40,9 +40,9 @@ export const userSchema = z.object({
   employeeNumber: z.string().nullable(),
   siteId: id.nullable(),
   /** That of their mails. Unless it is chosen, it follows the device that they last used. */
-  language: z.enum(LANGUAGES).default('en'),
+  language: z.enum(LANGUAGES),
   /** The app too is in `language`, on each of their devices. */
-  languageChosen: z.boolean().default(false),
+  languageChosen: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
 
