@@ -115,7 +115,7 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
         }}
       />
       <FileField
-        label={t('file')}
+        label={shared('fileKey')}
         mark="optional"
         types={VIEWABLE_TYPES}
         {...form.field('fileKey')}
@@ -135,7 +135,9 @@ export function CertificateForm({ title, userId, existing, start, onSaved }: Pro
       {checksFile ? (
         <BesideFile
           details={fields}
-          file={fileKey && <FileViewer fileKey={fileKey} label={t('file')} onShown={setShown} />}
+          file={
+            fileKey && <FileViewer fileKey={fileKey} label={shared('fileKey')} onShown={setShown} />
+          }
         />
       ) : (
         fields

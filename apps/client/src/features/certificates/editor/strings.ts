@@ -15,7 +15,6 @@ export const useStrings = defineStrings('certificate-editor', {
   suggestedExpiry_one: 'Suggested: {{count}} month after its issue. Check it on the certificate.',
   suggestedExpiry_other:
     'Suggested: {{count}} months after its issue. Check it on the certificate.',
-  file: 'Photo or PDF',
   notYoursTitle: 'You cannot add a certificate for this person',
   notYoursMessage: 'Their own supervisor or an admin can.',
 });

@@ -43,21 +43,27 @@ export function TypeDialog({ type, name = '', close }: Props): ReactNode {
       retired: type?.retired ?? false,
     },
     async save(saved) {
-      const stillMatches = typeFinder([saved]);
-      const spellings = type?.spellings.filter((one) => !stillMatches(one)).join(', ') ?? '';
-      const question = { title: t('dropQuestion', { spellings }), message: t('dropMessage') };
-      if (
-        spellings &&
-        !(await confirm({ ...question, confirmLabel: t('drop'), destructive: true }))
-      )
-        return;
       await write(putCertificateType, { params: { id }, body: await overLatest(saved) });
       close(id);
     },
   });
+
+  async function submit(): Promise<void> {
+    const { values } = form;
+    const stillMatches = typeFinder([{ ...values, spellings: values.spellings.split('\n') }]);
+    const spellings = type?.spellings.filter((one) => !stillMatches(one)).join(', ') ?? '';
+    const question = {
+      title: t('dropQuestion', { spellings }),
+      message: t('dropMessage'),
+      confirmLabel: t('drop'),
+      destructive: true,
+    };
+    if (!spellings || (await confirm(question))) await form.submit();
+  }
+
   return (
-    <FormDialog title={t(type ? 'edit' : 'add')} form={form} close={close}>
-      <TextField label={t('name')} onSubmit={form.submit} {...form.field('name')} />
+    <FormDialog title={t(type ? 'edit' : 'add')} form={{ ...form, submit }} close={close}>
+      <TextField label={t('name')} onSubmit={submit} {...form.field('name')} />
       <TextField
         kind="paragraph"
         label={t('spellings')}
@@ -71,7 +77,7 @@ export function TypeDialog({ type, name = '', close }: Props): ReactNode {
         label={t('validMonths')}
         mark="optional"
         hint={t('validMonthsHint')}
-        onSubmit={form.submit}
+        onSubmit={submit}
         {...form.field('validMonths')}
       />
       {type && <Checkbox label={t('retired')} hint={t('retiredHint')} {...form.field('retired')} />}
