@@ -217,6 +217,10 @@ test('a session from another device reminds, outlasts the plan, and ends', async
   await page.clock.fastForward(10 * MINUTE);
   await expect.poll(heard).toEqual({ sounds: 1, notes: ['End time reached'] });
   await expect(heading(page, 'End time reached')).toBeVisible();
+  await button(page, 'Check in').click();
+  await expect(heading(page, 'Now end the session, or choose to keep working')).toBeVisible();
+  await expect(button(page, 'End session')).toBeInViewport();
+  await checkScreen(page, 'lone-past-end');
   await button(page, 'Keep working past the end time').click();
   await expect(heading(page, 'Monitored')).toBeVisible();
 

@@ -83,7 +83,7 @@ export function AlertDetail({
   const source = useApiQuery(getAlert, { params: { id } });
   useLive(getAlert);
   const known = useKnownAlarms()?.find((alarm) => alarm.id === id);
-  const alert = source.data ?? (source.error ? known : undefined);
+  const alert = source.data ?? known;
   const parts = alert && kinds[alert.kind];
 
   return (

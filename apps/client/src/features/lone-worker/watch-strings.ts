@@ -45,6 +45,7 @@ export const useWatchStrings = defineStrings('lone-watch', {
   endTime: 'End time reached',
   endTimeMessage:
     'End the session or choose to keep working. Otherwise {{names}} will be alerted at {{alert}}.',
+  pastEndTime: 'Now end the session, or choose to keep working',
   overdue: 'Check-in overdue',
   overdueMessage: '{{names}} will be alerted at {{alert}} unless you check in.',
   due: 'Check in now',
@@ -61,6 +62,7 @@ export const useWatchStrings = defineStrings('lone-watch', {
     'You are working alone, and monitoring goes on after you sign out. Unless you end the session first, a missed check-in raises an alert.',
   signOutUnsent:
     'Your last lone-worker message has NOT been sent, and will not be while you are signed out.',
+  signOutHelp: 'Your call for help has NOT been sent, and will not be while you are signed out.',
   whose: '{{name}}: {{title}}',
   signedOutRunning: 'A lone-worker session was still running',
   signedOutDue: 'Sign in and check in by {{due}}, or an alert is raised at {{alert}}.',

@@ -24,7 +24,7 @@ export const loneWorkerAlert: AlertKind = {
   async describe(context, id, t) {
     const { now } = context;
     const session = await readSession(context, id);
-    const { note, userPhone, startedAt, lastCheckIn, lastLocation, alarmAt } = session;
+    const { note, userPhone, startedAt, lastCheckIn, lastLocation, alarmAt, endsAt } = session;
     const heard =
       lastCheckIn === startedAt
         ? 'No check-in since the start: {{time}}, {{age}} ago'
@@ -40,6 +40,7 @@ export const loneWorkerAlert: AlertKind = {
       note && t('Task and place: {{note}}', { note }),
       alarmAt && t('Alarm: {{time}}, {{age}} ago', when(alarmAt)),
       t(heard, when(lastCheckIn)),
+      endsAt && endsAt <= now && t('End time: {{time}}, {{age}} ago', when(endsAt)),
       describePosition(t, lastLocation, now),
     ].filter((line): line is string => Boolean(line));
   },

@@ -113,7 +113,7 @@ export function SessionSummary({
   return (
     <>
       <Loaded source={source}>{draw}</Loaded>
-      {!source.data && Boolean(source.error) && <StoredContact id={workerId} />}
+      {!source.data && <StoredContact id={workerId} />}
     </>
   );
 }

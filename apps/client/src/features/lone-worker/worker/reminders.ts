@@ -4,7 +4,7 @@ import { pullState } from '@safety/sync';
 import { useEffect } from 'react';
 import { useRow, useSync } from '../../../core';
 import { dismissReminders, openAlarmSettings, setReminders } from '../../../platform/notifications';
-import { onWake } from '../../../platform/wake';
+import { onReturnToFront } from '../../../platform/wake';
 import { formatTime } from '../../../ui/format';
 import { useNotifications } from '../../alerts';
 import { useWatchStrings } from '../watch-strings';
@@ -40,7 +40,7 @@ export function useReminders(session: LoneSession | null | undefined): void {
     };
     schedule();
     // Android decides whether one is exact as it is set, and the worker may just have allowed that.
-    return dueAt && openAlarmSettings ? onWake(schedule) : undefined;
+    return dueAt && openAlarmSettings ? onReturnToFront(schedule) : undefined;
   }, [dueAt, isEndTime, clockShift, permission, sync, t]);
 
   const isOver = session === null;

@@ -75,17 +75,20 @@ function Ending(): ReactNode {
   if (session?.finishedAt) return <Notice tone="primary" message={t('endPassedOn')} />;
   if (!asking) {
     const isLastCheckIn = session && session.state !== 'alert' && session.dueAt === session.endsAt;
+    const isPastEnd = isLastCheckIn && session.lastCheckIn >= session.dueAt;
     return (
-      <Row wrap>
-        {isLastCheckIn && (
-          <Button
-            grow
-            label={t('keepWorking')}
-            onPress={() => tap('checkIn', { keepWorking: true })}
-          />
-        )}
-        <Button grow icon={CircleStop} label={t('end')} onPress={() => setAsking(true)} />
-      </Row>
+      <Revealed on={isPastEnd ? session.lastCheckIn : undefined}>
+        <Row wrap>
+          {isLastCheckIn && (
+            <Button
+              grow
+              label={t('keepWorking')}
+              onPress={() => tap('checkIn', { keepWorking: true })}
+            />
+          )}
+          <Button grow icon={CircleStop} label={t('end')} onPress={() => setAsking(true)} />
+        </Row>
+      </Revealed>
     );
   }
   const message = t(session?.state === 'alert' ? 'endDuringAlert' : 'endMessage');

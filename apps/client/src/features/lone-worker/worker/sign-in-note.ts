@@ -24,7 +24,7 @@ export type KeptNote = SignInNote & Worker;
 const KEY = 'lone-worker-notes';
 const inTurn = serialQueue();
 
-/** One for each worker who has left a session on this device, the latest first. */
+/** One for each worker who has left a session on this device: unsent help first, then the latest. */
 export async function readSignInNotes(): Promise<KeptNote[]> {
   return JSON.parse((await vault.read(KEY)) ?? '[]') as KeptNote[];
 }
@@ -36,6 +36,7 @@ export function keepSignInNote(userId: string, note: KeptNote | null): Promise<K
     const own = stored.find((one) => one.userId === userId);
     const others = stored.filter((one) => one !== own);
     const notes = note ? [{ contact: own?.contact, ...note }, ...others] : others;
+    notes.sort((a, b) => Number(b.state === 'helpUnsent') - Number(a.state === 'helpUnsent'));
     if (note ?? own) await vault.write(KEY, JSON.stringify(notes));
     return notes;
   });

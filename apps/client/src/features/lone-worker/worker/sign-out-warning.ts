@@ -5,7 +5,6 @@ import { useMonitor } from './monitor';
 export function useSignOutWarning(): string {
   const t = useWatchStrings();
   const { session, unsent } = useMonitor();
-  return [session && t('signOutRunning'), unsent.length > 0 && t('signOutUnsent')]
-    .filter(Boolean)
-    .join(' ');
+  const lost = unsent.length > 0 && t(unsent.includes('help') ? 'signOutHelp' : 'signOutUnsent');
+  return [lost, session && t('signOutRunning')].filter(Boolean).join(' ');
 }

@@ -97,6 +97,9 @@ export function useStanding(): StandingView | null {
     alert: dueAt ? formatTime(alertTime(dueAt)) : '',
     responder: session?.acknowledgedByName ?? '',
   };
+  // Such a check-in does not put off the alert, and must not seem to.
+  const checkedInPastEnd =
+    standing === 'endTime' && session && session.lastCheckIn >= session.dueAt;
   const until = dueAt === session?.endsAt ? 'endsIn' : 'dueIn';
   return {
     ...LOOKS[standing],
@@ -104,7 +107,7 @@ export function useStanding(): StandingView | null {
     now,
     dueAt,
     urgesCall: isStuck || isTooLate || standing === 'helpUnsent',
-    title: t(standing, values),
+    title: t(checkedInPastEnd ? 'pastEndTime' : standing, values),
     message: t(isTooLate ? 'tooLate' : `${standing}Message`, values),
     countdown: dueAt && t(now < dueAt ? until : 'lateBy', { span: formatSpan(now, dueAt) }),
   };
