@@ -3,7 +3,7 @@ import { button } from './steps';
 
 /** The course's own page, inside the host page. */
 export const inCourse = (page: Page) =>
-  page.frameLocator('iframe[title="Course content"]').frameLocator('iframe');
+  page.frameLocator('iframe[title="Course content"]:visible').frameLocator('iframe');
 
 export const openCourse = (page: Page, { enrollment }) =>
   page.goto(`/training?id=${enrollment.id}`);

@@ -1,4 +1,5 @@
 import { ApiError, check } from '@safety/contract';
+import { useNavigation } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   useForm as useHookForm,
@@ -44,17 +45,18 @@ interface Form<Values> extends FormStatus {
   reset: () => void;
 }
 
-/** A form may be closed while it is saving. Returns a function that then tells of a failure. */
+/** A form may be closed or covered while it is saving. Returns a function that then tells of a failure. */
 function useLateFailure(): (reason: string) => void {
   const t = useStrings();
   const { toast } = useOverlays();
+  const navigation = useNavigation();
   const isOpen = useRef(false);
   useEffect(() => {
     isOpen.current = true;
     return () => void (isOpen.current = false);
   }, []);
   return (reason) => {
-    if (!isOpen.current) toast(t('lateFailure', { reason }), 'danger');
+    if (!isOpen.current || !navigation.isFocused()) toast(t('lateFailure', { reason }), 'danger');
   };
 }
 
@@ -66,7 +68,7 @@ export function useForm<Values extends FieldValues, Output>({
 }: FormOptions<Values, Output>): Form<Values> {
   const problemText = useProblemText();
   const errorText = useErrorText();
-  const tellIfClosed = useLateFailure();
+  const tellIfUnseen = useLateFailure();
   const { control, formState, handleSubmit, reset, setError, setValue } = useHookForm<
     Values,
     unknown,
@@ -100,7 +102,7 @@ export function useForm<Values extends FieldValues, Output>({
     } catch (error) {
       const fields = (error instanceof ApiError && error.fields) || {};
       const reason = explain?.(error) ?? errorText(error);
-      tellIfClosed(reason);
+      tellIfUnseen(reason);
       if (!pointAtFirst(fields)) return setError('root', { message: reason });
       for (const [name, message] of Object.entries(fields))
         setError(name as Path<Values>, { message });

@@ -11,6 +11,7 @@ import {
 import Svg, { Path, Rect, Text as DrawnText } from 'react-native-svg';
 import { Button, useBusyPress } from '../button';
 import { defineStrings } from '../language/define-strings';
+import { useDialogCancel } from '../navigation/unsaved-guard';
 import { Dialog } from '../overlays/dialog';
 import { Text, TextLimit } from '../text';
 import { makeStyles, RADIUS, space, useTheme } from '../theme';
@@ -117,6 +118,7 @@ export function SignatureDialog({
 
   // A stray tap is not a signature.
   const isSigned = isDrawn ? path.includes('L') : Boolean(name);
+  const cancel = useDialogCancel(isSigned, onCancel);
   const [done, saving] = useBusyPress(
     () => isSigned && drawing.current && pngOf(drawing.current).then(onSigned),
   );
@@ -179,7 +181,7 @@ export function SignatureDialog({
       actions={
         <>
           {pad}
-          <Button grow label={t('cancel')} onPress={onCancel} />
+          <Button grow label={t('cancel')} onPress={cancel} />
           {isDrawn && (
             <Button grow label={t('clear')} disabled={path === ''} onPress={() => setPath('')} />
           )}

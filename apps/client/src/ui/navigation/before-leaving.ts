@@ -3,6 +3,11 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import { guardBrowserBack } from './browser-exits';
 
+let guardsInFront = 0;
+
+/** The screen in front must be asked before it is left. */
+export const isFrontGuarded = (): boolean => guardsInFront > 0;
+
 /** While `active`, every way back from this screen waits for `mayLeave`. */
 export function useBeforeLeaving(active: boolean, mayLeave: () => Promise<boolean>): void {
   const navigation = useNavigation();
@@ -16,5 +21,13 @@ export function useBeforeLeaving(active: boolean, mayLeave: () => Promise<boolea
     );
   });
   const onBrowserBack = useEffectEvent(mayLeave);
-  useEffect(() => (guarded ? guardBrowserBack(() => onBrowserBack()) : undefined), [guarded]);
+  useEffect(() => {
+    if (!guarded) return undefined;
+    guardsInFront++;
+    const release = guardBrowserBack(() => onBrowserBack());
+    return () => {
+      guardsInFront--;
+      release();
+    };
+  }, [guarded]);
 }

@@ -1,5 +1,4 @@
 import { router, usePathname } from 'expo-router';
-import { usePreventRemoveContext } from 'expo-router/react-navigation';
 import Menu from 'lucide-react-native/icons/menu';
 import { Fragment, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -14,6 +13,7 @@ import { useStrings } from '../strings';
 import { Text, TextLimit } from '../text';
 import { makeStyles, space, useTheme } from '../theme';
 import { Touchable } from '../touchable';
+import { isFrontGuarded } from './before-leaving';
 
 export interface Destination {
   href: string;
@@ -85,13 +85,15 @@ const useStyles = makeStyles(({ colors, layout, fontScale }) => ({
   current: { backgroundColor: colors.inkRaised, borderColor: colors.signal },
 }));
 
-function goTo(href: string, hasUnsaved: boolean): void {
-  // A screen is asked before it is replaced, but not before it is covered.
-  if (hasUnsaved) return router.replace(href);
-  // A browser's Back retraces every step. On a phone, a destination starts again from its top.
-  if (Platform.OS === 'web') return router.navigate(href);
+/** A browser's Back retraces every step. On a phone, a destination starts again from Home. */
+function goTo(href: string): void {
+  const onPhone = Platform.OS !== 'web';
+  if (onPhone && href === '/') return router.dismissTo('/');
+  // A screen is asked before it is removed, but not before it is covered.
+  if (isFrontGuarded()) return router.replace(href);
+  if (!onPhone) return router.navigate(href);
   router.dismissTo('/');
-  if (href !== '/') router.push(href);
+  router.push(href);
 }
 
 function Item({ destination, current }: { destination: Destination; current: boolean }): ReactNode {
@@ -99,11 +101,10 @@ function Item({ destination, current }: { destination: Destination; current: boo
   const { href, label, tabLabel = label, icon } = destination;
   const color = current ? 'onInk' : 'onInkMuted';
   const wide = useTheme().layout === 'desk';
-  const hasUnsaved = Object.keys(usePreventRemoveContext().preventedRoutes).length > 0;
   return (
     <Touchable
       href={href}
-      onPress={() => goTo(href, hasUnsaved)}
+      onPress={() => goTo(href)}
       {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
       style={[styles.item, current && styles.current]}
       activeStyle={styles.raised}
