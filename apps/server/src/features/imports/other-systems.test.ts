@@ -1,6 +1,7 @@
 import { createUser } from '@safety/contract';
 import { saveType } from '@safety/testing/certificates';
 import { importFile } from '@safety/testing/imports';
+import { saveRequirement } from '@safety/testing/requirements';
 import { test } from '@safety/testing/server-test';
 import { expect } from 'vitest';
 
@@ -159,6 +160,29 @@ test("payroll's file makes no admin, demotes and drops nobody, and confuses no r
     '2,Michael Stone,Rigging,2030-01-20',
   ]);
   expect([tickets.created, cellsOf(tickets.rejected)]).toEqual([1, ['A3']]);
+});
+
+test('a retyped job title that drops a requirement is pointed out', async ({ org: { admin } }) => {
+  const retitle = (title) =>
+    importFile(admin, 'people', ['Name,Job title', `Wren Worker,${title}`]);
+  await retitle('Welder');
+  await saveRequirement(admin, 'certificate', await saveType(admin), { jobTitle: 'Welder' });
+  expect((await retitle('Welder II')).notes).toMatchObject([
+    { reason: 'With this title, they no longer need: First aid.' },
+  ]);
+  expect((await retitle('Welder')).notes).toEqual([]);
+});
+
+test("a register's Out of service is pointed out, since it is not applied", async ({
+  org: { admin },
+}) => {
+  const file = [
+    'Name,Tag,Status',
+    'Bucket,B-1,Out of Service',
+    'Hoist,H-1,In service',
+    'Harnais,H-2,Déclassé',
+  ];
+  expect(cellsOf((await importFile(admin, 'assets', file)).notes)).toEqual(['C2', 'C4']);
 });
 
 test('a phone keeps its extension', async ({ org: { admin } }) => {

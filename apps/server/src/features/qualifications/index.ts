@@ -10,6 +10,7 @@ export { assignRequired } from './assigning';
 export { matrixBatches } from './matrix/rows';
 export { matrixTotals, readinessCounts } from './matrix/totals';
 export { readinessOf } from './readiness';
+export { selectRequirements } from './requirements';
 
 export const qualifications: Feature = {
   routes: [...routes, ...qrRoutes, ...reminders.routes],

@@ -6,6 +6,7 @@ import { nameKey } from '../names';
 import { Roster, valueIn, whoField, whoIn } from '../roster';
 import type { SheetRow } from '../sheets/header-row';
 import { markOn } from '../sheets/headings';
+import { isOutOfUse } from '../sheets/words';
 import type { Column } from '../table';
 
 /** What a row says of one asset. An empty text says nothing. */
@@ -67,6 +68,12 @@ export async function readEntries(
     };
     if (!entry.name && !entry.tag) {
       throw new Rejection(table.column('asset') ?? 'tag', 'Give the asset a name or a tag.');
+    }
+    const [, status] = extras.find(([, { index }]) => isOutOfUse(row.cells[index] ?? '')) ?? [];
+    if (status) {
+      const reason =
+        'This is kept only as a field. Take the asset out of service, or retire it, on its page.';
+      ledger.note(row, status, reason);
     }
     const [who, named] = [whoIn(table, row), whoField(table, row)];
     let holder = named && roster.find(who);

@@ -1,8 +1,9 @@
-import type { ImportField, User } from '@safety/contract';
+import type { ImportField, Requirement, User } from '@safety/contract';
+import { appliesTo } from '@safety/domain';
 import { LANGUAGE_NAMES, phrase } from '@safety/language';
 import { sql } from 'kysely';
 import { lockPeople, storePeople, type PersonToStore } from '../../people';
-import { assignRequired } from '../../qualifications';
+import { assignRequired, selectRequirements } from '../../qualifications';
 import type { Importer, ImportJob } from '../importer';
 import { Rejection } from '../ledger';
 import { codeKey, idFor, Lookup } from '../lookup';
@@ -66,6 +67,16 @@ function guard(before: User, after: PersonToStore, wasErased: boolean): void {
   }
 }
 
+/** The names of what is no longer required of someone because their job title is worded anew. */
+function lostWithTitle(all: readonly Requirement[], before: User, after: PersonToStore): string {
+  if (before.jobTitle === after.jobTitle) return '';
+  const needed = (jobTitle: string | null): Requirement[] =>
+    all.filter((one) => appliesTo(one, { jobTitle, siteId: after.siteId }));
+  const kept = new Set(needed(after.jobTitle).map(({ targetId }) => targetId));
+  const lost = needed(before.jobTitle).filter(({ targetId }) => !kept.has(targetId));
+  return [...new Set(lost.map(({ name }) => name))].join(', ');
+}
+
 async function plan(job: ImportJob): Promise<() => Promise<void>> {
   const { context, t, table, ledger } = job;
   const [roster, placement] = [await Roster.read(job), await Placement.read(job)];
@@ -90,6 +101,7 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
   );
   const taken = await takenElsewhere(job, entries);
   const erased = await everErased(job);
+  const requirements = await selectRequirements(context).execute();
 
   function byName({ row, who }: Entry): User | undefined {
     const found = roster.byNameAlone(who);
@@ -140,6 +152,13 @@ async function plan(job: ImportJob): Promise<() => Promise<void>> {
       const described = before && describePerson(t, before, from);
       if (!ledger.record(row, after.name, described, describePerson(t, after, to))) return;
       placement.move(row, after.id, from, to);
+      const names = before && after.active ? lostWithTitle(requirements, before, after) : '';
+      if (names)
+        ledger.note(
+          row,
+          'jobTitle',
+          phrase('With this title, they no longer need: {{names}}.', { names }),
+        );
       changes.push({ before, after });
     }),
   );

@@ -43,6 +43,12 @@ export const isEarned = (text: string): boolean =>
   EARNED.test(spellingKey(text)) && !/^(1 ?%|10?[.,])/.test(text);
 export const isUnearned = (text: string): boolean => UNEARNED.test(spellingKey(text));
 
+const OUT_OF_USE =
+  /^(outof(service|order)|notinservice|oos|(tagged|locked)out|redtag(ged)?|donotuse|quarantined?|defective|(in|under)repair|retired|scrapped|decommissioned|hors(service|dusage)|defectueu(x|se)|enreparation|(declasse|retire)e?|fueradeservicio|defectuos[oa]|enreparacion|(dad[oa])?debaja)$/;
+
+export const isOutOfUse = (text: string): boolean =>
+  text.length < 30 && OUT_OF_USE.test(spellingKey(text));
+
 const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|m|mme|mlle|monsieur|madame)\.?$/i;
 
 /** Whether cells are not what their heading suggests: "Title" over Mr, "Completed" over Yes. */
