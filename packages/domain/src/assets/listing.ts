@@ -16,15 +16,17 @@ export function assetListing({ name, tag, serial, fields }: AssetContent): Asset
   };
 }
 
-/** An asset is found by its listing's text, or by the name of the person who has it. */
+/** An asset is found by its listing's text and the name of the person who has it. */
 export function assetMatcherFor(
   search: string,
   people: readonly { id: string; name: string }[],
 ): (text: string, asset: AssetContent) => boolean {
   const matches = matcherFor(search);
-  const named = search ? people.filter(({ name }) => matches(foldText(name))) : [];
-  const holders = new Set<string | null>(named.map(({ id }) => id));
-  return (text, { assignedUserId }) => matches(text) || holders.has(assignedUserId);
+  const names = new Map(search ? people.map(({ id, name }) => [id, foldText(name)]) : []);
+  return (text, { assignedUserId }) => {
+    const holder = names.get(assignedUserId ?? '');
+    return matches(holder ? `${text} ${holder}` : text);
+  };
 }
 
 export const byAssetPlace = (a: { place: string }, b: { place: string }): number =>

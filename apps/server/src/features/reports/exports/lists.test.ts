@@ -147,6 +147,18 @@ test("assets follow the screen's search, views and order", async ({ server, org:
     'Out of service',
     'Retired',
   ]);
+  expect(await names({ search: 'ada bay' })).toEqual(['Bay 2']);
+});
+
+test('a part of a stopped asset is not exported as in service', async ({
+  server,
+  org: { admin },
+}) => {
+  const truck = await saveAsset(admin, { name: 'Truck' });
+  await saveAsset(admin, { name: 'Cylinder', parentId: truck.id });
+  await takeOutOfService(admin, truck);
+  const statuses = columnOf(server, admin, contract.exportAssets, 'Status (not imported)');
+  expect(await statuses()).toEqual(['Parent out of service', 'Out of service']);
 });
 
 test('actions say who did what', async ({ server, org: { supervisor, worker } }) => {

@@ -29,6 +29,7 @@ type Row = Asset & { parent: string | null; holder: string | null };
 const SERVICE_WORDS = {
   retired: 'Retired',
   stopped: 'Out of service',
+  parentStopped: 'Parent out of service',
   partStopped: 'Sub-asset out of service',
   inService: 'In service',
 } as const;
@@ -36,26 +37,34 @@ const SERVICE_WORDS = {
 const parent = sql<string | null>`(select coalesce(nullif(p.tag, ''), p.name) from assets p
   where (p.org_id, p.id) = (assets.org_id, assets.parent_id))`;
 
-/** True for an asset that is out of service, and false for one that only has such a part. */
-async function readStopped({ db, orgId }: CallerContext): Promise<Map<string, boolean>> {
-  const { rows } = await sql<{ id: string; own: boolean }>`
-    with recursive stopped as (
-      select id, parent_id, true as own from assets
+type Stop = 'stopped' | 'parentStopped' | 'partStopped';
+
+/** The assets that are out of service, and those above and below them. The worst status stands. */
+async function readStopped({ db, orgId }: CallerContext): Promise<Map<string, Stop>> {
+  const { rows } = await sql<{ id: string; stop: Stop }>`
+    with recursive own as (
+      select id, parent_id from assets
       where org_id = ${orgId} and not retired
         and id in (select asset_id from asset_stops where org_id = ${orgId} and returned_at is null)
-      union
-      select a.id, a.parent_id, false from stopped s
-      join assets a on a.org_id = ${orgId} and a.id = s.parent_id
+    ), above as (
+      table own union
+      select a.id, a.parent_id from above s join assets a on a.org_id = ${orgId} and a.id = s.parent_id
+    ), below as (
+      select id from own union
+      select a.id from below s join assets a on a.org_id = ${orgId} and a.parent_id = s.id
     )
-    select id, bool_or(own) as own from stopped group by id`.execute(db);
-  return new Map(rows.map(({ id, own }) => [id, own]));
+    select id, 'partStopped' as stop, 1 as rank from above
+    union all select id, 'parentStopped', 2 from below
+    union all select id, 'stopped', 3 from own
+    order by rank`.execute(db);
+  return new Map(rows.map(({ id, stop }) => [id, stop]));
 }
 
 /** The screen searches and sorts on the device, so the same rules run here rather than in SQL. */
 async function survey(
   context: CallerContext,
   { show, search = '' }: { show?: AssetView; search?: string },
-  stops: Map<string, boolean>,
+  stops: Map<string, Stop>,
 ): Promise<{ ids: string[]; fieldNames: string[] }> {
   const matches = assetMatcherFor(search, search ? await selectDirectory(context).execute() : []);
   const found = [];
@@ -63,7 +72,7 @@ async function survey(
   for await (const batch of inPages(selectAssets(context), { by: sql`id`, id: 'id' })) {
     for (const asset of batch) {
       const { text, place } = assetListing(asset);
-      const standing = { stopped: stops.get(asset.id) ?? false, myId: context.caller.id };
+      const standing = { stopped: stops.get(asset.id) === 'stopped', myId: context.caller.id };
       if (!matches(text, asset) || (show && !isInAssetView(show, asset, standing))) continue;
       found.push({ id: asset.id, place });
       for (const name of Object.keys(asset.fields)) names.add(name);
@@ -104,11 +113,8 @@ export const assets = exportRoute(exportAssets, 'Assets', async (context, filter
   const words = translated(t, SERVICE_WORDS);
   const stops = await readStopped(context);
   const { ids, fieldNames } = await survey(context, filters, stops);
-  function statusOf({ id, retired }: Row): string {
-    if (retired) return words.retired;
-    if (stops.get(id)) return words.stopped;
-    return stops.has(id) ? words.partStopped : words.inService;
-  }
+  const statusOf = ({ id, retired }: Row): string =>
+    words[retired ? 'retired' : (stops.get(id) ?? 'inService')];
   const details: Column<Row>[] = [
     [t(FIELD_HEADINGS.asset), (row) => row.name],
     [t(FIELD_HEADINGS.tag), (row) => row.tag],
