@@ -3,6 +3,7 @@ import type { Assignment, AssignmentWrite } from '@safety/contract';
 import { dateIn, WEEKDAYS, type CalendarDate } from '@safety/domain';
 import { sql } from 'kysely';
 import { todayOf, type CallerContext } from '../../core/context';
+import { isAnyOf } from '../../core/database/sql';
 import { recordHistory } from '../../core/history';
 import { conflict, forbidden, invalid } from '../../core/http/refusals';
 import { lockPeople, resolvePeople } from '../people';
@@ -38,10 +39,13 @@ async function checkTerms(context: CallerContext, terms: Terms): Promise<void> {
   }
   // Each form that they missed would be counted twice.
   const { rows: twins } = await sql`
-    select from assignments
+    select from assignments a
     where (org_id, template_id, repeat) = (${orgId}, ${terms.templateId}, ${terms.repeat})
       and ended_on is null and repeat <> 'once' and (repeat <> 'daily' or weekdays && ${terms.weekdays})
-      and (team_ids && ${terms.teamIds} or user_ids && ${terms.userIds})`.execute(db);
+      and (team_ids && ${terms.teamIds} or exists (
+        select from assignment_stints s where (s.org_id, s.assignment_id) = (a.org_id, a.id)
+          and s.ended_on is null and ${isAnyOf('s.userId', terms.userIds)}
+      ))`.execute(db);
   if (twins.length > 0) {
     throw conflict(
       'Some of them already have this form on this schedule. Leave them out, or end that assignment first.',

@@ -287,13 +287,14 @@ test('an assignment ends with its last team, unless it also names people', async
 });
 
 test('nobody is given a form twice for the same days', async ({
-  org: { admin, supervisor, team },
+  org: { admin, supervisor, worker, team },
   form,
 }) => {
   const forDays = (by, ...weekdays) => assign(by, form, { teamIds: [team.id], weekdays });
   const first = await forDays(admin, 1, 2);
   await forDays(supervisor, 6);
   expect((await refusal(forDays(supervisor, 2, 3))).status).toBe(409);
+  expect((await refusal(assign(admin, form, { userIds: [worker.id] }))).status).toBe(409);
   await admin.call(endAssignment, { params: first });
   expect((await forDays(supervisor, 2, 3)).weekdays).toEqual([2, 3]);
 });
