@@ -7,5 +7,5 @@ export { useForm } from './form';
 export { StaleRecordsAge } from './records-age';
 export { useEntries, usePulledAt, useRow, useRows } from './rows';
 export { SyncBadge } from './sync-badge';
-export { useIsBehind, useIsOffline, useSync, useSyncStatus } from './sync-context';
+export { useIsOffline, useSync, useSyncStatus } from './sync-context';
 export { OfflineBanner, SyncSummary } from './sync-summary';

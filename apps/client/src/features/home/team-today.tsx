@@ -1,5 +1,6 @@
 import {
   getAssignmentTotals,
+  getReadinessOverview,
   listAlerts,
   listCertificatesToVerify,
   listLoneSessions,
@@ -15,7 +16,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ComponentProps, ReactNode } from 'react';
 import { useApiList, useApiQuery, useIsOffline, useMe, useToday } from '../../core';
 import { hrefOf } from '../../core/href';
-import { useFreshFigures } from '../../core/refresh-on-return';
+import { useFreshFigures, useRefreshOnReturn } from '../../core/refresh-on-return';
 import { defineStrings, Notice, Section, type ListSource } from '../../ui';
 import { Headline, Headlines } from '../../ui/charts/headlines';
 import { useDirectory, useMembers } from '../people';
@@ -27,7 +28,7 @@ const useStrings = defineStrings('team-today', {
   alerts: 'Alerts to close',
   alone: 'Working alone',
   notReady: 'Not ready',
-  teamNotReady: 'Not ready on your team',
+  everywhere: 'In the whole organization',
   verify: 'Certificates to verify',
   forms: 'Forms not done yet',
   unanswered: 'Not acknowledged: {{count}}',
@@ -41,6 +42,7 @@ type Figure = ComponentProps<typeof Headline>;
 
 const SOURCES = [getAssignmentTotals, listCertificatesToVerify, listLoneSessions];
 const NAMED = 2;
+const NOT_READY = { icon: OctagonX, tone: 'danger' } as const;
 
 function someOf(names: readonly string[]): string {
   const first = names.slice(0, NAMED).join(', ');
@@ -113,27 +115,10 @@ function useFetchedFigures(): Figure[] {
   ];
 }
 
-function useNotReady(crew: readonly Member[], label: string): Figure {
-  const readinessOf = useReadinessOf();
-  const notReady = crew.filter(({ id }) => readinessOf(id)?.status === 'notReady');
-  return {
-    label,
-    count: notReady.length,
-    note: someOf(notReady.map(({ name }) => name)),
-    icon: OctagonX,
-    tone: 'danger',
-    href: '/team',
-  };
-}
-
-function Figures({ crew }: { crew: readonly Member[] }): ReactNode {
+function Figures({ title, notReady }: { title: string; notReady: Figure }): ReactNode {
   const t = useStrings();
   const offline = useIsOffline();
   const fetched = useFetchedFigures();
-  // What the server counts for an admin is the whole organization.
-  const isAdmin = useMe().role === 'admin';
-  const title = t(isAdmin ? 'adminTitle' : 'title');
-  const notReady = useNotReady(crew, t(isAdmin ? 'teamNotReady' : 'notReady'));
   const figures = [notReady, ...(offline ? [] : fetched)].filter(({ count }) => count);
   if (figures.length === 0 && !offline) return null;
   return (
@@ -150,9 +135,34 @@ function Figures({ crew }: { crew: readonly Member[] }): ReactNode {
   );
 }
 
+function CrewFigures({ crew }: { crew: readonly Member[] }): ReactNode {
+  const t = useStrings();
+  const readinessOf = useReadinessOf();
+  const names = crew.flatMap(({ id, name }) =>
+    readinessOf(id)?.status === 'notReady' ? name : [],
+  );
+  const figure = { label: t('notReady'), count: names.length, note: someOf(names), href: '/team' };
+  return <Figures title={t('title')} notReady={{ ...NOT_READY, ...figure }} />;
+}
+
+/** What the server counts for an admin is the whole organization. */
+function OrganizationFigures(): ReactNode {
+  const t = useStrings();
+  const count = useApiQuery(getReadinessOverview, {}).data?.all.notReady;
+  useRefreshOnReturn(getReadinessOverview);
+  const figure = {
+    label: t('notReady'),
+    count,
+    note: t('everywhere'),
+    href: '/matrix?status=notReady',
+  };
+  return <Figures title={t('adminTitle')} notReady={{ ...NOT_READY, ...figure }} />;
+}
+
 /** What the people whom the signed-in person supervises, or an admin's organization, need of them. */
 export function TeamToday(): ReactNode {
   const me = useMe();
   const crew = useMembers()?.all.filter(({ id, active }) => active && id !== me.id);
-  return crew && (crew.length > 0 || me.role === 'admin') && <Figures crew={crew} />;
+  if (me.role === 'admin') return <OrganizationFigures />;
+  return crew?.length ? <CrewFigures crew={crew} /> : null;
 }
