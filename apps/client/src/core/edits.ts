@@ -13,6 +13,12 @@ export function editedFields<Values extends object>(
   return Object.fromEntries(edits) as Partial<Values>;
 }
 
+/** An edited list keeps what someone else has added to it meanwhile. */
+function withOthersItems(edited: unknown, opened: unknown, latest: unknown): unknown {
+  if (!Array.isArray(edited) || !Array.isArray(opened) || !Array.isArray(latest)) return edited;
+  return [...new Set<unknown>(edited.concat(latest.filter((item) => !opened.includes(item))))];
+}
+
 /** For an endpoint that takes a whole record: returns a function that lays the edited fields over the latest. */
 export function useOverLatest<Row extends { id: string }>(
   collection: Collection<Row>,
@@ -24,6 +30,13 @@ export function useOverLatest<Row extends { id: string }>(
     if (!opened) return saved;
     await sync.pull();
     const latest = sync.store.get(collection, opened.id);
-    return { ...saved, ...latest, ...editedFields<object>(opened, saved) };
+    const edits = Object.entries(editedFields<object>(opened, saved)).map(
+      ([name, value]) =>
+        [
+          name,
+          withOthersItems(value, opened[name as keyof Row], latest?.[name as keyof Row]),
+        ] as const,
+    );
+    return { ...saved, ...latest, ...Object.fromEntries(edits) };
   };
 }

@@ -25,7 +25,18 @@ import { useSites } from './data';
 import { useStrings } from './strings';
 import { Subscription } from './subscription';
 
-const zoneName = (zone: string): string => zone.replaceAll('_', ' ');
+/** A zone keeps its id when its city is renamed. */
+const RENAMED: Record<string, string> = {
+  Calcutta: 'Kolkata',
+  Godthab: 'Nuuk',
+  Katmandu: 'Kathmandu',
+  Kiev: 'Kyiv',
+  Rangoon: 'Yangon',
+  Saigon: 'Ho Chi Minh',
+};
+
+const zoneName = (zone: string): string =>
+  zone.replace(/\w+$/, (city) => RENAMED[city] ?? city).replaceAll('_', ' ');
 
 function DetailsDialog({ close }: { close: () => void }): ReactNode {
   const t = useStrings();

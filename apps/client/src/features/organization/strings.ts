@@ -6,7 +6,8 @@ export const useStrings = defineStrings('organization', {
   editDetails: 'Edit details',
   name: 'Name',
   timeZone: 'Time zone',
-  timeZoneHint: 'A certificate is good until its expiry day ends in this zone.',
+  timeZoneHint:
+    'A certificate is good until its expiry day ends in this zone. Forms that were already sent are counted again by its days, so a done day can become a missed one.',
 
   sites: 'Sites',
   siteCount_one: '{{count}} open site',

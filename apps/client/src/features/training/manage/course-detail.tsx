@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { useApiWrite, useDayText, useMe } from '../../../core';
+import { useApiWrite, useDayText, useMe, useSync } from '../../../core';
 import {
   Badge,
   Button,
@@ -18,7 +18,7 @@ import {
   Text,
   useConfirm,
 } from '../../../ui';
-import { useCourse, usePackage } from '../data';
+import { courses, useCourse, usePackage } from '../data';
 import { NoCourse } from '../no-course';
 import { useStrings } from '../strings';
 import { useValidityText } from '../training-status';
@@ -62,8 +62,14 @@ function AdminActions({ course: { id, ...course } }: { course: Course }): ReactN
   const t = useManageStrings();
   const confirm = useConfirm();
   const write = useApiWrite();
-  const turn = (): Promise<Course> =>
-    write(putCourse, { params: { id }, body: { ...course, retired: !course.retired } });
+  const sync = useSync();
+
+  // The API takes the whole course, and an old copy would publish its old package again.
+  async function turn(): Promise<void> {
+    await sync.pull();
+    const body = { ...course, ...sync.store.get(courses, id), retired: !course.retired };
+    await write(putCourse, { params: { id }, body });
+  }
 
   async function retire(): Promise<void> {
     const question = {
