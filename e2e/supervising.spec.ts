@@ -15,6 +15,8 @@ test('Home counts what the team needs, and each count leads to it', async ({
   org,
   openAs,
 }) => {
+  // At midnight the daily form would be missed.
+  server.clock.set('2025-06-10T12:00:00-07:00');
   const { admin, supervisor, worker } = org;
   await saveRequirement(admin, 'certificate', await saveType(admin));
   await saveCertificate(worker);

@@ -33,6 +33,7 @@ test("a code shows any supervisor the person's current certificates, and no more
   org,
 }) => {
   const { admin, supervisor, colleague } = org;
+  server.clock.set(server.clock.now());
   const day = (await scan(supervisor, await codeOf(colleague))).readiness.date;
   await saveType(admin, { name: 'First aid' });
   await verify(admin, await saveCertificate(colleague, { expiresOn: '2021-01-15' }));
@@ -41,7 +42,6 @@ test("a code shows any supervisor the person's current certificates, and no more
   await saveCertificate(colleague, { name: 'Welding', expiresOn: '2020-06-01' });
   await saveCertificate(colleague, { name: 'Mistake', deleted: true });
 
-  server.clock.set(server.clock.now());
   const response = await fetch(`${server.url}/api/qr/verify`, {
     method: 'POST',
     headers: { authorization: `Bearer ${supervisor.token}`, 'content-type': 'application/json' },
