@@ -39,6 +39,7 @@ export const useStrings = defineStrings('ui', {
   fileLost: 'A file that belongs to this is no longer on this device.',
   noConnection: 'This needs a connection. Try again when you have one.',
   mayBeOld: 'What is shown may be out of date.',
+  notOffline: 'Not available offline.',
   notSaved: 'Not saved. This device may be out of space: free some and try again.',
   unexpected: 'Something went wrong. Try again.',
 });

@@ -154,7 +154,9 @@ export function useBar(destinations: readonly Destination[]): Bar {
   const items = rest.length > 0 ? [...shown, more] : shown;
 
   const isUnderMore = [more, ...rest].some(({ href }) => href === pathname);
-  const here = isUnderMore ? MORE : shown.find(leadsTo(pathname))?.href;
+  const inBar = shown.find(leadsTo(pathname))?.href;
+  const startsUnderMore = !inBar && rest.some(leadsTo(pathname)) && !router.canGoBack();
+  const here = isUnderMore || startsUnderMore ? MORE : inBar;
   const [marked, setMarked] = useState(here);
   if (here && here !== marked) setMarked(here);
   return { items, current: items.find(({ href }) => href === marked) };

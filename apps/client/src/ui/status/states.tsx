@@ -114,12 +114,15 @@ export function Loaded<T>({
   source: Source<T>;
   children: (data: T) => ReactNode;
 }): ReactNode {
+  const t = useStrings();
   const { data, error } = source;
   const isOffline = error instanceof NoConnection;
   const told = use(ToldOfflineContext);
+  const absent = data === undefined && <Text color="muted">{t('notOffline')}</Text>;
+  const failure = told && isOffline ? absent : <Failed {...source} />;
   return (
     <ToldOfflineContext value={told || isOffline}>
-      {error ? !(told && isOffline) && <Failed {...source} /> : data === undefined && <Loading />}
+      {error ? failure : data === undefined && <Loading />}
       {data !== undefined && children(data)}
     </ToldOfflineContext>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button, formatMoment, Notice, useReplace } from '../../../ui';
+import { Button, Column, formatMoment, Notice, useReplace } from '../../../ui';
 import { AssetName } from '../../assets';
 import { draftHref } from '../addresses';
 import { useDrafts } from '../data';
@@ -19,8 +19,10 @@ export function EarlierDraft({ keeper }: { keeper: DraftKeeper }): ReactNode {
   if (!earlier) return null;
   return (
     <Notice tone="primary" message={t('hasDraft', { time: formatMoment(earlier.updatedAt) })}>
-      {earlier.assetId !== null && <AssetName id={earlier.assetId} />}
-      <Button label={t('openDraft')} onPress={() => replace(draftHref(earlier.id))} />
+      <Column gap="sm">
+        {earlier.assetId !== null && <AssetName id={earlier.assetId} />}
+        <Button label={t('openDraft')} onPress={() => replace(draftHref(earlier.id))} />
+      </Column>
     </Notice>
   );
 }
