@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 import { sessions } from '../src/runtime';
 import { answerPulls, ID, me } from './fake-server';
 
@@ -27,4 +27,25 @@ test.each(files)('%s draws without an error', async (file) => {
   expect(screen.queryByText(/^(Something went wrong|Getting your records)$/)).toBeNull();
   expect(screen).toHavePathname(addressOf(file));
   expect(errors).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Home', '/'],
+  ['People', '/people'],
+])('the %s tab asks before it loses typing', async (tab, address) => {
+  const press = (element) =>
+    act(async () => fireEvent.press(element, { preventDefault: jest.fn(), nativeEvent: {} }));
+  const pressTab = () => press(within(screen.getByLabelText('Main')).getByText(tab));
+  jest.useRealTimers();
+  await sessions.begin({ token: 'token', user: me });
+  await sessions.syncNow();
+  renderRouter('src/app', { initialUrl: '/certificates/new' });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Half typed');
+
+  await pressTab();
+  await press(await screen.findByText('Keep editing'));
+  expect(screen).toHavePathname('/certificates/new');
+  await pressTab();
+  await press(await screen.findByText('Discard'));
+  await waitFor(() => expect(screen).toHavePathname(address));
 });
