@@ -148,11 +148,12 @@ function CrewFigures({ crew }: { crew: readonly Member[] }): ReactNode {
 /** What the server counts for an admin is the whole organization. */
 function OrganizationFigures(): ReactNode {
   const t = useStrings();
-  const count = useApiQuery(getReadinessOverview, {}).data?.all.notReady;
+  const offline = useIsOffline();
+  const { data } = useApiQuery(getReadinessOverview, {});
   useRefreshOnReturn(getReadinessOverview);
   const figure = {
     label: t('notReady'),
-    count,
+    count: offline ? undefined : data?.all.notReady,
     note: t('everywhere'),
     href: '/matrix?status=notReady',
   };
