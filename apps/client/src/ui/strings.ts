@@ -33,7 +33,7 @@ export const useStrings = defineStrings('ui', {
   zoomOut: 'Zoom out',
   cannotShow: 'This file cannot be shown. It may be damaged or locked with a password.',
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you typed here has not been saved.',
+  discardMessage: 'What you entered here has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
   fileLost: 'A file that belongs to this is no longer on this device.',

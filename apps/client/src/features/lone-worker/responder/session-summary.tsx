@@ -56,10 +56,10 @@ function StoredContact({ id }: { id?: string | null }): ReactNode {
   if (!member?.phone) return null;
   return (
     <Card>
-      <NameAndPhone {...member} />
       <Row>
         <ContactButtons contact={member} />
       </Row>
+      <NameAndPhone {...member} />
     </Card>
   );
 }
@@ -112,8 +112,8 @@ export function SessionSummary({
   );
   return (
     <>
-      <Loaded source={source}>{draw}</Loaded>
       {!source.data && <StoredContact id={workerId} />}
+      <Loaded source={source}>{draw}</Loaded>
     </>
   );
 }
